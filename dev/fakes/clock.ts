@@ -1,0 +1,17 @@
+import type { Clock } from '@/types/platform';
+
+/** Stands still until it is moved. */
+export function createFakeClock(
+  start = Date.UTC(2026, 3, 3, 12),
+): Clock & { advance(milliseconds: number): void; utcOffset: number } {
+  let now = start;
+  const clock = {
+    utcOffset: 0,
+    now: () => now,
+    utcOffsetAt: () => clock.utcOffset,
+    advance(milliseconds: number) {
+      now += milliseconds;
+    },
+  };
+  return clock;
+}

@@ -1,0 +1,59 @@
+import { randomUUID } from 'node:crypto';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import type { Device, KeyValueStore } from '@/types/platform';
+import { createFakeFoodIdentifier } from '../fakes/foodIdentifier';
+import { createFakeNetwork } from '../fakes/network';
+import { createFakePlaceSearch } from '../fakes/placeSearch';
+import { createNodeBundle, createNodeFiles } from './files';
+import { createNodeImages } from './images';
+import { createNodeDriver } from './sqlite';
+
+function createMemorySettings(): KeyValueStore {
+  const values = new Map<string, string>();
+  return {
+    getItem: async key => values.get(key) ?? null,
+    async setItem(key, value) {
+      values.set(key, value);
+    },
+  };
+}
+
+/** A device for tests, scripts and benchmarks: real SQLite in memory, real files in a temporary folder. */
+export function createNodeDevice(overrides: Partial<Device> = {}): Device {
+  const files =
+    overrides.files ??
+    createNodeFiles(join(tmpdir(), `spoonmark-${randomUUID()}`));
+  return {
+    openDatabase: async () => createNodeDriver(),
+    settings: createMemorySettings(),
+    clock: { now: Date.now, utcOffsetAt: () => 0 },
+    newId: () => randomUUID(),
+    region: { currency: 'EUR', distanceUnit: 'km' },
+    applyAppearance() {},
+    onForeground: () => () => {},
+    files,
+    bundled: createNodeBundle(),
+    documents: { pick: async () => null, async share() {} },
+    photoInput: {
+      isDenied: async () => false,
+      takePhoto: async () => ({ status: 'cancelled' }),
+      pickPhotos: async () => ({ status: 'cancelled' }),
+    },
+    images: createNodeImages(files),
+    location: {
+      access: async () => 'denied',
+      requestAccess: async () => 'denied',
+      lastKnown: async () => null,
+      current: () => Promise.reject(new Error('Location is denied')),
+    },
+    network: createFakeNetwork(),
+    links: { mapsScheme: 'geo', async open() {}, async openSettings() {} },
+    placeSearch: createFakePlaceSearch('empty'),
+    gazetteer: { cityAt: async () => null, citiesNamed: async () => [] },
+    foodIdentifier: createFakeFoodIdentifier('failing'),
+    cloud: { name: 'Google Drive' },
+    watch: { maxPayloadBytes: 100_000, async publish() {} },
+    ...overrides,
+  };
+}

@@ -1,0 +1,35 @@
+import Sqlite from 'better-sqlite3';
+import type { SqlDriver, SqlRow } from '@/types/sql';
+
+const MISSING_ON_PHONES =
+  /\b(?:using\s+(?:fts\d|rtree)|(?:a?(?:sin|cos|tan)[h2]?|ceil(?:ing)?|floor|trunc|sqrt|pow(?:er)?|exp|ln|log\d*|mod|pi|radians|degrees)\s*\()/i;
+
+/** Real SQLite, held to what the phones' build of it can do. */
+export function createNodeDriver(path = ':memory:'): SqlDriver {
+  const db = new Sqlite(path);
+  return {
+    async execute(sql, params) {
+      if (MISSING_ON_PHONES.test(sql) || params.includes(undefined as never)) {
+        throw new Error(`SQLite on phones cannot run this: ${sql}`);
+      }
+      // better-sqlite3 binds every number as REAL; phones bind whole ones as INTEGER.
+      const values = params.map(value =>
+        Number.isSafeInteger(value) ? BigInt(value as number) : value,
+      );
+      try {
+        const statement = db.prepare(sql);
+        if (statement.reader) {
+          return statement.all(values) as SqlRow[];
+        }
+        statement.run(values);
+        return [];
+      } catch (error) {
+        // Its own error class fails `instanceof Error` in all but Jest's first file.
+        throw new Error((error as Error).message);
+      }
+    },
+    async close() {
+      db.close();
+    },
+  };
+}

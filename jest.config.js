@@ -1,0 +1,12 @@
+module.exports = {
+  preset: 'jest-expo',
+  testMatch: ['<rootDir>/__tests__/**/*.test.ts?(x)'],
+  resolver: 'react-native-worklets/jest/resolver.js',
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  modulePathIgnorePatterns: ['<rootDir>/(dist|\\.cache)/'],
+  transformIgnorePatterns: [
+    '/node_modules/(?!(@?react-native|@?expo|uuid))',
+    '/node_modules/(react-native-worklets/plugin|@react-native/babel-preset)/',
+  ],
+  testTimeout: 120_000,
+};

@@ -1,0 +1,58 @@
+import type { Entry, EntrySummary } from '@/types/journal';
+import { groupedBy } from '@/utils/collections';
+import { photosOfEntries } from './photos';
+import { findPlace } from './places';
+import { readRecord } from './records';
+import { listOf, type Sql } from './sql';
+import { tagsOfEntries } from './tags';
+
+type SummaryRow = Omit<EntrySummary, 'place' | 'cover' | 'tags'> &
+  Omit<EntrySummary['place'], 'id'> & { placeId: string };
+
+export async function findEntry(db: Sql, id: string): Promise<Entry | null> {
+  const record = await readRecord(db, 'entry', id);
+  if (!record || record.deleted) {
+    return null;
+  }
+  const [place, photos, tags] = await Promise.all([
+    findPlace(db, record.placeId),
+    photosOfEntries(db, [id]),
+    tagsOfEntries(db, [id]),
+  ]);
+  return place && { ...record, place, photos, tags };
+}
+
+/** What lists show of these entries, in the order given. */
+export async function entrySummaries(
+  db: Sql,
+  ids: readonly string[],
+): Promise<EntrySummary[]> {
+  if (!ids.length) {
+    return [];
+  }
+  const [rows, photos, tags] = await Promise.all([
+    db.all<SummaryRow>(
+      `SELECT entries.id, dishName, rating, eatenAt, utcOffset, body ->> 'notes' AS notes,
+         placeId, name, city, lat, lng
+       FROM json_each(?) wanted
+       CROSS JOIN entries ON entries.id = wanted.value
+       CROSS JOIN places ON places.id = placeId
+       CROSS JOIN records ON records.id = entries.id AND records.type = 'entry'
+       ORDER BY wanted.key`,
+      [listOf(ids)],
+    ),
+    photosOfEntries(db, ids),
+    tagsOfEntries(db, ids),
+  ]);
+  const photosByEntry = groupedBy(photos, photo => photo.entryId);
+  const tagsByEntry = groupedBy(tags, tag => tag.entryId);
+  return rows.map(({ placeId, name, city, lat, lng, ...entry }) => ({
+    ...entry,
+    place: { id: placeId, name, city, lat, lng },
+    cover: photosByEntry.get(entry.id)?.[0] ?? null,
+    tags: tagsByEntry.get(entry.id) ?? [],
+  }));
+}
+
+export const countEntries = (db: Sql): Promise<number> =>
+  db.count('SELECT sum(entryCount) FROM rating_totals');

@@ -1,0 +1,70 @@
+import { boundsAround, metresBetween, unitVector } from '@/rules/geo';
+import { meanRating } from '@/rules/rating';
+import type { Bounds, Point } from '@/types/geo';
+import type { Place } from '@/types/journal';
+import { type Clause, clause, type Sql } from './sql';
+
+type Flag = 'isFavorite' | 'wantToTry' | 'closed';
+type PlaceRow = Omit<Place, Flag | 'meanRating'> &
+  Record<Flag | 'ratingSum', number>;
+
+/** A place has a pin while it has entries or is on the wish list. */
+export const HAS_PIN = clause('entryCount > 0 OR wantToTry');
+export const IS_WISH = clause('visitCount = 0 AND wantToTry');
+
+export function inBounds({ south, north, west, east }: Bounds): Clause {
+  const joint = west <= east ? 'AND' : 'OR';
+  const sql = `lat BETWEEN ? AND ? AND (lng >= ? ${joint} lng <= ?)`;
+  return clause(sql, south, north, west, east);
+}
+
+/** The place itself or one of its entries has the tag. */
+export const placeTagged = (tagKey: string): Clause =>
+  clause(
+    'EXISTS (SELECT 1 FROM place_tags WHERE placeId = places.id AND tagKey = ?)',
+    tagKey,
+  );
+
+export const nearestFirst = (point: Point): Clause =>
+  clause('x * ? + y * ? + z * ? DESC', ...unitVector(point));
+
+export async function selectPlaces(
+  db: Sql,
+  where: Clause,
+  order = clause('name'),
+  limit = -1,
+): Promise<Place[]> {
+  const rows = await db.all<PlaceRow>(
+    `SELECT id, name, lat, lng, address, externalId, category, city, countryCode, notes,
+       isFavorite, wantToTry, closed, createdAt, entryCount, visitCount, ratingSum,
+       bestRating, lastEatenAt
+     FROM places WHERE ${where.sql} ORDER BY ${order.sql} LIMIT ?`,
+    [...where.params, ...order.params, limit],
+  );
+  return rows.map(({ ratingSum, ...row }) => ({
+    ...row,
+    isFavorite: !!row.isFavorite,
+    wantToTry: !!row.wantToTry,
+    closed: !!row.closed,
+    meanRating: meanRating(ratingSum, row.entryCount),
+  }));
+}
+
+/** The place with this id, or the one that it was merged into. */
+export async function findPlace(db: Sql, id: string): Promise<Place | null> {
+  const shownAs = '(SELECT targetId FROM place_redirects WHERE id = ?)';
+  const where = clause(`id = coalesce(${shownAs}, ?)`, id, id);
+  return (await selectPlaces(db, where))[0] ?? null;
+}
+
+/** Saved places within `metres`, nearest first, with or without a pin. */
+export async function placesNear(
+  db: Sql,
+  point: Point,
+  metres: number,
+  limit: number,
+): Promise<Place[]> {
+  const where = inBounds(boundsAround(point, metres));
+  const places = await selectPlaces(db, where, nearestFirst(point), limit);
+  return places.filter(place => metresBetween(point, place) <= metres);
+}

@@ -1,0 +1,41 @@
+export const RECORD_TABLES = [
+  // The source of truth. `body` is the whole record as JSON, so fields and types
+  // from a newer app survive. `deletedAt` is when this device learnt of the deletion,
+  // until the purge. The other columns repeat what look-ups need: see recordColumns.ts.
+  `CREATE TABLE records (
+    type TEXT NOT NULL,
+    id TEXT NOT NULL,
+    updatedAt INTEGER NOT NULL,
+    deleted INTEGER NOT NULL,
+    deletedAt INTEGER,
+    ownerId TEXT,
+    targetId TEXT,
+    folded TEXT,
+    body TEXT NOT NULL,
+    PRIMARY KEY (id, type)
+  ) STRICT`,
+  'CREATE INDEX records_by_owner ON records (ownerId) WHERE ownerId IS NOT NULL',
+  'CREATE INDEX records_by_target ON records (type, targetId) WHERE targetId IS NOT NULL',
+  'CREATE INDEX records_by_deletion ON records (deletedAt) WHERE deletedAt IS NOT NULL',
+
+  // `subject` is what the user changed; housekeeping has none.
+  `CREATE TABLE outbox (
+    id TEXT PRIMARY KEY,
+    entityType TEXT NOT NULL,
+    entityId TEXT NOT NULL,
+    op TEXT NOT NULL,
+    changedAt INTEGER NOT NULL,
+    attempts INTEGER NOT NULL DEFAULT 0,
+    subject TEXT,
+    UNIQUE (entityId, entityType)
+  ) STRICT`,
+
+  // The part of a photo that stays on this device.
+  `CREATE TABLE photo_files (
+    id TEXT PRIMARY KEY,
+    localUri TEXT,
+    cloudAssetId TEXT,
+    syncState TEXT NOT NULL
+  ) STRICT, WITHOUT ROWID`,
+  'CREATE INDEX photo_files_by_state ON photo_files (syncState)',
+];

@@ -1,0 +1,32 @@
+import type { Tag, TagUsage } from '@/types/journal';
+import { LIST, listOf, type Sql } from './sql';
+
+/** Every tag, most used first. */
+export const listTags = (db: Sql): Promise<TagUsage[]> =>
+  db.all(
+    `SELECT key, name, color, coalesce(entryCount, 0) AS entryCount,
+       coalesce(ratingSum, 0) AS ratingSum
+     FROM tags LEFT JOIN tag_totals ON tagKey = key
+     ORDER BY 4 DESC, searchText`,
+  );
+
+export const tagsOfEntries = (db: Sql, entryIds: readonly string[]) =>
+  db.all<Tag & { entryId: string }>(
+    `SELECT entryId, tags.key, name, color FROM entry_tags CROSS JOIN tags ON tags.key = tagKey
+     WHERE entryId IN ${LIST} ORDER BY searchText`,
+    [listOf(entryIds)],
+  );
+
+/** The tags put on the place itself, rather than on its entries. */
+export const tagsOfPlace = (db: Sql, placeId: string): Promise<Tag[]> =>
+  db.all(
+    `SELECT key, name, color FROM place_tags CROSS JOIN tags ON key = tagKey
+     WHERE placeId = ? AND own ORDER BY searchText`,
+    [placeId],
+  );
+
+/** Counts records, so it includes those of the transaction under way. */
+export const countTagRecords = (db: Sql): Promise<number> =>
+  db.count(
+    "SELECT count(*) FROM records WHERE type = 'tag' AND targetId IS NOT NULL",
+  );

@@ -1,0 +1,19 @@
+import type { Point } from '@/types/geo';
+import type { Links } from '@/types/platform';
+
+const degrees = (value: number) => (Number(value.toFixed(6)) || 0).toFixed(6);
+
+const escapeLabel = (name: string) =>
+  encodeURIComponent(name.replace(/\p{Surrogate}/gu, ''))
+    .replaceAll('(', '%28')
+    .replaceAll(')', '%29');
+
+export function directionsUrl(
+  scheme: Links['mapsScheme'],
+  place: Point & { name: string },
+): string {
+  const position = `${degrees(place.lat)},${degrees(place.lng)}`;
+  return scheme === 'maps'
+    ? `maps://?daddr=${position}`
+    : `geo:0,0?q=${position}(${escapeLabel(place.name)})`;
+}

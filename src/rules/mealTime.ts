@@ -1,0 +1,24 @@
+import { MINUTE } from '@/constants/time';
+import type { MealTime } from '@/types/records';
+
+type OffsetAt = (instant: number) => number;
+
+/** What the clock on the wall read, as `YYYY-MM-DDTHH:mm`. */
+export const wallClock = ({ eatenAt, utcOffset }: MealTime): string =>
+  new Date(eatenAt + utcOffset * MINUTE).toISOString().slice(0, 16);
+
+/** The meal's own date, as `YYYY-MM-DD`, wherever the device is now. */
+export const localDay = (time: MealTime): string =>
+  wallClock(time).slice(0, 10);
+
+export const mealTimeAt = (instant: number, offsetAt: OffsetAt): MealTime => ({
+  eatenAt: instant,
+  utcOffset: offsetAt(instant),
+});
+
+/** The moment when a clock in the given zone read `YYYY-MM-DDTHH:mm[:ss]`. */
+export function fromWallClock(reading: string, offsetAt: OffsetAt): MealTime {
+  const asUtc = Date.parse(`${reading}Z`);
+  const utcOffset = offsetAt(asUtc - offsetAt(asUtc) * MINUTE);
+  return { eatenAt: asUtc - utcOffset * MINUTE, utcOffset };
+}

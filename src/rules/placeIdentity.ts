@@ -1,0 +1,32 @@
+import { v5 as uuidFromName } from 'uuid';
+import type { Point } from '@/types/geo';
+import type { Place, PlaceChoice } from '@/types/journal';
+import type { Venue } from '@/types/venues';
+
+const NAMESPACE = 'c3b0f6de-5a47-4c19-9d2e-71f84a6be0d5';
+
+/** The same UUID for the same name on every device, as for a venue's `externalId`. */
+export const idFromName = (name: string): string =>
+  uuidFromName(name, NAMESPACE);
+
+export const pinChoice = ({ lat, lng }: Point, name = ''): PlaceChoice => ({
+  placeId: null,
+  externalId: null,
+  name,
+  lat,
+  lng,
+  address: null,
+  category: null,
+});
+
+export const venueChoice = (venue: Venue | Place): PlaceChoice => ({
+  ...pinChoice(venue, venue.name),
+  externalId: venue.externalId,
+  address: venue.address,
+  category: venue.category,
+});
+
+export const savedChoice = (place: Place): PlaceChoice => ({
+  ...venueChoice(place),
+  placeId: place.id,
+});

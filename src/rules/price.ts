@@ -1,0 +1,62 @@
+const WHOLE_PART = /^(\d*|[1-9]\d{0,2}(?:([.,])\d{2,3})*[.,]\d{3})$/;
+
+export const isCurrencyCode = (value: unknown): value is string =>
+  typeof value === 'string' && /^[A-Z]{3}$/.test(value);
+
+const decimalsByCurrency = new Map<string, number>();
+
+export function currencyDecimals(currency: string | null): number {
+  if (!currency) {
+    return 2;
+  }
+  const decimals =
+    decimalsByCurrency.get(currency) ??
+    new Intl.NumberFormat('en', {
+      style: 'currency',
+      currency,
+    }).resolvedOptions().maximumFractionDigits ??
+    2;
+  decimalsByCurrency.set(currency, decimals);
+  return decimals;
+}
+
+const westernDigits = (text: string) =>
+  text
+    .normalize('NFKC')
+    .replace(/[٠-٩۰-۹]/g, digit => String(digit.charCodeAt(0) % 16))
+    .replace('٫', '.');
+
+/**
+ * Reads an amount typed with a comma or a dot, grouped or not. A lone mark before
+ * three digits groups thousands, unless the currency has three decimals.
+ * Blank gives null, and anything unreadable NaN.
+ */
+export function parsePrice(text: string, currency: string | null) {
+  const typed = westernDigits(text).replace(/[\s'’]/g, '');
+  if (!typed) {
+    return null;
+  }
+  const [, head, mark, tail] = /^([\d.,]*)([.,])(\d*)$/.exec(typed) ?? [];
+  if (head === undefined || !mark || tail === undefined) {
+    return /^\d+$/.test(typed) ? Number(typed) : NaN;
+  }
+  const isDecimalMark =
+    !head.includes(mark) &&
+    tail.length <= Math.max(2, currencyDecimals(currency));
+  const whole = isDecimalMark ? head : typed;
+  if (!WHOLE_PART.test(whole) || (whole.includes('.') && whole.includes(','))) {
+    return NaN;
+  }
+  const digits = whole.replace(/[.,]/g, '');
+  return Number(isDecimalMark ? `${digits}.${tail}` : digits);
+}
+
+/** An amount as the price field shows it, which `parsePrice` reads back unchanged. */
+export function priceText(amount: number | null, currency: string | null) {
+  if (amount === null) {
+    return '';
+  }
+  return Number.isInteger(amount)
+    ? String(amount)
+    : amount.toFixed(Math.max(2, currencyDecimals(currency)));
+}

@@ -1,0 +1,19 @@
+import type { EntryFields, PlaceFields } from '@/types/records';
+import { foldText } from '@/utils/fold';
+import { singleLine } from '@/utils/text';
+import { areaNames } from './areaNames';
+
+/** Dishes with the same key count as the same dish. */
+export const dishKey = (dishName: string): string =>
+  singleLine(foldText(dishName));
+
+/** The dish's key on the first line, then the notes. */
+export const entrySearchText = (entry: EntryFields): string =>
+  `${dishKey(entry.dishName)}\n${foldText(entry.notes)}`;
+
+export const placeSearchText = (place: PlaceFields): string =>
+  foldText(
+    [place.name, place.address, ...areaNames(place), place.notes]
+      .filter(Boolean)
+      .join('\n'),
+  );

@@ -1,0 +1,27 @@
+import { MAX_TAG_LENGTH } from '@/constants/limits';
+import { TAG_COLORS } from '@/constants/tagColors';
+import { fitsLength, singleLine } from '@/utils/text';
+
+export const cleanTagName = (name: string): string =>
+  singleLine(name).normalize('NFC');
+
+/** Tags with the same key are one tag. Case is ignored; accents are not. */
+export const tagKey = (name: string): string =>
+  cleanTagName(name).toLowerCase();
+
+export function tagNameProblem(name: string): string | null {
+  const clean = cleanTagName(name);
+  if (!clean) {
+    return 'Enter a tag name.';
+  }
+  return fitsLength(clean, MAX_TAG_LENGTH)
+    ? null
+    : `A tag can have up to ${MAX_TAG_LENGTH} characters.`;
+}
+
+export const nthTagColor = (index: number): string =>
+  (TAG_COLORS[index % TAG_COLORS.length] ?? TAG_COLORS[0]).hex;
+
+/** Two devices that tag the same entry or place make the same link. */
+export const linkId = (ownerId: string, tagId: string): string =>
+  `${ownerId}:${tagId}`;

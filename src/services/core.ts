@@ -1,0 +1,28 @@
+import { createStore } from 'jotai/vanilla';
+import { type Journal, openJournal } from '@/db/journal';
+import { journalRevisionAtom } from '@/store/atoms/journal';
+import { networkAtom } from '@/store/atoms/network';
+import type { Device } from '@/types/platform';
+import { loadPreferences } from './preferences';
+
+/** The running app without its screens. Services take it as their first argument. */
+export interface Core {
+  device: Device;
+  journal: Journal;
+  store: ReturnType<typeof createStore>;
+}
+
+export async function openCore(
+  device: Device,
+  store = createStore(),
+): Promise<Core> {
+  const [journal, network] = await Promise.all([
+    openJournal(device),
+    device.network.current(),
+    loadPreferences({ device, store }),
+  ]);
+  journal.subscribe(() => store.set(journalRevisionAtom, count => count + 1));
+  store.set(networkAtom, network);
+  device.network.subscribe(state => store.set(networkAtom, state));
+  return { device, journal, store };
+}

@@ -1,0 +1,54 @@
+import { registerPhotoFiles } from '@/db/photos';
+import { liveRecords, readRecord } from '@/db/records';
+import type { Writer } from '@/db/writer';
+import type { EntryInput, Photo } from '@/types/journal';
+import type { Core } from '../core';
+import { ensurePlace, placeFromChoice } from '../places/ensurePlace';
+import { setTags } from '../tags/tagging';
+
+async function setPhotos(writer: Writer, entryId: string, photos: Photo[]) {
+  const kept = new Set(photos.map(photo => photo.id));
+  const current = await liveRecords(writer, 'photo', 'ownerId', [entryId]);
+  await writer.remove(
+    entryId,
+    current.filter(photo => !kept.has(photo.id)),
+  );
+  await writer.save(
+    entryId,
+    photos.map(({ id, width, height, fingerprint }, order) => ({
+      type: 'photo',
+      id,
+      entryId,
+      width,
+      height,
+      order,
+      fingerprint,
+    })),
+  );
+  await registerPhotoFiles(
+    writer,
+    photos.filter(photo => photo.localUri).map(photo => photo.id),
+  );
+}
+
+/** Creates or replaces an entry, with its place, photos and tags, in one transaction. */
+export async function saveEntry(
+  core: Core,
+  { place: choice, photos, tagNames, ...entry }: EntryInput,
+  alsoWrite?: (writer: Writer) => Promise<void>,
+): Promise<void> {
+  const place = await placeFromChoice(core, choice, entry.dishName);
+  await core.journal.write(async writer => {
+    const previous = await readRecord(writer, 'entry', entry.id);
+    const record = {
+      ...entry,
+      type: 'entry' as const,
+      placeId: await ensurePlace(writer, entry.id, place),
+      createdAt: previous?.createdAt ?? writer.now,
+    };
+    await writer.save(entry.id, [record]);
+    await setPhotos(writer, entry.id, photos);
+    await setTags(writer, record, tagNames);
+    await alsoWrite?.(writer);
+  });
+}

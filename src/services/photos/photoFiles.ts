@@ -1,0 +1,51 @@
+import {
+  PHOTO_LONG_EDGE,
+  PHOTO_QUALITY,
+  THUMBNAIL_LONG_EDGE,
+} from '@/constants/limits';
+import { photoFileName, shrinkTo, thumbnailFileName } from '@/rules/photoFiles';
+import type { Size } from '@/types/geo';
+import type { Device } from '@/types/platform';
+
+type Host = Pick<Device, 'files' | 'images'>;
+
+export const photoUri = ({ files }: Host, id: string): string =>
+  `${files.photoFolder}/${photoFileName(id)}`;
+
+export const thumbnailUri = ({ files }: Host, id: string): string =>
+  `${files.photoFolder}/${thumbnailFileName(id)}`;
+
+async function shrinkInto(
+  { files, images }: Host,
+  from: string,
+  to: string,
+  longEdge: number,
+): Promise<Size> {
+  const fit = (original: Size) => shrinkTo(longEdge, original);
+  const { uri, width, height } = await images.toJpeg(from, fit, PHOTO_QUALITY);
+  await files.move(uri, to);
+  return { width, height };
+}
+
+export async function makeThumbnail(device: Host, id: string): Promise<void> {
+  const to = thumbnailUri(device, id);
+  await shrinkInto(device, photoUri(device, id), to, THUMBNAIL_LONG_EDGE);
+}
+
+export async function removePhotoFiles(device: Host, id: string) {
+  await device.files.remove(thumbnailUri(device, id));
+  await device.files.remove(photoUri(device, id));
+}
+
+/** Puts a picture into the photo folder as an upright JPEG with a thumbnail. */
+export async function storePhoto(device: Host, id: string, from: string) {
+  try {
+    const to = photoUri(device, id);
+    const size = await shrinkInto(device, from, to, PHOTO_LONG_EDGE);
+    await makeThumbnail(device, id);
+    return size;
+  } catch (error) {
+    await removePhotoFiles(device, id);
+    throw error;
+  }
+}

@@ -1,0 +1,14 @@
+import { atom } from 'jotai/vanilla';
+import { WATCH_RADIUS_KM } from '@/constants/limits';
+import type { Preferences } from '@/types/preferences';
+
+export const preferencesAtom = atom<Preferences>({
+  appearance: 'system',
+  distanceUnit: 'km',
+  watchRadiusKm: WATCH_RADIUS_KM.initial,
+  journalLayout: 'list',
+  lastCurrency: null,
+  syncEnabled: true,
+  photosOnWifiOnly: false,
+  lastSyncAt: null,
+});

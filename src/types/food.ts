@@ -1,0 +1,9 @@
+export interface FoodGuess {
+  dish: string;
+  confidence: number;
+  kcal: number | null;
+}
+
+export interface FoodIdentifier {
+  identify(photoUri: string): Promise<FoodGuess>;
+}

@@ -1,0 +1,70 @@
+import type { Point } from './geo';
+import type { EntryFields, MealTime, PlaceFields, Rating } from './records';
+
+/** A tag as the user sees it: all live tag records that share a name key. */
+export interface Tag {
+  key: string;
+  name: string;
+  color: string;
+}
+
+export interface TagUsage extends Tag {
+  entryCount: number;
+  ratingSum: number;
+}
+
+export interface Place extends Omit<PlaceFields, 'mergedInto'> {
+  id: string;
+  entryCount: number;
+  visitCount: number;
+  /** Rounded to 0.1. Null, like the next two, while the place has no entry. */
+  meanRating: number | null;
+  bestRating: Rating | null;
+  lastEatenAt: number | null;
+}
+
+export interface Photo {
+  id: string;
+  width: number;
+  height: number;
+  fingerprint: string | null;
+  /** A name in the photo folder; null while the file is only in the cloud. */
+  localUri: string | null;
+}
+
+/** What a list shows of an entry. */
+export interface EntrySummary extends MealTime {
+  id: string;
+  dishName: string;
+  rating: Rating;
+  notes: string;
+  place: Point & { id: string; name: string; city: string | null };
+  cover: Photo | null;
+  tags: Tag[];
+}
+
+export interface Entry extends Omit<EntryFields, 'placeId'> {
+  id: string;
+  place: Place;
+  photos: Photo[];
+  tags: Tag[];
+}
+
+/**
+ * Where a meal was: a saved place (`placeId`), a venue (`externalId`) or a
+ * dropped pin (neither, and its name may be blank).
+ */
+export interface PlaceChoice extends Point {
+  placeId: string | null;
+  externalId: string | null;
+  name: string;
+  address: string | null;
+  category: string | null;
+}
+
+export interface EntryInput extends Omit<EntryFields, 'placeId' | 'createdAt'> {
+  id: string;
+  place: PlaceChoice;
+  photos: Photo[];
+  tagNames: string[];
+}

@@ -1,0 +1,53 @@
+import type { Ref } from 'react';
+import type { Bounds, Point } from './geo';
+import type { Rating } from './records';
+
+/** At `zoom` z the world is 256 × 2^z points wide. North is always up. */
+export interface MapCamera extends Point {
+  zoom: number;
+}
+
+export type PinLook =
+  | { kind: 'rated'; rating: Rating }
+  | { kind: 'wish' }
+  /** The pin that the user is placing. */
+  | { kind: 'chosen' }
+  | { kind: 'cluster'; count: number };
+
+export interface MapMarker extends Point {
+  id: string;
+  look: PinLook;
+  /** What a screen reader says. */
+  label: string;
+  selected?: boolean;
+  draggable?: boolean;
+}
+
+export interface MapArea extends Bounds {
+  id: string;
+  /** With its opacity, as `#RRGGBBAA`. */
+  color: string;
+}
+
+export interface MapHandle {
+  moveTo(camera: MapCamera, options?: { animated: boolean }): void;
+}
+
+/** A map that fills its parent. It draws and reports; it decides nothing. */
+export interface MapSurfaceProps {
+  ref?: Ref<MapHandle>;
+  label: string;
+  initialCamera: MapCamera;
+  markers: readonly MapMarker[];
+  areas?: readonly MapArea[];
+  userPosition?: Point | null;
+  dark: boolean;
+  /** False for a picture of a map, which takes no gestures or focus. */
+  interactive: boolean;
+  /** Called when a move has ended, whoever made it. */
+  onCameraChange?(camera: MapCamera): void;
+  onPress?(point: Point): void;
+  onLongPress?(point: Point): void;
+  onMarkerPress?(id: string): void;
+  onMarkerDragEnd?(id: string, point: Point): void;
+}

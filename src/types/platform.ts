@@ -1,0 +1,107 @@
+import type { ComponentType } from 'react';
+import type { Cloud } from './cloud';
+import type { BundledFiles, Documents, FileSystem } from './files';
+import type { FoodIdentifier } from './food';
+import type { DistanceUnit, Point } from './geo';
+import type { MapSurfaceProps } from './map';
+import type { ImageTools, PhotoInput } from './photos';
+import type { Appearance } from './preferences';
+import type { SqlDriver } from './sql';
+import type { Gazetteer, PlaceSearch } from './venues';
+import type { WatchLink } from './watch';
+
+export type Unsubscribe = () => void;
+
+export interface Clock {
+  now(): number;
+  /** Minutes east of UTC at that instant, in the zone that the device is in now. */
+  utcOffsetAt(instant: number): number;
+}
+
+export interface KeyValueStore {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+}
+
+/** `off` means that location services are off for the whole device. */
+export type LocationAccess = 'granted' | 'denied' | 'undetermined' | 'off';
+
+export interface PositionFix extends Point {
+  /** In metres; null when the device does not say. */
+  accuracy: number | null;
+  takenAt: number;
+}
+
+export interface LocationSource {
+  /** Never prompts. */
+  access(): Promise<LocationAccess>;
+  requestAccess(): Promise<LocationAccess>;
+  lastKnown(): Promise<PositionFix | null>;
+  /** May reject, and may never answer. */
+  current(): Promise<PositionFix>;
+}
+
+export interface NetworkState {
+  online: boolean;
+  wifi: boolean;
+}
+
+export interface Network {
+  current(): Promise<NetworkState>;
+  subscribe(listener: (state: NetworkState) => void): Unsubscribe;
+}
+
+export interface Links {
+  /** The kind of link that the device's maps app answers. */
+  mapsScheme: 'geo' | 'maps';
+  /** Rejects when no app answers. */
+  open(url: string): Promise<void>;
+  openSettings(): Promise<void>;
+}
+
+export interface DatePickerProps {
+  visible: boolean;
+  title: string;
+  mode: 'date' | 'datetime';
+  /** A wall-clock reading with no zone: `YYYY-MM-DDTHH:mm`, in both modes. */
+  value: string;
+  dark: boolean;
+  onConfirm(value: string): void;
+  onCancel(): void;
+}
+
+/** Everything that the app needs from its host, apart from views. */
+export interface Device {
+  openDatabase(): Promise<SqlDriver>;
+  settings: KeyValueStore;
+  clock: Clock;
+  /** A random UUID. */
+  newId(): string;
+  region: { currency: string | null; distanceUnit: DistanceUnit };
+  /** Makes the keyboard and system dialogs match the app. */
+  applyAppearance(appearance: Appearance): void;
+  onForeground(listener: () => void): Unsubscribe;
+  files: FileSystem;
+  bundled: BundledFiles;
+  documents: Documents;
+  photoInput: PhotoInput;
+  images: ImageTools;
+  location: LocationSource;
+  network: Network;
+  links: Links;
+  placeSearch: PlaceSearch;
+  gazetteer: Gazetteer;
+  foodIdentifier: FoodIdentifier;
+  cloud: Cloud;
+  watch: WatchLink;
+}
+
+export interface HostViews {
+  MapSurface: ComponentType<MapSurfaceProps>;
+  DatePicker: ComponentType<DatePickerProps>;
+}
+
+export interface Platform {
+  device: Device;
+  views: HostViews;
+}

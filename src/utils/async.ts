@@ -1,0 +1,27 @@
+export const pause = (milliseconds: number): Promise<void> =>
+  new Promise(resolve => setTimeout(resolve, milliseconds));
+
+/** Lets the screen draw and take taps in the middle of long work. */
+export const letScreenUpdate = (): Promise<void> => pause(0);
+
+export class TimeoutError extends Error {}
+
+export function withTimeout<T>(work: Promise<T>, milliseconds: number) {
+  return new Promise<T>((resolve, reject) => {
+    const timer = setTimeout(
+      () => reject(new TimeoutError(`No answer in ${milliseconds} ms`)),
+      milliseconds,
+    );
+    work.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
+}
+
+/** Runs tasks one at a time, in the order that they were handed in. */
+export function createQueue() {
+  let last: Promise<unknown> = Promise.resolve();
+  return <T>(task: () => Promise<T>): Promise<T> => {
+    const result = last.then(task);
+    last = result.catch(() => undefined);
+    return result;
+  };
+}

@@ -1,0 +1,45 @@
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import { METRES_PER_MILE } from '@/rules/geo';
+import { localDay, wallClock } from '@/rules/mealTime';
+import type { DistanceUnit } from '@/types/geo';
+import type { MealTime } from '@/types/records';
+import { counted } from './text';
+
+const FEET_PER_MILE = 5280;
+
+/** "3 April 2026" for `2026-04-03`. */
+export const dayLabel = (day: string, pattern = 'd MMMM yyyy'): string =>
+  format(parseISO(`${day}T12:00`), pattern);
+
+export const mealDateLabel = (time: MealTime): string =>
+  dayLabel(localDay(time), 'd MMM yyyy');
+
+export const mealClockLabel = (time: MealTime): string =>
+  wallClock(time).slice(-5);
+
+export const starsLabel = (rating: number): string => counted(rating, 'star');
+
+export function priceLabel(amount: number, currency: string | null): string {
+  if (amount === 0) {
+    return 'Free';
+  }
+  return amount.toLocaleString(
+    'en-GB',
+    currency ? { style: 'currency', currency } : undefined,
+  );
+}
+
+/** "80 m", "1.2 km", "37 km"; "260 ft", "0.7 mi", "23 mi". */
+export function distanceLabel(metres: number, unit: DistanceUnit): string {
+  const large = metres / (unit === 'km' ? 1000 : METRES_PER_MILE);
+  const small = unit === 'km' ? metres : large * FEET_PER_MILE;
+  const tens = Math.round(small / 10) * 10;
+  if (tens < 1000) {
+    return `${tens} ${unit === 'km' ? 'm' : 'ft'}`;
+  }
+  const tenths = Math.round(large * 10) / 10;
+  return tenths < 10
+    ? `${tenths.toFixed(1)} ${unit}`
+    : `${Math.round(large).toLocaleString('en-GB')} ${unit}`;
+}

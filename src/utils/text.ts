@@ -1,0 +1,22 @@
+import { countGraphemes } from 'unicode-segmenter/grapheme';
+
+/** Length as a person sees it: a family emoji is one character. */
+export const visibleLength = (text: string): number => countGraphemes(text);
+
+export const fitsLength = (text: string, limit: number): boolean =>
+  text.length <= limit || visibleLength(text) <= limit;
+
+export const singleLine = (text: string): string =>
+  text.replace(/\s+/g, ' ').trim();
+
+/** "1 entry", "1,200 entries". */
+export function counted(count: number, one: string, many = `${one}s`): string {
+  return `${count.toLocaleString('en-GB')} ${count === 1 ? one : many}`;
+}
+
+export const countedEntries = (count: number): string =>
+  counted(count, 'entry', 'entries');
+
+/** Joins the parts that are there with a middle dot. */
+export const dotted = (...parts: (string | null | undefined | false)[]) =>
+  parts.filter(Boolean).join(' · ');
