@@ -1,0 +1,73 @@
+import type { CloudAccount } from './cloud';
+import type { SyncChange } from './records';
+
+/** Sync uploads nothing until the user has answered. */
+export type SyncQuestion = 'accountChanged' | 'cloudEmptied';
+
+/** Why the last sync did not finish. `waiting` means that the cloud is still moving files. */
+export type SyncProblem =
+  | SyncQuestion
+  | 'offline'
+  | 'signedOut'
+  | 'cloudFull'
+  | 'deviceFull'
+  | 'updateNeeded'
+  | 'unavailable'
+  | 'waiting';
+
+export interface SyncProgress {
+  done: number;
+  total: number;
+}
+
+export interface SyncStatus {
+  activity: 'idle' | 'records' | 'photos';
+  problem: SyncProblem | null;
+  /** Bytes of records read from the cloud, until a pull has read them all. */
+  progress: SyncProgress | null;
+  retryAt: number | null;
+  account: CloudAccount | null;
+}
+
+/** What the cloud does not have yet. */
+export interface Unsynced {
+  changes: number;
+  photos: number;
+}
+
+export interface SyncCounts extends Unsynced {
+  /** Photos that show in the journal and have no file on this device. */
+  missingPhotos: number;
+  damagedFiles: number;
+}
+
+/** A batch file as this device remembers it. */
+export interface KnownBatch {
+  name: string;
+  /** `written` is one of this device's own that no listing has shown yet. */
+  state: 'reading' | 'read' | 'written' | 'damaged';
+  size: number;
+  seenAt: number;
+  recordCount: number;
+  /** The user's changes in it, until the cloud confirms the upload. */
+  pendingCount: number;
+  /** The records for which it is the greatest-named file with the winning version. */
+  homeCount: number;
+}
+
+export type SyncCursor = readonly KnownBatch[];
+
+/** Each gives the reason why the cloud is not yet up to date, or null when it is. */
+export interface SyncStore {
+  /** Merges what the cloud has gained since the cursor, and saves the next cursor with it. */
+  pull(since: SyncCursor): Promise<SyncProblem | null>;
+  /** Sends the current records of these outbox rows, then clears exactly those rows. */
+  push(changes: readonly SyncChange[]): Promise<SyncProblem | null>;
+}
+
+/** Notes that lost to an edit made elsewhere. */
+export interface ReplacedNotes {
+  entryId: string;
+  notes: string;
+  replacedAt: number;
+}
