@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GAP } from '@/theme';
+import { ActionButton, type ActionButtonProps } from '../forms/ActionButton';
+import { AppText } from '../ui/AppText';
+import type { GlyphName } from '../ui/Glyph';
+import { GlyphCircle } from '../ui/GlyphCircle';
+
+interface BlankStateProps {
+  icon: GlyphName;
+  title: string;
+  message: string;
+  action?: ActionButtonProps;
+  children?: ReactNode;
+}
+
+export function BlankState({
+  icon,
+  title,
+  message,
+  action,
+  children,
+}: BlankStateProps) {
+  return (
+    <View style={styles.state}>
+      <GlyphCircle name={icon} size={80} />
+      <View style={styles.words}>
+        <AppText kind="strong" centred>
+          {title}
+        </AppText>
+        <AppText kind="detail" ink="muted" centred>
+          {message}
+        </AppText>
+      </View>
+      {action && <ActionButton {...action} />}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  state: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: GAP.md,
+    padding: GAP.lg,
+  },
+  words: { gap: GAP.xs, maxWidth: 340 },
+});

@@ -1,0 +1,58 @@
+import { StyleSheet, View } from 'react-native';
+import { CORNER, GAP, type Tone, TONES, usePalette } from '@/theme';
+import { ActionButton } from '../forms/ActionButton';
+import { AppText } from '../ui/AppText';
+import { Glyph, type GlyphName } from '../ui/Glyph';
+
+interface NoticeProps {
+  text: string;
+  tone?: Tone;
+  icon?: GlyphName;
+  action?: { text: string; onPress(): void };
+}
+
+export const TONE_ICONS: Record<Tone, GlyphName> = {
+  accent: 'info',
+  success: 'check',
+  warning: 'alert-triangle',
+  danger: 'alert-circle',
+};
+
+export function Notice({ text, tone = 'accent', icon, action }: NoticeProps) {
+  const { ink, tint } = TONES[tone];
+  const backgroundColor = usePalette()[tint];
+  return (
+    <View
+      role={tone === 'danger' ? 'alert' : undefined}
+      style={[styles.notice, { backgroundColor }]}>
+      <View style={styles.message}>
+        <Glyph name={icon ?? TONE_ICONS[tone]} ink={ink} />
+        <AppText kind="detail" style={styles.text}>
+          {text}
+        </AppText>
+      </View>
+      {action && <ActionButton kind="text" {...action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    paddingLeft: 12,
+    paddingRight: GAP.sm,
+    borderRadius: CORNER.tile,
+  },
+  message: {
+    flexGrow: 1,
+    flexBasis: 190,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingVertical: 12,
+  },
+  text: { flex: 1 },
+});

@@ -1,0 +1,79 @@
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CORNER, GAP, LIFT, themedStyles } from '@/theme';
+import type { ToastMessage } from '@/types/feedback';
+import { ActionButton } from '../forms/ActionButton';
+import { AppText } from '../ui/AppText';
+import { GlyphCircle } from '../ui/GlyphCircle';
+import { TONE_ICONS } from './Notice';
+
+interface ToastCardProps extends ToastMessage {
+  onDone(): void;
+}
+
+/** Clear of the tab bar, a footer and the "+" button. */
+const CLEARANCE = 144;
+
+export function ToastCard({
+  text,
+  tone = 'success',
+  action,
+  onDone,
+}: ToastCardProps) {
+  const styles = useStyles();
+  const bottom = useSafeAreaInsets().bottom + CLEARANCE;
+  return (
+    <View style={[styles.lane, { bottom }]}>
+      <View role={tone === 'danger' ? 'alert' : 'status'} style={styles.card}>
+        <View style={styles.message}>
+          <GlyphCircle name={TONE_ICONS[tone]} tone={tone} size={32} />
+          <AppText kind="label" style={styles.text}>
+            {text}
+          </AppText>
+        </View>
+        {action && (
+          <ActionButton
+            kind="text"
+            text={action.text}
+            onPress={() => {
+              onDone();
+              action.onPress();
+            }}
+          />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(palette => ({
+  lane: {
+    position: 'absolute',
+    left: GAP.md,
+    right: GAP.md,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  card: {
+    width: '100%',
+    maxWidth: 480,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: 12,
+    borderWidth: 1,
+    borderColor: palette.track,
+    borderRadius: CORNER.tile,
+    backgroundColor: palette.card,
+    boxShadow: LIFT.floating,
+    pointerEvents: 'box-none',
+  },
+  message: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingVertical: 12,
+    pointerEvents: 'none',
+  },
+  text: { flex: 1 },
+}));

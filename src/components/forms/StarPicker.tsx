@@ -1,0 +1,77 @@
+import { View } from 'react-native';
+import { RATINGS } from '@/rules/rating';
+import { CORNER, GAP, themedStyles, TOUCH_SIZE } from '@/theme';
+import type { Rating } from '@/types/records';
+import { starsLabel } from '@/utils/format';
+import { AppText } from '../ui/AppText';
+import { StarShapes } from '../ui/Stars';
+import { Tappable } from '../ui/Tappable';
+import { useFieldBox } from './FieldFrame';
+
+interface StarPickerProps {
+  value: Rating | null;
+  invalid?: boolean;
+  onChange(rating: Rating): void;
+}
+
+const VERDICTS: Record<Rating, string> = {
+  1: 'Poor',
+  2: 'So-so',
+  3: 'Fine',
+  4: 'Great',
+  5: 'Superb',
+};
+
+export function StarPicker({ value, invalid, onChange }: StarPickerProps) {
+  const styles = useStyles();
+  const field = useFieldBox();
+  return (
+    <View style={[styles.row, invalid && field.invalid]}>
+      <View
+        role="radiogroup"
+        aria-label="Rating"
+        aria-invalid={!!invalid}
+        style={styles.stars}>
+        {RATINGS.map(rating => (
+          <Tappable
+            key={rating}
+            role="radio"
+            aria-label={starsLabel(rating)}
+            aria-checked={rating === value}
+            onPress={() => onChange(rating)}
+            style={styles.star}>
+            <StarShapes
+              filled={Number(rating <= (value ?? 0))}
+              total={1}
+              size={36}
+            />
+          </Tappable>
+        ))}
+      </View>
+      {value && (
+        <AppText kind="label" ink="muted">
+          {VERDICTS[value]}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(() => ({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: GAP.sm,
+    borderWidth: 1,
+    borderColor: 'transparent',
+    borderRadius: CORNER.control,
+  },
+  stars: { flexDirection: 'row' },
+  star: {
+    width: TOUCH_SIZE,
+    height: TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+}));

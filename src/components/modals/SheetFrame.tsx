@@ -1,0 +1,177 @@
+import GorhomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
+import {
+  BackHandler,
+  Keyboard,
+  KeyboardAvoidingView,
+  Platform,
+  Pressable,
+  StyleSheet,
+  View,
+} from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+} from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CORNER, GAP, READING_WIDTH, themedStyles, TOUCH_SIZE } from '@/theme';
+import { AppText } from '../ui/AppText';
+import { IconButton } from '../ui/IconButton';
+
+export interface SheetContent {
+  title: string;
+  /** Left out while the sheet must stay, as during work that cannot stop. */
+  onClose?(): void;
+  children: ReactNode;
+}
+
+interface SheetFrameProps extends SheetContent {
+  closing: boolean;
+  onGone(): void;
+}
+
+const SLIDE = { duration: 220 };
+
+export function SheetFrame({
+  title,
+  onClose,
+  closing,
+  onGone,
+  children,
+}: SheetFrameProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const sheet = useRef<GorhomSheet>(null);
+  const dialog = useRef<View>(null);
+  const position = useSharedValue(-1);
+  const fade = useAnimatedStyle(() => ({ opacity: position.get() + 1 }));
+
+  const gone = useEffectEvent(onGone);
+  const back = useEffectEvent(() => {
+    onClose?.();
+    return true;
+  });
+
+  useEffect(() => {
+    if (closing) {
+      const frame = sheet.current;
+      frame?.close();
+      const timer = setTimeout(() => gone(), SLIDE.duration);
+      return () => {
+        clearTimeout(timer);
+        frame?.expand();
+      };
+    }
+    Keyboard.dismiss();
+    dialog.current?.focus();
+    if (Platform.OS === 'android') {
+      return BackHandler.addEventListener('hardwareBackPress', () => back())
+        .remove;
+    }
+  }, [closing]);
+
+  return (
+    <View
+      ref={dialog}
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      tabIndex={-1}
+      onAccessibilityEscape={onClose}
+      style={styles.dialog}>
+      <Animated.View style={[styles.scrim, fade]}>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={onClose}
+          style={styles.dialog}
+        />
+      </Animated.View>
+      <KeyboardAvoidingView behavior="padding" style={styles.column}>
+        <View style={[styles.column, { marginTop: insets.top + GAP.lg }]}>
+          <GorhomSheet
+            ref={sheet}
+            animatedIndex={position}
+            animationConfigs={SLIDE}
+            enablePanDownToClose={!!onClose}
+            enableContentPanningGesture={false}
+            onClose={closing ? undefined : onClose}
+            accessible={false}
+            accessibilityRole={null}
+            accessibilityLabel={null}
+            backgroundComponent={null}
+            handleComponent={Grip}>
+            <BottomSheetScrollView
+              keyboardShouldPersistTaps="handled"
+              style={styles.surface}>
+              <View
+                style={[
+                  styles.content,
+                  { paddingBottom: insets.bottom + GAP.md },
+                ]}>
+                <View style={styles.heading}>
+                  <AppText
+                    role="heading"
+                    aria-level={2}
+                    kind="heading"
+                    numberOfLines={3}
+                    style={styles.title}>
+                    {title}
+                  </AppText>
+                  {onClose && (
+                    <IconButton icon="x" label="Close" onPress={onClose} />
+                  )}
+                </View>
+                {children}
+              </View>
+            </BottomSheetScrollView>
+          </GorhomSheet>
+        </View>
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+function Grip() {
+  const styles = useStyles();
+  return (
+    <View style={[styles.surface, styles.top]}>
+      <View style={styles.grip} />
+    </View>
+  );
+}
+
+const useStyles = themedStyles(palette => ({
+  dialog: { flex: 1, outlineWidth: 0, outlineStyle: 'solid' },
+  scrim: { ...StyleSheet.absoluteFill, backgroundColor: palette.scrim },
+  column: {
+    flex: 1,
+    width: '100%',
+    maxWidth: READING_WIDTH,
+    alignSelf: 'center',
+    pointerEvents: 'box-none',
+  },
+  surface: { backgroundColor: palette.card },
+  top: {
+    alignItems: 'center',
+    paddingVertical: 10,
+    marginBottom: -1,
+    borderTopLeftRadius: CORNER.card,
+    borderTopRightRadius: CORNER.card,
+  },
+  grip: {
+    width: 40,
+    height: 4,
+    borderRadius: 2,
+    backgroundColor: palette.track,
+  },
+  content: { gap: GAP.md, paddingHorizontal: GAP.md },
+  heading: {
+    minHeight: TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginRight: -10,
+    marginBottom: -GAP.sm,
+  },
+  title: { flex: 1 },
+}));

@@ -1,0 +1,71 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { View } from 'react-native';
+import { READING_WIDTH, themedStyles } from '@/theme';
+import type { TabRoutes } from '@/types/routes';
+import { AppText } from '../ui/AppText';
+import { Glyph, type GlyphName } from '../ui/Glyph';
+import { Tappable } from '../ui/Tappable';
+
+const ICONS: Record<keyof TabRoutes, GlyphName> = {
+  Map: 'map',
+  Journal: 'book-open',
+  Tags: 'tag',
+  Settings: 'settings',
+};
+
+export function BottomTabs({ state, navigation, insets }: BottomTabBarProps) {
+  const styles = useStyles();
+  return (
+    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      {state.routes.map(({ key, name }, index) => {
+        const active = index === state.index;
+        return (
+          <Tappable
+            key={key}
+            role="tab"
+            aria-selected={active}
+            style={styles.tab}
+            onPress={() => {
+              navigation.emit({
+                type: 'tabPress',
+                target: key,
+                canPreventDefault: true,
+              });
+              navigation.navigate(name);
+            }}>
+            <Glyph
+              name={ICONS[name as keyof TabRoutes]}
+              size={24}
+              ink={active ? 'coral' : 'muted'}
+            />
+            <AppText
+              kind="small"
+              ink={active ? 'accent' : 'muted'}
+              numberOfLines={1}>
+              {name}
+            </AppText>
+          </Tappable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(palette => ({
+  bar: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    borderTopWidth: 1,
+    borderTopColor: palette.line,
+    backgroundColor: palette.page,
+  },
+  tab: {
+    flexGrow: 1,
+    minWidth: 56,
+    maxWidth: READING_WIDTH / 4,
+    alignItems: 'center',
+    gap: 2,
+    paddingTop: 8,
+    paddingBottom: 6,
+  },
+}));

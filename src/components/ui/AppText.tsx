@@ -1,0 +1,26 @@
+import { StyleSheet, Text, type TextProps } from 'react-native';
+import { type Ink, TYPE, usePalette } from '@/theme';
+
+interface AppTextProps extends TextProps {
+  kind?: keyof typeof TYPE;
+  ink?: Ink;
+  centred?: boolean;
+}
+
+export function AppText({
+  kind = 'body',
+  ink = 'text',
+  centred,
+  style,
+  ...rest
+}: AppTextProps) {
+  const color = usePalette()[ink];
+  return (
+    <Text
+      {...rest}
+      style={[styles[kind], { color }, centred && styles.centred, style]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ ...TYPE, centred: { textAlign: 'center' } });

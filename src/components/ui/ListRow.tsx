@@ -1,0 +1,99 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GAP, type Tone } from '@/theme';
+import { AppText } from './AppText';
+import { Glyph, type GlyphName } from './Glyph';
+import { GlyphCircle } from './GlyphCircle';
+import { Tappable } from './Tappable';
+
+export interface ListRowProps {
+  title: string;
+  subtitle?: string | null;
+  icon?: GlyphName;
+  tone?: Tone;
+  /** Stands where the icon would. */
+  leading?: ReactNode;
+  /** Something to read at the end of the row, in place of the chevron. */
+  detail?: ReactNode;
+  /** A control of its own at the end of the row, in place of the chevron. */
+  control?: ReactNode;
+  /** Makes the row a radio button or checkbox. */
+  choice?: { role: 'radio' | 'checkbox'; checked: boolean };
+  onPress?(): void;
+}
+
+const CHOICE_GLYPHS = {
+  radio: { on: 'check-circle', off: 'circle' },
+  checkbox: { on: 'check-square', off: 'square' },
+} as const;
+
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  tone,
+  leading,
+  detail,
+  control,
+  choice,
+  onPress,
+}: ListRowProps) {
+  const content = (
+    <>
+      {icon ? <GlyphCircle name={icon} tone={tone} /> : leading}
+      <View style={styles.words}>
+        <AppText
+          kind="item"
+          ink={tone === 'danger' ? 'danger' : 'text'}
+          numberOfLines={3}>
+          {title}
+        </AppText>
+        {subtitle ? (
+          <AppText kind="small" ink="muted">
+            {subtitle}
+          </AppText>
+        ) : null}
+      </View>
+      {detail}
+      {choice && (
+        <Glyph
+          name={CHOICE_GLYPHS[choice.role][choice.checked ? 'on' : 'off']}
+          ink={choice.checked ? 'accent' : 'fieldLine'}
+          size={22}
+        />
+      )}
+      {onPress && detail === undefined && !control && !choice && (
+        <Glyph name="chevron-right" ink="fieldLine" />
+      )}
+    </>
+  );
+  return (
+    <View style={styles.row}>
+      {onPress ? (
+        <Tappable
+          role={choice?.role ?? 'button'}
+          aria-checked={choice?.checked}
+          onPress={onPress}
+          style={styles.main}>
+          {content}
+        </Tappable>
+      ) : (
+        <View style={styles.main}>{content}</View>
+      )}
+      {control}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: GAP.sm },
+  main: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    minHeight: 56,
+    paddingVertical: GAP.sm,
+  },
+  words: { flex: 1, gap: 2 },
+});

@@ -1,0 +1,33 @@
+import {
+  Pressable,
+  type PressableProps,
+  type StyleProp,
+  StyleSheet,
+  type ViewStyle,
+} from 'react-native';
+
+interface TappableProps extends Omit<PressableProps, 'style' | 'onPress'> {
+  style?: StyleProp<ViewStyle>;
+  onPress(): void;
+}
+
+/** The base of every control: a button by default, dimmed while pressed or disabled. */
+export function Tappable({ style, onPress, ...rest }: TappableProps) {
+  return (
+    <Pressable
+      role="button"
+      {...rest}
+      onPress={() => onPress()}
+      style={({ pressed }) => [
+        style,
+        pressed && styles.pressed,
+        rest.disabled && styles.disabled,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.65 },
+  disabled: { opacity: 0.45 },
+});

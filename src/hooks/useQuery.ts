@@ -1,0 +1,88 @@
+import { NavigationContext } from '@react-navigation/native';
+import {
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useReducer,
+  useState,
+} from 'react';
+import type { Sql } from '@/db/sql';
+import type { Core } from '@/services/core';
+import { journalRevisionAtom } from '@/store/atoms/journal';
+import { useCore } from './useCore';
+
+export interface Query<T> {
+  /** Undefined until the first answer. It stays while a newer one is on its way. */
+  data: T | undefined;
+  /** Whether `data` still answers earlier arguments. */
+  outdated: boolean;
+  failed: boolean;
+  retry(): void;
+}
+
+/**
+ * Runs `load(core, ...args)`, and again when the arguments, compared as JSON, or the
+ * journal change. A screen that is out of sight catches up when it comes back.
+ */
+export function useCoreQuery<T, Args extends unknown[]>(
+  load: (core: Core, ...args: Args) => Promise<T>,
+  ...args: Args
+): Query<T> {
+  const core = useCore();
+  const screen = useContext(NavigationContext);
+  const key = JSON.stringify(args);
+  const [attempts, retry] = useReducer((count: number) => count + 1, 0);
+  const [answer, setAnswer] = useState<{
+    key?: string;
+    data?: T;
+    failed?: true;
+  }>({});
+  const start = useEffectEvent(() => load(core, ...args));
+
+  useEffect(() => {
+    let latest: Promise<T> | null = null;
+    let revision: number | null = null;
+    function refresh() {
+      const current = core.store.get(journalRevisionAtom);
+      if (
+        current === revision ||
+        (revision !== null && screen?.isFocused() === false)
+      ) {
+        return;
+      }
+      revision = current;
+      const work = (latest = start());
+      work.then(
+        data => work === latest && setAnswer({ key, data }),
+        () => work === latest && setAnswer({ key, failed: true }),
+      );
+    }
+    refresh();
+    const stops = [
+      core.store.sub(journalRevisionAtom, refresh),
+      screen?.addListener('focus', refresh),
+    ];
+    return () => {
+      latest = null;
+      stops.forEach(stop => stop?.());
+    };
+  }, [core, screen, key, attempts]);
+
+  return {
+    data: answer.data,
+    outdated: answer.key !== key,
+    failed: !!answer.failed,
+    retry,
+  };
+}
+
+/** `useCoreQuery` for a function from `db/`. */
+export function useJournalQuery<T, Args extends unknown[]>(
+  load: (db: Sql, ...args: Args) => Promise<T>,
+  ...args: Args
+): Query<T> {
+  return useCoreQuery(
+    (core, ...rest: Args) => load(core.journal, ...rest),
+    ...args,
+  );
+}

@@ -1,0 +1,4 @@
+export * from './palettes';
+export * from './scales';
+export * from './themedStyles';
+export * from './type';
