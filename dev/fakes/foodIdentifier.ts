@@ -1,6 +1,19 @@
-import type { FoodIdentifier } from '@/types/food';
+import type { FoodGuess, FoodIdentifier } from '@/types/food';
 
 export type FakeFoodMode = 'fixed' | 'unsure' | 'failing';
+
+const ANSWERS: Record<'fixed' | 'unsure', FoodGuess> = {
+  fixed: { dish: 'Burger', confidence: 0.9, kcal: 540 },
+  unsure: {
+    dish: 'Burger',
+    confidence: 0.3,
+    kcal: 540,
+    runnersUp: [
+      { dish: 'Pulled pork sandwich', confidence: 0.2, kcal: 560 },
+      { dish: 'Bagel', confidence: 0.1, kcal: null },
+    ],
+  },
+};
 
 export const createFakeFoodIdentifier = (
   mode: FakeFoodMode,
@@ -9,10 +22,6 @@ export const createFakeFoodIdentifier = (
     if (mode === 'failing') {
       throw new Error('The model failed');
     }
-    return {
-      dish: 'Burger',
-      confidence: mode === 'fixed' ? 0.9 : 0.3,
-      kcal: 540,
-    };
+    return ANSWERS[mode];
   },
 });
