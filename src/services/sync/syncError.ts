@@ -16,3 +16,9 @@ export function problemOf(error: unknown): SyncProblem {
   }
   return isDiskFull(error) ? 'deviceFull' : 'unavailable';
 }
+
+/** The first problem that is more than waiting, if there is one. */
+export const worstOf = (...problems: (SyncProblem | null)[]) =>
+  problems.find(problem => problem && problem !== 'waiting') ??
+  problems.find(Boolean) ??
+  null;

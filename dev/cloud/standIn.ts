@@ -1,0 +1,10 @@
+/** What the Drive stand-in and its clients agree on, beyond Drive's own API. */
+export const STAND_IN_PATH = '/drive-stand-in';
+export const WIPE_PATH = '/wipe';
+export const CONDITION_HEADER = 'X-Stand-In-Condition';
+
+export type CloudCondition = 'normal' | 'slow' | 'full' | 'signedOut';
+
+/** A token is the account's name, so no sign-in is needed. */
+export const tokenFor = (account: string): string =>
+  encodeURIComponent(account);

@@ -1,0 +1,40 @@
+import type { AnyRecord } from '@/types/records';
+import { LIST, listOf, type Sql } from './sql';
+import { BARE_MARKER } from './sync/outgoing';
+
+/** Cuts what was deleted by `cutoff` down to bare markers. Gives the photos whose files can go. */
+export async function eraseDeleted(db: Sql, cutoff: number) {
+  const erased = await db.column<string>(
+    `UPDATE records SET body = ${BARE_MARKER},
+       deletedAt = NULL, ownerId = NULL, targetId = NULL, folded = NULL
+     WHERE deletedAt <= ? RETURNING id`,
+    [cutoff],
+  );
+  const ids = listOf(erased);
+  await db.run(
+    `DELETE FROM replaced_notes WHERE replacedAt <= ? OR entryId IN ${LIST}`,
+    [cutoff, ids],
+  );
+  return db.column<string>(
+    `DELETE FROM photo_files WHERE id IN ${LIST} OR id IN (
+       SELECT id FROM records WHERE type = 'photo' AND ownerId IN ${LIST} AND ownerId IS NOT NULL)
+     RETURNING id`,
+    [ids, ids],
+  );
+}
+
+/**
+ * Places that nothing has led to since `cutoff`. Both ends of a merge stay, since
+ * the merged-away place would show again without the other.
+ */
+export const unusedPlaces = (db: Sql, cutoff: number, spareQueued: boolean) =>
+  db.all<Pick<AnyRecord, 'id' | 'updatedAt'>>(
+    `SELECT place.id, updatedAt FROM places
+     CROSS JOIN records place ON place.id = places.id AND place.type = 'place'
+     WHERE emptySince <= ? AND NOT isFavorite AND NOT wantToTry AND place.targetId IS NULL
+       AND NOT EXISTS (SELECT 1 FROM records WHERE ownerId = place.id AND type = 'entry')
+       AND NOT EXISTS (
+         SELECT 1 FROM records WHERE targetId = place.id AND type = 'place' AND NOT deleted)
+       AND NOT (? AND EXISTS (SELECT 1 FROM outbox WHERE entityId = place.id))`,
+    [cutoff, Number(spareQueued)],
+  );

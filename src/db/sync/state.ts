@@ -1,0 +1,35 @@
+import type { Backoff } from '@/rules/sync/retry';
+import { queueAgain } from '../outbox';
+import { clause, type Sql } from '../sql';
+import type { Writer } from '../writer';
+
+interface SyncState extends Backoff {
+  /** The account that this journal syncs with, once it has reached one. */
+  account: string | null;
+  /** Listings in a row that showed nothing, although there had been files. */
+  emptyListings: number;
+  photosCheckedAt: number | null;
+}
+
+export const readSyncState = async (db: Sql) =>
+  (await db.get('SELECT * FROM sync_state')) as SyncState;
+
+export function updateSyncState(db: Sql, changes: Partial<SyncState>) {
+  const columns = Object.keys(changes).map(column => `${column} = ?`);
+  return db.run(
+    `UPDATE sync_state SET ${columns.join()}`,
+    Object.values(changes),
+  );
+}
+
+/** Leaves the journal as if it had never synced, with everything still to send. */
+export async function forgetSyncState(writer: Writer): Promise<void> {
+  await writer.run('DELETE FROM sync_homes');
+  await writer.run('DELETE FROM sync_batches');
+  await writer.run('DELETE FROM sync_state');
+  await writer.run('INSERT INTO sync_state DEFAULT VALUES');
+  await writer.run(
+    "UPDATE photo_files SET cloudAssetId = NULL, syncState = 'local'",
+  );
+  await queueAgain(writer, clause('TRUE'), { now: writer.now, lost: true });
+}

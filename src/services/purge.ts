@@ -1,0 +1,37 @@
+import { KEEP_DELETED_DAYS } from '@/constants/limits';
+import { DAY } from '@/constants/time';
+import { eraseDeleted, unusedPlaces } from '@/db/purge';
+import { readSyncState } from '@/db/sync/state';
+import { preferencesAtom } from '@/store/atoms/preferences';
+import type { Core } from './core';
+import { removePhotoFiles } from './photos/photoFiles';
+
+/**
+ * Erases what this device has known to be deleted for 30 days, with its photo files, and
+ * places unused for as long. The markers and their outbox rows stay, so a delete still travels.
+ */
+export async function purgeExpired({ device, journal, store }: Core) {
+  const photoIds = await journal.write(async writer => {
+    const cutoff = writer.now - KEEP_DELETED_DAYS * DAY;
+    const freed = await eraseDeleted(writer, cutoff);
+
+    // An unsent edit of a place may matter to a device that still has an entry there.
+    const syncing =
+      store.get(preferencesAtom).syncEnabled &&
+      (await readSyncState(writer)).account !== null;
+    const unused = await unusedPlaces(writer, cutoff, syncing);
+    // The lowest stamp that wins, so that a heart set elsewhere meanwhile beats it.
+    const markers = unused.map(({ id, updatedAt }) => ({
+      type: 'place',
+      id,
+      updatedAt: updatedAt + 1,
+      deleted: true,
+    }));
+    await writer.store(markers);
+    await writer.queue(null, markers);
+    return freed;
+  });
+  for (const id of photoIds) {
+    await removePhotoFiles(device, id);
+  }
+}

@@ -1,0 +1,66 @@
+import { networkAtom } from '@/store/atoms/network';
+import { preferencesAtom } from '@/store/atoms/preferences';
+import { wantedPhotosAtom } from '@/store/atoms/sync';
+import type { SyncProblem, SyncProgress } from '@/types/sync';
+import type { Core } from '../../core';
+import { isSyncOn } from '../runner';
+import { problemOf } from '../syncError';
+
+const AT_ONCE = 4;
+
+/** The work that moves each photo, by its id, in order of priority. */
+export type Transfers = Map<string, () => Promise<SyncProblem | null>>;
+
+export interface TransferOptions {
+  onProgress?(progress: SyncProgress): void;
+  cancelled?(): boolean;
+}
+
+export function mayMovePhotos(core: Core): boolean {
+  const { online, wifi } = core.store.get(networkAtom);
+  const { photosOnWifiOnly } = core.store.get(preferencesAtom);
+  return isSyncOn(core) && online && (wifi || !photosOnWifiOnly);
+}
+
+function takeNext({ store }: Core, transfers: Transfers) {
+  const taken = [];
+  for (const ids of [store.get(wantedPhotosAtom), transfers.keys()]) {
+    for (const id of ids) {
+      const transfer = transfers.get(id);
+      if (transfer && taken.length === AT_ONCE) {
+        return taken;
+      }
+      if (transfer) {
+        transfers.delete(id);
+        taken.push(transfer);
+      }
+    }
+  }
+  return taken;
+}
+
+/** Runs a few at a time, those on screen first. It gives up when a whole round fails. */
+export async function runTransfers(
+  core: Core,
+  transfers: Transfers,
+  { onProgress, cancelled }: TransferOptions,
+): Promise<SyncProblem | null> {
+  const total = transfers.size;
+  let problem: SyncProblem | null = null;
+  while (transfers.size && mayMovePhotos(core) && !cancelled?.()) {
+    const results = await Promise.allSettled(
+      takeNext(core, transfers).map(transfer => transfer()),
+    );
+    for (const result of results) {
+      problem =
+        result.status === 'rejected'
+          ? problemOf(result.reason)
+          : (problem ?? result.value);
+    }
+    if (results.every(result => result.status === 'rejected')) {
+      break;
+    }
+    onProgress?.({ done: total - transfers.size, total });
+  }
+  return problem;
+}

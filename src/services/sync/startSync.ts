@@ -1,0 +1,52 @@
+import { SECOND } from '@/constants/time';
+import { networkAtom } from '@/store/atoms/network';
+import { syncStatusAtom } from '@/store/atoms/sync';
+import type { Unsubscribe } from '@/types/platform';
+import type { Core } from '../core';
+import { syncNow } from './engine';
+import { runnerOf } from './runner';
+
+const AFTER_A_CHANGE = 2 * SECOND;
+
+/** Syncs now, soon after each change, on return, on reconnection and when a retry is due. */
+export function startSync(core: Core): Unsubscribe {
+  const { device, journal, store } = core;
+  const sync = () => syncNow(core);
+  let soon: ReturnType<typeof setTimeout> | undefined;
+  let retry: ReturnType<typeof setTimeout> | undefined;
+  let network = store.get(networkAtom);
+
+  function syncSoon() {
+    clearTimeout(soon);
+    soon = setTimeout(sync, AFTER_A_CHANGE);
+  }
+
+  const subscriptions = [
+    journal.subscribe(change => change.queued && syncSoon()),
+    device.cloud.subscribe?.(syncSoon),
+    device.onForeground(sync),
+    store.sub(networkAtom, () => {
+      const { online, wifi } = network;
+      network = store.get(networkAtom);
+      if (online !== network.online || wifi !== network.wifi) {
+        sync();
+      }
+    }),
+    store.sub(syncStatusAtom, () => {
+      const { activity, retryAt } = store.get(syncStatusAtom);
+      clearTimeout(retry);
+      if (activity === 'idle' && retryAt !== null) {
+        retry = setTimeout(sync, retryAt - device.clock.now());
+      }
+    }),
+  ];
+
+  runnerOf(core).stopped = false;
+  sync();
+  return () => {
+    runnerOf(core).stopped = true;
+    subscriptions.forEach(unsubscribe => unsubscribe?.());
+    clearTimeout(soon);
+    clearTimeout(retry);
+  };
+}
