@@ -1,6 +1,48 @@
+import englishNames from 'countries-list/minimal/countries.en.min.json';
+import nativeNames from 'countries-list/minimal/countries.native.min.json';
 import type { PlaceFields } from '@/types/records';
+import spellings from '../../assets/venues/citySpellings.json';
+
+type Lookup<Value> = Partial<Record<string, Value>>;
+
+const OTHER_COUNTRY_NAMES: Lookup<string[]> = {
+  AE: ['UAE'],
+  CZ: ['Czech Republic'],
+  GB: ['UK', 'Britain'],
+  KR: ['Korea'],
+  NL: ['Holland'],
+  TR: ['Turkey'],
+  US: ['USA'],
+};
+
+// Keys come from records, so one may be "constructor".
+const lookUp = <Value>(table: Lookup<Value> = {}, key: string | null) =>
+  key && Object.hasOwn(table, key) ? table[key] : undefined;
+
+/** "Portugal" for `PT`. */
+export const countryName = (code: string | null): string | null =>
+  lookUp(englishNames, code) ?? null;
+
+export const countrySpellings = (code: string | null): string[] =>
+  [
+    lookUp(englishNames, code) ?? [],
+    lookUp(nativeNames, code) ?? [],
+    lookUp(OTHER_COUNTRY_NAMES, code) ?? [],
+  ].flat();
+
+/** The gazetteer's name for a city, then its local and other spellings. */
+export function citySpellings(name: string, code: string | null): string[] {
+  const cities = lookUp<Lookup<string[]>>(spellings, code);
+  return [name, ...(lookUp(cities, name) ?? [])];
+}
 
 /** The names of a place's city and country that search finds it by. */
 export const areaNames = ({
   city,
-}: Pick<PlaceFields, 'city' | 'countryCode'>): string[] => (city ? [city] : []);
+  countryCode,
+}: Pick<PlaceFields, 'city' | 'countryCode'>): string[] => [
+  ...new Set([
+    ...(city ? citySpellings(city, countryCode) : []),
+    ...countrySpellings(countryCode),
+  ]),
+];

@@ -1,4 +1,5 @@
 import type { Point } from './geo';
+import type { Place, PlaceChoice } from './journal';
 
 export interface Venue extends Point {
   externalId: string;
@@ -16,10 +17,37 @@ export interface PlaceSearch {
 export interface City extends Point {
   name: string;
   countryCode: string;
+  /** A US state's code, which tells that country's many namesakes apart. */
+  state: string | null;
+  population: number;
 }
 
 export interface Gazetteer {
   cityAt(point: Point): Promise<City | null>;
-  /** Cities that go by this name, likeliest first. */
+  /** Cities that go by this name, likeliest first. "Paris, France" narrows them. */
   citiesNamed(name: string): Promise<City[]>;
+}
+
+/** What to suggest places for. A blank query asks for what is nearby. */
+export interface PlaceQuery {
+  near: Point | null;
+  query: string;
+}
+
+export interface PlaceSuggestion extends PlaceChoice {
+  /** From the position asked about; null when there was none. */
+  metres: number | null;
+  /** Null for a venue so close that its city goes without saying. */
+  city: string | null;
+  /** Null for a venue that is not in the journal. */
+  saved: Pick<Place, 'meanRating' | 'wantToTry' | 'closed'> | null;
+}
+
+export interface PlaceRequest {
+  title: string;
+  near: Point | null;
+  current?: PlaceChoice | null;
+  query?: string;
+  /** Asks for a position alone: the answer keeps the name of `current`. */
+  pinOnly?: boolean;
 }

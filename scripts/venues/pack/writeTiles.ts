@@ -1,0 +1,84 @@
+import { mkdirSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import {
+  INDEX_COLUMNS,
+  INDEX_FILE,
+  STEPS_PER_DEGREE,
+  tileFile,
+} from '@/rules/venues/layout';
+import { encodeTable, linesColumn, seriesColumn } from './encodeTable';
+
+/** A named point, with its position in steps. */
+export interface TileRow {
+  lat: number;
+  lng: number;
+  name: string;
+}
+
+export const toSteps = (degrees: number): number =>
+  Math.round(degrees * STEPS_PER_DEGREE) | 0;
+
+function boundsOf(rows: readonly TileRow[]) {
+  let [south, west, north, east] = [Infinity, Infinity, -Infinity, -Infinity];
+  for (const { lat, lng } of rows) {
+    south = Math.min(south, lat);
+    west = Math.min(west, lng);
+    north = Math.max(north, lat);
+    east = Math.max(east, lng);
+  }
+  return { south, west, north, east };
+}
+
+/** Cuts across the longer side again and again, into as few even groups as `cap` allows. */
+function splitByCount<Row extends TileRow>(rows: Row[], cap: number): Row[][] {
+  const groups = Math.ceil(rows.length / cap);
+  if (groups <= 1) {
+    return [rows];
+  }
+  const { south, west, north, east } = boundsOf(rows);
+  rows.sort(
+    north - south > east - west
+      ? (a, b) => a.lat - b.lat
+      : (a, b) => a.lng - b.lng,
+  );
+  const cut = Math.round((rows.length * Math.floor(groups / 2)) / groups);
+  return splitByCount(rows.slice(0, cut), cap).concat(
+    splitByCount(rows.slice(cut), cap),
+  );
+}
+
+export const tileColumns = (rows: readonly TileRow[]) => ({
+  lat: seriesColumn(rows.map(row => row.lat)),
+  lng: seriesColumn(rows.map(row => row.lng)),
+  name: linesColumn(rows.map(row => row.name)),
+});
+
+/** Writes the folder that `openTileSet` reads. */
+export function writeTiles<Row extends TileRow>(
+  folder: string,
+  rows: Row[],
+  rowsPerTile: number,
+  encode: (rows: Row[]) => Uint8Array,
+  onTile?: (written: number, total: number) => void,
+): void {
+  mkdirSync(folder, { recursive: true });
+  const tiles = splitByCount(rows, rowsPerTile);
+  tiles.forEach((tile, at) => {
+    // Neighbours share streets and most of a position, so they deflate best side by side.
+    const neighbourly = splitByCount(tile, 2).flat();
+    writeFileSync(join(folder, tileFile(at)), encode(neighbourly));
+    onTile?.(at + 1, tiles.length);
+  });
+  const bounds = tiles.map(boundsOf);
+  const edge = (side: keyof typeof INDEX_COLUMNS) =>
+    seriesColumn(bounds.map(tile => tile[side]));
+  writeFileSync(
+    join(folder, INDEX_FILE),
+    encodeTable(INDEX_COLUMNS, tiles.length, {
+      south: edge('south'),
+      west: edge('west'),
+      north: edge('north'),
+      east: edge('east'),
+    }),
+  );
+}

@@ -1,0 +1,41 @@
+import { join } from 'node:path';
+import { PACK_FOLDERS } from '@/constants/venues';
+import { VENUE_COLUMNS } from '@/rules/venues/layout';
+import { isStarter, type VenueRow } from '../sources/venueRow';
+import { encodeTable, linesColumn, numberColumn } from './encodeTable';
+import { replacePack } from './packFolder';
+import { tileColumns, writeTiles } from './writeTiles';
+
+const VENUES_PER_TILE = 1600;
+
+interface VenueOptions {
+  venuesPerTile?: number;
+  fingerprint?: string;
+  onTile?(written: number, total: number): void;
+}
+
+const encodeVenues = (rows: VenueRow[]) =>
+  encodeTable(VENUE_COLUMNS, rows.length, {
+    ...tileColumns(rows),
+    id: numberColumn(rows.map(row => row.id)),
+    category: numberColumn(rows.map(row => row.category)),
+    address: linesColumn(rows.map(row => row.address)),
+  });
+
+/** Replaces the venue pack under `out`. */
+export function writeVenues(
+  out: string,
+  venues: VenueRow[],
+  { venuesPerTile = VENUES_PER_TILE, fingerprint, onTile }: VenueOptions = {},
+): void {
+  replacePack(
+    join(out, PACK_FOLDERS.venues),
+    {
+      source: venues.every(isStarter) ? 'starter' : 'openstreetmap',
+      credit: '© OpenStreetMap contributors, ODbL 1.0',
+      rows: venues.length,
+      fingerprint,
+    },
+    draft => writeTiles(draft, venues, venuesPerTile, encodeVenues, onTile),
+  );
+}

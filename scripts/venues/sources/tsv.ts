@@ -1,0 +1,54 @@
+import { createReadStream, statSync } from 'node:fs';
+import { PassThrough } from 'node:stream';
+import { pipeline } from 'node:stream/promises';
+import { createGunzip } from 'node:zlib';
+import type { SourceListener, SourceVenue } from './venueRow';
+
+const REQUIRED = ['id', 'lat', 'lng', 'category', 'name'];
+
+function rowReader(header: string): (line: string) => SourceVenue {
+  const columns = header.split('\t').map(name => name.trim().toLowerCase());
+  const missing = REQUIRED.filter(name => !columns.includes(name));
+  if (missing.length) {
+    throw new Error(`its first line names no column ${missing.join(', ')}`);
+  }
+  return line => {
+    const cells = line.split('\t');
+    const cell = (name: string) => cells[columns.indexOf(name)]?.trim() ?? '';
+    return {
+      id: cell('id'),
+      lat: Number(cell('lat') || NaN),
+      lng: Number(cell('lng') || NaN),
+      category: cell('category'),
+      name: cell('name'),
+      address: cell('address'),
+    };
+  };
+}
+
+/** Streams a `.tsv` or `.tsv.gz` file that has a header and no quoting. */
+export async function readTsv(path: string, listener: SourceListener) {
+  const { size } = statSync(path);
+  const file = createReadStream(path);
+  const text = /\.gz$/i.test(path) ? createGunzip() : new PassThrough();
+  let readRow: ReturnType<typeof rowReader> | undefined;
+
+  function take(line: string) {
+    if (!readRow) {
+      readRow = rowReader(line);
+    } else if (line.trim()) {
+      listener.onVenue(readRow(line));
+    }
+  }
+
+  await pipeline(file, text.setEncoding('utf8'), async chunks => {
+    let unfinished = '';
+    for await (const chunk of chunks) {
+      const lines = (unfinished + chunk).split('\n');
+      unfinished = lines.pop() ?? '';
+      lines.forEach(take);
+      listener.onProgress(file.bytesRead / size);
+    }
+    take(unfinished);
+  });
+}

@@ -1,0 +1,20 @@
+import { foldText } from '@/utils/fold';
+
+const BREAKS = /[\s,.:;!?&+/|()"“”«»·、。・「」–—-]+/;
+
+/** The words of a folded name. Punctuation is dropped, unless there is nothing else. */
+export function wordsOf(folded: string): string[] {
+  const words = folded.split(BREAKS).filter(Boolean);
+  return words.length ? words : (folded.match(/\S+/g) ?? []);
+}
+
+export const nameWords = (name: string): string[] => wordsOf(foldText(name));
+
+/** Names with the same key are the same name, however they are spaced and accented. */
+export const nameKey = (name: string): string => nameWords(name).join('');
+
+/** As `nameKey`, and "St Louis" is "Saint Louis". */
+export const cityKey = (name: string): string =>
+  nameWords(name)
+    .map(word => (word === 'saint' || word === 'sankt' ? 'st' : word))
+    .join('');

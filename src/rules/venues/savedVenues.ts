@@ -1,0 +1,41 @@
+import type { Place } from '@/types/journal';
+import type { Venue } from '@/types/venues';
+import { groupedBy } from '@/utils/collections';
+import { metresBetween } from '../geo';
+import { nameKey } from './names';
+
+/** Allows for a pin dropped indoors, and for packs that place a venue differently. */
+export const NAMESAKE_METRES = 100;
+
+/**
+ * The saved place that each venue stands for, by `externalId`: those in `linked`,
+ * and namesakes close by. A place stands for one venue at most, so that the next
+ * branch of a chain is still offered.
+ */
+export function matchSavedPlaces(
+  venues: readonly Venue[],
+  linked: ReadonlyMap<string, Place>,
+  neighbours: readonly Place[],
+): Map<string, Place> {
+  const byName = groupedBy(neighbours, place => nameKey(place.name));
+  const pairs = venues
+    .flatMap(venue =>
+      (byName.get(nameKey(venue.name)) ?? []).map(place => ({
+        venue,
+        place,
+        metres: metresBetween(venue, place),
+      })),
+    )
+    .filter(pair => pair.metres <= NAMESAKE_METRES)
+    .sort((a, b) => a.metres - b.metres);
+
+  const matches = new Map(linked);
+  const taken = new Set([...linked.values()].map(place => place.id));
+  for (const { venue, place } of pairs) {
+    if (!matches.has(venue.externalId) && !taken.has(place.id)) {
+      matches.set(venue.externalId, place);
+      taken.add(place.id);
+    }
+  }
+  return matches;
+}

@@ -1,0 +1,127 @@
+import { metresBetween } from '@/rules/geo';
+import { INDEX_FILE, tileFile } from '@/rules/venues/layout';
+import { Table } from '@/rules/venues/table';
+import { Tile } from '@/rules/venues/tile';
+import { readTileIndex } from '@/rules/venues/tileIndex';
+import type { BundledFiles } from '@/types/files';
+import type { Point } from '@/types/geo';
+
+const FIRST_LOOK_METRES = 100;
+
+/** Further than any two points are apart. */
+export const WHOLE_WORLD_METRES = 20_100_000;
+
+export interface Hit {
+  tile: Tile;
+  row: number;
+  cost: number;
+}
+
+interface TileSearch {
+  centre: Point;
+  metres: number;
+  limit: number;
+  maxTiles?: number;
+  /** The least that a row so far from the centre can cost. */
+  leastCost(metres: number): number;
+  /** The tile's rows worth keeping. Those that cost more than `toBeat` may be left out. */
+  hitsIn(tile: Tile, toBeat: number): Hit[];
+}
+
+/** Remembers the latest answers of `load`. A failure is forgotten, so the next call tries again. */
+function keepingLatest<Key, Value>(
+  capacity: number,
+  load: (key: Key) => Promise<Value>,
+) {
+  const kept = new Map<Key, Promise<Value>>();
+  return (key: Key): Promise<Value> => {
+    const value =
+      kept.get(key) ??
+      load(key).catch(error => {
+        kept.delete(key);
+        throw error;
+      });
+    kept.delete(key);
+    kept.set(key, value);
+    if (kept.size > capacity) {
+      kept.delete(kept.keys().next().value as Key);
+    }
+    return value;
+  };
+}
+
+export const tileReader = (
+  bundled: BundledFiles,
+  folder: string,
+  tilesKept: number,
+) =>
+  keepingLatest(
+    tilesKept,
+    async (tile: number) =>
+      new Tile(await bundled.read(`${folder}/${tileFile(tile)}`)),
+  );
+
+/** Widens its look until it has enough, so that few rows of a dense tile are measured. */
+function nearestIn(tile: Tile, centre: Point, metres: number, limit: number) {
+  const first = limit < tile.rows ? FIRST_LOOK_METRES : metres;
+  for (let look = first; ; look *= 3) {
+    const reach = Math.min(look, metres);
+    const hits = tile
+      .rowsAround(centre, reach)
+      .map(row => ({
+        tile,
+        row,
+        cost: metresBetween(centre, tile.pointAt(row)),
+      }))
+      .filter(hit => hit.cost <= reach);
+    if (hits.length >= limit || reach === metres) {
+      return hits;
+    }
+  }
+}
+
+/** A folder of tiles with its index. Nothing is read until the first question. */
+export function openTileSet(
+  bundled: BundledFiles,
+  folder: string,
+  tilesKept: number,
+) {
+  const readTile = tileReader(bundled, folder, tilesKept);
+  const readIndex = keepingLatest(1, async (file: string) =>
+    readTileIndex(new Table(await bundled.read(`${folder}/${file}`))),
+  );
+
+  /** The cheapest rows. Reads outwards from the centre, until no further tile could do better. */
+  async function best(search: TileSearch): Promise<Hit[]> {
+    const { tilesAround } = await readIndex(INDEX_FILE);
+    const tiles = tilesAround(search.centre, search.metres);
+    let hits: Hit[] = [];
+    for (const { tile, metres } of tiles.slice(0, search.maxTiles)) {
+      const toBeat = hits[search.limit - 1]?.cost ?? Infinity;
+      if (search.leastCost(metres) > toBeat) {
+        break;
+      }
+      hits = hits
+        .concat(search.hitsIn(await readTile(tile), toBeat))
+        .sort((a, b) => a.cost - b.cost)
+        .slice(0, search.limit);
+    }
+    return hits;
+  }
+
+  const nearest = (centre: Point, metres: number, limit = Infinity) =>
+    best({
+      centre,
+      metres,
+      limit,
+      leastCost: distance => distance,
+      hitsIn: (tile, toBeat) =>
+        nearestIn(tile, centre, Math.min(metres, toBeat), limit),
+    });
+
+  const tileCount = async () => (await readIndex(INDEX_FILE)).tileCount;
+
+  return { best, nearest, tileCount };
+}
+
+export type TileSet = ReturnType<typeof openTileSet>;
