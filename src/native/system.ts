@@ -1,0 +1,40 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { randomUUID } from 'expo-crypto';
+import { getLocales } from 'expo-localization';
+import { Appearance, AppState, Linking, Platform } from 'react-native';
+import type { Device } from '@/types/platform';
+import timeZone from '../../modules/time-zone';
+
+function readRegion(): Device['region'] {
+  const [{ currencyCode, measurementSystem }] = getLocales();
+  const inMiles = measurementSystem === 'us' || measurementSystem === 'uk';
+  return { currency: currencyCode, distanceUnit: inMiles ? 'mi' : 'km' };
+}
+
+/** The parts of the device that take one call each. */
+export const system = {
+  settings: AsyncStorage,
+  clock: {
+    now: Date.now,
+    utcOffsetAt: instant => timeZone.utcOffsetAt(instant),
+  },
+  newId: randomUUID,
+  region: readRegion(),
+  applyAppearance: appearance =>
+    Appearance.setColorScheme(
+      appearance === 'system' ? 'unspecified' : appearance,
+    ),
+  onForeground(listener) {
+    const subscription = AppState.addEventListener('change', state => {
+      if (state === 'active') {
+        listener();
+      }
+    });
+    return () => subscription.remove();
+  },
+  links: {
+    mapsScheme: Platform.OS === 'ios' ? 'maps' : 'geo',
+    open: url => Linking.openURL(url),
+    openSettings: () => Linking.openSettings(),
+  },
+} satisfies Partial<Device>;
