@@ -1,0 +1,54 @@
+import { useMemo, useState, useSyncExternalStore } from 'react';
+import { directionsUrl } from '@/rules/directions';
+import type { Point } from '@/types/geo';
+import type { WatchPlace } from '@/types/watch';
+import { showHostNotice } from '../browser/notices';
+import { onSettingsChange, readSettings } from '../settings';
+import { decodeList, storedPayload } from './listStore';
+import { Mark } from './marks';
+import { nearby } from './nearby';
+import { NearbyFace, PlaceFace } from './screens';
+import './watch.css';
+
+const startDirections = (place: WatchPlace) =>
+  showHostNotice(
+    readSettings().mapsApp
+      ? `The watch’s maps app opens ${directionsUrl('geo', place)}`
+      : 'No maps app answered on the watch',
+  );
+
+/** Stands in for the watchOS and Wear OS apps, showing the list that the phone really sent. */
+export function WatchPreview({ position }: { position: Point | null }) {
+  const payload = useSyncExternalStore(onSettingsChange, () =>
+    storedPayload(localStorage),
+  );
+  const list = useMemo(() => decodeList(payload), [payload]);
+  const [place, setPlace] = useState<WatchPlace | null>(null);
+
+  return (
+    <section className="watch" aria-label="Watch">
+      <div className="watch-case">
+        <header>
+          {place ? (
+            <button aria-label="Back to Nearby" onClick={() => setPlace(null)}>
+              <Mark name="back" />
+              Nearby
+            </button>
+          ) : (
+            <h2>Nearby</h2>
+          )}
+        </header>
+        <div className="watch-face" key={place ? 'place' : 'nearby'}>
+          {place ? (
+            <PlaceFace
+              place={place}
+              onDirections={() => startDirections(place)}
+            />
+          ) : (
+            <NearbyFace nearby={nearby(list, position)} onOpen={setPlace} />
+          )}
+        </div>
+      </div>
+    </section>
+  );
+}

@@ -1,0 +1,53 @@
+import { FAVOURITE_MEAN, meanRating } from '@/rules/rating';
+import { watchPlaceOf } from '@/rules/watchList';
+import type { Point } from '@/types/geo';
+import type { WatchPlace } from '@/types/watch';
+import { nearestFirst } from './places';
+import { listOf, type Sql } from './sql';
+
+// The mean in tenths, rounded as `meanRating` rounds it.
+const ON_WATCH = `NOT closed AND (isFavorite OR
+  (20 * ratingSum + entryCount) / (2 * entryCount) >= ${FAVOURITE_MEAN * 10})`;
+
+/** Where the latest meal was or, with no meals, the newest place. */
+export const latestWhereabouts = (db: Sql): Promise<Point | null> =>
+  db.get<Point>(
+    'SELECT lat, lng FROM places ORDER BY lastEatenAt DESC, createdAt DESC LIMIT 1',
+  );
+
+export function nearestFavouriteIds(db: Sql, centre: Point, limit: number) {
+  const order = nearestFirst(centre);
+  return db.column<string>(
+    `SELECT id FROM places WHERE ${ON_WATCH} ORDER BY ${order.sql}, id LIMIT ?`,
+    [...order.params, limit],
+  );
+}
+
+interface Row extends Point {
+  name: string;
+  ratingSum: number;
+  entryCount: number;
+  bestDish: string | null;
+}
+
+/** In the order of `ids`. */
+export async function watchPlaces(
+  db: Sql,
+  ids: string[],
+): Promise<WatchPlace[]> {
+  const rows = await db.all<Row>(
+    `SELECT name, lat, lng, ratingSum, entryCount, (
+       SELECT dishName FROM entries WHERE placeId = places.id GROUP BY dishKey
+       ORDER BY avg(rating) DESC, count(*) DESC, max(eatenAt) DESC LIMIT 1
+     ) AS bestDish
+     FROM json_each(?) wanted CROSS JOIN places ON places.id = wanted.value
+     ORDER BY wanted.key`,
+    [listOf(ids)],
+  );
+  return rows.map(row =>
+    watchPlaceOf(
+      { ...row, meanRating: meanRating(row.ratingSum, row.entryCount) },
+      row.bestDish,
+    ),
+  );
+}
