@@ -1,6 +1,5 @@
 import { createReadStream, statSync } from 'node:fs';
-import { PassThrough } from 'node:stream';
-import { pipeline } from 'node:stream/promises';
+import { PassThrough, pipeline } from 'node:stream';
 import { createGunzip } from 'node:zlib';
 import type { SourceListener, SourceVenue } from './venueRow';
 
@@ -41,14 +40,17 @@ export async function readTsv(path: string, listener: SourceListener) {
     }
   }
 
-  await pipeline(file, text.setEncoding('utf8'), async chunks => {
-    let unfinished = '';
-    for await (const chunk of chunks) {
-      const lines = (unfinished + chunk).split('\n');
-      unfinished = lines.pop() ?? '';
-      lines.forEach(take);
-      listener.onProgress(file.bytesRead / size);
-    }
-    take(unfinished);
-  });
+  let unfinished = '';
+  // A failure anywhere in the pipeline is thrown by the loop.
+  for await (const chunk of pipeline(
+    file,
+    text.setEncoding('utf8'),
+    () => {},
+  )) {
+    const lines = (unfinished + chunk).split('\n');
+    unfinished = lines.pop() ?? '';
+    lines.forEach(take);
+    listener.onProgress(file.bytesRead / size);
+  }
+  take(unfinished);
 }
