@@ -41,8 +41,7 @@ export const queuedChanges = (db: Sql, limit: number) =>
      LEFT JOIN records parent ON parent.id = own.ownerId AND parent.type = 'entry'
      ORDER BY entityType = 'tag', coalesce(parent.ownerId, own.ownerId, entityId),
        entityType <> 'place', coalesce(parent.id, entityId), entityType
-     LIMIT ?`,
-    [limit],
+     LIMIT ${limit}`,
   );
 
 /** Gives how many of the user's changes they were. */
@@ -57,10 +56,10 @@ export async function clearChanges(db: Sql, ids: readonly string[]) {
 export const countFailedAttempt = (db: Sql) =>
   db.run('UPDATE outbox SET attempts = attempts + 1');
 
-/**
- * Queues stored records again. Where the cloud has lost them, entries and wishes count as
- * pending. A row that is there already stays, and no push runs meanwhile, so any id will do.
- */
+/** The records that count as pending when the cloud has lost them: entries and wishes. */
+export const IS_SUBJECT = `NOT deleted AND (type = 'entry' OR body ->> 'wantToTry')`;
+
+/** Queues stored records again. No push runs meanwhile, so a row needs no fresh id. */
 export const queueAgain = (
   db: Sql,
   where: Clause,
@@ -69,7 +68,7 @@ export const queueAgain = (
   db.run(
     `INSERT INTO outbox (id, entityType, entityId, op, changedAt, subject)
      SELECT type || '/' || id, type, id, iif(deleted, 'delete', 'upsert'), ?,
-       iif(? AND NOT deleted AND (type = 'entry' OR body ->> 'wantToTry'), id, NULL)
+       iif(? AND ${IS_SUBJECT}, id, NULL)
      FROM records WHERE ${where.sql}
      ON CONFLICT DO UPDATE SET subject = coalesce(subject, excluded.subject)`,
     [now, Number(lost), ...where.params],

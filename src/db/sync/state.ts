@@ -14,6 +14,10 @@ interface SyncState extends Backoff {
 export const readSyncState = async (db: Sql) =>
   (await db.get('SELECT * FROM sync_state')) as SyncState;
 
+/** One empty listing may be a late one. After two, the user may have emptied the cloud on purpose. */
+export const isCloudEmptied = (state: Pick<SyncState, 'emptyListings'>) =>
+  state.emptyListings > 1;
+
 export function updateSyncState(db: Sql, changes: Partial<SyncState>) {
   const columns = Object.keys(changes).map(column => `${column} = ?`);
   return db.run(

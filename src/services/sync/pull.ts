@@ -5,7 +5,11 @@ import {
   readCursor,
   settleBatches,
 } from '@/db/sync/cursor';
-import { readSyncState, updateSyncState } from '@/db/sync/state';
+import {
+  isCloudEmptied,
+  readSyncState,
+  updateSyncState,
+} from '@/db/sync/state';
 import {
   filesToRead,
   type Listing,
@@ -17,14 +21,14 @@ import type { Core } from '../core';
 import { readBatches } from './readBatches';
 import { SyncError } from './syncError';
 
-/** One empty listing may be a late one. After two, the user may have emptied the cloud on purpose. */
 async function stopIfEmptied(core: Core, listing: Listing, since: SyncCursor) {
   const { device, journal } = core;
   const { emptyListings } = await readSyncState(journal);
   const { lost } = reviewListing(listing, since, device.clock.now());
   if (!listing.size && lost.length) {
-    await updateSyncState(journal, { emptyListings: emptyListings + 1 });
-    throw new SyncError(emptyListings ? 'cloudEmptied' : 'waiting');
+    const state = { emptyListings: emptyListings + 1 };
+    await updateSyncState(journal, state);
+    throw new SyncError(isCloudEmptied(state) ? 'cloudEmptied' : 'waiting');
   }
   if (emptyListings) {
     await updateSyncState(journal, { emptyListings: 0 });

@@ -1,0 +1,112 @@
+import { DAY } from '@/constants/time';
+import { countPending } from '@/db/outbox';
+import { findPlace } from '@/db/places';
+import { readRecord } from '@/db/records';
+import { purgeExpired } from '@/services/purge';
+import { turnSyncOff, turnSyncOn } from '@/services/sync/controls';
+import { logDish } from '../support/core';
+import {
+  deleteEntry,
+  dishesOn,
+  editPlace,
+  openPair,
+  placeIdOf,
+  syncInTurn,
+  takePhoto,
+} from './devices';
+
+const storedText = async core =>
+  JSON.stringify(await core.journal.all('SELECT * FROM records'));
+
+async function emptyPlace(core) {
+  const { id } = await logDish(core);
+  await deleteEntry(core, id);
+  return placeIdOf(core, id);
+}
+
+async function purgeAfter(core, time) {
+  core.device.clock.advance(time);
+  await purgeExpired(core);
+}
+
+test('someone who never syncs has deleted content erased after 30 days, and no sooner', async () => {
+  const { a } = await openPair();
+  const { files } = a.device;
+  const { id } = await logDish(a, {
+    notes: 'A secret',
+    photos: [await takePhoto(a)],
+  });
+  await deleteEntry(a, id);
+
+  await purgeAfter(a, 30 * DAY - 1);
+  expect(await storedText(a)).toMatch(/A secret/);
+  expect(await storedText(a)).toMatch(/Tasca/);
+  expect(await files.list(files.photoFolder)).toHaveLength(1);
+
+  await purgeAfter(a, 1);
+  expect(await storedText(a)).not.toMatch(/secret|bifana|tasca/i);
+  expect(await files.list(files.photoFolder)).toEqual([]);
+});
+
+test('a delete that was purged before it could be sent still travels', async () => {
+  const { a, b } = await openPair();
+  const { id } = await logDish(a);
+  await syncInTurn(a, b);
+  await turnSyncOff(a);
+  await deleteEntry(a, id);
+  await purgeAfter(a, 40 * DAY);
+  expect(await countPending(a.journal)).toBe(1);
+
+  await turnSyncOn(a);
+  await syncInTurn(b);
+  expect(await dishesOn(b)).toEqual([]);
+});
+
+test('the 30 days start when this device learns of the delete', async () => {
+  const { a, b, clock } = await openPair();
+  const { id } = await logDish(a);
+  await syncInTurn(a, b);
+  await deleteEntry(a, id);
+  clock.advance(45 * DAY);
+  await syncInTurn(a, b);
+  await purgeAfter(b, DAY);
+
+  expect(await readRecord(b.journal, 'entry', id)).toMatchObject({
+    dishName: 'Bifana',
+  });
+});
+
+test.each(['isFavorite', 'wantToTry'])(
+  'an unused place stays while it has %s',
+  async flag => {
+    const { a } = await openPair();
+    const id = await emptyPlace(a);
+    await editPlace(a, id, { [flag]: true });
+    await purgeAfter(a, 400 * DAY);
+
+    expect(await findPlace(a.journal, id)).toMatchObject({ id });
+  },
+);
+
+test('a merged-away place goes on redirecting', async () => {
+  const { a } = await openPair();
+  const [merged, kept] = [await emptyPlace(a), await emptyPlace(a)];
+  await editPlace(a, merged, { mergedInto: kept });
+  await purgeAfter(a, 400 * DAY);
+
+  expect(await findPlace(a.journal, merged)).toMatchObject({ id: kept });
+});
+
+test('an unused place waits until its last edit has been sent', async () => {
+  const { a } = await openPair();
+  const id = await emptyPlace(a);
+  await syncInTurn(a);
+  await editPlace(a, id, { name: 'Tasca do Chico' });
+  await purgeAfter(a, 31 * DAY);
+  expect(await findPlace(a.journal, id)).toMatchObject({ id });
+
+  await syncInTurn(a);
+  await purgeExpired(a);
+  expect(await findPlace(a.journal, id)).toBeNull();
+  expect(await countPending(a.journal)).toBe(0);
+});

@@ -1,0 +1,101 @@
+import { spawnSync } from 'node:child_process';
+import fs from 'node:fs/promises';
+import { join, resolve } from 'node:path';
+
+const COPIED = ['src', 'dev', 'scripts/sync', 'tsconfig.json'];
+
+/** Each safeguard: its file under src, its code, and what takes its place. */
+const SAFEGUARDS: Record<string, [string, string, string]> = {
+  'An edit outranks the version before it': [
+    'db/writer.ts',
+    '{ ...record, updatedAt: nextStamp(now, previous) }',
+    '{ ...record, updatedAt: now }',
+  ],
+  'Equal stamps are settled by content': [
+    'rules/versions.ts',
+    'byCodeUnit(canonicalJson(travelForm(a)), canonicalJson(travelForm(b)))',
+    '0',
+  ],
+  'Deletion markers are kept for ever': [
+    'db/purge.ts',
+    'const ids = listOf(erased);',
+    "const ids = listOf(erased); await db.run('DELETE FROM records WHERE id IN' + LIST, [ids]);",
+  ],
+  'A live entry makes its place again': [
+    'services/sync/merge.ts',
+    'if (!needed.length)',
+    'if (true)',
+  ],
+  'An entry travels with its place': [
+    'services/sync/push.ts',
+    'add(record, place)',
+    'add(record)',
+  ],
+  'An edit during a push stays queued': [
+    'db/outbox.ts',
+    'SET id = excluded.id,',
+    'SET',
+  ],
+  'A home never moves down': [
+    'db/sync/cursor.ts',
+    'WHERE excluded.batch > batch',
+    '',
+  ],
+  'Records whose home is gone go out again': [
+    'services/sync/pull.ts',
+    'homedIn(lost)',
+    'homedIn([])',
+  ],
+  'Files are deleted only while every home is safe': [
+    'services/sync/pull.ts',
+    'allInCloud ? superseded : []',
+    'superseded',
+  ],
+  'Synced means uploaded': [
+    'rules/sync/listing.ts',
+    "file?.upload ?? 'waiting'",
+    "(file ? 'done' : 'waiting')",
+  ],
+  'A photo that goes missing is uploaded again': [
+    'services/sync/photos/survey.ts',
+    'checkAll ? allPhotoStates : photosNotInCloud',
+    'photosNotInCloud',
+  ],
+};
+
+/** True when the simulation notices the loss of every one. */
+export async function removeEachSafeguard(options: {
+  seed: number;
+  runs: number;
+}): Promise<boolean> {
+  await fs.mkdir('.cache', { recursive: true });
+  const cwd = await fs.mkdtemp('.cache/safeguards-');
+  const command = `--import tsx scripts/sync/simulate.ts --seed ${options.seed} --runs ${options.runs}`;
+  let noticedAll = true;
+  try {
+    for (const path of COPIED) {
+      await fs.cp(path, join(cwd, path), { recursive: true });
+    }
+    await fs.symlink(resolve('assets'), join(cwd, 'assets'), 'junction');
+    for (const [name, [file, code, without]] of Object.entries(SAFEGUARDS)) {
+      const path = join(cwd, 'src', file);
+      const source = await fs.readFile(path, 'utf8');
+      if (!source.includes(code)) {
+        throw new Error(`src/${file} no longer has this code: ${code}`);
+      }
+      await fs.writeFile(path, source.replace(code, without));
+      const { stdout } = spawnSync(process.execPath, command.split(' '), {
+        cwd,
+        encoding: 'utf8',
+        stdio: ['ignore', 'pipe', 'inherit'],
+      });
+      await fs.writeFile(path, source);
+      const failure = stdout.match(/^Seed \d+: [^.]+/m)?.[0];
+      console.log(`${name.padEnd(50)}${failure ?? 'NOT NOTICED'}`);
+      noticedAll &&= !!failure;
+    }
+  } finally {
+    await fs.rm(cwd, { recursive: true });
+  }
+  return noticedAll;
+}

@@ -1,0 +1,56 @@
+import { openCore } from '@/services/core';
+import type { AnyRecord } from '@/types/records';
+import { createNodeDevice } from '../../../dev/node/device';
+import type { Database } from './database';
+import { createMemoryFiles } from './memoryFiles';
+import { createPower } from './power';
+import { createUnreliableCloud } from './unreliableCloud';
+import type { World } from './world';
+
+/** The real app on a simulated phone. The database and `contents` are all that outlives a crash. */
+export async function startPhone(
+  world: World,
+  database: Database,
+  contents = new Map<string, Uint8Array>(),
+) {
+  const power = createPower(database.abandonTransaction);
+  const { files, images } = createMemoryFiles(contents, power);
+  const quirks = { clockError: 0, duringRequest: async () => {} };
+  const { cloud, upload, dropUploads } = createUnreliableCloud(
+    world,
+    files,
+    power,
+    () => quirks.duringRequest(),
+  );
+  const device = createNodeDevice({
+    files,
+    images,
+    cloud,
+    clock: { now: () => world.time + quirks.clockError, utcOffsetAt: () => 0 },
+    newId: world.random.uuid,
+    openDatabase: async () => ({
+      async execute(sql, params) {
+        power.step();
+        return database.query(sql, params);
+      },
+      async close() {},
+    }),
+  });
+
+  return {
+    core: await openCore(device),
+    offlineUntil: 0,
+    database,
+    contents,
+    power,
+    quirks,
+    upload,
+    dropUploads,
+    records: () =>
+      database
+        .query<{ body: string }>('SELECT body FROM records ORDER BY id, type')
+        .map(row => JSON.parse(row.body) as AnyRecord),
+  };
+}
+
+export type Phone = Awaited<ReturnType<typeof startPhone>>;

@@ -1,0 +1,127 @@
+import { DAY, HOUR, MINUTE, SECOND } from '@/constants/time';
+import { forgetSyncState } from '@/db/sync/state';
+import { createCloudSpace } from '../../../dev/fakes/cloud';
+import { choose, edit, mayCrash, purge, sync } from './actions';
+import { checkOutcome } from './checks';
+import { type Database, openDatabase } from './database';
+import { type Phone, startPhone } from './phone';
+import { createWorld, type World } from './world';
+
+const LENGTHS = [20, 30, 40, 60];
+const MAX_SETTLING_ROUNDS = 12;
+const CLOCK_ERRORS = [0, MINUTE, -HOUR, 40 * DAY, 365 * DAY, -365 * DAY];
+
+/** Emptied and used again by each schedule. */
+const databases: Database[] = [];
+
+async function newPhone(world: World, index: number) {
+  const database = (databases[index] ??= openDatabase());
+  database.empty();
+  const phone = await startPhone(world, database);
+  await phone.core.journal.write(forgetSyncState);
+  return phone;
+}
+
+const backUp = ({ database, contents }: Phone) => ({
+  image: database.image(),
+  contents: new Map(contents),
+});
+
+/** Plays one random life of three phones. Gives them all, with any that were replaced. */
+async function live(world: World): Promise<Phone[]> {
+  const { random } = world;
+  const inUse = await Promise.all([0, 1, 2].map(n => newPhone(world, n)));
+  const all = [...inUse];
+  let backup: ReturnType<typeof backUp> | undefined;
+
+  function emptyCloud(accountId: string) {
+    world.space = Object.assign(createCloudSpace(random.uuid()), { accountId });
+    world.removed = [];
+    all.forEach(phone => phone.dropUploads());
+  }
+
+  async function editAndSync(phone: Phone, times: number) {
+    for (let count = 0; count < times; count++) {
+      await edit(world, phone);
+      await sync(world, phone);
+    }
+  }
+
+  /** The phone that it replaces goes into a drawer until the end. */
+  async function clone(phone: Phone) {
+    const { image, contents } = backup ?? backUp(phone);
+    const database = openDatabase(image);
+    const copy = await startPhone(world, database, new Map(contents));
+    inUse[random.below(inUse.length)] = copy;
+    all.push(copy);
+  }
+
+  async function wait(phone: Phone) {
+    world.time += random.pick([2, 31, 45]) * DAY;
+    await purge(world, phone);
+  }
+
+  const events: Record<string, [number, (phone: Phone) => unknown]> = {
+    edit: [50, phone => edit(world, phone)],
+    sync: [80, phone => sync(world, phone)],
+    editAndSync: [20, phone => editAndSync(phone, 1)],
+    busyDay: [1, phone => editAndSync(phone, 24)],
+    purge: [16, phone => purge(world, phone)],
+    wait: [16, wait],
+    skew: [6, phone => (phone.quirks.clockError = random.pick(CLOCK_ERRORS))],
+    goOffline: [3, phone => (phone.offlineUntil = world.time + 90 * DAY)],
+    loseUploads: [2, phone => phone.dropUploads()],
+    backUp: [2, phone => (backup = backUp(phone))],
+    clone: [2, clone],
+    wipeCloud: [2, () => emptyCloud(world.space.accountId)],
+    changeAccount: [1, () => emptyCloud(random.uuid())],
+  };
+
+  for (const end = random.pick(LENGTHS); world.step < end; world.step++) {
+    const phone = random.pick(inUse);
+    world.time += random.pick([0, 5 * SECOND, HOUR]);
+    world.log.push(`\nphone ${all.indexOf(phone)}:`);
+    let edited = false;
+    phone.quirks.duringRequest = async () => {
+      if (!edited) {
+        edited = true;
+        await edit(world, phone);
+      }
+    };
+    await mayCrash(world, phone, () => choose(world, events)(phone));
+  }
+  return all;
+}
+
+/** With faults at an end, the phones must reach a round in which nothing more happens. */
+async function settle(world: World, phones: readonly Phone[]) {
+  const cloudFiles = () => [...world.space.files.keys()].join();
+  world.faultRate = 0;
+  phones.forEach(phone => (phone.offlineUntil = 0));
+  for (let round = 0; round < MAX_SETTLING_ROUNDS; round++) {
+    const before = cloudFiles();
+    let quiet = true;
+    world.time += DAY;
+    world.log.push('\nsettling:');
+    for (const phone of phones) {
+      quiet = (await sync(world, phone)) && quiet;
+    }
+    if (quiet && cloudFiles() === before) {
+      return;
+    }
+  }
+  world.faults.push({ kind: 'divergence', detail: 'Sync never goes idle' });
+}
+
+export async function runSchedule(seed: number): Promise<World> {
+  const world = createWorld(seed);
+  const phones = await live(world);
+  await settle(world, phones);
+  const newcomer = await newPhone(world, 3);
+  await settle(world, [newcomer]);
+  checkOutcome(world, [newcomer, ...phones]);
+  phones
+    .filter(({ database }) => !databases.includes(database))
+    .forEach(({ database }) => database.close());
+  return world;
+}

@@ -1,0 +1,29 @@
+import type { AnyRecord } from '@/types/records';
+import { createCloudSpace, type StoredFile } from '../../../dev/fakes/cloud';
+import { createRandom } from '../../../dev/random';
+
+export type FaultKind = 'divergence' | 'lost write' | 'delete came back';
+
+/** What the phones of one schedule share, and what an all-seeing observer notes. */
+export function createWorld(seed: number) {
+  const random = createRandom(seed);
+  return {
+    random,
+    time: Date.UTC(2026, 0),
+    step: 0,
+    faultRate: random.pick([0.02, 0.08, 0.2]),
+    lateUploads: random.chance(0.5),
+    space: createCloudSpace(),
+    removed: [] as StoredFile[],
+    /** The step at which each file came or went, by id. */
+    changedAt: new Map<string, number>(),
+    /** Every version that a user or a purge has made, on any phone. */
+    written: [] as AnyRecord[],
+    /** Entries and photos that some phone has purged. */
+    purged: new Set<string>(),
+    faults: [] as { kind: FaultKind; detail: string }[],
+    log: [] as string[],
+  };
+}
+
+export type World = ReturnType<typeof createWorld>;
