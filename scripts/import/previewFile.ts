@@ -1,0 +1,79 @@
+import { columnsProblem } from '@/rules/import/columns';
+import { mealTimeOf } from '@/rules/import/dates';
+import { settlePrice } from '@/rules/import/prices';
+import { surveyRows } from '@/rules/import/questions';
+import { isImportable, isTickedAtFirst } from '@/rules/import/review';
+import { localDay } from '@/rules/mealTime';
+import type { Core } from '@/services/core';
+import { currencyAt } from '@/services/import/currency';
+import type { ImportJob } from '@/services/import/pace';
+import { planImport } from '@/services/import/planImport';
+import { readImportFile } from '@/services/import/readFile';
+import type { PickedDocument } from '@/types/files';
+import type {
+  ImportAnswers,
+  ImportQuestion,
+  PlannedRow,
+} from '@/types/imports';
+
+const FLAGS = { dateOrder: '--date-order', ratingScale: '--rating-scale' };
+
+function questionText({ about, cause, title, options }: ImportQuestion) {
+  const choices = options.map(({ value }) => `${FLAGS[about]} ${value}`);
+  return `${cause} ${title} Answer with ${choices.join(' or ')}.`;
+}
+
+/** The Import screen's steps up to its review, with the guessed columns accepted. */
+export async function planFile(
+  core: Core,
+  file: PickedDocument,
+  answers: ImportAnswers = {},
+  job?: ImportJob,
+) {
+  const { rows, sheet, notices } = await readImportFile(core, file, job);
+  const { settled, questions } = surveyRows(rows);
+  const open = questions.filter(({ about }) => !answers[about]);
+  const problem =
+    (sheet && columnsProblem(sheet.fields)) ??
+    open.map(questionText).join('\n');
+  if (problem) {
+    throw new Error(problem);
+  }
+  const plan = await planImport(core, rows, { ...settled, ...answers }, job);
+  return { plan, notices };
+}
+
+function previewItem(core: Core, planned: PlannedRow) {
+  const { row, place, outcome } = planned;
+  const isUnticked = isImportable(planned) && !isTickedAtFirst(planned);
+  return {
+    name: row.name,
+    lat: (row.point ?? place)?.lat ?? null,
+    lng: (row.point ?? place)?.lng ?? null,
+    dish: row.dish,
+    rating: row.rating,
+    ...settlePrice(row.price, place && currencyAt(core, place)),
+    date:
+      row.time && localDay(mealTimeOf(row.time, core.device.clock.utcOffsetAt)),
+    notes: row.notes || null,
+    tags: row.tags,
+    outcome: isUnticked ? 'not-food' : outcome,
+  };
+}
+
+export async function previewFile(
+  core: Core,
+  file: PickedDocument,
+  answers?: ImportAnswers,
+) {
+  const { plan, notices } = await planFile(core, file, answers);
+  const remarks = plan.flatMap(({ row }, index) =>
+    [row.skipped ?? [], row.remarks]
+      .flat()
+      .map(remark => `Row ${index + 1}: ${remark}.`),
+  );
+  return {
+    items: plan.map(row => previewItem(core, row)),
+    notices: [...notices, ...remarks],
+  };
+}

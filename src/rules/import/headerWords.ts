@@ -1,0 +1,48 @@
+import type { ImportField } from '@/types/imports';
+
+/**
+ * The headings that each field goes by, likeliest first. A heading of several words
+ * takes the first field here that one of them names, so "Dish rating" is a rating.
+ */
+export const HEADER_WORDS: Record<ImportField, string> = {
+  link: `url, link, google maps url, map, lien, enlace, ссылка`,
+  position: `coordinates, coords, lat lng, lat lon, lat long, latlng, position, gps, wkt,
+    location, geometry, koordinaten, coordonnées, coordenadas, 座標`,
+  lat: `latitude, lat, breitengrad, breite, latitud, latitudine, широта, 緯度, 纬度, 위도, y`,
+  lng: `longitude, lng, lon, long, längengrad, länge, longitud, longitudine, долгота, 経度,
+    经度, 경도, x`,
+  utcOffset: `utc offset`,
+  date: `date, date visited, visit date, eaten at, eaten, visited, when, visit, day, timestamp,
+    datetime, time, added, created, datum, fecha, data, dato, tarih, tanggal, ngày, дата,
+    日付, 訪問日, 日期, 날짜`,
+  time: `time, uhrzeit, heure, hora, ora, tijd, время, 時刻`,
+  rating: `rating, stars, score, overall, rated, star, out 10, out 5, mark, grade, bewertung,
+    sterne, note, étoiles, nota, puntuación, valoración, calificación, estrellas, avaliação,
+    estrelas, voto, valutazione, stelle, cijfer, beoordeling, sterren, betyg, ocena, puan,
+    оценка, рейтинг, 評価, 评分, 評分, 평점, 별점`,
+  currency: `currency, währung, devise, moneda, moeda, valuta, waluta, валюта, 通貨`,
+  price: `price, cost, paid, spent, amount, bill, total, preis, kosten, prix, precio, preço,
+    prezzo, prijs, pris, cena, fiyat, harga, giá, цена, 価格, 値段, 金額, 价格, 價格, 가격`,
+  calories: `calories, kcal, kalorien, calorías`,
+  notes: `notes, note, comment, comments, review, thoughts, description, desc, remarks, memo,
+    usercomment, verdict, notiz, notizen, kommentar, bemerkung, beschreibung, commentaire, commentaires,
+    avis, remarques, nota, notas, comentario, comentarios, observações, commento, commenti,
+    notitie, notities, opmerking, opmerkingen, anteckning, uwagi, заметки, комментарий,
+    メモ, コメント, 感想, 备注, 備註, 메모`,
+  tags: `tags, tag, labels, label, lists, list, keywords, occasion, schlagwörter, étiquettes,
+    etiquetas, теги, タグ, 标签, 標籤, 태그`,
+  category: `category, cuisine, type, kind, amenity, icon, kategorie, küche, catégorie,
+    categoría, tipo, cocina, cucina, keuken, категория, ジャンル`,
+  city: `city, town, stadt, ort, ville, ciudad, cidade, città, stad, plaats, miasto, şehir,
+    kota, город, 都市, 城市, 도시`,
+  address: `address, street, location, area, neighbourhood, neighborhood, adresse, straße,
+    dirección, endereço, morada, indirizzo, adres, adress, alamat, адрес, 住所, 地址, 주소`,
+  dish: `dish, dishes, order, ordered, ate, had, food, item, meal, gericht, essen, speise,
+    plat, plato, prato, piatto, gerecht, rätt, danie, yemek, món, блюдо, 料理, 料理名,
+    メニュー, 菜品, 菜名, 메뉴, 음식`,
+  name: `restaurant, place, venue, business, eatery, establishment, name, title, cafe, bar,
+    pub, shop, spot, where, restaurants, places, restaurante, ristorante, lokal, locale,
+    local, lieu, lugar, nom, nombre, nome, naam, namn, navn, nazwa, restauracja, restoran,
+    titel, titre, título, titolo, название, ресторан, место, 店名, 店, 名前, レストラン,
+    タイトル, 餐厅, 餐廳, 名称, 名稱, 标题, 標題, 식당, 이름, 제목`,
+};

@@ -1,0 +1,12 @@
+const NUMBER = /^[+-]?(?:\d+\.?\d*|\.\d+)(?:e[+-]?\d+)?$/i;
+
+/** A number with no grouping and either decimal mark, or NaN. */
+export function readNumber(text: string): number {
+  const plain = text
+    .normalize('NFKC')
+    .trim()
+    .replace(/[−–]/, '-')
+    .replace(/^\((.+)\)$|^(.+)-$/, '-$1$2')
+    .replace(',', '.');
+  return NUMBER.test(plain) ? Number(plain) : NaN;
+}

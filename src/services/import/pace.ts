@@ -1,0 +1,58 @@
+import { letScreenUpdate } from '@/utils/async';
+import { chunked } from '@/utils/collections';
+
+const BUSY_MILLISECONDS = 30;
+
+/** The database does one thing at a time, so other screens wait for at most this many rows. */
+const ROWS_PER_STEP = 250;
+
+export interface ImportJob {
+  signal?: AbortSignal;
+  /** From 0 to 1. */
+  onProgress?(fraction: number): void;
+}
+
+/** Long work awaits this after each small step, with how far it has got. */
+export type Pace = (fraction: number) => Promise<void> | undefined;
+
+/** Every so often it reports progress, lets the screen draw, and stops cancelled work. */
+export function createPace({ signal, onProgress }: ImportJob): Pace {
+  let busySince = Date.now();
+  async function rest(fraction: number) {
+    onProgress?.(fraction);
+    await letScreenUpdate();
+    if (signal?.aborted) {
+      throw new Error('The import was cancelled');
+    }
+    busySince = Date.now();
+  }
+  return fraction =>
+    signal?.aborted || Date.now() - busySince >= BUSY_MILLISECONDS
+      ? rest(fraction)
+      : undefined;
+}
+
+/** The pace of one stretch of the work. */
+export const stretch =
+  (pace: Pace, from: number, to: number): Pace =>
+  fraction =>
+    pace(from + fraction * (to - from));
+
+export async function mapPaced<Item, Result>(
+  items: readonly Item[],
+  pace: Pace,
+  work: (item: Item, index: number) => Result | Promise<Result>,
+): Promise<Result[]> {
+  const results: Result[] = [];
+  for (const item of items) {
+    results.push(await work(item, results.length));
+    await pace(results.length / items.length);
+  }
+  return results;
+}
+
+export const inSteps = <Item, Result>(
+  items: readonly Item[],
+  pace: Pace,
+  work: (step: Item[]) => Promise<Result>,
+) => mapPaced(chunked(items, ROWS_PER_STEP), pace, work);
