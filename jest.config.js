@@ -5,7 +5,7 @@ module.exports = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
   modulePathIgnorePatterns: ['<rootDir>/(dist|\\.cache)/'],
   transformIgnorePatterns: [
-    '/node_modules/(?!(@?react-native|@?expo|uuid))',
+    '/node_modules/(?!(@?react-native|@?expo|uuid|pbf|country-to-currency))',
     '/node_modules/(react-native-worklets/plugin|@react-native/babel-preset)/',
   ],
   testTimeout: 120_000,

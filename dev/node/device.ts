@@ -2,12 +2,14 @@ import { randomUUID } from 'node:crypto';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { Device, KeyValueStore } from '@/types/platform';
+import { createFakeCloud } from '../fakes/cloud';
 import { createFakeFoodIdentifier } from '../fakes/foodIdentifier';
 import { createFakeNetwork } from '../fakes/network';
 import { createFakePlaceSearch } from '../fakes/placeSearch';
 import { createNodeBundle, createNodeFiles } from './files';
 import { createNodeImages } from './images';
 import { createNodeDriver } from './sqlite';
+import { createNodeZip } from './zip';
 
 function createMemorySettings(): KeyValueStore {
   const values = new Map<string, string>();
@@ -52,7 +54,8 @@ export function createNodeDevice(overrides: Partial<Device> = {}): Device {
     placeSearch: createFakePlaceSearch('empty'),
     gazetteer: { cityAt: async () => null, citiesNamed: async () => [] },
     foodIdentifier: createFakeFoodIdentifier('failing'),
-    cloud: { name: 'Google Drive' },
+    cloud: createFakeCloud(files),
+    zip: createNodeZip(files),
     watch: { maxPayloadBytes: 100_000, async publish() {} },
     ...overrides,
   };

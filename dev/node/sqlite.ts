@@ -19,7 +19,10 @@ export function createNodeDriver(path = ':memory:'): SqlDriver {
       try {
         const statement = db.prepare(sql);
         if (statement.reader) {
-          return statement.all(values) as SqlRow[];
+          // Phones give a row's columns in no set order, so nothing may rely on one.
+          return (statement.all(values) as SqlRow[]).map((row, index) =>
+            index ? row : Object.fromEntries(Object.entries(row).reverse()),
+          );
         }
         statement.run(values);
         return [];

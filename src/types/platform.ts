@@ -9,6 +9,7 @@ import type { Appearance } from './preferences';
 import type { SqlDriver } from './sql';
 import type { Gazetteer, PlaceSearch } from './venues';
 import type { WatchLink } from './watch';
+import type { ZipTools } from './zip';
 
 export type Unsubscribe = () => void;
 
@@ -84,6 +85,7 @@ export interface Device {
   files: FileSystem;
   bundled: BundledFiles;
   documents: Documents;
+  zip: ZipTools;
   photoInput: PhotoInput;
   images: ImageTools;
   location: LocationSource;

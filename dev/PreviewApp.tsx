@@ -1,0 +1,41 @@
+import App from '../App';
+import { DatePicker } from './browser/DatePicker';
+import { createBrowserDevice } from './browser/device';
+import { serveDeviceFiles } from './browser/files';
+import { MapSurface } from './browser/map/MapSurface';
+import { claimStorage, wipeStorage } from './browser/storage';
+import { onSettingsChange, readSettings, takeErrand } from './settings';
+
+function applyTextSize() {
+  document.documentElement.dataset.largeText = String(readSettings().largeText);
+}
+
+/** Escape stands in for Android's back button on a sheet. */
+function closeSheetOnEscape(event: KeyboardEvent) {
+  if (event.key === 'Escape' && !document.querySelector('dialog[open]')) {
+    document
+      .querySelector<HTMLElement>(
+        ':not([inert]) > [role=dialog] [aria-label=Close]',
+      )
+      ?.click();
+  }
+}
+
+/** The real app, with the browser's stand-ins handed in. */
+export async function startPreviewApp() {
+  applyTextSize();
+  onSettingsChange(applyTextSize);
+  addEventListener('keydown', closeSheetOnEscape, true);
+  await Promise.all([claimStorage(), serveDeviceFiles()]);
+
+  const errand = takeErrand();
+  if (errand?.kind === 'reset') {
+    await wipeStorage();
+  }
+  const device = createBrowserDevice();
+  if (errand && errand.kind !== 'reset') {
+    const { fillJournal } = await import('./sample/fillJournal');
+    await fillJournal(device, errand);
+  }
+  return <App platform={{ device, views: { MapSurface, DatePicker } }} />;
+}

@@ -1,0 +1,67 @@
+import { createGazetteer } from '@/services/venues/gazetteer';
+import { createVenueSearch } from '@/services/venues/venueSearch';
+import type { Device } from '@/types/platform';
+import { createPreviewCloud } from '../cloud/previewCloud';
+import { createFakeFoodIdentifier } from '../fakes/foodIdentifier';
+import { createFakePlaceSearch } from '../fakes/placeSearch';
+import { changeSettings, readSettings } from '../settings';
+import { createPreviewWatchLink } from '../watch/link';
+import { browserBundle, browserFiles } from './files';
+import { browserImages } from './images';
+import { browserDocuments, browserPhotoInput } from './pickers';
+import { createBrowserDriver } from './sqlite';
+import { browserSettings } from './storage';
+import {
+  browserLinks,
+  browserLocation,
+  createBrowserNetwork,
+  deviceSettings,
+  onForeground,
+} from './surroundings';
+import { browserZip } from './zip';
+
+export function createBrowserDevice(): Device {
+  const driver = createBrowserDriver();
+  const gazetteer = createGazetteer(browserBundle);
+  const bundledVenues = createVenueSearch(browserBundle, gazetteer);
+
+  function placeSearch() {
+    const { venues } = readSettings();
+    return venues === 'bundled' ? bundledVenues : createFakePlaceSearch(venues);
+  }
+
+  return {
+    openDatabase: async () => driver,
+    settings: browserSettings,
+    clock: {
+      now: () => Date.now(),
+      utcOffsetAt: instant => 0 - new Date(instant).getTimezoneOffset(),
+    },
+    newId: () => crypto.randomUUID(),
+    region: { currency: 'EUR', distanceUnit: 'km' },
+    applyAppearance(appearance) {
+      document.documentElement.style.colorScheme =
+        appearance === 'system' ? '' : appearance;
+    },
+    onForeground,
+    files: browserFiles,
+    bundled: browserBundle,
+    documents: browserDocuments,
+    photoInput: browserPhotoInput,
+    images: browserImages,
+    location: browserLocation,
+    network: createBrowserNetwork(),
+    links: browserLinks,
+    placeSearch: {
+      nearby: (...args) => placeSearch().nearby(...args),
+      text: (...args) => placeSearch().text(...args),
+    },
+    gazetteer,
+    zip: browserZip,
+    cloud: createPreviewCloud(deviceSettings, browserFiles, () =>
+      changeSettings({ cloud: 'normal' }),
+    ),
+    watch: createPreviewWatchLink(),
+    foodIdentifier: createFakeFoodIdentifier('fixed'),
+  };
+}

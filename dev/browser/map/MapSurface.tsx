@@ -1,0 +1,167 @@
+import L from 'leaflet';
+import {
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
+import type { MapSurfaceProps } from '@/types/map';
+import { GroundLayer } from './groundLayer';
+import { createPinLayer, inView, pointOf } from './pinLayer';
+import { showPlaceLabels } from './placeLabels';
+import 'leaflet/dist/leaflet.css';
+import './map.css';
+
+function createMap(element: HTMLElement, props: () => MapSurfaceProps) {
+  const { interactive, initialCamera } = props();
+  const map = L.map(element, {
+    center: initialCamera,
+    zoom: initialCamera.zoom,
+    minZoom: 1,
+    maxZoom: 20,
+    zoomSnap: 0,
+    zoomAnimation: false,
+    fadeAnimation: false,
+    zoomControl: false,
+    attributionControl: false,
+    trackResize: false,
+    dragging: interactive,
+    keyboard: interactive,
+    touchZoom: interactive,
+    scrollWheelZoom: interactive,
+    doubleClickZoom: interactive,
+    wheelPxPerZoomLevel: 30,
+    tapHold: interactive,
+  })
+    .on('moveend', () =>
+      props().onCameraChange?.({
+        ...pointOf(map.getCenter()),
+        zoom: map.getZoom(),
+      }),
+    )
+    .on('click', event => props().onPress?.(pointOf(event.latlng)))
+    .on('contextmenu', event => props().onLongPress?.(pointOf(event.latlng)));
+
+  // Leaflet knows a long press by touch and a right click, but not a held mouse button.
+  map.on('mousedown', event => {
+    const timer = setTimeout(
+      () => props().onLongPress?.(pointOf(event.latlng)),
+      600,
+    );
+    map.once('mouseup movestart mouseout contextmenu unload', () =>
+      clearTimeout(timer),
+    );
+  });
+
+  if (interactive) {
+    L.control.scale({ imperial: false }).addTo(map);
+  }
+  const showPins = createPinLayer(map, {
+    interactive,
+    onPress: id => props().onMarkerPress?.(id),
+    onDragEnd: (id, point) => props().onMarkerDragEnd?.(id, point),
+  });
+  return { map, showPins };
+}
+
+function show(map: L.Map, layer: L.Layer) {
+  layer.addTo(map);
+  return () => {
+    layer.remove();
+  };
+}
+
+export function MapSurface(props: MapSurfaceProps) {
+  const { ref, label, markers, areas, userPosition, dark, interactive } = props;
+  const element = useRef<HTMLDivElement>(null);
+  const [surface, setSurface] = useState<ReturnType<typeof createMap>>();
+  const latestProps = useEffectEvent(() => props);
+  const map = surface?.map;
+
+  useEffect(() => {
+    const host = element.current as HTMLElement;
+    const created = createMap(host, () => latestProps());
+    const resizing = new ResizeObserver(
+      () => host.clientWidth && created.map.invalidateSize(),
+    );
+    resizing.observe(host);
+    setSurface(created);
+    return () => {
+      resizing.disconnect();
+      created.map.off().remove();
+    };
+  }, []);
+
+  useImperativeHandle(ref, () => ({
+    moveTo(camera, options) {
+      if (options?.animated && map?.getSize().x) {
+        map.flyTo(inView(map, camera), camera.zoom, { duration: 0.4 });
+      } else {
+        map?.setView(inView(map, camera), camera.zoom, { animate: false });
+      }
+    },
+  }));
+
+  useEffect(() => map && show(map, new GroundLayer(dark)), [map, dark]);
+
+  useEffect(() => map && showPlaceLabels(map, dark), [map, dark]);
+
+  useEffect(() => {
+    const place = () => surface?.showPins(markers);
+    place();
+    surface?.map.on('moveend', place);
+    return () => {
+      surface?.map.off('moveend', place);
+    };
+  }, [surface, markers]);
+
+  useEffect(() => {
+    if (map && areas) {
+      const cells = areas.map(({ south, west, north, east, color }) =>
+        L.rectangle(
+          L.latLngBounds(
+            inView(map, { lat: south, lng: west }),
+            inView(map, { lat: north, lng: east }),
+          ),
+          {
+            stroke: false,
+            fillColor: color,
+            fillOpacity: 1,
+            interactive: false,
+          },
+        ),
+      );
+      return show(map, L.layerGroup(cells));
+    }
+  }, [map, areas]);
+
+  useEffect(() => {
+    if (map && userPosition) {
+      const icon = L.divIcon({
+        className: 'user-position',
+        iconSize: [16, 16],
+      });
+      const options = {
+        icon,
+        interactive: false,
+        keyboard: false,
+        zIndexOffset: -1000,
+      };
+      return show(map, L.marker(inView(map, userPosition), options));
+    }
+  }, [map, userPosition]);
+
+  return (
+    <div
+      className="map-surface"
+      data-dark={dark}
+      data-interactive={interactive}>
+      <div
+        ref={element}
+        role={interactive ? 'group' : 'img'}
+        aria-label={label}
+      />
+    </div>
+  );
+}

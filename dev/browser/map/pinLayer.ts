@@ -1,0 +1,81 @@
+import L from 'leaflet';
+import { wrapLongitude } from '@/rules/geo';
+import { pinFrame, pinName, pinSvg } from '@/theme/pinArt';
+import type { Point } from '@/types/geo';
+import type { MapMarker } from '@/types/map';
+
+export const pointOf = ({ lat, lng }: L.LatLng): Point => ({
+  lat,
+  lng: wrapLongitude(lng),
+});
+
+/** The point in the copy of the world that the map is looking at. */
+export function inView(map: L.Map, { lat, lng }: Point): L.LatLng {
+  const centre = map.getCenter().lng;
+  return L.latLng(lat, centre + wrapLongitude(lng - centre));
+}
+
+function iconOf({ look, selected }: MapMarker) {
+  const { width, height, anchor } = pinFrame(look, selected);
+  return L.divIcon({
+    html: pinSvg(look, selected),
+    className: '',
+    iconSize: [width, height],
+    iconAnchor: [width * anchor.x, height * anchor.y],
+  });
+}
+
+interface PinEvents {
+  interactive: boolean;
+  onPress(id: string): void;
+  onDragEnd(id: string, point: Point): void;
+}
+
+/** Gives a function that shows exactly the markers handed to it, keeping those that stay. */
+export function createPinLayer(
+  map: L.Map,
+  { interactive, onPress, onDragEnd }: PinEvents,
+) {
+  let shown = new Map<string, L.Marker>();
+
+  function addPin(marker: MapMarker) {
+    const pin = L.marker(inView(map, marker), {
+      icon: iconOf(marker),
+      interactive,
+      keyboard: interactive,
+      autoPanOnFocus: false,
+      draggable: marker.draggable,
+      zIndexOffset: marker.selected || marker.draggable ? 1000 : 0,
+    });
+    return pin
+      .on('click', () => onPress(marker.id))
+      .on(
+        'keypress',
+        event => event.originalEvent.key === 'Enter' && onPress(marker.id),
+      )
+      .on('dragend', () => onDragEnd(marker.id, pointOf(pin.getLatLng())))
+      .addTo(map);
+  }
+
+  return (markers: readonly MapMarker[]) => {
+    const next = new Map<string, L.Marker>();
+    for (const marker of markers) {
+      const key = [
+        marker.id,
+        pinName(marker.look, marker.selected),
+        marker.draggable,
+      ].join();
+      const pin = shown.get(key) ?? addPin(marker);
+      if (!pin.getElement()?.classList.contains('leaflet-drag-target')) {
+        pin.setLatLng(inView(map, marker));
+      }
+      if (interactive) {
+        pin.getElement()?.setAttribute('aria-label', marker.label);
+      }
+      next.set(key, pin);
+      shown.delete(key);
+    }
+    shown.forEach(pin => pin.remove());
+    shown = next;
+  };
+}

@@ -1,0 +1,104 @@
+@font-face {
+  font-family: Feather;
+  src: url('../node_modules/@react-native-vector-icons/feather/fonts/Feather.ttf');
+}
+
+:root {
+  color-scheme: light dark;
+  --page: light-dark(#fff, #0a0a0a);
+  --card: light-dark(#fff, #171717);
+  --tile: light-dark(#f5f5f5, #262626);
+  --line: light-dark(#d9d9d9, #404040);
+  --text: light-dark(#171717, #ededed);
+  --muted: light-dark(#666, #a3a3a3);
+  --accent: light-dark(#c23b35, #ff7b75);
+  accent-color: var(--accent);
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+}
+
+body {
+  overflow: hidden;
+  background: var(--page);
+  color: var(--text);
+  font:
+    14px/1.4 -apple-system,
+    'Segoe UI',
+    Roboto,
+    Helvetica,
+    Arial,
+    sans-serif;
+}
+
+#root {
+  display: flex;
+}
+
+/* A phone's largest text size. Icons stay as they are. */
+[data-large-text='true'] #root [dir='auto']:not([aria-hidden]) {
+  zoom: 2;
+}
+
+.host-control {
+  box-sizing: border-box;
+  min-height: 36px;
+  padding: 0 10px;
+  border: 1px solid var(--line);
+  border-radius: 8px;
+  background: var(--card);
+  color: inherit;
+  font: inherit;
+  cursor: pointer;
+}
+
+.host-control.primary {
+  border-color: var(--accent);
+  background: var(--accent);
+  color: var(--page);
+  font-weight: 600;
+}
+
+.host-notice {
+  position: fixed;
+  inset: 8px 8px auto;
+  z-index: 10;
+  max-width: 420px;
+  margin: auto;
+  padding: 10px 14px;
+  border-radius: 14px;
+  background: #303030;
+  color: #fff;
+  overflow-wrap: anywhere;
+  pointer-events: none;
+}
+
+.host-dialog {
+  padding: 20px;
+  border: 0;
+  border-radius: 16px;
+  background: var(--card);
+  font-size: 16px;
+
+  &::backdrop {
+    background: rgb(0 0 0 / 50%);
+  }
+  form {
+    display: grid;
+    grid-template-columns: 1fr 1fr;
+    gap: 16px 8px;
+  }
+  label {
+    display: grid;
+    grid-column: span 2;
+    gap: 12px;
+    font-weight: 600;
+  }
+  .host-control {
+    min-height: 48px;
+  }
+}

@@ -1,0 +1,76 @@
+import bagel from '@iconify-icons/noto/bagel';
+import bento from '@iconify-icons/noto/bento-box';
+import burrito from '@iconify-icons/noto/burrito';
+import cheese from '@iconify-icons/noto/cheese-wedge';
+import eggs from '@iconify-icons/noto/cooking';
+import croissant from '@iconify-icons/noto/croissant';
+import curry from '@iconify-icons/noto/curry-rice';
+import custard from '@iconify-icons/noto/custard';
+import steak from '@iconify-icons/noto/cut-of-meat';
+import dango from '@iconify-icons/noto/dango';
+import dumpling from '@iconify-icons/noto/dumpling';
+import falafel from '@iconify-icons/noto/falafel';
+import prawn from '@iconify-icons/noto/fried-shrimp';
+import salad from '@iconify-icons/noto/green-salad';
+import burger from '@iconify-icons/noto/hamburger';
+import coffee from '@iconify-icons/noto/hot-beverage';
+import gelato from '@iconify-icons/noto/ice-cream';
+import oyster from '@iconify-icons/noto/oyster';
+import pancakes from '@iconify-icons/noto/pancakes';
+import tart from '@iconify-icons/noto/pie';
+import pizza from '@iconify-icons/noto/pizza';
+import stew from '@iconify-icons/noto/pot-of-food';
+import sandwich from '@iconify-icons/noto/sandwich';
+import rice from '@iconify-icons/noto/shallow-pan-of-food';
+import cake from '@iconify-icons/noto/shortcake';
+import pasta from '@iconify-icons/noto/spaghetti';
+import noodles from '@iconify-icons/noto/steaming-bowl';
+import sushi from '@iconify-icons/noto/sushi';
+import taco from '@iconify-icons/noto/taco';
+
+// Google's Noto emoji, under the Apache 2.0 licence.
+// prettier-ignore
+const ART = {
+  bagel, bento, burger, burrito, cake, cheese, coffee, croissant, curry, custard,
+  dango, dumpling, eggs, falafel, gelato, noodles, oyster, pancakes, pasta, pizza,
+  prawn, rice, salad, sandwich, steak, stew, sushi, taco, tart,
+};
+
+export type PictureName = keyof typeof ART;
+
+const CLOTHS = [
+  '#2F6F73',
+  '#E3B26B',
+  '#35507A',
+  '#C9705A',
+  '#7E9B6A',
+  '#6B4E71',
+  '#D9A5A0',
+];
+const WIDTH = 1000;
+const HEIGHT = 860;
+
+/** A dish on a plate on a checked tablecloth. */
+export async function drawPicture(
+  name: PictureName,
+  variant: number,
+): Promise<Blob> {
+  const { body, width, height } = ART[name];
+  const image = new Image();
+  image.src = `data:image/svg+xml,${encodeURIComponent(`
+    <svg xmlns="http://www.w3.org/2000/svg" width="${WIDTH}" height="${HEIGHT}">
+      <pattern id="check" width="140" height="140" patternUnits="userSpaceOnUse" patternTransform="rotate(${variant * 17})">
+        <rect width="70" height="140" fill="#FFF" opacity=".09"/><rect width="140" height="70" fill="#FFF" opacity=".09"/>
+      </pattern>
+      <rect width="100%" height="100%" fill="${CLOTHS[variant % CLOTHS.length]}"/>
+      <rect width="100%" height="100%" fill="url(#check)"/>
+      <circle cx="510" cy="438" r="338" opacity=".18"/>
+      <circle cx="500" cy="420" r="335" fill="#FBF8F3"/>
+      <circle cx="500" cy="420" r="270" fill="#F1ECE3"/>
+      <svg x="280" y="195" width="440" height="440" viewBox="0 0 ${width} ${height}">${body}</svg>
+    </svg>`)}`;
+  await image.decode();
+  const canvas = new OffscreenCanvas(WIDTH, HEIGHT);
+  canvas.getContext('2d')?.drawImage(image, 0, 0);
+  return canvas.convertToBlob({ type: 'image/jpeg', quality: 0.95 });
+}

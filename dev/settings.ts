@@ -1,0 +1,94 @@
+import type { Point } from '@/types/geo';
+import type { FakeFoodMode } from './fakes/foodIdentifier';
+import type { FakePlaceSearchMode } from './fakes/placeSearch';
+import type { SamplePlace } from './sample/types';
+
+/** The pretend world around the previewed devices. The studio's controls and tests change it. */
+export interface PreviewSettings {
+  position: Point;
+  /** `silent` is allowed, but never gives a fix. */
+  location: 'allowed' | 'denied' | 'silent';
+  cameraAllowed: boolean;
+  photosAllowed: boolean;
+  mapsApp: boolean;
+  /** Applies to the first device alone. */
+  airplane: boolean;
+  diskFull: boolean;
+  largeText: boolean;
+  venues: 'bundled' | FakePlaceSearchMode;
+  food: 'model' | FakeFoodMode;
+  account: string;
+  cloud: 'normal' | 'slow' | 'full' | 'signedOut';
+  size: 'small' | 'phone' | 'tablet';
+  secondDevice: boolean;
+}
+
+/** Something for a device to do before the app next starts. */
+export type Errand =
+  | { kind: 'reset' }
+  | { kind: 'sample' }
+  | { kind: 'places'; places: SamplePlace[] }
+  | { kind: 'generate'; entries: number; seed: number };
+
+export const CENTRAL_LISBON = { lat: 38.7107, lng: -9.1395 };
+
+const INITIAL: PreviewSettings = {
+  position: CENTRAL_LISBON,
+  location: 'allowed',
+  cameraAllowed: true,
+  photosAllowed: true,
+  mapsApp: true,
+  airplane: false,
+  diskFull: false,
+  largeText: false,
+  venues: 'bundled',
+  food: 'model',
+  account: '',
+  cloud: 'normal',
+  size: 'phone',
+  secondDevice: false,
+};
+
+const KEY = 'preview';
+
+export const DEVICE_NAME =
+  new URLSearchParams(location.search).get('device') || 'first';
+
+let parsed = { text: null as string | null, settings: INITIAL };
+
+export function readSettings(): PreviewSettings {
+  const text = localStorage.getItem(KEY);
+  if (text !== parsed.text) {
+    parsed = { text, settings: { ...INITIAL, ...JSON.parse(text ?? '{}') } };
+  }
+  return parsed.settings;
+}
+
+export function changeSettings(changes: Partial<PreviewSettings>): void {
+  localStorage.setItem(KEY, JSON.stringify({ ...readSettings(), ...changes }));
+  dispatchEvent(new Event('storage'));
+}
+
+export function onSettingsChange(listener: () => void): () => void {
+  addEventListener('storage', listener);
+  return () => removeEventListener('storage', listener);
+}
+
+/** Each browser gets a cloud account of its own, so that it starts empty. */
+export const openNewAccount = () =>
+  changeSettings({
+    account: `preview-${crypto.randomUUID().slice(0, 8)}@example.com`,
+  });
+
+if (!readSettings().account) {
+  openNewAccount();
+}
+
+export const leaveErrand = (device: string, errand: Errand): void =>
+  localStorage.setItem(`errand/${device}`, JSON.stringify(errand));
+
+export function takeErrand(): Errand | null {
+  const text = localStorage.getItem(`errand/${DEVICE_NAME}`);
+  localStorage.removeItem(`errand/${DEVICE_NAME}`);
+  return JSON.parse(text ?? 'null');
+}

@@ -1,0 +1,104 @@
+import { test as base, expect } from '@playwright/test';
+
+export { expect };
+
+/** Drives one previewed device as a person would: by role and name. */
+export function appOn(page, device = 'first') {
+  const byRole = role => name =>
+    page.getByRole(role, { name, exact: typeof name === 'string' });
+  const app = {
+    page,
+    button: byRole('button'),
+    field: byRole('textbox'),
+    radio: byRole('radio'),
+    checkbox: byRole('checkbox'),
+    heading: byRole('heading'),
+    sheet: () => page.getByRole('dialog'),
+    /** Text on the screen or sheet that is in front. */
+    text: text =>
+      page
+        .getByText(text)
+        .and(page.locator(':not([aria-hidden=true] *)'))
+        .filter({ visible: true }),
+    tab: name => byRole('tab')(name).click(),
+
+    /** Starts the app with preview `settings`, after adding `places` or running another errand. */
+    async open({
+      settings = {},
+      places,
+      errand = places && { kind: 'places', places },
+    } = {}) {
+      await page.goto('/device-files.js');
+      await app.change(settings);
+      if (errand) {
+        const item = [`errand/${device}`, JSON.stringify(errand)];
+        await page.evaluate(
+          ([key, value]) => localStorage.setItem(key, value),
+          item,
+        );
+      }
+      await page.goto(`/?device=${device}`);
+      await byRole('tab')('Map').waitFor({ timeout: 90_000 });
+    },
+
+    /** Changes the preview's settings, as the studio's controls do. */
+    change: settings =>
+      page.evaluate(changes => {
+        const saved = JSON.parse(localStorage.getItem('preview') ?? '{}');
+        localStorage.setItem(
+          'preview',
+          JSON.stringify({ ...saved, ...changes }),
+        );
+        dispatchEvent(new Event('storage'));
+      }, settings),
+
+    /** Taps a control that opens a file or photo picker, and picks `files`. */
+    async pick(control, files) {
+      const [chooser] = await Promise.all([
+        page.waitForEvent('filechooser'),
+        control.click(),
+      ]);
+      await chooser.setFiles(files);
+    },
+
+    /** Logs a dish from the Map or Journal, ending on its detail screen. */
+    async logDish({ dish, stars = 4, notes, tags = [], photos }) {
+      await app.button('Add entry').click();
+      if (photos) {
+        await app.pick(app.button('Choose photos'), photos);
+        await app.button(/^Photo 1/).waitFor();
+      }
+      await app.field('Dish name').fill(dish);
+      await app.radio(stars === 1 ? '1 star' : `${stars} stars`).click();
+      if (notes) {
+        await app.field('Notes').fill(notes);
+      }
+      for (const tag of tags) {
+        await app.field('Add a tag').fill(tag);
+        await app.field('Add a tag').press('Enter');
+      }
+      await app.button('Save').click();
+      await app.heading(dish).waitFor();
+    },
+  };
+  return app;
+}
+
+/** Every test also fails on an uncaught error, or a request to an outside host. */
+export const test = base.extend({
+  async context({ context, baseURL }, run) {
+    const faults = [];
+    context.on('weberror', error => faults.push(error.error().stack));
+    context.on('request', request => {
+      if (
+        /^(http|ws)/.test(request.url()) &&
+        !request.url().startsWith(baseURL)
+      ) {
+        faults.push(`Contacted ${request.url()}`);
+      }
+    });
+    await run(context);
+    expect(faults).toEqual([]);
+  },
+  app: ({ page }, run) => run(appOn(page)),
+});
