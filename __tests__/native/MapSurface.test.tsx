@@ -1,0 +1,117 @@
+import NetInfo from '@react-native-community/netinfo';
+import { act, renderAsync, screen } from '@testing-library/react-native';
+import { createRef } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import MapView from 'react-native-maps';
+import { MapSurface } from '@/native/map/MapSurface';
+import { ALL_PIN_LOOKS, pinName } from '@/theme/pinArt';
+import { PIN_IMAGES } from '../../assets/pins';
+
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock('react-native-maps', () => ({
+  __esModule: true,
+  Marker: 'Marker',
+  Polygon: 'Polygon',
+  default: class extends require('react').Component {
+    setCamera = jest.fn();
+    animateCamera = jest.fn();
+    getCamera = jest.fn();
+    render = () => this.props.children;
+  },
+}));
+
+const LISBON = { lat: 38.7, lng: -9.1, zoom: 12 };
+const OSAKA = { lat: 34.7, lng: 135.5, zoom: 15.5 };
+const NATIVE_OSAKA = {
+  center: { latitude: 34.7, longitude: 135.5 },
+  zoom: 15.5,
+  pitch: 0,
+  heading: 0,
+};
+const PIN = {
+  ...LISBON,
+  id: 'tasca',
+  label: 'Tasca, 4 stars',
+  look: { kind: 'rated', rating: 4 },
+};
+
+async function show(props = {}) {
+  const ref = createRef();
+  await renderAsync(
+    <MapSurface
+      ref={ref}
+      label="Map"
+      initialCamera={LISBON}
+      markers={[PIN]}
+      dark={false}
+      interactive
+      {...props}
+    />,
+  );
+  return ref.current;
+}
+
+const map = () => screen.UNSAFE_getByType(MapView).instance;
+const pin = () => screen.UNSAFE_getByType('Marker').props;
+const connect = isConnected =>
+  act(() => NetInfo.addEventListener.mock.lastCall[0]({ isConnected }));
+
+test('every pin that the app can ask for has an image', () => {
+  const names = ALL_PIN_LOOKS.flatMap(look => [
+    pinName(look),
+    pinName(look, true),
+  ]);
+  expect(Object.keys(PIN_IMAGES)).toEqual(names);
+});
+
+test('a move made before the map is ready waits for it', async () => {
+  const handle = await show();
+  handle.moveTo(OSAKA);
+  expect(map().animateCamera).not.toHaveBeenCalled();
+  map().props.onMapReady();
+  expect(map().setCamera.mock.calls).toEqual([[NATIVE_OSAKA]]);
+  handle.moveTo(OSAKA);
+  expect(map().animateCamera.mock.calls).toEqual([[NATIVE_OSAKA]]);
+});
+
+test('reconnecting makes a new map where the user left the old one', async () => {
+  const onCameraChange = jest.fn();
+  await show({ onCameraChange });
+  const first = map();
+  first.props.onMapReady();
+  first.getCamera.mockResolvedValue(NATIVE_OSAKA);
+  await first.props.onRegionChangeComplete();
+  expect(onCameraChange.mock.calls).toEqual([[OSAKA]]);
+
+  connect(true);
+  connect(false);
+  expect(map()).toBe(first);
+  connect(true);
+  expect(map()).not.toBe(first);
+  expect(map().props.initialCamera).toEqual(NATIVE_OSAKA);
+});
+
+test('presses and drags are reported as points', async () => {
+  const listeners = { onPress: jest.fn(), onMarkerDragEnd: jest.fn() };
+  await show(listeners);
+  const event = { nativeEvent: { coordinate: NATIVE_OSAKA.center } };
+  map().props.onPoiClick(event);
+  pin().onDragEnd(event);
+  const point = { lat: 34.7, lng: 135.5 };
+  expect(listeners.onPress).toHaveBeenCalledWith(point);
+  expect(listeners.onMarkerDragEnd).toHaveBeenCalledWith('tasca', point);
+});
+
+test.each([
+  [true, PIN.label],
+  [false, undefined],
+])(
+  'with a screen reader %s, a pin has the title %s',
+  async (enabled, title) => {
+    AccessibilityInfo.isScreenReaderEnabled.mockResolvedValueOnce(enabled);
+    await show();
+    expect(pin().title).toBe(title);
+  },
+);

@@ -1,0 +1,41 @@
+import { createGazetteer } from '@/services/venues/gazetteer';
+import { createVenueSearch } from '@/services/venues/venueSearch';
+import type { Platform } from '@/types/platform';
+import { bundled } from './bundled';
+import { createCloud } from './cloud';
+import { DatePicker } from './DatePicker';
+import { documents } from './documents';
+import { files } from './files';
+import { createNativeFoodIdentifier } from './food';
+import { images } from './images';
+import { location } from './location';
+import { MapSurface } from './map/MapSurface';
+import { network } from './network';
+import { photoInput } from './photoInput';
+import { openDatabase } from './sqlite';
+import { system } from './system';
+import { createWatchLink } from './watch';
+import { zip } from './zip';
+
+const gazetteer = createGazetteer(bundled);
+
+export const platform: Platform = {
+  device: {
+    ...system,
+    openDatabase,
+    files,
+    bundled,
+    documents,
+    zip,
+    photoInput,
+    images,
+    location,
+    network,
+    gazetteer,
+    placeSearch: createVenueSearch(bundled, gazetteer),
+    foodIdentifier: createNativeFoodIdentifier({ files, images }),
+    cloud: createCloud(files),
+    watch: createWatchLink(),
+  },
+  views: { MapSurface, DatePicker },
+};
