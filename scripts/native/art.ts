@@ -51,12 +51,13 @@ async function renderPins() {
   for (const look of ALL_PIN_LOOKS) {
     for (const selected of [false, true]) {
       const name = pinName(look, selected);
-      for (const scale of [2, 3]) {
+      for (const scale of [1, 2, 3]) {
+        const suffix = scale > 1 ? `@${scale}x` : '';
         const width = pinFrame(look, selected).width * scale;
         await render(
           pinSvg(look, selected),
           width,
-          `${PINS}/${name}@${scale}x.png`,
+          `${PINS}/${name}${suffix}.png`,
         );
       }
       entries += `  ${name}: require('./${name}.png'),\n`;
