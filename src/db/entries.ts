@@ -1,4 +1,4 @@
-import type { Entry, EntrySummary } from '@/types/journal';
+import type { DeletedEntry, Entry, EntrySummary } from '@/types/journal';
 import { groupedBy } from '@/utils/collections';
 import { photosOfEntries } from './photos';
 import { findPlace } from './places';
@@ -56,3 +56,20 @@ export async function entrySummaries(
 
 export const countEntries = (db: Sql): Promise<number> =>
   db.count('SELECT sum(entryCount) FROM rating_totals');
+
+export const bestEntryAt = (db: Sql, placeId: string) =>
+  db.get<Pick<EntrySummary, 'id' | 'dishName' | 'rating'>>(
+    'SELECT id, dishName, rating FROM entries WHERE placeId = ? ORDER BY rating DESC, eatenAt DESC LIMIT 1',
+    [placeId],
+  );
+
+/** Deleted entries that still have their content, latest deletion first. */
+export const deletedEntries = (db: Sql, limit: number) =>
+  db.all<DeletedEntry>(
+    `SELECT entry.id, entry.deletedAt, entry.body ->> 'dishName' AS dishName,
+       (SELECT body ->> 'name' FROM records WHERE id = entry.ownerId AND type = 'place') AS placeName
+     FROM records entry INDEXED BY records_by_deletion
+     WHERE entry.deletedAt IS NOT NULL AND entry.type = 'entry' AND entry.ownerId IS NOT NULL
+     ORDER BY entry.deletedAt DESC LIMIT ?`,
+    [limit],
+  );

@@ -2,7 +2,8 @@ import { boundsAround, metresBetween, unitVector } from '@/rules/geo';
 import { meanRating } from '@/rules/rating';
 import type { Bounds, Point } from '@/types/geo';
 import type { Place } from '@/types/journal';
-import { type Clause, clause, type Sql } from './sql';
+import { foldedWords } from '@/utils/fold';
+import { allOf, type Clause, clause, containing, type Sql } from './sql';
 
 type Flag = 'isFavorite' | 'wantToTry' | 'closed';
 type PlaceRow = Omit<Place, Flag | 'meanRating'> &
@@ -26,7 +27,7 @@ export const placeTagged = (tagKey: string): Clause =>
   );
 
 export const nearestFirst = (point: Point): Clause =>
-  clause('x * ? + y * ? + z * ? DESC', ...unitVector(point));
+  clause('x * ? + y * ? + z * ? DESC, places.id', ...unitVector(point));
 
 export async function selectPlaces(
   db: Sql,
@@ -67,4 +68,30 @@ export async function placesNear(
   const where = inBounds(boundsAround(point, metres));
   const places = await selectPlaces(db, where, nearestFirst(point), limit);
   return places.filter(place => metresBetween(point, place) <= metres);
+}
+
+interface PlaceQuery {
+  text: string;
+  tagKeys?: string[];
+  among: Clause;
+  near?: Point;
+  limit: number;
+}
+
+export function searchPlaces(
+  db: Sql,
+  { text, tagKeys = [], among, near, limit }: PlaceQuery,
+) {
+  const words = foldedWords(text).map(word => {
+    const own = containing('places.searchText', word);
+    const tag = containing('tags.searchText', word);
+    return clause(
+      `${own.sql} OR EXISTS (SELECT 1 FROM place_tags CROSS JOIN tags ON key = tagKey
+         WHERE placeId = places.id AND ${tag.sql})`,
+      ...own.params,
+      ...tag.params,
+    );
+  });
+  const where = allOf([among, ...words, ...tagKeys.map(placeTagged)]);
+  return selectPlaces(db, where, near && nearestFirst(near), limit);
 }

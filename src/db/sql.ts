@@ -6,9 +6,9 @@ const PARAMS_PER_STATEMENT = 4000;
 export interface Sql {
   all<Row>(sql: string, params?: readonly SqlValue[]): Promise<Row[]>;
   get<Row>(sql: string, params?: readonly SqlValue[]): Promise<Row | null>;
-  /** The first column of every row. */
+  /** The values of a query with one column. Phones do not keep the order of several. */
   column<Value>(sql: string, params?: readonly SqlValue[]): Promise<Value[]>;
-  /** The first column of the first row, or 0. */
+  /** The one number that a query gives, or 0. */
   count(sql: string, params?: readonly SqlValue[]): Promise<number>;
   run(sql: string, params?: readonly SqlValue[]): Promise<void>;
 }

@@ -1,10 +1,11 @@
 import type { Point } from '@/types/geo';
 import type { Links } from '@/types/platform';
+import { wholeCharacters } from '@/utils/text';
 
 const degrees = (value: number) => (Number(value.toFixed(6)) || 0).toFixed(6);
 
 const escapeLabel = (name: string) =>
-  encodeURIComponent(name.replace(/\p{Surrogate}/gu, ''))
+  encodeURIComponent(wholeCharacters(name))
     .replaceAll('(', '%28')
     .replaceAll(')', '%29');
 

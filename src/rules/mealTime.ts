@@ -22,3 +22,15 @@ export function fromWallClock(reading: string, offsetAt: OffsetAt): MealTime {
   const utcOffset = offsetAt(asUtc - offsetAt(asUtc) * MINUTE);
   return { eatenAt: asUtc - utcOffset * MINUTE, utcOffset };
 }
+
+/** A meal at another reading of the clock. One eaten in another zone stays in that zone. */
+export function movedTo(
+  time: MealTime,
+  reading: string,
+  offsetAt: OffsetAt,
+): MealTime {
+  const eatenHere = offsetAt(time.eatenAt) === time.utcOffset;
+  return reading === wallClock(time)
+    ? time
+    : fromWallClock(reading, eatenHere ? offsetAt : () => time.utcOffset);
+}

@@ -6,7 +6,7 @@ import type { Venue } from '@/types/venues';
 const NAMESPACE = 'c3b0f6de-5a47-4c19-9d2e-71f84a6be0d5';
 
 /** The same UUID for the same name on every device, as for a venue's `externalId`. */
-export const idFromName = (name: string): string =>
+export const idFromName = (name: string | Uint8Array): string =>
   uuidFromName(name, NAMESPACE);
 
 export const pinChoice = ({ lat, lng }: Point, name = ''): PlaceChoice => ({
@@ -30,3 +30,13 @@ export const savedChoice = (place: Place): PlaceChoice => ({
   ...venueChoice(place),
   placeId: place.id,
 });
+
+export const isDroppedPin = (choice: PlaceChoice): boolean =>
+  !choice.placeId && !choice.externalId;
+
+/** The same for two choices of one saved place or venue. */
+export const choiceKey = ({
+  placeId,
+  externalId,
+}: PlaceChoice): string | null =>
+  placeId ?? (externalId && idFromName(externalId));

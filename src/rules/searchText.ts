@@ -17,3 +17,13 @@ export const placeSearchText = (place: PlaceFields): string =>
       .filter(Boolean)
       .join('\n'),
   );
+
+const WORD = /[^\s!-@[-`{-~“”„«»…–—。、，！？]+/g;
+
+/** Shorter words are too easily mistaken for others. */
+export const isCorrectable = (word: string): boolean =>
+  word.length >= 4 && word.length <= 30;
+
+/** The words of folded text that a typo may be corrected to. */
+export const vocabularyOf = (folded: string): Set<string> =>
+  new Set(folded.match(WORD)?.filter(isCorrectable));

@@ -66,5 +66,16 @@ export interface EntryInput extends Omit<EntryFields, 'placeId' | 'createdAt'> {
   id: string;
   place: PlaceChoice;
   photos: Photo[];
+  /** The photos that the edit began with. Any that sync has added since then stay. */
+  startingPhotoIds?: string[];
   tagNames: string[];
 }
+
+export interface DeletedEntry {
+  id: string;
+  dishName: string;
+  placeName: string | null;
+  deletedAt: number;
+}
+
+export type PastDish = MealTime & Pick<EntryFields, 'dishName' | 'rating'>;

@@ -8,11 +8,12 @@ export type TabRoutes = {
   Settings: undefined;
 };
 
+/** An entry or its draft to carry on with, or else the place of a new entry. */
+export type EditorTarget = { entryId?: string; placeId?: string };
+
 export type RootRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-  /** Edits an entry, resumes a draft, or starts a new entry, at a place if given. */
-  EntryEditor:
-    { entryId?: string; draftId?: string; placeId?: string } | undefined;
+  EntryEditor: EditorTarget | undefined;
   EntryDetail: { entryId: string };
   PhotoViewer: { entryId: string; photoId: string };
   TripReview: undefined;
@@ -21,7 +22,6 @@ export type RootRoutes = {
   Insights: undefined;
   Tonight: undefined;
   Sync: undefined;
-  Backup: undefined;
   Import: undefined;
   NeedsPin: undefined;
   RecentlyDeleted: undefined;

@@ -25,3 +25,18 @@ export function createQueue() {
     return result;
   };
 }
+
+/** Calls made while `task` is running become one more run after it. */
+export function latestOnly(task: () => Promise<void>): () => void {
+  const inTurn = createQueue();
+  let waiting = false;
+  return () => {
+    if (!waiting) {
+      waiting = true;
+      void inTurn(() => {
+        waiting = false;
+        return task();
+      });
+    }
+  };
+}

@@ -29,3 +29,8 @@ export function uniqueBy<T>(items: Iterable<T>, keyOf: (item: T) => unknown) {
     group.slice(0, 1),
   );
 }
+
+export const toggled = <T>(items: readonly T[], item: T): T[] =>
+  items.includes(item)
+    ? items.filter(other => other !== item)
+    : [...items, item];

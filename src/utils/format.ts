@@ -12,13 +12,19 @@ const FEET_PER_MILE = 5280;
 export const dayLabel = (day: string, pattern = 'd MMMM yyyy'): string =>
   format(parseISO(`${day}T12:00`), pattern);
 
+export const shortDayLabel = (day: string): string =>
+  dayLabel(day, 'd MMM yyyy');
+
 export const mealDateLabel = (time: MealTime): string =>
-  dayLabel(localDay(time), 'd MMM yyyy');
+  shortDayLabel(localDay(time));
 
 export const mealClockLabel = (time: MealTime): string =>
   wallClock(time).slice(-5);
 
 export const starsLabel = (rating: number): string => counted(rating, 'star');
+
+export const kcalLabel = (kcal: number): string =>
+  counted(kcal, 'kcal', 'kcal');
 
 export function priceLabel(amount: number, currency: string | null): string {
   if (amount === 0) {

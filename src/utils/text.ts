@@ -20,3 +20,7 @@ export const countedEntries = (count: number): string =>
 /** Joins the parts that are there with a middle dot. */
 export const dotted = (...parts: (string | null | undefined | false)[]) =>
   parts.filter(Boolean).join(' · ');
+
+/** Drops halves of surrogate pairs, which URL and JSON readers refuse. */
+export const wholeCharacters = (text: string): string =>
+  [...text].filter(character => !/^[\ud800-\udfff]$/.test(character)).join('');

@@ -2,7 +2,6 @@ export const DRAFT_TABLES = [
   `CREATE TABLE drafts (
     id TEXT PRIMARY KEY,
     state TEXT NOT NULL,
-    entryId TEXT,
     savedAt INTEGER NOT NULL,
     form TEXT NOT NULL
   ) STRICT`,

@@ -33,7 +33,9 @@ export const VIEW_TABLES = [
     lastEatenAt INTEGER,
     emptySince INTEGER
   ) STRICT`,
-  'CREATE INDEX places_by_position ON places (lat, lng)',
+  // Holds all that clustering and the heat map read.
+  `CREATE INDEX places_by_position
+    ON places (lat, lng, mapX, mapY, entryCount, ratingSum, wantToTry)`,
   'CREATE INDEX places_by_venue ON places (externalId) WHERE externalId IS NOT NULL',
   'CREATE INDEX places_by_visits ON places (visitCount, lastEatenAt)',
 
@@ -56,6 +58,7 @@ export const VIEW_TABLES = [
   // Holds all that a search tests, so the search reads it straight through.
   'CREATE INDEX entries_by_date ON entries (eatenAt, id, rating, day, searchText)',
   'CREATE INDEX entries_by_rating ON entries (rating, eatenAt, id)',
+  'CREATE INDEX entries_by_dish ON entries (dishKey)',
   'CREATE INDEX entries_by_place ON entries (placeId, eatenAt, rating, day)',
 
   `CREATE TABLE photos (
@@ -95,6 +98,12 @@ export const VIEW_TABLES = [
   ) STRICT, WITHOUT ROWID`,
   'CREATE INDEX place_tags_by_tag ON place_tags (tagKey)',
 
+  `CREATE TABLE vocabulary (
+    word TEXT PRIMARY KEY,
+    uses INTEGER NOT NULL
+  ) STRICT, WITHOUT ROWID`,
+
+  ...runningTotals('entries', 'dish_totals', 'dishKey', 'TEXT'),
   ...runningTotals('entries', 'rating_totals', 'rating', 'INTEGER'),
   ...runningTotals('entry_tags', 'tag_totals', 'tagKey', 'TEXT'),
 ];

@@ -10,7 +10,7 @@ async function targetsById(db: Sql, query: string) {
   return new Map(rows.map(row => [row.id, row.targetId]));
 }
 
-const storedRedirects = (db: Sql) =>
+export const storedRedirects = (db: Sql) =>
   targetsById(db, 'SELECT id, targetId FROM place_redirects');
 
 /** Gives the places at either end of a redirect that came, went or moved. */

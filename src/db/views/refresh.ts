@@ -2,6 +2,7 @@ import { LIST, listOf, type Sql } from '../sql';
 import { refreshEntries } from './entryRows';
 import { refreshPlaces, refreshRedirects, summarisePlaces } from './placeRows';
 import type { StaleSet } from './stale';
+import { refreshVocabulary } from './vocabulary';
 
 const addAll = (set: Set<string>, ids: Iterable<string>) =>
   [...ids].forEach(id => set.add(id));
@@ -37,6 +38,7 @@ async function spread(db: Sql, stale: StaleSet) {
 }
 
 export async function refreshViews(db: Sql, stale: StaleSet, now: number) {
+  await refreshVocabulary(db, stale.wordUses);
   if (stale.tags.size) {
     await refreshTags(db);
   }

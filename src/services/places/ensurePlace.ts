@@ -1,11 +1,13 @@
 import { findPlace } from '@/db/places';
 import { storedVersions } from '@/db/records';
+import { storedRedirects } from '@/db/views/placeRows';
 import type { Subject, Writer } from '@/db/writer';
-import { idFromName } from '@/rules/placeIdentity';
-import { nextStamp } from '@/rules/versions';
+import { choiceKey } from '@/rules/placeIdentity';
+import { keyOf, nextStamp } from '@/rules/versions';
 import type { Point } from '@/types/geo';
 import type { PlaceChoice } from '@/types/journal';
 import type { RecordInput } from '@/types/records';
+import { uniqueBy } from '@/utils/collections';
 import { singleLine } from '@/utils/text';
 import type { Core } from '../core';
 
@@ -26,7 +28,7 @@ export async function placeFromChoice(
   const { city, countryCode } = saved ?? (await areaAt(core, choice));
   return {
     type: 'place',
-    id: placeId ?? (externalId ? idFromName(externalId) : core.device.newId()),
+    id: choiceKey(choice) ?? core.device.newId(),
     name: singleLine(choice.name) || [dish, city].filter(Boolean).join(' in '),
     lat,
     lng,
@@ -45,25 +47,34 @@ export async function placeFromChoice(
 }
 
 /**
- * Gives the id to log at, making the place if there is none. A place made this way
- * gets the lowest stamp possible, so it never overwrites a heart set on another device.
+ * Makes the places that are missing or deleted, and gives the id to log at for each. A place
+ * made this way gets the lowest stamp possible, so it never overwrites a heart set on another device.
  */
-export async function ensurePlace(
+export async function ensurePlaces(
+  writer: Writer,
+  subject: Subject,
+  places: readonly RecordInput<'place'>[],
+): Promise<Map<string, string>> {
+  const stored = await storedVersions(writer, places);
+  const made = uniqueBy(places, keyOf).flatMap(place => {
+    const previous = stored.get(keyOf(place));
+    return previous && !previous.deleted
+      ? []
+      : {
+          ...place,
+          ...previous,
+          deleted: false,
+          updatedAt: nextStamp(0, previous),
+        };
+  });
+  await writer.store(made);
+  await writer.queue(subject, made);
+  const redirects = await storedRedirects(writer);
+  return new Map(places.map(({ id }) => [id, redirects.get(id) ?? id]));
+}
+
+export const ensurePlace = async (
   writer: Writer,
   subject: Subject,
   place: RecordInput<'place'>,
-): Promise<string> {
-  const [previous] = (await storedVersions(writer, [place])).values();
-  if (previous && !previous.deleted) {
-    return (await findPlace(writer, place.id))?.id ?? place.id;
-  }
-  const record = {
-    ...place,
-    ...previous,
-    deleted: false,
-    updatedAt: nextStamp(0, previous),
-  };
-  await writer.store([record]);
-  await writer.queue(subject, [record]);
-  return place.id;
-}
+) => (await ensurePlaces(writer, subject, [place])).get(place.id) ?? place.id;

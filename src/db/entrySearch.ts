@@ -1,0 +1,81 @@
+import { countFilters, limitsRating } from '@/rules/entryFilter';
+import type { EntrySearch } from '@/types/search';
+import { foldedWords } from '@/utils/fold';
+import { nearestFirst } from './places';
+import { allOf, type Clause, clause, containing, type Sql } from './sql';
+
+const NEWEST = 'entries.eatenAt DESC, entries.id DESC';
+const IN_DATE_ORDER = 'entries INDEXED BY entries_by_date';
+const TAGGED =
+  'EXISTS (SELECT 1 FROM entry_tags WHERE entryId = entries.id AND tagKey = ?)';
+
+function conditions(search: EntrySearch): Clause {
+  const { placeId, fromDay, toDay } = search;
+  return allOf([
+    !!placeId && clause('placeId = ?', placeId),
+    limitsRating(search) &&
+      clause(
+        'entries.rating BETWEEN ? AND ?',
+        search.minRating,
+        search.maxRating,
+      ),
+    !!fromDay && clause('day >= ?', fromDay),
+    !!toDay && clause('day <= ?', toDay),
+    ...foldedWords(search.text).map(word =>
+      containing('entries.searchText', word),
+    ),
+    ...search.tagKeys.map(key => clause(TAGGED, key)),
+  ]);
+}
+
+/** Reads in the wanted order where an index allows it, so that the search stops at `reach` rows. */
+function plan(
+  search: EntrySearch,
+  reach: number,
+): { from: Clause; order: Clause } {
+  const narrowed = search.text.trim() !== '' || countFilters(search) > 0;
+  const source = narrowed && !search.placeId ? IN_DATE_ORDER : 'entries';
+  const [tagKey] = search.tagKeys;
+
+  if (search.order === 'distance' && search.origin) {
+    const near = nearestFirst(search.origin);
+    const nearest = `SELECT id, x, y, z FROM places WHERE entryCount > 0 ORDER BY ${near.sql} LIMIT ?`;
+    return {
+      from: narrowed
+        ? clause(`${source} CROSS JOIN places ON places.id = placeId`)
+        : clause(
+            `(${nearest}) places CROSS JOIN entries ON places.id = placeId`,
+            ...near.params,
+            reach,
+          ),
+      order: clause(`${near.sql}, ${NEWEST}`, ...near.params),
+    };
+  }
+  if (search.order === 'rating') {
+    return { from: clause(source), order: clause(`rating DESC, ${NEWEST}`) };
+  }
+  if (tagKey !== undefined && search.text.trim() === '') {
+    return {
+      from: clause(
+        'entry_tags link CROSS JOIN entries ON entries.id = link.entryId AND link.tagKey = ?',
+        tagKey,
+      ),
+      order: clause('link.eatenAt DESC, link.entryId DESC'),
+    };
+  }
+  return { from: clause(source), order: clause(NEWEST) };
+}
+
+export function searchEntryIds(
+  db: Sql,
+  search: EntrySearch,
+  limit: number,
+  offset = 0,
+) {
+  const { from, order } = plan(search, offset + limit);
+  const where = conditions(search);
+  return db.column<string>(
+    `SELECT entries.id FROM ${from.sql} WHERE ${where.sql} ORDER BY ${order.sql} LIMIT ? OFFSET ?`,
+    [...from.params, ...where.params, ...order.params, limit, offset],
+  );
+}

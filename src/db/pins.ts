@@ -1,0 +1,76 @@
+import type { Bounds, Point } from '@/types/geo';
+import type { PinFilter, PinGroup } from '@/types/pins';
+import {
+  HAS_PIN,
+  inBounds,
+  IS_WISH,
+  nearestFirst,
+  placeTagged,
+  selectPlaces,
+} from './places';
+import { allOf, clause, type Sql } from './sql';
+
+const pinned = ({ tagKeys, wishesOnly }: PinFilter, bounds?: Bounds) =>
+  allOf([
+    bounds && inBounds(bounds),
+    wishesOnly ? IS_WISH : HAS_PIN,
+    ...tagKeys.map(placeTagged),
+  ]);
+
+/** The pins in `bounds`, grouped by squares that are `cell` grid steps wide. */
+export function pinGroups(
+  db: Sql,
+  filter: PinFilter,
+  bounds: Bounds,
+  cell: number,
+) {
+  const where = pinned(filter, bounds);
+  return db.all<PinGroup>(
+    `SELECT count, cells.lat, cells.lng, south, north, west, east, id AS placeId, name, bestRating
+     FROM (
+       SELECT count(*) AS count, min(rowid) AS sample, avg(lat) AS lat, avg(lng) AS lng,
+         min(lat) AS south, max(lat) AS north, min(lng) AS west, max(lng) AS east
+       FROM places WHERE ${where.sql} GROUP BY mapX / ?, mapY / ?
+     ) cells CROSS JOIN places ON places.rowid = sample`,
+    [...where.params, cell, cell],
+  );
+}
+
+export const bestPinsIn = (
+  db: Sql,
+  filter: PinFilter,
+  bounds: Bounds,
+  limit: number,
+) =>
+  selectPlaces(
+    db,
+    pinned(filter, bounds),
+    clause('1.0 * ratingSum / entryCount DESC, entryCount DESC, name'),
+    limit,
+  );
+
+export const pinsNearest = (
+  db: Sql,
+  filter: PinFilter,
+  point: Point,
+  limit: number,
+) => selectPlaces(db, pinned(filter), nearestFirst(point), limit);
+
+/** Where the latest entry was eaten, or failing that any place to try. */
+export async function latestPin(db: Sql) {
+  const latest = clause(
+    'id = (SELECT placeId FROM entries ORDER BY eatenAt DESC LIMIT 1)',
+  );
+  const [place] = await selectPlaces(db, latest);
+  return (
+    place ?? (await selectPlaces(db, IS_WISH, clause('createdAt DESC'), 1))[0]
+  );
+}
+
+export async function pinKinds(db: Sql) {
+  const row = await db.get<{ rated: number; wishes: number }>(
+    `SELECT EXISTS (SELECT 1 FROM entries) AS rated,
+       EXISTS (SELECT 1 FROM places WHERE ${IS_WISH.sql}) AS wishes`,
+  );
+  return { hasRated: !!row?.rated, hasWishes: !!row?.wishes };
+}

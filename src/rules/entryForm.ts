@@ -1,0 +1,115 @@
+import { type AnyObjectSchema, mixed, object, string } from 'yup';
+import { MAX_CALORIES, MAX_PRICE } from '@/constants/limits';
+import type { EntryForm } from '@/types/drafts';
+import type { Entry, EntryInput } from '@/types/journal';
+import type { MealTime } from '@/types/records';
+import { singleLine } from '@/utils/text';
+import { finishNotesAndTags, NOTES_AND_TAGS, requiredName } from './formFields';
+import { savedChoice } from './placeIdentity';
+import { parsePrice, priceText } from './price';
+import { canonicalJson } from './versions';
+
+const parseCalories = (text: string) => parsePrice(text, null);
+
+/** Takes the currency in force as its context. */
+export const ENTRY_SCHEMA: AnyObjectSchema = object({
+  dishName: requiredName('Enter the name of the dish.'),
+  rating: mixed().required('Choose a rating.'),
+  place: mixed().required('Choose where you ate it.'),
+  ...NOTES_AND_TAGS,
+  price: string().test(
+    'price',
+    'Enter a price such as 12.50.',
+    (text = '', { options }) => {
+      return (
+        (parsePrice(text, options.context?.currency ?? null) ?? 0) <= MAX_PRICE
+      );
+    },
+  ),
+  calories: string().test(
+    'calories',
+    'Enter a whole number, such as 540.',
+    (text = '') => {
+      const kcal = parseCalories(text) ?? 0;
+      return Number.isInteger(kcal) && kcal <= MAX_CALORIES;
+    },
+  ),
+});
+
+export const blankForm = (id: string, time: MealTime): EntryForm => ({
+  id,
+  isEdit: false,
+  dishName: '',
+  rating: null,
+  notes: '',
+  tagNames: [],
+  tagText: '',
+  price: '',
+  currency: null,
+  calories: '',
+  caloriesSource: 'none',
+  time,
+  timeSetBy: 'default',
+  place: null,
+  placeSetBy: 'default',
+  photos: [],
+  startingPhotoIds: [],
+});
+
+export const formOfEntry = (entry: Entry): EntryForm => ({
+  id: entry.id,
+  isEdit: true,
+  dishName: entry.dishName,
+  rating: entry.rating,
+  notes: entry.notes,
+  tagNames: entry.tags.map(tag => tag.name),
+  tagText: '',
+  price: priceText(entry.priceAmount, entry.currency),
+  currency: entry.currency,
+  calories: String(entry.caloriesEstimate ?? ''),
+  caloriesSource: entry.caloriesSource,
+  time: { eatenAt: entry.eatenAt, utcOffset: entry.utcOffset },
+  timeSetBy: 'user',
+  place: savedChoice(entry.place),
+  placeSetBy: 'user',
+  photos: entry.photos,
+  startingPhotoIds: entry.photos.map(photo => photo.id),
+});
+
+/** Null while the dish, rating or place is missing. */
+export function entryOfForm(
+  form: EntryForm,
+  currency: string | null,
+): EntryInput | null {
+  const { id, rating, place, photos, startingPhotoIds } = form;
+  const dishName = singleLine(form.dishName);
+  if (!dishName || !rating || !place) {
+    return null;
+  }
+  const priceAmount = parsePrice(form.price, currency);
+  const caloriesEstimate = parseCalories(form.calories);
+  return {
+    id,
+    dishName,
+    rating,
+    place,
+    photos,
+    startingPhotoIds,
+    ...form.time,
+    ...finishNotesAndTags(form),
+    priceAmount,
+    currency: priceAmount === null ? null : currency,
+    caloriesEstimate,
+    caloriesSource: caloriesEstimate === null ? 'none' : form.caloriesSource,
+  };
+}
+
+const userPart = (form: EntryForm) =>
+  canonicalJson({
+    ...form,
+    place: form.placeSetBy === 'default' ? null : form.place,
+  });
+
+/** A place that the app preselected is not the user's work. */
+export const hasChanged = (form: EntryForm, start: EntryForm): boolean =>
+  userPart(form) !== userPart(start);

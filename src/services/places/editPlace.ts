@@ -1,0 +1,101 @@
+import { findPlace } from '@/db/places';
+import { readRecord } from '@/db/records';
+import { tagsOfPlace } from '@/db/tags';
+import type { Writer } from '@/db/writer';
+import type { Point } from '@/types/geo';
+import type { PlaceChoice } from '@/types/journal';
+import type { PlaceFields } from '@/types/records';
+import { ExplainedError } from '@/utils/errors';
+import type { Core } from '../core';
+import { setTags } from '../tags/tagging';
+import { areaAt, ensurePlace, placeFromChoice } from './ensurePlace';
+
+export type PlaceChanges = Partial<PlaceFields> & { tagNames?: string[] };
+
+const gone = () =>
+  new ExplainedError('That place is no longer in your journal.');
+
+async function change(
+  writer: Writer,
+  id: string,
+  { tagNames, ...fields }: PlaceChanges,
+) {
+  const place = await readRecord(writer, 'place', id);
+  if (!place) {
+    throw gone();
+  }
+  await writer.save(id, [{ ...place, ...fields }]);
+  if (tagNames) {
+    await setTags(writer, place, tagNames);
+  }
+}
+
+export const changePlace = (
+  { journal }: Core,
+  id: string,
+  changes: PlaceChanges,
+) => journal.write(writer => change(writer, id, changes));
+
+export async function movePlace(core: Core, id: string, { lat, lng }: Point) {
+  await changePlace(core, id, {
+    lat,
+    lng,
+    ...(await areaAt(core, { lat, lng })),
+  });
+}
+
+export type Remarks = Required<Pick<PlaceChanges, 'notes' | 'tagNames'>>;
+
+async function remarksOf(writer: Writer, id: string): Promise<Remarks> {
+  return {
+    notes: (await readRecord(writer, 'place', id))?.notes ?? '',
+    tagNames: (await tagsOfPlace(writer, id)).map(tag => tag.name),
+  };
+}
+
+const joinRemarks = (first: Remarks, second: Remarks): Remarks => ({
+  notes: [...new Set([first.notes, second.notes])].filter(Boolean).join('\n\n'),
+  tagNames: [...first.tagNames, ...second.tagNames],
+});
+
+/** Marks a place as one to try, making it if it is new. The remarks add to any that it has. */
+export async function saveWish(
+  core: Core,
+  choice: PlaceChoice,
+  remarks: Remarks,
+) {
+  const place = await placeFromChoice(core, choice, 'Somewhere to try');
+  await core.journal.write(async writer => {
+    const id = await ensurePlace(writer, place.id, place);
+    await change(writer, id, {
+      ...joinRemarks(await remarksOf(writer, id), remarks),
+      wantToTry: true,
+    });
+  });
+}
+
+/** The merged-away place redirects from now on, and hands over its heart, notes and tags. */
+export const mergePlaces = (
+  { journal }: Core,
+  goneId: string,
+  keptId: string,
+) =>
+  journal.write(async writer => {
+    const merged = await findPlace(writer, goneId);
+    const kept = await findPlace(writer, keptId);
+    if (!merged || !kept || merged.id === kept.id) {
+      throw gone();
+    }
+    await change(writer, merged.id, { mergedInto: kept.id });
+    await change(writer, kept.id, {
+      mergedInto: null,
+      isFavorite: kept.isFavorite || merged.isFavorite,
+      wantToTry: kept.wantToTry || merged.wantToTry,
+      address: kept.address ?? merged.address,
+      category: kept.category ?? merged.category,
+      ...joinRemarks(
+        await remarksOf(writer, kept.id),
+        await remarksOf(writer, merged.id),
+      ),
+    });
+  });

@@ -1,0 +1,54 @@
+import { latestPin, pinGroups, pinsNearest } from '@/db/pins';
+import type { Sql } from '@/db/sql';
+import { CLUSTER_CELL, joinOverlapping } from '@/rules/clusters';
+import { metresBetween } from '@/rules/geo';
+import {
+  cameraAt,
+  cameraFitting,
+  gridSteps,
+  viewBounds,
+  WORLD_VIEW,
+} from '@/rules/viewport';
+import type { Point, Size } from '@/types/geo';
+import type { PinFilter, Viewport } from '@/types/pins';
+
+const NEIGHBOURHOOD = { places: 12, metres: 3000, zoom: 14 };
+const DAY_TRIP_METRES = 50_000;
+
+export async function pinsInView(
+  db: Sql,
+  filter: PinFilter,
+  viewport: Viewport,
+) {
+  // Half steps keep the groups the same through a small change of zoom.
+  const zoom = Math.round(viewport.camera.zoom * 2) / 2;
+  const bounds = viewBounds(viewport, CLUSTER_CELL);
+  return joinOverlapping(
+    await pinGroups(db, filter, bounds, gridSteps(CLUSTER_CELL, zoom)),
+    zoom,
+  );
+}
+
+/** The pin nearest to a point, with those around it. */
+export async function nearestPins(db: Sql, filter: PinFilter, point: Point) {
+  const places = await pinsNearest(db, filter, point, NEIGHBOURHOOD.places);
+  return places.filter(
+    place => metresBetween(places[0] ?? place, place) <= NEIGHBOURHOOD.metres,
+  );
+}
+
+/** The user with their nearest pins; with no position, the last entry or the world. */
+export async function openingCamera(
+  db: Sql,
+  filter: PinFilter,
+  user: Point | null,
+  size: Size,
+) {
+  if (!user) {
+    const latest = await latestPin(db);
+    return latest ? cameraAt(latest, NEIGHBOURHOOD.zoom) : WORLD_VIEW;
+  }
+  const pins = await nearestPins(db, filter, user);
+  const close = pins.filter(pin => metresBetween(user, pin) <= DAY_TRIP_METRES);
+  return cameraFitting([user, ...close], size);
+}

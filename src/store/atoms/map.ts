@@ -1,0 +1,12 @@
+import { atom } from 'jotai/vanilla';
+import type { Point } from '@/types/geo';
+import type { PinFilter } from '@/types/pins';
+
+export const NO_PIN_FILTER: PinFilter = { tagKeys: [], wishesOnly: false };
+
+export const pinFilterAtom = atom(NO_PIN_FILTER);
+
+export const mapCentreAtom = atom<Point | null>(null);
+
+/** Set when a pin has been added, for the map to bring it into view. */
+export const newPinAtom = atom<Point | null>(null);

@@ -1,0 +1,5 @@
+import { atom } from 'jotai/vanilla';
+import { NO_FILTER } from '@/rules/entryFilter';
+
+export const searchTextAtom = atom('');
+export const entryFilterAtom = atom(NO_FILTER);

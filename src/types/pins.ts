@@ -1,0 +1,30 @@
+import type { Bounds, Point, Size } from './geo';
+import type { MapCamera } from './map';
+import type { Rating } from './records';
+
+export interface Viewport {
+  camera: MapCamera;
+  size: Size;
+}
+
+export interface PinFilter {
+  /** A place must have all of them, on itself or across its entries. */
+  tagKeys: string[];
+  wishesOnly: boolean;
+}
+
+/** Places that share a marker. The id, name and rating are those of one of them. */
+export interface PinGroup extends Point, Bounds {
+  count: number;
+  placeId: string;
+  name: string;
+  bestRating: Rating | null;
+}
+
+/** A square of the heat map, by its column and row on the world map. */
+export interface HeatCell {
+  across: number;
+  down: number;
+  ratingSum: number;
+  entryCount: number;
+}
