@@ -1,8 +1,12 @@
 import { useAtomValue } from 'jotai';
 import { useCallback } from 'react';
+import { metresBetween } from '@/rules/geo';
 import { locate } from '@/services/location';
 import { locationAccessAtom, positionAtom } from '@/store/atoms/location';
+import type { Point } from '@/types/geo';
+import { distanceLabel } from '@/utils/format';
 import { useCore } from './useCore';
+import { usePreference } from './usePreferences';
 
 export function usePosition() {
   const core = useCore();
@@ -12,4 +16,15 @@ export function usePosition() {
     /** Gets a fresh fix, asking for permission if that has never been asked. */
     refresh: useCallback(() => locate(core, { ask: true }), [core]),
   };
+}
+
+/** Gives how far a point is from the user, in their unit, or null without a position. */
+export function useDistanceLabel() {
+  const position = useAtomValue(positionAtom);
+  const unit = usePreference('distanceUnit');
+  return useCallback(
+    (point: Point) =>
+      position && distanceLabel(metresBetween(position, point), unit),
+    [position, unit],
+  );
 }

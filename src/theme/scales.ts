@@ -19,3 +19,8 @@ export const CONTROL_HEIGHT = 48;
 
 /** The widest that forms, sheets and running text get on a tablet. */
 export const READING_WIDTH = 640;
+export const READING_COLUMN = {
+  width: '100%',
+  maxWidth: READING_WIDTH,
+  alignSelf: 'center',
+} as const;

@@ -20,6 +20,7 @@ export const useCardStyles = themedStyles(palette => ({
     backgroundColor: palette.card,
     boxShadow: LIFT.card,
   },
+  selected: { borderColor: palette.coral },
   grey: { borderRadius: CORNER.tile, backgroundColor: palette.tile },
   padded: { padding: GAP.md, gap: GAP.sm },
 }));

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { GAP, READING_WIDTH, themedStyles } from '@/theme';
+import { GAP, READING_COLUMN, themedStyles } from '@/theme';
 
 /** Buttons pinned at the foot of a screen, clear of the home bar. */
 export function Footer({ children }: { children: ReactNode }) {
@@ -23,8 +23,7 @@ const useStyles = themedStyles(palette => ({
     backgroundColor: palette.page,
   },
   content: {
-    width: '100%',
-    maxWidth: READING_WIDTH,
+    ...READING_COLUMN,
     gap: GAP.sm,
     paddingHorizontal: GAP.md,
   },

@@ -1,7 +1,7 @@
 import type { ReactNode, Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { GAP, READING_WIDTH, themedStyles } from '@/theme';
+import { GAP, READING_COLUMN, themedStyles } from '@/theme';
 import { TopBar, type TopBarProps } from '../navigation/TopBar';
 import { Footer } from './Footer';
 
@@ -47,9 +47,7 @@ const useStyles = themedStyles(palette => ({
   page: { flex: 1, backgroundColor: palette.page },
   content: {
     flexGrow: 1,
-    width: '100%',
-    maxWidth: READING_WIDTH,
-    alignSelf: 'center',
+    ...READING_COLUMN,
     gap: GAP.lg,
     paddingTop: GAP.sm,
     paddingHorizontal: GAP.md,

@@ -1,5 +1,5 @@
 import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
-import { GAP } from '@/theme';
+import { GAP, READING_COLUMN } from '@/theme';
 
 interface StackProps extends ViewProps {
   gap?: keyof typeof GAP;
@@ -18,6 +18,11 @@ export function Column({ gap, fill, style, ...rest }: StackProps) {
 
 export function Row({ style, ...rest }: StackProps) {
   return <Column {...rest} style={[styles.row, style]} />;
+}
+
+/** Fills the page, up to a comfortable width on a tablet. */
+export function ReadingColumn({ children }: Pick<ViewProps, 'children'>) {
+  return <View style={styles.reading}>{children}</View>;
 }
 
 /** Buttons with `grow` side by side, wrapping when their text needs the room. */
@@ -45,6 +50,7 @@ export function ChipStrip({ children }: Pick<ViewProps, 'children'>) {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  reading: { flex: 1, ...READING_COLUMN },
   row: { flexDirection: 'row', alignItems: 'center' },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP.sm },
   chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: GAP.sm },

@@ -1,5 +1,11 @@
 import GorhomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { type ReactNode, useEffect, useEffectEvent, useRef } from 'react';
+import {
+  type ReactNode,
+  useEffect,
+  useEffectEvent,
+  useReducer,
+  useRef,
+} from 'react';
 import {
   BackHandler,
   Keyboard,
@@ -14,7 +20,7 @@ import Animated, {
   useSharedValue,
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { CORNER, GAP, READING_WIDTH, themedStyles, TOUCH_SIZE } from '@/theme';
+import { CORNER, GAP, READING_COLUMN, themedStyles, TOUCH_SIZE } from '@/theme';
 import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
 
@@ -70,6 +76,18 @@ export function SheetFrame({
     }
   }, [closing]);
 
+  // The owner may keep a sheet that was dragged away, to ask about unsaved typing.
+  const [drags, countDrag] = useReducer((count: number) => count + 1, 0);
+  function draggedAway() {
+    onClose?.();
+    countDrag();
+  }
+  useEffect(() => {
+    if (drags && !closing) {
+      sheet.current?.expand();
+    }
+  }, [drags, closing]);
+
   return (
     <View
       ref={dialog}
@@ -95,7 +113,7 @@ export function SheetFrame({
             animationConfigs={SLIDE}
             enablePanDownToClose={!!onClose}
             enableContentPanningGesture={false}
-            onClose={closing ? undefined : onClose}
+            onClose={closing ? undefined : draggedAway}
             accessible={false}
             accessibilityRole={null}
             accessibilityLabel={null}
@@ -146,9 +164,7 @@ const useStyles = themedStyles(palette => ({
   scrim: { ...StyleSheet.absoluteFill, backgroundColor: palette.scrim },
   column: {
     flex: 1,
-    width: '100%',
-    maxWidth: READING_WIDTH,
-    alignSelf: 'center',
+    ...READING_COLUMN,
     pointerEvents: 'box-none',
   },
   surface: { backgroundColor: palette.card },

@@ -1,0 +1,71 @@
+import { Provider } from 'jotai';
+import { useMemo } from 'react';
+import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
+import { StatusBar } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
+import {
+  LaunchScreen,
+  TroubleScreen,
+} from '@/components/feedback/TroubleScreen';
+import { HostContext } from '@/hooks/useCore';
+import { useAppPalette, useLaunch } from '@/hooks/useLaunch';
+import { RootNavigation } from '@/navigation/RootNavigation';
+import { launcherOf } from '@/services/launch';
+import { PaletteContext } from '@/theme';
+import type { Platform } from '@/types/platform';
+
+interface AppProps {
+  platform: Platform;
+}
+
+export default function App({ platform }: AppProps) {
+  return (
+    <Provider store={launcherOf(platform.device).store}>
+      <GestureHandlerRootView>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <Spoonmark platform={platform} />
+        </SafeAreaProvider>
+      </GestureHandlerRootView>
+    </Provider>
+  );
+}
+
+function Spoonmark({ platform: { device, views } }: AppProps) {
+  const palette = useAppPalette(device);
+  const { core, problem, retry } = useLaunch(device);
+  const host = useMemo(() => core && { core, views }, [core, views]);
+  return (
+    <PaletteContext value={palette}>
+      <StatusBar barStyle={palette.dark ? 'light-content' : 'dark-content'} />
+      {host && (
+        <HostContext value={host}>
+          <ErrorBoundary FallbackComponent={Crashed}>
+            <RootNavigation />
+          </ErrorBoundary>
+        </HostContext>
+      )}
+      {problem && (
+        <TroubleScreen
+          title="Your journal could not be opened"
+          message={problem}
+          onRetry={retry}
+        />
+      )}
+      {!host && !problem && <LaunchScreen />}
+    </PaletteContext>
+  );
+}
+
+function Crashed({ resetErrorBoundary }: FallbackProps) {
+  return (
+    <TroubleScreen
+      title="Something went wrong"
+      message="Your journal and your drafts are safe."
+      onRetry={resetErrorBoundary}
+    />
+  );
+}

@@ -1,0 +1,106 @@
+import { type ReactNode, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CORNER, GAP, READING_COLUMN, themedStyles, TOUCH_SIZE } from '@/theme';
+import { BAR_PADDING } from '../navigation/TopBar';
+import { AppText } from '../ui/AppText';
+import { IconButton, type IconButtonProps } from '../ui/IconButton';
+import { Footer } from './Footer';
+
+interface HeroPageProps {
+  title: string;
+  /** Below the status bar. */
+  heroHeight: number;
+  hero(height: number): ReactNode;
+  actions: IconButtonProps[];
+  footer: ReactNode;
+  children: ReactNode;
+  onBack?(): void;
+}
+
+const FADE = {
+  transitionProperty: 'opacity',
+  transitionDuration: 160,
+} as const;
+
+/** A panel lapping over a picture. The top bar fades in as the picture scrolls away. */
+export function HeroPage({
+  title,
+  heroHeight,
+  hero,
+  actions,
+  footer,
+  children,
+  onBack,
+}: HeroPageProps) {
+  const styles = useStyles();
+  const { top } = useSafeAreaInsets();
+  const [solid, setSolid] = useState(false);
+  const look = solid ? 'plain' : 'overPhoto';
+  const solidFrom = heroHeight - CORNER.panel - TOUCH_SIZE - 2 * BAR_PADDING;
+  return (
+    <View style={styles.page}>
+      <View style={[styles.bar, { paddingTop: top + BAR_PADDING }]}>
+        <Animated.View
+          style={[styles.barGround, FADE, { opacity: Number(solid) }]}
+        />
+        {onBack && (
+          <IconButton
+            icon="arrow-left"
+            label="Back"
+            look={look}
+            onPress={onBack}
+          />
+        )}
+        <AppText kind="heading" numberOfLines={1} style={styles.title}>
+          {solid ? title : ''}
+        </AppText>
+        {actions.map(action => (
+          <IconButton key={action.label} {...action} look={look} />
+        ))}
+      </View>
+      <ScrollView
+        scrollEventThrottle={32}
+        onScroll={event =>
+          setSolid(event.nativeEvent.contentOffset.y > solidFrom)
+        }>
+        {hero(heroHeight + top)}
+        <View style={styles.panel}>
+          <View style={styles.content}>{children}</View>
+        </View>
+      </ScrollView>
+      <Footer>{footer}</Footer>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(palette => ({
+  page: { flex: 1, backgroundColor: palette.page },
+  bar: {
+    position: 'absolute',
+    left: 0,
+    right: 0,
+    zIndex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: GAP.sm,
+    paddingHorizontal: 12,
+    paddingBottom: BAR_PADDING,
+    pointerEvents: 'box-none',
+  },
+  barGround: { ...StyleSheet.absoluteFill, backgroundColor: palette.page },
+  title: { flex: 1 },
+  panel: {
+    marginTop: -CORNER.panel,
+    borderTopLeftRadius: CORNER.panel,
+    borderTopRightRadius: CORNER.panel,
+    backgroundColor: palette.page,
+  },
+  content: {
+    ...READING_COLUMN,
+    gap: GAP.lg,
+    paddingHorizontal: GAP.md,
+    paddingVertical: 20,
+  },
+}));

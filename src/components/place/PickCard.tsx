@@ -1,0 +1,70 @@
+import { StyleSheet, View } from 'react-native';
+import { CORNER, GAP } from '@/theme';
+import type { Place } from '@/types/journal';
+import { dotted } from '@/utils/text';
+import { ActionButton } from '../forms/ActionButton';
+import { useCardStyles } from '../layout/Card';
+import { Column, Row } from '../layout/Stack';
+import { AppText } from '../ui/AppText';
+import { PhotoTile } from '../ui/PhotoTile';
+import { MeanStars } from '../ui/Stars';
+import { Tappable } from '../ui/Tappable';
+
+interface PickCardProps {
+  place: Place;
+  reason: string;
+  distance: string | null;
+  thumbnailUri: string | null;
+  onOpen(): void;
+  onDirections(): void;
+}
+
+export function PickCard({
+  place,
+  reason,
+  distance,
+  thumbnailUri,
+  onOpen,
+  onDirections,
+}: PickCardProps) {
+  return (
+    <View style={useCardStyles().card}>
+      <Tappable onPress={onOpen} style={styles.main}>
+        <Column fill gap="xs">
+          <AppText kind="heading" numberOfLines={2}>
+            {place.name}
+          </AppText>
+          <AppText kind="detail" ink="muted" numberOfLines={5}>
+            {reason}
+          </AppText>
+        </Column>
+        <PhotoTile uri={thumbnailUri} style={styles.photo} />
+      </Tappable>
+      <Row style={styles.foot}>
+        <Row gap="sm">
+          {place.meanRating !== null && <MeanStars mean={place.meanRating} />}
+          <AppText kind="detail" ink="muted">
+            {dotted(!place.entryCount && 'Want to try', distance ?? place.city)}
+          </AppText>
+        </Row>
+        <ActionButton
+          kind="text"
+          icon="navigation"
+          text="Directions"
+          onPress={onDirections}
+        />
+      </Row>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  main: { flexDirection: 'row', gap: 12, padding: 14, paddingBottom: 0 },
+  photo: { width: 88, height: 88, borderRadius: CORNER.tile },
+  foot: {
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    paddingLeft: 14,
+    padding: GAP.xs,
+  },
+});

@@ -1,0 +1,36 @@
+import { useWatch } from 'react-hook-form';
+import { dishesAt } from '@/db/dishes';
+import { currencyAt } from '@/services/entries/currency';
+import { suggestDishNames } from '@/services/entries/dishNames';
+import { caloriesFor } from '@/services/food/dishTable';
+import type { EntryForm } from '@/types/drafts';
+import { useCoreQuery, useJournalQuery } from '../useQuery';
+
+const REMEMBERED_DISHES = 3;
+
+export const useFormValue = <Name extends keyof EntryForm>(name: Name) =>
+  useWatch<EntryForm, Name>({ name });
+
+const usePlaceId = () => useFormValue('place')?.placeId ?? null;
+
+export const useDishNames = () =>
+  useJournalQuery(suggestDishNames, useFormValue('dishName'), usePlaceId())
+    .data ?? [];
+
+export const useDishesHadHere = () =>
+  useJournalQuery(dishesAt, usePlaceId(), '', REMEMBERED_DISHES).data ?? [];
+
+export function useCurrency(): string | null {
+  const usual = useCoreQuery(currencyAt, useFormValue('place')).data;
+  return useFormValue('currency') ?? usual ?? null;
+}
+
+/** The dish table's figure for the name as typed. */
+export function useCalorieEstimate(): number | null {
+  const dish = useFormValue('dishName').trim();
+  const query = useCoreQuery(
+    async (_core, name) => (name ? caloriesFor(name) : null),
+    dish,
+  );
+  return query.outdated ? null : (query.data ?? null);
+}

@@ -1,0 +1,132 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { ENTRY_SCHEMA, hasChanged } from '@/rules/entryForm';
+import { currencyAt } from '@/services/entries/currency';
+import {
+  autosaveDraft,
+  discardDraft,
+  type EditorStart,
+  keepDraft,
+  saveForm,
+} from '@/services/entries/drafts';
+import type { EntryForm } from '@/types/drafts';
+import { latestOnly } from '@/utils/async';
+import { explainError } from '@/utils/errors';
+import { useCore } from '../useCore';
+import { useFeedback } from '../useFeedback';
+
+const validate = yupResolver(ENTRY_SCHEMA, undefined, { raw: true });
+
+const KEEP_EDITING = {
+  text: 'Keep editing',
+  kind: 'quiet',
+  value: null,
+} as const;
+const DISCARD = { text: 'Discard', kind: 'danger', value: 'discard' } as const;
+const KEEP_DRAFT = {
+  text: 'Keep as a draft',
+  kind: 'filled',
+  value: 'keep',
+} as const;
+
+const LEAVING_AN_EDIT = {
+  title: 'Discard changes?',
+  message: 'Your changes to this entry have not been saved.',
+  answers: [KEEP_EDITING, DISCARD],
+};
+const LEAVING_A_NEW_ENTRY = {
+  title: 'Finish this later?',
+  message:
+    'This entry has not been saved. A draft waits at the top of your Journal.',
+  answers: [KEEP_DRAFT, DISCARD, KEEP_EDITING],
+};
+
+/** The editor's form. It keeps a draft as it changes, and asks before unsaved work is left. */
+export function useEntryForm(start: EditorStart) {
+  const core = useCore();
+  const navigation = useNavigation();
+  const { ask, attempt, toast } = useFeedback();
+  const [failure, setFailure] = useState<string | null>(null);
+  const phase = useRef<'editing' | 'saving' | 'over'>('editing');
+
+  const currencyOf = async (values: EntryForm) =>
+    values.currency ?? currencyAt(core, values.place);
+  const form = useForm<EntryForm>({
+    defaultValues: start.form,
+    resolver: async (values, _context, options) =>
+      validate(values, { currency: await currencyOf(values) }, options),
+  });
+
+  useEffect(() => {
+    let drafted = start.resumed;
+    const autosave = latestOnly(async () => {
+      const values = form.getValues();
+      drafted ||= hasChanged(values, start.form);
+      if (drafted && phase.current === 'editing') {
+        // Save reports a full disk; until then the form holds the work.
+        await autosaveDraft(core, values).catch(() => undefined);
+      }
+    });
+    return form.subscribe({ formState: { values: true }, callback: autosave });
+  }, [core, form, start]);
+
+  const settle = useEffectEvent(async () => {
+    const values = form.getValues();
+    const question = values.isEdit ? LEAVING_AN_EDIT : LEAVING_A_NEW_ENTRY;
+    const unsaved = start.resumed || hasChanged(values, start.form);
+    const answer = unsaved
+      ? await ask<'keep' | 'discard'>(question)
+      : 'discard';
+    if (answer) {
+      phase.current = 'over';
+      if (answer === 'discard') {
+        discardDraft(core, form.getValues()).catch(() => undefined);
+      } else if (
+        await attempt('The draft could not be kept.', () =>
+          keepDraft(core, form.getValues()),
+        )
+      ) {
+        toast({ text: 'Draft kept in your Journal' });
+      } else {
+        phase.current = 'editing';
+      }
+    }
+    return phase.current === 'over';
+  });
+
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', async event => {
+        if (phase.current !== 'over') {
+          event.preventDefault();
+          if (phase.current === 'editing' && (await settle())) {
+            navigation.dispatch(event.data.action);
+          }
+        }
+      }),
+    [navigation],
+  );
+
+  /** Says whether the entry was saved. A second tap during a save does nothing. */
+  async function save(values: EntryForm): Promise<boolean> {
+    if (phase.current !== 'editing') {
+      return false;
+    }
+    phase.current = 'saving';
+    try {
+      await saveForm(core, values, await currencyOf(values));
+      phase.current = 'over';
+      return true;
+    } catch (error) {
+      phase.current = 'editing';
+      setFailure(
+        `${explainError(error, 'The entry could not be saved.')} Your work is still here.`,
+      );
+      return false;
+    }
+  }
+
+  return { form, save, failure };
+}

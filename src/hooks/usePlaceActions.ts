@@ -1,0 +1,70 @@
+import { savedChoice } from '@/rules/placeIdentity';
+import {
+  changePlace,
+  mergePlaces,
+  movePlace,
+  type PlaceChanges,
+  type Remarks,
+  saveWish,
+} from '@/services/places/editPlace';
+import { newPinAtom } from '@/store/atoms/map';
+import type { Place, PlaceChoice } from '@/types/journal';
+import { useCore } from './useCore';
+import { useFeedback } from './useFeedback';
+import { usePlacePicker } from './usePlacePicker';
+
+const UNSAVED = 'The place could not be saved.';
+
+/** Each verb says whether it was carried out. */
+export function usePlaceActions() {
+  const core = useCore();
+  const pickPlace = usePlacePicker();
+  const { attempt, confirm, toast } = useFeedback();
+
+  const change = (place: Place, changes: PlaceChanges) =>
+    attempt(UNSAVED, () => changePlace(core, place.id, changes));
+
+  return {
+    change,
+
+    wish: (choice: PlaceChoice, remarks: Remarks) =>
+      attempt(UNSAVED, async () => {
+        await saveWish(core, choice, remarks);
+        core.store.set(newPinAtom, choice);
+        toast({ text: 'Saved to Want to try' });
+      }),
+
+    async unwish(place: Place) {
+      const done = await change(place, { wantToTry: false });
+      if (done) {
+        const action = {
+          text: 'Undo',
+          onPress: () => change(place, { wantToTry: true }),
+        };
+        toast({ text: 'Removed from Want to try', action });
+      }
+      return done;
+    },
+
+    async move(place: Place) {
+      const current = savedChoice(place);
+      const pin = await pickPlace({
+        title: 'Move the pin',
+        near: place,
+        current,
+        pinOnly: true,
+      });
+      return !!pin && attempt(UNSAVED, () => movePlace(core, place.id, pin));
+    },
+
+    merge: async (place: Place, into: Place) =>
+      (await confirm({
+        title: `Merge into “${into.name}”?`,
+        message: `The dishes, notes and tags of “${place.name}” will move there, and its pin will go. This cannot be undone.`,
+        verb: 'Merge',
+      })) &&
+      attempt('The places could not be merged.', () =>
+        mergePlaces(core, place.id, into.id),
+      ),
+  };
+}

@@ -1,0 +1,39 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useForm } from 'react-hook-form';
+import { type AnyObjectSchema, object, type StringSchema } from 'yup';
+import { NOTES_AND_TAGS, type NotesAndTags } from '@/rules/formFields';
+import { useFeedback } from './useFeedback';
+
+interface PlaceForm extends NotesAndTags {
+  name: string;
+}
+
+/** A place's name, notes and tags, with a way to close that asks before typing is lost. */
+export function usePlaceForm(
+  start: Omit<PlaceForm, 'tagText'>,
+  name: StringSchema,
+  close: () => void,
+) {
+  const { confirm } = useFeedback();
+  const schema: AnyObjectSchema = object({ name, ...NOTES_AND_TAGS });
+  const form = useForm<PlaceForm>({
+    defaultValues: { ...start, tagText: '' },
+    resolver: yupResolver(schema),
+  });
+  const { isDirty } = form.formState;
+
+  async function cancel() {
+    const question = {
+      title: 'Discard changes?',
+      message: 'What you typed has not been saved.',
+    };
+    if (
+      !isDirty ||
+      (await confirm({ ...question, verb: 'Discard', danger: true }))
+    ) {
+      close();
+    }
+  }
+
+  return { form, cancel };
+}

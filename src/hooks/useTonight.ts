@@ -1,0 +1,8 @@
+import {
+  picksForTonight,
+  type TonightRequest,
+} from '@/services/places/tonight';
+import { useCoreQuery } from './useQuery';
+
+export const useTonight = (request: TonightRequest) =>
+  useCoreQuery(picksForTonight, request);

@@ -1,0 +1,31 @@
+import {
+  type BottomTabBarProps,
+  createBottomTabNavigator,
+} from '@react-navigation/bottom-tabs';
+import { BottomTabs } from '@/components/navigation/BottomTabs';
+import { useInterruptedDraft } from '@/hooks/useDrafts';
+import { JournalScreen } from '@/screens/entries/JournalScreen';
+import { MapScreen } from '@/screens/map/MapScreen';
+import { SettingsScreen } from '@/screens/settings/SettingsScreen';
+import { TagsScreen } from '@/screens/tags/TagsScreen';
+import type { TabRoutes } from '@/types/routes';
+import { focusedOnly } from './FocusedOnly';
+
+const Tabs = createBottomTabNavigator<TabRoutes>();
+
+const tabBar = (props: BottomTabBarProps) => <BottomTabs {...props} />;
+
+export function HomeTabs() {
+  useInterruptedDraft();
+  return (
+    <Tabs.Navigator
+      tabBar={tabBar}
+      screenLayout={focusedOnly}
+      screenOptions={{ headerShown: false }}>
+      <Tabs.Screen name="Map" component={MapScreen} />
+      <Tabs.Screen name="Journal" getComponent={() => JournalScreen} />
+      <Tabs.Screen name="Tags" getComponent={() => TagsScreen} />
+      <Tabs.Screen name="Settings" getComponent={() => SettingsScreen} />
+    </Tabs.Navigator>
+  );
+}

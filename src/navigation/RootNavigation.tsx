@@ -1,0 +1,83 @@
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+} from '@react-navigation/native';
+import {
+  createStackNavigator,
+  type StackNavigationOptions,
+} from '@react-navigation/stack';
+import { useMemo } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
+import { SheetHost } from '@/components/modals/SheetHost';
+import { EntryDetailScreen } from '@/screens/entries/detail/EntryDetail';
+import { PhotoViewerScreen } from '@/screens/entries/detail/PhotoViewerScreen';
+import { EntryEditorScreen } from '@/screens/entries/editor/EntryEditorScreen';
+import { InsightsScreen } from '@/screens/insights/InsightsScreen';
+import { PlaceScreen } from '@/screens/places/PlaceScreen';
+import { TonightScreen } from '@/screens/places/TonightScreen';
+import { CreditsScreen } from '@/screens/settings/CreditsScreen';
+import { PrivacyNoticeScreen } from '@/screens/settings/PrivacyNoticeScreen';
+import { RecentlyDeletedScreen } from '@/screens/settings/RecentlyDeletedScreen';
+import { usePalette } from '@/theme';
+import type { RootRoutes } from '@/types/routes';
+import { focusedOnly } from './FocusedOnly';
+import { HomeTabs } from './HomeTabs';
+import { CurrentToast, OpenQuestion } from './Overlays';
+
+const Stack = createStackNavigator<RootRoutes>();
+
+const OPTIONS: StackNavigationOptions = {
+  headerShown: false,
+  cardStyle: { flex: 1 },
+  // A detached FlashList has no height, and would mount every row.
+  detachPreviousScreen: false,
+};
+
+export function RootNavigation() {
+  const palette = usePalette();
+  const still = useReducedMotion();
+  const theme = useMemo(() => {
+    const base = palette.dark ? DarkTheme : DefaultTheme;
+    return { ...base, colors: { ...base.colors, background: palette.page } };
+  }, [palette]);
+
+  // With `getComponent`, phones load a screen's code when it first opens.
+  return (
+    <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
+      <SheetHost>
+        <Stack.Navigator
+          screenLayout={focusedOnly}
+          screenOptions={still ? { ...OPTIONS, animation: 'none' } : OPTIONS}>
+          <Stack.Screen name="Tabs" component={HomeTabs} />
+          <Stack.Screen
+            name="EntryEditor"
+            getComponent={() => EntryEditorScreen}
+          />
+          <Stack.Screen
+            name="EntryDetail"
+            getComponent={() => EntryDetailScreen}
+          />
+          <Stack.Screen
+            name="PhotoViewer"
+            getComponent={() => PhotoViewerScreen}
+          />
+          <Stack.Screen name="Place" getComponent={() => PlaceScreen} />
+          <Stack.Screen name="Insights" getComponent={() => InsightsScreen} />
+          <Stack.Screen name="Tonight" getComponent={() => TonightScreen} />
+          <Stack.Screen
+            name="RecentlyDeleted"
+            getComponent={() => RecentlyDeletedScreen}
+          />
+          <Stack.Screen
+            name="PrivacyNotice"
+            getComponent={() => PrivacyNoticeScreen}
+          />
+          <Stack.Screen name="Credits" getComponent={() => CreditsScreen} />
+        </Stack.Navigator>
+        <OpenQuestion />
+      </SheetHost>
+      <CurrentToast />
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,85 @@
+import { useState } from 'react';
+import { SelectField } from '@/components/forms/SelectField';
+import { useCore, useHostViews } from '@/hooks/useCore';
+import { localDay, mealTimeAt, movedTo, wallClock } from '@/rules/mealTime';
+import { usePalette } from '@/theme';
+import type { DatePickerProps } from '@/types/platform';
+import type { MealTime } from '@/types/records';
+import { dayLabel, mealClockLabel, shortDayLabel } from '@/utils/format';
+
+interface PickedFieldProps extends Pick<
+  DatePickerProps,
+  'title' | 'mode' | 'value' | 'onConfirm'
+> {
+  text: string | null;
+  hint?: string | null;
+}
+
+function PickedField({ text, hint, onConfirm, ...picker }: PickedFieldProps) {
+  const { DatePicker } = useHostViews();
+  const [visible, setVisible] = useState(false);
+  return (
+    <>
+      <SelectField
+        label={picker.title}
+        value={text}
+        hint={hint}
+        placeholder="Any date"
+        icon={picker.mode === 'datetime' ? 'calendar' : undefined}
+        onPress={() => setVisible(true)}
+      />
+      <DatePicker
+        {...picker}
+        visible={visible}
+        dark={usePalette().dark}
+        onCancel={() => setVisible(false)}
+        onConfirm={reading => {
+          setVisible(false);
+          onConfirm(reading);
+        }}
+      />
+    </>
+  );
+}
+
+interface DayFieldProps {
+  label: string;
+  value: string | null;
+  onChange(day: string): void;
+}
+
+export function DayField({ label, value, onChange }: DayFieldProps) {
+  const { clock } = useCore().device;
+  const today = localDay(mealTimeAt(clock.now(), clock.utcOffsetAt));
+  return (
+    <PickedField
+      title={label}
+      mode="date"
+      text={value && shortDayLabel(value)}
+      value={`${value ?? today}T12:00`}
+      onConfirm={reading => onChange(reading.slice(0, today.length))}
+    />
+  );
+}
+
+interface MealTimeFieldProps {
+  value: MealTime;
+  hint?: string | null;
+  onChange(time: MealTime): void;
+}
+
+export function MealTimeField({ value, hint, onChange }: MealTimeFieldProps) {
+  const { clock } = useCore().device;
+  return (
+    <PickedField
+      title="Date and time"
+      mode="datetime"
+      text={`${dayLabel(localDay(value))}, ${mealClockLabel(value)}`}
+      hint={hint}
+      value={wallClock(value)}
+      onConfirm={reading =>
+        onChange(movedTo(value, reading, clock.utcOffsetAt))
+      }
+    />
+  );
+}

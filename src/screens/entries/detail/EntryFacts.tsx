@@ -1,0 +1,80 @@
+import { useNavigation } from '@react-navigation/native';
+import { Group } from '@/components/layout/Group';
+import { Column } from '@/components/layout/Stack';
+import { AppText } from '@/components/ui/AppText';
+import { ListRow } from '@/components/ui/ListRow';
+import { Stars } from '@/components/ui/Stars';
+import { type Stat, StatTiles } from '@/components/ui/StatTiles';
+import { useDistanceLabel } from '@/hooks/usePosition';
+import { localDay } from '@/rules/mealTime';
+import type { Entry } from '@/types/journal';
+import {
+  dayLabel,
+  kcalLabel,
+  mealClockLabel,
+  mealDateLabel,
+  priceLabel,
+} from '@/utils/format';
+import { dotted } from '@/utils/text';
+import { MiniMap } from '../../places/MiniMap';
+import { TagLinks } from '../../tags/TagLinks';
+
+function statsOf(entry: Entry): Stat[] {
+  const { caloriesEstimate, priceAmount, currency } = entry;
+  const stats: Stat[] = [];
+  if (caloriesEstimate !== null) {
+    stats.push({
+      icon: 'zap',
+      value: kcalLabel(caloriesEstimate),
+      caption: 'estimate',
+    });
+  }
+  if (priceAmount !== null) {
+    stats.push({
+      icon: 'credit-card',
+      value: priceLabel(priceAmount, currency),
+      caption: 'price',
+    });
+  }
+  const caption = `${dayLabel(localDay(entry), 'EEEE')} ${mealClockLabel(entry)}`;
+  return [...stats, { icon: 'calendar', value: mealDateLabel(entry), caption }];
+}
+
+export function EntryFacts({ entry }: { entry: Entry }) {
+  const navigation = useNavigation();
+  const distanceTo = useDistanceLabel();
+  const { place } = entry;
+  return (
+    <>
+      <Column gap="sm">
+        <TagLinks tags={entry.tags} />
+        <AppText selectable role="heading" kind="title">
+          {entry.dishName}
+        </AppText>
+        <Stars rating={entry.rating} size={24} />
+      </Column>
+      <StatTiles stats={statsOf(entry)} />
+      {entry.notes ? (
+        <Group title="Notes">
+          <AppText selectable>{entry.notes}</AppText>
+        </Group>
+      ) : null}
+      <Group title="Place" gap="sm">
+        <ListRow
+          icon="map-pin"
+          title={place.name}
+          subtitle={dotted(
+            place.closed && 'Closed',
+            place.address,
+            place.city,
+            distanceTo(place),
+          )}
+          onPress={() =>
+            navigation.navigate('Place', { placeId: place.id }, { pop: true })
+          }
+        />
+        <MiniMap place={place} />
+      </Group>
+    </>
+  );
+}

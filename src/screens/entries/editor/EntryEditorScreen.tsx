@@ -1,0 +1,55 @@
+import { BlankState } from '@/components/feedback/BlankState';
+import { Pending } from '@/components/feedback/Pending';
+import { Page } from '@/components/layout/Page';
+import { useEditorStart } from '@/hooks/editor/useEditorStart';
+import { useFeedback } from '@/hooks/useFeedback';
+import type { EntryForm } from '@/types/drafts';
+import type { ScreenProps } from '@/types/routes';
+import { singleLine } from '@/utils/text';
+import { EntryEditor } from './EntryEditor';
+
+export function EntryEditorScreen({
+  navigation,
+  route,
+}: ScreenProps<'EntryEditor'>) {
+  const { start, startNext, ...query } = useEditorStart(route.params);
+  const { toast } = useFeedback();
+
+  function showSaved(form: EntryForm) {
+    if (form.isEdit) {
+      navigation.goBack();
+    } else {
+      navigation.replace('EntryDetail', { entryId: form.id });
+    }
+  }
+
+  function addAnother(form: EntryForm) {
+    toast({ text: `${singleLine(form.dishName)} saved` });
+    startNext(form);
+  }
+
+  if (start) {
+    return (
+      <EntryEditor
+        key={start.form.id}
+        start={start}
+        onCancel={navigation.goBack}
+        onSaved={showSaved}
+        onAddAnother={addAnother}
+      />
+    );
+  }
+  return (
+    <Page title={start === null ? 'Entry' : ''} onBack={navigation.goBack}>
+      {start === null ? (
+        <BlankState
+          icon="book-open"
+          title="This entry is no longer in your journal"
+          message="There is nothing to edit."
+        />
+      ) : (
+        <Pending query={query} />
+      )}
+    </Page>
+  );
+}

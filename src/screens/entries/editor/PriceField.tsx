@@ -1,0 +1,82 @@
+import { useState } from 'react';
+import { useFormContext } from 'react-hook-form';
+import { ActionButton } from '@/components/forms/ActionButton';
+import { FormTextField } from '@/components/forms/FormTextField';
+import { SearchField } from '@/components/forms/SearchField';
+import { Column } from '@/components/layout/Stack';
+import { Sheet } from '@/components/modals/Sheet';
+import { AppText } from '@/components/ui/AppText';
+import { ListRow } from '@/components/ui/ListRow';
+import { useCurrency } from '@/hooks/editor/useEditorHints';
+import { findCurrencies } from '@/rules/currencies';
+import type { EntryForm } from '@/types/drafts';
+
+const SHOWN_CURRENCIES = 6;
+
+export function PriceField() {
+  const { setValue } = useFormContext<EntryForm>();
+  const currency = useCurrency();
+  const [choosing, setChoosing] = useState(false);
+
+  function choose(code: string) {
+    setValue('currency', code);
+    setChoosing(false);
+  }
+
+  return (
+    <>
+      <FormTextField
+        name="price"
+        label="Price"
+        placeholder="Optional"
+        inputMode="decimal"
+        end={
+          <ActionButton
+            kind="text"
+            text={currency ?? 'Currency'}
+            label={`Currency: ${currency ?? 'none'}`}
+            onPress={() => setChoosing(true)}
+          />
+        }
+      />
+      {choosing && (
+        <Sheet title="Currency" onClose={() => setChoosing(false)}>
+          <CurrencyChoices current={currency} onChoose={choose} />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+function CurrencyChoices({
+  current,
+  onChoose,
+}: {
+  current: string | null;
+  onChoose(code: string): void;
+}) {
+  const [text, setText] = useState('');
+  const found = findCurrencies(text).slice(0, SHOWN_CURRENCIES);
+  return (
+    <>
+      <SearchField
+        label="Search currencies"
+        placeholder="Country or code"
+        value={text}
+        onChangeText={setText}
+      />
+      <Column>
+        {found.map(({ code, name }) => (
+          <ListRow
+            key={code}
+            title={code}
+            subtitle={name}
+            choice={{ role: 'radio', checked: code === current }}
+            onPress={() => onChoose(code)}
+          />
+        ))}
+        {!found.length && <AppText ink="muted">No matches</AppText>}
+      </Column>
+    </>
+  );
+}

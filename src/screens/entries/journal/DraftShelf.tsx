@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { DraftRow } from '@/components/entry/DraftRow';
+import { ActionButton } from '@/components/forms/ActionButton';
+import { useKeptDrafts } from '@/hooks/useDrafts';
+import { usePhotoUris } from '@/hooks/usePhotoUris';
+import { mealDateLabel } from '@/utils/format';
+import { counted, dotted } from '@/utils/text';
+
+const FIRST_DRAFTS = 3;
+
+export function DraftShelf() {
+  const navigation = useNavigation();
+  const drafts = useKeptDrafts();
+  const { thumbnail } = usePhotoUris();
+  const [all, setAll] = useState(false);
+  const shown = all ? drafts : drafts.slice(0, FIRST_DRAFTS);
+  return (
+    <>
+      {shown.map(draft => (
+        <DraftRow
+          key={draft.id}
+          title={draft.dishName.trim() || 'Unnamed dish'}
+          subtitle={dotted(
+            draft.isEdit ? 'Unsaved changes' : 'Draft',
+            draft.place?.name,
+            mealDateLabel(draft.time),
+          )}
+          thumbnailUri={thumbnail(draft.photos[0])}
+          onPress={() =>
+            navigation.navigate('EntryEditor', { entryId: draft.id })
+          }
+        />
+      ))}
+      {shown.length < drafts.length && (
+        <ActionButton
+          kind="text"
+          text={`Show all ${counted(drafts.length, 'draft')}`}
+          onPress={() => setAll(true)}
+        />
+      )}
+    </>
+  );
+}

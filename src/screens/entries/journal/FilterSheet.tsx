@@ -1,0 +1,120 @@
+import { useAtom } from 'jotai';
+import { useState } from 'react';
+import { ActionButton } from '@/components/forms/ActionButton';
+import { FieldFrame } from '@/components/forms/FieldFrame';
+import { Segments } from '@/components/forms/Segments';
+import { ButtonRow, ChipWrap, Column, Row } from '@/components/layout/Stack';
+import { Sheet } from '@/components/modals/Sheet';
+import { TagToggles } from '@/components/tag/TagToggles';
+import { usePosition } from '@/hooks/usePosition';
+import { useTags } from '@/hooks/useTags';
+import { NO_FILTER } from '@/rules/entryFilter';
+import { entryFilterAtom } from '@/store/atoms/search';
+import type { EntryFilter } from '@/types/search';
+import { DayField } from '../DateFields';
+
+const ORDERS = [
+  { value: 'date', text: 'Date' },
+  { value: 'rating', text: 'Rating' },
+  { value: 'distance', text: 'Distance' },
+] as const;
+
+const MINIMUMS = [
+  { value: 1, text: 'Any' },
+  { value: 2, text: '2+', label: '2 stars or more' },
+  { value: 3, text: '3+', label: '3 stars or more' },
+  { value: 4, text: '4+', label: '4 stars or more' },
+  { value: 5, text: '5', label: '5 stars' },
+] as const;
+
+export function FilterSheet({ onClose }: { onClose(): void }) {
+  const [applied, apply] = useAtom(entryFilterAtom);
+  const [draft, setDraft] = useState(applied);
+  const { position } = usePosition();
+  const tags = useTags().data;
+  const change = (changes: Partial<EntryFilter>) =>
+    setDraft({ ...draft, ...changes });
+  const orders = ORDERS.filter(order => position || order.value !== 'distance');
+  const { fromDay, toDay } = draft;
+
+  return (
+    tags && (
+      <Sheet title="Filter and sort" onClose={onClose}>
+        <FieldFrame label="Sort by">
+          <Segments
+            label="Sort by"
+            options={orders}
+            value={
+              orders.find(order => order.value === draft.order)?.value ?? 'date'
+            }
+            onChange={order => change({ order })}
+          />
+        </FieldFrame>
+        <FieldFrame label="Minimum rating">
+          <Segments
+            label="Minimum rating"
+            options={MINIMUMS}
+            value={draft.minRating}
+            onChange={minRating =>
+              change({ minRating, maxRating: NO_FILTER.maxRating })
+            }
+          />
+        </FieldFrame>
+        <Row gap="sm">
+          <Column fill>
+            <DayField
+              label="From"
+              value={fromDay}
+              onChange={day =>
+                change({
+                  fromDay: day,
+                  toDay: toDay && toDay < day ? day : toDay,
+                })
+              }
+            />
+          </Column>
+          <Column fill>
+            <DayField
+              label="To"
+              value={toDay}
+              onChange={day =>
+                change({
+                  toDay: day,
+                  fromDay: fromDay && fromDay > day ? day : fromDay,
+                })
+              }
+            />
+          </Column>
+        </Row>
+        {tags.length > 0 && (
+          <FieldFrame label="With all these tags">
+            <ChipWrap>
+              <TagToggles
+                tags={tags}
+                firstFew={10}
+                selected={draft.tagKeys}
+                onChange={tagKeys => change({ tagKeys })}
+              />
+            </ChipWrap>
+          </FieldFrame>
+        )}
+        <ButtonRow>
+          <ActionButton
+            kind="quiet"
+            text="Reset"
+            grow={1}
+            onPress={() => setDraft(NO_FILTER)}
+          />
+          <ActionButton
+            text="Apply"
+            grow={3}
+            onPress={() => {
+              apply(draft);
+              onClose();
+            }}
+          />
+        </ButtonRow>
+      </Sheet>
+    )
+  );
+}

@@ -1,0 +1,48 @@
+import { useState } from 'react';
+import { BlankState } from '@/components/feedback/BlankState';
+import { Pending } from '@/components/feedback/Pending';
+import { ActionButton } from '@/components/forms/ActionButton';
+import { Column } from '@/components/layout/Stack';
+import { usePlacesIn } from '@/hooks/usePins';
+import type { Bounds } from '@/types/geo';
+import { PlaceRows } from '../places/PlaceRows';
+
+interface AreaPlacesProps {
+  bounds: Bounds;
+  onOpen(placeId: string): void;
+}
+
+const PAGE = 12;
+
+/** The pins in an area, best first. */
+export function AreaPlaces({ bounds, onOpen }: AreaPlacesProps) {
+  const [limit, setLimit] = useState(PAGE);
+  const query = usePlacesIn(bounds, limit + 1);
+  if (!query.data) {
+    return <Pending query={query} />;
+  }
+  if (!query.data.length) {
+    return (
+      <BlankState
+        icon="map"
+        title="No places here"
+        message="Move the map or zoom out."
+      />
+    );
+  }
+  return (
+    <Column>
+      <PlaceRows
+        places={query.data.slice(0, limit)}
+        onPress={place => onOpen(place.id)}
+      />
+      {query.data.length > limit && (
+        <ActionButton
+          kind="text"
+          text="Show more"
+          onPress={() => setLimit(limit + 2 * PAGE)}
+        />
+      )}
+    </Column>
+  );
+}

@@ -1,0 +1,93 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Corner } from '@/components/layout/Corner';
+import { Page } from '@/components/layout/Page';
+import { SplitView, useIsWide } from '@/components/layout/SplitView';
+import { Sheet } from '@/components/modals/Sheet';
+import { IconButton } from '@/components/ui/IconButton';
+import { useFeedback } from '@/hooks/useFeedback';
+import { useMapCamera } from '@/hooks/useMapCamera';
+import { usePosition } from '@/hooks/usePosition';
+import { pinChoice } from '@/rules/placeIdentity';
+import { cameraAt, viewBounds } from '@/rules/viewport';
+import type { Bounds, Point } from '@/types/geo';
+import { WishSheet } from '../places/WishSheet';
+import { AreaPlaces } from './AreaPlaces';
+import { MapOverlay } from './MapOverlay';
+import { PinMap } from './PinMap';
+import { PinSheet } from './PinSheet';
+
+/** What the map has a sheet open for. */
+type Focus = { placeId?: string; area?: Bounds; wishAt?: Point };
+
+export function MapScreen() {
+  const navigation = useNavigation();
+  const map = useMapCamera();
+  const { refresh } = usePosition();
+  const { toast } = useFeedback();
+  const wide = useIsWide();
+  const [{ placeId, area, wishAt }, setFocus] = useState<Focus>({});
+  const close = () => setFocus({});
+  const openPlace = (id: string) => setFocus({ placeId: id });
+  const inView = map.viewport && viewBounds(map.viewport);
+
+  async function goToUser() {
+    const fix = await refresh();
+    if (fix) {
+      map.moveTo(cameraAt(fix));
+    } else {
+      toast({ tone: 'warning', text: 'Your location is not available.' });
+    }
+  }
+
+  const side = wide && (
+    <Page title="In this area">
+      {inView && <AreaPlaces bounds={inView} onOpen={openPlace} />}
+    </Page>
+  );
+
+  const main = (
+    <View style={StyleSheet.absoluteFill} onLayout={map.onLayout}>
+      {map.viewport && (
+        <PinMap
+          map={map}
+          viewport={map.viewport}
+          selectedId={placeId}
+          onOpenPlace={openPlace}
+          onOpenSpot={spot => setFocus({ area: spot })}
+          onLongPress={point => setFocus({ wishAt: point })}
+        />
+      )}
+      <MapOverlay
+        onFilter={map.applyFilter}
+        onListPlaces={
+          inView && !wide ? () => setFocus({ area: inView }) : undefined
+        }
+      />
+      <Corner>
+        <IconButton
+          icon="navigation"
+          look="floating"
+          label="My location"
+          onPress={goToUser}
+        />
+        <IconButton
+          icon="plus"
+          look="primary"
+          label="Add entry"
+          onPress={() => navigation.navigate('EntryEditor')}
+        />
+      </Corner>
+      {placeId && <PinSheet key={placeId} placeId={placeId} onClose={close} />}
+      {wishAt && <WishSheet place={pinChoice(wishAt)} onClose={close} />}
+      {area && (
+        <Sheet title="In this area" onClose={close}>
+          <AreaPlaces bounds={area} onOpen={openPlace} />
+        </Sheet>
+      )}
+    </View>
+  );
+
+  return <SplitView side={side} main={main} />;
+}

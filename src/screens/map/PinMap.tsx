@@ -1,0 +1,74 @@
+import { useMemo } from 'react';
+import { useHostViews } from '@/hooks/useCore';
+import type { useMapCamera } from '@/hooks/useMapCamera';
+import { usePinGroups } from '@/hooks/usePins';
+import { usePosition } from '@/hooks/usePosition';
+import { groupMarker } from '@/rules/clusters';
+import { metresBetween } from '@/rules/geo';
+import { cameraFitting, MAX_ZOOM } from '@/rules/viewport';
+import { usePalette } from '@/theme';
+import type { Bounds, Point } from '@/types/geo';
+import type { Viewport } from '@/types/pins';
+
+interface PinMapProps {
+  map: ReturnType<typeof useMapCamera>;
+  viewport: Viewport;
+  selectedId?: string;
+  onOpenPlace(placeId: string): void;
+  /** For places too close together for any zoom to part. */
+  onOpenSpot(bounds: Bounds): void;
+  onLongPress(point: Point): void;
+}
+
+const ONE_SPOT_METRES = 25;
+
+export function PinMap({
+  map,
+  viewport,
+  selectedId,
+  onOpenPlace,
+  onOpenSpot,
+  onLongPress,
+}: PinMapProps) {
+  const { MapSurface } = useHostViews();
+  const groups = usePinGroups(viewport).data;
+
+  const markers = useMemo(
+    () =>
+      (groups ?? []).map(group => ({
+        ...groupMarker(group),
+        selected: group.count === 1 && group.placeId === selectedId,
+      })),
+    [groups, selectedId],
+  );
+
+  function press(id: string) {
+    const group = groups?.find(({ placeId }) => placeId === id);
+    if (!group || group.count === 1) {
+      return onOpenPlace(id);
+    }
+    const southWest = { lat: group.south, lng: group.west };
+    const northEast = { lat: group.north, lng: group.east };
+    return metresBetween(southWest, northEast) < ONE_SPOT_METRES ||
+      viewport.camera.zoom > MAX_ZOOM - 0.5
+      ? onOpenSpot(group)
+      : map.moveTo(
+          cameraFitting([southWest, northEast], viewport.size, MAX_ZOOM),
+        );
+  }
+
+  return (
+    <MapSurface
+      ref={map.handle}
+      label="Map of your places"
+      interactive
+      dark={usePalette().dark}
+      initialCamera={viewport.camera}
+      markers={markers}
+      userPosition={usePosition().position}
+      onCameraChange={map.onCameraChange}
+      onMarkerPress={press}
+      onLongPress={onLongPress}
+    />
+  );
+}

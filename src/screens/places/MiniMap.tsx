@@ -1,0 +1,27 @@
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useHostViews } from '@/hooks/useCore';
+import { placeMarker } from '@/rules/clusters';
+import { cameraAt } from '@/rules/viewport';
+import { CORNER, usePalette } from '@/theme';
+import type { Place } from '@/types/journal';
+
+export function MiniMap({ place }: { place: Place }) {
+  const { MapSurface } = useHostViews();
+  return (
+    <View style={styles.frame}>
+      <MapSurface
+        key={`${place.lat} ${place.lng}`}
+        label={`Map showing ${place.name}`}
+        interactive={false}
+        dark={usePalette().dark}
+        initialCamera={cameraAt(place)}
+        markers={useMemo(() => [placeMarker(place)], [place])}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { height: 140, borderRadius: CORNER.tile, overflow: 'hidden' },
+});

@@ -1,0 +1,36 @@
+import { ChipStrip } from '@/components/layout/Stack';
+import { Chip } from '@/components/ui/Chip';
+import { useNearbyPlaces } from '@/hooks/useNearbyPlaces';
+import { choiceKey } from '@/rules/placeIdentity';
+import type { Point } from '@/types/geo';
+import type { PlaceChoice } from '@/types/journal';
+
+interface NearbyChipsProps {
+  near: Point;
+  chosen: PlaceChoice | null;
+  /** Null when the chosen one is tapped again. */
+  onChoose(choice: PlaceChoice | null): void;
+}
+
+export function NearbyChips({ near, chosen, onChoose }: NearbyChipsProps) {
+  const places = useNearbyPlaces(near);
+  const chosenKey = chosen && choiceKey(chosen);
+  return (
+    places.length > 0 && (
+      <ChipStrip>
+        {places.map(place => {
+          const key = choiceKey(place);
+          return (
+            <Chip
+              key={key}
+              text={place.name}
+              icon={place.saved ? 'bookmark' : undefined}
+              selected={key === chosenKey}
+              onPress={() => onChoose(key === chosenKey ? null : place)}
+            />
+          );
+        })}
+      </ChipStrip>
+    )
+  );
+}

@@ -1,0 +1,110 @@
+import { useState } from 'react';
+import { SearchField } from '@/components/forms/SearchField';
+import { MenuSheet } from '@/components/modals/MenuSheet';
+import { Sheet } from '@/components/modals/Sheet';
+import { AppText } from '@/components/ui/AppText';
+import { IconButton } from '@/components/ui/IconButton';
+import { usePlacesNamed } from '@/hooks/usePlace';
+import { usePlaceActions } from '@/hooks/usePlaceActions';
+import type { Place, Tag } from '@/types/journal';
+import { EditPlaceSheet } from './EditPlaceSheet';
+import { PlaceRows } from './PlaceRows';
+
+interface PlaceMenuProps {
+  place: Place;
+  tags: Tag[];
+  /** Called when the place has lost its pin. */
+  onGone(): void;
+}
+
+const MERGE_CANDIDATES = 7;
+
+export function PlaceMenu({ place, tags, onGone }: PlaceMenuProps) {
+  const actions = usePlaceActions();
+  const [sheet, setSheet] = useState<'menu' | 'edit' | 'merge' | null>(null);
+  const close = () => setSheet(null);
+  return (
+    <>
+      <IconButton
+        icon="more-horizontal"
+        label="Place menu"
+        onPress={() => setSheet('menu')}
+      />
+      {sheet === 'menu' && (
+        <MenuSheet
+          title={place.name}
+          onClose={close}
+          items={[
+            {
+              icon: 'edit-2',
+              title: 'Rename or add a note',
+              onPress: () => setSheet('edit'),
+            },
+            {
+              icon: 'map-pin',
+              title: 'Move the pin',
+              onPress: () => actions.move(place),
+            },
+            {
+              icon: 'slash',
+              title: place.closed ? 'Mark as open' : 'Mark as closed',
+              onPress: () => actions.change(place, { closed: !place.closed }),
+            },
+            {
+              icon: 'git-merge',
+              title: 'Merge with another place',
+              onPress: () => setSheet('merge'),
+            },
+            place.wantToTry &&
+              !place.entryCount && {
+                icon: 'trash-2',
+                tone: 'danger',
+                title: 'Remove from Want to try',
+                onPress: async () => (await actions.unwish(place)) && onGone(),
+              },
+          ]}
+        />
+      )}
+      {sheet === 'edit' && (
+        <EditPlaceSheet place={place} tags={tags} onClose={close} />
+      )}
+      {sheet === 'merge' && (
+        <Sheet title="Choose the place to keep" onClose={close}>
+          <MergeChoices
+            place={place}
+            onChoose={async kept =>
+              (await actions.merge(place, kept)) && close()
+            }
+          />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+function MergeChoices({
+  place,
+  onChoose,
+}: {
+  place: Place;
+  onChoose(kept: Place): void;
+}) {
+  const [text, setText] = useState('');
+  const others = usePlacesNamed(text, place, MERGE_CANDIDATES).data?.filter(
+    ({ id }) => id !== place.id,
+  );
+  return (
+    <>
+      <SearchField
+        label="Search your places"
+        placeholder="Search your places"
+        value={text}
+        onChangeText={setText}
+      />
+      {others?.length === 0 && (
+        <AppText ink="muted">No other place found.</AppText>
+      )}
+      <PlaceRows places={others ?? []} onPress={onChoose} />
+    </>
+  );
+}

@@ -1,0 +1,75 @@
+import { useState } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { ActionButton } from '@/components/forms/ActionButton';
+import { FormTextField } from '@/components/forms/FormTextField';
+import { Sheet } from '@/components/modals/Sheet';
+import { ListRow } from '@/components/ui/ListRow';
+import { usePlace } from '@/hooks/usePlace';
+import { usePlaceActions } from '@/hooks/usePlaceActions';
+import { usePlaceForm } from '@/hooks/usePlaceForm';
+import { finishNotesAndTags, optionalName } from '@/rules/formFields';
+import { isDroppedPin } from '@/rules/placeIdentity';
+import type { PlaceChoice } from '@/types/journal';
+import { NotesField, TagsField } from '../tags/NotesAndTagsFields';
+import { NearbyChips } from './NearbyChips';
+
+interface WishSheetProps {
+  place: PlaceChoice;
+  onClose(): void;
+}
+
+/** Saves a place as one to try. A dropped pin is offered the places around it. */
+export function WishSheet({ place: offered, onClose }: WishSheetProps) {
+  const { wish } = usePlaceActions();
+  const [place, setPlace] = useState(offered);
+  const saved = usePlace(place.placeId).data;
+  const { form, cancel } = usePlaceForm(
+    { name: offered.name, notes: '', tagNames: [] },
+    optionalName,
+    onClose,
+  );
+
+  const save = form.handleSubmit(async values => {
+    const choice = isDroppedPin(place)
+      ? { ...place, name: values.name }
+      : place;
+    if (await wish(choice, finishNotesAndTags(values))) {
+      onClose();
+    }
+  });
+
+  return (
+    <Sheet title="Want to try" onClose={cancel}>
+      <FormProvider {...form}>
+        {isDroppedPin(place) ? (
+          <FormTextField
+            name="name"
+            label="Place name"
+            placeholder="Optional"
+            autoCapitalize="words"
+          />
+        ) : (
+          <ListRow
+            icon="bookmark"
+            title={place.name}
+            subtitle={saved?.place.notes || place.address}
+          />
+        )}
+        {isDroppedPin(offered) && (
+          <NearbyChips
+            near={offered}
+            chosen={place}
+            onChoose={choice => setPlace(choice ?? offered)}
+          />
+        )}
+        <NotesField placeholder="Who told you about it, and what to order" />
+        <TagsField />
+        <ActionButton
+          text="Save"
+          busy={form.formState.isSubmitting}
+          onPress={save}
+        />
+      </FormProvider>
+    </Sheet>
+  );
+}

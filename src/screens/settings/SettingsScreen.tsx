@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import { Group } from '@/components/layout/Group';
+import { Page } from '@/components/layout/Page';
+import { AppText } from '@/components/ui/AppText';
+import { ListRow } from '@/components/ui/ListRow';
+import { version } from '../../../package.json';
+import { BackupSection } from './BackupSection';
+import { EraseSection } from './EraseSection';
+import { PreferencesSection } from './PreferencesSection';
+
+export function SettingsScreen() {
+  const navigation = useNavigation();
+  return (
+    <Page title="Settings">
+      <PreferencesSection />
+      <Group title="Your journal">
+        <ListRow
+          icon="trash-2"
+          title="Recently deleted"
+          subtitle="Bring an entry back within 30 days"
+          onPress={() => navigation.navigate('RecentlyDeleted')}
+        />
+      </Group>
+      <BackupSection />
+      <Group title="About">
+        <ListRow
+          icon="shield"
+          title="Privacy"
+          subtitle="We receive nothing"
+          onPress={() => navigation.navigate('PrivacyNotice')}
+        />
+        <ListRow
+          icon="award"
+          title="Credits"
+          subtitle="The data and libraries inside Spoonmark"
+          onPress={() => navigation.navigate('Credits')}
+        />
+      </Group>
+      <EraseSection />
+      <AppText kind="small" ink="muted" centred>
+        Spoonmark {version}
+      </AppText>
+    </Page>
+  );
+}
