@@ -9,6 +9,7 @@ import {
   deleteEntry,
   dishesOn,
   editPlace,
+  openDevice,
   openPair,
   placeIdOf,
   syncInTurn,
@@ -109,4 +110,27 @@ test('an unused place waits until its last edit has been sent', async () => {
   await purgeExpired(a);
   expect(await findPlace(a.journal, id)).toBeNull();
   expect(await countPending(a.journal)).toBe(0);
+});
+
+test('a purged place keeps its content for as long as an entry there can be restored', async () => {
+  const { a, b, clock, space } = await openPair();
+  const c = await openDevice(space, { clock });
+  const { id } = await logDish(a);
+  const placeId = await placeIdOf(a, id);
+  await syncInTurn(a, b, c);
+  await deleteEntry(a, id);
+  await purgeAfter(a, 30 * DAY);
+  await syncInTurn(a, b);
+  clock.advance(20 * DAY);
+  await deleteEntry(c, id);
+  await syncInTurn(c, b);
+  await purgeAfter(b, 20 * DAY);
+
+  expect(await readRecord(b.journal, 'entry', id)).not.toBeNull();
+  expect(await readRecord(b.journal, 'place', placeId)).toMatchObject({
+    deleted: true,
+    name: 'Tasca',
+  });
+  await purgeAfter(b, 10 * DAY);
+  expect(await storedText(b)).not.toMatch(/bifana|tasca/i);
 });

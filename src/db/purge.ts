@@ -2,13 +2,19 @@ import type { AnyRecord } from '@/types/records';
 import { LIST, listOf, type Sql } from './sql';
 import { BARE_MARKER } from './sync/outgoing';
 
-/** Cuts what was deleted by `cutoff` down to bare markers. Gives the photos whose files can go. */
+/**
+ * Cuts what was deleted by `cutoff` down to bare markers, except the place of an entry
+ * that can still be restored. Gives the photos whose files can go.
+ */
 export async function eraseDeleted(db: Sql, cutoff: number) {
   const erased = await db.column<string>(
     `UPDATE records SET body = ${BARE_MARKER},
        deletedAt = NULL, ownerId = NULL, targetId = NULL, folded = NULL
-     WHERE deletedAt <= ? RETURNING id`,
-    [cutoff],
+     WHERE deletedAt <= ? AND NOT EXISTS (
+       SELECT 1 FROM records entry INDEXED BY records_by_owner
+       WHERE entry.ownerId = records.id AND entry.type = 'entry' AND entry.deletedAt > ?)
+     RETURNING id`,
+    [cutoff, cutoff],
   );
   const ids = listOf(erased);
   await db.run(

@@ -4,7 +4,7 @@ import { purgeExpired } from '@/services/purge';
 import { uploadJournal } from '@/services/sync/controls';
 import { syncNow } from '@/services/sync/engine';
 import { syncStatusAtom } from '@/store/atoms/sync';
-import { checkSynced, observe } from './checks';
+import { checkPlaces, checkSynced, observe } from './checks';
 import { EDITS } from './edits';
 import type { Phone } from './phone';
 import { Crash } from './power';
@@ -51,6 +51,7 @@ export async function sync(world: World, phone: Phone): Promise<boolean> {
   }
   world.log.push(`(${problem() ?? 'synced'})`);
   const synced = !problem() && !(await hasQueuedChanges(core.journal));
+  checkPlaces(world, phone);
   if (synced) {
     checkSynced(world, phone);
   }

@@ -87,6 +87,10 @@ function checkWinners(world: World, phone: Phone) {
       report(world, kind, `${key} is not in its newest version`);
     }
   }
+}
+
+/** At no moment may a live entry be hidden for want of its place. */
+export function checkPlaces(world: World, phone: Phone) {
   const hidden = phone.database.query(
     `SELECT id FROM records
      WHERE type = 'entry' AND NOT deleted AND id NOT IN (SELECT id FROM entries)`,

@@ -47,6 +47,12 @@ async function live(world: World): Promise<Phone[]> {
     }
   }
 
+  async function syncAllAtOnce() {
+    const syncs = inUse.map(phone => sync(world, phone));
+    await Promise.allSettled(syncs);
+    await Promise.all(syncs);
+  }
+
   /** The phone that it replaces goes into a drawer until the end. */
   async function clone(phone: Phone) {
     const { image, contents } = backup ?? backUp(phone);
@@ -63,7 +69,8 @@ async function live(world: World): Promise<Phone[]> {
 
   const events: Record<string, [number, (phone: Phone) => unknown]> = {
     edit: [50, phone => edit(world, phone)],
-    sync: [80, phone => sync(world, phone)],
+    sync: [50, phone => sync(world, phone)],
+    allSync: [15, syncAllAtOnce],
     editAndSync: [20, phone => editAndSync(phone, 1)],
     busyDay: [1, phone => editAndSync(phone, 24)],
     purge: [16, phone => purge(world, phone)],

@@ -12,7 +12,7 @@ import { isSyncOn, reportStatus, runnerOf } from './runner';
 import { problemOf, SyncError, worstOf } from './syncError';
 import { createSyncStore } from './syncStore';
 
-const CHANGES_PER_PUSH = 25_000;
+const CHANGES_PER_PUSH = 10_000;
 
 /** Nothing is read from another account either, since that would mix two journals. */
 export async function checkAccount(core: Core): Promise<void> {

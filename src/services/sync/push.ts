@@ -8,6 +8,7 @@ import { keyOf } from '@/rules/versions';
 import type { CloudFile } from '@/types/cloud';
 import type { SyncChange } from '@/types/records';
 import type { SyncProblem } from '@/types/sync';
+import { letScreenUpdate } from '@/utils/async';
 import { chunked } from '@/utils/collections';
 import type { Core } from '../core';
 import { isSyncOn } from './runner';
@@ -68,6 +69,9 @@ export async function push(
         load = emptyLoad();
       }
       load.changeIds.push(change.id);
+    }
+    if (chunk.length === RECORDS_PER_READ) {
+      await letScreenUpdate();
     }
   }
   if (load.changeIds.length) {
