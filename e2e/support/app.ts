@@ -61,6 +61,21 @@ export function appOn(page, device = 'first') {
       await chooser.setFiles(files);
     },
 
+    async fromMapMenu(item) {
+      await app.button('Map menu').click();
+      await app.button(new RegExp(`^${item}`)).click();
+    },
+
+    /** Gives a function that says how often the page has been tapped since. */
+    async countTaps() {
+      const taps = await page.evaluateHandle(() => {
+        const events = [];
+        addEventListener('pointerdown', event => events.push(event), true);
+        return events;
+      });
+      return () => taps.evaluate(events => events.length);
+    },
+
     /** Logs a dish from the Map or Journal, ending on its detail screen. */
     async logDish({ dish, stars = 4, notes, tags = [], photos }) {
       await app.button('Add entry').click();

@@ -1,0 +1,212 @@
+import { countEntries, deletedEntries, findEntry } from '@/db/entries';
+import {
+  findPlace,
+  HAS_PIN,
+  IS_WISH,
+  searchPlaces,
+  selectPlaces,
+} from '@/db/places';
+import { listTags, tagsOfPlace } from '@/db/tags';
+import { fromWallClock } from '@/rules/mealTime';
+import { choiceKey, venueChoice } from '@/rules/placeIdentity';
+import { resolveRedirects } from '@/rules/redirects';
+import { deleteEntry, restoreEntry } from '@/services/entries/deleteEntry';
+import {
+  keepDraft,
+  saveForm,
+  startEditing,
+  startNextDish,
+} from '@/services/entries/drafts';
+import {
+  changePlace,
+  mergePlaces,
+  saveWish,
+} from '@/services/places/editPlace';
+import { changeTag, deleteTag } from '@/services/tags/editTags';
+import { FIXED_VENUES } from '../../dev/fakes/placeSearch';
+import { logDish, openTestCore } from '../support/core';
+
+const [tasca, cafe] = FIXED_VENUES.map(venueChoice);
+const photo = id => ({
+  id,
+  width: 4,
+  height: 3,
+  fingerprint: null,
+  localUri: `${id}.jpg`,
+});
+const tagCounts = async core =>
+  (await listTags(core.journal)).map(tag => [tag.name, tag.entryCount]);
+
+let core;
+beforeEach(async () => {
+  core = await openTestCore();
+});
+
+describe('entries', () => {
+  test('opening and saving in another zone, three times, changes nothing', async () => {
+    const time = fromWallClock('2026-04-03T07:30', () => 540);
+    const { id } = await logDish(core, {
+      ...time,
+      priceAmount: 1.25,
+      currency: 'KWD',
+      tagNames: ['Hot'],
+    });
+    const before = await findEntry(core.journal, id);
+    core.device.clock.utcOffset = -420;
+
+    for (let round = 0; round < 3; round++) {
+      core.device.clock.advance(1000);
+      const { form } = await startEditing(core, { entryId: id });
+      await saveForm(core, form, form.currency);
+    }
+    expect(await findEntry(core.journal, id)).toEqual(before);
+  });
+
+  test('an edit removes the photos that the user removed, and not one that arrived meanwhile', async () => {
+    const input = await logDish(core, {
+      place: tasca,
+      photos: [photo('a'), photo('b')],
+    });
+    const { form } = await startEditing(core, { entryId: input.id });
+    await logDish(core, { ...input, photos: [...input.photos, photo('c')] });
+    await saveForm(core, { ...form, photos: form.photos.slice(1) }, null);
+
+    expect((await findEntry(core.journal, input.id)).photos).toMatchObject([
+      { id: 'b' },
+      { id: 'c' },
+    ]);
+  });
+
+  test('deleting the last one hides the pin but keeps the place, and restoring brings all of it back', async () => {
+    const { id } = await logDish(core, {
+      place: tasca,
+      tagNames: ['hot'],
+      photos: [photo('a')],
+    });
+    await deleteEntry(core, id);
+    expect(await selectPlaces(core.journal, HAS_PIN)).toEqual([]);
+    expect(await findPlace(core.journal, choiceKey(tasca))).toMatchObject({
+      entryCount: 0,
+    });
+    expect(await tagCounts(core)).toEqual([['hot', 0]]);
+    expect(await deletedEntries(core.journal, 5)).toMatchObject([
+      { id, placeName: tasca.name },
+    ]);
+
+    await restoreEntry(core, id);
+    expect(await findEntry(core.journal, id)).toMatchObject({
+      tags: [{ name: 'hot' }],
+      photos: [{ id: 'a' }],
+    });
+    expect(await deletedEntries(core.journal, 5)).toEqual([]);
+  });
+
+  test('a draft counts nowhere, and the next dish shares its place, time and currency', async () => {
+    const { form } = await startEditing(core, {});
+    const draft = {
+      ...form,
+      dishName: 'Soup',
+      rating: 5,
+      place: { ...tasca, externalId: null },
+      currency: 'JPY',
+      tagNames: ['hot'],
+    };
+    await keepDraft(core, draft);
+    expect([await countEntries(core.journal), await tagCounts(core)]).toEqual([
+      0,
+      [],
+    ]);
+    expect(await startEditing(core, { entryId: draft.id })).toEqual({
+      form: draft,
+      resumed: true,
+    });
+
+    await saveForm(core, draft, 'JPY');
+    core.device.clock.advance(60_000);
+    const next = (await startNextDish(core, draft)).form;
+    await saveForm(core, { ...next, dishName: 'Cake', rating: 3 }, null);
+    expect(next).toMatchObject({
+      dishName: '',
+      time: draft.time,
+      currency: 'JPY',
+      tagNames: [],
+    });
+    expect(await selectPlaces(core.journal, HAS_PIN)).toMatchObject([
+      { entryCount: 2 },
+    ]);
+  });
+});
+
+describe('tags', () => {
+  beforeEach(async () => {
+    await logDish(core, { tagNames: ['hot', 'Spicy'] });
+    await logDish(core, { tagNames: ['hot'] });
+  });
+
+  test('renaming onto another merges them, counting an entry that had both once', async () => {
+    await changeTag(core, 'hot', { name: 'Spicy', color: '#112233' });
+    expect(await tagCounts(core)).toEqual([['Spicy', 2]]);
+  });
+
+  test('deleting takes it off every entry, and the name starts afresh', async () => {
+    await deleteTag(core, 'hot');
+    await logDish(core, { tagNames: ['hot'] });
+    expect(await tagCounts(core)).toEqual([
+      ['hot', 1],
+      ['Spicy', 1],
+    ]);
+  });
+});
+
+describe('places', () => {
+  test('a merge keeps every entry, note, tag and heart, and the old venue leads to the kept place', async () => {
+    await logDish(core, { place: tasca, rating: 5 });
+    await logDish(core, { place: cafe, rating: 2 });
+    await changePlace(core, choiceKey(tasca), {
+      isFavorite: true,
+      notes: 'Cash only',
+      tagNames: ['late'],
+    });
+    await mergePlaces(core, choiceKey(tasca), choiceKey(cafe));
+    await logDish(core, { place: tasca, rating: 2 });
+
+    expect(await selectPlaces(core.journal, HAS_PIN)).toMatchObject([
+      {
+        name: cafe.name,
+        entryCount: 3,
+        bestRating: 5,
+        isFavorite: true,
+        notes: 'Cash only',
+      },
+    ]);
+    expect(await tagsOfPlace(core.journal, choiceKey(cafe))).toMatchObject([
+      { name: 'late' },
+    ]);
+  });
+
+  test('merges in opposite directions leave one place', () => {
+    const merges = new Map([
+      ['b', 'a'],
+      ['a', 'b'],
+      ['c', 'b'],
+    ]);
+    expect(Object.fromEntries(resolveRedirects(merges))).toEqual({
+      b: 'a',
+      c: 'a',
+    });
+  });
+
+  test('a place to try is ordinary while it has entries, and keeps its note and tags after', async () => {
+    const wishes = text =>
+      searchPlaces(core.journal, { text, among: IS_WISH, limit: 5 });
+    await saveWish(core, tasca, { notes: 'Octopus', tagNames: ['date night'] });
+    expect(await wishes('octo DATE')).toHaveLength(1);
+
+    const { id } = await logDish(core, { place: tasca });
+    expect(await wishes('')).toEqual([]);
+    await deleteEntry(core, id);
+    expect(await wishes('octo date')).toMatchObject([
+      { name: tasca.name, bestRating: null },
+    ]);
+  });
+});
