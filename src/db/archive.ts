@@ -1,0 +1,111 @@
+import { keyOf } from '@/rules/versions';
+import type { Entry, Place } from '@/types/journal';
+import type { JournalRecord, RecordKey } from '@/types/records';
+import { groupedBy } from '@/utils/collections';
+import { photosOfEntries } from './photos';
+import { HAS_PIN, selectPlaces } from './places';
+import { recordsWhere } from './records';
+import { clause, LIST, listOf, type Sql } from './sql';
+import { tagsOfEntries } from './tags';
+
+// A place left behind by a deleted entry goes no further, unless it says something itself.
+const KEPT = `SELECT id FROM places WHERE ${HAS_PIN.sql} OR isFavorite OR notes <> ''`;
+const KEPT_OR_MERGED = `${KEPT} UNION ALL SELECT id FROM place_redirects WHERE targetId IN (${KEPT})`;
+
+// Taking a tag off is an edit of its owner, so that is the one deletion a backup carries.
+const linksOf = (owners: string) =>
+  `substr(id, 1, instr(id, ':') - 1) IN (${owners}) AND substr(id, instr(id, ':') + 1) IN
+     (SELECT id FROM records WHERE type = 'tag' AND targetId IS NOT NULL AND NOT deleted)`;
+
+/** The rows of `records` that a backup holds, in the order that it lists them. */
+export const backupRows = (db: Sql): Promise<number[]> =>
+  db.column(
+    `SELECT rowid FROM records WHERE CASE type
+       WHEN 'entry' THEN id IN (SELECT id FROM entries)
+       WHEN 'photo' THEN id IN (SELECT id FROM photos)
+       WHEN 'place' THEN id IN (${KEPT_OR_MERGED})
+       WHEN 'entryTag' THEN ${linksOf('SELECT id FROM entries')}
+       WHEN 'placeTag' THEN ${linksOf(KEPT_OR_MERGED)}
+       ELSE NOT deleted END
+     ORDER BY type, id`,
+  );
+
+export const recordBodiesAt = (db: Sql, rows: readonly number[]) =>
+  db.all<{ body: string; deleted: number }>(
+    `SELECT body, deleted FROM json_each(?) wanted
+     CROSS JOIN records ON records.rowid = wanted.value ORDER BY wanted.key`,
+    [listOf(rows)],
+  );
+
+export const entryIdsByDate = (db: Sql): Promise<string[]> =>
+  db.column('SELECT id FROM entries ORDER BY eatenAt, id');
+
+/** Whole entries, in the order given. */
+export async function entriesInFull(
+  db: Sql,
+  ids: readonly string[],
+): Promise<Entry[]> {
+  const rows = await db.all<{ body: string; placeId: string }>(
+    `SELECT body, placeId FROM json_each(?) wanted
+     CROSS JOIN entries ON entries.id = wanted.value
+     CROSS JOIN records ON records.id = entries.id AND records.type = 'entry'
+     ORDER BY wanted.key`,
+    [listOf(ids)],
+  );
+  const placeIds = listOf(rows.map(row => row.placeId));
+  const places = groupedBy(
+    await selectPlaces(db, clause(`id IN ${LIST}`, placeIds)),
+    place => place.id,
+  );
+  const photos = groupedBy(await photosOfEntries(db, ids), row => row.entryId);
+  const tags = groupedBy(await tagsOfEntries(db, ids), row => row.entryId);
+  return rows.flatMap(({ body, placeId }) => {
+    const entry = JSON.parse(body) as JournalRecord<'entry'>;
+    return (places.get(placeId) ?? []).map(place => ({
+      ...entry,
+      place,
+      photos: photos.get(entry.id) ?? [],
+      tags: tags.get(entry.id) ?? [],
+    }));
+  });
+}
+
+export const pinnedPlaceIds = (db: Sql): Promise<string[]> =>
+  db.column(`SELECT id FROM places WHERE ${HAS_PIN.sql} ORDER BY name, id`);
+
+/** Places by name, each with its own tags and those of its entries. */
+export async function placesWithTagNames(
+  db: Sql,
+  ids: readonly string[],
+): Promise<(Place & { tagNames: string[] })[]> {
+  const list = listOf(ids);
+  const tags = await db.all<{ placeId: string; name: string }>(
+    `SELECT placeId, name FROM place_tags CROSS JOIN tags ON key = tagKey
+     WHERE placeId IN ${LIST} ORDER BY searchText`,
+    [list],
+  );
+  const byPlace = groupedBy(tags, tag => tag.placeId);
+  const where = clause(`id IN ${LIST}`, list);
+  const places = await selectPlaces(db, where, clause('name, id'));
+  return places.map(place => ({
+    ...place,
+    tagNames: byPlace.get(place.id)?.map(tag => tag.name) ?? [],
+  }));
+}
+
+export const shownPhotoIds = (db: Sql): Promise<string[]> =>
+  db.column('SELECT id FROM photos ORDER BY id');
+
+/** The photos, shown or deleted, that are noted as having a file on this device. */
+export const registeredPhotoIds = (db: Sql): Promise<string[]> =>
+  db.column('SELECT id FROM photo_files WHERE localUri IS NOT NULL');
+
+/** The stored deletions with these ids, by `keyOf`. */
+export async function storedDeletions(db: Sql, keys: readonly RecordKey[]) {
+  const ids = listOf(keys.map(key => key.id));
+  const found = await recordsWhere(
+    db,
+    clause(`id IN ${LIST} AND deleted`, ids),
+  );
+  return new Map(found.map(record => [keyOf(record), record]));
+}

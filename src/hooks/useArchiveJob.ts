@@ -1,0 +1,48 @@
+import { useRef, useState } from 'react';
+import type { ArchiveJob, ArchiveProgress, JobState } from '@/types/archive';
+import { explainError } from '@/utils/errors';
+
+const IDLE = { status: 'idle' } as const;
+
+/** One long piece of work at a time, with its progress, and its result or failure. */
+export function useArchiveJob<Result>() {
+  const [state, setState] = useState<JobState<Result>>(IDLE);
+  const running = useRef<AbortController | null>(null);
+
+  /** Work that gives null has nothing more to show. */
+  async function run(
+    failure: string,
+    work: (job: ArchiveJob) => Promise<Result | null>,
+  ) {
+    if (running.current) {
+      return;
+    }
+    const { signal } = (running.current = new AbortController());
+    let shown = '';
+    function onProgress(progress: ArchiveProgress) {
+      const step = `${progress.stage} ${Math.round(progress.fraction * 100)}`;
+      if (step !== shown && !signal.aborted) {
+        shown = step;
+        setState({ status: 'working', ...progress });
+      }
+    }
+    try {
+      const result = await work({ signal, onProgress });
+      setState(result === null ? IDLE : { status: 'done', result });
+    } catch (error) {
+      const message = explainError(error, failure);
+      setState(signal.aborted ? IDLE : { status: 'failed', message });
+    } finally {
+      running.current = null;
+    }
+  }
+
+  function cancel() {
+    running.current?.abort();
+    setState(now =>
+      now.status === 'working' ? { ...now, stage: 'stopping' } : now,
+    );
+  }
+
+  return { state, run, cancel, close: () => setState(IDLE) };
+}

@@ -1,0 +1,78 @@
+import { BackupReview } from '@/components/archive/BackupReview';
+import { ExportResult } from '@/components/archive/ExportResult';
+import { JobSheet } from '@/components/archive/JobSheet';
+import { Group } from '@/components/layout/Group';
+import { ListRow } from '@/components/ui/ListRow';
+import { useExport } from '@/hooks/useExport';
+import { useRestore } from '@/hooks/useRestore';
+
+export function BackupSection() {
+  return (
+    <Group title="Backup">
+      <ExportRow />
+      <RestoreRow />
+    </Group>
+  );
+}
+
+function ExportRow() {
+  const { state, start, share, cancel, close } = useExport();
+  const title = 'Export journal';
+  return (
+    <>
+      <ListRow
+        icon="archive"
+        title={title}
+        subtitle="One zip with every entry, place and photo"
+        onPress={start}
+      />
+      <JobSheet
+        title={title}
+        state={state}
+        retry={{ text: 'Try again', onPress: start }}
+        onCancel={cancel}
+        onClose={close}>
+        {exported => (
+          <ExportResult
+            exported={exported}
+            onShare={() => share(exported)}
+            onDone={close}
+          />
+        )}
+      </JobSheet>
+    </>
+  );
+}
+
+function RestoreRow() {
+  const { state, picking, choose, restore, cancel, close } = useRestore();
+  const title = 'Restore from a backup';
+  return (
+    <>
+      <ListRow
+        icon="rotate-ccw"
+        title={title}
+        subtitle={
+          picking
+            ? 'Waiting for the file…'
+            : 'Merge in an export from any device'
+        }
+        onPress={choose}
+      />
+      <JobSheet
+        title={title}
+        state={state}
+        retry={{ text: 'Choose a file', onPress: choose }}
+        onCancel={cancel}
+        onClose={close}>
+        {reviewed => (
+          <BackupReview
+            summary={reviewed.summary}
+            onRestore={bringBack => restore(reviewed, bringBack)}
+            onCancel={close}
+          />
+        )}
+      </JobSheet>
+    </>
+  );
+}
