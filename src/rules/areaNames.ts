@@ -1,6 +1,7 @@
 import englishNames from 'countries-list/minimal/countries.en.min.json';
 import nativeNames from 'countries-list/minimal/countries.native.min.json';
 import type { PlaceFields } from '@/types/records';
+import type { City } from '@/types/venues';
 import spellings from '../../assets/venues/citySpellings.json';
 
 type Lookup<Value> = Partial<Record<string, Value>>;
@@ -35,6 +36,10 @@ export function citySpellings(name: string, code: string | null): string[] {
   const cities = lookUp<Lookup<string[]>>(spellings, code);
   return [name, ...(lookUp(cities, name) ?? [])];
 }
+
+/** "Portugal", or "ME, United States". */
+export const regionLabel = ({ state, countryCode }: City): string =>
+  [state, countryName(countryCode)].filter(Boolean).join(', ');
 
 /** The names of a place's city and country that search finds it by. */
 export const areaNames = ({

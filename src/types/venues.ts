@@ -40,7 +40,7 @@ export interface PlaceSuggestion extends PlaceChoice {
   /** Null for a venue so close that its city goes without saying. */
   city: string | null;
   /** Null for a venue that is not in the journal. */
-  saved: Pick<Place, 'meanRating' | 'wantToTry' | 'closed'> | null;
+  saved: Place | null;
 }
 
 export interface PlaceRequest {

@@ -27,11 +27,7 @@ const suggestSaved = (place: Place, near: Point | null): PlaceSuggestion => ({
   ...savedChoice(place),
   metres: near && metresBetween(near, place),
   city: place.city,
-  saved: {
-    meanRating: place.meanRating,
-    wantToTry: place.wantToTry,
-    closed: place.closed,
-  },
+  saved: place,
 });
 
 async function suggestVenue(
