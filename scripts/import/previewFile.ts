@@ -5,7 +5,7 @@ import { surveyRows } from '@/rules/import/questions';
 import { isImportable, isTickedAtFirst } from '@/rules/import/review';
 import { localDay } from '@/rules/mealTime';
 import type { Core } from '@/services/core';
-import { currencyAt } from '@/services/import/currency';
+import { currencyFor } from '@/services/entries/currency';
 import type { ImportJob } from '@/services/import/pace';
 import { planImport } from '@/services/import/planImport';
 import { readImportFile } from '@/services/import/readFile';
@@ -52,7 +52,7 @@ function previewItem(core: Core, planned: PlannedRow) {
     lng: (row.point ?? place)?.lng ?? null,
     dish: row.dish,
     rating: row.rating,
-    ...settlePrice(row.price, place && currencyAt(core, place)),
+    ...settlePrice(row.price, place && currencyFor(core, place.countryCode)),
     date:
       row.time && localDay(mealTimeOf(row.time, core.device.clock.utcOffsetAt)),
     notes: row.notes || null,

@@ -1,5 +1,4 @@
 import type { ImportCounts, PlannedRow, RowOutcome } from '@/types/imports';
-import { counted, countedEntries, dotted } from '@/utils/text';
 
 export const isImportable = ({ outcome }: PlannedRow): boolean =>
   outcome !== 'duplicate' && outcome !== 'skipped';
@@ -18,9 +17,17 @@ export function countOutcomes(rows: readonly PlannedRow[]): ImportCounts {
   };
 }
 
-export const countsLabel = ({ entries, wishes, waiting }: ImportCounts) =>
-  dotted(
-    entries > 0 && countedEntries(entries),
-    wishes > 0 && `${counted(wishes, 'place')} to try`,
-    waiting > 0 && counted(waiting, 'needs a pin', 'need a pin'),
-  );
+/** Its place came from its name, so the user may want to check it. */
+export const isMatched = (planned: PlannedRow): boolean =>
+  isImportable(planned) && !!planned.place && !planned.row.point;
+
+export const ROW_FILTERS = {
+  All: () => true,
+  Matched: isMatched,
+  'Need a pin': ({ outcome }) => outcome === 'needs-pin',
+  'Not food': planned => isImportable(planned) && !planned.row.isFood,
+  Adjusted: planned => isImportable(planned) && planned.row.remarks.length > 0,
+  'Left out': planned => !isImportable(planned),
+} satisfies Record<string, (planned: PlannedRow) => boolean>;
+
+export type RowFilter = keyof typeof ROW_FILTERS;

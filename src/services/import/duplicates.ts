@@ -13,7 +13,7 @@ import type { PlacedRow } from '@/types/imports';
 import { groupedBy } from '@/utils/collections';
 import { singleLine } from '@/utils/text';
 import type { Core } from '../core';
-import { currencyAt } from './currency';
+import { currencyFor } from '../entries/currency';
 
 const mealKey = ({ placeId, dishKey: dish, day, rating, notes }: Meal) =>
   [placeId, dish, day, rating, singleLine(notes).normalize()].join('\n');
@@ -63,7 +63,7 @@ export async function createDuplicateTest(
   function isSaved({ row, place }: PlacedRow) {
     const notes = notesOfPinned.get(place.id);
     const paragraphs = newParagraphs(notes ?? '', [
-      wishNotes(row, currencyAt(core, place)),
+      wishNotes(row, currencyFor(core, place.countryCode)),
     ]);
     const tags = row.tags
       .map(tag => `${place.id} ${tagKey(tag)}`)

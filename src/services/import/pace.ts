@@ -34,8 +34,8 @@ export function createPace({ signal, onProgress }: ImportJob): Pace {
 
 /** The pace of one stretch of the work. */
 export const stretch =
-  (pace: Pace, from: number, to: number): Pace =>
-  fraction =>
+  <Result>(pace: (fraction: number) => Result, from: number, to: number) =>
+  (fraction: number) =>
     pace(from + fraction * (to - from));
 
 export async function mapPaced<Item, Result>(
@@ -56,3 +56,12 @@ export const inSteps = <Item, Result>(
   pace: Pace,
   work: (step: Item[]) => Promise<Result>,
 ) => mapPaced(chunked(items, ROWS_PER_STEP), pace, work);
+
+export const partOfJob = (
+  job: ImportJob,
+  from: number,
+  to: number,
+): ImportJob => ({
+  signal: job.signal,
+  onProgress: job.onProgress && stretch(job.onProgress, from, to),
+});

@@ -2,6 +2,7 @@ import { importedKeys } from '@/db/imports';
 import { readRow } from '@/rules/import/readRow';
 import { createRowKeys } from '@/rules/import/rowKeys';
 import type { ImportAnswers, PlannedRow, SourceRow } from '@/types/imports';
+import { ExplainedError } from '@/utils/errors';
 import type { Core } from '../core';
 import { createDuplicateTest } from './duplicates';
 import { locateRows } from './locateRows';
@@ -17,6 +18,12 @@ export async function planImport(
   answers: ImportAnswers,
   job: ImportJob = {},
 ): Promise<PlannedRow[]> {
+  const { town } = answers;
+  if (town && !(await core.device.gazetteer.citiesNamed(town)).length) {
+    throw new ExplainedError(
+      `Spoonmark knows no town called ${town}. Check the spelling, or leave it blank.`,
+    );
+  }
   const pace = createPace(job);
   const withKeys = createRowKeys();
   const rows = await mapPaced(source, stretch(pace, 0, 0.3), row =>
@@ -32,7 +39,7 @@ export async function planImport(
   const places = await locateRows(
     core,
     rows.filter(({ key, row }) => !row.skipped && !imported.has(key)),
-    answers.town,
+    town,
     stretch(pace, 0.35, 0.95),
   );
   const placeIds = [...places.values()].map(place => place.id);

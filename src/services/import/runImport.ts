@@ -1,4 +1,4 @@
-import { saveImport, saveImportRows } from '@/db/imports';
+import { importedKeys, saveImport, saveImportRows } from '@/db/imports';
 import { timeOnDay } from '@/rules/import/dates';
 import type {
   ImportResult,
@@ -10,43 +10,41 @@ import type { Core } from '../core';
 import { createPace, type ImportJob, inSteps } from './pace';
 import { writeRows } from './writeRows';
 
-function withStandIns(
-  planned: PlannedRow,
-  { dish, day }: StandIns,
-): PlannedRow {
+interface ImportOrder {
+  importId: string;
+  fileName: string;
+  rows: readonly PlannedRow[];
+  standIns: StandIns;
+}
+
+function withStandIns(planned: PlannedRow, standIns: StandIns): PlannedRow {
   const { row } = planned;
-  return row.rating
-    ? {
-        ...planned,
-        row: {
-          ...row,
-          dish: row.dish ?? dish,
-          time: row.time ?? timeOnDay(day),
-        },
-      }
-    : planned;
+  const dish = row.dish ?? standIns.dish;
+  const time = row.time ?? timeOnDay(standIns.day);
+  return row.rating ? { ...planned, row: { ...row, dish, time } } : planned;
 }
 
 /**
- * Adds the chosen rows of a plan. Each step commits its rows together with the note that they
- * are imported, so after an interruption the same file adds exactly the rest.
+ * Adds the chosen rows of a plan. Each step commits its rows together with the note that they are
+ * imported, so after an interruption the same order, or the same file, adds exactly the rest.
  */
 export async function runImport(
   core: Core,
-  {
-    fileName,
-    rows,
-    standIns,
-  }: { fileName: string; rows: readonly PlannedRow[]; standIns: StandIns },
+  { importId, fileName, rows, standIns }: ImportOrder,
   job: ImportJob = {},
 ): Promise<ImportResult> {
-  const importId = core.device.newId();
-  let done = 0;
   const cut = await inSteps(rows, createPace(job), step =>
     core.journal.write(async writer => {
-      const filled = step.map(row => withStandIns(row, standIns));
-      done += step.length;
-      const complete = done === rows.length;
+      const done = new Set(
+        await importedKeys(
+          writer,
+          step.map(row => row.key),
+        ),
+      );
+      const fresh = step
+        .filter(row => !done.has(row.key))
+        .map(row => withStandIns(row, standIns));
+      const complete = step.at(-1) === rows.at(-1);
       await saveImport(writer, {
         id: importId,
         fileName,
@@ -56,11 +54,11 @@ export async function runImport(
       await saveImportRows(
         writer,
         importId,
-        filled.filter(row => !row.place),
+        fresh.filter(row => !row.place),
       );
       return writeRows(
         { core, writer, importId },
-        filled.filter((row): row is PlannedRow & PlacedRow => !!row.place),
+        fresh.filter((row): row is PlannedRow & PlacedRow => !!row.place),
       );
     }),
   );

@@ -14,7 +14,7 @@ import { groupedBy, uniqueBy } from '@/utils/collections';
 import type { Core } from '../core';
 import { ensurePlaces } from '../places/ensurePlace';
 import { ensureTags, tagLink } from '../tags/tagging';
-import { currencyAt } from './currency';
+import { currencyFor } from '../entries/currency';
 
 interface Batch {
   core: Core;
@@ -74,7 +74,7 @@ async function writeEntries({ core, writer, importId }: Batch, rows: Row[]) {
               dishName: row.dish ?? STAND_IN_DISH,
               rating: row.rating,
               notes: row.notes,
-              ...settlePrice(row.price, currencyAt(core, place)),
+              ...settlePrice(row.price, currencyFor(core, place.countryCode)),
               caloriesEstimate: row.calories,
               caloriesSource: row.calories === null ? 'none' : 'user',
               ...mealTimeOf(
@@ -102,7 +102,7 @@ async function writeWishes({ core, writer, importId }: Batch, rows: Row[]) {
     ...withParagraphs(
       place,
       (wishes.get(place.id) ?? []).map(({ row }) =>
-        wishNotes(row, currencyAt(core, place)),
+        wishNotes(row, currencyFor(core, place.countryCode)),
       ),
     ),
   }));

@@ -1,0 +1,23 @@
+import { useImport } from '@/hooks/useImport';
+import { ChooseStep } from './ChooseStep';
+import { ColumnsStep } from './ColumnsStep';
+import { DoneStep } from './DoneStep';
+import { QuestionsStep } from './QuestionsStep';
+import { ReviewStep } from './ReviewStep';
+
+export function ImportScreen() {
+  const flow = useImport();
+  const { step } = flow;
+  switch (step.at) {
+    case 'choose':
+      return <ChooseStep flow={flow} />;
+    case 'columns':
+      return <ColumnsStep flow={flow} file={step.file} sheet={step.sheet} />;
+    case 'questions':
+      return <QuestionsStep flow={flow} file={step.file} />;
+    case 'review':
+      return <ReviewStep flow={flow} file={step.file} plan={step.plan} />;
+    case 'done':
+      return <DoneStep flow={flow} result={step.result} />;
+  }
+}
