@@ -6,15 +6,26 @@ import { locationAccessAtom, positionAtom } from '@/store/atoms/location';
 import type { Point } from '@/types/geo';
 import { distanceLabel } from '@/utils/format';
 import { useCore } from './useCore';
+import { useFeedback } from './useFeedback';
 import { usePreference } from './usePreferences';
 
 export function usePosition() {
   const core = useCore();
+  const { toast } = useFeedback();
+  const refresh = useCallback(() => locate(core, { ask: true }), [core]);
   return {
     position: useAtomValue(positionAtom),
     access: useAtomValue(locationAccessAtom),
     /** Gets a fresh fix, asking for permission if that has never been asked. */
-    refresh: useCallback(() => locate(core, { ask: true }), [core]),
+    refresh,
+    /** The same, for a "My location" button: it says so when there is no fix. */
+    async findUser() {
+      const fix = await refresh();
+      if (!fix) {
+        toast({ tone: 'warning', text: 'Your location is not available.' });
+      }
+      return fix;
+    },
   };
 }
 

@@ -14,9 +14,12 @@ import { EntryDetailScreen } from '@/screens/entries/detail/EntryDetail';
 import { PhotoViewerScreen } from '@/screens/entries/detail/PhotoViewerScreen';
 import { EntryEditorScreen } from '@/screens/entries/editor/EntryEditorScreen';
 import { InsightsScreen } from '@/screens/insights/InsightsScreen';
+import { PlacePickerScreen } from '@/screens/places/PlacePickerScreen';
 import { PlaceScreen } from '@/screens/places/PlaceScreen';
 import { TonightScreen } from '@/screens/places/TonightScreen';
 import { CreditsScreen } from '@/screens/settings/CreditsScreen';
+import { ImportScreen } from '@/screens/settings/import/ImportScreen';
+import { NeedsPinScreen } from '@/screens/settings/import/NeedsPinScreen';
 import { PrivacyNoticeScreen } from '@/screens/settings/PrivacyNoticeScreen';
 import { RecentlyDeletedScreen } from '@/screens/settings/RecentlyDeletedScreen';
 import { usePalette } from '@/theme';
@@ -62,6 +65,10 @@ export function RootNavigation() {
             name="PhotoViewer"
             getComponent={() => PhotoViewerScreen}
           />
+          <Stack.Screen
+            name="PlacePicker"
+            getComponent={() => PlacePickerScreen}
+          />
           <Stack.Screen name="Place" getComponent={() => PlaceScreen} />
           <Stack.Screen name="Insights" getComponent={() => InsightsScreen} />
           <Stack.Screen name="Tonight" getComponent={() => TonightScreen} />
@@ -74,6 +81,8 @@ export function RootNavigation() {
             getComponent={() => PrivacyNoticeScreen}
           />
           <Stack.Screen name="Credits" getComponent={() => CreditsScreen} />
+          <Stack.Screen name="Import" getComponent={() => ImportScreen} />
+          <Stack.Screen name="NeedsPin" getComponent={() => NeedsPinScreen} />
         </Stack.Navigator>
         <OpenQuestion />
       </SheetHost>

@@ -16,11 +16,11 @@ export async function openCore(
   device: Device,
   store = createStore(),
 ): Promise<Core> {
-  const [journal, network] = await Promise.all([
-    openJournal(device),
+  const [network] = await Promise.all([
     device.network.current(),
     loadPreferences({ device, store }),
   ]);
+  const journal = await openJournal(device);
   journal.subscribe(() => store.set(journalRevisionAtom, count => count + 1));
   store.set(networkAtom, network);
   device.network.subscribe(state => store.set(networkAtom, state));

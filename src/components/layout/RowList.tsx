@@ -28,6 +28,7 @@ export function RowList<Item>({
         renderItem={({ item }) => row(item)}
         ListHeaderComponent={header}
         onEndReached={onEndReached}
+        keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}
       />

@@ -6,7 +6,6 @@ import { Page } from '@/components/layout/Page';
 import { SplitView, useIsWide } from '@/components/layout/SplitView';
 import { Sheet } from '@/components/modals/Sheet';
 import { IconButton } from '@/components/ui/IconButton';
-import { useFeedback } from '@/hooks/useFeedback';
 import { useMapCamera } from '@/hooks/useMapCamera';
 import { usePosition } from '@/hooks/usePosition';
 import { pinChoice } from '@/rules/placeIdentity';
@@ -24,8 +23,7 @@ type Focus = { placeId?: string; area?: Bounds; wishAt?: Point };
 export function MapScreen() {
   const navigation = useNavigation();
   const map = useMapCamera();
-  const { refresh } = usePosition();
-  const { toast } = useFeedback();
+  const { findUser } = usePosition();
   const wide = useIsWide();
   const [{ placeId, area, wishAt }, setFocus] = useState<Focus>({});
   const close = () => setFocus({});
@@ -33,11 +31,9 @@ export function MapScreen() {
   const inView = map.viewport && viewBounds(map.viewport);
 
   async function goToUser() {
-    const fix = await refresh();
+    const fix = await findUser();
     if (fix) {
       map.moveTo(cameraAt(fix));
-    } else {
-      toast({ tone: 'warning', text: 'Your location is not available.' });
     }
   }
 

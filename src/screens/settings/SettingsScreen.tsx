@@ -6,6 +6,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { version } from '../../../package.json';
 import { BackupSection } from './BackupSection';
 import { EraseSection } from './EraseSection';
+import { ImportSection } from './ImportSection';
 import { PreferencesSection } from './PreferencesSection';
 
 export function SettingsScreen() {
@@ -21,6 +22,7 @@ export function SettingsScreen() {
           onPress={() => navigation.navigate('RecentlyDeleted')}
         />
       </Group>
+      <ImportSection />
       <BackupSection />
       <Group title="About">
         <ListRow
