@@ -13,6 +13,7 @@ import { SheetHost } from '@/components/modals/SheetHost';
 import { EntryDetailScreen } from '@/screens/entries/detail/EntryDetail';
 import { PhotoViewerScreen } from '@/screens/entries/detail/PhotoViewerScreen';
 import { EntryEditorScreen } from '@/screens/entries/editor/EntryEditorScreen';
+import { TripReviewScreen } from '@/screens/entries/trip/TripReviewScreen';
 import { InsightsScreen } from '@/screens/insights/InsightsScreen';
 import { PlacePickerScreen } from '@/screens/places/PlacePickerScreen';
 import { PlaceScreen } from '@/screens/places/PlaceScreen';
@@ -68,6 +69,10 @@ export function RootNavigation() {
           <Stack.Screen
             name="PlacePicker"
             getComponent={() => PlacePickerScreen}
+          />
+          <Stack.Screen
+            name="TripReview"
+            getComponent={() => TripReviewScreen}
           />
           <Stack.Screen name="Place" getComponent={() => PlaceScreen} />
           <Stack.Screen name="Insights" getComponent={() => InsightsScreen} />

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { BlankState } from '@/components/feedback/BlankState';
+import { ActionButton } from '@/components/forms/ActionButton';
 
 export function EmptyJournal({ title }: { title: string }) {
   const navigation = useNavigation();
@@ -7,11 +8,16 @@ export function EmptyJournal({ title }: { title: string }) {
     <BlankState
       icon="map-pin"
       title={title}
-      message="Log a dish and you will always find your way back to it."
+      message="Log a dish, and always find your way back."
       action={{
         text: 'Add your first dish',
         onPress: () => navigation.navigate('EntryEditor'),
-      }}
-    />
+      }}>
+      <ActionButton
+        kind="text"
+        text="Start from your photos"
+        onPress={() => navigation.navigate('TripReview')}
+      />
+    </BlankState>
   );
 }
