@@ -1,7 +1,7 @@
 import type { DraftState, EntryForm } from '@/types/drafts';
 import type { Sql } from './sql';
 
-async function selectDrafts(
+export async function selectDrafts<Form extends EntryForm = EntryForm>(
   db: Sql,
   rest: string,
   ...params: (string | number)[]
@@ -10,7 +10,7 @@ async function selectDrafts(
     `SELECT form FROM drafts ${rest}`,
     params,
   );
-  return forms.map(form => JSON.parse(form) as EntryForm);
+  return forms.map(form => JSON.parse(form) as Form);
 }
 
 export const findDraft = async (db: Sql, id: string) =>
@@ -25,12 +25,11 @@ export const putDraft = (
   state: DraftState,
   now: number,
 ) =>
-  db.run('INSERT OR REPLACE INTO drafts VALUES (?, ?, ?, ?)', [
-    form.id,
-    state,
-    now,
-    JSON.stringify(form),
-  ]);
+  db.run(
+    `INSERT INTO drafts VALUES (?, ?, ?, ?) ON CONFLICT DO UPDATE
+     SET state = excluded.state, savedAt = excluded.savedAt, form = excluded.form`,
+    [form.id, state, now, JSON.stringify(form)],
+  );
 
 export const removeDraft = (db: Sql, id: string) =>
   db.run('DELETE FROM drafts WHERE id = ?', [id]);

@@ -13,7 +13,7 @@ function timeTaken({ exif }: ExpandedTags, offsetAt: Clock['utcOffsetAt']) {
   const [, year, month, day, clock] =
     EXIF_TIME.exec(taken?.description ?? '') ?? [];
   const reading = `${year}-${month}-${day}T${clock}`;
-  if (!year || Number.isNaN(Date.parse(`${reading}Z`))) {
+  if (!year || new Date(`${reading}Z`).getUTCDate() !== Number(day)) {
     return null;
   }
   const [, sign, hours, minutes] =

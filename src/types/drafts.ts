@@ -28,8 +28,11 @@ export interface EntryForm {
   startingPhotoIds: string[];
 }
 
-/** `open` is in the editor now, so one found at launch was interrupted. `kept` waits in the Journal. */
-export type DraftState = 'open' | 'kept';
+/**
+ * `open` is in the editor now, so one found at launch was interrupted.
+ * `kept` waits in the Journal, and `trip` in "Add from photos".
+ */
+export type DraftState = 'open' | 'kept' | 'trip';
 
 /** What a picked original says about itself. */
 export interface PhotoOrigin {

@@ -5,4 +5,11 @@ export const DRAFT_TABLES = [
     savedAt INTEGER NOT NULL,
     form TEXT NOT NULL
   ) STRICT`,
+
+  // The photos last picked for a trip. `file` is a name in the cache folder.
+  `CREATE TABLE trip_picks (
+    position INTEGER PRIMARY KEY,
+    file TEXT NOT NULL UNIQUE,
+    fate TEXT NOT NULL DEFAULT 'waiting'
+  ) STRICT`,
 ];

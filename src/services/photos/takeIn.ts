@@ -9,11 +9,12 @@ import { isDiskFull } from '@/utils/errors';
 import { storePhoto } from './photoFiles';
 
 const HEAD_BYTES = 256 * 1024;
+const WHOLE_FILE_BYTES = 16 * 1024 * 1024;
 const FINGERPRINT_BYTES = 2048;
 
-function readTags(head: Uint8Array): ExpandedTags {
+function readTags(bytes: Uint8Array): ExpandedTags {
   try {
-    return ExifReader.load(head.slice().buffer, {
+    return ExifReader.load(bytes.slice().buffer, {
       expanded: true,
       includeTags: { exif: true, gps: true },
     });
@@ -23,9 +24,13 @@ function readTags(head: Uint8Array): ExpandedTags {
   }
 }
 
+/** WebP and HEIC can put their EXIF after the picture. */
+const mayEndWithTags = (head: Uint8Array) =>
+  /^RIFF|ftyp$/.test(String.fromCharCode(...head.subarray(0, 8)));
+
 /** Reads an original's time and position, which resizing removes. */
 export async function readOrigin(
-  { files, clock }: Device,
+  { files, clock }: Pick<Device, 'files' | 'clock'>,
   uri: string,
 ): Promise<PhotoOrigin> {
   const size = (await files.stat(uri))?.size ?? 0;
@@ -38,8 +43,12 @@ export async function readOrigin(
     ...head.subarray(0, FINGERPRINT_BYTES),
     ...middle,
   ]);
+  let tags = readTags(head);
+  if (!tags.exif && mayEndWithTags(head) && size <= WHOLE_FILE_BYTES) {
+    tags = readTags(await files.readBytes(uri));
+  }
   return {
-    ...originInTags(readTags(head), clock.utcOffsetAt),
+    ...originInTags(tags, clock.utcOffsetAt),
     fingerprint: `${size}-${idFromName(sample)}`,
   };
 }
@@ -59,6 +68,14 @@ export async function storeOriginal(
   };
 }
 
+/** For `catch`: a full disk is the one failure that is not the picture's fault. */
+export function nullIfUnreadable(error: unknown): null {
+  if (isDiskFull(error)) {
+    throw error;
+  }
+  return null;
+}
+
 /**
  * Stores a picked original and removes its temporary copy. Gives null for a picture
  * that cannot be read, and rejects only when the disk is full.
@@ -68,10 +85,7 @@ export async function takeInPhoto(device: Device, uri: string) {
     const origin = await readOrigin(device, uri);
     return { origin, photo: await storeOriginal(device, uri, origin) };
   } catch (error) {
-    if (isDiskFull(error)) {
-      throw error;
-    }
-    return null;
+    return nullIfUnreadable(error);
   } finally {
     await device.files.remove(uri).catch(() => undefined);
   }

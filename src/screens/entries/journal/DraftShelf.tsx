@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { DraftRow } from '@/components/entry/DraftRow';
 import { ActionButton } from '@/components/forms/ActionButton';
+import { useTrip } from '@/hooks/trip/useTrip';
 import { useKeptDrafts } from '@/hooks/useDrafts';
 import { usePhotoUris } from '@/hooks/usePhotoUris';
 import { mealDateLabel } from '@/utils/format';
@@ -17,6 +18,7 @@ export function DraftShelf() {
   const shown = all ? drafts : drafts.slice(0, FIRST_DRAFTS);
   return (
     <>
+      <UnfinishedTrip />
       {shown.map(draft => (
         <DraftRow
           key={draft.id}
@@ -41,4 +43,23 @@ export function DraftShelf() {
       )}
     </>
   );
+}
+
+function UnfinishedTrip() {
+  const navigation = useNavigation();
+  const { thumbnail } = usePhotoUris();
+  const { meals = [], tally = {} } = useTrip().data ?? {};
+  const wanted = meals.filter(meal => !meal.skipped);
+  const subtitle = dotted(
+    wanted.length > 0 && `${counted(wanted.length, 'meal')} to review`,
+    !!tally.waiting && `${counted(tally.waiting, 'photo')} to prepare`,
+  );
+  return subtitle || meals.length ? (
+    <DraftRow
+      title="Meals from your photos"
+      subtitle={subtitle || 'All skipped'}
+      thumbnailUri={thumbnail(wanted[0]?.photos[0])}
+      onPress={() => navigation.navigate('TripReview')}
+    />
+  ) : null;
 }

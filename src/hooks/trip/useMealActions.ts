@@ -1,0 +1,62 @@
+import { movedTo } from '@/rules/mealTime';
+import { centralPosition } from '@/rules/trip/grouping';
+import { withDish, withPhotos } from '@/rules/trip/meals';
+import { suggestDishNames } from '@/services/entries/dishNames';
+import { changeMeal, joinMeals, splitMeal } from '@/services/trip/editMeals';
+import type { Point } from '@/types/geo';
+import type { Rating } from '@/types/records';
+import type { TripMeal, TripPhoto } from '@/types/trip';
+import { useCore } from '../useCore';
+import { useFeedback } from '../useFeedback';
+import { usePlacePicker } from '../usePlacePicker';
+import { useJournalQuery } from '../useQuery';
+
+const NOT_KEPT = 'That change could not be kept.';
+
+/** Each verb stores its change at once, and says whether it could. */
+export function useMealActions(meal: TripMeal) {
+  const core = useCore();
+  const { attempt } = useFeedback();
+  const pickPlace = usePlacePicker();
+
+  const change = (edit: (stored: TripMeal) => TripMeal) =>
+    attempt(NOT_KEPT, () => changeMeal(core, meal.id, edit));
+  const set = (fields: Partial<TripMeal>) =>
+    change(stored => ({ ...stored, ...fields }));
+
+  return {
+    rate: (rating: Rating) => set({ rating }),
+    skip: (skipped: boolean) => set({ skipped }),
+    rename: (dish: string) =>
+      change(stored => withDish(stored, 'user', { dish, kcal: null })),
+    setTime: (reading: string) =>
+      set({
+        time: movedTo(meal.time, reading, core.device.clock.utcOffsetAt),
+        timeSetBy: 'user',
+      }),
+    /** The picker looks around `elsewhere` when the meal has no position of its own. */
+    async choosePlace(elsewhere: Point | null) {
+      const place = await pickPlace({
+        title: 'Where was it?',
+        near: centralPosition(meal.photos) ?? meal.place ?? elsewhere,
+        current: meal.place,
+      });
+      return !!place && set({ place, placeSetBy: 'user' });
+    },
+    makeCover: (cover: TripPhoto) =>
+      change(stored =>
+        withPhotos(stored, [
+          cover,
+          ...stored.photos.filter(({ id }) => id !== cover.id),
+        ]),
+      ),
+    split: (photoIds: string[][], options?: { skipped: boolean }) =>
+      attempt(NOT_KEPT, () => splitMeal(core, meal.id, photoIds, options)),
+    join: (first: TripMeal, second: TripMeal) =>
+      attempt(NOT_KEPT, () => joinMeals(core, first.id, second.id)),
+  };
+}
+
+export const useDishCompletions = (meal: TripMeal, typed: string) =>
+  useJournalQuery(suggestDishNames, typed, meal.place?.placeId ?? null).data ??
+  [];

@@ -1,0 +1,81 @@
+import { useCallback, useEffect, useState } from 'react';
+import { MAX_TRIP_PHOTOS } from '@/constants/trip';
+import { forgetPicks, readTrip } from '@/db/trip';
+import { suggestDish } from '@/services/trip/editMeals';
+import { cancelPicks, queuePicks } from '@/services/trip/picks';
+import { prepareMeals } from '@/services/trip/prepareMeals';
+import type { TripMeal } from '@/types/trip';
+import { explainError } from '@/utils/errors';
+import { useCore } from '../useCore';
+import { useFeedback } from '../useFeedback';
+import { useLinks } from '../useLinks';
+import { useJournalQuery } from '../useQuery';
+
+export const useTrip = () => useJournalQuery(readTrip);
+
+/** Picks photos and makes meals of them, first carrying on with any that were left waiting. */
+export function useTripIntake() {
+  const core = useCore();
+  const { attempt, toast } = useFeedback();
+  const { openSettings } = useLinks();
+  const [picking, setPicking] = useState(false);
+  const [failure, setFailure] = useState<string | null>(null);
+
+  const prepare = useCallback(() => {
+    setFailure(null);
+    prepareMeals(core).catch(error =>
+      setFailure(explainError(error, 'The photos could not be prepared.')),
+    );
+  }, [core]);
+
+  useEffect(() => {
+    prepare();
+    // The report of what was left out has been seen by then.
+    return () => {
+      forgetPicks(core.journal).catch(() => undefined);
+    };
+  }, [core, prepare]);
+
+  async function pick() {
+    setPicking(true);
+    await attempt('The photos could not be added.', async () => {
+      const outcome = await core.device.photoInput.pickPhotos(MAX_TRIP_PHOTOS);
+      if (outcome.status === 'picked') {
+        await queuePicks(core, outcome.uris);
+        prepare();
+      } else if (outcome.status === 'denied') {
+        toast({
+          tone: 'warning',
+          text: 'Photos are off for Spoonmark.',
+          action: { text: 'Open settings', onPress: openSettings },
+        });
+      } else if (outcome.status === 'unavailable') {
+        toast({ tone: 'warning', text: 'Your photos are not available.' });
+      }
+    });
+    setPicking(false);
+  }
+
+  return {
+    picking,
+    failure,
+    pick,
+    retry: prepare,
+    cancel: () =>
+      attempt('That could not be cancelled.', () => cancelPicks(core)),
+  };
+}
+
+/** Works down the meals one at a time: each answer changes `meals`, which starts the next. */
+export function useDishSuggestions(meals: TripMeal[]): void {
+  const core = useCore();
+  const next = meals.find(meal => meal.dishSetBy === 'default');
+  const id = next?.id;
+  const coverId = next?.photos[0]?.id;
+  useEffect(() => {
+    if (id && coverId) {
+      // A suggestion that cannot be stored costs only some typing.
+      suggestDish(core, id, coverId).catch(() => undefined);
+    }
+  }, [core, id, coverId]);
+}

@@ -1,0 +1,84 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { ActionButton } from '@/components/forms/ActionButton';
+import { TextField } from '@/components/forms/TextField';
+import { ChipStrip, Column, Row } from '@/components/layout/Stack';
+import { Sheet } from '@/components/modals/Sheet';
+import { Chip } from '@/components/ui/Chip';
+import { PhotoTile } from '@/components/ui/PhotoTile';
+import { MAX_NAME_LENGTH } from '@/constants/limits';
+import {
+  useDishCompletions,
+  useMealActions,
+} from '@/hooks/trip/useMealActions';
+import { usePhotoUris } from '@/hooks/usePhotoUris';
+import { optionalName } from '@/rules/formFields';
+import { CORNER, TOUCH_SIZE } from '@/theme';
+import type { TripMeal } from '@/types/trip';
+
+export interface MealSheetProps {
+  meal: TripMeal;
+  onClose(): void;
+}
+
+export function DishSheet(props: MealSheetProps) {
+  return (
+    <Sheet title="What did you have?" onClose={props.onClose}>
+      <DishForm {...props} />
+    </Sheet>
+  );
+}
+
+/** The name is stored as it is typed, so closing the sheet loses nothing. */
+function DishForm({ meal, onClose }: MealSheetProps) {
+  const { rename } = useMealActions(meal);
+  const { thumbnail } = usePhotoUris();
+  const [text, setText] = useState(meal.dishName);
+  const completions = useDishCompletions(meal, text);
+  const fits = optionalName.isValidSync(text);
+
+  function type(name: string) {
+    setText(name);
+    return rename(name);
+  }
+
+  async function finish(name: string) {
+    if (name === meal.dishName || (await type(name))) {
+      onClose();
+    }
+  }
+
+  return (
+    <Column gap="sm">
+      <Row gap="md">
+        <PhotoTile uri={thumbnail(meal.photos[0])} style={styles.photo} />
+        <Column fill>
+          <TextField
+            label="Dish name"
+            value={text}
+            error={fits ? null : `Use at most ${MAX_NAME_LENGTH} characters.`}
+            autoFocus
+            selectTextOnFocus
+            enterKeyHint="done"
+            onChangeText={type}
+            onSubmitEditing={() => fits && finish(text)}
+          />
+        </Column>
+      </Row>
+      <Column style={styles.completions}>
+        <ChipStrip>
+          {completions.map(name => (
+            <Chip key={name} text={name} onPress={() => finish(name)} />
+          ))}
+        </ChipStrip>
+      </Column>
+      <ActionButton text="Done" disabled={!fits} onPress={() => finish(text)} />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  photo: { width: 74, height: 74, borderRadius: CORNER.tile },
+  // Its room is kept, so that the sheet does not jump as completions come and go.
+  completions: { minHeight: TOUCH_SIZE },
+});

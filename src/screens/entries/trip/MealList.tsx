@@ -1,0 +1,103 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { ActionButton } from '@/components/forms/ActionButton';
+import { RowList } from '@/components/layout/RowList';
+import { MealCard, type MealPart } from '@/components/trip/MealCard';
+import { ListRow } from '@/components/ui/ListRow';
+import { PhotoTile } from '@/components/ui/PhotoTile';
+import { useMealActions } from '@/hooks/trip/useMealActions';
+import { useDishSuggestions } from '@/hooks/trip/useTrip';
+import { usePhotoUris } from '@/hooks/usePhotoUris';
+import { usePosition } from '@/hooks/usePosition';
+import { placeAroundThen } from '@/rules/trip/meals';
+import { mealWhen } from '@/rules/trip/wording';
+import { CORNER } from '@/theme';
+import type { TripMeal } from '@/types/trip';
+import { counted, dotted } from '@/utils/text';
+import { MealSheets } from './MealSheets';
+
+interface MealListProps {
+  meals: TripMeal[];
+  header: ReactElement;
+}
+
+export function MealList({ meals, header }: MealListProps) {
+  // Held here and not in a row, because the list recycles its rows.
+  const [open, setOpen] = useState<{ id: string; part: MealPart | null }>();
+  const wanted = meals.filter(meal => !meal.skipped);
+  const opened = wanted.find(meal => meal.id === open?.id);
+  useDishSuggestions(wanted);
+
+  return (
+    <>
+      <RowList
+        items={meals}
+        header={header}
+        keyOf={meal => meal.id}
+        row={meal => (
+          <MealRow
+            meal={meal}
+            meals={meals}
+            onOpen={part => setOpen({ id: meal.id, part })}
+          />
+        )}
+      />
+      {open && opened && (
+        <MealSheets
+          key={open.id}
+          meal={opened}
+          meals={wanted}
+          part={open.part}
+          onOpen={part => setOpen({ id: open.id, part })}
+        />
+      )}
+    </>
+  );
+}
+
+interface MealRowProps {
+  meal: TripMeal;
+  meals: TripMeal[];
+  onOpen(part: MealPart): void;
+}
+
+function MealRow({ meal, meals, onOpen }: MealRowProps) {
+  const { rate, skip, choosePlace } = useMealActions(meal);
+  const { thumbnail } = usePhotoUris();
+  const { position } = usePosition();
+  return meal.skipped ? (
+    <ListRow
+      title="Skipped"
+      subtitle={dotted(counted(meal.photos.length, 'photo'), mealWhen(meal))}
+      leading={
+        <PhotoTile uri={thumbnail(meal.photos[0])} style={styles.skipped} />
+      }
+      control={
+        <ActionButton
+          kind="text"
+          text="Bring back"
+          onPress={() => skip(false)}
+        />
+      }
+    />
+  ) : (
+    <MealCard
+      meal={meal}
+      thumbnailUris={meal.photos.map(thumbnail)}
+      onOpen={onOpen}
+      onChoosePlace={() =>
+        choosePlace(placeAroundThen(meal, meals) ?? position)
+      }
+      onRate={rate}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  skipped: {
+    width: 48,
+    height: 48,
+    borderRadius: CORNER.control,
+    opacity: 0.5,
+  },
+});

@@ -1,0 +1,131 @@
+import { useState } from 'react';
+import { BlankState } from '@/components/feedback/BlankState';
+import { Notice } from '@/components/feedback/Notice';
+import { Pending } from '@/components/feedback/Pending';
+import { ActionButton } from '@/components/forms/ActionButton';
+import { Page } from '@/components/layout/Page';
+import { Column } from '@/components/layout/Stack';
+import { MenuSheet } from '@/components/modals/MenuSheet';
+import { TripProgress } from '@/components/trip/TripProgress';
+import { AppText } from '@/components/ui/AppText';
+import { IconButton } from '@/components/ui/IconButton';
+import { MAX_TRIP_PHOTOS } from '@/constants/trip';
+import { useFinishTrip } from '@/hooks/trip/useFinishTrip';
+import { useTrip, useTripIntake } from '@/hooks/trip/useTrip';
+import { isReady } from '@/rules/trip/meals';
+import { leftOutReport } from '@/rules/trip/wording';
+import type { ScreenProps } from '@/types/routes';
+import { counted, countedEntries } from '@/utils/text';
+
+function saveText(ready: number, wanted: number): string {
+  if (ready < wanted) {
+    return `Save ${ready} of ${wanted}`;
+  }
+  return ready ? `Save ${countedEntries(ready)}` : 'Finish';
+}
+
+export function TripReviewScreen({ navigation }: ScreenProps<'TripReview'>) {
+  const query = useTrip();
+  const { picking, failure, pick, retry, cancel } = useTripIntake();
+  const { saving, save, discard } = useFinishTrip();
+  const [menuOpen, setMenuOpen] = useState(false);
+  const { meals = [], tally = {} } = query.data ?? {};
+  const hasMeals = meals.length > 0;
+  const preparing = !!tally.waiting;
+  const wanted = meals.filter(meal => !meal.skipped).length;
+  const ready = meals.filter(isReady).length;
+
+  const leftOut = leftOutReport(tally);
+  const report = leftOut ? (
+    <Notice
+      tone={tally.unreadable || tally.surplus ? 'warning' : 'accent'}
+      text={leftOut}
+    />
+  ) : null;
+
+  const header = (
+    <Column gap="sm">
+      {report}
+      <AppText kind="detail" ink="muted">
+        {wanted
+          ? `${counted(wanted, 'meal')} to rate. Tap anything that is wrong to correct it.`
+          : 'Every meal is skipped.'}
+      </AppText>
+    </Column>
+  );
+
+  const footer = (preparing || hasMeals) && (
+    <>
+      {preparing && (
+        <TripProgress
+          tally={tally}
+          failure={failure}
+          onRetry={retry}
+          onCancel={cancel}
+        />
+      )}
+      {hasMeals && (
+        <ActionButton
+          text={saveText(ready, wanted)}
+          busy={saving || picking}
+          disabled={wanted > 0 && !ready}
+          onPress={save}
+        />
+      )}
+    </>
+  );
+
+  const blank = preparing ? (
+    <BlankState
+      icon="layers"
+      title="Sorting your photos into meals"
+      message="You can rate each one as soon as it appears."
+    />
+  ) : (
+    <BlankState
+      icon="image"
+      title="Log a whole trip at once"
+      message={`Choose up to ${MAX_TRIP_PHOTOS} food photos. Spoonmark sorts them into meals and suggests each place and dish, all on this device.`}
+      action={{ text: 'Choose photos', busy: picking, onPress: pick }}
+    />
+  );
+
+  return (
+    <Page
+      title="Add from photos"
+      scroll={!hasMeals}
+      onBack={navigation.goBack}
+      right={
+        hasMeals && (
+          <IconButton
+            icon="more-vertical"
+            label="Trip menu"
+            onPress={() => setMenuOpen(true)}
+          />
+        )
+      }
+      footer={footer}>
+      {hasMeals ? <MealList meals={meals} header={header} /> : report}
+      {!hasMeals && (query.data ? blank : <Pending query={query} />)}
+      {menuOpen && (
+        <MenuSheet
+          title="These meals"
+          onClose={() => setMenuOpen(false)}
+          items={[
+            !preparing && {
+              icon: 'image',
+              title: 'Add more photos',
+              onPress: pick,
+            },
+            {
+              icon: 'trash-2',
+              tone: 'danger',
+              title: 'Discard them all',
+              onPress: discard,
+            },
+          ]}
+        />
+      )}
+    </Page>
+  );
+}

@@ -1,0 +1,42 @@
+import { removeDraft } from '@/db/drafts';
+import { readTrip, tripMeals } from '@/db/trip';
+import { isReady, withPlaceId } from '@/rules/trip/meals';
+import { reviewQueueAtom } from '@/store/atoms/trip';
+import type { TripMeal } from '@/types/trip';
+import type { Core } from '../core';
+import { saveForm } from '../entries/drafts';
+import { removeUnusedPhotos } from '../photos/sweep';
+
+export const discardMeals = (core: Core, which: (meal: TripMeal) => boolean) =>
+  core.store.get(reviewQueueAtom)(async () => {
+    const meals = (await tripMeals(core.journal)).filter(which);
+    await core.journal.write(async writer => {
+      for (const meal of meals) {
+        await removeDraft(writer, meal.id);
+      }
+    });
+    await removeUnusedPhotos(
+      core,
+      meals.flatMap(meal => meal.photos.map(photo => photo.id)),
+    );
+  });
+
+export const discardSkipped = (core: Core) =>
+  discardMeals(core, meal => meal.skipped);
+
+/**
+ * Saves every complete meal and drops the skipped ones. Each save is one
+ * transaction, so after a failure a meal is either an entry or still in the trip.
+ */
+export async function saveReadyMeals(core: Core) {
+  const saved = await core.store.get(reviewQueueAtom)(async () => {
+    const ready = (await tripMeals(core.journal)).filter(isReady);
+    for (const meal of ready) {
+      await saveForm(core, withPlaceId(meal), null);
+    }
+    return ready.length;
+  });
+  await discardSkipped(core);
+  const { meals, tally } = await readTrip(core.journal);
+  return { saved, finished: !meals.length && !tally.waiting };
+}
