@@ -63,16 +63,6 @@ export async function editEntry(core, id, changes) {
   });
 }
 
-export const deleteEntry = (core, id) =>
-  core.journal.write(writer => writer.remove(id, [{ type: 'entry', id }]));
-
-export const editPlace = (core, id, changes) =>
-  core.journal.write(async writer =>
-    writer.save(id, [
-      { ...(await readRecord(writer, 'place', id)), ...changes },
-    ]),
-  );
-
 export const placeIdOf = async (core, entryId) =>
   (await readRecord(core.journal, 'entry', entryId)).placeId;
 

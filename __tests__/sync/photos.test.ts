@@ -2,6 +2,7 @@ import { DAY, HOUR } from '@/constants/time';
 import { findEntry } from '@/db/entries';
 import { syncCounts } from '@/db/sync/counts';
 import { thumbnailUri } from '@/services/photos/photoFiles';
+import { deleteEntry } from '@/services/entries/deleteEntry';
 import { purgeExpired } from '@/services/purge';
 import {
   fetchMissingPhotos,
@@ -9,10 +10,9 @@ import {
   removeDamagedFiles,
 } from '@/services/sync/controls';
 import { syncNow } from '@/services/sync/engine';
-import { wantedPhotosAtom } from '@/store/atoms/sync';
+import { wantPhoto } from '@/services/sync/photos/transfers';
 import { logDish } from '../support/core';
 import {
-  deleteEntry,
   dishesOn,
   editEntry,
   filesIn,
@@ -102,7 +102,7 @@ test('kept to Wi-Fi, photos wait in both directions while records go', async () 
 test('photos on screen come first, then the most recent', async () => {
   const { a, b, ids } = await withPhotos(9);
   const read = jest.spyOn(b.device.cloud.photos, 'read');
-  b.store.set(wantedPhotosAtom, [ids[0]]);
+  wantPhoto(b, ids[0]);
   await syncInTurn(a, b);
 
   const order = read.mock.calls.map(([, uri]) =>

@@ -2,13 +2,13 @@ import { DAY } from '@/constants/time';
 import { countPending } from '@/db/outbox';
 import { findPlace } from '@/db/places';
 import { readRecord } from '@/db/records';
+import { deleteEntry } from '@/services/entries/deleteEntry';
+import { changePlace } from '@/services/places/editPlace';
 import { purgeExpired } from '@/services/purge';
 import { turnSyncOff, turnSyncOn } from '@/services/sync/controls';
 import { logDish } from '../support/core';
 import {
-  deleteEntry,
   dishesOn,
-  editPlace,
   openDevice,
   openPair,
   placeIdOf,
@@ -82,7 +82,7 @@ test.each(['isFavorite', 'wantToTry'])(
   async flag => {
     const { a } = await openPair();
     const id = await emptyPlace(a);
-    await editPlace(a, id, { [flag]: true });
+    await changePlace(a, id, { [flag]: true });
     await purgeAfter(a, 400 * DAY);
 
     expect(await findPlace(a.journal, id)).toMatchObject({ id });
@@ -92,7 +92,7 @@ test.each(['isFavorite', 'wantToTry'])(
 test('a merged-away place goes on redirecting', async () => {
   const { a } = await openPair();
   const [merged, kept] = [await emptyPlace(a), await emptyPlace(a)];
-  await editPlace(a, merged, { mergedInto: kept });
+  await changePlace(a, merged, { mergedInto: kept });
   await purgeAfter(a, 400 * DAY);
 
   expect(await findPlace(a.journal, merged)).toMatchObject({ id: kept });
@@ -102,7 +102,7 @@ test('an unused place waits until its last edit has been sent', async () => {
   const { a } = await openPair();
   const id = await emptyPlace(a);
   await syncInTurn(a);
-  await editPlace(a, id, { name: 'Tasca do Chico' });
+  await changePlace(a, id, { name: 'Tasca do Chico' });
   await purgeAfter(a, 31 * DAY);
   expect(await findPlace(a.journal, id)).toMatchObject({ id });
 

@@ -8,6 +8,8 @@ import { readCursor } from '@/db/sync/cursor';
 import { listTags } from '@/db/tags';
 import { pinChoice } from '@/rules/placeIdentity';
 import { MAX_BATCH_BYTES } from '@/rules/sync/batchFormat';
+import { deleteEntry } from '@/services/entries/deleteEntry';
+import { changePlace } from '@/services/places/editPlace';
 import { purgeExpired } from '@/services/purge';
 import { uploadJournal } from '@/services/sync/controls';
 import { bringBackNotes } from '@/services/sync/replacedNotes';
@@ -15,10 +17,8 @@ import { createFakeClock } from '../../dev/fakes/clock';
 import { createFakeSyncStore } from '../../dev/fakes/syncStore';
 import { LISBON, logDish } from '../support/core';
 import {
-  deleteEntry,
   dishesOn,
   editEntry,
-  editPlace,
   filesIn,
   lastSyncOn,
   openDevice,
@@ -73,7 +73,7 @@ describe('two devices', () => {
   test('logging at a venue never removes a heart set on the other device', async () => {
     const { a, b, clock } = await openPair();
     const placeId = await placeIdOf(a, (await logDish(a, { place: VENUE })).id);
-    await editPlace(a, placeId, { isFavorite: true });
+    await changePlace(a, placeId, { isFavorite: true });
     clock.advance(DAY);
     await logDish(b, { place: VENUE });
     await syncInTurn(b, a, b);

@@ -27,7 +27,9 @@ function readOptions() {
 /** Stops at the first schedule that fails. */
 async function simulate({ seed, runs, trace }: ReturnType<typeof readOptions>) {
   for (let current = seed; current < seed + runs; current++) {
-    const { faults, log } = await runSchedule(current);
+    const { faults, log } = await runSchedule(current).catch(cause => {
+      throw new Error(`Seed ${current} could not finish`, { cause });
+    });
     if (trace) {
       console.log(log.join(' '));
     }

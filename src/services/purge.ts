@@ -4,13 +4,14 @@ import { eraseDeleted, unusedPlaces } from '@/db/purge';
 import { readSyncState } from '@/db/sync/state';
 import { preferencesAtom } from '@/store/atoms/preferences';
 import type { Core } from './core';
-import { removePhotoFiles } from './photos/photoFiles';
+import { removeUnusedPhotos } from './photos/sweep';
 
 /**
  * Erases what this device has known to be deleted for 30 days, with its photo files, and
  * places unused for as long. The markers and their outbox rows stay, so a delete still travels.
  */
-export async function purgeExpired({ device, journal, store }: Core) {
+export async function purgeExpired(core: Core): Promise<void> {
+  const { journal, store } = core;
   const photoIds = await journal.write(async writer => {
     const cutoff = writer.now - KEEP_DELETED_DAYS * DAY;
     const freed = await eraseDeleted(writer, cutoff);
@@ -31,7 +32,5 @@ export async function purgeExpired({ device, journal, store }: Core) {
     await writer.queue(null, markers);
     return freed;
   });
-  for (const id of photoIds) {
-    await removePhotoFiles(device, id);
-  }
+  await removeUnusedPhotos(core, photoIds);
 }

@@ -21,10 +21,11 @@ export interface SyncProgress {
 }
 
 export interface SyncStatus {
-  activity: 'idle' | 'records' | 'photos';
+  running: boolean;
   problem: SyncProblem | null;
   /** Bytes of records read from the cloud, until a pull has read them all. */
   progress: SyncProgress | null;
+  photoProgress: SyncProgress | null;
   retryAt: number | null;
   account: CloudAccount | null;
 }

@@ -3,7 +3,7 @@ import { openCore } from '@/services/core';
 import { purgeExpired } from '@/services/purge';
 import { uploadJournal } from '@/services/sync/controls';
 import { syncNow } from '@/services/sync/engine';
-import { syncStatusAtom } from '@/store/atoms/sync';
+import { syncQuestionAtom, syncStatusAtom } from '@/store/atoms/sync';
 import { checkPlaces, checkSynced, observe } from './checks';
 import { EDITS } from './edits';
 import type { Phone } from './phone';
@@ -41,16 +41,16 @@ export async function purge(world: World, phone: Phone) {
 /** Syncs, saying yes if the app asks before uploading. True when nothing is left to do. */
 export async function sync(world: World, phone: Phone): Promise<boolean> {
   const { core } = phone;
-  const problem = () => core.store.get(syncStatusAtom).problem;
   if (world.time < phone.offlineUntil) {
     return false;
   }
   await syncNow(core);
-  if (problem() === 'cloudEmptied' || problem() === 'accountChanged') {
+  if (core.store.get(syncQuestionAtom)) {
     await uploadJournal(core);
   }
-  world.log.push(`(${problem() ?? 'synced'})`);
-  const synced = !problem() && !(await hasQueuedChanges(core.journal));
+  const { problem } = core.store.get(syncStatusAtom);
+  world.log.push(`(${problem ?? 'synced'})`);
+  const synced = !problem && !(await hasQueuedChanges(core.journal));
   checkPlaces(world, phone);
   if (synced) {
     checkSynced(world, phone);

@@ -1,12 +1,12 @@
 import { findEntry } from '@/db/entries';
-import { findPlace } from '@/db/places';
-import { liveRecords, readRecord } from '@/db/records';
 import { pinChoice, savedChoice } from '@/rules/placeIdentity';
 import { hasContent } from '@/rules/versions';
 import { tagKey } from '@/rules/tags';
+import { deleteEntry, restoreEntry } from '@/services/entries/deleteEntry';
 import { saveEntry } from '@/services/entries/saveEntry';
 import { photoUri } from '@/services/photos/photoFiles';
-import { ensurePlace } from '@/services/places/ensurePlace';
+import { changePlace, mergePlaces } from '@/services/places/editPlace';
+import { changeTag, deleteTag } from '@/services/tags/editTags';
 import type { Photo } from '@/types/journal';
 import type { JournalRecord, RecordType } from '@/types/records';
 import type { Random } from '../../../dev/random';
@@ -86,56 +86,39 @@ const editEntry = onRecord('entry', 'live', async ({ id }, phone, random) => {
   }
 });
 
-const deleteEntry = onRecord('entry', 'live', (entry, { core }) =>
-  core.journal.write(writer => writer.remove(entry.id, [entry])),
+const deleteOne = onRecord('entry', 'live', ({ id }, { core }) =>
+  deleteEntry(core, id),
 );
 
-const restoreEntry = onRecord('entry', 'deleted', (entry, { core }) =>
-  core.journal.write(async writer => {
-    const place = await readRecord(writer, 'place', entry.placeId);
-    if (place) {
-      await ensurePlace(writer, entry.id, place);
-    }
-    await writer.save(entry.id, [entry]);
-  }),
+const restoreOne = onRecord('entry', 'deleted', ({ id }, { core }) =>
+  restoreEntry(core, id),
 );
 
 const toggleHeart = onRecord('place', 'live', (place, { core }) =>
-  core.journal.write(writer =>
-    writer.save(place.id, [{ ...place, isFavorite: !place.isFavorite }]),
-  ),
+  changePlace(core, place.id, { isFavorite: !place.isFavorite }),
 );
 
-const mergePlaces = onRecord('place', 'live', (place, phone, random) =>
-  onRecord('place', 'live', (other, { core }) =>
-    core.journal.write(async writer => {
-      const kept = await findPlace(writer, other.id);
-      if (kept && kept.id !== place.id) {
-        await writer.save(kept.id, [{ ...place, mergedInto: kept.id }]);
-      }
-    }),
-  )(phone, random),
-);
+const mergeTwo: Edit = async ({ core }, random) => {
+  const ids = await core.journal.column<string>('SELECT id FROM places');
+  const [gone, kept] = [random.pick(ids), random.pick(ids)];
+  if (gone !== kept) {
+    await mergePlaces(core, gone, kept);
+  }
+};
 
-const changeTag = onRecord('tag', 'live', (tag, { core }, random) =>
-  core.journal.write(async writer => {
-    const key = [tagKey(tag.name)];
-    const all = await liveRecords(writer, 'tag', 'targetId', key);
-    const name = random.pick(TAGS);
-    const renamed = all.map(record => ({ ...record, name }));
-    await (random.chance(0.5)
-      ? writer.remove(tag.id, all)
-      : writer.save(tag.id, renamed));
-  }),
+const editTag = onRecord('tag', 'live', ({ name, color }, { core }, random) =>
+  random.chance(0.5)
+    ? deleteTag(core, tagKey(name))
+    : changeTag(core, tagKey(name), { name: random.pick(TAGS), color }),
 );
 
 /** What users do, each with its weight. */
 export const EDITS = {
   logDish: [5, logDish],
   editEntry: [6, editEntry],
-  deleteEntry: [5, deleteEntry],
-  restoreEntry: [1, restoreEntry],
+  deleteEntry: [5, deleteOne],
+  restoreEntry: [1, restoreOne],
   toggleHeart: [2, toggleHeart],
-  mergePlaces: [1, mergePlaces],
-  changeTag: [2, changeTag],
+  mergePlaces: [1, mergeTwo],
+  editTag: [2, editTag],
 } as const;

@@ -38,7 +38,7 @@ export function describeProblem(
     case 'unavailable':
       return {
         title: `${name} is not answering`,
-        advice: 'Your changes are safe here, and Spoonmark will try again.',
+        advice: 'Your changes are safe on this device.',
       };
     case 'waiting':
       return {

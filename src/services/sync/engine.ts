@@ -76,12 +76,12 @@ const planRetry = ({ device, journal }: Core, failed: boolean) =>
   });
 
 async function syncOnce(core: Core) {
-  reportStatus(core, { activity: 'records' });
+  reportStatus(core, { running: true });
   const problem = await exchange(core).catch(problemOf);
   const retryAt = await planRetry(core, !!problem).catch(
     () => core.device.clock.now() + HOUR,
   );
-  reportStatus(core, { activity: 'idle', problem, retryAt });
+  reportStatus(core, { running: false, photoProgress: null, problem, retryAt });
 }
 
 /**

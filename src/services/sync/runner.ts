@@ -13,6 +13,8 @@ function createRunner() {
     waiting: 0,
     /** The sync among them. */
     next: null as Promise<void> | null,
+    /** Photos that a screen has lately tried to show, the latest first. */
+    wantedPhotos: [] as string[],
     /** All work with the cloud takes turns. */
     inTurn<T>(task: () => Promise<T>): Promise<T> {
       runner.waiting += 1;

@@ -33,9 +33,9 @@ export function startSync(core: Core): Unsubscribe {
       }
     }),
     store.sub(syncStatusAtom, () => {
-      const { activity, retryAt } = store.get(syncStatusAtom);
+      const { running, retryAt } = store.get(syncStatusAtom);
       clearTimeout(retry);
-      if (activity === 'idle' && retryAt !== null) {
+      if (!running && retryAt !== null) {
         retry = setTimeout(sync, retryAt - device.clock.now());
       }
     }),

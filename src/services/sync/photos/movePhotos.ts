@@ -8,14 +8,26 @@ import { surveyPhotos } from './survey';
 import { mayMovePhotos, runTransfers, type TransferOptions } from './transfers';
 import { pendingUploads } from './upload';
 
-export const downloadPhotos = async (core: Core, options: TransferOptions) =>
-  runTransfers(core, await pendingDownloads(core), {
+/** Screens reload when a photo that they want has come, and at the end, rather than for each. */
+export async function downloadPhotos(core: Core, options: TransferOptions) {
+  const runner = runnerOf(core);
+  const transfers = await pendingDownloads(core);
+  const reload = () => core.store.set(journalRevisionAtom, count => count + 1);
+  if (!transfers.size) {
+    return null;
+  }
+  return runTransfers(core, transfers, {
     ...options,
     onProgress(progress) {
-      core.store.set(journalRevisionAtom, revision => revision + 1);
+      const toCome = runner.wantedPhotos.filter(id => transfers.has(id));
+      if (toCome.length < runner.wantedPhotos.length) {
+        runner.wantedPhotos = toCome;
+        reload();
+      }
       options.onProgress?.(progress);
     },
-  });
+  }).finally(reload);
+}
 
 /** Moves photos both ways. It gives way to the next sync, which takes up where it left off. */
 export async function movePhotos(core: Core): Promise<SyncProblem | null> {
@@ -23,8 +35,10 @@ export async function movePhotos(core: Core): Promise<SyncProblem | null> {
   if (!mayMovePhotos(core) || cancelled()) {
     return null;
   }
-  const onProgress = () => reportStatus(core, { activity: 'photos' });
-  const options = { cancelled, onProgress };
+  const options: TransferOptions = {
+    cancelled,
+    onProgress: photoProgress => reportStatus(core, { photoProgress }),
+  };
   return worstOf(
     await surveyPhotos(core),
     await runTransfers(core, await pendingUploads(core), options),

@@ -1,12 +1,12 @@
 import { networkAtom } from '@/store/atoms/network';
-import { preferencesAtom } from '@/store/atoms/preferences';
-import { wantedPhotosAtom } from '@/store/atoms/sync';
+import { waitingForWifiAtom } from '@/store/atoms/sync';
 import type { SyncProblem, SyncProgress } from '@/types/sync';
 import type { Core } from '../../core';
-import { isSyncOn } from '../runner';
+import { isSyncOn, runnerOf } from '../runner';
 import { problemOf } from '../syncError';
 
 const AT_ONCE = 4;
+const MAX_WANTED = 60;
 
 /** The work that moves each photo, by its id, in order of priority. */
 export type Transfers = Map<string, () => Promise<SyncProblem | null>>;
@@ -16,15 +16,21 @@ export interface TransferOptions {
   cancelled?(): boolean;
 }
 
-export function mayMovePhotos(core: Core): boolean {
-  const { online, wifi } = core.store.get(networkAtom);
-  const { photosOnWifiOnly } = core.store.get(preferencesAtom);
-  return isSyncOn(core) && online && (wifi || !photosOnWifiOnly);
+export const mayMovePhotos = (core: Core): boolean =>
+  isSyncOn(core) &&
+  core.store.get(networkAtom).online &&
+  !core.store.get(waitingForWifiAtom);
+
+/** Says that a photo with no file is on screen, so that it is fetched next. */
+export function wantPhoto(core: Core, id: string): void {
+  const runner = runnerOf(core);
+  const others = runner.wantedPhotos.filter(other => other !== id);
+  runner.wantedPhotos = [id, ...others].slice(0, MAX_WANTED);
 }
 
-function takeNext({ store }: Core, transfers: Transfers) {
+function takeNext(core: Core, transfers: Transfers) {
   const taken = [];
-  for (const ids of [store.get(wantedPhotosAtom), transfers.keys()]) {
+  for (const ids of [runnerOf(core).wantedPhotos, transfers.keys()]) {
     for (const id of ids) {
       const transfer = transfers.get(id);
       if (transfer && taken.length === AT_ONCE) {
