@@ -7,7 +7,9 @@ const database = new Promise<void>(resolve => {
 })
   .then(() => init())
   .then(sqlite => sqlite.installOpfsSAHPoolVfs({ directory: self.name }))
-  .then(pool => new pool.OpfsSAHPoolDb('/journal.sqlite'));
+  .then(pool => new pool.OpfsSAHPoolDb('/journal.sqlite'))
+  // With one owner, SQLite need not check the file before each statement.
+  .then(db => db.exec('PRAGMA locking_mode = EXCLUSIVE'));
 
 self.onmessage = async (
   event: MessageEvent<{ sql: string; params: SqlValue[] }>,

@@ -3,6 +3,7 @@ import {
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
 import { BottomTabs } from '@/components/navigation/BottomTabs';
+import { useSyncQuestion } from '@/hooks/sync/useSyncActions';
 import { useInterruptedDraft } from '@/hooks/useDrafts';
 import { JournalScreen } from '@/screens/entries/JournalScreen';
 import { MapScreen } from '@/screens/map/MapScreen';
@@ -17,6 +18,7 @@ const tabBar = (props: BottomTabBarProps) => <BottomTabs {...props} />;
 
 export function HomeTabs() {
   useInterruptedDraft();
+  useSyncQuestion();
   return (
     <Tabs.Navigator
       tabBar={tabBar}

@@ -23,6 +23,7 @@ import { ImportScreen } from '@/screens/settings/import/ImportScreen';
 import { NeedsPinScreen } from '@/screens/settings/import/NeedsPinScreen';
 import { PrivacyNoticeScreen } from '@/screens/settings/PrivacyNoticeScreen';
 import { RecentlyDeletedScreen } from '@/screens/settings/RecentlyDeletedScreen';
+import { SyncScreen } from '@/screens/settings/sync/SyncScreen';
 import { usePalette } from '@/theme';
 import type { RootRoutes } from '@/types/routes';
 import { focusedOnly } from './FocusedOnly';
@@ -86,6 +87,7 @@ export function RootNavigation() {
             getComponent={() => PrivacyNoticeScreen}
           />
           <Stack.Screen name="Credits" getComponent={() => CreditsScreen} />
+          <Stack.Screen name="Sync" getComponent={() => SyncScreen} />
           <Stack.Screen name="Import" getComponent={() => ImportScreen} />
           <Stack.Screen name="NeedsPin" getComponent={() => NeedsPinScreen} />
         </Stack.Navigator>

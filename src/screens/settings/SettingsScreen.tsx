@@ -8,11 +8,13 @@ import { BackupSection } from './BackupSection';
 import { EraseSection } from './EraseSection';
 import { ImportSection } from './ImportSection';
 import { PreferencesSection } from './PreferencesSection';
+import { SyncSection } from './SyncSection';
 
 export function SettingsScreen() {
   const navigation = useNavigation();
   return (
     <Page title="Settings">
+      <SyncSection />
       <PreferencesSection />
       <Group title="Your journal">
         <ListRow

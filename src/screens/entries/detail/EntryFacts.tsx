@@ -18,6 +18,7 @@ import {
 import { dotted } from '@/utils/text';
 import { MiniMap } from '../../places/MiniMap';
 import { TagLinks } from '../../tags/TagLinks';
+import { EarlierNotes } from './EarlierNotes';
 
 function statsOf(entry: Entry): Stat[] {
   const { caloriesEstimate, priceAmount, currency } = entry;
@@ -59,6 +60,7 @@ export function EntryFacts({ entry }: { entry: Entry }) {
           <AppText selectable>{entry.notes}</AppText>
         </Group>
       ) : null}
+      <EarlierNotes entryId={entry.id} />
       <Group title="Place" gap="sm">
         <ListRow
           icon="map-pin"

@@ -1,23 +1,27 @@
 import { useNavigation } from '@react-navigation/native';
 import { BlankState } from '@/components/feedback/BlankState';
 import { ActionButton } from '@/components/forms/ActionButton';
+import { FirstSync, SignInOffer } from './FirstSync';
 
 export function EmptyJournal({ title }: { title: string }) {
   const navigation = useNavigation();
   return (
-    <BlankState
-      icon="map-pin"
-      title={title}
-      message="Log a dish, and always find your way back."
-      action={{
-        text: 'Add your first dish',
-        onPress: () => navigation.navigate('EntryEditor'),
-      }}>
-      <ActionButton
-        kind="text"
-        text="Start from your photos"
-        onPress={() => navigation.navigate('TripReview')}
-      />
-    </BlankState>
+    <FirstSync>
+      <BlankState
+        icon="map-pin"
+        title={title}
+        message="Log a dish, and always find your way back."
+        action={{
+          text: 'Add your first dish',
+          onPress: () => navigation.navigate('EntryEditor'),
+        }}>
+        <ActionButton
+          kind="text"
+          text="Start from your photos"
+          onPress={() => navigation.navigate('TripReview')}
+        />
+        <SignInOffer />
+      </BlankState>
+    </FirstSync>
   );
 }
