@@ -1,5 +1,5 @@
 import { BACKUP_FORMAT, BACKUP_VERSION } from '@/constants/archive';
-import type { AnyRecord } from '@/types/records';
+import type { AnyRecord, RecordKey } from '@/types/records';
 import { ExplainedError } from '@/utils/errors';
 import { invalidField } from '../recordShape';
 import { keyOf, travelForm } from '../versions';
