@@ -25,7 +25,7 @@ const HALVES = new Map<string, Half>([
     'kotlin',
     {
       program: 'mvn',
-      needs: 'Maven and a JDK, 17 or 21',
+      needs: 'Maven and JDK 17',
       extension: 'kt',
       logic: [...MAVEN, 'test'],
       syntax: files => [

@@ -37,8 +37,8 @@ export async function watchPlaces(
 ): Promise<WatchPlace[]> {
   const rows = await db.all<Row>(
     `SELECT name, lat, lng, ratingSum, entryCount, (
-       SELECT dishName FROM entries WHERE placeId = places.id GROUP BY dishKey
-       ORDER BY avg(rating) DESC, count(*) DESC, max(eatenAt) DESC LIMIT 1
+       SELECT dishName FROM entries WHERE placeId = places.id
+       ORDER BY rating DESC, eatenAt DESC LIMIT 1
      ) AS bestDish
      FROM json_each(?) wanted CROSS JOIN places ON places.id = wanted.value
      ORDER BY wanted.key`,

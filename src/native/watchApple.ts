@@ -7,7 +7,6 @@ import { SECOND } from '@/constants/time';
 import type { WatchLink } from '@/types/watch';
 import { pause } from '@/utils/async';
 
-const STATE_EVENTS = ['paired', 'installed', 'reachability'] as const;
 const ACTIVATION_CHECKS = 5;
 
 /**
@@ -36,7 +35,8 @@ export function createApplePublisher(): WatchLink['publish'] {
     const isFirst = latest === null;
     latest = payload;
     if (isFirst) {
-      STATE_EVENTS.forEach(event => watchEvents.on(event, send));
+      watchEvents.on('installed', send);
+      watchEvents.on('reachability', send);
       await waitForActivation();
     }
     await send();

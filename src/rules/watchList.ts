@@ -1,6 +1,6 @@
 import type { Place } from '@/types/journal';
 import type { WatchPlace } from '@/types/watch';
-import { singleLine } from '@/utils/text';
+import { singleLine, wholeCharacters } from '@/utils/text';
 
 // A Wear OS data item holds 100 KB. An Apple Watch context holds about 262 KB,
 // but may keep a string as UTF-16, at up to twice this size.
@@ -9,13 +9,8 @@ export const MAX_WATCH_PAYLOAD_BYTES = 100_000;
 const MAX_LABEL_LENGTH = 100;
 
 /** Swift's decoder refuses a whole list for half a surrogate pair. */
-function isPrintable(character: string): boolean {
-  const code = character.codePointAt(0) ?? 0;
-  return code >= 0x20 && (code < 0xd800 || code > 0xdfff);
-}
-
 function label(text: string): string {
-  const characters = [...singleLine(text)].filter(isPrintable);
+  const characters = [...singleLine(wholeCharacters(text))];
   const cut = characters.length > MAX_LABEL_LENGTH ? '…' : '';
   return characters.slice(0, MAX_LABEL_LENGTH).join('') + cut;
 }
