@@ -28,6 +28,8 @@ export interface SheetContent {
   title: string;
   /** Left out while the sheet must stay, as during work that cannot stop. */
   onClose?(): void;
+  /** Called once it has slid in, which is when a field in it can take the focus. */
+  onShown?(): void;
   children: ReactNode;
 }
 
@@ -41,6 +43,7 @@ const SLIDE = { duration: 220 };
 export function SheetFrame({
   title,
   onClose,
+  onShown,
   closing,
   onGone,
   children,
@@ -114,6 +117,7 @@ export function SheetFrame({
             enablePanDownToClose={!!onClose}
             enableContentPanningGesture={false}
             onClose={closing ? undefined : draggedAway}
+            onChange={index => index === 0 && onShown?.()}
             accessible={false}
             accessibilityRole={null}
             accessibilityLabel={null}
