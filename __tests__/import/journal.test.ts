@@ -10,7 +10,7 @@ import { pinChoice } from '@/rules/placeIdentity';
 import { invalidField } from '@/rules/recordShape';
 import { pinWaitingPlace } from '@/services/import/pinWaiting';
 import { undoImport } from '@/services/import/undoImport';
-import { saveWish } from '@/services/places/wishes';
+import { saveWish } from '@/services/places/editPlace';
 import { LISBON, logDish, openTestCore } from '../support/core';
 import { contents, importFile, NOTHING, plan } from './support';
 
@@ -130,8 +130,7 @@ describe('importing', () => {
 
   test('notes that are full stay whole, and the place is reported', async () => {
     const notes = 'x'.repeat(2000);
-    await saveWish(core, {
-      place: pinChoice(LISBON, 'Tasca'),
+    await saveWish(core, pinChoice(LISBON, 'Tasca'), {
       notes,
       tagNames: [],
     });
@@ -184,8 +183,7 @@ describe('undo', () => {
   });
 
   test('leaves what was there before as it was', async () => {
-    await saveWish(core, {
-      place: pinChoice(LISBON, 'Tasca'),
+    await saveWish(core, pinChoice(LISBON, 'Tasca'), {
       notes: 'Mine',
       tagNames: ['Old'],
     });

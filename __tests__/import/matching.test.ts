@@ -70,6 +70,12 @@ test('the user can name the town for rows that have none', async () => {
   );
 });
 
+test('a misspelt town is refused', async () => {
+  await expect(
+    matchOf(await open(), 'Ramiro', { town: 'Lisbn' }),
+  ).rejects.toThrow(/no town called Lisbn/);
+});
+
 test('a failing venue search leaves the row waiting', async () => {
   const core = await open(createFakePlaceSearch('timeout'));
   expect(await matchOf(core, 'Ramiro;Lisboa')).toBe('needs-pin');

@@ -28,6 +28,7 @@ export const plan = async (core, name, content, answers) =>
 export async function importFile(core, name, content, answers) {
   const rows = await plan(core, name, content, answers);
   return runImport(core, {
+    importId: core.device.newId(),
     fileName: name,
     rows: rows.filter(isTickedAtFirst),
     standIns: { dish: 'Meal', day: '2026-01-15' },

@@ -7,7 +7,7 @@ import { localDay } from '@/rules/mealTime';
 import type { Core } from '@/services/core';
 import { currencyFor } from '@/services/entries/currency';
 import type { ImportJob } from '@/services/import/pace';
-import { planImport } from '@/services/import/planImport';
+import { planImport, townProblem } from '@/services/import/planImport';
 import { readImportFile } from '@/services/import/readFile';
 import type { PickedDocument } from '@/types/files';
 import type {
@@ -35,6 +35,7 @@ export async function planFile(
   const open = questions.filter(({ about }) => !answers[about]);
   const problem =
     (sheet && columnsProblem(sheet.fields)) ??
+    (await townProblem(core, answers.town)) ??
     open.map(questionText).join('\n');
   if (problem) {
     throw new Error(problem);

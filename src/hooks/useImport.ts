@@ -3,7 +3,7 @@ import { surveyRows } from '@/rules/import/questions';
 import { sheetRows } from '@/rules/import/sheetRows';
 import { discardPicked } from '@/services/archive/workspace';
 import { type ImportJob, partOfJob } from '@/services/import/pace';
-import { planImport } from '@/services/import/planImport';
+import { planImport, townProblem } from '@/services/import/planImport';
 import { runImport } from '@/services/import/runImport';
 import type {
   ImportAnswers,
@@ -27,7 +27,7 @@ export interface OpenFile extends ImportSource {
 
 type Step =
   | { at: 'choose' }
-  | { at: 'columns'; file: OpenFile; sheet: Spreadsheet }
+  | { at: 'columns'; file: OpenFile; sheet: Spreadsheet; townError?: string }
   | { at: 'questions'; file: OpenFile }
   | { at: 'review'; file: OpenFile; plan: PlannedRow[] }
   | { at: 'done'; result: ImportResult };
@@ -108,12 +108,15 @@ export function useImport() {
     });
 
   const confirmColumns = (file: OpenFile, sheet: Spreadsheet, town: string) =>
-    job.run(PLANNING, work =>
-      review(
-        { ...file, sheet, rows: sheetRows(sheet), answers: { town } },
-        work,
-      ),
-    );
+    job.run(PLANNING, async work => {
+      const townError = await townProblem(core, town);
+      if (townError) {
+        setStep({ at: 'columns', file, sheet, townError });
+      } else {
+        const rows = sheetRows(sheet);
+        await review({ ...file, sheet, rows, answers: { town } }, work);
+      }
+    });
 
   const answer = (file: OpenFile, answers: ImportAnswers) =>
     job.run(PLANNING, work => review({ ...file, answers }, work));

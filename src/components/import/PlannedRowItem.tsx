@@ -1,8 +1,8 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { isImportable, isMatched } from '@/rules/import/review';
 import { rowFacts } from '@/rules/import/rowFacts';
 import { rowTitle } from '@/rules/import/wording';
-import { GAP } from '@/theme';
+import { GAP, themedStyles } from '@/theme';
 import type { PlannedRow, RowOutcome } from '@/types/imports';
 import type { Clock } from '@/types/platform';
 import { dotted } from '@/utils/text';
@@ -33,6 +33,7 @@ export function PlannedRowItem({
   onTick,
   onRejectMatch,
 }: PlannedRowItemProps) {
+  const styles = useStyles();
   const { row, place, outcome } = planned;
   const { text, icon } = OUTCOMES[outcome];
   const canTick = isImportable(planned);
@@ -46,7 +47,7 @@ export function PlannedRowItem({
     ...(canTick ? row.remarks : []),
   ];
   return (
-    <View>
+    <View style={styles.item}>
       <ListRow
         icon={icon}
         tone={outcome === 'needs-pin' ? 'warning' : 'accent'}
@@ -69,6 +70,11 @@ export function PlannedRowItem({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = themedStyles(palette => ({
+  item: {
+    paddingVertical: GAP.xs,
+    borderBottomWidth: 1,
+    borderColor: palette.line,
+  },
   underText: { flexDirection: 'row', paddingLeft: GAP.xxl + GAP.xs },
-});
+}));

@@ -81,8 +81,9 @@ export function readRow(source: SourceRow, answers: ImportAnswers): ImportRow {
     if (!score || (!score.value && !score.outOf)) {
       return null;
     }
-    const stars = starsOf(score, answers.ratingScale ?? STAR_SCALE);
-    if (stars !== score.value) {
+    const scale = answers.ratingScale ?? STAR_SCALE;
+    const stars = starsOf(score, scale);
+    if (scale === STAR_SCALE && !score.outOf && stars !== score.value) {
       remarks.push(`Rating ${text} becomes ${counted(stars, 'star')}`);
     }
     return stars;

@@ -24,7 +24,7 @@ export const isMatched = (planned: PlannedRow): boolean =>
 export const ROW_FILTERS = {
   All: () => true,
   Matched: isMatched,
-  'Need a pin': ({ outcome }) => outcome === 'needs-pin',
+  'Need a pin': ({ outcome, row }) => outcome === 'needs-pin' && row.isFood,
   'Not food': planned => isImportable(planned) && !planned.row.isFood,
   Adjusted: planned => isImportable(planned) && planned.row.remarks.length > 0,
   'Left out': planned => !isImportable(planned),

@@ -2,11 +2,15 @@ import { importedKeys } from '@/db/imports';
 import { readRow } from '@/rules/import/readRow';
 import { createRowKeys } from '@/rules/import/rowKeys';
 import type { ImportAnswers, PlannedRow, SourceRow } from '@/types/imports';
-import { ExplainedError } from '@/utils/errors';
 import type { Core } from '../core';
 import { createDuplicateTest } from './duplicates';
 import { locateRows } from './locateRows';
 import { createPace, type ImportJob, inSteps, mapPaced, stretch } from './pace';
+
+export const townProblem = async ({ device }: Core, town?: string) =>
+  town && !(await device.gazetteer.citiesNamed(town)).length
+    ? `Spoonmark knows no town called ${town}. Check the spelling, or leave it blank.`
+    : null;
 
 /**
  * What importing would do with each row, in the file's order. It changes nothing.
@@ -18,12 +22,6 @@ export async function planImport(
   answers: ImportAnswers,
   job: ImportJob = {},
 ): Promise<PlannedRow[]> {
-  const { town } = answers;
-  if (town && !(await core.device.gazetteer.citiesNamed(town)).length) {
-    throw new ExplainedError(
-      `Spoonmark knows no town called ${town}. Check the spelling, or leave it blank.`,
-    );
-  }
   const pace = createPace(job);
   const withKeys = createRowKeys();
   const rows = await mapPaced(source, stretch(pace, 0, 0.3), row =>
@@ -39,7 +37,7 @@ export async function planImport(
   const places = await locateRows(
     core,
     rows.filter(({ key, row }) => !row.skipped && !imported.has(key)),
-    town,
+    answers.town,
     stretch(pace, 0.35, 0.95),
   );
   const placeIds = [...places.values()].map(place => place.id);

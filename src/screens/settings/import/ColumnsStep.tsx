@@ -17,6 +17,7 @@ interface ColumnsStepProps {
   flow: ImportFlow;
   file: OpenFile;
   sheet: Spreadsheet;
+  townError?: string;
 }
 
 const CHOICES = [null, ...(Object.keys(FIELD_LABELS) as ImportField[])];
@@ -37,7 +38,12 @@ const filledColumns = ({ headers, rows }: Spreadsheet) =>
     })
     .filter(column => column.examples);
 
-export function ColumnsStep({ flow, file, sheet }: ColumnsStepProps) {
+export function ColumnsStep({
+  flow,
+  file,
+  sheet,
+  townError,
+}: ColumnsStepProps) {
   const columns = useMemo(() => filledColumns(sheet), [sheet]);
   const [fields, setFields] = useState(sheet.fields);
   const [town, setTown] = useState(file.answers.town ?? '');
@@ -53,7 +59,7 @@ export function ColumnsStep({ flow, file, sheet }: ColumnsStepProps) {
         onPress: () =>
           flow.confirmColumns(file, { ...sheet, fields }, town.trim()),
       }}>
-      <AppText>Check what each column of {file.name} holds.</AppText>
+      <AppText>Check what each column of your file holds.</AppText>
       {problem ? <Notice tone="danger" text={problem} /> : null}
       <Column gap="md">
         {columns.map(column => (
@@ -73,6 +79,7 @@ export function ColumnsStep({ flow, file, sheet }: ColumnsStepProps) {
           icon="map-pin"
           placeholder="Optional"
           hint="Helps to find the places whose rows don’t say."
+          error={townError}
           autoCorrect={false}
           value={town}
           onChangeText={setTown}

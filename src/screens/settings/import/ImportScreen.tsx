@@ -12,12 +12,12 @@ export function ImportScreen() {
     case 'choose':
       return <ChooseStep flow={flow} />;
     case 'columns':
-      return <ColumnsStep flow={flow} file={step.file} sheet={step.sheet} />;
+      return <ColumnsStep flow={flow} {...step} />;
     case 'questions':
-      return <QuestionsStep flow={flow} file={step.file} />;
+      return <QuestionsStep flow={flow} {...step} />;
     case 'review':
-      return <ReviewStep flow={flow} file={step.file} plan={step.plan} />;
+      return <ReviewStep flow={flow} {...step} />;
     case 'done':
-      return <DoneStep flow={flow} result={step.result} />;
+      return <DoneStep flow={flow} {...step} />;
   }
 }

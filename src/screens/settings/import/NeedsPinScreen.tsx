@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { BlankState } from '@/components/feedback/BlankState';
 import { Pending } from '@/components/feedback/Pending';
 import { WaitingPlaceItem } from '@/components/import/WaitingPlaceItem';
@@ -7,6 +8,7 @@ import { RowList } from '@/components/layout/RowList';
 import { AppText } from '@/components/ui/AppText';
 import { useCore } from '@/hooks/useCore';
 import { useWaitingActions, useWaitingPlaces } from '@/hooks/useWaitingPlaces';
+import { GAP } from '@/theme';
 import type { ScreenProps } from '@/types/routes';
 
 const PAGE = 50;
@@ -33,7 +35,7 @@ export function NeedsPinScreen({ navigation }: ScreenProps<'NeedsPin'>) {
           items={places}
           keyOf={place => place.placeKey}
           header={
-            <AppText kind="detail" ink="muted">
+            <AppText kind="detail" ink="muted" style={styles.intro}>
               These came with no position and no clear match. Tap one to find it
               or drop a pin. They wait here until you do.
             </AppText>
@@ -52,3 +54,7 @@ export function NeedsPinScreen({ navigation }: ScreenProps<'NeedsPin'>) {
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  intro: { paddingTop: GAP.sm, paddingBottom: GAP.md },
+});
