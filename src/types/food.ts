@@ -29,6 +29,7 @@ export interface Dish {
   /** The name of the general dish: a cheeseburger is a kind of burger. */
   kindOf?: string;
   aliases?: string[];
+  drink?: boolean;
 }
 
 /** The loaded model, which turns a square of RGB pixels into an embedding. */
