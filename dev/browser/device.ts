@@ -2,11 +2,11 @@ import { createGazetteer } from '@/services/venues/gazetteer';
 import { createVenueSearch } from '@/services/venues/venueSearch';
 import type { Device } from '@/types/platform';
 import { createPreviewCloud } from '../cloud/previewCloud';
-import { createFakeFoodIdentifier } from '../fakes/foodIdentifier';
 import { createFakePlaceSearch } from '../fakes/placeSearch';
 import { changeSettings, readSettings } from '../settings';
 import { createPreviewWatchLink } from '../watch/link';
 import { browserBundle, browserFiles } from './files';
+import { createBrowserFoodIdentifier } from './food/identifier';
 import { browserImages } from './images';
 import { browserDocuments, browserPhotoInput } from './pickers';
 import { createBrowserDriver } from './sqlite';
@@ -62,6 +62,9 @@ export function createBrowserDevice(): Device {
       changeSettings({ cloud: 'normal' }),
     ),
     watch: createPreviewWatchLink(),
-    foodIdentifier: createFakeFoodIdentifier('fixed'),
+    foodIdentifier: createBrowserFoodIdentifier(
+      { files: browserFiles, images: browserImages },
+      () => readSettings().food,
+    ),
   };
 }
