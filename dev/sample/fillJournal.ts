@@ -7,7 +7,6 @@ import { storePhoto } from '@/services/photos/photoFiles';
 import { saveWish } from '@/services/places/editPlace';
 import type { Photo } from '@/types/journal';
 import type { Device } from '@/types/platform';
-import { writeToCache } from '../browser/files';
 import { showHostNotice } from '../browser/notices';
 import { generateJournal } from '../generator/generateJournal';
 import type { Errand } from '../settings';
@@ -23,7 +22,7 @@ async function drawPhoto(
   name: PictureName,
 ): Promise<Photo> {
   const id = idFromName(`${entryId}/${name}`);
-  const uri = await writeToCache(await drawPicture(name, picturesDrawn++));
+  const uri = await drawPicture(name, picturesDrawn++);
   const size = await storePhoto(device, id, uri);
   await device.files.remove(uri);
   return { id, ...size, fingerprint: null, localUri: photoFileName(id) };

@@ -27,6 +27,7 @@ import pasta from '@iconify-icons/noto/spaghetti';
 import noodles from '@iconify-icons/noto/steaming-bowl';
 import sushi from '@iconify-icons/noto/sushi';
 import taco from '@iconify-icons/noto/taco';
+import { saveAsJpeg } from '../browser/images';
 
 // Google's Noto emoji, under the Apache 2.0 licence.
 // prettier-ignore
@@ -50,11 +51,11 @@ const CLOTHS = [
 const WIDTH = 1000;
 const HEIGHT = 860;
 
-/** A dish on a plate on a checked tablecloth. */
+/** Draws a dish on a plate on a checked tablecloth, and gives its URI. */
 export async function drawPicture(
   name: PictureName,
   variant: number,
-): Promise<Blob> {
+): Promise<string> {
   const { body, width, height } = ART[name];
   const image = new Image();
   image.src = `data:image/svg+xml,${encodeURIComponent(`
@@ -70,7 +71,5 @@ export async function drawPicture(
       <svg x="280" y="195" width="440" height="440" viewBox="0 0 ${width} ${height}">${body}</svg>
     </svg>`)}`;
   await image.decode();
-  const canvas = new OffscreenCanvas(WIDTH, HEIGHT);
-  canvas.getContext('2d')?.drawImage(image, 0, 0);
-  return canvas.convertToBlob({ type: 'image/jpeg', quality: 0.95 });
+  return saveAsJpeg(image, { width: WIDTH, height: HEIGHT }, 0.95);
 }

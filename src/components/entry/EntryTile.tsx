@@ -12,7 +12,7 @@ export function EntryTile({ entry, thumbnailUri, onPress }: EntryCardProps) {
   const styles = useStyles();
   return (
     <Tappable
-      aria-label={`${entry.dishName}, ${entry.place.name}, ${starsLabel(entry.rating)}`}
+      aria-label={`${entry.dishName}, ${starsLabel(entry.rating)}, ${entry.place.name}`}
       onPress={() => onPress(entry.id)}
       style={styles.tile}>
       {thumbnailUri ? (

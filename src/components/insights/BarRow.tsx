@@ -6,23 +6,15 @@ import { Meter } from '../ui/Meter';
 import { Tappable } from '../ui/Tappable';
 
 interface BarRowProps {
-  /** The whole row in words. */
-  label: string;
   fraction: number;
   color?: string;
   children: ReactNode;
   onPress(): void;
 }
 
-export function BarRow({
-  label,
-  fraction,
-  color,
-  children,
-  onPress,
-}: BarRowProps) {
+export function BarRow({ fraction, color, children, onPress }: BarRowProps) {
   return (
-    <Tappable aria-label={label} onPress={onPress} style={styles.row}>
+    <Tappable onPress={onPress} style={styles.row}>
       <Row gap="sm" style={styles.words}>
         {children}
       </Row>

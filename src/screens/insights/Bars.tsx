@@ -6,7 +6,6 @@ import { MeanStars, Stars } from '@/components/ui/Stars';
 import { useShowEntries } from '@/hooks/useJournalSearch';
 import { RATINGS } from '@/rules/rating';
 import type { Insights } from '@/services/insights';
-import { starsLabel } from '@/utils/format';
 import { countedEntries } from '@/utils/text';
 
 export function TagBars({ tags }: { tags: Insights['topTags'] }) {
@@ -21,7 +20,6 @@ export function TagBars({ tags }: { tags: Insights['topTags'] }) {
       {tags.map(({ key, name, color, mean, entryCount }) => (
         <BarRow
           key={key}
-          label={`${name}, ${mean.toFixed(1)} stars on average, ${countedEntries(entryCount)}`}
           fraction={mean / RATINGS.length}
           color={color}
           onPress={() => showEntries({ tagKeys: [key] })}>
@@ -48,7 +46,6 @@ export function RatingBars({ distribution }: Pick<Insights, 'distribution'>) {
       {distribution.map(({ rating, count }) => (
         <BarRow
           key={rating}
-          label={`${starsLabel(rating)}, ${countedEntries(count)}`}
           fraction={count / most}
           onPress={() => showEntries({ minRating: rating, maxRating: rating })}>
           <Stars rating={rating} />
