@@ -11,7 +11,7 @@ const PHONES_HOME =
   /expo-(updates|insights|eas-client|observe)|firebase|sentry|code-?push/;
 
 const autolinking = (...args: string[]): unknown =>
-  JSON.parse(run('npx', 'expo-modules-autolinking', ...args, '--json').stdout);
+  JSON.parse(run('npx', 'expo-modules-autolinking', ...args, '--json'));
 
 const hasNativeCode = (folder: string, phone: Phone) =>
   (phone === 'ios' ? ['ios', 'apple'] : ['android']).some(name =>

@@ -19,7 +19,7 @@ export const appPackage = JSON.parse(readText('package.json')) as {
 };
 
 /** Throws with the program's output when it fails. */
-export function run(program: string, ...args: string[]) {
+export function run(program: string, ...args: string[]): string {
   const { status, error, stdout, stderr } = spawnSync(program, args, {
     encoding: 'utf8',
     maxBuffer: Infinity,
@@ -36,13 +36,13 @@ export function run(program: string, ...args: string[]) {
       new Error(`${program} failed:\n${(stdout + stderr).slice(-4000)}`)
     );
   }
-  return { stdout, stderr };
+  return stdout;
 }
 
 /** The project's own files that match, leaving out whatever git ignores. */
 export const projectFiles = (...patterns: string[]): string[] =>
   run('git', 'ls-files', '-z', '-co', '--exclude-standard', ...patterns)
-    .stdout.split('\0')
+    .split('\0')
     .filter(Boolean);
 
 export function xmlElements(file: string, tag = '*'): Element[] {
