@@ -1,5 +1,6 @@
 import { isConfident, plausibleGuesses } from '@/rules/foodGuess';
 import type { DishSuggestion, FoodGuess } from '@/types/food';
+import { kcalLabel } from '@/utils/format';
 import { ActionButton } from '../forms/ActionButton';
 import { Card } from '../layout/Card';
 import { ButtonRow, Column, Row } from '../layout/Stack';
@@ -40,7 +41,7 @@ function Suggestion({ guess, onAccept, onIgnore }: FoodGuessCardProps) {
         detail={
           kcal === null
             ? 'No calorie estimate for this dish'
-            : `${kcal.toLocaleString('en-GB')} kcal (estimate)`
+            : `${kcalLabel(kcal)} (estimate)`
         }
       />
       <Row gap="sm">
