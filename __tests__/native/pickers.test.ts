@@ -5,6 +5,7 @@ import { check, request } from 'react-native-permissions';
 import { documents } from '@/native/documents';
 import { files } from '@/native/files';
 import { photoInput } from '@/native/photoInput';
+import { clearArchiveFiles } from '@/services/archive/workspace';
 import { outsideFile, reactNativeFs, removeRoot } from './phoneFiles';
 
 jest.mock(
@@ -105,6 +106,14 @@ describe('photos on Android', () => {
     expect(await files.readText(original)).toBe('seven');
   });
 
+  test('outlast the tidying at launch, so that a trip can carry on', async () => {
+    outsideFile('lunch', 'lunch');
+    pick.mockResolvedValueOnce([{ uri: 'content://lunch' }]);
+    const outcome = await photoInput.pickPhotos(200);
+    await clearArchiveFiles({ files });
+    expect(await contentsOf(outcome)).toEqual(['lunch']);
+  });
+
   test('a full disk is reported, and leaves no copies behind', async () => {
     outsideFile('photo', 'a photo');
     pick.mockResolvedValueOnce([
@@ -120,7 +129,7 @@ describe('photos on Android', () => {
       });
 
     await expect(photoInput.pickPhotos(10)).rejects.toThrow('ENOSPC');
-    expect(await files.list(files.cacheFolder)).toEqual([]);
+    expect(await files.list(`${files.cacheFolder}/picked`)).toEqual([]);
   });
 });
 

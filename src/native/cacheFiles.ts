@@ -1,8 +1,11 @@
 import { randomUUID } from 'expo-crypto';
 import { files } from './files';
 
-export const newCacheUri = (extension: string): string =>
-  `${files.cacheFolder}/${randomUUID()}.${extension}`;
+/** The next launch clears whatever lies loose in the cache folder. */
+export const newCacheUri = (
+  extension: string,
+  folder = files.cacheFolder,
+): string => `${folder}/${randomUUID()}.${extension}`;
 
 /**
  * Brings a library's temporary file into our cache folder, where the app can clear it.

@@ -34,7 +34,7 @@ export const documents: Documents = {
     if (!picked) {
       return null;
     }
-    const uri = newCacheUri('picked');
+    const uri = newCacheUri('document');
     await bringIn(picked.uri, uri);
     const size = (await files.stat(uri))?.size ?? 0;
     return { uri, name: picked.name ?? 'Untitled', size };

@@ -15,7 +15,8 @@ import { files } from './files';
 async function collect(sources: string[]): Promise<PickOutcome> {
   const uris: string[] = [];
   for (const source of sources) {
-    const uri = newCacheUri('jpg');
+    // A trip's photos must still be there after the app is killed.
+    const uri = newCacheUri('jpg', `${files.cacheFolder}/picked`);
     uris.push(uri);
     try {
       await bringIn(source, uri);
