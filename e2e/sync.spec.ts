@@ -1,0 +1,179 @@
+import { STAND_IN_PATH, tokenFor, WIPE_PATH } from '../dev/cloud/standIn';
+import { appOn, expect, test } from './support/app';
+import { expectAccessible } from './support/axe';
+import { photoFile } from './support/photos';
+
+const expectSynced = app => expect(app.text(/^Synced$/)).toBeVisible();
+
+async function syncNow(app) {
+  await app.tab('Settings');
+  await app.button('Sync now').click();
+  await expectSynced(app);
+}
+
+async function logPho(app, more = {}) {
+  await app.logDish({ dish: 'Pho', ...more });
+  await app.button('Back').click();
+  await app.tab('Settings');
+}
+
+async function openPho(app) {
+  await app.tab('Journal');
+  await app.button(/^Pho\b/).click();
+}
+
+async function editPho(app, change) {
+  await openPho(app);
+  await app.button('Edit').click();
+  await change();
+  await app.button('Save').click();
+  await app.heading('Pho').waitFor();
+  await app.button('Back').click();
+}
+
+async function openSecondDevice(context) {
+  const second = appOn(await context.newPage(), 'second');
+  await second.open();
+  return second;
+}
+
+test('check 8: an entry saved in airplane mode is "1 pending", then syncs on reconnecting', async ({
+  app,
+  page,
+}) => {
+  await app.open({ settings: { airplane: true } });
+  await logPho(app, { tags: ['spicy'], photos: [await photoFile()] });
+  await expect(app.text(/^1 pending/)).toBeVisible();
+  await expect(app.text('1 photo only on this device')).toBeVisible();
+  await expect(app.text('You are offline')).toBeVisible();
+  await expectAccessible(page);
+
+  await app.change({ airplane: false });
+  await expectSynced(app);
+  await expect(app.text(/^Last synced today/)).toBeVisible();
+  await expect(app.text(/pending|only on this device/)).toHaveCount(0);
+});
+
+test('check 9: a second device gets the photo, and the rating edited on the first', async ({
+  app,
+  context,
+}) => {
+  await app.open();
+  await logPho(app, { photos: [await photoFile({ width: 900 })] });
+  await expectSynced(app);
+  const second = await openSecondDevice(context);
+  await syncNow(second);
+
+  await editPho(app, () => app.radio('2 stars').click());
+  await syncNow(app);
+  await syncNow(second);
+  await openPho(second);
+
+  await expect(
+    second.page.getByRole('img', { name: '2 stars', exact: true }),
+  ).toBeVisible();
+  await expect
+    .poll(() =>
+      second.page.evaluate(() =>
+        [...document.images].map(image => image.naturalWidth),
+      ),
+    )
+    .toContain(900);
+});
+
+test('a new phone shows progress, not "No food pinned yet", until its journal is there', async ({
+  app,
+  context,
+}) => {
+  await app.open();
+  await logPho(app);
+  await expectSynced(app);
+  let release;
+  const held = new Promise(resolve => (release = resolve));
+  await context.route(/alt=media/, route => held.then(() => route.continue()));
+
+  const second = await openSecondDevice(context);
+  await expect(
+    second.page.getByRole('progressbar', { name: 'Journal fetched' }),
+  ).toBeVisible();
+  await expect(second.text('No food pinned yet')).toHaveCount(0);
+  await expectAccessible(second.page);
+  release();
+  await expect(second.button(/best rating/)).toBeVisible();
+});
+
+test('notes that lose to the other device can be brought back', async ({
+  app,
+  context,
+  page,
+}) => {
+  await app.open();
+  await logPho(app);
+  await expectSynced(app);
+  const second = await openSecondDevice(context);
+  await app.change({ airplane: true });
+  await editPho(app, () => app.field('Notes').fill('Ask for extra lime'));
+  await editPho(second, () => second.field('Notes').fill('Too salty'));
+  await syncNow(second);
+  await app.change({ airplane: false });
+
+  await openPho(app);
+  await expect(app.text('These notes were replaced')).toBeVisible();
+  await expectAccessible(page);
+  await app.button('Bring back').click();
+  await expect(app.text(/extra lime|Too salty/)).toHaveText([
+    'Ask for extra lime',
+    'Too salty',
+  ]);
+  await app.button('Discard').click();
+  await expect(app.text(/extra lime|Too salty/)).toHaveText([
+    'Ask for extra lime',
+  ]);
+});
+
+test('signed out, a full cloud and sync off each say what is wrong and lead on', async ({
+  app,
+  page,
+}) => {
+  await app.open({ settings: { cloud: 'full' } });
+  await logPho(app);
+  await expect(app.text('Google Drive is full')).toBeVisible();
+  await expect(app.text(/^1 pending/)).toBeVisible();
+
+  await app.button(/^Sync options/).click();
+  await page.getByRole('switch', { name: 'Sync with Google Drive' }).click();
+  await expect(app.text('Sync is off')).toBeVisible();
+  await expectAccessible(page);
+
+  await app.change({ cloud: 'signedOut' });
+  await app.button('Turn sync on').click();
+  await expect(app.text('Not signed in to Google Drive')).toBeVisible();
+  await app.button('Sign in').click();
+  await expectSynced(app);
+});
+
+test('it asks before uploading to another account or to an emptied cloud', async ({
+  app,
+  request,
+}) => {
+  const account = `${crypto.randomUUID()}@example.com`;
+  await app.open();
+  await logPho(app);
+  await expectSynced(app);
+
+  await app.change({ account });
+  await app.button('Sync now').click();
+  await expect(app.sheet()).toContainText('account has changed');
+  await app.button('Upload').click();
+  await syncNow(app);
+
+  const headers = { Authorization: `Bearer ${tokenFor(account)}` };
+  await request.post(STAND_IN_PATH + WIPE_PATH, { headers });
+  await app.button('Sync now').click();
+  await expect(app.text('Waiting for Google Drive')).toBeVisible();
+  await app.button('Sync now').click();
+  await expect(app.sheet()).toContainText('no longer in Google Drive');
+  await app.button('Turn sync off').click();
+  await expect(app.text('Sync is off')).toBeVisible();
+  await expect(app.text(/^1 pending/)).toBeVisible();
+});
