@@ -19,6 +19,19 @@ const PHONE_ONLY = [
   'react-native-zip-archive',
 ];
 
+const NOT_ON_PHONES = [
+  'Buffer',
+  'crypto',
+  'document',
+  'DOMParser',
+  'localStorage',
+  'location',
+  'navigator',
+  'process',
+  'window',
+  'Worker',
+];
+
 const ABOVE_SERVICES = ['navigation', 'screens', 'components', 'hooks'];
 const ABOVE_RULES = [...ABOVE_SERVICES, 'services', 'store', 'db'];
 
@@ -108,6 +121,7 @@ module.exports = [
     files: ['src/**', 'App.tsx'],
     rules: {
       'no-console': 'error',
+      'no-restricted-globals': ['error', ...NOT_ON_PHONES],
       'no-restricted-imports': ['error', { patterns: [STAY_IN_SRC] }],
       'no-restricted-properties': [
         'error',
@@ -118,7 +132,6 @@ module.exports = [
           'RelativeTimeFormat',
           'ListFormat',
         ]),
-        ...missingInHermes('crypto', ['randomUUID', 'getRandomValues']),
         ...missingInHermes(null, ['formatToParts', 'toSorted']),
         ...['geocodeAsync', 'reverseGeocodeAsync', 'addressForCoordinate'].map(
           property => ({ property, message: 'This sends a position out.' }),

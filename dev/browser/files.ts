@@ -117,8 +117,8 @@ export const browserFiles: FileSystem = {
   },
 };
 
-export async function writeToCache(data: Blob): Promise<string> {
-  const uri = `${browserFiles.cacheFolder}/${crypto.randomUUID()}`;
+export async function writeToCache(data: Blob, folder = ''): Promise<string> {
+  const uri = `${browserFiles.cacheFolder}/${folder}${crypto.randomUUID()}`;
   await write(uri, data);
   return uri;
 }

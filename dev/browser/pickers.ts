@@ -31,7 +31,7 @@ async function choosePhotos(
   }
   const uris = [];
   for (const file of await chooseFiles({ accept: 'image/*', ...options })) {
-    uris.push(await writeToCache(file));
+    uris.push(await writeToCache(file, 'picked/'));
   }
   return uris.length ? { status: 'picked', uris } : { status: 'cancelled' };
 }

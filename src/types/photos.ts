@@ -3,7 +3,7 @@ import type { Size } from './geo';
 export type PhotoSource = 'camera' | 'library';
 
 export type PickOutcome =
-  /** Copies of the originals in the cache folder, EXIF included, in the order picked. */
+  /** Copies of the originals in the cache's `picked` folder, EXIF included, in the order picked. */
   | { status: 'picked'; uris: string[] }
   | { status: 'cancelled' | 'denied' | 'unavailable' };
 
