@@ -1,14 +1,17 @@
 import L from 'leaflet';
 import { PACK_FOLDERS } from '@/constants/venues';
+import { metresBetween } from '@/rules/geo';
 import { CITY_COLUMNS, TILE_COLUMNS } from '@/rules/venues/layout';
-import { type Hit, openTileSet } from '@/services/venues/tileSet';
+import {
+  type Hit,
+  openTileSet,
+  WHOLE_WORLD_METRES,
+} from '@/services/venues/tileSet';
 import { browserBundle } from '../files';
 import { inView, pointOf } from './pinLayer';
 
 const FROM_ZOOM = { towns: 8, venues: 14, venueNames: 15.5 };
-const MAX_VENUE_DOTS = 700;
 const MAX_NAME_WIDTH = 120;
-const METRES_PER_PIXEL_AT_ZOOM_0 = 156_543;
 
 const INKS = {
   light: { city: '#5F5B53', venue: '#8A857A', dot: '#CDC7BA' },
@@ -17,7 +20,7 @@ const INKS = {
 
 const largeCities = openTileSet(browserBundle, PACK_FOLDERS.largeCities, 16);
 const towns = openTileSet(browserBundle, PACK_FOLDERS.towns, 32);
-const venues = openTileSet(browserBundle, PACK_FOLDERS.venues, 8);
+const venues = openTileSet(browserBundle, PACK_FOLDERS.venues, 32);
 
 const populationOf = ({ tile, row }: Hit) =>
   tile.number(CITY_COLUMNS.population, row);
@@ -26,11 +29,16 @@ const populationOf = ({ tile, row }: Hit) =>
 async function placesInView(map: L.Map): Promise<Hit[]> {
   const centre = pointOf(map.getCenter());
   const zoom = map.getZoom();
-  const { x, y } = map.getSize();
+  const view = map.getBounds();
   const metres =
-    (Math.hypot(x, y) * METRES_PER_PIXEL_AT_ZOOM_0) / 2 ** (zoom + 1);
+    view.getEast() - view.getWest() > 180
+      ? WHOLE_WORLD_METRES
+      : Math.max(
+          metresBetween(centre, view.getNorthEast()),
+          metresBetween(centre, view.getSouthEast()),
+        );
   if (zoom >= FROM_ZOOM.venues) {
-    return venues.nearest(centre, metres, MAX_VENUE_DOTS);
+    return venues.nearest(centre, metres);
   }
   const sets = zoom >= FROM_ZOOM.towns ? [largeCities, towns] : [largeCities];
   const found = await Promise.all(sets.map(set => set.nearest(centre, metres)));

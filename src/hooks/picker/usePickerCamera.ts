@@ -43,5 +43,3 @@ export function usePickerCamera(start: MapCamera) {
       ),
   };
 }
-
-export type PickerCamera = ReturnType<typeof usePickerCamera>;

@@ -1,6 +1,8 @@
 import { useMemo } from 'react';
 import { LARGE_CITY_POPULATION } from '@/constants/venues';
+import { nameWords } from '@/rules/venues/names';
 import { holdsLink, pastedPosition } from '@/rules/venues/pastedPosition';
+import { matchWeight } from '@/rules/venues/ranking';
 import type { Core } from '@/services/core';
 import {
   mergeSuggestions,
@@ -8,19 +10,25 @@ import {
   venueSuggestions,
 } from '@/services/places/suggestPlaces';
 import type { PlaceQuery } from '@/types/venues';
+import { foldText } from '@/utils/fold';
 import { useCoreQuery } from '../useQuery';
 
 const MAX_CITIES = 5;
 
 /** Saved places as soon as they are read, and venues whenever they follow. */
-export function useSuggestions(request: PlaceQuery) {
+function useSuggestions(request: PlaceQuery) {
   const saved = useCoreQuery(savedSuggestions, request);
   const venues = useCoreQuery(venueSuggestions, request);
+  const suggestions = useMemo(() => {
+    // Until the new answer comes, the last one keeps only the rows that still match.
+    const words = venues.outdated ? nameWords(request.query) : [];
+    const matching = venues.data?.filter(({ name }) =>
+      matchWeight(foldText(name), words),
+    );
+    return mergeSuggestions(saved.data ?? [], matching ?? []);
+  }, [saved.data, venues.data, venues.outdated, request.query]);
   return {
-    suggestions: useMemo(
-      () => mergeSuggestions(saved.data ?? [], venues.data ?? []),
-      [saved.data, venues.data],
-    ),
+    suggestions,
     searching: saved.outdated || venues.outdated,
     failed: saved.failed || venues.data === null,
     retry() {
@@ -53,5 +61,3 @@ export function usePickerResults(request: PlaceQuery) {
     isEmptyLink: !position && holdsLink(request.query),
   };
 }
-
-export type PickerResults = ReturnType<typeof usePickerResults>;

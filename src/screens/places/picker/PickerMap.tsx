@@ -3,11 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { Corner } from '@/components/layout/Corner';
 import { Glyph } from '@/components/ui/Glyph';
 import { IconButton } from '@/components/ui/IconButton';
+import { SAME_PLACE_METRES } from '@/constants/limits';
 import type { PickerState } from '@/hooks/picker/usePicker';
 import { useHostViews } from '@/hooks/useCore';
-import { useFeedback } from '@/hooks/useFeedback';
 import { usePosition } from '@/hooks/usePosition';
 import { placeMarker } from '@/rules/clusters';
+import { metresBetween } from '@/rules/geo';
 import { cameraAt } from '@/rules/viewport';
 import { usePalette } from '@/theme';
 import type { Point } from '@/types/geo';
@@ -35,10 +36,11 @@ const savedMarkers = (suggestions: PlaceSuggestion[]) =>
 
 export function PickerMap({ picker, onChoose }: PickerMapProps) {
   const { MapSurface } = useHostViews();
-  const { position, refresh } = usePosition();
-  const { toast } = useFeedback();
+  const { position, findUser } = usePosition();
   const { map, pin, dropPin } = picker;
   const { suggestions } = picker.results;
+  const isOnUser =
+    position && metresBetween(position, map.camera) <= SAME_PLACE_METRES;
   const markers = useMemo(
     () => (pin ? [droppedMarker(pin)] : savedMarkers(suggestions)),
     [pin, suggestions],
@@ -52,12 +54,10 @@ export function PickerMap({ picker, onChoose }: PickerMapProps) {
   }
 
   async function goToUser() {
-    const fix = await refresh();
-    if (!fix) {
-      toast({ tone: 'warning', text: 'Your location is not available.' });
-    } else if (pin) {
+    const fix = await findUser();
+    if (fix && pin) {
       picker.goToPin(fix);
-    } else {
+    } else if (fix) {
       map.moveTo(cameraAt(fix));
     }
   }
@@ -78,9 +78,9 @@ export function PickerMap({ picker, onChoose }: PickerMapProps) {
         onMarkerPress={pressMarker}
         onMarkerDragEnd={(_, point) => dropPin(point)}
       />
-      {!pin && (
+      {!pin && !isOnUser && (
         <View style={styles.middle}>
-          <Glyph name="crosshair" size={32} ink="muted" />
+          <Glyph name="crosshair" size={24} ink="muted" />
         </View>
       )}
       <Corner>

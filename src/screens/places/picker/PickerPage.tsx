@@ -129,6 +129,6 @@ export function PickerPage({ request, start, onFinish }: PickerPageProps) {
 const styles = StyleSheet.create({
   search: { paddingHorizontal: GAP.md, paddingBottom: 12 },
   map: { flex: 1, overflow: 'hidden' },
-  list: { flexGrow: 1, flexShrink: 1, flexBasis: 170 },
+  list: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
   pinPanel: { flexShrink: 1, maxHeight: 280 },
 });

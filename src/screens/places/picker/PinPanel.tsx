@@ -3,6 +3,7 @@ import { Notice } from '@/components/feedback/Notice';
 import { TextField } from '@/components/forms/TextField';
 import { Group } from '@/components/layout/Group';
 import { SuggestionRow } from '@/components/place/SuggestionRow';
+import { AppText } from '@/components/ui/AppText';
 import { ListRow } from '@/components/ui/ListRow';
 import type { PickerState } from '@/hooks/picker/usePicker';
 import { usePreference } from '@/hooks/usePreferences';
@@ -16,6 +17,8 @@ interface PinPanelProps {
   named: boolean;
   onChoose(place: PlaceSuggestion): void;
 }
+
+const HOW_TO_MOVE = 'Drag the pin, or tap the map, to move it.';
 
 export function PinPanel({
   picker,
@@ -42,12 +45,15 @@ export function PinPanel({
               onPress={() => onChoose(place)}
             />
           ))}
+          <AppText kind="small" ink="muted">
+            {HOW_TO_MOVE}
+          </AppText>
         </Group>
       ) : (
         <ListRow
           icon="move"
           title={area || 'Dropped pin'}
-          subtitle="Drag the pin, or tap the map, to move it."
+          subtitle={HOW_TO_MOVE}
         />
       )}
       {!picker.map.near && (
