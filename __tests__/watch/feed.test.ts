@@ -1,5 +1,6 @@
 import { DAY } from '@/constants/time';
 import { bestEntryAt } from '@/db/entries';
+import { eraseDevice } from '@/services/archive/eraseDevice';
 import { updatePreferences } from '@/services/preferences';
 import { positionAtom } from '@/store/atoms/location';
 import { logDish } from '../support/core';
@@ -135,4 +136,14 @@ test('a failed send is tried again when the app comes back', async () => {
 
   phone.comeToForeground();
   expect(await phone.names()).toEqual(['Tasca']);
+});
+
+test('erasing the phone empties the watch', async () => {
+  await phone.addPlace('Tasca', [5]);
+  const before = await phone.latest();
+  await eraseDevice(phone.core);
+  expect(await phone.latest()).toMatchObject({
+    version: before.version + 1,
+    places: [],
+  });
 });

@@ -13,7 +13,7 @@ export async function openPhone({
 } = {}) {
   const payloads = [];
   const foreground = new Set();
-  const publish = jest.fn(async payload => void payloads.push(payload));
+  const publish = jest.fn(async payload => payloads.push(payload));
   const core = await openTestCore({
     watch: { maxPayloadBytes, publish },
     onForeground(listener) {
