@@ -7,6 +7,7 @@ import { locate } from './location';
 import { sweepOrphanPhotos } from './photos/sweep';
 import { purgeExpired } from './purge';
 import { startSync } from './sync/startSync';
+import { clearStalePicks } from './trip/picks';
 import { startWatchFeed } from './watch/feed';
 
 const TIDY_DELAY = 5 * SECOND;
@@ -24,7 +25,10 @@ function startTidying(core: Core): void {
       );
     }
   }
-  clearArchiveFiles(core.device).catch(() => undefined);
+  void Promise.allSettled([
+    clearArchiveFiles(core.device),
+    clearStalePicks(core),
+  ]);
   tidy();
   onForeground(tidy);
 }
