@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { syncCounts } from '@/db/sync/counts';
+import { syncStanding } from '@/db/erase';
 import { cloudWarning, deviceWarning } from '@/rules/archive/eraseWarnings';
 import { eraseDevice } from '@/services/archive/eraseDevice';
 import { deleteEntry } from '@/services/entries/deleteEntry';
@@ -60,7 +60,7 @@ test('the confirmations count what is not synced, and what is only in the cloud'
   const core = await openPhone();
   await logDish(core, { photos: [await newPhoto(core)] });
   await logDish(core);
-  const counts = await syncCounts(core.journal);
+  const counts = await syncStanding(core.journal);
 
   expect(deviceWarning(counts, 'iCloud')).toContain(
     '2 changes and 1 photo are not synced yet and will be lost',
@@ -69,7 +69,20 @@ test('the confirmations count what is not synced, and what is only in the cloud'
     /2 changes and 1 photo are not synced.*3 photos are not on this device/s,
   );
   await syncNow(core);
-  expect(deviceWarning(await syncCounts(core.journal), 'iCloud')).toContain(
+  expect(deviceWarning(await syncStanding(core.journal), 'iCloud')).toContain(
     'Nothing is waiting to sync',
+  );
+});
+
+test('a journal whose cloud copy has been emptied is not called synced', async () => {
+  const core = await openPhone();
+  await logDish(core);
+  await syncNow(core);
+  await syncNow(core);
+  core.device.cloud.space.files.clear();
+  await syncNow(core);
+
+  expect(deviceWarning(await syncStanding(core.journal), 'iCloud')).toContain(
+    'all of it may be lost',
   );
 });

@@ -4,6 +4,7 @@ import type { ZipEntry } from '@/types/zip';
 
 // Sizes and offsets are those of PKWARE's APPNOTE, section 4.3.
 const END = { signature: 0x06054b50, length: 22 };
+const ZIP64_END = { signature: 0x06064b50, lengthWithLocator: 76 };
 const LISTING = { signature: 0x02014b50, length: 46 };
 const LOCAL_HEADER_LENGTH = 30;
 const LONGEST_COMMENT = 0xffff;
@@ -63,6 +64,15 @@ function* listings(directory: Uint8Array): Generator<DirectoryEntry> {
   }
 }
 
+function directoryRange(tail: DataView, endAt: number) {
+  const wideAt = endAt - ZIP64_END.lengthWithLocator;
+  const narrow = (at: number) => tail.getUint32(endAt + at, true);
+  const wide = (at: number) => Number(tail.getBigUint64(wideAt + at, true));
+  return wideAt >= 0 && tail.getUint32(wideAt, true) === ZIP64_END.signature
+    ? { start: wide(48), length: wide(40) }
+    : { start: narrow(16), length: narrow(12) };
+}
+
 /** fflate reads the central directory only of an archive that is wholly in memory. */
 export async function readDirectory(files: FileSystem, archive: string) {
   const size = (await files.stat(archive))?.size ?? 0;
@@ -72,10 +82,11 @@ export async function readDirectory(files: FileSystem, archive: string) {
   );
   for (let at = length - END.length; at >= 0; at--) {
     if (tail.getUint32(at, true) === END.signature) {
-      const directory = await files.readBytes(archive, {
-        start: tail.getUint32(at + 16, true),
-        length: Math.min(size, tail.getUint32(at + 12, true)),
-      });
+      const range = directoryRange(tail, at);
+      if (range.start + range.length > size) {
+        break;
+      }
+      const directory = await files.readBytes(archive, range);
       return [...listings(directory)].filter(({ path }) => !path.endsWith('/'));
     }
   }

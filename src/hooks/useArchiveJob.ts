@@ -1,4 +1,6 @@
+import { useSetAtom } from 'jotai';
 import { useRef, useState } from 'react';
+import { currentToastAtom } from '@/store/atoms/feedback';
 import type { ArchiveJob, ArchiveProgress, JobState } from '@/types/archive';
 import { explainError } from '@/utils/errors';
 
@@ -7,6 +9,7 @@ const IDLE = { status: 'idle' } as const;
 /** One long piece of work at a time, with its progress, and its result or failure. */
 export function useArchiveJob<Result>() {
   const [state, setState] = useState<JobState<Result>>(IDLE);
+  const setToast = useSetAtom(currentToastAtom);
   const running = useRef<AbortController | null>(null);
 
   /** Work that gives null has nothing more to show. */
@@ -18,6 +21,8 @@ export function useArchiveJob<Result>() {
       return;
     }
     const { signal } = (running.current = new AbortController());
+    // An earlier toast would cover the sheet.
+    setToast(null);
     let shown = '';
     function onProgress(progress: ArchiveProgress) {
       const step = `${progress.stage} ${Math.round(progress.fraction * 100)}`;
@@ -30,8 +35,12 @@ export function useArchiveJob<Result>() {
       const result = await work({ signal, onProgress });
       setState(result === null ? IDLE : { status: 'done', result });
     } catch (error) {
-      const message = explainError(error, failure);
-      setState(signal.aborted ? IDLE : { status: 'failed', message });
+      if (signal.aborted) {
+        setState(IDLE);
+        setToast({ tone: 'accent', text: 'Cancelled. Nothing has changed.' });
+      } else {
+        setState({ status: 'failed', message: explainError(error, failure) });
+      }
     } finally {
       running.current = null;
     }

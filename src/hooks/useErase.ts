@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { syncCounts } from '@/db/sync/counts';
+import { syncStanding } from '@/db/erase';
 import { cloudWarning, deviceWarning } from '@/rules/archive/eraseWarnings';
 import { eraseDevice } from '@/services/archive/eraseDevice';
 import { eraseCloudCopy } from '@/services/sync/controls';
@@ -32,7 +32,7 @@ export function useErase() {
   async function erase(target: keyof typeof TARGETS) {
     const { title, warning, work, success, failure } = TARGETS[target];
     await attempt(failure, async () => {
-      const message = warning(await syncCounts(core.journal), cloudName);
+      const message = warning(await syncStanding(core.journal), cloudName);
       if (await confirm({ title, message, verb: 'Erase', danger: true })) {
         setFraction(0);
         await work(core, ({ done, total }) => setFraction(done / total));

@@ -26,7 +26,7 @@ function effectOf(summary: BackupSummary): string {
   ];
   const effect =
     effects.filter(Boolean).join(' and ') ||
-    'changes only places, tags or photos';
+    'adds or updates places, tags or photos';
   return `Restoring ${effect}. Nothing is erased, and your newer changes stay.`;
 }
 

@@ -1,6 +1,8 @@
 import type { SyncCounts } from '@/types/sync';
 import { counted } from '@/utils/text';
 
+const ALL_SYNCED = 'Nothing is waiting to sync.';
+
 /** "2 changes and 1 photo are not synced yet", or null when all is. */
 function notSynced({ changes, photos }: SyncCounts): string | null {
   const parts = [
@@ -13,24 +15,28 @@ function notSynced({ changes, photos }: SyncCounts): string | null {
     : null;
 }
 
-export function deviceWarning(counts: SyncCounts, cloudName: string): string {
-  const unsynced = notSynced(counts);
-  return [
-    `This removes every entry, place, tag and photo from this device, with any drafts and unfinished imports, and turns sync off. Whatever is in ${cloudName} stays there.`,
-    unsynced
-      ? `${unsynced} and will be lost for good.`
-      : 'Nothing is waiting to sync.',
-  ].join('\n\n');
+type SyncStanding = SyncCounts & { cloudEmptied?: boolean };
+
+function deviceLoss(standing: SyncStanding, cloudName: string): string {
+  if (standing.cloudEmptied) {
+    return `Your journal was missing from ${cloudName} at the last sync, so all of it may be lost for good.`;
+  }
+  const unsynced = notSynced(standing);
+  return unsynced ? `${unsynced} and will be lost for good.` : ALL_SYNCED;
 }
+
+export const deviceWarning = (standing: SyncStanding, cloudName: string) =>
+  [
+    `This removes every entry, place, tag and photo from this device, with any drafts and unfinished imports, and turns sync off. Whatever is in ${cloudName} stays there.`,
+    deviceLoss(standing, cloudName),
+  ].join('\n\n');
 
 export function cloudWarning(counts: SyncCounts, cloudName: string): string {
   const unsynced = notSynced(counts);
   const { missingPhotos } = counts;
   return [
     `This removes your journal from ${cloudName} and turns sync off. Each device keeps only what it already has.`,
-    unsynced
-      ? `${unsynced} and will stay on this device.`
-      : 'Nothing is waiting to sync.',
+    unsynced ? `${unsynced} and will stay on this device.` : ALL_SYNCED,
     missingPhotos &&
       `${counted(missingPhotos, 'photo is', 'photos are')} not on this device and may be lost for good.`,
   ]
