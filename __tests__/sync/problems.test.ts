@@ -255,10 +255,11 @@ describe('turning sync off', () => {
     expect(await requestsOfSync(a)).toBe(0);
   });
 
-  test('erasing the cloud copy leaves the journal whole and all of it pending', async () => {
+  test('erasing the cloud copy gets late-listed files too, and leaves the whole journal pending', async () => {
     const { a, b, space } = await openPair();
     await logDish(a, { photos: [await takePhoto(a)] });
     await syncNow(a);
+    jest.spyOn(a.device.cloud.photos, 'list').mockResolvedValueOnce([]);
     await eraseCloudCopy(a);
     await syncNow(a);
     expect(space.files.size).toBe(0);

@@ -111,3 +111,19 @@ test('once stopped, it makes no more requests', async () => {
 
   expect(cloud.requests).toBe(1);
 });
+
+test('a photo that the other device has yet to send is looked for again', async () => {
+  const tries = minutesOfTries();
+  const photo = {
+    id: 'late',
+    width: 4,
+    height: 3,
+    fingerprint: null,
+    localUri: null,
+  };
+  await logDish(core, { photos: [photo] });
+  stop = startSync(core);
+  await pass(5 * MINUTE);
+
+  expect([tries, problemOn(core)]).toEqual([[0, 2, 4], null]);
+});

@@ -6,7 +6,7 @@ import { createDriveStandIn } from './driveStandIn';
 import { STAND_IN_PATH } from './standIn';
 
 /** The stand-in as middleware for a Node server. */
-export function driveMiddleware(root?: string) {
+function driveMiddleware(root?: string) {
   const answer = createDriveStandIn(root);
 
   async function serve(request: IncomingMessage, response: ServerResponse) {

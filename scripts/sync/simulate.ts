@@ -1,3 +1,4 @@
+import { setImmediate as letSignalsIn } from 'node:timers/promises';
 import { parseArgs } from 'node:util';
 import { counted } from '@/utils/text';
 import { removeEachSafeguard } from './safeguards';
@@ -39,6 +40,8 @@ async function simulate({ seed, runs, trace }: ReturnType<typeof readOptions>) {
     if (faults.length) {
       return false;
     }
+    // A schedule never leaves the microtask queue, so Ctrl-C would go unheard.
+    await letSignalsIn();
   }
   console.log(`${counted(runs, 'schedule')} passed, from seed ${seed}.`);
   return true;

@@ -8,7 +8,7 @@ export interface PhotoState {
   syncState: PhotoSyncState;
 }
 
-export type StoredPhotoState = PhotoState & { localUri: string | null };
+type StoredPhotoState = PhotoState & { localUri: string | null };
 
 const shown = (index: string) =>
   `photo_files INDEXED BY ${index} CROSS JOIN photos USING (id)`;
@@ -22,6 +22,9 @@ export const allPhotoStates = (db: Sql) =>
 
 export const photosNotInCloud = (db: Sql) =>
   db.all<StoredPhotoState>(`SELECT photo_files.* FROM ${NOT_IN_CLOUD}`);
+
+export const hasPhotosNotInCloud = async (db: Sql): Promise<boolean> =>
+  (await db.count(`SELECT EXISTS (SELECT 1 FROM ${NOT_IN_CLOUD})`)) > 0;
 
 export interface CloudPhoto {
   id: string;

@@ -20,7 +20,7 @@ const NOT_SAVED = 'That setting could not be saved.';
 
 const OFFERS: Record<SyncQuestion, string> = {
   accountChanged:
-    'Upload it? It will be merged with any journal that is already there.',
+    'Upload it? It will be merged with any journal that is already there. Photos that this device lacks stay in the old account.',
   cloudEmptied: 'Upload it again?',
 };
 

@@ -26,6 +26,12 @@ function withCloud(core: Core, outcome: string, work: () => Promise<unknown>) {
   });
 }
 
+async function startAfresh(core: Core) {
+  await core.journal.write(forgetSyncState);
+  await updatePreferences(core, { lastSyncAt: null });
+  reportStatus(core, { problem: null });
+}
+
 export async function signInAndSync(core: Core): Promise<void> {
   // In turn, so that no sync has its account changed under it.
   await runnerOf(core).inTurn(async () => core.device.cloud.signIn?.());
@@ -52,11 +58,7 @@ export async function keepPhotosToWifi(core: Core, photosOnWifiOnly: boolean) {
 
 /** The user's yes to a changed account or an emptied cloud. */
 export async function uploadJournal(core: Core): Promise<void> {
-  await runnerOf(core).inTurn(async () => {
-    await core.journal.write(forgetSyncState);
-    await updatePreferences(core, { lastSyncAt: null });
-    reportStatus(core, { problem: null });
-  });
+  await runnerOf(core).inTurn(() => startAfresh(core));
   await syncNow(core);
 }
 
@@ -99,18 +101,25 @@ export async function eraseCloudCopy(
   onProgress?: (progress: SyncProgress) => void,
 ): Promise<void> {
   const { batches, photos } = core.device.cloud;
-  await turnSyncOff(core);
-  await withCloud(core, 'the cloud copy is not fully erased', async () => {
-    // Batches go first: another device that finds none stops and asks before uploading.
-    const removals = [
+  const removed = new Set<string>();
+  // Batches go first: another device that finds none stops and asks before uploading.
+  const remaining = async () =>
+    [
       ...(await batches.list()).map(({ id }) => ({ id, from: batches })),
       ...(await photos.list()).map(({ id }) => ({ id, from: photos })),
-    ];
-    await core.journal.write(forgetSyncState);
-    await updatePreferences(core, { lastSyncAt: null });
-    for (const [index, { id, from }] of removals.entries()) {
-      await from.remove(id);
-      onProgress?.({ done: index + 1, total: removals.length });
+    ].filter(({ id }) => !removed.has(id));
+
+  await turnSyncOff(core);
+  await withCloud(core, 'the cloud copy is not fully erased', async () => {
+    let files = await remaining();
+    await startAfresh(core);
+    // Listings lag, so it goes on until one shows nothing new.
+    for (; files.length; files = await remaining()) {
+      const total = removed.size + files.length;
+      for (const { id, from } of files) {
+        await from.remove(id);
+        onProgress?.({ done: removed.add(id).size, total });
+      }
     }
   });
 }

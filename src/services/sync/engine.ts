@@ -1,6 +1,7 @@
-import { HOUR } from '@/constants/time';
+import { HOUR, MINUTE } from '@/constants/time';
 import { countFailedAttempt, queuedChanges } from '@/db/outbox';
 import { readCursor } from '@/db/sync/cursor';
+import { hasPhotosNotInCloud } from '@/db/sync/photoStates';
 import { readSyncState, updateSyncState } from '@/db/sync/state';
 import { afterFailure } from '@/rules/sync/retry';
 import { networkAtom } from '@/store/atoms/network';
@@ -13,6 +14,7 @@ import { problemOf, SyncError, worstOf } from './syncError';
 import { createSyncStore } from './syncStore';
 
 const CHANGES_PER_PUSH = 10_000;
+const LOOK_FOR_PHOTOS = 2 * MINUTE;
 
 /** Nothing is read from another account either, since that would mix two journals. */
 export async function checkAccount(core: Core): Promise<void> {
@@ -75,12 +77,19 @@ const planRetry = ({ device, journal }: Core, failed: boolean) =>
     return (next ?? state).retryAt;
   });
 
+/** Records can arrive before the other device has sent their photos. That is no failure. */
+async function nextLookForPhotos(core: Core): Promise<number | null> {
+  const awaited =
+    mayMovePhotos(core) && (await hasPhotosNotInCloud(core.journal));
+  return awaited ? core.device.clock.now() + LOOK_FOR_PHOTOS : null;
+}
+
 async function syncOnce(core: Core) {
   reportStatus(core, { running: true });
   const problem = await exchange(core).catch(problemOf);
-  const retryAt = await planRetry(core, !!problem).catch(
-    () => core.device.clock.now() + HOUR,
-  );
+  const retryAt = await planRetry(core, !!problem)
+    .then(planned => planned ?? nextLookForPhotos(core))
+    .catch(() => core.device.clock.now() + HOUR);
   reportStatus(core, { running: false, photoProgress: null, problem, retryAt });
 }
 

@@ -10,7 +10,7 @@ import {
 } from '@/rules/versions';
 import type { AnyRecord, JournalRecord } from '@/types/records';
 
-export interface MergeOutcome {
+interface MergeOutcome {
   /** The records that won, as they were stored. They are not queued. */
   stored: AnyRecord[];
   /** The records that the journal already had in exactly this version. */

@@ -15,7 +15,7 @@ export function EarlierNotes({ entryId }: { entryId: string }) {
         icon="clock"
         tone="warning"
         title="These notes were replaced"
-        subtitle={`This entry was also edited on another device. They stay here for ${KEEP_DELETED_DAYS} days.`}
+        subtitle={`Another device changed them. This copy is kept for ${KEEP_DELETED_DAYS} days.`}
       />
       <AppText selectable>{version.notes}</AppText>
       <ButtonRow>
