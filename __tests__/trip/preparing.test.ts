@@ -9,10 +9,11 @@ import { wallClock } from '@/rules/mealTime';
 import { stillNeeded } from '@/rules/trip/meals';
 import { leftOutReport } from '@/rules/trip/wording';
 import { eraseDevice } from '@/services/archive/eraseDevice';
+import { clearArchiveFiles } from '@/services/archive/workspace';
 import { keepDraft } from '@/services/entries/drafts';
 import { sweepOrphanPhotos } from '@/services/photos/sweep';
 import { takeInPhoto } from '@/services/photos/takeIn';
-import { cancelPicks } from '@/services/trip/picks';
+import { cancelPicks, clearStalePicks } from '@/services/trip/picks';
 import { prepareMeals } from '@/services/trip/prepareMeals';
 import { positionAtom } from '@/store/atoms/location';
 import { createFakeClock } from '../../dev/fakes/clock';
@@ -183,8 +184,12 @@ describe('killed midway, and started again in a folder that has moved', () => {
     return openIn(`${root}-moved`);
   }
 
-  test('it carries on', async () => {
+  test('it carries on, though launch clears every other original', async () => {
     const core = await killAndRestart();
+    await picked(core, { position: LISBON });
+    await clearArchiveFiles(core.device);
+    await clearStalePicks(core);
+    expect((await fileCounts(core)).cached).toBe(4);
     await prepareMeals(core);
     const { meals, tally } = await readTrip(core.journal);
     expect([sizes(meals), tally]).toEqual([[2, 2, 2], { added: 6 }]);

@@ -1,5 +1,5 @@
 import { readTrip } from '@/db/trip';
-import { queuePicks } from '@/services/trip/picks';
+import { pickedFolder, queuePicks } from '@/services/trip/picks';
 import { prepareMeals } from '@/services/trip/prepareMeals';
 import { makeTestPhoto } from '../../dev/node/testPhoto';
 import { LISBON } from '../support/core';
@@ -17,7 +17,7 @@ export const shot = (clock, position) => ({
 
 /** Writes a photo, or any bytes, where a picker would. */
 export async function picked({ device }, photo) {
-  const uri = `${device.files.cacheFolder}/${device.newId()}.jpg`;
+  const uri = `${pickedFolder(device.files)}/${device.newId()}.jpg`;
   await device.files.writeBytes(
     uri,
     ArrayBuffer.isView(photo)
@@ -40,7 +40,7 @@ export const sizes = meals => meals.map(meal => meal.photos.length);
 
 export const fileCounts = async ({ device: { files } }) => ({
   photos: (await files.list(files.photoFolder)).length / 2,
-  cached: (await files.list(files.cacheFolder)).length,
+  cached: (await files.list(pickedFolder(files))).length,
 });
 
 /** Runs `act` just before the nth resize. A photo takes two. */

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { movedTo } from '@/rules/mealTime';
 import { centralPosition } from '@/rules/trip/grouping';
 import { withDish, withPhotos } from '@/rules/trip/meals';
@@ -25,7 +26,6 @@ export function useMealActions(meal: TripMeal) {
     change(stored => ({ ...stored, ...fields }));
 
   return {
-    rate: (rating: Rating) => set({ rating }),
     skip: (skipped: boolean) => set({ skipped }),
     rename: (dish: string) =>
       change(stored => withDish(stored, 'user', { dish, kcal: null })),
@@ -55,6 +55,27 @@ export function useMealActions(meal: TripMeal) {
     join: (first: TripMeal, second: TripMeal) =>
       attempt(NOT_KEPT, () => joinMeals(core, first.id, second.id)),
   };
+}
+
+/** Stars fill at the tap, because the write may be waiting behind photos. */
+export function useMealRatings(stored: TripMeal[]) {
+  const core = useCore();
+  const { attempt } = useFeedback();
+  const [tapped, setTapped] = useState<Record<string, Rating | null>>({});
+
+  async function rate(id: string, rating: Rating) {
+    setTapped(others => ({ ...others, [id]: rating }));
+    const store = () => changeMeal(core, id, meal => ({ ...meal, rating }));
+    if (!(await attempt(NOT_KEPT, store))) {
+      setTapped(others => ({ ...others, [id]: null }));
+    }
+  }
+
+  const meals = stored.map(meal => ({
+    ...meal,
+    rating: tapped[meal.id] ?? meal.rating,
+  }));
+  return { meals, rate };
 }
 
 export const useDishCompletions = (meal: TripMeal, typed: string) =>

@@ -28,13 +28,7 @@ export function useTripIntake() {
     );
   }, [core]);
 
-  useEffect(() => {
-    prepare();
-    // The report of what was left out has been seen by then.
-    return () => {
-      forgetPicks(core.journal).catch(() => undefined);
-    };
-  }, [core, prepare]);
+  useEffect(prepare, [prepare]);
 
   async function pick() {
     setPicking(true);
@@ -61,6 +55,10 @@ export function useTripIntake() {
     failure,
     pick,
     retry: prepare,
+    dismissReport: () =>
+      attempt('That could not be dismissed.', () =>
+        core.journal.write(forgetPicks),
+      ),
     cancel: () =>
       attempt('That could not be cancelled.', () => cancelPicks(core)),
   };

@@ -1,12 +1,14 @@
 import { removeDraft } from '@/db/drafts';
-import { readTrip, tripMeals } from '@/db/trip';
+import { forgetPicks, readTrip, tripMeals } from '@/db/trip';
 import { isReady, withPlaceId } from '@/rules/trip/meals';
+import { leftOutReport } from '@/rules/trip/wording';
 import { reviewQueueAtom } from '@/store/atoms/trip';
 import type { TripMeal } from '@/types/trip';
 import type { Core } from '../core';
 import { saveForm } from '../entries/drafts';
 import { removeUnusedPhotos } from '../photos/sweep';
 
+/** The report of the last pick goes too, since the user has moved on from it. */
 export const discardMeals = (core: Core, which: (meal: TripMeal) => boolean) =>
   core.store.get(reviewQueueAtom)(async () => {
     const meals = (await tripMeals(core.journal)).filter(which);
@@ -14,6 +16,7 @@ export const discardMeals = (core: Core, which: (meal: TripMeal) => boolean) =>
       for (const meal of meals) {
         await removeDraft(writer, meal.id);
       }
+      await forgetPicks(writer);
     });
     await removeUnusedPhotos(
       core,
@@ -29,6 +32,7 @@ export const discardSkipped = (core: Core) =>
  * transaction, so after a failure a meal is either an entry or still in the trip.
  */
 export async function saveReadyMeals(core: Core) {
+  await discardSkipped(core);
   const saved = await core.store.get(reviewQueueAtom)(async () => {
     const ready = (await tripMeals(core.journal)).filter(isReady);
     for (const meal of ready) {
@@ -36,7 +40,7 @@ export async function saveReadyMeals(core: Core) {
     }
     return ready.length;
   });
-  await discardSkipped(core);
   const { meals, tally } = await readTrip(core.journal);
-  return { saved, finished: !meals.length && !tally.waiting };
+  const finished = !meals.length && !tally.waiting && !leftOutReport(tally);
+  return { saved, finished };
 }

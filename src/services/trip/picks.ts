@@ -1,15 +1,32 @@
-import { addPicks, forgetPicks, settlePicks, waitingPicks } from '@/db/trip';
+import { addPicks, settlePicks, waitingPicks } from '@/db/trip';
+import type { FileSystem } from '@/types/files';
 import type { PickFate } from '@/types/trip';
 import type { Core } from '../core';
 import { discardSkipped } from './finish';
 
-export const pickUri = ({ device }: Core, file: string): string =>
-  `${device.files.cacheFolder}/${file}`;
+export const pickedFolder = (files: FileSystem): string =>
+  `${files.cacheFolder}/picked`;
 
-/** Removes the picker's copies. The system clears any that are missed. */
+export const pickUri = ({ device }: Core, file: string): string =>
+  `${pickedFolder(device.files)}/${file}`;
+
+/** Removes the picker's copies. The next launch clears any that are missed. */
 export async function removePicked(core: Core, files: readonly string[]) {
   for (const file of files) {
     await core.device.files.remove(pickUri(core, file)).catch(() => undefined);
+  }
+}
+
+/** For launch: removes the originals, positions and all, that a killed app left and no trip needs. */
+export async function clearStalePicks(core: Core): Promise<void> {
+  const { files } = core.device;
+  const names = (await files.list(pickedFolder(files))).map(file => file.name);
+  if (names.length) {
+    const waiting = new Set(await waitingPicks(core.journal));
+    await removePicked(
+      core,
+      names.filter(name => !waiting.has(name)),
+    );
   }
 }
 
@@ -19,10 +36,7 @@ export async function queuePicks(core: Core, uris: readonly string[]) {
   try {
     // Otherwise a skipped photo that is picked again would count as known.
     await discardSkipped(core);
-    await core.journal.write(async writer => {
-      await forgetPicks(writer);
-      await addPicks(writer, files);
-    });
+    await core.journal.write(writer => addPicks(writer, files));
   } catch (error) {
     await removePicked(core, files);
     throw error;

@@ -1,5 +1,5 @@
-import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { type Ref, useRef, useState } from 'react';
+import { StyleSheet, type TextInput } from 'react-native';
 import { ActionButton } from '@/components/forms/ActionButton';
 import { TextField } from '@/components/forms/TextField';
 import { ChipStrip, Column, Row } from '@/components/layout/Stack';
@@ -22,15 +22,23 @@ export interface MealSheetProps {
 }
 
 export function DishSheet(props: MealSheetProps) {
+  const field = useRef<TextInput>(null);
   return (
-    <Sheet title="What did you have?" onClose={props.onClose}>
-      <DishForm {...props} />
+    <Sheet
+      title="What did you have?"
+      onClose={props.onClose}
+      onShown={() => field.current?.focus()}>
+      <DishForm {...props} field={field} />
     </Sheet>
   );
 }
 
 /** The name is stored as it is typed, so closing the sheet loses nothing. */
-function DishForm({ meal, onClose }: MealSheetProps) {
+function DishForm({
+  meal,
+  field,
+  onClose,
+}: MealSheetProps & { field: Ref<TextInput> }) {
   const { rename } = useMealActions(meal);
   const { thumbnail } = usePhotoUris();
   const [text, setText] = useState(meal.dishName);
@@ -54,10 +62,10 @@ function DishForm({ meal, onClose }: MealSheetProps) {
         <PhotoTile uri={thumbnail(meal.photos[0])} style={styles.photo} />
         <Column fill>
           <TextField
+            ref={field}
             label="Dish name"
             value={text}
             error={fits ? null : `Use at most ${MAX_NAME_LENGTH} characters.`}
-            autoFocus
             selectTextOnFocus
             enterKeyHint="done"
             onChangeText={type}

@@ -1,32 +1,40 @@
-import { type ReactElement, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { ActionButton } from '@/components/forms/ActionButton';
 import { RowList } from '@/components/layout/RowList';
 import { MealCard, type MealPart } from '@/components/trip/MealCard';
+import { AppText } from '@/components/ui/AppText';
 import { ListRow } from '@/components/ui/ListRow';
 import { PhotoTile } from '@/components/ui/PhotoTile';
-import { useMealActions } from '@/hooks/trip/useMealActions';
+import { useMealActions, useMealRatings } from '@/hooks/trip/useMealActions';
 import { useDishSuggestions } from '@/hooks/trip/useTrip';
 import { usePhotoUris } from '@/hooks/usePhotoUris';
 import { usePosition } from '@/hooks/usePosition';
 import { placeAroundThen } from '@/rules/trip/meals';
 import { mealWhen } from '@/rules/trip/wording';
 import { CORNER } from '@/theme';
+import type { Rating } from '@/types/records';
 import type { TripMeal } from '@/types/trip';
 import { counted, dotted } from '@/utils/text';
 import { MealSheets } from './MealSheets';
 
 interface MealListProps {
   meals: TripMeal[];
-  header: ReactElement;
+  onRate(id: string, rating: Rating): void;
 }
 
-export function MealList({ meals, header }: MealListProps) {
+export function MealList({ meals, onRate }: MealListProps) {
   // Held here and not in a row, because the list recycles its rows.
   const [open, setOpen] = useState<{ id: string; part: MealPart | null }>();
   const wanted = meals.filter(meal => !meal.skipped);
   const opened = wanted.find(meal => meal.id === open?.id);
   useDishSuggestions(wanted);
+
+  const header = (
+    <AppText kind="detail" ink="muted">
+      Rate each meal. Tap anything to correct it.
+    </AppText>
+  );
 
   return (
     <>
@@ -38,6 +46,7 @@ export function MealList({ meals, header }: MealListProps) {
           <MealRow
             meal={meal}
             meals={meals}
+            onRate={rating => onRate(meal.id, rating)}
             onOpen={part => setOpen({ id: meal.id, part })}
           />
         )}
@@ -59,10 +68,11 @@ interface MealRowProps {
   meal: TripMeal;
   meals: TripMeal[];
   onOpen(part: MealPart): void;
+  onRate(rating: Rating): void;
 }
 
-function MealRow({ meal, meals, onOpen }: MealRowProps) {
-  const { rate, skip, choosePlace } = useMealActions(meal);
+function MealRow({ meal, meals, onOpen, onRate }: MealRowProps) {
+  const { skip, choosePlace } = useMealActions(meal);
   const { thumbnail } = usePhotoUris();
   const { position } = usePosition();
   return meal.skipped ? (
@@ -88,7 +98,7 @@ function MealRow({ meal, meals, onOpen }: MealRowProps) {
       onChoosePlace={() =>
         choosePlace(placeAroundThen(meal, meals) ?? position)
       }
-      onRate={rate}
+      onRate={onRate}
     />
   );
 }

@@ -11,11 +11,13 @@ import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { MAX_TRIP_PHOTOS } from '@/constants/trip';
 import { useFinishTrip } from '@/hooks/trip/useFinishTrip';
+import { useMealRatings } from '@/hooks/trip/useMealActions';
 import { useTrip, useTripIntake } from '@/hooks/trip/useTrip';
 import { isReady } from '@/rules/trip/meals';
 import { leftOutReport } from '@/rules/trip/wording';
 import type { ScreenProps } from '@/types/routes';
 import { counted, countedEntries } from '@/utils/text';
+import { MealList } from './MealList';
 
 function saveText(ready: number, wanted: number): string {
   if (ready < wanted) {
@@ -26,44 +28,35 @@ function saveText(ready: number, wanted: number): string {
 
 export function TripReviewScreen({ navigation }: ScreenProps<'TripReview'>) {
   const query = useTrip();
-  const { picking, failure, pick, retry, cancel } = useTripIntake();
+  const { picking, pick, ...intake } = useTripIntake();
   const { saving, save, discard } = useFinishTrip();
   const [menuOpen, setMenuOpen] = useState(false);
-  const { meals = [], tally = {} } = query.data ?? {};
+  const { meals, rate } = useMealRatings(query.data?.meals ?? []);
+  const tally = query.data?.tally ?? {};
   const hasMeals = meals.length > 0;
   const preparing = !!tally.waiting;
   const wanted = meals.filter(meal => !meal.skipped).length;
   const ready = meals.filter(isReady).length;
 
-  const leftOut = leftOutReport(tally);
-  const report = leftOut ? (
-    <Notice
-      tone={tally.unreadable || tally.surplus ? 'warning' : 'accent'}
-      text={leftOut}
-    />
-  ) : null;
+  const report = preparing ? '' : leftOutReport(tally);
 
-  const header = (
-    <Column gap="sm">
-      {report}
-      <AppText kind="detail" ink="muted">
-        {wanted
-          ? `${counted(wanted, 'meal')} to rate. Tap anything that is wrong to correct it.`
-          : 'Every meal is skipped.'}
-      </AppText>
-    </Column>
-  );
-
-  const footer = (preparing || hasMeals) && (
+  const footer = (preparing || hasMeals || report) && (
     <>
       {preparing && (
         <TripProgress
           tally={tally}
-          failure={failure}
-          onRetry={retry}
-          onCancel={cancel}
+          failure={intake.failure}
+          onRetry={intake.retry}
+          onCancel={intake.cancel}
         />
       )}
+      {report ? (
+        <Notice
+          tone={tally.unreadable || tally.surplus ? 'warning' : 'accent'}
+          text={report}
+          action={{ text: 'Dismiss', onPress: intake.dismissReport }}
+        />
+      ) : null}
       {hasMeals && (
         <ActionButton
           text={saveText(ready, wanted)}
@@ -105,7 +98,7 @@ export function TripReviewScreen({ navigation }: ScreenProps<'TripReview'>) {
         )
       }
       footer={footer}>
-      {hasMeals ? <MealList meals={meals} header={header} /> : report}
+      {hasMeals ? <MealList meals={meals} onRate={rate} /> : report}
       {!hasMeals && (query.data ? blank : <Pending query={query} />)}
       {menuOpen && (
         <MenuSheet
