@@ -4,7 +4,7 @@ import type { FoodGuess } from '@/types/food';
 import { withTimeout } from '@/utils/async';
 import { useCore } from './useCore';
 
-const GIVE_UP_AFTER_MS = 60_000;
+const GIVE_UP_AFTER_MS = 120_000;
 
 type Attempt =
   | { status: 'idle' | 'busy' | 'failed' }
