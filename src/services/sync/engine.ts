@@ -9,6 +9,7 @@ import type { SyncProblem, SyncStore } from '@/types/sync';
 import type { Core } from '../core';
 import { updatePreferences } from '../preferences';
 import { movePhotos } from './photos/movePhotos';
+import { mayMovePhotos } from './photos/transfers';
 import { isSyncOn, reportStatus, runnerOf } from './runner';
 import { problemOf, SyncError, worstOf } from './syncError';
 import { createSyncStore } from './syncStore';
