@@ -24,11 +24,13 @@ export interface Writer extends Sql {
   /** Stores records exactly as given, without queuing them. */
   store(records: readonly AnyRecord[]): Promise<void>;
   queue(subject: Subject, records: readonly AnyRecord[]): Promise<void>;
+  /** Brings the view tables up to date now, so that a long transaction can do it in steps. */
+  refreshViews(): Promise<void>;
 }
 
 export function createWriter(db: Sql, device: Pick<Device, 'clock' | 'newId'>) {
   const now = device.clock.now();
-  const stale = createStaleSet();
+  let stale = createStaleSet();
   let queued = false;
 
   async function replace<Key extends RecordKey>(
@@ -91,13 +93,17 @@ export function createWriter(db: Sql, device: Pick<Device, 'clock' | 'newId'>) {
       queue(subject, await replace(inputs, edited)),
     remove: async (subject, keys) =>
       queue(subject, await replace(keys, removed)),
+    async refreshViews() {
+      await refreshViews(db, stale, now);
+      stale = createStaleSet();
+    },
     async store(records) {
       await replace(records, record => record);
     },
   };
 
   async function finish() {
-    await refreshViews(db, stale, now);
+    await writer.refreshViews();
     return { queued };
   }
 
