@@ -33,7 +33,7 @@ export function TripProgress({
       <Row gap="md">
         <Column fill gap="xs">
           <AppText kind="label">
-            {done} of {counted(total, 'photo')} prepared
+            {done} of {counted(total, 'photo')}
           </AppText>
           <Meter label="Preparing photos" fraction={done / total} />
         </Column>

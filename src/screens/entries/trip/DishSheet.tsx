@@ -23,11 +23,11 @@ export interface MealSheetProps {
 
 export function DishSheet(props: MealSheetProps) {
   const field = useRef<TextInput>(null);
+  // The sheet's last step is drawn a frame later, and focusing a field off screen scrolls to it.
+  const focus = () =>
+    requestAnimationFrame(() => setTimeout(() => field.current?.focus(), 0));
   return (
-    <Sheet
-      title="What did you have?"
-      onClose={props.onClose}
-      onShown={() => field.current?.focus()}>
+    <Sheet title="What did you have?" onClose={props.onClose} onShown={focus}>
       <DishForm {...props} field={field} />
     </Sheet>
   );
@@ -51,7 +51,8 @@ function DishForm({
   }
 
   async function finish(name: string) {
-    if (name === meal.dishName || (await type(name))) {
+    const stored = name === text && name === meal.dishName;
+    if (stored || (await type(name))) {
       onClose();
     }
   }

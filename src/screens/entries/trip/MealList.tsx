@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { ActionButton } from '@/components/forms/ActionButton';
 import { RowList } from '@/components/layout/RowList';
 import { MealCard, type MealPart } from '@/components/trip/MealCard';
 import { AppText } from '@/components/ui/AppText';
+import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { PhotoTile } from '@/components/ui/PhotoTile';
-import { useMealActions, useMealRatings } from '@/hooks/trip/useMealActions';
+import { useMealActions } from '@/hooks/trip/useMealActions';
 import { useDishSuggestions } from '@/hooks/trip/useTrip';
 import { usePhotoUris } from '@/hooks/usePhotoUris';
 import { usePosition } from '@/hooks/usePosition';
@@ -36,20 +36,22 @@ export function MealList({ meals, onRate }: MealListProps) {
     </AppText>
   );
 
+  const renderMeal = (meal: TripMeal) => (
+    <MealRow
+      meal={meal}
+      meals={meals}
+      onRate={rating => onRate(meal.id, rating)}
+      onOpen={part => setOpen({ id: meal.id, part })}
+    />
+  );
+
   return (
     <>
       <RowList
         items={meals}
         header={header}
         keyOf={meal => meal.id}
-        row={meal => (
-          <MealRow
-            meal={meal}
-            meals={meals}
-            onRate={rating => onRate(meal.id, rating)}
-            onOpen={part => setOpen({ id: meal.id, part })}
-          />
-        )}
+        row={renderMeal}
       />
       {open && opened && (
         <MealSheets
@@ -83,9 +85,9 @@ function MealRow({ meal, meals, onOpen, onRate }: MealRowProps) {
         <PhotoTile uri={thumbnail(meal.photos[0])} style={styles.skipped} />
       }
       control={
-        <ActionButton
-          kind="text"
-          text="Bring back"
+        <IconButton
+          icon="rotate-ccw"
+          label="Bring back"
           onPress={() => skip(false)}
         />
       }

@@ -1,13 +1,12 @@
 import { useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import { BlankState } from '@/components/feedback/BlankState';
 import { Notice } from '@/components/feedback/Notice';
 import { Pending } from '@/components/feedback/Pending';
 import { ActionButton } from '@/components/forms/ActionButton';
 import { Page } from '@/components/layout/Page';
-import { Column } from '@/components/layout/Stack';
 import { MenuSheet } from '@/components/modals/MenuSheet';
 import { TripProgress } from '@/components/trip/TripProgress';
-import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { MAX_TRIP_PHOTOS } from '@/constants/trip';
 import { useFinishTrip } from '@/hooks/trip/useFinishTrip';
@@ -16,7 +15,7 @@ import { useTrip, useTripIntake } from '@/hooks/trip/useTrip';
 import { isReady } from '@/rules/trip/meals';
 import { leftOutReport } from '@/rules/trip/wording';
 import type { ScreenProps } from '@/types/routes';
-import { counted, countedEntries } from '@/utils/text';
+import { countedEntries } from '@/utils/text';
 import { MealList } from './MealList';
 
 function saveText(ready: number, wanted: number): string {
@@ -40,7 +39,7 @@ export function TripReviewScreen({ navigation }: ScreenProps<'TripReview'>) {
 
   const report = preparing ? '' : leftOutReport(tally);
 
-  const footer = (preparing || hasMeals || report) && (
+  const footer = (preparing || hasMeals || !!report) && (
     <>
       {preparing && (
         <TripProgress
@@ -51,11 +50,13 @@ export function TripReviewScreen({ navigation }: ScreenProps<'TripReview'>) {
         />
       )}
       {report ? (
-        <Notice
-          tone={tally.unreadable || tally.surplus ? 'warning' : 'accent'}
-          text={report}
-          action={{ text: 'Dismiss', onPress: intake.dismissReport }}
-        />
+        <ScrollView style={styles.report}>
+          <Notice
+            tone={tally.unreadable || tally.surplus ? 'warning' : 'accent'}
+            text={report}
+            action={{ text: 'Dismiss', onPress: intake.dismissReport }}
+          />
+        </ScrollView>
       ) : null}
       {hasMeals && (
         <ActionButton
@@ -98,7 +99,7 @@ export function TripReviewScreen({ navigation }: ScreenProps<'TripReview'>) {
         )
       }
       footer={footer}>
-      {hasMeals ? <MealList meals={meals} onRate={rate} /> : report}
+      {hasMeals && <MealList meals={meals} onRate={rate} />}
       {!hasMeals && (query.data ? blank : <Pending query={query} />)}
       {menuOpen && (
         <MenuSheet
@@ -122,3 +123,5 @@ export function TripReviewScreen({ navigation }: ScreenProps<'TripReview'>) {
     </Page>
   );
 }
+
+const styles = StyleSheet.create({ report: { maxHeight: 200 } });
