@@ -25,14 +25,17 @@ export const plan = async (core, name, content, answers) =>
   (await planFile(core, await picked(core, name, content), answers)).plan;
 
 /** Imports a file as someone who accepts the review does. */
-export async function importFile(core, name, content, answers) {
+export async function importFile(core, name, content, answers, job) {
   const rows = await plan(core, name, content, answers);
-  return runImport(core, {
-    importId: core.device.newId(),
-    fileName: name,
-    rows: rows.filter(isTickedAtFirst),
-    standIns: { dish: 'Meal', day: '2026-01-15' },
-  });
+  return runImport(
+    core,
+    {
+      fileName: name,
+      rows: rows.filter(isTickedAtFirst),
+      standIns: { dish: 'Meal', day: '2026-01-15' },
+    },
+    job,
+  );
 }
 
 /** All that the user can see of the journal, without ids or stamps. */

@@ -1,4 +1,4 @@
-import { columnsProblem } from '@/rules/import/columns';
+import { columnsProblem, sampleOf } from '@/rules/import/columns';
 import { mealTimeOf } from '@/rules/import/dates';
 import { settlePrice } from '@/rules/import/prices';
 import { surveyRows } from '@/rules/import/questions';
@@ -9,6 +9,7 @@ import { currencyFor } from '@/services/entries/currency';
 import type { ImportJob } from '@/services/import/pace';
 import { planImport, townProblem } from '@/services/import/planImport';
 import { readImportFile } from '@/services/import/readFile';
+import { leftOutNotice } from '@/services/import/readers/properties';
 import type { PickedDocument } from '@/types/files';
 import type {
   ImportAnswers,
@@ -41,7 +42,15 @@ export async function planFile(
     throw new Error(problem);
   }
   const plan = await planImport(core, rows, { ...settled, ...answers }, job);
-  return { plan, notices };
+  const unused = sheet?.headers.flatMap((header, column) =>
+    sheet.fields[column] || !sampleOf(sheet.rows, column).length
+      ? []
+      : header || `column ${column + 1}`,
+  );
+  return {
+    plan,
+    notices: [...notices, ...leftOutNotice('Columns', unused ?? [])],
+  };
 }
 
 function previewItem(core: Core, planned: PlannedRow) {

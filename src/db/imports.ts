@@ -1,4 +1,5 @@
 import type {
+  ImportCounts,
   ImportRow,
   KeyedRow,
   PastImport,
@@ -14,39 +15,26 @@ const withRow = <T extends { waiting: string }>({ waiting, ...rest }: T) => ({
   row: JSON.parse(waiting) as ImportRow,
 });
 
-export const saveImport = (
+export const addImport = (
   db: Sql,
-  past: Pick<PastImport, 'id' | 'fileName' | 'importedAt' | 'complete'>,
-) =>
-  db.run(
-    `INSERT INTO imports VALUES (?, ?, ?, ?)
-     ON CONFLICT DO UPDATE SET complete = excluded.complete`,
-    [past.id, past.fileName, past.importedAt, Number(past.complete)],
-  );
+  { id, fileName, importedAt }: Omit<PastImport, keyof ImportCounts>,
+) => db.run('INSERT INTO imports VALUES (?, ?, ?)', [id, fileName, importedAt]);
 
 /** Newest first. */
-export async function listImports(db: Sql): Promise<PastImport[]> {
-  const rows = await db.all<
-    Omit<PastImport, 'complete'> & { complete: number }
-  >(
-    `SELECT id, fileName, importedAt, complete,
+export const listImports = (db: Sql): Promise<PastImport[]> =>
+  db.all(
+    `SELECT id, fileName, importedAt,
        count(placeId) FILTER (WHERE isEntry) AS entries,
        count(DISTINCT placeId) FILTER (WHERE NOT isEntry) AS wishes,
        count(DISTINCT placeKey) FILTER (WHERE placeId IS NULL) AS waiting
      FROM imports LEFT JOIN import_rows ON importId = id
      GROUP BY id ORDER BY imports.rowid DESC`,
   );
-  return rows.map(row => ({ ...row, complete: !!row.complete }));
-}
 
-/** From here on its rows can be imported again, and it shows as unfinished until it is deleted. */
-export async function forgetImportRows(db: Sql, importId: string) {
-  await db.run('UPDATE imports SET complete = 0 WHERE id = ?', [importId]);
+export async function deleteImport(db: Sql, importId: string) {
   await db.run('DELETE FROM import_rows WHERE importId = ?', [importId]);
+  await db.run('DELETE FROM imports WHERE id = ?', [importId]);
 }
-
-export const deleteImport = (db: Sql, importId: string) =>
-  db.run('DELETE FROM imports WHERE id = ?', [importId]);
 
 /** A row with no `placeId` waits for a pin. */
 export const saveImportRows = (

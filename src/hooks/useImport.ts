@@ -20,7 +20,6 @@ import { useImportJob } from './useImportJob';
 /** The open file, with all that the user has said about it so far. */
 export interface OpenFile extends ImportSource {
   name: string;
-  importId: string;
   questions: ImportQuestion[];
   answers: ImportAnswers;
 }
@@ -41,8 +40,7 @@ const PLANNING = { ...READING, doing: 'Finding the places' };
 const IMPORTING = {
   doing: 'Adding to your journal',
   failure: 'The import could not be finished.',
-  aftermath:
-    'Any rows added so far are kept, and importing again adds the rest.',
+  aftermath: 'Nothing was added.',
 };
 
 function stepBefore(step: Step): Step | null {
@@ -96,7 +94,7 @@ export function useImport() {
       const file = {
         ...source,
         name: picked.name,
-        importId: device.newId(),
+
         questions: [],
         answers: {},
       };
@@ -122,14 +120,14 @@ export function useImport() {
     job.run(PLANNING, work => review({ ...file, answers }, work));
 
   const importRows = (
-    { importId, name }: OpenFile,
+    { name }: OpenFile,
     rows: PlannedRow[],
     standIns: StandIns,
   ) =>
     job.run(IMPORTING, async work => {
       const result = await runImport(
         core,
-        { importId, fileName: name, rows, standIns },
+        { fileName: name, rows, standIns },
         work,
       );
       setStep({ at: 'done', result });

@@ -6,7 +6,7 @@ import { explainError } from '@/utils/errors';
 interface Wording {
   doing: string;
   failure: string;
-  /** Added to a failure, and shown after a stop, where work may be half done. */
+  /** What a failure or a stop means for the journal. */
   aftermath?: string;
 }
 

@@ -9,7 +9,7 @@ import { useJournalQuery } from './useQuery';
 const UNDOING = {
   doing: 'Undoing the import',
   failure: 'The import could not be undone.',
-  aftermath: 'Undo it again to finish.',
+  aftermath: 'Nothing was removed.',
 };
 
 export function usePastImports({ job, startAgain }: ImportFlow) {

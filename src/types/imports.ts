@@ -147,8 +147,6 @@ export interface PastImport extends ImportCounts {
   id: string;
   fileName: string;
   importedAt: number;
-  /** False after an import or an undo that stopped part way. */
-  complete: boolean;
 }
 
 export interface WaitingRow extends KeyedRow {

@@ -3,8 +3,7 @@ export const IMPORT_TABLES = [
   `CREATE TABLE imports (
     id TEXT PRIMARY KEY,
     fileName TEXT NOT NULL,
-    importedAt INTEGER NOT NULL,
-    complete INTEGER NOT NULL
+    importedAt INTEGER NOT NULL
   ) STRICT`,
 
   // A row keeps its content, as JSON in `waiting`, only until it has a place.

@@ -9,6 +9,7 @@ const MONTH_LANGUAGES = ['en', 'de', 'es', 'fr', 'it', 'nl', 'pt', 'sv'];
 const CLOCK =
   /(?<!\d)(\d{1,2})(?:[:h](\d\d)(?::(\d\d)(?:[.,]\d+)?)?|(?=\s*[ap]\.?m\b))\s*(?:([ap])\.?m\.?)?\s*(z\b|utc|gmt)?(?:([+-])(\d\d?):?(\d\d)?)?/;
 const SPREADSHEET_DAY_ZERO = Date.UTC(1899, 11, 30);
+const LONGEST_DATE = 80;
 const WIDEST_OFFSET = 14 * 60;
 
 /** A date with no time is put at noon, well clear of both its neighbours. */
@@ -96,6 +97,9 @@ export const isUtcOffset = (minutes: number): boolean =>
 
 /** A date in any common spelling, with or without a time. */
 export function readDate(cell: string, order: DateOrder): RowTime | null {
+  if (cell.length > LONGEST_DATE) {
+    return null;
+  }
   const count = readNumber(cell);
   if (!Number.isNaN(count)) {
     return readCount(count);

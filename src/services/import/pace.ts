@@ -2,9 +2,7 @@ import { letScreenUpdate } from '@/utils/async';
 import { chunked } from '@/utils/collections';
 
 const BUSY_MILLISECONDS = 30;
-
-/** The database does one thing at a time, so other screens wait for at most this many rows. */
-const ROWS_PER_STEP = 250;
+const ROWS_PER_STEP = 100;
 
 export interface ImportJob {
   signal?: AbortSignal;
@@ -37,6 +35,9 @@ export const stretch =
   <Result>(pace: (fraction: number) => Result, from: number, to: number) =>
   (fraction: number) =>
     pace(from + fraction * (to - from));
+
+export const nthStretch = (pace: Pace, index: number, count: number): Pace =>
+  stretch(pace, index / count, (index + 1) / count);
 
 export async function mapPaced<Item, Result>(
   items: readonly Item[],

@@ -5,7 +5,7 @@ import type { Device } from '@/types/platform';
 import { ExplainedError } from '@/utils/errors';
 import { discard, throwKnownCause } from '../archive/workspace';
 import type { Core } from '../core';
-import { createPace, type ImportJob, type Pace, stretch } from './pace';
+import { createPace, type ImportJob, nthStretch, type Pace } from './pace';
 import { readCsv } from './readers/csv';
 import { readGeoJson } from './readers/geojson';
 import { readGpx } from './readers/gpx';
@@ -100,11 +100,7 @@ async function readZip(
       .catch(refuseDamagedZip(device));
     for (const [index, path] of paths.entries()) {
       const file = { uri: `${folder}/${path}`, name: baseName(path) };
-      const share = stretch(
-        pace,
-        index / paths.length,
-        (index + 1) / paths.length,
-      );
+      const share = nthStretch(pace, index, paths.length);
       const source = await readText(device, file, share).catch(error => {
         if (error instanceof UnknownFileError) {
           return null;

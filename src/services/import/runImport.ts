@@ -1,4 +1,4 @@
-import { importedKeys, saveImport, saveImportRows } from '@/db/imports';
+import { addImport, importedKeys, saveImportRows } from '@/db/imports';
 import { timeOnDay } from '@/rules/import/dates';
 import type {
   ImportResult,
@@ -11,11 +11,13 @@ import { createPace, type ImportJob, inSteps } from './pace';
 import { writeRows } from './writeRows';
 
 interface ImportOrder {
-  importId: string;
   fileName: string;
   rows: readonly PlannedRow[];
   standIns: StandIns;
 }
+
+const isPlaced = (row: PlannedRow): row is PlannedRow & PlacedRow =>
+  !!row.place;
 
 function withStandIns(planned: PlannedRow, standIns: StandIns): PlannedRow {
   const { row } = planned;
@@ -24,43 +26,31 @@ function withStandIns(planned: PlannedRow, standIns: StandIns): PlannedRow {
   return row.rating ? { ...planned, row: { ...row, dish, time } } : planned;
 }
 
-/**
- * Adds the chosen rows of a plan. Each step commits its rows together with the note that they are
- * imported, so after an interruption the same order, or the same file, adds exactly the rest.
- */
-export async function runImport(
+/** Adds the chosen rows of a plan: all of them or, if it fails or is stopped, none. */
+export function runImport(
   core: Core,
-  { importId, fileName, rows, standIns }: ImportOrder,
+  { fileName, rows, standIns }: ImportOrder,
   job: ImportJob = {},
 ): Promise<ImportResult> {
-  const cut = await inSteps(rows, createPace(job), step =>
-    core.journal.write(async writer => {
-      const done = new Set(
-        await importedKeys(
-          writer,
-          step.map(row => row.key),
-        ),
-      );
+  return core.journal.write(async writer => {
+    const importId = writer.newId();
+    await addImport(writer, { id: importId, fileName, importedAt: writer.now });
+    const cut = await inSteps(rows, createPace(job), async step => {
+      // Sync may have brought some of them since the plan was made.
+      const keys = step.map(row => row.key);
+      const arrived = new Set(await importedKeys(writer, keys));
       const fresh = step
-        .filter(row => !done.has(row.key))
+        .filter(row => !arrived.has(row.key))
         .map(row => withStandIns(row, standIns));
-      const complete = step.at(-1) === rows.at(-1);
-      await saveImport(writer, {
-        id: importId,
-        fileName,
-        importedAt: writer.now,
-        complete,
-      });
-      await saveImportRows(
-        writer,
-        importId,
-        fresh.filter(row => !row.place),
-      );
-      return writeRows(
+      const waiting = fresh.filter(row => !isPlaced(row));
+      await saveImportRows(writer, importId, waiting);
+      const cutNotes = await writeRows(
         { core, writer, importId },
-        fresh.filter((row): row is PlannedRow & PlacedRow => !!row.place),
+        fresh.filter(isPlaced),
       );
-    }),
-  );
-  return { importId, cutNotes: [...new Set(cut.flat())] };
+      await writer.refreshViews();
+      return cutNotes;
+    });
+    return { importId, cutNotes: [...new Set(cut.flat())] };
+  });
 }

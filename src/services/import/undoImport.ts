@@ -1,11 +1,11 @@
 import { claimedIds, type ClaimKind, releaseClaims } from '@/db/importClaims';
-import { deleteImport, forgetImportRows } from '@/db/imports';
+import { deleteImport } from '@/db/imports';
 import { liveRecords } from '@/db/records';
 import type { Writer } from '@/db/writer';
 import { placeOfParagraph, withoutParagraphs } from '@/rules/import/placeNotes';
 import type { JournalRecord, PlaceFields } from '@/types/records';
 import type { Core } from '../core';
-import { createPace, type ImportJob, inSteps, stretch } from './pace';
+import { createPace, type ImportJob, inSteps, nthStretch } from './pace';
 
 type TakeBack = (writer: Writer, ids: string[]) => Promise<void>;
 
@@ -51,28 +51,24 @@ const STAGES: [ClaimKind, TakeBack][] = [
   ['tag', removing('tag')],
 ];
 
-/**
- * Takes back what an import added, sparing what the user has since changed or built on.
- * If it is interrupted, running it again finishes it.
- */
-export async function undoImport(
+/** Takes back what an import added, sparing what the user has since changed or built on. */
+export function undoImport(
   { journal }: Core,
   importId: string,
   job: ImportJob = {},
 ): Promise<void> {
   const pace = createPace(job);
-  await journal.write(writer => forgetImportRows(writer, importId));
-  for (const [index, [kind, takeBack]] of STAGES.entries()) {
-    const share = stretch(
-      pace,
-      index / STAGES.length,
-      (index + 1) / STAGES.length,
-    );
-    await inSteps(await claimedIds(journal, importId, kind), share, ids =>
-      journal.write(async writer =>
-        takeBack(writer, await releaseClaims(writer, importId, kind, ids)),
-      ),
-    );
-  }
-  await journal.write(writer => deleteImport(writer, importId));
+  return journal.write(async writer => {
+    for (const [index, [kind, takeBack]] of STAGES.entries()) {
+      const ids = await claimedIds(writer, importId, kind);
+      await inSteps(ids, nthStretch(pace, index, STAGES.length), async step => {
+        await takeBack(
+          writer,
+          await releaseClaims(writer, importId, kind, step),
+        );
+        await writer.refreshViews();
+      });
+    }
+    await deleteImport(writer, importId);
+  });
 }

@@ -57,12 +57,10 @@ export function ChooseStep({ flow }: { flow: ImportFlow }) {
           {imports.map(past => (
             <ListRow
               key={past.id}
-              icon={past.complete ? 'file-text' : 'alert-triangle'}
-              tone={past.complete ? 'accent' : 'warning'}
+              icon="file-text"
               title={past.fileName}
               subtitle={dotted(
                 mealDateLabel(mealTimeAt(past.importedAt, clock.utcOffsetAt)),
-                !past.complete && 'Stopped part way',
                 countsLabel(past),
               )}
               control={
