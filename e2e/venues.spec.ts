@@ -36,7 +36,7 @@ const search = (app, text) => app.field('Search places').fill(text);
 async function openPicker(app, options = {}) {
   await app.open(options);
   await app.button('Add entry').click();
-  await placeField(app).click();
+  await placeField(app).press('Enter');
   await app.heading('Where was it?').waitFor();
 }
 
@@ -60,7 +60,7 @@ test('a venue is found offline, and is a saved place the next time', async ({
 
   await app.button('Back').click();
   await app.button('Add entry').click();
-  await placeField(app).click();
+  await placeField(app).press('Enter');
   await search(app, 'ramiro');
   await expect(app.button(/^Cervejaria Ramiro /)).toHaveText([/1 entry/]);
 });
@@ -186,4 +186,25 @@ test('a bookmark saves a venue to try, and going back chooses nothing', async ({
   await expect(app.button(/^Santini Want to try/)).toBeVisible();
   await app.button('Back').click();
   await expect(placeField(app)).toContainText('Where you are now');
+});
+
+test('a saved place keeps its name when its pin is moved', async ({ app }) => {
+  const tasca = savedAt('Tasca', 0);
+  tasca.dishes.push({ dish: 'Prego', rating: 3 });
+  await app.open({ places: [tasca] });
+  await app.button(/^Tasca, best rating/).click();
+  await app
+    .sheet()
+    .getByRole('button', { name: /2 entries/ })
+    .click();
+  await app.button('Place menu').click();
+  await app.button(/^Move the pin/).click();
+  await expect(app.text('Lisbon, Portugal')).toBeVisible();
+  await app.button('Search').click();
+  await search(app, 'majestic porto');
+  await app.button(/^Café Majestic/).click();
+  await app.button('Use this pin').click();
+  await app.button('Place menu').waitFor();
+  await expect(app.heading('Tasca').first()).toBeVisible();
+  await expect(app.text(/Porto/)).toBeVisible();
 });

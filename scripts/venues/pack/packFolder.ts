@@ -6,7 +6,7 @@ import { PACK_FORMAT } from '@/rules/venues/table';
 const MANIFEST = 'pack.json';
 
 /** For build scripts alone: the app never reads it. */
-export interface Manifest {
+interface Manifest {
   source: 'starter' | 'openstreetmap' | 'geonames';
   credit: string;
   rows: number;

@@ -1,4 +1,5 @@
 import { categoryLabel } from '@/rules/venueCategory';
+import { hasPin } from '@/rules/venues/savedVenues';
 import type { DistanceUnit } from '@/types/geo';
 import type { PlaceSuggestion } from '@/types/venues';
 import { distanceLabel } from '@/utils/format';
@@ -35,7 +36,7 @@ export function SuggestionRow({
   onWish,
 }: SuggestionRowProps) {
   const { name, category, metres, address, city, saved } = place;
-  const pinned = saved?.entryCount || saved?.wantToTry ? saved : null;
+  const pinned = saved && hasPin(saved) ? saved : null;
   const standing =
     pinned &&
     (pinned.entryCount ? countedEntries(pinned.entryCount) : 'Want to try');

@@ -2,6 +2,11 @@ import { foldText } from '@/utils/fold';
 
 const BREAKS = /[\s,.:;!?&+/|()"“”«»·、。・「」–—-]+/;
 
+/** Whether a word may start or end beside this character. An empty one is the name's edge. */
+export const isBreak = (character: string): boolean =>
+  !(character >= 'a' && character <= 'z') &&
+  (!character || BREAKS.test(character));
+
 /** The words of a folded name. Punctuation is dropped, unless there is nothing else. */
 export function wordsOf(folded: string): string[] {
   const words = folded.split(BREAKS).filter(Boolean);

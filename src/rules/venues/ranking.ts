@@ -1,25 +1,34 @@
-import { wordsOf } from './names';
+import { isBreak, wordsOf } from './names';
 
 /** Within a walk, how well the name matches counts for more than the distance. */
 const WALK_METRES = 1000;
 
 const WEIGHTS = { exact: 1, wholeWords: 3, wordStarts: 6, inside: 15 };
 
+function partWeight(name: string, part: string): number {
+  let weight = Infinity;
+  for (let at = name.indexOf(part); at >= 0; at = name.indexOf(part, at + 1)) {
+    if (!isBreak(name.charAt(at - 1))) {
+      weight = Math.min(weight, WEIGHTS.inside);
+    } else if (isBreak(name.charAt(at + part.length))) {
+      return WEIGHTS.wholeWords;
+    } else {
+      weight = WEIGHTS.wordStarts;
+    }
+  }
+  return weight;
+}
+
 /** How loosely a folded name matches, from 1 for the same words. Null when a word is missing. */
 export function matchWeight(name: string, query: string[]): number | null {
-  if (!query.every(part => name.includes(part))) {
-    return null;
+  let weight = WEIGHTS.wholeWords;
+  for (const part of query) {
+    weight = Math.max(weight, partWeight(name, part));
   }
-  const words = ` ${wordsOf(name).join(' ')} `;
-  if (words === ` ${query.join(' ')} `) {
-    return WEIGHTS.exact;
+  if (weight === WEIGHTS.wholeWords) {
+    return wordsOf(name).join(' ') === query.join(' ') ? WEIGHTS.exact : weight;
   }
-  if (query.every(part => words.includes(` ${part} `))) {
-    return WEIGHTS.wholeWords;
-  }
-  return query.every(part => words.includes(` ${part}`))
-    ? WEIGHTS.wordStarts
-    : WEIGHTS.inside;
+  return weight === Infinity ? null : weight;
 }
 
 /** Matches are listed by this, lowest first. With no weight it is the best possible that far away. */

@@ -7,6 +7,10 @@ import { nameKey } from './names';
 /** Allows for a pin dropped indoors, and for packs that place a venue differently. */
 export const NAMESAKE_METRES = 100;
 
+/** A place whose entries are all deleted is kept for a while, but has no pin. */
+export const hasPin = (place: Place): boolean =>
+  place.entryCount > 0 || place.wantToTry;
+
 /**
  * The saved place that each venue stands for, by `externalId`: those in `linked`,
  * and namesakes close by. A place stands for one venue at most, so that the next

@@ -24,8 +24,8 @@ interface TileSearch {
   maxTiles?: number;
   /** The least that a row so far from the centre can cost. */
   leastCost(metres: number): number;
-  /** The tile's rows worth keeping. Those that cost more than `toBeat` may be left out. */
-  hitsIn(tile: Tile, toBeat: number): Hit[];
+  /** The rows worth keeping, in a tile that begins `metres` away. Those that cost more than `toBeat` may be left out. */
+  hitsIn(tile: Tile, toBeat: number, metres: number): Hit[];
 }
 
 /** Remembers the latest answers of `load`. A failure is forgotten, so the next call tries again. */
@@ -102,7 +102,7 @@ export function openTileSet(
         break;
       }
       hits = hits
-        .concat(search.hitsIn(await readTile(tile), toBeat))
+        .concat(search.hitsIn(await readTile(tile), toBeat, metres))
         .sort((a, b) => a.cost - b.cost)
         .slice(0, search.limit);
     }

@@ -40,12 +40,12 @@ function matchesAround(
     limit: MAX_VENUE_RESULTS,
     maxTiles: MAX_TILES_SEARCHED,
     leastCost: matchCost,
-    hitsIn(tile, toBeat) {
+    hitsIn(tile, toBeat, tileMetres) {
       const names = tile.foldedNames();
       const hits: Hit[] = [];
       for (const row of names.rowsContaining(longest)) {
         const weight = matchWeight(names.at(row), words);
-        if (weight) {
+        if (weight && matchCost(tileMetres, weight) <= toBeat) {
           const distance = metresBetween(centre, tile.pointAt(row));
           const cost = matchCost(distance, weight);
           if (distance <= metres && cost <= toBeat) {

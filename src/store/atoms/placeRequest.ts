@@ -2,7 +2,7 @@ import { atom } from 'jotai/vanilla';
 import type { PlaceChoice } from '@/types/journal';
 import type { PlaceRequest } from '@/types/venues';
 
-export interface OpenPlaceRequest extends PlaceRequest {
+interface OpenPlaceRequest extends PlaceRequest {
   /** Only the first answer counts. */
   answer(choice: PlaceChoice | null): void;
 }

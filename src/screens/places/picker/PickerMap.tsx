@@ -9,6 +9,7 @@ import { useHostViews } from '@/hooks/useCore';
 import { usePosition } from '@/hooks/usePosition';
 import { placeMarker } from '@/rules/clusters';
 import { metresBetween } from '@/rules/geo';
+import { hasPin } from '@/rules/venues/savedVenues';
 import { cameraAt } from '@/rules/viewport';
 import { usePalette } from '@/theme';
 import type { Point } from '@/types/geo';
@@ -31,7 +32,7 @@ const droppedMarker = ({ lat, lng }: Point): MapMarker => ({
 
 const savedMarkers = (suggestions: PlaceSuggestion[]) =>
   suggestions.flatMap(({ saved }) =>
-    saved?.entryCount || saved?.wantToTry ? placeMarker(saved) : [],
+    saved && hasPin(saved) ? placeMarker(saved) : [],
   );
 
 export function PickerMap({ picker, onChoose }: PickerMapProps) {
