@@ -12,16 +12,18 @@ export async function suggestDishNames(
   typed: string,
   placeId: string | null,
 ) {
-  const here = (await dishesAt(db, placeId, typed, LIMIT)).map(
-    dish => dish.dishName,
-  );
-  const others = typed.trim()
-    ? await Promise.all([
-        dishNamesLike(db, typed, LIMIT),
-        completeDishName(typed, LIMIT),
-      ])
-    : [];
-  return uniqueBy([...here, ...others.flat()], dishKey)
+  if (!typed.trim()) {
+    return [];
+  }
+  const [here, ...others] = await Promise.all([
+    dishesAt(db, placeId, typed, LIMIT),
+    dishNamesLike(db, typed, LIMIT),
+    completeDishName(typed, LIMIT),
+  ]);
+  return uniqueBy(
+    [...here.map(dish => dish.dishName), ...others.flat()],
+    dishKey,
+  )
     .filter(name => name !== typed.trim())
     .slice(0, LIMIT);
 }

@@ -82,8 +82,8 @@ export function EntryEditor({
         footer={footer}>
         <Column gap="md">
           <PhotosField {...photos} />
-          <DishField autoFocus={!isEdit && !start.resumed} />
           <RatingField />
+          <DishField autoFocus={!isEdit && !start.resumed} />
           <PlaceField resumed={start.resumed} />
           <TagsField />
           <NotesField placeholder="What made it good, or not?" />
