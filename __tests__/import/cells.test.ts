@@ -146,6 +146,7 @@ describe('guessing columns', () => {
       'Flore|Soupe|4|12|Bon',
       'name|dish|rating|price|notes',
     ],
+    ['Name|Lat|Long|How long', '1884|35|139|30', 'name|lat|lng|'],
     ['Place|Note|Order|Visited', 'Flore|Good|1|yes', 'name|notes||'],
     ['店名|料理|評価|メモ', '一蘭|ラーメン|5|うまい', 'name|dish|rating|notes'],
     ['Location|Food|Service|Overall', 'Flore|4|3|4', 'name|||rating'],

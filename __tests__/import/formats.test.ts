@@ -223,6 +223,7 @@ test('a whole Takeout zip is read, and names the files that it leaves out', asyn
     'Takeout/Maps/Reviews.json': fixture('google-reviews-old.json'),
     'Takeout/Maps/Settings.json': '{"commute": []}',
     'Takeout/Saved/Lisbon.csv': GOOGLE_LIST,
+    'Takeout/Maps/Cut.json': '{"features": [',
     'Takeout/Saved/Empty.csv': 'Title,Note,URL,Comment\n',
     '__MACOSX/Takeout/._Lisbon.csv': Buffer.from([0, 5, 22, 255]),
   });
@@ -232,6 +233,7 @@ test('a whole Takeout zip is read, and names the files that it leaves out', asyn
   );
   expect(source.rows).toHaveLength(5);
   expect(source.notices).toContain('Files left out: Settings.json.');
+  expect(source.notices[0]).toMatch(/Cut.json is left out.*valid JSON/);
   const { files } = core.device;
   expect(await files.list(`${files.cacheFolder}/import/Takeout/Saved`)).toEqual(
     [],

@@ -18,6 +18,8 @@ const ABOUT_SOMETHING_ELSE = wordSet(
   'id ids code count number no total photo photos image phone email google yelp',
 );
 
+const ONLY_ALONE = wordSet('x y long');
+
 const HEADINGS = Object.entries(HEADER_WORDS).map(([field, list]) => ({
   field: field as ImportField,
   phrases: list.split(',').map(phrase => plainWords(phrase).join(' ')),
@@ -30,8 +32,7 @@ const isWords: CellTest = cell =>
   /\p{L}/u.test(cell) && !isLink(cell) && !readScore(cell);
 const isSentence: CellTest = cell =>
   /^\D/.test(cell) && cell.split(' ').length > 3;
-const isDegrees: CellTest = cell =>
-  /\d[.,°]/.test(cell) && !!readPoint('1', cell);
+const isDegrees: CellTest = cell => !!readPoint('1', cell);
 
 /** What a column has to hold for its heading to be believed: "Note" is a rating in French. */
 const EXPECTED: Partial<Record<ImportField, CellTest>> = {
@@ -72,7 +73,9 @@ export function fieldsNamedBy(header: string) {
       const rank = order + 100 * phrases.indexOf(phrase);
       return [{ field, rank, isWhole: true }];
     }
-    const part = phrases.findIndex(word => word[1] && words.includes(word));
+    const part = phrases.findIndex(
+      word => words.includes(word) && !ONLY_ALONE.has(word),
+    );
     return part < 0 || isAside
       ? []
       : [{ field, rank: 1e4 * (order + 1) + part, isWhole: false }];
@@ -123,8 +126,10 @@ export function guessFields(headers: string[], rows: readonly string[][]) {
   [
     ...named.filter(isProof),
     ...named.filter(({ fit }) => !(fit < 0.5)),
-    // A plain "Rating" or "Date" is kept however odd its cells, which then go to the notes.
-    ...named.filter(({ rank }) => rank < 100),
+    // A plain "Rating", "Date" or "Name" is kept however odd its cells.
+    ...named.filter(
+      ({ field, rank, isWhole }) => rank < 100 || (isWhole && field === 'name'),
+    ),
   ].forEach(({ column, field }) => assign(column, field));
 
   TELLTALE.forEach(([field, test]) => assign(firstOpen(test, 0.8), field));

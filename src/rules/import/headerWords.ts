@@ -16,7 +16,7 @@ export const HEADER_WORDS: Record<ImportField, string> = {
     datetime, time, added, created, datum, fecha, data, dato, tarih, tanggal, ngày, дата,
     日付, 訪問日, 日期, 날짜`,
   time: `time, uhrzeit, heure, hora, ora, tijd, время, 時刻`,
-  rating: `rating, stars, score, overall, rated, star, out 10, out 5, mark, grade, bewertung,
+  rating: `rating, stars, score, overall, rated, rate, star, out 10, out 5, mark, grade, bewertung,
     sterne, note, étoiles, nota, puntuación, valoración, calificación, estrellas, avaliação,
     estrelas, voto, valutazione, stelle, cijfer, beoordeling, sterren, betyg, ocena, puan,
     оценка, рейтинг, 評価, 评分, 評分, 평점, 별점`,

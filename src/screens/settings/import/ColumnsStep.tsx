@@ -68,7 +68,7 @@ export function ColumnsStep({
             label={column.title}
             value={fields[column.index] ? labelOf(fields[column.index]) : null}
             placeholder={labelOf(null)}
-            detail={column.examples}
+            hint={column.examples}
             onPress={() => setOpen(column)}
           />
         ))}

@@ -9,6 +9,7 @@ import { AppText } from '@/components/ui/AppText';
 import { useCore } from '@/hooks/useCore';
 import { useWaitingActions, useWaitingPlaces } from '@/hooks/useWaitingPlaces';
 import { GAP } from '@/theme';
+import type { WaitingPlace } from '@/types/imports';
 import type { ScreenProps } from '@/types/routes';
 
 const PAGE = 50;
@@ -19,6 +20,14 @@ export function NeedsPinScreen({ navigation }: ScreenProps<'NeedsPin'>) {
   const places = query.data;
   const { pin, discard } = useWaitingActions();
   const { clock } = useCore().device;
+  const row = (place: WaitingPlace) => (
+    <WaitingPlaceItem
+      waiting={place}
+      offsetAt={clock.utcOffsetAt}
+      onPin={() => pin(place)}
+      onDiscard={() => discard(place)}
+    />
+  );
   return (
     <Page title="Needs a pin" scroll={false} onBack={navigation.goBack}>
       {!places && <Pending query={query} />}
@@ -40,14 +49,7 @@ export function NeedsPinScreen({ navigation }: ScreenProps<'NeedsPin'>) {
               or drop a pin. They wait here until you do.
             </AppText>
           }
-          row={place => (
-            <WaitingPlaceItem
-              waiting={place}
-              offsetAt={clock.utcOffsetAt}
-              onPin={() => pin(place)}
-              onDiscard={() => discard(place)}
-            />
-          )}
+          row={row}
           onEndReached={() => setLimit(places.length + PAGE)}
         />
       )}

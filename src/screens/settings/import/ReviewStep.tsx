@@ -18,6 +18,15 @@ export function ReviewStep({ flow, file, plan }: ReviewStepProps) {
   const review = useImportReview(plan);
   const { chosen, standIns } = review;
   const { clock } = useCore().device;
+  const row = (planned: PlannedRow) => (
+    <PlannedRowItem
+      planned={planned}
+      ticked={review.isTicked(planned)}
+      offsetAt={clock.utcOffsetAt}
+      onTick={on => review.tick([planned], on)}
+      onRejectMatch={() => review.rejectMatch(planned)}
+    />
+  );
   return (
     <StepPage
       flow={flow}
@@ -34,15 +43,7 @@ export function ReviewStep({ flow, file, plan }: ReviewStepProps) {
         items={review.shown}
         keyOf={planned => planned.key}
         header={<ReviewSummary file={file} review={review} />}
-        row={planned => (
-          <PlannedRowItem
-            planned={planned}
-            ticked={review.isTicked(planned)}
-            offsetAt={clock.utcOffsetAt}
-            onTick={on => review.tick([planned], on)}
-            onRejectMatch={() => review.rejectMatch(planned)}
-          />
-        )}
+        row={row}
       />
     </StepPage>
   );

@@ -39,8 +39,10 @@ function extendedData(placemark: XmlElement): Properties {
 function positionOf(point: XmlElement | undefined): Cells {
   const text = textAt(point, 'coordinates');
   const [lng, lat, ...height] = text.split(',');
-  // More than three parts means decimal commas, where no split can be trusted.
-  return height.length > 1 ? { position: text } : { lat, lng };
+  // Four whole numbers mean decimal commas, where no split can be trusted.
+  return height.length > 1 && !text.includes('.')
+    ? { position: text }
+    : { lat, lng };
 }
 
 /** `data` is what its extended data gave. Organic Maps keeps a place's real name and kind there. */
