@@ -2,7 +2,6 @@ import fc from 'fast-check';
 import { DAY } from '@/constants/time';
 import { findEntry } from '@/db/entries';
 import { HAS_PIN, selectPlaces } from '@/db/places';
-import { readRecord } from '@/db/records';
 import { listTags, tagsOfPlace } from '@/db/tags';
 import { pinChoice, savedChoice } from '@/rules/placeIdentity';
 import { eraseDevice } from '@/services/archive/eraseDevice';

@@ -13,7 +13,7 @@ async function follow(
   if (signal?.aborted) {
     throw new Error('Operation cancelled');
   }
-  const cancel = () => void archives.cancel();
+  const cancel = () => archives.cancel();
   const events = archives.subscribe(({ progress }) => onProgress?.(progress));
   signal?.addEventListener('abort', cancel);
   try {
