@@ -57,24 +57,37 @@ describe('entries', () => {
     for (let round = 0; round < 3; round++) {
       core.device.clock.advance(1000);
       const { form } = await startEditing(core, { entryId: id });
-      await saveForm(core, form, form.currency);
+      await saveForm(core, form);
     }
     expect(await findEntry(core.journal, id)).toEqual(before);
   });
 
-  test('an edit removes the photos that the user removed, and not one that arrived meanwhile', async () => {
+  test('an edit applies the user’s changes, and keeps those that arrived meanwhile', async () => {
     const input = await logDish(core, {
       place: tasca,
       photos: [photo('a'), photo('b')],
+      tagNames: ['old'],
     });
     const { form } = await startEditing(core, { entryId: input.id });
-    await logDish(core, { ...input, photos: [...input.photos, photo('c')] });
-    await saveForm(core, { ...form, photos: form.photos.slice(1) }, null);
+    await logDish(core, {
+      ...input,
+      rating: 1,
+      photos: [...input.photos, photo('c')],
+      tagNames: ['theirs'],
+    });
+    await saveForm(core, {
+      ...form,
+      notes: 'Mine',
+      photos: form.photos.slice(1),
+      tagNames: ['old', 'mine'],
+    });
 
-    expect((await findEntry(core.journal, input.id)).photos).toMatchObject([
-      { id: 'b' },
-      { id: 'c' },
-    ]);
+    expect(await findEntry(core.journal, input.id)).toMatchObject({
+      rating: 1,
+      notes: 'Mine',
+      photos: [{ id: 'b' }, { id: 'c' }],
+      tags: [{ name: 'mine' }, { name: 'theirs' }],
+    });
   });
 
   test('deleting the last one hides the pin but keeps the place, and restoring brings all of it back', async () => {
@@ -121,10 +134,10 @@ describe('entries', () => {
       resumed: true,
     });
 
-    await saveForm(core, draft, 'JPY');
+    await saveForm(core, draft);
     core.device.clock.advance(60_000);
     const next = (await startNextDish(core, draft)).form;
-    await saveForm(core, { ...next, dishName: 'Cake', rating: 3 }, null);
+    await saveForm(core, { ...next, dishName: 'Cake', rating: 3 });
     expect(next).toMatchObject({
       dishName: '',
       time: draft.time,

@@ -129,7 +129,7 @@ describe.each(['killed', 'out of space'])('%s at every step', fault => {
         };
         await autosaveDraft(core, filled);
         drafted = true;
-        await saveForm(core, filled, null);
+        await saveForm(core, filled);
       },
       async check({ journal }, saved, onDisk) {
         const [entry, draft] = [

@@ -1,6 +1,6 @@
 import { type AnyObjectSchema, mixed, object, string } from 'yup';
 import { MAX_CALORIES, MAX_PRICE } from '@/constants/limits';
-import type { EntryForm } from '@/types/drafts';
+import type { EntryForm, EntryValues } from '@/types/drafts';
 import type { Entry, EntryInput } from '@/types/journal';
 import type { MealTime } from '@/types/records';
 import { singleLine } from '@/utils/text';
@@ -38,7 +38,7 @@ export const ENTRY_SCHEMA: AnyObjectSchema = object({
 
 export const blankForm = (id: string, time: MealTime): EntryForm => ({
   id,
-  isEdit: false,
+  original: null,
   dishName: '',
   rating: null,
   notes: '',
@@ -53,27 +53,29 @@ export const blankForm = (id: string, time: MealTime): EntryForm => ({
   place: null,
   placeSetBy: 'default',
   photos: [],
-  startingPhotoIds: [],
 });
 
-export const formOfEntry = (entry: Entry): EntryForm => ({
-  id: entry.id,
-  isEdit: true,
+export const valuesOfEntry = (entry: Entry): EntryValues => ({
   dishName: entry.dishName,
   rating: entry.rating,
   notes: entry.notes,
   tagNames: entry.tags.map(tag => tag.name),
-  tagText: '',
   price: priceText(entry.priceAmount, entry.currency),
   currency: entry.currency,
   calories: String(entry.caloriesEstimate ?? ''),
   caloriesSource: entry.caloriesSource,
   time: { eatenAt: entry.eatenAt, utcOffset: entry.utcOffset },
-  timeSetBy: 'user',
   place: savedChoice(entry.place),
-  placeSetBy: 'user',
   photos: entry.photos,
-  startingPhotoIds: entry.photos.map(photo => photo.id),
+});
+
+export const formOfEntry = (entry: Entry): EntryForm => ({
+  ...valuesOfEntry(entry),
+  id: entry.id,
+  original: valuesOfEntry(entry),
+  tagText: '',
+  timeSetBy: 'user',
+  placeSetBy: 'user',
 });
 
 /** Null while the dish, rating or place is missing. */
@@ -81,7 +83,7 @@ export function entryOfForm(
   form: EntryForm,
   currency: string | null,
 ): EntryInput | null {
-  const { id, rating, place, photos, startingPhotoIds } = form;
+  const { id, rating, place, photos } = form;
   const dishName = singleLine(form.dishName);
   if (!dishName || !rating || !place) {
     return null;
@@ -94,7 +96,6 @@ export function entryOfForm(
     rating,
     place,
     photos,
-    startingPhotoIds,
     ...form.time,
     ...finishNotesAndTags(form),
     priceAmount,

@@ -5,27 +5,30 @@ import type { CaloriesSource, MealTime, Rating } from './records';
 /** Who set a value. A photo may replace a default; nothing replaces the user's choice. */
 export type SetBy = 'default' | 'photo' | 'user';
 
-/** An entry as the editor holds it and a draft stores it. */
-export interface EntryForm {
-  /** Of the entry, and of its draft. */
-  id: string;
-  isEdit: boolean;
+export interface EntryValues {
   dishName: string;
   rating: Rating | null;
   notes: string;
   tagNames: string[];
-  tagText: string;
   price: string;
   /** Null follows the place's country. */
   currency: string | null;
   calories: string;
   caloriesSource: CaloriesSource;
   time: MealTime;
-  timeSetBy: SetBy;
   place: PlaceChoice | null;
-  placeSetBy: SetBy;
   photos: Photo[];
-  startingPhotoIds: string[];
+}
+
+/** An entry as the editor holds it and a draft stores it. */
+export interface EntryForm extends EntryValues {
+  /** Of the entry, and of its draft. */
+  id: string;
+  /** What an edit began from. Null for a new entry. */
+  original: EntryValues | null;
+  tagText: string;
+  timeSetBy: SetBy;
+  placeSetBy: SetBy;
 }
 
 /**

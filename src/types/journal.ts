@@ -66,8 +66,6 @@ export interface EntryInput extends Omit<EntryFields, 'placeId' | 'createdAt'> {
   id: string;
   place: PlaceChoice;
   photos: Photo[];
-  /** The photos that the edit began with. Any that sync has added since then stay. */
-  startingPhotoIds?: string[];
   tagNames: string[];
 }
 

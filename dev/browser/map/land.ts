@@ -1,4 +1,9 @@
-import type { FeatureCollection, MultiPolygon, Position } from 'geojson';
+import type {
+  FeatureCollection,
+  GeoJSON,
+  MultiPolygon,
+  Position,
+} from 'geojson';
 import { feature } from 'topojson-client';
 import atlasUrl from 'world-atlas/land-50m.json?url';
 import { toWorld, type WorldPosition } from '@/rules/mercator';
@@ -30,10 +35,11 @@ function coastOf(ring: Position[]): Coast {
 }
 
 async function fetchCoasts(): Promise<Coast[]> {
-  const atlas: Parameters<typeof feature>[0] = await (
-    await fetch(atlasUrl)
-  ).json();
-  const land = feature(atlas, 'land') as FeatureCollection<MultiPolygon>;
+  const atlas = await (await fetch(atlasUrl)).json();
+  const land = feature(
+    atlas,
+    'land',
+  ) as GeoJSON as FeatureCollection<MultiPolygon>;
   return land.features.flatMap(part =>
     part.geometry.coordinates.flat().map(coastOf),
   );

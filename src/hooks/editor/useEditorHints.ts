@@ -1,6 +1,6 @@
 import { useWatch } from 'react-hook-form';
 import { dishesAt } from '@/db/dishes';
-import { currencyAt } from '@/services/entries/currency';
+import { currencyOfForm } from '@/services/entries/currency';
 import { suggestDishNames } from '@/services/entries/dishNames';
 import { caloriesFor } from '@/services/food/dishTable';
 import type { EntryForm } from '@/types/drafts';
@@ -21,8 +21,11 @@ export const useDishesHadHere = () =>
   useJournalQuery(dishesAt, usePlaceId(), '', REMEMBERED_DISHES).data ?? [];
 
 export function useCurrency(): string | null {
-  const usual = useCoreQuery(currencyAt, useFormValue('place')).data;
-  return useFormValue('currency') ?? usual ?? null;
+  const values = {
+    currency: useFormValue('currency'),
+    place: useFormValue('place'),
+  };
+  return useCoreQuery(currencyOfForm, values).data ?? null;
 }
 
 /** The dish table's figure for the name as typed. */

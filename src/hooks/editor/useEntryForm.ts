@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { ENTRY_SCHEMA, hasChanged } from '@/rules/entryForm';
-import { currencyAt } from '@/services/entries/currency';
+import { currencyOfForm } from '@/services/entries/currency';
 import {
   autosaveDraft,
   discardDraft,
@@ -51,12 +51,14 @@ export function useEntryForm(start: EditorStart) {
   const [failure, setFailure] = useState<string | null>(null);
   const phase = useRef<'editing' | 'saving' | 'over'>('editing');
 
-  const currencyOf = async (values: EntryForm) =>
-    values.currency ?? currencyAt(core, values.place);
   const form = useForm<EntryForm>({
     defaultValues: start.form,
     resolver: async (values, _context, options) =>
-      validate(values, { currency: await currencyOf(values) }, options),
+      validate(
+        values,
+        { currency: await currencyOfForm(core, values) },
+        options,
+      ),
   });
 
   useEffect(() => {
@@ -74,7 +76,7 @@ export function useEntryForm(start: EditorStart) {
 
   const settle = useEffectEvent(async () => {
     const values = form.getValues();
-    const question = values.isEdit ? LEAVING_AN_EDIT : LEAVING_A_NEW_ENTRY;
+    const question = values.original ? LEAVING_AN_EDIT : LEAVING_A_NEW_ENTRY;
     const unsaved = start.resumed || hasChanged(values, start.form);
     const answer = unsaved
       ? await ask<'keep' | 'discard'>(question)
@@ -116,7 +118,7 @@ export function useEntryForm(start: EditorStart) {
     }
     phase.current = 'saving';
     try {
-      await saveForm(core, values, await currencyOf(values));
+      await saveForm(core, values);
       phase.current = 'over';
       return true;
     } catch (error) {

@@ -1,6 +1,6 @@
 import countryToCurrency from 'country-to-currency';
 import { preferencesAtom } from '@/store/atoms/preferences';
-import type { Point } from '@/types/geo';
+import type { EntryValues } from '@/types/drafts';
 import type { Core } from '../core';
 import { areaAt } from '../places/ensurePlace';
 
@@ -15,5 +15,9 @@ export const currencyFor = (
   store.get(preferencesAtom).lastCurrency ??
   device.region.currency;
 
-export const currencyAt = async (core: Core, place: Point | null) =>
+export const currencyOfForm = async (
+  core: Core,
+  { currency, place }: Pick<EntryValues, 'currency' | 'place'>,
+) =>
+  currency ??
   currencyFor(core, place && (await areaAt(core, place)).countryCode);

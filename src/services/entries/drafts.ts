@@ -1,9 +1,15 @@
 import { findDraft, putDraft, removeDraft } from '@/db/drafts';
 import { findEntry } from '@/db/entries';
 import { findPlace } from '@/db/places';
-import { blankForm, entryOfForm, formOfEntry } from '@/rules/entryForm';
+import {
+  blankForm,
+  entryOfForm,
+  formOfEntry,
+  valuesOfEntry,
+} from '@/rules/entryForm';
 import { mealTimeAt } from '@/rules/mealTime';
 import { savedChoice } from '@/rules/placeIdentity';
+import { rebaseEdit } from '@/rules/rebaseEdit';
 import { newPinAtom } from '@/store/atoms/map';
 import type { EntryForm } from '@/types/drafts';
 import type { EditorTarget } from '@/types/routes';
@@ -11,6 +17,7 @@ import { ExplainedError } from '@/utils/errors';
 import type { Core } from '../core';
 import { removeUnusedPhotos } from '../photos/sweep';
 import { updatePreferences } from '../preferences';
+import { currencyOfForm } from './currency';
 import { saveEntry } from './saveEntry';
 
 export interface EditorStart {
@@ -69,17 +76,15 @@ export async function discardDraft(core: Core, form: EntryForm) {
 }
 
 /** Saves the entry and removes its draft in one transaction. */
-export async function saveForm(
-  core: Core,
-  form: EntryForm,
-  currency: string | null,
-) {
-  const entry = entryOfForm(form, currency);
+export async function saveForm(core: Core, form: EntryForm) {
+  const current = form.original && (await findEntry(core.journal, form.id));
+  const values = current ? rebaseEdit(form, valuesOfEntry(current)) : form;
+  const entry = entryOfForm(values, await currencyOfForm(core, values));
   if (!entry) {
     throw new ExplainedError('An entry needs a dish, a rating and a place.');
   }
   await saveEntry(core, entry, writer => removeDraft(writer, form.id));
-  if (!form.isEdit) {
+  if (!form.original) {
     core.store.set(newPinAtom, entry.place);
   }
   if (entry.currency) {

@@ -6,19 +6,12 @@ import type { Core } from '../core';
 import { ensurePlace, placeFromChoice } from '../places/ensurePlace';
 import { setTags } from '../tags/tagging';
 
-async function setPhotos(
-  writer: Writer,
-  entryId: string,
-  photos: Photo[],
-  startingIds?: string[],
-) {
+async function setPhotos(writer: Writer, entryId: string, photos: Photo[]) {
   const kept = new Set(photos.map(photo => photo.id));
   const current = await liveRecords(writer, 'photo', 'ownerId', [entryId]);
   await writer.remove(
     entryId,
-    current.filter(
-      ({ id }) => !kept.has(id) && (startingIds?.includes(id) ?? true),
-    ),
+    current.filter(({ id }) => !kept.has(id)),
   );
   await writer.save(
     entryId,
@@ -41,7 +34,7 @@ async function setPhotos(
 /** Creates or replaces an entry, with its place, photos and tags, in one transaction. */
 export async function saveEntry(
   core: Core,
-  { place: choice, photos, startingPhotoIds, tagNames, ...entry }: EntryInput,
+  { place: choice, photos, tagNames, ...entry }: EntryInput,
   alsoWrite?: (writer: Writer) => Promise<void>,
 ): Promise<void> {
   const place = await placeFromChoice(core, choice, entry.dishName);
@@ -54,7 +47,7 @@ export async function saveEntry(
       createdAt: previous?.createdAt ?? writer.now,
     };
     await writer.save(entry.id, [record]);
-    await setPhotos(writer, entry.id, photos, startingPhotoIds);
+    await setPhotos(writer, entry.id, photos);
     await setTags(writer, record, tagNames);
     await alsoWrite?.(writer);
   });

@@ -36,7 +36,7 @@ export async function saveReadyMeals(core: Core) {
   const saved = await core.store.get(reviewQueueAtom)(async () => {
     const ready = (await tripMeals(core.journal)).filter(isReady);
     for (const meal of ready) {
-      await saveForm(core, withPlaceId(meal), null);
+      await saveForm(core, withPlaceId(meal));
     }
     return ready.length;
   });

@@ -34,7 +34,7 @@ export function EntryEditor({
   const { form, save, failure } = useEntryForm(start);
   const photos = useFormPhotos(form);
   const scroller = useRef<ScrollView>(null);
-  const { isEdit } = start.form;
+  const isEdit = start.form.original !== null;
 
   // A wrong text field takes the focus, which shows it. These two cannot.
   function showErrors({ rating, place }: FieldErrors<EntryForm>) {

@@ -16,7 +16,7 @@ export function EntryEditorScreen({
   const { toast } = useFeedback();
 
   function showSaved(form: EntryForm) {
-    if (form.isEdit) {
+    if (form.original) {
       navigation.goBack();
     } else {
       navigation.replace('EntryDetail', { entryId: form.id });

@@ -26,7 +26,7 @@ export function PlaceField({ resumed }: { resumed: boolean }) {
   });
   const place = field.value;
   const setBy = useFormValue('placeSetBy');
-  const isEdit = useFormValue('isEdit');
+  const isEdit = useFormValue('original') !== null;
   const looking = usePreselectedPlace(resumed);
   const { position } = usePosition();
   const pickPlace = usePlacePicker();

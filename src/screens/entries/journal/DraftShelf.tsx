@@ -24,7 +24,7 @@ export function DraftShelf() {
           key={draft.id}
           title={draft.dishName.trim() || 'Unnamed dish'}
           subtitle={dotted(
-            draft.isEdit ? 'Unsaved changes' : 'Draft',
+            draft.original ? 'Unsaved changes' : 'Draft',
             draft.place?.name,
             mealDateLabel(draft.time),
           )}
