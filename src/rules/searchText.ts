@@ -21,9 +21,8 @@ export const placeSearchText = (place: PlaceFields): string =>
 const WORD = /[^\s!-@[-`{-~“”„«»…–—。、，！？]+/g;
 
 /** Shorter words are too easily mistaken for others. */
-export const isCorrectable = (word: string): boolean =>
-  word.length >= 4 && word.length <= 30;
+const MIN_WORD_LENGTH = 4;
 
 /** The words of folded text that a typo may be corrected to. */
 export const vocabularyOf = (folded: string): Set<string> =>
-  new Set(folded.match(WORD)?.filter(isCorrectable));
+  new Set(folded.match(WORD)?.filter(word => word.length >= MIN_WORD_LENGTH));

@@ -1,45 +1,30 @@
 import Fuse from 'fuse.js';
 import { entrySummaries } from '@/db/entries';
 import { searchEntryIds } from '@/db/entrySearch';
-import { wordsResembling } from '@/db/spelling';
+import { isInVocabulary, wordsResembling } from '@/db/spelling';
 import type { Sql } from '@/db/sql';
 import { vocabularyOf } from '@/rules/searchText';
 import type { EntryResults, EntrySearch } from '@/types/search';
 import { foldedWords } from '@/utils/fold';
 
-export const PAGE_SIZE = 30;
+export const PAGE_SIZE = 24;
+
+const NO_MATCHES: EntryResults = {
+  entries: [],
+  hasMore: false,
+  correction: null,
+};
 
 /** About one wrong letter in four, or two in six. */
 const TYPO_OPTIONS = { threshold: 0.34, isCaseSensitive: true };
 
-async function respell(db: Sql, word: string): Promise<string> {
-  const known = vocabularyOf(word).has(word)
-    ? await wordsResembling(db, word)
-    : [];
-  return known.some(other => other.includes(word))
-    ? word
-    : (new Fuse(known, TYPO_OPTIONS).search(word)[0]?.item ?? word);
-}
-
-async function readPage(
-  db: Sql,
-  search: EntrySearch,
-  count: number,
-  so: EntryResults,
-) {
-  const wanted = count - so.entries.length;
-  const text = so.correction ?? search.text;
-  const ids = await searchEntryIds(
-    db,
-    { ...search, text },
-    wanted + 1,
-    so.entries.length,
-  );
-  return {
-    entries: so.entries.concat(await entrySummaries(db, ids.slice(0, wanted))),
-    hasMore: ids.length > wanted,
-    correction: so.correction,
-  };
+/** The word itself if the journal may hold it, else the nearest one that it does, else null. */
+async function respell(db: Sql, word: string): Promise<string | null> {
+  if (!vocabularyOf(word).has(word) || (await isInVocabulary(db, word))) {
+    return word;
+  }
+  const known = new Fuse(await wordsResembling(db, word), TYPO_OPTIONS);
+  return known.search(word)[0]?.item ?? null;
 }
 
 /** The first `count` results. Given `earlier` ones for the same search, it reads only the rest. */
@@ -47,19 +32,28 @@ export async function searchEntries(
   db: Sql,
   search: EntrySearch,
   count = PAGE_SIZE,
-  earlier: EntryResults = { entries: [], hasMore: true, correction: null },
+  { entries: earlier } = NO_MATCHES,
 ): Promise<EntryResults> {
-  const exact = await readPage(db, search, count, earlier);
-  if (exact.entries.length) {
-    return exact;
+  const typed = foldedWords(search.text);
+  const words = await Promise.all(typed.map(word => respell(db, word)));
+  if (words.includes(null)) {
+    return NO_MATCHES;
   }
-  const words = foldedWords(search.text);
-  const correction = (
-    await Promise.all(words.map(word => respell(db, word)))
-  ).join(' ');
-  if (correction === words.join(' ')) {
-    return exact;
-  }
-  const corrected = await readPage(db, search, count, { ...exact, correction });
-  return corrected.entries.length ? corrected : exact;
+  const text = words.join(' ');
+  const wanted = Math.max(0, count - earlier.length);
+  const ids = await searchEntryIds(
+    db,
+    { ...search, text },
+    wanted + 1,
+    earlier.length,
+  );
+  const entries = earlier.concat(
+    await entrySummaries(db, ids.slice(0, wanted)),
+  );
+  const corrected = entries.length > 0 && text !== typed.join(' ');
+  return {
+    entries,
+    hasMore: ids.length > wanted,
+    correction: corrected ? text : null,
+  };
 }
