@@ -1,16 +1,16 @@
 import { splitGraphemes } from 'unicode-segmenter/grapheme';
 import { foldText } from '@/utils/fold';
-import { fitsLength } from '@/utils/text';
+import { fitsLength, wholeCharacters } from '@/utils/text';
 
 const PLAIN_ASCII = /^[ -~\n]*$/;
-const UNPRINTABLE = /[^\P{Cc}\n\t]|\p{Surrogate}|\ufeff/gu;
+const UNPRINTABLE = /[^\P{Cc}\n\t]|\ufeff/gu;
 const NO_VALUE = /^(?:[-–—?]*|#?n\/a|nan|null|none|tb[cd])$/i;
 
 /** Text without the control characters and odd spaces that exports leave in it. */
 export const cleanText = (text: string): string =>
   (PLAIN_ASCII.test(text)
     ? text
-    : text
+    : wholeCharacters(text)
         .replace(/\r\n?/g, '\n')
         .replace(UNPRINTABLE, '')
         .replace(/[\u00a0\u202f]/g, ' ')

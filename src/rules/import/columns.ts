@@ -94,7 +94,7 @@ export function sampleOf(rows: readonly string[][], column: number): string[] {
 }
 
 /** Several columns can feed these; every other field takes one. */
-export const takesSeveralColumns = (field: ImportField): boolean =>
+const takesSeveralColumns = (field: ImportField): boolean =>
   field === 'notes' || field === 'tags' || field === 'address';
 
 export function guessFields(headers: string[], rows: readonly string[][]) {

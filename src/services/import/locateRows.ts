@@ -10,7 +10,7 @@ import { groupedBy, uniqueBy } from '@/utils/collections';
 import { foldText } from '@/utils/fold';
 import type { Core } from '../core';
 import { placeFromChoice } from '../places/ensurePlace';
-import { matchVenue } from './matchVenue';
+import { createVenueMatcher } from './matchVenue';
 import { mapPaced, type Pace, stretch } from './pace';
 
 const UNNAMED = 'Saved pin';
@@ -46,6 +46,18 @@ async function earlierChoices(db: Sql, rows: readonly KeyedRow[]) {
   return new Map(earlier.map(row => [row.placeKey, byId.get(row.placeId)]));
 }
 
+/**
+ * Rows with a position go first, since the others may be the same places.
+ * Then town by town, so that each town's venues are read once.
+ */
+function inSearchOrder(rows: readonly KeyedRow[]): KeyedRow[] {
+  const byTown = groupedBy(
+    rows.filter(({ row }) => !row.point),
+    ({ row }) => row.city,
+  );
+  return [rows.filter(({ row }) => row.point), ...byTown.values()].flat();
+}
+
 /** The place for each `placeKey` that has one: saved already, in the file, or a clear match. */
 export async function locateRows(
   core: Core,
@@ -54,10 +66,7 @@ export async function locateRows(
   pace: Pace,
 ) {
   const nameOf = ({ row }: KeyedRow) => foldText(row.name ?? '');
-  // Rows with a position go first, since the others may be the same places.
-  const distinct = uniqueBy(rows, row => row.placeKey).sort(
-    (a, b) => Number(!a.row.point) - Number(!b.row.point),
-  );
+  const distinct = inSearchOrder(uniqueBy(rows, row => row.placeKey));
   const earlier = await earlierChoices(core.journal, distinct);
   const saved = await placesNamed(core.journal, new Set(distinct.map(nameOf)));
   const pinned = groupedBy(
@@ -69,6 +78,7 @@ export async function locateRows(
     index.add(savedChoice(place)),
   );
 
+  const matchVenue = createVenueMatcher(core, town);
   const located = new Map<string, PlacedRow['place']>();
   await mapPaced(distinct, stretch(pace, 0.05, 1), async keyed => {
     const { placeKey, row } = keyed;
@@ -77,7 +87,7 @@ export async function locateRows(
       known ??
       (row.point
         ? pinChoice(row.point)
-        : await matchVenue(core, row, pinned.get(nameOf(keyed)) ?? [], town));
+        : await matchVenue(row, pinned.get(nameOf(keyed))));
     if (choice) {
       const place = await placeForRow(core, row, choice);
       // Two devices that import one file make the same places.

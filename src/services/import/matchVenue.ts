@@ -8,14 +8,16 @@ import {
 import { venueChoice } from '@/rules/placeIdentity';
 import type { ImportRow } from '@/types/imports';
 import type { PlaceChoice } from '@/types/journal';
-import type { Gazetteer } from '@/types/venues';
+import type { City, Gazetteer } from '@/types/venues';
 import type { Core } from '../core';
+
+type Towns = Pick<Gazetteer, 'citiesNamed'>;
 
 const LINK_REACHES = [300, 8000];
 const TOWN_REACH = 12_000;
 const MOST_AREAS = 4;
 
-async function townAreas(gazetteer: Gazetteer, text: string) {
+async function townAreas(gazetteer: Towns, text: string) {
   const areas: SearchArea[] = [];
   for (const { name, region, isWholePart } of townNames(text)) {
     const narrowed = region
@@ -38,7 +40,7 @@ async function townAreas(gazetteer: Gazetteer, text: string) {
 }
 
 export async function searchAreas(
-  gazetteer: Gazetteer,
+  gazetteer: Towns,
   row: ImportRow,
   town = '',
 ): Promise<SearchArea[]> {
@@ -50,35 +52,43 @@ export async function searchAreas(
   return own.length || row.city ? own : townAreas(gazetteer, town);
 }
 
+/** A file names the same few towns over and over, and each look-up reads a file. */
+function remembering(gazetteer: Towns): Towns {
+  const answers = new Map<string, Promise<City[]>>();
+  return {
+    citiesNamed(name) {
+      const answer = answers.get(name) ?? gazetteer.citiesNamed(name);
+      answers.set(name, answer);
+      return answer;
+    },
+  };
+}
+
 /**
- * The saved place or venue that a row with no position clearly means. A name alone is
- * never clear: the row, or the user's `town`, has to say where to look.
+ * Finds the saved place or venue that a row with no position clearly means. A name alone
+ * is never clear: the row, or the user's `town`, has to say where to look.
  */
-export async function matchVenue(
-  { device }: Core,
-  row: ImportRow,
-  saved: readonly PlaceChoice[],
-  town?: string,
-): Promise<PlaceChoice | null> {
-  const { name, address } = row;
-  const query = venueQuery(name ?? '');
-  if (!name || !query) {
-    return null;
-  }
-  try {
-    const areas = await searchAreas(device.gazetteer, row, town);
-    for (const area of areas.filter(each => address || !each.needsStreet)) {
-      const venues = await device.placeSearch.text(query, area);
-      const match = clearMatch({ name, address }, area, [
-        ...saved,
-        ...venues.map(venueChoice),
-      ]);
-      if (match) {
-        return match;
-      }
+export function createVenueMatcher({ device }: Core, town?: string) {
+  const gazetteer = remembering(device.gazetteer);
+  return async (row: ImportRow, saved: readonly PlaceChoice[] = []) => {
+    const { name, address } = row;
+    const query = venueQuery(name ?? '');
+    if (!name || !query) {
+      return null;
     }
-  } catch {
-    // Without the venue list the row waits for a pin, like any other that has no match.
-  }
-  return null;
+    try {
+      const areas = await searchAreas(gazetteer, row, town);
+      for (const area of areas.filter(each => address || !each.needsStreet)) {
+        const venues = await device.placeSearch.text(query, area);
+        const candidates = [...saved, ...venues.map(venueChoice)];
+        const match = clearMatch({ name, address }, area, candidates);
+        if (match) {
+          return match;
+        }
+      }
+    } catch {
+      // Without the venue list the row waits for a pin, like any other that has no match.
+    }
+    return null;
+  };
 }

@@ -52,7 +52,7 @@ export function ColumnsStep({
   return (
     <StepPage
       flow={flow}
-      title="Match columns"
+      title="Columns"
       action={{
         text: 'Continue',
         disabled: !!problem,

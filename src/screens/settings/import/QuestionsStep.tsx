@@ -17,7 +17,7 @@ export function QuestionsStep({
   return (
     <StepPage
       flow={flow}
-      title={file.questions.length > 1 ? 'Two questions' : 'One question'}
+      title={file.questions.length > 1 ? 'Questions' : 'Question'}
       action={{
         text: 'Continue',
         disabled: file.questions.some(({ about }) => !answers[about]),
