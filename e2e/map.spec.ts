@@ -117,7 +117,7 @@ test('Tonight picks from your own places, with a reason and directions', async (
   await app.open({ places: THREE_PLACES });
   await app.fromMapMenu('Tonight');
   await expect(app.button(/You gave/)).toHaveText([
-    /Adega.*Octopus 5 stars, and haven’t been since/,
+    /Adega.*octopus 5 stars, and haven’t been since/,
     /Cantina/,
   ]);
   await app.checkbox('cheap').click();

@@ -65,10 +65,10 @@ export async function drawPicture(
       </pattern>
       <rect width="100%" height="100%" fill="${CLOTHS[variant % CLOTHS.length]}"/>
       <rect width="100%" height="100%" fill="url(#check)"/>
-      <circle cx="510" cy="438" r="338" opacity=".18"/>
-      <circle cx="500" cy="420" r="335" fill="#FBF8F3"/>
-      <circle cx="500" cy="420" r="270" fill="#F1ECE3"/>
-      <svg x="280" y="195" width="440" height="440" viewBox="0 0 ${width} ${height}">${body}</svg>
+      <circle cx="510" cy="426" r="302" opacity=".18"/>
+      <circle cx="500" cy="410" r="300" fill="#FBF8F3"/>
+      <circle cx="500" cy="410" r="242" fill="#F1ECE3"/>
+      <svg x="300" y="205" width="400" height="400" viewBox="0 0 ${width} ${height}">${body}</svg>
     </svg>`)}`;
   await image.decode();
   return saveAsJpeg(image, { width: WIDTH, height: HEIGHT }, 0.95);

@@ -17,6 +17,16 @@ export const countVisitedPlaces = (db: Sql) =>
 export const mostVisitedPlaces = (db: Sql, limit: number) =>
   selectPlaces(db, VISITED, clause('visitCount DESC, lastEatenAt DESC'), limit);
 
+/** The part of an area that has entries. */
+export function visitedExtent(db: Sql, bounds: Bounds) {
+  const where = inBounds(bounds);
+  return db.get<Bounds>(
+    `SELECT min(lat) AS south, max(lat) AS north, min(lng) AS west, max(lng) AS east
+     FROM places WHERE entryCount > 0 AND ${where.sql}`,
+    where.params,
+  );
+}
+
 /** Rating totals for the squares, `cell` grid steps wide, that have entries. */
 export function heatCells(db: Sql, bounds: Bounds, cell: number) {
   const where = inBounds(bounds);

@@ -47,3 +47,13 @@ export function unitVector({ lat, lng }: Point): [number, number, number] {
     Math.sin(lat * RADIANS),
   ];
 }
+
+export const cornersOf = ({
+  south,
+  west,
+  north,
+  east,
+}: Bounds): [Point, Point] => [
+  { lat: south, lng: west },
+  { lat: north, lng: east },
+];

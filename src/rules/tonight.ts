@@ -59,6 +59,10 @@ export function planTonight(
   return rounds;
 }
 
+/** "Prawn curry" loses its capital; "Eggs Benedict" keeps both. */
+const midSentence = (name: string) =>
+  name.slice(1) === name.slice(1).toLowerCase() ? name.toLowerCase() : name;
+
 function monthOf(instant: number, now: number): string {
   const day = new Date(instant).toISOString().slice(0, 10);
   return dayLabel(day, now - instant < 330 * DAY ? 'MMMM' : 'MMMM yyyy');
@@ -76,7 +80,7 @@ export function reasonToGo(
       : 'You saved it to try.';
     return place.notes ? `${wish} “${place.notes}”` : wish;
   }
-  const praise = `You gave the ${best.dishName} ${starsLabel(best.rating)}`;
+  const praise = `You gave the ${midSentence(best.dishName)} ${starsLabel(best.rating)}`;
   if (now - place.lastEatenAt > A_WHILE) {
     return `${praise}, and haven’t been since ${monthOf(place.lastEatenAt, now)}.`;
   }

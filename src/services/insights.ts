@@ -3,15 +3,18 @@ import {
   entriesByRating,
   heatCells,
   mostVisitedPlaces,
+  visitedExtent,
 } from '@/db/insights';
 import type { Sql } from '@/db/sql';
 import { listTags } from '@/db/tags';
+import { boundsAround } from '@/rules/geo';
 import { fromWorld, GRID_BITS } from '@/rules/mercator';
 import { meanRating, RATINGS } from '@/rules/rating';
 import { gridSteps, viewBounds } from '@/rules/viewport';
 import type { Viewport } from '@/types/pins';
 
 const TOP = 5;
+const CITY_METRES = 8000;
 const HEAT_CELL = 32;
 
 export async function readInsights(db: Sql) {
@@ -27,6 +30,9 @@ export async function readInsights(db: Sql) {
     entryCount,
     placeCount,
     mostVisited,
+    homeArea:
+      mostVisited[0] &&
+      (await visitedExtent(db, boundsAround(mostVisited[0], CITY_METRES))),
     mean: meanRating(ratingSum, entryCount) ?? 0,
     topTags: tags
       .filter(tag => tag.entryCount > 0)
@@ -47,7 +53,7 @@ export type Insights = Awaited<ReturnType<typeof readInsights>>;
 
 /** The mean rating of each square in view. How many entries it has makes no difference. */
 export async function ratedAreas(db: Sql, viewport: Viewport) {
-  const steps = gridSteps(HEAT_CELL, Math.floor(viewport.camera.zoom));
+  const steps = gridSteps(HEAT_CELL, Math.round(viewport.camera.zoom));
   const side = steps / 2 ** GRID_BITS;
   const cells = await heatCells(db, viewBounds(viewport, 2 * HEAT_CELL), steps);
   return cells.map(({ across, down, ratingSum, entryCount }) => {

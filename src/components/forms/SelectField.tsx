@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { GAP } from '@/theme';
+import { dotted } from '@/utils/text';
 import { AppText } from '../ui/AppText';
 import { Glyph, type GlyphName } from '../ui/Glyph';
 import { Tappable } from '../ui/Tappable';
@@ -31,7 +32,7 @@ export function SelectField({
   return (
     <FieldFrame label={label} error={error} hint={hint}>
       <Tappable
-        aria-label={`${label}: ${value ?? placeholder}`}
+        aria-label={dotted(`${label}: ${value ?? placeholder}`, detail)}
         onPress={onPress}
         style={[field.box, styles.box, !!error && field.invalid]}>
         {icon && <Glyph name={icon} ink="coral" />}

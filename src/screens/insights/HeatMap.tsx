@@ -6,13 +6,15 @@ import { AppText } from '@/components/ui/AppText';
 import { ColorDot } from '@/components/ui/ColorDot';
 import { useHostViews } from '@/hooks/useCore';
 import { useRatedAreas } from '@/hooks/useInsights';
-import { cameraAt } from '@/rules/viewport';
+import { cornersOf } from '@/rules/geo';
+import { cameraFitting } from '@/rules/viewport';
 import { CORNER, GAP, READING_WIDTH, usePalette } from '@/theme';
 import { PIN_COLORS } from '@/theme/pinArt';
-import type { Point } from '@/types/geo';
+import type { Bounds } from '@/types/geo';
 import { counted } from '@/utils/text';
 
-const CITY_ZOOM = 13;
+const MAX_OPENING_ZOOM = 14;
+const FITTED_SIZE = { width: 320, height: 400 };
 const LARGEST_SIZE = { width: READING_WIDTH, height: 260 };
 const OPACITY = 'B8';
 
@@ -26,9 +28,11 @@ const BANDS = [
 const bandOf = (mean: number) =>
   BANDS.find(band => mean >= band.from) ?? LOWEST_BAND;
 
-export function HeatMap({ centre }: { centre: Point }) {
+export function HeatMap({ area: home }: { area: Bounds }) {
   const { MapSurface } = useHostViews();
-  const [camera, setCamera] = useState(() => cameraAt(centre, CITY_ZOOM));
+  const [camera, setCamera] = useState(() =>
+    cameraFitting(cornersOf(home), FITTED_SIZE, MAX_OPENING_ZOOM),
+  );
   const rated = useRatedAreas({ camera, size: LARGEST_SIZE });
   const areas = useMemo(
     () =>

@@ -16,7 +16,7 @@ export function InsightsScreen({ navigation }: ScreenProps<'Insights'>) {
   const query = useInsights();
   const insights = query.data;
   const missing = MIN_ENTRIES_FOR_INSIGHTS - (insights?.entryCount ?? 0);
-  const home = missing <= 0 && insights?.mostVisited[0];
+  const home = missing <= 0 && insights?.homeArea;
 
   return (
     <Page title="Insights" onBack={navigation.goBack}>
@@ -48,7 +48,7 @@ export function InsightsScreen({ navigation }: ScreenProps<'Insights'>) {
               { value: insights.mean.toFixed(1), caption: 'Average' },
             ]}
           />
-          <HeatMap centre={home} />
+          <HeatMap area={home} />
           <TagBars tags={insights.topTags} />
           <Group title="Most visited">
             {insights.mostVisited.map(place => (

@@ -10,7 +10,7 @@ import { usePinKinds } from '@/hooks/usePins';
 import { usePosition } from '@/hooks/usePosition';
 import { useTags } from '@/hooks/useTags';
 import { pinFilterAtom } from '@/store/atoms/map';
-import { GAP, LIFT } from '@/theme';
+import { GAP, LIFT, TOUCH_SIZE } from '@/theme';
 import type { PinFilter } from '@/types/pins';
 import { EmptyJournal } from '../entries/journal/EmptyJournal';
 import { MapMenu } from './MapMenu';
@@ -95,15 +95,15 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: GAP.xs,
     paddingRight: GAP.md,
     pointerEvents: 'box-none',
   },
-  strip: { flexGrow: 0 },
+  // The chips slide under the menu button.
+  strip: { flexGrow: 0, marginRight: -TOUCH_SIZE / 2 },
   chips: {
     gap: GAP.sm,
     paddingLeft: GAP.md,
-    paddingRight: GAP.xs,
+    paddingRight: GAP.xl,
     paddingVertical: 6,
   },
   banner: { width: '92%', maxWidth: 420, alignSelf: 'center' },

@@ -4,7 +4,7 @@ import type { useMapCamera } from '@/hooks/useMapCamera';
 import { usePinGroups } from '@/hooks/usePins';
 import { usePosition } from '@/hooks/usePosition';
 import { groupMarker } from '@/rules/clusters';
-import { metresBetween } from '@/rules/geo';
+import { cornersOf, metresBetween } from '@/rules/geo';
 import { cameraFitting, MAX_ZOOM } from '@/rules/viewport';
 import { usePalette } from '@/theme';
 import type { Bounds, Point } from '@/types/geo';
@@ -47,14 +47,11 @@ export function PinMap({
     if (!group || group.count === 1) {
       return onOpenPlace(id);
     }
-    const southWest = { lat: group.south, lng: group.west };
-    const northEast = { lat: group.north, lng: group.east };
-    return metresBetween(southWest, northEast) < ONE_SPOT_METRES ||
+    const corners = cornersOf(group);
+    return metresBetween(...corners) < ONE_SPOT_METRES ||
       viewport.camera.zoom > MAX_ZOOM - 0.5
       ? onOpenSpot(group)
-      : map.moveTo(
-          cameraFitting([southWest, northEast], viewport.size, MAX_ZOOM),
-        );
+      : map.moveTo(cameraFitting(corners, viewport.size, MAX_ZOOM));
   }
 
   return (
