@@ -61,7 +61,7 @@ test('taps: three and the dish’s name log it at a saved place', async ({
   });
   const taps = await app.countTaps();
   await app.button('Add entry').click();
-  await expect(app.text(/You were last here on/)).toBeVisible();
+  await expect(app.text(/What you have had here/)).toBeVisible();
   await app.page.keyboard.type('Bifana');
   await app.radio('5 stars').click();
   await app.button('Save').click();
@@ -245,13 +245,13 @@ test('a denied source is not offered, and with both denied the entry still saves
 }) => {
   await app.open({ settings: { cameraAllowed: false } });
   await app.button('Add entry').click();
-  await expect(app.button(/^(Take photo|Choose photos)$/)).toHaveText([
-    /Choose photos/,
-  ]);
+  await expect(app.button(/^(Take photo|Choose photos)$/)).toHaveAccessibleName(
+    'Choose photos',
+  );
   await app.change({ cameraAllowed: true, photosAllowed: false });
-  await expect(app.button(/^(Take photo|Choose photos)$/)).toHaveText([
-    /Take photo/,
-  ]);
+  await expect(app.button(/^(Take photo|Choose photos)$/)).toHaveAccessibleName(
+    'Take photo',
+  );
   await app.change({ cameraAllowed: false });
   await expect(app.text(/You can save without a photo/)).toBeVisible();
 

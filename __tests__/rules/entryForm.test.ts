@@ -26,7 +26,10 @@ const complete = {
 const wrongFields = changes =>
   ENTRY_SCHEMA.validate(
     { ...complete, ...changes },
-    { abortEarly: false, context: { currency: 'EUR' } },
+    {
+      abortEarly: false,
+      context: { currency: changes.currency ?? 'EUR', now: 0 },
+    },
   ).then(
     () => [],
     error => error.inner.map(({ path }) => path).sort(),
@@ -65,6 +68,12 @@ describe('price', () => {
     expect(await wrongFields({ price })).toEqual(['price']);
   });
 
+  test('a currency with no decimals takes none', async () => {
+    expect(await wrongFields({ price: '7.5', currency: 'JPY' })).toEqual([
+      'price',
+    ]);
+  });
+
   test('0 is free, and blank is no price and no currency', () => {
     expect(priceLabel(0, 'EUR')).toBe('Free');
     expect(entryOfForm(complete, 'EUR')).toMatchObject({
@@ -92,6 +101,12 @@ describe('validation', () => {
       'place',
       'rating',
     ]);
+  });
+
+  test('a meal cannot be in the future', async () => {
+    expect(await wrongFields({ time: { eatenAt: 1e9, utcOffset: 0 } })).toEqual(
+      ['time'],
+    );
   });
 
   test('lengths count what a person sees as one character', async () => {

@@ -47,8 +47,10 @@ export function generateRecords({
     createdAt,
   }));
 
-  const places = many(Math.ceil(entries / 3), (): RecordInput<'place'> => {
-    const [city, countryCode, lat, lng] = favouring(words.CITIES);
+  const places = many(Math.ceil(entries / 3), (index): RecordInput<'place'> => {
+    const [city, countryCode, lat, lng] = index
+      ? favouring(words.CITIES)
+      : words.CITIES[0];
     return {
       type: 'place',
       id: random.uuid(),

@@ -1,6 +1,7 @@
 import { Inflate, Zip, ZipPassThrough } from 'fflate';
 import type { FileSystem } from '@/types/files';
-import type { ZipJob, ZipTools } from '@/types/zip';
+import type { Job } from '@/types/job';
+import type { ZipTools } from '@/types/zip';
 import { ExplainedError } from '@/utils/errors';
 import { dataOffset, type DirectoryEntry, readDirectory } from './directory';
 
@@ -16,7 +17,7 @@ type Chunks = AsyncIterable<Uint8Array>;
 /** Writes a file as its chunks arrive, making its folder. */
 export type WriteChunks = (uri: string, chunks: Chunks) => Promise<void>;
 
-function* reporting<T>(items: readonly T[], { signal, onProgress }: ZipJob) {
+function* reporting<T>(items: readonly T[], { signal, onProgress }: Job) {
   for (const [index, item] of items.entries()) {
     if (signal?.aborted) {
       throw new Error('Operation cancelled');
@@ -38,7 +39,7 @@ export function createStreamingZip(
     }
   }
 
-  async function* packed(uris: readonly string[], job: ZipJob): Chunks {
+  async function* packed(uris: readonly string[], job: Job): Chunks {
     const ready: Uint8Array[] = [];
     let total = 0;
     const zip = new Zip((error, chunk) => {

@@ -6,7 +6,6 @@ import { isImportable, isTickedAtFirst } from '@/rules/import/review';
 import { localDay } from '@/rules/mealTime';
 import type { Core } from '@/services/core';
 import { currencyFor } from '@/services/entries/currency';
-import type { ImportJob } from '@/services/import/pace';
 import { planImport, townProblem } from '@/services/import/planImport';
 import { readImportFile } from '@/services/import/readFile';
 import { leftOutNotice } from '@/services/import/readers/properties';
@@ -16,6 +15,7 @@ import type {
   ImportQuestion,
   PlannedRow,
 } from '@/types/imports';
+import type { Job } from '@/types/job';
 
 const FLAGS = { dateOrder: '--date-order', ratingScale: '--rating-scale' };
 
@@ -29,7 +29,7 @@ export async function planFile(
   core: Core,
   file: PickedDocument,
   answers: ImportAnswers = {},
-  job?: ImportJob,
+  job?: Job,
 ) {
   const { rows, sheet, notices } = await readImportFile(core, file, job);
   const { settled, questions } = surveyRows(rows);

@@ -134,6 +134,8 @@ export function* checkXcodeProject(): Problems {
   );
   yield* mustContain(
     'ios/Podfile',
+    "ENV['RCT_REMOVE_LEGACY_ARCH'] = '0'",
+    "ENV['RCT_USE_PREBUILT_RNCORE'] = '0'",
     "pod 'react-native-maps/Google'",
     "pod 'onnxruntime-c', '~> 1.24.0'",
   );

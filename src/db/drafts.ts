@@ -42,3 +42,5 @@ export const keepOpenDrafts = (db: Sql) =>
 
 export const DRAFT_PHOTO_IDS =
   "SELECT photo.value ->> 'id' FROM drafts, json_each(form, '$.photos') photo";
+
+export const countDrafts = (db: Sql) => db.count('SELECT count(*) FROM drafts');

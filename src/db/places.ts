@@ -3,7 +3,15 @@ import { meanRating } from '@/rules/rating';
 import type { Bounds, Point } from '@/types/geo';
 import type { Place } from '@/types/journal';
 import { foldedWords } from '@/utils/fold';
-import { allOf, type Clause, clause, containing, type Sql } from './sql';
+import {
+  allOf,
+  type Clause,
+  clause,
+  containing,
+  LIST,
+  listOf,
+  type Sql,
+} from './sql';
 
 type Flag = 'isFavorite' | 'wantToTry' | 'closed';
 type PlaceRow = Omit<Place, Flag | 'meanRating'> &
@@ -25,6 +33,16 @@ export const placeTagged = (tagKey: string): Clause =>
     'EXISTS (SELECT 1 FROM place_tags WHERE placeId = places.id AND tagKey = ?)',
     tagKey,
   );
+
+/** Pinned, with one of the tags on the place itself. */
+export const ownTagged = (tagKeys: string[]): Clause =>
+  allOf([
+    HAS_PIN,
+    clause(
+      `id IN (SELECT placeId FROM place_tags WHERE tagKey IN ${LIST} AND own = 1)`,
+      listOf(tagKeys),
+    ),
+  ]);
 
 export const nearestFirst = (point: Point): Clause =>
   clause('x * ? + y * ? + z * ? DESC, places.id', ...unitVector(point));

@@ -1,11 +1,14 @@
 import type { Tag, TagUsage } from '@/types/journal';
+import { HAS_PIN } from './places';
 import { LIST, listOf, type Sql } from './sql';
 
 /** Every tag, most used first. */
 export const listTags = (db: Sql): Promise<TagUsage[]> =>
   db.all(
     `SELECT key, name, color, coalesce(entryCount, 0) AS entryCount,
-       coalesce(ratingSum, 0) AS ratingSum
+       coalesce(ratingSum, 0) AS ratingSum,
+       (SELECT count(*) FROM place_tags link CROSS JOIN places ON places.id = placeId
+        WHERE link.tagKey = key AND own = 1 AND (${HAS_PIN.sql})) AS placeCount
      FROM tags LEFT JOIN tag_totals ON tagKey = key
      ORDER BY 4 DESC, searchText`,
   );

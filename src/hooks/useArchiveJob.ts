@@ -1,8 +1,9 @@
 import { useSetAtom } from 'jotai';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { currentToastAtom } from '@/store/atoms/feedback';
 import type { ArchiveJob, ArchiveProgress, JobState } from '@/types/archive';
 import { explainError } from '@/utils/errors';
+import { useSingleJob } from './useSingleJob';
 
 const IDLE = { status: 'idle' } as const;
 
@@ -10,44 +11,39 @@ const IDLE = { status: 'idle' } as const;
 export function useArchiveJob<Result>() {
   const [state, setState] = useState<JobState<Result>>(IDLE);
   const setToast = useSetAtom(currentToastAtom);
-  const running = useRef<AbortController | null>(null);
+  const { start, stop } = useSingleJob();
 
   /** Work that gives null has nothing more to show. */
-  async function run(
+  const run = (
     failure: string,
     work: (job: ArchiveJob) => Promise<Result | null>,
-  ) {
-    if (running.current) {
-      return;
-    }
-    const { signal } = (running.current = new AbortController());
-    // An earlier toast would cover the sheet.
-    setToast(null);
-    let shown = '';
-    function onProgress(progress: ArchiveProgress) {
-      const step = `${progress.stage} ${Math.round(progress.fraction * 100)}`;
-      if (step !== shown && !signal.aborted) {
-        shown = step;
-        setState({ status: 'working', ...progress });
+  ) =>
+    start(async signal => {
+      // An earlier toast would cover the sheet.
+      setToast(null);
+      let shown = '';
+      function onProgress(progress: ArchiveProgress) {
+        const step = `${progress.stage} ${Math.round(progress.fraction * 100)}`;
+        if (step !== shown && !signal.aborted) {
+          shown = step;
+          setState({ status: 'working', ...progress });
+        }
       }
-    }
-    try {
-      const result = await work({ signal, onProgress });
-      setState(result === null ? IDLE : { status: 'done', result });
-    } catch (error) {
-      if (signal.aborted) {
-        setState(IDLE);
-        setToast({ tone: 'accent', text: 'Cancelled. Nothing has changed.' });
-      } else {
-        setState({ status: 'failed', message: explainError(error, failure) });
+      try {
+        const result = await work({ signal, onProgress });
+        setState(result === null ? IDLE : { status: 'done', result });
+      } catch (error) {
+        if (signal.aborted) {
+          setState(IDLE);
+          setToast({ tone: 'accent', text: 'Cancelled. Nothing has changed.' });
+        } else {
+          setState({ status: 'failed', message: explainError(error, failure) });
+        }
       }
-    } finally {
-      running.current = null;
-    }
-  }
+    });
 
   function cancel() {
-    running.current?.abort();
+    stop();
     setState(now =>
       now.status === 'working' ? { ...now, stage: 'stopping' } : now,
     );

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { surveyRows } from '@/rules/import/questions';
 import { sheetRows } from '@/rules/import/sheetRows';
 import { discardPicked } from '@/services/archive/workspace';
-import { type ImportJob, partOfJob } from '@/services/import/pace';
+import { partOfJob } from '@/services/import/pace';
 import { planImport, townProblem } from '@/services/import/planImport';
 import { runImport } from '@/services/import/runImport';
 import type {
@@ -14,6 +14,7 @@ import type {
   Spreadsheet,
   StandIns,
 } from '@/types/imports';
+import type { Job } from '@/types/job';
 import { useCore } from './useCore';
 import { useImportJob } from './useImportJob';
 
@@ -63,7 +64,7 @@ export function useImport() {
   const job = useImportJob();
   const [step, setStep] = useState(START);
 
-  async function review(open: OpenFile, work: ImportJob) {
+  async function review(open: OpenFile, work: Job) {
     const { settled, questions } = surveyRows(open.rows);
     const file = { ...open, questions };
     if (questions.some(({ about }) => !file.answers[about])) {

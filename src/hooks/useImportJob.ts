@@ -1,7 +1,8 @@
-import { useEffect, useRef, useState } from 'react';
-import type { ImportJob } from '@/services/import/pace';
+import { useState } from 'react';
 import type { ImportProgress } from '@/types/imports';
+import type { Job } from '@/types/job';
 import { explainError } from '@/utils/errors';
+import { useSingleJob } from './useSingleJob';
 
 interface Wording {
   doing: string;
@@ -10,45 +11,44 @@ interface Wording {
   aftermath?: string;
 }
 
-/** One long piece of work at a time. Leaving the screen stops it. */
+/** The work under way, with its progress or the reason that it stopped. */
 export function useImportJob() {
   const [progress, setProgress] = useState<ImportProgress | null>(null);
   const [problem, setProblem] = useState<string | null>(null);
-  const running = useRef<AbortController | null>(null);
-  useEffect(() => () => running.current?.abort(), []);
+  const { start, stop } = useSingleJob();
 
-  async function run(
+  const run = (
     { doing, failure, aftermath }: Wording,
-    work: (job: ImportJob) => Promise<void>,
-  ) {
-    if (running.current) {
-      return;
-    }
-    const { signal } = (running.current = new AbortController());
-    const onProgress = (fraction: number) =>
-      setProgress(shown =>
-        shown && fraction < shown.fraction + 0.01 ? shown : { doing, fraction },
-      );
-    setProblem(null);
-    onProgress(0);
-    try {
-      await work({ signal, onProgress });
-    } catch (error) {
-      const cause = signal.aborted ? 'Stopped.' : explainError(error, failure);
-      if (aftermath || !signal.aborted) {
-        setProblem(aftermath ? `${cause} ${aftermath}` : cause);
+    work: (job: Job) => Promise<void>,
+  ) =>
+    start(async signal => {
+      const onProgress = (fraction: number) =>
+        setProgress(shown =>
+          shown && fraction < shown.fraction + 0.01
+            ? shown
+            : { doing, fraction },
+        );
+      setProblem(null);
+      onProgress(0);
+      try {
+        await work({ signal, onProgress });
+      } catch (error) {
+        const cause = signal.aborted
+          ? 'Stopped.'
+          : explainError(error, failure);
+        if (aftermath || !signal.aborted) {
+          setProblem(aftermath ? `${cause} ${aftermath}` : cause);
+        }
+      } finally {
+        setProgress(null);
       }
-    } finally {
-      running.current = null;
-      setProgress(null);
-    }
-  }
+    });
 
   return {
     progress,
     problem,
     run,
-    stop: () => running.current?.abort(),
+    stop,
     clearProblem: () => setProblem(null),
   };
 }

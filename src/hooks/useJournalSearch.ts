@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useAtomValue, useStore } from 'jotai';
-import { IS_WISH, searchPlaces } from '@/db/places';
+import { IS_WISH, ownTagged, searchPlaces } from '@/db/places';
 import type { Sql } from '@/db/sql';
 import { countFilters, NO_FILTER } from '@/rules/entryFilter';
 import { positionAtom } from '@/store/atoms/location';
@@ -9,15 +9,20 @@ import type { EntryFilter } from '@/types/search';
 import { useEntrySearch } from './useEntrySearch';
 import { useJournalQuery } from './useQuery';
 
-const MAX_WISHES = 50;
+const MAX_PLACES = 50;
 
-/** Places to try have no rating or date, so only text and tags find them. */
-async function matchingWishes(db: Sql, text: string, filter: EntryFilter) {
+/** The places that no entry would show: those to try, and those tagged themselves. */
+async function matchingPlaces(db: Sql, text: string, filter: EntryFilter) {
   const { tagKeys } = filter;
   const applies =
     (text.trim() || tagKeys.length) && countFilters(filter) === tagKeys.length;
   return applies
-    ? searchPlaces(db, { text, tagKeys, among: IS_WISH, limit: MAX_WISHES })
+    ? searchPlaces(db, {
+        text,
+        tagKeys,
+        among: tagKeys.length ? ownTagged(tagKeys) : IS_WISH,
+        limit: MAX_PLACES,
+      })
     : [];
 }
 
@@ -31,7 +36,7 @@ export function useJournalSearch() {
       : null;
   return {
     results: useEntrySearch({ ...filter, text, origin }),
-    wishes: useJournalQuery(matchingWishes, text, filter).data ?? [],
+    places: useJournalQuery(matchingPlaces, text, filter).data ?? [],
     narrowed: text.trim() !== '' || countFilters(filter) > 0,
     byDistance: !!origin,
   };

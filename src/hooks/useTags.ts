@@ -1,10 +1,9 @@
 import { listTags } from '@/db/tags';
-import { tagKey } from '@/rules/tags';
+import { tagKey, tagUseLabel } from '@/rules/tags';
 import { changeTag, createTag, deleteTag } from '@/services/tags/editTags';
 import { pinFilterAtom } from '@/store/atoms/map';
 import { entryFilterAtom } from '@/store/atoms/search';
 import type { Tag, TagUsage } from '@/types/journal';
-import { countedEntries } from '@/utils/text';
 import { useCore } from './useCore';
 import { useFeedback } from './useFeedback';
 import { useJournalQuery } from './useQuery';
@@ -48,9 +47,10 @@ export function useTagActions() {
     remove: async (tag: TagUsage) =>
       (await confirm({
         title: `Delete “${tag.name}”?`,
-        message: tag.entryCount
-          ? `It will be taken off ${countedEntries(tag.entryCount)}. Nothing else is deleted.`
-          : 'No entry has this tag.',
+        message:
+          tag.entryCount + tag.placeCount
+            ? `It will be taken off ${tagUseLabel(tag)}. Nothing else is deleted.`
+            : 'Nothing has this tag.',
         verb: 'Delete',
         danger: true,
       })) &&

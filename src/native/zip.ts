@@ -1,5 +1,6 @@
 import * as archives from 'react-native-zip-archive';
-import type { ZipJob, ZipTools } from '@/types/zip';
+import type { Job } from '@/types/job';
+import type { ZipTools } from '@/types/zip';
 import { pathOf } from './files';
 
 /**
@@ -7,7 +8,7 @@ import { pathOf } from './files';
  * so this cancels by hand and waits for the answer.
  */
 async function follow(
-  { signal, onProgress }: ZipJob,
+  { signal, onProgress }: Job,
   work: () => Promise<unknown>,
 ) {
   if (signal?.aborted) {

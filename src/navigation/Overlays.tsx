@@ -1,6 +1,5 @@
 import { useAtom, useAtomValue } from 'jotai';
 import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import { ToastCard } from '@/components/feedback/ToastCard';
 import { QuestionSheet } from '@/components/modals/QuestionSheet';
 import { SECOND } from '@/constants/time';
@@ -10,7 +9,6 @@ export function CurrentToast() {
   const [toast, setToast] = useAtom(currentToastAtom);
   useEffect(() => {
     if (toast) {
-      AccessibilityInfo.announceForAccessibility(toast.text);
       const seconds = toast.action || toast.tone ? 8 : 3;
       const timer = setTimeout(() => setToast(null), seconds * SECOND);
       return () => clearTimeout(timer);

@@ -1,31 +1,32 @@
 import { type AnyObjectSchema, mixed, object, string } from 'yup';
-import { MAX_CALORIES, MAX_PRICE } from '@/constants/limits';
+import { MAX_CALORIES } from '@/constants/limits';
+import { DAY } from '@/constants/time';
 import type { EntryForm, EntryValues } from '@/types/drafts';
 import type { Entry, EntryInput } from '@/types/journal';
 import type { MealTime } from '@/types/records';
 import { singleLine } from '@/utils/text';
 import { finishNotesAndTags, NOTES_AND_TAGS, requiredName } from './formFields';
 import { savedChoice } from './placeIdentity';
-import { parsePrice, priceText } from './price';
+import { parsePrice, priceProblem, priceText } from './price';
 import { canonicalJson } from './versions';
 
 const parseCalories = (text: string) => parsePrice(text, null);
 
-/** Takes the currency in force as its context. */
+/** Its context is `now`, and the `currency` in force. */
 export const ENTRY_SCHEMA: AnyObjectSchema = object({
   dishName: requiredName('Enter the name of the dish.'),
   rating: mixed().required('Choose a rating.'),
   place: mixed().required('Choose where you ate it.'),
   ...NOTES_AND_TAGS,
-  price: string().test(
-    'price',
-    'Enter a price such as 12.50.',
-    (text = '', { options }) => {
-      return (
-        (parsePrice(text, options.context?.currency ?? null) ?? 0) <= MAX_PRICE
-      );
-    },
+  time: mixed<MealTime>().test(
+    'past',
+    'This date is in the future.',
+    (time, { options }) => !time || time.eatenAt <= options.context?.now + DAY,
   ),
+  price: string().test('price', (text = '', { options, createError }) => {
+    const message = priceProblem(text, options.context?.currency);
+    return !message || createError({ message });
+  }),
   calories: string().test(
     'calories',
     'Enter a whole number, such as 540.',

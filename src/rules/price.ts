@@ -1,3 +1,5 @@
+import { MAX_PRICE } from '@/constants/limits';
+
 const WHOLE_PART = /^(\d*|[1-9]\d{0,2}(?:([.,])\d{2,3})*[.,]\d{3})$/;
 
 export const isCurrencyCode = (value: unknown): value is string =>
@@ -59,4 +61,15 @@ export function priceText(amount: number | null, currency: string | null) {
   return Number.isInteger(amount)
     ? String(amount)
     : amount.toFixed(Math.max(2, currencyDecimals(currency)));
+}
+
+export function priceProblem(
+  text: string,
+  currency: string | null,
+): string | null {
+  const amount = parsePrice(text, currency) ?? 0;
+  if (currencyDecimals(currency) === 0 && !Number.isInteger(amount)) {
+    return `Enter a whole amount in ${currency}, such as 1200.`;
+  }
+  return amount <= MAX_PRICE ? null : 'Enter a price such as 12.50.';
 }

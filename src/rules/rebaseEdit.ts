@@ -13,7 +13,7 @@ const PARTS: (keyof EntryValues)[][] = [
   ['place'],
 ];
 
-function rebaseList<T>(
+export function rebaseList<T>(
   original: T[],
   edited: T[],
   current: T[],

@@ -1,6 +1,7 @@
 import { MAX_TAG_LENGTH } from '@/constants/limits';
 import { TAG_COLORS } from '@/constants/tagColors';
-import { fitsLength, singleLine } from '@/utils/text';
+import type { TagUsage } from '@/types/journal';
+import { counted, countedEntries, fitsLength, singleLine } from '@/utils/text';
 
 export const cleanTagName = (name: string): string =>
   singleLine(name).normalize('NFC');
@@ -25,3 +26,12 @@ export const nthTagColor = (index: number): string =>
 /** Two devices that tag the same entry or place make the same link. */
 export const linkId = (ownerId: string, tagId: string): string =>
   `${ownerId}:${tagId}`;
+
+/** "3 entries", "2 places" or "3 entries and 2 places". */
+export const tagUseLabel = ({ entryCount, placeCount }: TagUsage): string =>
+  [
+    (entryCount || !placeCount) && countedEntries(entryCount),
+    placeCount && counted(placeCount, 'place'),
+  ]
+    .filter(Boolean)
+    .join(' and ');

@@ -64,7 +64,7 @@ function shapes(look: PinLook): string {
       return drop('#171717', '<circle cx="22" cy="20" r="6" fill="#FF7B75"/>');
     case 'cluster': {
       const step = clusterStep(look.count);
-      const text = step < 10 ? `${step}` : `${step}+`.replace('000', 'k');
+      const text = step < 10 ? `×${step}` : `${step}+`.replace('000', 'k');
       const size = text.length > 3 ? 11 : 14;
       return `<circle cx="22" cy="22" r="21.5" fill="#F24F48" opacity=".3"/><circle cx="22" cy="22" r="17" fill="#262626" stroke="#FFF" stroke-width="2"/>${numeral(text, 22 + size * 0.36, size, '#FFF')}`;
     }

@@ -1,3 +1,5 @@
+import type { Job } from './job';
+
 export interface ArchiveProgress {
   stage:
     | 'fetching'
@@ -13,10 +15,7 @@ export interface ArchiveProgress {
   fraction: number;
 }
 
-export interface ArchiveJob {
-  signal?: AbortSignal;
-  onProgress?(progress: ArchiveProgress): void;
-}
+export type ArchiveJob = Job<ArchiveProgress>;
 
 export type JobState<Result> =
   | { status: 'idle' }
@@ -36,6 +35,7 @@ export interface ExportedJournal extends Holdings {
   size: number;
   /** Photos whose files are not on this device and could not be fetched. */
   photosLeftOut: number;
+  draftsLeftOut: number;
 }
 
 /** What a backup holds, and how it stands to the journal. */

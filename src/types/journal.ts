@@ -9,6 +9,8 @@ export interface Tag {
 }
 
 export interface TagUsage extends Tag {
+  /** Pinned places that have it themselves. */
+  placeCount: number;
   entryCount: number;
   ratingSum: number;
 }

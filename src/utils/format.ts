@@ -32,7 +32,9 @@ export function priceLabel(amount: number, currency: string | null): string {
   }
   return amount.toLocaleString(
     'en-GB',
-    currency ? { style: 'currency', currency } : undefined,
+    currency
+      ? { style: 'currency', currency, maximumFractionDigits: 4 }
+      : undefined,
   );
 }
 

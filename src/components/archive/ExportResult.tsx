@@ -15,7 +15,7 @@ interface ExportResultProps {
 }
 
 export function ExportResult({ exported, onShare, onDone }: ExportResultProps) {
-  const { name, size, photosLeftOut } = exported;
+  const { name, size, photosLeftOut, draftsLeftOut } = exported;
   return (
     <>
       <ListRow icon="archive" title={name} subtitle={sizeLabel(size)} />
@@ -24,6 +24,11 @@ export function ExportResult({ exported, onShare, onDone }: ExportResultProps) {
         <Notice
           tone="warning"
           text={`${counted(photosLeftOut, 'photo is', 'photos are')} not on this device and had to be left out. For a full backup, let sync finish and export again.`}
+        />
+      )}
+      {draftsLeftOut > 0 && (
+        <Notice
+          text={`${counted(draftsLeftOut, 'draft is', 'drafts are')} not in it. Only saved entries are exported.`}
         />
       )}
       <AppText kind="detail" ink="muted">

@@ -1,18 +1,13 @@
 import type { Holdings } from '@/types/archive';
-import { StatTiles } from '../ui/StatTiles';
-
-const stat = (count: number, one: string, many: string) => ({
-  value: count.toLocaleString('en-GB'),
-  caption: count === 1 ? one : many,
-});
+import { countStat, StatTiles } from '../ui/StatTiles';
 
 export function HoldingTiles({ holdings }: { holdings: Holdings }) {
   return (
     <StatTiles
       stats={[
-        stat(holdings.entries, 'Entry', 'Entries'),
-        stat(holdings.places, 'Place', 'Places'),
-        stat(holdings.photos, 'Photo', 'Photos'),
+        countStat(holdings.entries, 'Entry', 'Entries'),
+        countStat(holdings.places, 'Place', 'Places'),
+        countStat(holdings.photos, 'Photo', 'Photos'),
       ]}
     />
   );

@@ -12,7 +12,7 @@ export function PastDishes({ dishes }: { dishes: PastDish[] }) {
   return (
     <Card grey style={styles.card}>
       <AppText kind="small" ink="muted">
-        You were last here on {dishes[0] && mealDateLabel(dishes[0])}
+        What you have had here · latest {dishes[0] && mealDateLabel(dishes[0])}
       </AppText>
       {dishes.map(({ dishName, rating }) => (
         <Row key={dishName} gap="sm">

@@ -1,7 +1,7 @@
-import { ActivityIndicator, View } from 'react-native';
-import { CORNER, GAP, themedStyles, usePalette } from '@/theme';
+import { ActivityIndicator, ScrollView, View } from 'react-native';
+import { CORNER, GAP, themedStyles, TOUCH_SIZE, usePalette } from '@/theme';
 import type { PhotoSource } from '@/types/photos';
-import { ChipStrip, Row } from '../layout/Stack';
+import { Column, Row } from '../layout/Stack';
 import { AppText } from '../ui/AppText';
 import { Glyph } from '../ui/Glyph';
 import { PhotoTile } from '../ui/PhotoTile';
@@ -34,13 +34,16 @@ export function PhotoTray({
   const buttons = sources.map(source => (
     <Tappable
       key={source}
+      aria-label={SOURCES[source].text}
       disabled={busy}
       onPress={() => onAdd(source)}
       style={[styles.box, empty && styles.wide]}>
-      <Glyph name={SOURCES[source].icon} size={24} ink="coral" />
-      <AppText kind={empty ? 'label' : 'small'} centred>
-        {SOURCES[source].text}
-      </AppText>
+      <Glyph name={SOURCES[source].icon} size={empty ? 24 : 20} ink="coral" />
+      {empty && (
+        <AppText kind="label" centred>
+          {SOURCES[source].text}
+        </AppText>
+      )}
     </Tappable>
   ));
 
@@ -48,39 +51,46 @@ export function PhotoTray({
     return <Row gap="sm">{buttons}</Row>;
   }
   return (
-    <ChipStrip>
-      {uris.map((uri, index) => (
-        <Tappable
-          key={uri ?? index}
-          aria-label={`Photo ${index + 1}${index ? '' : ', the cover'}`}
-          onPress={() => onOpen(index)}>
-          <PhotoTile uri={uri} style={styles.photo} />
-          <View style={styles.badge}>
-            {index === 0 && uris.length > 1 && (
-              <AppText kind="small" ink="onPhoto">
-                Cover
-              </AppText>
-            )}
-            <Glyph name="more-horizontal" size={16} ink="onPhoto" />
+    <Row gap="sm">
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        style={styles.strip}
+        contentContainerStyle={styles.photos}>
+        {uris.map((uri, index) => (
+          <Tappable
+            key={uri ?? index}
+            aria-label={`Photo ${index + 1}${index ? '' : ', the cover'}`}
+            onPress={() => onOpen(index)}>
+            <PhotoTile uri={uri} style={styles.photo} />
+            <View style={styles.badge}>
+              {index === 0 && uris.length > 1 && (
+                <AppText kind="small" ink="onPhoto">
+                  Cover
+                </AppText>
+              )}
+              <Glyph name="more-horizontal" size={16} ink="onPhoto" />
+            </View>
+          </Tappable>
+        ))}
+        {busy && (
+          <View style={[styles.box, styles.photo]}>
+            <ActivityIndicator aria-label="Adding photos" color={coral} />
           </View>
-        </Tappable>
-      ))}
-      {busy && (
-        <View style={styles.box}>
-          <ActivityIndicator aria-label="Adding photos" color={coral} />
-        </View>
-      )}
-      {buttons}
-    </ChipStrip>
+        )}
+      </ScrollView>
+      <Column gap="sm">{buttons}</Column>
+    </Row>
   );
 }
 
-const SIDE = 96;
+const SIDE = 2 * TOUCH_SIZE + GAP.sm;
 
 const useStyles = themedStyles(palette => ({
   box: {
-    minWidth: SIDE,
-    minHeight: SIDE,
+    minWidth: 56,
+    minHeight: TOUCH_SIZE,
     alignSelf: 'stretch',
     alignItems: 'center',
     justifyContent: 'center',
@@ -91,7 +101,9 @@ const useStyles = themedStyles(palette => ({
     borderColor: palette.fieldLine,
     borderRadius: CORNER.tile,
   },
-  wide: { flex: 1 },
+  wide: { flex: 1, minHeight: SIDE },
+  strip: { flexGrow: 0 },
+  photos: { gap: GAP.sm },
   photo: { width: SIDE, height: SIDE, borderRadius: CORNER.tile },
   badge: {
     position: 'absolute',

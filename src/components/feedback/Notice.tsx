@@ -3,6 +3,7 @@ import { CORNER, GAP, type Tone, TONES, usePalette } from '@/theme';
 import { ActionButton } from '../forms/ActionButton';
 import { AppText } from '../ui/AppText';
 import { Glyph, type GlyphName } from '../ui/Glyph';
+import { useAnnouncement } from './useAnnouncement';
 
 interface NoticeProps {
   text: string;
@@ -21,6 +22,7 @@ export const TONE_ICONS: Record<Tone, GlyphName> = {
 export function Notice({ text, tone = 'accent', icon, action }: NoticeProps) {
   const { ink, tint } = TONES[tone];
   const backgroundColor = usePalette()[tint];
+  useAnnouncement(tone === 'danger' && text);
   return (
     <View
       role={tone === 'danger' ? 'alert' : undefined}
@@ -54,5 +56,5 @@ const styles = StyleSheet.create({
     gap: 12,
     paddingVertical: 12,
   },
-  text: { flex: 1 },
+  text: { flex: 1, minWidth: 0 },
 });

@@ -1,4 +1,5 @@
-import { View } from 'react-native';
+import { useEffect, useState } from 'react';
+import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CORNER, GAP, LIFT, themedStyles } from '@/theme';
 import type { ToastMessage } from '@/types/feedback';
@@ -6,6 +7,7 @@ import { ActionButton } from '../forms/ActionButton';
 import { AppText } from '../ui/AppText';
 import { GlyphCircle } from '../ui/GlyphCircle';
 import { TONE_ICONS } from './Notice';
+import { useAnnouncement } from './useAnnouncement';
 
 interface ToastCardProps extends ToastMessage {
   onDone(): void;
@@ -14,6 +16,22 @@ interface ToastCardProps extends ToastMessage {
 /** Clear of the tab bar, a footer and the "+" button. */
 const CLEARANCE = 144;
 
+function useKeyboardHeight(): number {
+  const [height, setHeight] = useState(
+    () => (Keyboard.isVisible() && Keyboard.metrics()?.height) || 0,
+  );
+  useEffect(() => {
+    const subscriptions = [
+      Keyboard.addListener('keyboardDidShow', event =>
+        setHeight(event.endCoordinates.height),
+      ),
+      Keyboard.addListener('keyboardDidHide', () => setHeight(0)),
+    ];
+    return () => subscriptions.forEach(subscription => subscription.remove());
+  }, []);
+  return height;
+}
+
 export function ToastCard({
   text,
   tone = 'success',
@@ -21,7 +39,10 @@ export function ToastCard({
   onDone,
 }: ToastCardProps) {
   const styles = useStyles();
-  const bottom = useSafeAreaInsets().bottom + CLEARANCE;
+  const aboveKeyboard = useKeyboardHeight() + CLEARANCE / 2;
+  const bottom =
+    useSafeAreaInsets().bottom + Math.max(CLEARANCE, aboveKeyboard);
+  useAnnouncement(text);
   return (
     <View style={[styles.lane, { bottom }]}>
       <View role={tone === 'danger' ? 'alert' : 'status'} style={styles.card}>
@@ -75,5 +96,5 @@ const useStyles = themedStyles(palette => ({
     paddingVertical: 12,
     pointerEvents: 'none',
   },
-  text: { flex: 1 },
+  text: { flex: 1, minWidth: 0 },
 }));

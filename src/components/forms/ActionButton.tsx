@@ -49,7 +49,7 @@ export function ActionButton({
   const ink = INKS[kind];
   return (
     <Tappable
-      aria-label={label}
+      aria-label={label ?? text}
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={onPress}

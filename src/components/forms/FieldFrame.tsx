@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CONTROL_HEIGHT, CORNER, GAP, themedStyles } from '@/theme';
+import { useAnnouncement } from '../feedback/useAnnouncement';
 import { AppText } from '../ui/AppText';
 
 interface FieldFrameProps {
@@ -12,6 +13,7 @@ interface FieldFrameProps {
 
 /** A label above a control, and its error or hint below. */
 export function FieldFrame({ label, error, hint, children }: FieldFrameProps) {
+  useAnnouncement(error);
   return (
     <View style={styles.frame}>
       {label ? <AppText kind="label">{label}</AppText> : null}

@@ -6,7 +6,7 @@ import { Tappable } from '../ui/Tappable';
 interface SegmentsProps<T> {
   label: string;
   options: readonly { value: T; text: string; label?: string }[];
-  value: T;
+  value: T | null;
   onChange(value: T): void;
 }
 

@@ -41,6 +41,8 @@ export function TextField({
           aria-invalid={!!error}
           placeholderTextColor={palette.muted}
           selectionColor={palette.coral}
+          // iOS keeps the caret above the keyboard only in a field that grows.
+          scrollEnabled={!input.multiline}
           {...input}
           onFocus={event => {
             setFocused(true);

@@ -1,16 +1,17 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GAP } from '@/theme';
 
 /** Floats buttons over the bottom right of a screen. */
 export function Corner({ children }: { children: ReactNode }) {
-  return <View style={styles.corner}>{children}</View>;
+  const right = GAP.md + useSafeAreaInsets().right;
+  return <View style={[styles.corner, { right }]}>{children}</View>;
 }
 
 const styles = StyleSheet.create({
   corner: {
     position: 'absolute',
-    right: GAP.md,
     bottom: GAP.md,
     alignItems: 'center',
     gap: 12,

@@ -35,12 +35,12 @@ export function HeroPage({
   onBack,
 }: HeroPageProps) {
   const styles = useStyles();
-  const { top } = useSafeAreaInsets();
+  const { top, left, right } = useSafeAreaInsets();
   const [solid, setSolid] = useState(false);
   const look = solid ? 'plain' : 'overPhoto';
   const solidFrom = heroHeight - CORNER.panel - TOUCH_SIZE - 2 * BAR_PADDING;
   return (
-    <View style={styles.page}>
+    <View style={[styles.page, { marginLeft: left, marginRight: right }]}>
       <View style={[styles.bar, { paddingTop: top + BAR_PADDING }]}>
         <Animated.View
           style={[styles.barGround, FADE, { opacity: Number(solid) }]}

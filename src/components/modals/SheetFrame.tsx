@@ -5,14 +5,17 @@ import {
   useEffectEvent,
   useReducer,
   useRef,
+  useState,
 } from 'react';
 import {
+  AccessibilityInfo,
   BackHandler,
   Keyboard,
   KeyboardAvoidingView,
   Platform,
   Pressable,
   StyleSheet,
+  type Text,
   View,
 } from 'react-native';
 import Animated, {
@@ -52,6 +55,8 @@ export function SheetFrame({
   const insets = useSafeAreaInsets();
   const sheet = useRef<GorhomSheet>(null);
   const dialog = useRef<View>(null);
+  const heading = useRef<Text>(null);
+  const [room, setRoom] = useState<number>();
   const position = useSharedValue(-1);
   const fade = useAnimatedStyle(() => ({ opacity: position.get() + 1 }));
 
@@ -79,6 +84,13 @@ export function SheetFrame({
     }
   }, [closing]);
 
+  function shown() {
+    if (heading.current && Platform.OS !== 'web') {
+      AccessibilityInfo.sendAccessibilityEvent(heading.current, 'focus');
+    }
+    onShown?.();
+  }
+
   // The owner may keep a sheet that was dragged away, to ask about unsaved typing.
   const [drags, countDrag] = useReducer((count: number) => count + 1, 0);
   function draggedAway() {
@@ -96,6 +108,7 @@ export function SheetFrame({
       ref={dialog}
       role="dialog"
       aria-modal
+      accessibilityViewIsModal
       aria-label={title}
       tabIndex={-1}
       onAccessibilityEscape={onClose}
@@ -109,15 +122,19 @@ export function SheetFrame({
         />
       </Animated.View>
       <KeyboardAvoidingView behavior="padding" style={styles.column}>
-        <View style={[styles.column, { marginTop: insets.top + GAP.lg }]}>
+        <View
+          style={[styles.column, { marginTop: insets.top }]}
+          onLayout={event => setRoom(event.nativeEvent.layout.height)}>
           <GorhomSheet
             ref={sheet}
+            // The library ignores a move to the very top, such as the keyboard can call for.
+            maxDynamicContentSize={room && room - GAP.lg}
             animatedIndex={position}
             animationConfigs={SLIDE}
             enablePanDownToClose={!!onClose}
             enableContentPanningGesture={false}
             onClose={closing ? undefined : draggedAway}
-            onChange={index => index === 0 && onShown?.()}
+            onChange={index => index === 0 && shown()}
             accessible={false}
             accessibilityRole={null}
             accessibilityLabel={null}
@@ -133,6 +150,7 @@ export function SheetFrame({
                 ]}>
                 <View style={styles.heading}>
                   <AppText
+                    ref={heading}
                     role="heading"
                     aria-level={2}
                     kind="heading"
@@ -193,5 +211,5 @@ const useStyles = themedStyles(palette => ({
     marginRight: -10,
     marginBottom: -GAP.sm,
   },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
 }));

@@ -1,5 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { READING_WIDTH, themedStyles } from '@/theme';
 import type { TabRoutes } from '@/types/routes';
 import { AppText } from '../ui/AppText';
@@ -22,7 +22,8 @@ export function BottomTabs({ state, navigation, insets }: BottomTabBarProps) {
         return (
           <Tappable
             key={key}
-            role="tab"
+            // VoiceOver has no trait for a tab.
+            role={Platform.OS === 'ios' ? 'button' : 'tab'}
             aria-selected={active}
             style={styles.tab}
             onPress={() => {

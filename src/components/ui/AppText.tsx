@@ -1,7 +1,9 @@
+import type { Ref } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import { type Ink, TYPE, usePalette } from '@/theme';
 
 interface AppTextProps extends TextProps {
+  ref?: Ref<Text>;
   kind?: keyof typeof TYPE;
   ink?: Ink;
   centred?: boolean;

@@ -70,7 +70,7 @@ const useStyles = themedStyles(palette => ({
     borderRadius: CORNER.round,
   },
   plain: { backgroundColor: palette.tile },
-  floating: { backgroundColor: palette.card, boxShadow: LIFT.floating },
+  floating: { backgroundColor: palette.floating, boxShadow: LIFT.floating },
   tinted: { backgroundColor: palette.coralTint },
   selected: { backgroundColor: palette.accent },
   text: { flexShrink: 1 },

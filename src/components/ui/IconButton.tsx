@@ -46,7 +46,7 @@ const useStyles = themedStyles(palette => ({
   },
   plain: {},
   quiet: {},
-  floating: { backgroundColor: palette.card, boxShadow: LIFT.floating },
+  floating: { backgroundColor: palette.floating, boxShadow: LIFT.floating },
   overPhoto: { backgroundColor: palette.overPhoto },
   primary: {
     width: 56,

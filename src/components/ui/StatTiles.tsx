@@ -9,6 +9,11 @@ export interface Stat {
   icon?: GlyphName;
 }
 
+export const countStat = (count: number, one: string, many: string): Stat => ({
+  value: count.toLocaleString('en-GB'),
+  caption: count === 1 ? one : many,
+});
+
 export function StatTiles({
   stats,
   tinted,

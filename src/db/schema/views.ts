@@ -96,7 +96,7 @@ export const VIEW_TABLES = [
     own INTEGER NOT NULL,
     PRIMARY KEY (placeId, tagKey)
   ) STRICT, WITHOUT ROWID`,
-  'CREATE INDEX place_tags_by_tag ON place_tags (tagKey)',
+  'CREATE INDEX place_tags_by_tag ON place_tags (tagKey, own)',
 
   `CREATE TABLE vocabulary (
     word TEXT PRIMARY KEY,

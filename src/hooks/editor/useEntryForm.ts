@@ -16,6 +16,7 @@ import { latestOnly } from '@/utils/async';
 import { explainError } from '@/utils/errors';
 import { useCore } from '../useCore';
 import { useFeedback } from '../useFeedback';
+import { useFormPhotos } from './useFormPhotos';
 
 const validate = yupResolver(ENTRY_SCHEMA, undefined, { raw: true });
 
@@ -56,10 +57,15 @@ export function useEntryForm(start: EditorStart) {
     resolver: async (values, _context, options) =>
       validate(
         values,
-        { currency: await currencyOfForm(core, values) },
+        {
+          currency: await currencyOfForm(core, values),
+          now: core.device.clock.now(),
+        },
         options,
       ),
   });
+
+  const photos = useFormPhotos(form);
 
   useEffect(() => {
     let drafted = start.resumed;
@@ -77,7 +83,8 @@ export function useEntryForm(start: EditorStart) {
   const settle = useEffectEvent(async () => {
     const values = form.getValues();
     const question = values.original ? LEAVING_AN_EDIT : LEAVING_A_NEW_ENTRY;
-    const unsaved = start.resumed || hasChanged(values, start.form);
+    const unsaved =
+      start.resumed || photos.adding || hasChanged(values, start.form);
     const answer = unsaved
       ? await ask<'keep' | 'discard'>(question)
       : 'discard';
@@ -130,5 +137,5 @@ export function useEntryForm(start: EditorStart) {
     }
   }
 
-  return { form, save, failure };
+  return { form, photos, save, failure };
 }

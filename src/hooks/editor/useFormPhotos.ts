@@ -107,19 +107,20 @@ export function useFormPhotos({
       if (room <= 0) {
         return warn(LIMIT_REACHED);
       }
+      // From the start, since a phone closes its picker before it has fetched the photos.
+      setAdding(true);
       const { photoInput } = core.device;
       const outcome = await (source === 'camera'
         ? photoInput.takePhoto()
         : photoInput.pickPhotos(room));
       if (outcome.status === 'picked') {
-        setAdding(true);
-        await takeIn(source, outcome.uris).finally(() => setAdding(false));
+        await takeIn(source, outcome.uris);
       } else if (outcome.status === 'denied') {
         deny(source);
       } else if (outcome.status === 'unavailable') {
         warn(UNAVAILABLE[source]);
       }
-    });
+    }).finally(() => setAdding(false));
 
   const others = (photo: Photo) =>
     getValues('photos').filter(({ id }) => id !== photo.id);

@@ -23,7 +23,7 @@ export const FIELD_LABELS: Record<ImportField, string> = {
   utcOffset: 'Hours from UTC',
 };
 
-export const rowTitle = (row: ImportRow): string => row.name ?? 'Unnamed place';
+export const rowTitle = (row: ImportRow): string => row.name ?? 'Saved pin';
 
 export const countsLabel = ({ entries, wishes, waiting }: ImportCounts) =>
   dotted(

@@ -39,7 +39,7 @@ export function dishNote({ dishSetBy, dishName, calories }: TripMeal) {
   if (dishSetBy === 'photo') {
     return dishName
       ? dotted('Suggested', calories && `about ${kcalLabel(Number(calories))}`)
-      : 'No suggestion for this one';
+      : 'Not sure what this is';
   }
   return dishSetBy === 'default' ? 'Looking for a suggestion…' : null;
 }

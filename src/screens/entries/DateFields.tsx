@@ -13,9 +13,16 @@ interface PickedFieldProps extends Pick<
 > {
   text: string | null;
   hint?: string | null;
+  error?: string;
 }
 
-function PickedField({ text, hint, onConfirm, ...picker }: PickedFieldProps) {
+function PickedField({
+  text,
+  hint,
+  error,
+  onConfirm,
+  ...picker
+}: PickedFieldProps) {
   const { DatePicker } = useHostViews();
   const [visible, setVisible] = useState(false);
   return (
@@ -24,6 +31,7 @@ function PickedField({ text, hint, onConfirm, ...picker }: PickedFieldProps) {
         label={picker.title}
         value={text}
         hint={hint}
+        error={error}
         placeholder="Any date"
         icon={picker.mode === 'datetime' ? 'calendar' : undefined}
         onPress={() => setVisible(true)}
@@ -65,10 +73,16 @@ export function DayField({ label, value, onChange }: DayFieldProps) {
 interface MealTimeFieldProps {
   value: MealTime;
   hint?: string | null;
+  error?: string;
   onChange(time: MealTime): void;
 }
 
-export function MealTimeField({ value, hint, onChange }: MealTimeFieldProps) {
+export function MealTimeField({
+  value,
+  hint,
+  error,
+  onChange,
+}: MealTimeFieldProps) {
   const { clock } = useCore().device;
   return (
     <PickedField
@@ -76,6 +90,7 @@ export function MealTimeField({ value, hint, onChange }: MealTimeFieldProps) {
       mode="datetime"
       text={`${dayLabel(localDay(value))}, ${mealClockLabel(value)}`}
       hint={hint}
+      error={error}
       value={wallClock(value)}
       onConfirm={reading =>
         onChange(movedTo(value, reading, clock.utcOffsetAt))

@@ -11,6 +11,7 @@ import {
 } from '@/components/layout/SplitView';
 import { IconButton } from '@/components/ui/IconButton';
 import { usePreference, useUpdatePreferences } from '@/hooks/usePreferences';
+import { AddEntryButton } from './AddEntryButton';
 import { EntryDetail } from './detail/EntryDetail';
 import { FilterSheet } from './journal/FilterSheet';
 import { JournalResults } from './journal/JournalResults';
@@ -66,12 +67,7 @@ export function JournalScreen() {
         onOpen={open}
       />
       <Corner>
-        <IconButton
-          icon="plus"
-          look="primary"
-          label="Add entry"
-          onPress={() => navigation.navigate('EntryEditor')}
-        />
+        <AddEntryButton />
       </Corner>
       {filtering && <FilterSheet onClose={() => setFiltering(false)} />}
     </Page>

@@ -28,7 +28,13 @@ const BANDS = [
 const bandOf = (mean: number) =>
   BANDS.find(band => mean >= band.from) ?? LOWEST_BAND;
 
-export function HeatMap({ area: home }: { area: Bounds }) {
+export function HeatMap({
+  area: home,
+  city,
+}: {
+  area: Bounds;
+  city?: string | null;
+}) {
   const { MapSurface } = useHostViews();
   const [camera, setCamera] = useState(() =>
     cameraFitting(cornersOf(home), FITTED_SIZE, MAX_OPENING_ZOOM),
@@ -49,6 +55,10 @@ export function HeatMap({ area: home }: { area: Bounds }) {
 
   return (
     <Group title="Rating by area" gap="sm">
+      <AppText kind="detail" ink="muted">
+        Starting around {city ?? 'your most visited place'}. Move the map to see
+        more.
+      </AppText>
       <View style={styles.frame}>
         <MapSurface
           interactive

@@ -4,7 +4,7 @@ import { Group } from '@/components/layout/Group';
 import { Page } from '@/components/layout/Page';
 import { PlaceBadge } from '@/components/place/PlaceBadge';
 import { ListRow } from '@/components/ui/ListRow';
-import { StatTiles } from '@/components/ui/StatTiles';
+import { countStat, StatTiles } from '@/components/ui/StatTiles';
 import { MIN_ENTRIES_FOR_INSIGHTS } from '@/constants/limits';
 import { useInsights } from '@/hooks/useInsights';
 import type { ScreenProps } from '@/types/routes';
@@ -37,18 +37,12 @@ export function InsightsScreen({ navigation }: ScreenProps<'Insights'>) {
           <StatTiles
             tinted
             stats={[
-              {
-                value: insights.entryCount.toLocaleString('en-GB'),
-                caption: 'Entries',
-              },
-              {
-                value: insights.placeCount.toLocaleString('en-GB'),
-                caption: 'Places',
-              },
+              countStat(insights.entryCount, 'Entry', 'Entries'),
+              countStat(insights.placeCount, 'Place', 'Places'),
               { value: insights.mean.toFixed(1), caption: 'Average' },
             ]}
           />
-          <HeatMap area={home} />
+          <HeatMap area={home} city={insights.mostVisited[0]?.city} />
           <TagBars tags={insights.topTags} />
           <Group title="Most visited">
             {insights.mostVisited.map(place => (

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Corner } from '@/components/layout/Corner';
@@ -11,6 +10,7 @@ import { usePosition } from '@/hooks/usePosition';
 import { pinChoice } from '@/rules/placeIdentity';
 import { cameraAt, viewBounds } from '@/rules/viewport';
 import type { Bounds, Point } from '@/types/geo';
+import { AddEntryButton } from '../entries/AddEntryButton';
 import { WishSheet } from '../places/WishSheet';
 import { AreaPlaces } from './AreaPlaces';
 import { MapOverlay } from './MapOverlay';
@@ -21,7 +21,6 @@ import { PinSheet } from './PinSheet';
 type Focus = { placeId?: string; area?: Bounds; wishAt?: Point };
 
 export function MapScreen() {
-  const navigation = useNavigation();
   const map = useMapCamera();
   const { findUser } = usePosition();
   const wide = useIsWide();
@@ -68,12 +67,7 @@ export function MapScreen() {
           label="My location"
           onPress={goToUser}
         />
-        <IconButton
-          icon="plus"
-          look="primary"
-          label="Add entry"
-          onPress={() => navigation.navigate('EntryEditor')}
-        />
+        <AddEntryButton />
       </Corner>
       {placeId && <PinSheet key={placeId} placeId={placeId} onClose={close} />}
       {wishAt && <WishSheet place={pinChoice(wishAt)} onClose={close} />}

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { ActionButton } from '@/components/forms/ActionButton';
 import { FormTextField } from '@/components/forms/FormTextField';
@@ -5,6 +6,8 @@ import { Sheet } from '@/components/modals/Sheet';
 import { usePlaceActions } from '@/hooks/usePlaceActions';
 import { usePlaceForm } from '@/hooks/usePlaceForm';
 import { finishNotesAndTags, requiredName } from '@/rules/formFields';
+import { rebaseList } from '@/rules/rebaseEdit';
+import { tagKey } from '@/rules/tags';
 import type { Place, Tag } from '@/types/journal';
 import { singleLine } from '@/utils/text';
 import { NotesField, TagsField } from '../tags/NotesAndTagsFields';
@@ -19,20 +22,23 @@ const NAME = requiredName('Enter the name of the place.');
 
 export function EditPlaceSheet({ place, tags, onClose }: EditPlaceSheetProps) {
   const { change } = usePlaceActions();
-  const start = {
+  const current = {
     name: place.name,
     notes: place.notes,
     tagNames: tags.map(tag => tag.name),
   };
+  const [start] = useState(current);
   const { form, cancel } = usePlaceForm(start, NAME, onClose);
 
+  // Only what the user changed is saved, so that what sync brought meanwhile stays.
   const save = form.handleSubmit(async values => {
-    if (
-      await change(place, {
-        name: singleLine(values.name),
-        ...finishNotesAndTags(values),
-      })
-    ) {
+    const { notes, tagNames } = finishNotesAndTags(values);
+    const changes = {
+      ...(values.name !== start.name && { name: singleLine(values.name) }),
+      ...(values.notes !== start.notes && { notes }),
+      tagNames: rebaseList(start.tagNames, tagNames, current.tagNames, tagKey),
+    };
+    if (await change(place, changes)) {
       onClose();
     }
   });

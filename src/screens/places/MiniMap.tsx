@@ -2,9 +2,16 @@ import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useHostViews } from '@/hooks/useCore';
 import { placeMarker } from '@/rules/clusters';
+import { hasPin } from '@/rules/venues/savedVenues';
 import { cameraAt } from '@/rules/viewport';
 import { CORNER, usePalette } from '@/theme';
 import type { Place } from '@/types/journal';
+import type { MapMarker } from '@/types/map';
+
+const markerOf = (place: Place): MapMarker =>
+  hasPin(place)
+    ? placeMarker(place)
+    : { ...placeMarker(place), look: { kind: 'chosen' } };
 
 export function MiniMap({ place }: { place: Place }) {
   const { MapSurface } = useHostViews();
@@ -16,7 +23,7 @@ export function MiniMap({ place }: { place: Place }) {
         interactive={false}
         dark={usePalette().dark}
         initialCamera={cameraAt(place)}
-        markers={useMemo(() => [placeMarker(place)], [place])}
+        markers={useMemo(() => [markerOf(place)], [place])}
       />
     </View>
   );

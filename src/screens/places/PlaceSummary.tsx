@@ -3,10 +3,11 @@ import { Notice } from '@/components/feedback/Notice';
 import { Column, Row } from '@/components/layout/Stack';
 import { HeartButton } from '@/components/place/HeartButton';
 import { AppText } from '@/components/ui/AppText';
-import { StatTiles } from '@/components/ui/StatTiles';
+import { countStat, StatTiles } from '@/components/ui/StatTiles';
 import { usePlaceActions } from '@/hooks/usePlaceActions';
 import { useDistanceLabel } from '@/hooks/usePosition';
 import { categoryLabel } from '@/rules/venueCategory';
+import { hasPin } from '@/rules/venues/savedVenues';
 import { GAP } from '@/theme';
 import type { Place, Tag } from '@/types/journal';
 import { dotted } from '@/utils/text';
@@ -48,16 +49,16 @@ export function PlaceSummary({ place, tags }: { place: Place; tags: Tag[] }) {
       {place.wantToTry && !visitCount && (
         <Notice icon="bookmark" text="You want to try this place." />
       )}
+      {!hasPin(place) && (
+        <Notice text="It has no entries, so it is off the map." />
+      )}
       {meanRating !== null && (
         <StatTiles
           tinted
           stats={[
             { value: meanRating.toFixed(1), caption: 'Average' },
             { value: `${place.bestRating}`, caption: 'Best rating' },
-            {
-              value: `${visitCount}`,
-              caption: visitCount === 1 ? 'Visit' : 'Visits',
-            },
+            countStat(visitCount, 'Visit', 'Visits'),
           ]}
         />
       )}

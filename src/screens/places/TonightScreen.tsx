@@ -90,8 +90,13 @@ export function TonightScreen({ navigation }: ScreenProps<'Tonight'>) {
           message={
             tagKeys.length
               ? 'None of your places nearby has those tags.'
-              : 'Picks come from places that you rated well or want to try. Move the map to look somewhere else.'
+              : 'Picks come from places that you rated well or want to try.'
           }
+          action={{
+            text: 'Back to the map',
+            kind: 'outlined',
+            onPress: navigation.goBack,
+          }}
         />
       )}
     </Page>

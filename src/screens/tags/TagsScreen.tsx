@@ -9,8 +9,8 @@ import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { useShowEntries } from '@/hooks/useJournalSearch';
 import { useTags } from '@/hooks/useTags';
+import { tagUseLabel } from '@/rules/tags';
 import type { TagUsage } from '@/types/journal';
-import { countedEntries } from '@/utils/text';
 import { TagForm } from './TagForm';
 
 export function TagsScreen() {
@@ -23,7 +23,7 @@ export function TagsScreen() {
   const row = (tag: TagUsage) => (
     <ListRow
       title={tag.name}
-      subtitle={countedEntries(tag.entryCount)}
+      subtitle={tagUseLabel(tag)}
       leading={<TagBadge color={tag.color} />}
       onPress={() => showEntries({ tagKeys: [tag.key] })}
       control={

@@ -1,3 +1,4 @@
+import { countDrafts } from '@/db/drafts';
 import { inspectZip, totalSize } from '@/rules/archive/zipContents';
 import { localDay, mealTimeAt } from '@/rules/mealTime';
 import { photoFileName } from '@/rules/photoFiles';
@@ -76,6 +77,7 @@ export async function exportJournal(
       size,
       photos: photos.length,
       photosLeftOut: photoIds.length - photos.length,
+      draftsLeftOut: await countDrafts(core.journal),
     };
   } catch (error) {
     await throwKnownCause(device, error).finally(() => discard(device, folder));

@@ -1,5 +1,5 @@
 import type { ArchiveJob, ArchiveProgress } from '@/types/archive';
-import type { ZipJob } from '@/types/zip';
+import type { Job } from '@/types/job';
 
 type Stage = ArchiveProgress['stage'];
 
@@ -12,7 +12,7 @@ export function checkpoint(job: ArchiveJob, stage: Stage, fraction: number) {
 }
 
 /** One stage of a job, for a part that reports a bare fraction. */
-export const stageOf = (job: ArchiveJob, stage: Stage): ZipJob => ({
+export const stageOf = (job: ArchiveJob, stage: Stage): Job => ({
   signal: job.signal,
   onProgress: fraction => job.onProgress?.({ stage, fraction }),
 });

@@ -15,8 +15,9 @@ import {
   type ZipContents,
 } from '@/rules/archive/zipContents';
 import type { ArchiveJob } from '@/types/archive';
+import type { Job } from '@/types/job';
 import type { Device } from '@/types/platform';
-import type { ZipEntry, ZipJob } from '@/types/zip';
+import type { ZipEntry } from '@/types/zip';
 import { checkpoint } from './job';
 import {
   discard,
@@ -47,7 +48,7 @@ export async function unpack(
   device: Device,
   zip: BackupZip,
   wanted: readonly ZipEntry[],
-  job: ZipJob,
+  job: Job,
 ): Promise<void> {
   const only =
     wanted.length <= MOST_PATHS_TO_PICK

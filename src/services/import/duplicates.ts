@@ -9,6 +9,7 @@ import { newParagraphs, wishNotes } from '@/rules/import/placeNotes';
 import { localDay } from '@/rules/mealTime';
 import { dishKey } from '@/rules/searchText';
 import { tagKey } from '@/rules/tags';
+import { hasPin } from '@/rules/venues/savedVenues';
 import type { PlacedRow } from '@/types/imports';
 import { groupedBy } from '@/utils/collections';
 import { singleLine } from '@/utils/text';
@@ -36,7 +37,7 @@ export async function createDuplicateTest(
   );
   const notesOfPinned = new Map(
     (await placesWithIds(journal, placeIds))
-      .filter(place => place.entryCount || place.wantToTry)
+      .filter(hasPin)
       .map(place => [place.id, place.notes]),
   );
   const tagged = new Set(

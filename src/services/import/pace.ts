@@ -1,20 +1,15 @@
+import type { Job } from '@/types/job';
 import { letScreenUpdate } from '@/utils/async';
 import { chunked } from '@/utils/collections';
 
 const BUSY_MILLISECONDS = 30;
 const ROWS_PER_STEP = 100;
 
-export interface ImportJob {
-  signal?: AbortSignal;
-  /** From 0 to 1. */
-  onProgress?(fraction: number): void;
-}
-
 /** Long work awaits this after each small step, with how far it has got. */
 export type Pace = (fraction: number) => Promise<void> | undefined;
 
 /** Every so often it reports progress, lets the screen draw, and stops cancelled work. */
-export function createPace({ signal, onProgress }: ImportJob): Pace {
+export function createPace({ signal, onProgress }: Job): Pace {
   let busySince = Date.now();
   async function rest(fraction: number) {
     onProgress?.(fraction);
@@ -58,11 +53,7 @@ export const inSteps = <Item, Result>(
   work: (step: Item[]) => Promise<Result>,
 ) => mapPaced(chunked(items, ROWS_PER_STEP), pace, work);
 
-export const partOfJob = (
-  job: ImportJob,
-  from: number,
-  to: number,
-): ImportJob => ({
+export const partOfJob = (job: Job, from: number, to: number): Job => ({
   signal: job.signal,
   onProgress: job.onProgress && stretch(job.onProgress, from, to),
 });

@@ -2,10 +2,11 @@ import { importedKeys } from '@/db/imports';
 import { readRow } from '@/rules/import/readRow';
 import { createRowKeys } from '@/rules/import/rowKeys';
 import type { ImportAnswers, PlannedRow, SourceRow } from '@/types/imports';
+import type { Job } from '@/types/job';
 import type { Core } from '../core';
 import { createDuplicateTest } from './duplicates';
 import { locateRows } from './locateRows';
-import { createPace, type ImportJob, inSteps, mapPaced, stretch } from './pace';
+import { createPace, inSteps, mapPaced, stretch } from './pace';
 
 export const townProblem = async ({ device }: Core, town?: string) =>
   town && !(await device.gazetteer.citiesNamed(town)).length
@@ -20,7 +21,7 @@ export async function planImport(
   core: Core,
   source: readonly SourceRow[],
   answers: ImportAnswers,
-  job: ImportJob = {},
+  job: Job = {},
 ): Promise<PlannedRow[]> {
   const pace = createPace(job);
   const withKeys = createRowKeys();

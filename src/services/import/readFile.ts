@@ -1,9 +1,10 @@
 import { BACKUP_FORMAT } from '@/constants/archive';
 import type { PickedDocument } from '@/types/files';
 import type { ImportSource } from '@/types/imports';
+import type { Job } from '@/types/job';
 import { ExplainedError } from '@/utils/errors';
 import type { Core } from '../core';
-import { createPace, type ImportJob } from './pace';
+import { createPace } from './pace';
 import { readText } from './readers/text';
 import { readZip } from './readers/zip';
 import { BackupFileError, checkRowCount } from './refusals';
@@ -14,7 +15,7 @@ const OPENING = { start: 0, length: 200 };
 export async function readImportFile(
   { device }: Core,
   file: PickedDocument,
-  job: ImportJob = {},
+  job: Job = {},
 ): Promise<ImportSource> {
   const pace = createPace(job);
   const bytes = await device.files.readBytes(file.uri, OPENING);

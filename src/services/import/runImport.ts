@@ -6,8 +6,9 @@ import type {
   PlannedRow,
   StandIns,
 } from '@/types/imports';
+import type { Job } from '@/types/job';
 import type { Core } from '../core';
-import { createPace, type ImportJob, inSteps } from './pace';
+import { createPace, inSteps } from './pace';
 import { writeRows } from './writeRows';
 
 interface ImportOrder {
@@ -30,7 +31,7 @@ function withStandIns(planned: PlannedRow, standIns: StandIns): PlannedRow {
 export function runImport(
   core: Core,
   { fileName, rows, standIns }: ImportOrder,
-  job: ImportJob = {},
+  job: Job = {},
 ): Promise<ImportResult> {
   return core.journal.write(async writer => {
     const importId = writer.newId();

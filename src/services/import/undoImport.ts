@@ -3,9 +3,10 @@ import { deleteImport } from '@/db/imports';
 import { liveRecords } from '@/db/records';
 import type { Writer } from '@/db/writer';
 import { placeOfParagraph, withoutParagraphs } from '@/rules/import/placeNotes';
+import type { Job } from '@/types/job';
 import type { JournalRecord, PlaceFields } from '@/types/records';
 import type { Core } from '../core';
-import { createPace, type ImportJob, inSteps, nthStretch } from './pace';
+import { createPace, inSteps, nthStretch } from './pace';
 
 type TakeBack = (writer: Writer, ids: string[]) => Promise<void>;
 
@@ -55,7 +56,7 @@ const STAGES: [ClaimKind, TakeBack][] = [
 export function undoImport(
   { journal }: Core,
   importId: string,
-  job: ImportJob = {},
+  job: Job = {},
 ): Promise<void> {
   const pace = createPace(job);
   return journal.write(async writer => {

@@ -13,7 +13,8 @@ import type { Point, Size } from '@/types/geo';
 import type { PinFilter, Viewport } from '@/types/pins';
 
 const NEIGHBOURHOOD = { places: 12, metres: 3000, zoom: 14 };
-const DAY_TRIP_METRES = 50_000;
+/** Farther pins do not fit beside the user at a phone map's widest zoom. */
+const IN_REACH_METRES = 1_500_000;
 
 export async function pinsInView(
   db: Sql,
@@ -49,6 +50,6 @@ export async function openingCamera(
     return latest ? cameraAt(latest, NEIGHBOURHOOD.zoom) : WORLD_VIEW;
   }
   const pins = await nearestPins(db, filter, user);
-  const close = pins.filter(pin => metresBetween(user, pin) <= DAY_TRIP_METRES);
+  const close = pins.filter(pin => metresBetween(user, pin) <= IN_REACH_METRES);
   return cameraFitting([user, ...close], size);
 }

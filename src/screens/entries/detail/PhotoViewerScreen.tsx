@@ -59,6 +59,7 @@ export function PhotoViewerScreen({
           keyExtractor={photo => photo.id}
           renderItem={picture}
           onIndexChange={setIndex}
+          onSwipe={direction => direction === 'down' && navigation.goBack()}
         />
       )}
       <View style={[styles.close, { top: insets.top + GAP.sm }]}>

@@ -1,4 +1,4 @@
-import { useFormContext } from 'react-hook-form';
+import { useController, useFormContext } from 'react-hook-form';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { ChipWrap, Column } from '@/components/layout/Stack';
 import { Chip } from '@/components/ui/Chip';
@@ -13,12 +13,16 @@ import { MealTimeField } from '../DateFields';
 
 export function TimeField() {
   const { setValue } = useFormContext<EntryForm>();
+  const { field, fieldState } = useController<EntryForm, 'time'>({
+    name: 'time',
+  });
   return (
     <MealTimeField
-      value={useFormValue('time')}
+      value={field.value}
+      error={fieldState.error?.message}
       hint={useFormValue('timeSetBy') === 'photo' ? 'From the photo' : null}
       onChange={time => {
-        setValue('time', time);
+        field.onChange(time);
         setValue('timeSetBy', 'user');
       }}
     />

@@ -8,7 +8,6 @@ import { Page } from '@/components/layout/Page';
 import { ButtonRow, Column } from '@/components/layout/Stack';
 import { IconButton } from '@/components/ui/IconButton';
 import { useEntryForm } from '@/hooks/editor/useEntryForm';
-import { useFormPhotos } from '@/hooks/editor/useFormPhotos';
 import type { EditorStart } from '@/services/entries/drafts';
 import type { EntryForm } from '@/types/drafts';
 import { NotesField, TagsField } from '../../tags/NotesAndTagsFields';
@@ -31,16 +30,17 @@ export function EntryEditor({
   onSaved,
   onAddAnother,
 }: EntryEditorProps) {
-  const { form, save, failure } = useEntryForm(start);
-  const photos = useFormPhotos(form);
+  const { form, photos, save, failure } = useEntryForm(start);
   const scroller = useRef<ScrollView>(null);
   const isEdit = start.form.original !== null;
 
-  // A wrong text field takes the focus, which shows it. These two cannot.
-  function showErrors({ rating, place }: FieldErrors<EntryForm>) {
+  // A wrong text field takes the focus, which shows it. These cannot.
+  function showErrors({ rating, place, time }: FieldErrors<EntryForm>) {
     if (rating || place) {
       Keyboard.dismiss();
-      scroller.current?.scrollTo({ y: 0 });
+      scroller.current?.scrollTo({ y: 0, animated: false });
+    } else if (time) {
+      scroller.current?.scrollToEnd({ animated: false });
     }
   }
 

@@ -1,17 +1,29 @@
 import { useAtom } from 'jotai';
 import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { ActionButton } from '@/components/forms/ActionButton';
 import { FieldFrame } from '@/components/forms/FieldFrame';
 import { Segments } from '@/components/forms/Segments';
-import { ButtonRow, ChipWrap, Column, Row } from '@/components/layout/Stack';
+import {
+  ButtonRow,
+  ChipStrip,
+  ChipWrap,
+  Column,
+  Row,
+} from '@/components/layout/Stack';
 import { Sheet } from '@/components/modals/Sheet';
 import { TagToggles } from '@/components/tag/TagToggles';
 import { usePosition } from '@/hooks/usePosition';
 import { useTags } from '@/hooks/useTags';
 import { NO_FILTER } from '@/rules/entryFilter';
 import { entryFilterAtom } from '@/store/atoms/search';
+import type { Rating } from '@/types/records';
 import type { EntryFilter } from '@/types/search';
+import { starsLabel } from '@/utils/format';
 import { DayField } from '../DateFields';
+
+/** Below this height the tags take one line, so that Apply stays in view. */
+const SHORT_SCREEN = 700;
 
 const ORDERS = [
   { value: 'date', text: 'Date' },
@@ -36,6 +48,9 @@ export function FilterSheet({ onClose }: { onClose(): void }) {
     setDraft({ ...draft, ...changes });
   const orders = ORDERS.filter(order => position || order.value !== 'distance');
   const { fromDay, toDay } = draft;
+  const exact = draft.maxRating < NO_FILTER.maxRating;
+  const Chips =
+    useWindowDimensions().height < SHORT_SCREEN ? ChipStrip : ChipWrap;
 
   return (
     tags && (
@@ -50,11 +65,13 @@ export function FilterSheet({ onClose }: { onClose(): void }) {
             onChange={order => change({ order })}
           />
         </FieldFrame>
-        <FieldFrame label="Minimum rating">
-          <Segments
+        <FieldFrame
+          label="Minimum rating"
+          hint={exact ? `Showing only ${starsLabel(draft.maxRating)}` : null}>
+          <Segments<Rating>
             label="Minimum rating"
             options={MINIMUMS}
-            value={draft.minRating}
+            value={exact ? null : draft.minRating}
             onChange={minRating =>
               change({ minRating, maxRating: NO_FILTER.maxRating })
             }
@@ -88,14 +105,14 @@ export function FilterSheet({ onClose }: { onClose(): void }) {
         </Row>
         {tags.length > 0 && (
           <FieldFrame label="With all these tags">
-            <ChipWrap>
+            <Chips>
               <TagToggles
                 tags={tags}
                 firstFew={10}
                 selected={draft.tagKeys}
                 onChange={tagKeys => change({ tagKeys })}
               />
-            </ChipWrap>
+            </Chips>
           </FieldFrame>
         )}
         <ButtonRow>

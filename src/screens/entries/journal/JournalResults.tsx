@@ -18,21 +18,28 @@ interface JournalResultsProps {
   onOpen(entryId: string): void;
 }
 
-const FIRST_WISHES = 3;
+const FIRST_PLACES = 3;
 
 export function JournalResults(props: JournalResultsProps) {
-  const { results, wishes, narrowed, byDistance } = useJournalSearch();
+  const { results, places, narrowed, byDistance } = useJournalSearch();
   const correction = results.data?.correction;
 
   const header = (
     <Column>
-      {narrowed ? <Wishes places={wishes} /> : <DraftShelf />}
+      {narrowed ? (
+        <FoundPlaces
+          places={places}
+          alone={results.data?.entries.length === 0}
+        />
+      ) : (
+        <DraftShelf />
+      )}
       {correction ? (
         <Notice icon="search" text={`Showing results for “${correction}”`} />
       ) : null}
     </Column>
   );
-  const noMatches = wishes.length ? null : <NoMatches />;
+  const noMatches = places.length ? null : <NoMatches />;
 
   return (
     <EntryList
@@ -63,20 +70,21 @@ function NoMatches() {
   );
 }
 
-function Wishes({ places }: { places: Place[] }) {
+function FoundPlaces({ places, alone }: { places: Place[]; alone: boolean }) {
   const navigation = useNavigation();
-  const [all, setAll] = useState(false);
+  const [expanded, setExpanded] = useState(false);
+  const all = alone || expanded;
   return (
     <>
       <PlaceRows
-        places={all ? places : places.slice(0, FIRST_WISHES)}
+        places={all ? places : places.slice(0, FIRST_PLACES)}
         onPress={place => navigation.navigate('Place', { placeId: place.id })}
       />
-      {!all && places.length > FIRST_WISHES && (
+      {!all && places.length > FIRST_PLACES && (
         <ActionButton
           kind="text"
-          text="More places to try"
-          onPress={() => setAll(true)}
+          text="More places"
+          onPress={() => setExpanded(true)}
         />
       )}
     </>

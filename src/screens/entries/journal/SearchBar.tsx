@@ -5,12 +5,15 @@ import { Row } from '@/components/layout/Stack';
 import { AppText } from '@/components/ui/AppText';
 import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
+import { usePosition } from '@/hooks/usePosition';
 import { countFilters, limitsRating, NO_FILTER } from '@/rules/entryFilter';
 import { entryFilterAtom, searchTextAtom } from '@/store/atoms/search';
 import { GAP } from '@/theme';
 import type { EntryFilter } from '@/types/search';
 import { shortDayLabel, starsLabel } from '@/utils/format';
 import { counted, dotted } from '@/utils/text';
+
+const ORDERS = { date: null, rating: 'best first', distance: 'nearest first' };
 
 function describe(filter: EntryFilter): string {
   const { minRating, maxRating, fromDay, toDay } = filter;
@@ -20,6 +23,7 @@ function describe(filter: EntryFilter): string {
       starsLabel(minRating) + (minRating < maxRating ? ' or more' : ''),
     fromDay && `from ${shortDayLabel(fromDay)}`,
     toDay && `to ${shortDayLabel(toDay)}`,
+    ORDERS[filter.order],
   );
 }
 
@@ -27,6 +31,8 @@ export function SearchBar({ onOpenFilters }: { onOpenFilters(): void }) {
   const [text, setText] = useAtom(searchTextAtom);
   const [filter, setFilter] = useAtom(entryFilterAtom);
   const count = countFilters(filter);
+  const unplaced = !usePosition().position && filter.order === 'distance';
+  const summary = describe(unplaced ? { ...filter, order: 'date' } : filter);
   return (
     <View style={styles.bar}>
       <SearchField
@@ -35,12 +41,12 @@ export function SearchBar({ onOpenFilters }: { onOpenFilters(): void }) {
         value={text}
         onChangeText={setText}
       />
-      {count > 0 && (
+      {summary !== '' && (
         <Row gap="sm">
           <Chip
             look="tinted"
             icon="sliders"
-            text={counted(count, 'filter')}
+            text={count ? counted(count, 'filter') : 'Sorted'}
             onPress={onOpenFilters}
           />
           <AppText
@@ -48,13 +54,13 @@ export function SearchBar({ onOpenFilters }: { onOpenFilters(): void }) {
             ink="muted"
             numberOfLines={1}
             style={styles.summary}>
-            {describe(filter)}
+            {summary}
           </AppText>
           <IconButton
             icon="x"
             look="quiet"
             label="Clear filters"
-            onPress={() => setFilter({ ...NO_FILTER, order: filter.order })}
+            onPress={() => setFilter(NO_FILTER)}
           />
         </Row>
       )}

@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import { useImport } from '@/hooks/useImport';
 import { ChooseStep } from './ChooseStep';
 import { ColumnsStep } from './ColumnsStep';
@@ -7,7 +8,8 @@ import { ReviewStep } from './ReviewStep';
 
 export function ImportScreen() {
   const flow = useImport();
-  const { step } = flow;
+  const { step, job, stepBack } = flow;
+  usePreventRemove(!!(stepBack ?? job.progress), stepBack ?? job.stop);
   switch (step.at) {
     case 'choose':
       return <ChooseStep flow={flow} />;
