@@ -46,6 +46,7 @@ export default defineConfig(({ mode }) => ({
   build: {
     outDir: '../dist/preview',
     emptyOutDir: true,
+    cssTarget: 'chrome123',
     reportCompressedSize: false,
     chunkSizeWarningLimit: 2500,
     rolldownOptions: {

@@ -1,6 +1,7 @@
 import App from '../App';
 import { DatePicker } from './browser/DatePicker';
 import { createBrowserDevice } from './browser/device';
+import { dragToScroll } from './browser/dragToScroll';
 import { serveDeviceFiles } from './browser/files';
 import { MapSurface } from './browser/map/MapSurface';
 import { claimStorage, wipeStorage } from './browser/storage';
@@ -26,6 +27,7 @@ export async function startPreviewApp() {
   applyTextSize();
   onSettingsChange(applyTextSize);
   addEventListener('keydown', closeSheetOnEscape, true);
+  addEventListener('mousedown', dragToScroll, true);
   await Promise.all([claimStorage(), serveDeviceFiles()]);
 
   const errand = takeErrand();

@@ -65,7 +65,7 @@ body {
 
 .host-notice {
   position: fixed;
-  inset: 8px 8px auto;
+  inset: 60px 8px auto;
   z-index: 10;
   max-width: 420px;
   margin: auto;

@@ -151,6 +151,21 @@ test('leaving asks first, and a kept draft waits in the Journal without a pin', 
   await expect(app.button(/^Açorda/)).toBeHidden();
 });
 
+test('a draft kept while its photos are still arriving has them all', async ({
+  app,
+}) => {
+  const photo = await photoFile({ width: 4032, height: 3024 });
+  await app.open();
+  await app.button('Add entry').click();
+  await app.pick(app.button('Choose photos'), Array(6).fill(photo));
+  await expect(app.button('Save')).toBeDisabled();
+  await app.button('Cancel').click();
+  await app.button('Keep as a draft').click();
+  await app.tab('Journal');
+  await app.button(/^Unnamed dish/).click();
+  await expect(app.button(/^Photo \d/)).toHaveCount(6);
+});
+
 test('a draft and its photos come back after the app is killed', async ({
   app,
   page,

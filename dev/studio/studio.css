@@ -9,7 +9,7 @@
     flex: none;
     gap: 18px;
     align-content: start;
-    width: 248px;
+    width: 228px;
     padding: 20px;
     overflow-y: auto;
     border-right: 1px solid var(--line);
@@ -49,7 +49,7 @@
       min-height: 26px;
     }
     select {
-      width: 140px;
+      width: 136px;
       min-height: 32px;
     }
     input {
@@ -69,10 +69,10 @@
   main {
     display: flex;
     flex: 1;
-    gap: 32px;
+    gap: 20px;
     align-items: center;
     justify-content: safe center;
-    padding: 24px;
+    padding: 16px;
     overflow-x: auto;
 
     & > * {

@@ -1,7 +1,7 @@
 /** Where the preview starts, and spots a short walk from it. */
 export const HERE = { lat: 38.7107, lng: -9.1395 };
 export const NORTH = { lat: 38.7137, lng: -9.1395 };
-export const WEST = { lat: 38.7107, lng: -9.1435 };
+const WEST = { lat: 38.7107, lng: -9.1435 };
 
 /** A place for `app.open`. With no dishes, it is one to try. */
 export const dishesAt = (name, position, ...dishes) => ({

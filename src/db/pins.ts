@@ -4,7 +4,7 @@ import {
   HAS_PIN,
   inBounds,
   IS_WISH,
-  nearestFirst,
+  nearestPlaces,
   placeTagged,
   selectPlaces,
 } from './places';
@@ -54,7 +54,7 @@ export const pinsNearest = (
   filter: PinFilter,
   point: Point,
   limit: number,
-) => selectPlaces(db, pinned(filter), nearestFirst(point), limit);
+) => nearestPlaces(db, point, pinned(filter), limit);
 
 /** Where the latest entry was eaten, or failing that any place to try. */
 export async function latestPin(db: Sql) {

@@ -82,10 +82,29 @@ export async function placesNear(
   point: Point,
   metres: number,
   limit: number,
+  among?: Clause,
 ): Promise<Place[]> {
-  const where = inBounds(boundsAround(point, metres));
+  const where = allOf([inBounds(boundsAround(point, metres)), among]);
   const places = await selectPlaces(db, where, nearestFirst(point), limit);
   return places.filter(place => metresBetween(point, place) <= metres);
+}
+
+const WIDENING_METRES = [1000, 5000];
+
+/** Looks close by first, so that a large journal is seldom read whole. */
+export async function nearestPlaces(
+  db: Sql,
+  point: Point,
+  among: Clause,
+  limit: number,
+) {
+  for (const metres of WIDENING_METRES) {
+    const places = await placesNear(db, point, metres, limit, among);
+    if (places.length === limit) {
+      return places;
+    }
+  }
+  return selectPlaces(db, among, nearestFirst(point), limit);
 }
 
 interface PlaceQuery {
@@ -111,5 +130,7 @@ export function searchPlaces(
     );
   });
   const where = allOf([among, ...words, ...tagKeys.map(placeTagged)]);
-  return selectPlaces(db, where, near && nearestFirst(near), limit);
+  return near
+    ? nearestPlaces(db, near, where, limit)
+    : selectPlaces(db, where, undefined, limit);
 }

@@ -26,7 +26,7 @@ import { useFeedback } from './useFeedback';
 const UNMOVED_METRES = 10;
 const UNREADABLE = 'Your pins could not be read.';
 
-export function useLayoutSize() {
+function useLayoutSize() {
   const [size, setSize] = useState<Size | null>(null);
   function onLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
     if (layout.width && layout.height) {

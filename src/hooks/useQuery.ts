@@ -11,7 +11,9 @@ import type { Core } from '@/services/core';
 import { journalRevisionAtom } from '@/store/atoms/journal';
 import { useCore } from './useCore';
 
-export interface Query<T> {
+const LULL = 400;
+
+interface Query<T> {
   /** Undefined until the first answer. It stays while a newer one is on its way. */
   data: T | undefined;
   /** Whether `data` still answers earlier arguments. */
@@ -22,7 +24,7 @@ export interface Query<T> {
 
 /**
  * Runs `load(core, ...args)`, and again when the arguments, compared as JSON, or the
- * journal change. A screen that is out of sight catches up when it comes back.
+ * journal change. A screen that is out of sight waits for a lull, so the one in front goes first.
  */
 export function useCoreQuery<T, Args extends unknown[]>(
   load: (core: Core, ...args: Args) => Promise<T>,
@@ -44,10 +46,7 @@ export function useCoreQuery<T, Args extends unknown[]>(
     let revision: number | null = null;
     function refresh() {
       const current = core.store.get(journalRevisionAtom);
-      if (
-        current === revision ||
-        (revision !== null && screen?.isFocused() === false)
-      ) {
+      if (current === revision) {
         return;
       }
       revision = current;
@@ -57,13 +56,23 @@ export function useCoreQuery<T, Args extends unknown[]>(
         () => work === latest && setAnswer({ key, failed: true }),
       );
     }
+    let lull: ReturnType<typeof setTimeout> | undefined;
+    function onChange() {
+      clearTimeout(lull);
+      if (screen?.isFocused() === false) {
+        lull = setTimeout(refresh, LULL);
+      } else {
+        refresh();
+      }
+    }
     refresh();
     const stops = [
-      core.store.sub(journalRevisionAtom, refresh),
+      core.store.sub(journalRevisionAtom, onChange),
       screen?.addListener('focus', refresh),
     ];
     return () => {
       latest = null;
+      clearTimeout(lull);
       stops.forEach(stop => stop?.());
     };
   }, [core, screen, key, attempts]);

@@ -1,6 +1,6 @@
 import type { Bounds, Point } from '@/types/geo';
 
-export const EARTH_RADIUS_METRES = 6_371_008.8;
+const EARTH_RADIUS_METRES = 6_371_008.8;
 export const METRES_PER_MILE = 1609.344;
 export const RADIANS = Math.PI / 180;
 

@@ -82,9 +82,9 @@ const FIELDS: { [T in RecordType]: Record<keyof FieldsByType[T], Check> } = {
   placeTag: { placeId: id, tagId: id },
 };
 
-export const RECORD_TYPES = Object.keys(FIELDS) as RecordType[];
+const RECORD_TYPES = Object.keys(FIELDS) as RecordType[];
 
-export const isKnownType = (type: unknown): type is RecordType =>
+const isKnownType = (type: unknown): type is RecordType =>
   RECORD_TYPES.includes(type as RecordType);
 
 /** Narrows a record that is already known to be valid. */

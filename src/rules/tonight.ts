@@ -4,7 +4,7 @@ import type { EntrySummary, Place } from '@/types/journal';
 import { dayLabel, starsLabel } from '@/utils/format';
 import { metresBetween } from './geo';
 
-export const PICK_COUNT = 3;
+const PICK_COUNT = 3;
 export const REACH_METRES = 30_000;
 
 const MISSED_FULLY_AFTER = 180 * DAY;

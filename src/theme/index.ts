@@ -1,4 +1,5 @@
 export * from './palettes';
 export * from './scales';
+export * from './screenSize';
 export * from './themedStyles';
 export * from './type';

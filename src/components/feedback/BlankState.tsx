@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GAP } from '@/theme';
+import { GAP, useIsShort } from '@/theme';
 import { ActionButton, type ActionButtonProps } from '../forms/ActionButton';
 import { AppText } from '../ui/AppText';
 import type { GlyphName } from '../ui/Glyph';
@@ -21,9 +21,10 @@ export function BlankState({
   action,
   children,
 }: BlankStateProps) {
+  const short = useIsShort();
   return (
-    <View style={styles.state}>
-      <GlyphCircle name={icon} size={80} />
+    <View style={[styles.state, short && styles.tight]}>
+      <GlyphCircle name={icon} size={short ? 48 : 80} />
       <View style={styles.words}>
         <AppText kind="strong" centred>
           {title}
@@ -46,5 +47,6 @@ const styles = StyleSheet.create({
     gap: GAP.md,
     padding: GAP.lg,
   },
+  tight: { gap: GAP.sm, padding: 12 },
   words: { gap: GAP.xs, maxWidth: 340 },
 });

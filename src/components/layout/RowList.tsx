@@ -27,6 +27,7 @@ export function RowList<Item>({
         keyExtractor={keyOf}
         renderItem={({ item }) => row(item)}
         ListHeaderComponent={header}
+        ListHeaderComponentStyle={styles.header}
         onEndReached={onEndReached}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
@@ -37,5 +38,6 @@ export function RowList<Item>({
 }
 
 const styles = StyleSheet.create({
+  header: { paddingBottom: GAP.sm },
   content: { paddingHorizontal: GAP.md, paddingBottom: GAP.xxl },
 });

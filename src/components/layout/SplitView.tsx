@@ -1,12 +1,8 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { themedStyles } from '@/theme';
 
-const SPLIT_FROM_WIDTH = 800;
 export const SIDE_WIDTH = 380;
-
-export const useIsWide = (): boolean =>
-  useWindowDimensions().width >= SPLIT_FROM_WIDTH;
 
 /** A list beside the main view, or whichever of the two is given. */
 export function SplitView({

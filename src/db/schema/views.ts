@@ -59,7 +59,7 @@ export const VIEW_TABLES = [
   'CREATE INDEX entries_by_date ON entries (eatenAt, id, rating, day, searchText)',
   'CREATE INDEX entries_by_rating ON entries (rating, eatenAt, id)',
   'CREATE INDEX entries_by_dish ON entries (dishKey)',
-  'CREATE INDEX entries_by_place ON entries (placeId, eatenAt, rating, day)',
+  'CREATE INDEX entries_by_place ON entries (placeId, eatenAt, rating, day, dishKey)',
 
   `CREATE TABLE photos (
     id TEXT PRIMARY KEY,

@@ -13,9 +13,11 @@ export const useFormValue = <Name extends keyof EntryForm>(name: Name) =>
 
 const usePlaceId = () => useFormValue('place')?.placeId ?? null;
 
-export const useDishNames = () =>
-  useJournalQuery(suggestDishNames, useFormValue('dishName'), usePlaceId())
-    .data ?? [];
+export function useDishNames(): string[] {
+  const name = useFormValue('dishName');
+  const typed = name === useFormValue('original')?.dishName ? '' : name;
+  return useJournalQuery(suggestDishNames, typed, usePlaceId()).data ?? [];
+}
 
 export const useDishesHadHere = () =>
   useJournalQuery(dishesAt, usePlaceId(), '', REMEMBERED_DISHES).data ?? [];

@@ -89,6 +89,8 @@ export function useEntryForm(start: EditorStart) {
       ? await ask<'keep' | 'discard'>(question)
       : 'discard';
     if (answer) {
+      phase.current = 'saving';
+      await photos.arrived();
       phase.current = 'over';
       if (answer === 'discard') {
         discardDraft(core, form.getValues()).catch(() => undefined);

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { MAX_PHOTOS } from '@/constants/limits';
 import { pinChoice } from '@/rules/placeIdentity';
@@ -47,6 +47,7 @@ export function useFormPhotos({
   const { attempt, toast } = useFeedback();
   const { sources, deny } = useAllowedSources();
   const [adding, setAdding] = useState(false);
+  const arrival = useRef<Promise<unknown>>(null);
   const warn = (text: string) => toast({ tone: 'warning', text });
 
   async function learnFrom(origin: PhotoOrigin) {
@@ -101,7 +102,7 @@ export function useFormPhotos({
     }
   }
 
-  const add = (source: PhotoSource) =>
+  const pick = (source: PhotoSource) =>
     attempt('The photo could not be added.', async () => {
       const room = MAX_PHOTOS - getValues('photos').length;
       if (room <= 0) {
@@ -128,7 +129,9 @@ export function useFormPhotos({
   return {
     sources,
     adding,
-    add,
+    add: (source: PhotoSource) => (arrival.current = pick(source)),
+    /** Resolves once every picked photo is in the form. */
+    arrived: async () => arrival.current,
     makeCover: (photo: Photo) => setValue('photos', [photo, ...others(photo)]),
     remove: (photo: Photo) => setValue('photos', others(photo)),
   };

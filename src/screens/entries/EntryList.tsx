@@ -24,6 +24,7 @@ interface EntryListProps {
 }
 
 const idOf = (entry: EntrySummary) => entry.id;
+const DRAW_AHEAD = 200;
 const STAY_AT_TOP = { disabled: true };
 
 export function EntryList({
@@ -89,6 +90,7 @@ export function EntryList({
       renderItem={renderItem}
       onEndReached={results.loadMore}
       onEndReachedThreshold={1.5}
+      drawDistance={DRAW_AHEAD}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={grid ? styles.tile : styles.header}
       ListEmptyComponent={empty}

@@ -4,13 +4,10 @@ import { useWindowDimensions } from 'react-native';
 import { BlankState } from '@/components/feedback/BlankState';
 import { Corner } from '@/components/layout/Corner';
 import { Page } from '@/components/layout/Page';
-import {
-  SIDE_WIDTH,
-  SplitView,
-  useIsWide,
-} from '@/components/layout/SplitView';
+import { SIDE_WIDTH, SplitView } from '@/components/layout/SplitView';
 import { IconButton } from '@/components/ui/IconButton';
 import { usePreference, useUpdatePreferences } from '@/hooks/usePreferences';
+import { useIsWide } from '@/theme';
 import { AddEntryButton } from './AddEntryButton';
 import { EntryDetail } from './detail/EntryDetail';
 import { FilterSheet } from './journal/FilterSheet';

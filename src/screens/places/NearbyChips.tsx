@@ -3,7 +3,7 @@ import { Chip } from '@/components/ui/Chip';
 import { useNearbyPlaces } from '@/hooks/useNearbyPlaces';
 import { choiceKey } from '@/rules/placeIdentity';
 import type { Point } from '@/types/geo';
-import type { PlaceChoice } from '@/types/journal';
+import type { Place, PlaceChoice } from '@/types/journal';
 
 interface NearbyChipsProps {
   near: Point;
@@ -11,6 +11,8 @@ interface NearbyChipsProps {
   /** Null when the chosen one is tapped again. */
   onChoose(choice: PlaceChoice | null): void;
 }
+
+const savedIcon = (place: Place) => (place.entryCount ? 'map-pin' : 'bookmark');
 
 export function NearbyChips({ near, chosen, onChoose }: NearbyChipsProps) {
   const places = useNearbyPlaces(near);
@@ -24,7 +26,7 @@ export function NearbyChips({ near, chosen, onChoose }: NearbyChipsProps) {
             <Chip
               key={key}
               text={place.name}
-              icon={place.saved ? 'bookmark' : undefined}
+              icon={place.saved ? savedIcon(place.saved) : undefined}
               selected={key === chosenKey}
               onPress={() => onChoose(key === chosenKey ? null : place)}
             />

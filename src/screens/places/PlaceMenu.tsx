@@ -37,7 +37,7 @@ export function PlaceMenu({ place, tags, onGone }: PlaceMenuProps) {
           items={[
             {
               icon: 'edit-2',
-              title: 'Rename or add a note',
+              title: 'Rename, or edit notes and tags',
               onPress: () => setSheet('edit'),
             },
             {

@@ -32,13 +32,22 @@ export function EntryEditor({
 }: EntryEditorProps) {
   const { form, photos, save, failure } = useEntryForm(start);
   const scroller = useRef<ScrollView>(null);
+  const placeTop = useRef(0);
   const isEdit = start.form.original !== null;
 
   // A wrong text field takes the focus, which shows it. These cannot.
-  function showErrors({ rating, place, time }: FieldErrors<EntryForm>) {
+  function showErrors({
+    rating,
+    dishName,
+    place,
+    time,
+  }: FieldErrors<EntryForm>) {
     if (rating || place) {
       Keyboard.dismiss();
-      scroller.current?.scrollTo({ y: 0, animated: false });
+      scroller.current?.scrollTo({
+        y: rating || dishName ? 0 : placeTop.current,
+        animated: false,
+      });
     } else if (time) {
       scroller.current?.scrollToEnd({ animated: false });
     }
@@ -84,7 +93,10 @@ export function EntryEditor({
           <PhotosField {...photos} />
           <RatingField />
           <DishField autoFocus={!isEdit && !start.resumed} />
-          <PlaceField resumed={start.resumed} />
+          <Column
+            onLayout={event => (placeTop.current = event.nativeEvent.layout.y)}>
+            <PlaceField resumed={start.resumed} />
+          </Column>
           <TagsField />
           <NotesField placeholder="What made it good, or not?" />
         </Column>

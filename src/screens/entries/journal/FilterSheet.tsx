@@ -1,6 +1,5 @@
 import { useAtom } from 'jotai';
 import { useState } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { ActionButton } from '@/components/forms/ActionButton';
 import { FieldFrame } from '@/components/forms/FieldFrame';
 import { Segments } from '@/components/forms/Segments';
@@ -17,13 +16,11 @@ import { usePosition } from '@/hooks/usePosition';
 import { useTags } from '@/hooks/useTags';
 import { NO_FILTER } from '@/rules/entryFilter';
 import { entryFilterAtom } from '@/store/atoms/search';
+import { useIsShort } from '@/theme';
 import type { Rating } from '@/types/records';
 import type { EntryFilter } from '@/types/search';
 import { starsLabel } from '@/utils/format';
 import { DayField } from '../DateFields';
-
-/** Below this height the tags take one line, so that Apply stays in view. */
-const SHORT_SCREEN = 700;
 
 const ORDERS = [
   { value: 'date', text: 'Date' },
@@ -49,8 +46,7 @@ export function FilterSheet({ onClose }: { onClose(): void }) {
   const orders = ORDERS.filter(order => position || order.value !== 'distance');
   const { fromDay, toDay } = draft;
   const exact = draft.maxRating < NO_FILTER.maxRating;
-  const Chips =
-    useWindowDimensions().height < SHORT_SCREEN ? ChipStrip : ChipWrap;
+  const Chips = useIsShort() ? ChipStrip : ChipWrap;
 
   return (
     tags && (

@@ -85,7 +85,7 @@ export function PickerPage({ request, start, onFinish }: PickerPageProps) {
       <ActionButton
         text={offers.length ? 'New place' : 'Use this pin'}
         grow={2}
-        disabled={around.checking || !!picker.pinNameError}
+        disabled={around.checking || !!picker.pinNameError || !picker.map.near}
         onPress={() => keepPin(pin)}
       />
     </ButtonRow>
