@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { unzipSync } from 'fflate';
 import { keptDrafts } from '@/db/drafts';
 import { findEntry } from '@/db/entries';
-import { countWaitingPlaces } from '@/db/imports';
+import { countWaitingPlaces } from '@/db/import/imports';
 import { IS_WISH, selectPlaces } from '@/db/places';
 import { syncCounts } from '@/db/sync/counts';
 import { tagsOfPlace } from '@/db/tags';

@@ -1,4 +1,4 @@
-import { dishNames, servingCalories } from '@/rules/foodGuess';
+import { dishNames, servingCalories } from '@/rules/food/foodGuess';
 import {
   caloriesFor,
   completeDishName,

@@ -1,5 +1,5 @@
-import { rankDishes } from '@/rules/dishRanking';
-import { isConfident, plausibleGuesses } from '@/rules/foodGuess';
+import { rankDishes } from '@/rules/food/dishRanking';
+import { isConfident, plausibleGuesses } from '@/rules/food/foodGuess';
 import { accuracyFigures } from '../../scripts/food/accuracy';
 
 const DISHES = [

@@ -1,4 +1,4 @@
-import { listImports, listWaitingPlaces } from '@/db/imports';
+import { listImports, listWaitingPlaces } from '@/db/import/imports';
 import { countPending } from '@/db/outbox';
 import { pinChoice } from '@/rules/placeIdentity';
 import { pinWaitingPlace } from '@/services/import/pinWaiting';

@@ -2,7 +2,7 @@ import {
   discardWaitingPlace,
   listImports,
   listWaitingPlaces,
-} from '@/db/imports';
+} from '@/db/import/imports';
 import { countPending } from '@/db/outbox';
 import { readRecord, recordsWhere } from '@/db/records';
 import { clause } from '@/db/sql';

@@ -1,7 +1,7 @@
 import { bestPinsIn } from '@/db/pins';
 import { metresBetween } from '@/rules/geo';
 import { pinChoice } from '@/rules/placeIdentity';
-import { cameraAt, cameraFitting, viewBounds } from '@/rules/viewport';
+import { cameraAt, cameraFitting, viewBounds } from '@/rules/map/viewport';
 import { ratedAreas, readInsights } from '@/services/insights';
 import { openingCamera, pinsInView } from '@/services/places/mapView';
 import { NO_PIN_FILTER } from '@/store/atoms/map';

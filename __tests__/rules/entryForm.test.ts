@@ -4,10 +4,10 @@ import {
   ENTRY_SCHEMA,
   entryOfForm,
   hasChanged,
-} from '@/rules/entryForm';
+} from '@/rules/forms/entryForm';
 import { fromWallClock, localDay, movedTo, wallClock } from '@/rules/mealTime';
 import { pinChoice } from '@/rules/placeIdentity';
-import { placeAtFix } from '@/rules/preselect';
+import { placeAtFix } from '@/rules/forms/preselect';
 import { parsePrice, priceText } from '@/rules/price';
 import { isFavourite, meanRating } from '@/rules/rating';
 import { tagNameProblem } from '@/rules/tags';

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { DAY } from '@/constants/time';
 import { keptDrafts } from '@/db/drafts';
 import { readTrip } from '@/db/trip';
-import { blankForm } from '@/rules/entryForm';
+import { blankForm } from '@/rules/forms/entryForm';
 import { wallClock } from '@/rules/mealTime';
 import { stillNeeded } from '@/rules/trip/meals';
 import { leftOutReport } from '@/rules/trip/wording';

@@ -1,5 +1,5 @@
 import { placesWithWords } from '@/db/placeMatches';
-import { areaNames, countryName } from '@/rules/areaNames';
+import { areaNames, countryName } from '@/rules/venues/areaNames';
 import { pinChoice } from '@/rules/placeIdentity';
 import spellings from '../../assets/venues/citySpellings.json';
 import { logDish, openTestCore } from '../support/core';

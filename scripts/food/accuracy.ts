@@ -1,4 +1,4 @@
-import { isConfident } from '@/rules/foodGuess';
+import { isConfident } from '@/rules/food/foodGuess';
 import { findDish } from '@/services/food/dishTable';
 import type { DishGuess } from '@/types/food';
 

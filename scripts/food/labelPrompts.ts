@@ -1,4 +1,4 @@
-import { dishNames } from '@/rules/foodGuess';
+import { dishNames } from '@/rules/food/foodGuess';
 import { loadDishes } from '@/services/food/dishTable';
 import notFood from '../../assets/food/not-food.json';
 

@@ -1,7 +1,7 @@
 import countryToCurrency from 'country-to-currency';
 import { groupedBy } from '@/utils/collections';
 import { foldText } from '@/utils/fold';
-import { countryName } from './areaNames';
+import { countryName } from './venues/areaNames';
 
 const COMMON: Record<string, string> = {
   EUR: 'Euro',

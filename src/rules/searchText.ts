@@ -1,7 +1,7 @@
 import type { EntryFields, PlaceFields } from '@/types/records';
 import { foldText } from '@/utils/fold';
 import { singleLine } from '@/utils/text';
-import { areaNames } from './areaNames';
+import { areaNames } from './venues/areaNames';
 
 /** Dishes with the same key count as the same dish. */
 export const dishKey = (dishName: string): string =>

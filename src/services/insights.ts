@@ -8,9 +8,9 @@ import {
 import type { Sql } from '@/db/sql';
 import { listTags } from '@/db/tags';
 import { boundsAround } from '@/rules/geo';
-import { fromWorld, GRID_BITS } from '@/rules/mercator';
+import { fromWorld, GRID_BITS } from '@/rules/map/mercator';
 import { meanRating, RATINGS } from '@/rules/rating';
-import { gridSteps, viewBounds } from '@/rules/viewport';
+import { gridSteps, viewBounds } from '@/rules/map/viewport';
 import type { Viewport } from '@/types/pins';
 
 const TOP = 5;

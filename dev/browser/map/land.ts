@@ -6,7 +6,7 @@ import type {
 } from 'geojson';
 import { feature } from 'topojson-client';
 import atlasUrl from 'world-atlas/land-50m.json?url';
-import { toWorld, type WorldPosition } from '@/rules/mercator';
+import { toWorld, type WorldPosition } from '@/rules/map/mercator';
 
 export interface Coast {
   points: WorldPosition[];

@@ -1,7 +1,7 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { join, relative } from 'node:path';
 import { LARGE_CITY_POPULATION, PACK_FOLDERS } from '@/constants/venues';
-import { citySpellings } from '@/rules/areaNames';
+import { citySpellings } from '@/rules/venues/areaNames';
 import {
   CITY_COLUMNS,
   CITY_NAME_COLUMNS,

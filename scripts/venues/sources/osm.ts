@@ -1,5 +1,5 @@
 import { wrapLongitude } from '@/rules/geo';
-import { VENUE_CATEGORIES } from '@/rules/venueCategory';
+import { VENUE_CATEGORIES } from '@/rules/venues/venueCategory';
 import type { Point } from '@/types/geo';
 import { dataBlocks } from './pbfBlocks';
 import {

@@ -1,6 +1,6 @@
 import { MAX_NAME_LENGTH } from '@/constants/limits';
 import { isRealPosition } from '@/rules/geo';
-import { VENUE_CATEGORIES } from '@/rules/venueCategory';
+import { VENUE_CATEGORIES } from '@/rules/venues/venueCategory';
 import { ID_KINDS, packedId } from '@/rules/venues/layout';
 import type { Point } from '@/types/geo';
 import { fitsLength, singleLine } from '@/utils/text';

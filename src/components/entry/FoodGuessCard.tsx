@@ -1,4 +1,4 @@
-import { isConfident, plausibleGuesses } from '@/rules/foodGuess';
+import { isConfident, plausibleGuesses } from '@/rules/food/foodGuess';
 import type { DishSuggestion, FoodGuess } from '@/types/food';
 import { kcalLabel } from '@/utils/format';
 import { ActionButton } from '../forms/ActionButton';

@@ -1,4 +1,4 @@
-import { categoryLabel } from '@/rules/venueCategory';
+import { categoryLabel } from '@/rules/venues/venueCategory';
 import { hasPin } from '@/rules/venues/savedVenues';
 import type { DistanceUnit } from '@/types/geo';
 import type { PlaceSuggestion } from '@/types/venues';

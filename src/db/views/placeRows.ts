@@ -1,5 +1,5 @@
 import { unitVector } from '@/rules/geo';
-import { toGrid } from '@/rules/mercator';
+import { toGrid } from '@/rules/map/mercator';
 import { resolveRedirects } from '@/rules/redirects';
 import { placeSearchText } from '@/rules/searchText';
 import { liveRecords } from '../records';

@@ -2,7 +2,7 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { ENTRY_SCHEMA, hasChanged } from '@/rules/entryForm';
+import { ENTRY_SCHEMA, hasChanged } from '@/rules/forms/entryForm';
 import { currencyOfForm } from '@/services/entries/currency';
 import {
   autosaveDraft,

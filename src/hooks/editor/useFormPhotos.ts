@@ -2,7 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { MAX_PHOTOS } from '@/constants/limits';
 import { pinChoice } from '@/rules/placeIdentity';
-import { isFromEarlier } from '@/rules/preselect';
+import { isFromEarlier } from '@/rules/forms/preselect';
 import { takeInPhoto } from '@/services/photos/takeIn';
 import { guessPlaceOfPhoto } from '@/services/places/guessPlace';
 import type { EntryForm, PhotoOrigin } from '@/types/drafts';

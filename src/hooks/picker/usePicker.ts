@@ -1,10 +1,10 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { Keyboard } from 'react-native';
 import type { ValidationError } from 'yup';
-import { optionalName } from '@/rules/formFields';
+import { optionalName } from '@/rules/forms/formFields';
 import { isDroppedPin } from '@/rules/placeIdentity';
 import { pastedPosition } from '@/rules/venues/pastedPosition';
-import { cameraAt } from '@/rules/viewport';
+import { cameraAt } from '@/rules/map/viewport';
 import type { Point } from '@/types/geo';
 import type { MapCamera } from '@/types/map';
 import type { City, PlaceRequest } from '@/types/venues';

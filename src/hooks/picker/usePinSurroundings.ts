@@ -1,4 +1,4 @@
-import { countryName } from '@/rules/areaNames';
+import { countryName } from '@/rules/venues/areaNames';
 import { areaAt } from '@/services/places/ensurePlace';
 import { placesUnderPin } from '@/services/places/suggestPlaces';
 import type { Point } from '@/types/geo';

@@ -3,7 +3,7 @@ import { useStore } from 'jotai';
 import { useEffect, useState } from 'react';
 import { latestPin } from '@/db/pins';
 import type { Sql } from '@/db/sql';
-import { cameraAt, WORLD_VIEW } from '@/rules/viewport';
+import { cameraAt, WORLD_VIEW } from '@/rules/map/viewport';
 import { placeRequestAtom } from '@/store/atoms/placeRequest';
 import type { Point } from '@/types/geo';
 import type { PlaceChoice } from '@/types/journal';

@@ -9,7 +9,7 @@ import type { Rating } from '@/types/records';
 import type { TripMeal, TripPhoto } from '@/types/trip';
 import { useCore } from '../useCore';
 import { useFeedback } from '../useFeedback';
-import { usePlacePicker } from '../usePlacePicker';
+import { usePlacePicker } from '../places/usePlacePicker';
 import { useJournalQuery } from '../useQuery';
 
 const NOT_KEPT = 'That change could not be kept.';

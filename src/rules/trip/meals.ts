@@ -6,7 +6,7 @@ import type { PlaceChoice } from '@/types/journal';
 import type { MealTime } from '@/types/records';
 import type { TripMeal, TripPhoto } from '@/types/trip';
 import { fitsLength, singleLine } from '@/utils/text';
-import { blankForm } from '../entryForm';
+import { blankForm } from '../forms/entryForm';
 import { metresBetween } from '../geo';
 import { idFromName, isDroppedPin } from '../placeIdentity';
 import { centralPosition, oldestFirst, takenAt } from './grouping';

@@ -2,7 +2,7 @@ import type { Point } from '@/types/geo';
 import type { City, Venue } from '@/types/venues';
 import { foldText } from '@/utils/fold';
 import { boundsAround } from '../geo';
-import { VENUE_CATEGORIES } from '../venueCategory';
+import { VENUE_CATEGORIES } from './venueCategory';
 import {
   CITY_COLUMNS,
   externalIdOf,

@@ -7,7 +7,7 @@ import { ColorDot } from '@/components/ui/ColorDot';
 import { useHostViews } from '@/hooks/useCore';
 import { useRatedAreas } from '@/hooks/useInsights';
 import { cornersOf } from '@/rules/geo';
-import { cameraFitting } from '@/rules/viewport';
+import { cameraFitting } from '@/rules/map/viewport';
 import { CORNER, GAP, READING_WIDTH, usePalette } from '@/theme';
 import { PIN_COLORS } from '@/theme/pinArt';
 import type { Bounds } from '@/types/geo';

@@ -3,7 +3,7 @@ import { BlankState } from '@/components/feedback/BlankState';
 import { Pending } from '@/components/feedback/Pending';
 import { ActionButton } from '@/components/forms/ActionButton';
 import { Column } from '@/components/layout/Stack';
-import { usePlacesIn } from '@/hooks/usePins';
+import { usePlacesIn } from '@/hooks/map/usePins';
 import type { Bounds } from '@/types/geo';
 import { PlaceRows } from '../places/PlaceRows';
 

@@ -3,7 +3,7 @@ import { useStore } from 'jotai';
 import { useState } from 'react';
 import { MenuSheet } from '@/components/modals/MenuSheet';
 import { IconButton } from '@/components/ui/IconButton';
-import { usePlacePicker } from '@/hooks/usePlacePicker';
+import { usePlacePicker } from '@/hooks/places/usePlacePicker';
 import { mapCentreAtom } from '@/store/atoms/map';
 import type { PlaceChoice } from '@/types/journal';
 import { WishSheet } from '../places/WishSheet';

@@ -6,7 +6,7 @@ import { useCardStyles } from '@/components/layout/Card';
 import { TagToggles } from '@/components/tag/TagToggles';
 import { Chip } from '@/components/ui/Chip';
 import { useLinks } from '@/hooks/useLinks';
-import { usePinKinds } from '@/hooks/usePins';
+import { usePinKinds } from '@/hooks/map/usePins';
 import { usePosition } from '@/hooks/usePosition';
 import { useTags } from '@/hooks/useTags';
 import { pinFilterAtom } from '@/store/atoms/map';

@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
 import { useHostViews } from '@/hooks/useCore';
-import type { useMapCamera } from '@/hooks/useMapCamera';
-import { usePinGroups } from '@/hooks/usePins';
+import type { useMapCamera } from '@/hooks/map/useMapCamera';
+import { usePinGroups } from '@/hooks/map/usePins';
 import { usePosition } from '@/hooks/usePosition';
-import { groupMarker } from '@/rules/clusters';
+import { groupMarker } from '@/rules/map/clusters';
 import { cornersOf, metresBetween } from '@/rules/geo';
-import { cameraFitting, MAX_ZOOM } from '@/rules/viewport';
+import { cameraFitting, MAX_ZOOM } from '@/rules/map/viewport';
 import { usePalette } from '@/theme';
 import type { Bounds, Point } from '@/types/geo';
 import type { Viewport } from '@/types/pins';

@@ -8,7 +8,7 @@ import { PhotoTile } from '@/components/ui/PhotoTile';
 import { MeanStars } from '@/components/ui/Stars';
 import { Tappable } from '@/components/ui/Tappable';
 import { usePhotoUris } from '@/hooks/usePhotoUris';
-import { usePlace } from '@/hooks/usePlace';
+import { usePlace } from '@/hooks/places/usePlace';
 import { useDistanceLabel } from '@/hooks/usePosition';
 import { CORNER } from '@/theme';
 import { countedEntries, dotted } from '@/utils/text';

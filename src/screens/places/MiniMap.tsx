@@ -1,9 +1,9 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useHostViews } from '@/hooks/useCore';
-import { placeMarker } from '@/rules/clusters';
+import { placeMarker } from '@/rules/map/clusters';
 import { hasPin } from '@/rules/venues/savedVenues';
-import { cameraAt } from '@/rules/viewport';
+import { cameraAt } from '@/rules/map/viewport';
 import { CORNER, usePalette } from '@/theme';
 import type { Place } from '@/types/journal';
 import type { MapMarker } from '@/types/map';

@@ -5,7 +5,7 @@ import { ActionButton } from '@/components/forms/ActionButton';
 import { Page } from '@/components/layout/Page';
 import { ButtonRow, ReadingColumn } from '@/components/layout/Stack';
 import { useEntrySearch } from '@/hooks/useEntrySearch';
-import { usePlace } from '@/hooks/usePlace';
+import { usePlace } from '@/hooks/places/usePlace';
 import { NO_FILTER } from '@/rules/entryFilter';
 import type { ScreenProps } from '@/types/routes';
 import { EntryList } from '../entries/EntryList';

@@ -12,8 +12,8 @@ import { useLinks } from '@/hooks/useLinks';
 import { usePhotoUris } from '@/hooks/usePhotoUris';
 import { useDistanceLabel, usePosition } from '@/hooks/usePosition';
 import { useTags } from '@/hooks/useTags';
-import { useTonight } from '@/hooks/useTonight';
-import { WORLD_VIEW } from '@/rules/viewport';
+import { useTonight } from '@/hooks/places/useTonight';
+import { WORLD_VIEW } from '@/rules/map/viewport';
 import { mapCentreAtom } from '@/store/atoms/map';
 import type { ScreenProps } from '@/types/routes';
 

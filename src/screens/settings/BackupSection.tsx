@@ -3,8 +3,8 @@ import { ExportResult } from '@/components/archive/ExportResult';
 import { JobSheet } from '@/components/archive/JobSheet';
 import { Group } from '@/components/layout/Group';
 import { ListRow } from '@/components/ui/ListRow';
-import { useExport } from '@/hooks/useExport';
-import { useRestore } from '@/hooks/useRestore';
+import { useExport } from '@/hooks/archive/useExport';
+import { useRestore } from '@/hooks/archive/useRestore';
 
 export function BackupSection() {
   return (

@@ -2,7 +2,7 @@ import { ProgressPanel } from '@/components/archive/ProgressPanel';
 import { Group } from '@/components/layout/Group';
 import { Sheet } from '@/components/modals/Sheet';
 import { ListRow } from '@/components/ui/ListRow';
-import { useErase } from '@/hooks/useErase';
+import { useErase } from '@/hooks/archive/useErase';
 
 export function EraseSection() {
   const { cloudName, fraction, erase } = useErase();

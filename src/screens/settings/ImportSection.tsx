@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { Group } from '@/components/layout/Group';
 import { ListRow } from '@/components/ui/ListRow';
-import { useWaitingCount } from '@/hooks/useWaitingPlaces';
+import { useWaitingCount } from '@/hooks/import/useWaitingPlaces';
 import { counted } from '@/utils/text';
 
 export function ImportSection() {

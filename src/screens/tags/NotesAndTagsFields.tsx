@@ -6,7 +6,7 @@ import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
 import { MAX_NOTES_LENGTH } from '@/constants/limits';
 import { useTags } from '@/hooks/useTags';
-import { type NotesAndTags, withTag } from '@/rules/formFields';
+import { type NotesAndTags, withTag } from '@/rules/forms/formFields';
 import { tagKey, tagNameProblem } from '@/rules/tags';
 import { foldText } from '@/utils/fold';
 import { counted, visibleLength } from '@/utils/text';

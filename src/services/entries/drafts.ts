@@ -6,10 +6,10 @@ import {
   entryOfForm,
   formOfEntry,
   valuesOfEntry,
-} from '@/rules/entryForm';
+} from '@/rules/forms/entryForm';
 import { mealTimeAt } from '@/rules/mealTime';
 import { savedChoice } from '@/rules/placeIdentity';
-import { rebaseEdit } from '@/rules/rebaseEdit';
+import { rebaseEdit } from '@/rules/forms/rebaseEdit';
 import { newPinAtom } from '@/store/atoms/map';
 import type { EntryForm } from '@/types/drafts';
 import type { EditorTarget } from '@/types/routes';

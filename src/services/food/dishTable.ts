@@ -1,5 +1,5 @@
-import { dishKey, dishWords } from '@/rules/dishKey';
-import { dishNames, servingCalories } from '@/rules/foodGuess';
+import { tableKey, dishWords } from '@/rules/food/tableKey';
+import { dishNames, servingCalories } from '@/rules/food/foodGuess';
 import type { Dish } from '@/types/food';
 import { uniqueBy } from '@/utils/collections';
 
@@ -14,7 +14,7 @@ async function buildIndex() {
       words: dishWords(name).join(' '),
     })),
   );
-  const byKey = new Map(names.map(({ name, dish }) => [dishKey(name), dish]));
+  const byKey = new Map(names.map(({ name, dish }) => [tableKey(name), dish]));
   return { names, byKey };
 }
 
@@ -23,7 +23,7 @@ const loadIndex = () => (index ??= buildIndex());
 
 /** By its whole name or an alias. Part of a name is not enough: "apple" is no apple pie. */
 export async function findDish(name: string): Promise<Dish | null> {
-  return (await loadIndex()).byKey.get(dishKey(name)) ?? null;
+  return (await loadIndex()).byKey.get(tableKey(name)) ?? null;
 }
 
 export async function caloriesFor(dishName: string): Promise<number | null> {

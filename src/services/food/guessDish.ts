@@ -1,5 +1,5 @@
-import { rankDishes } from '@/rules/dishRanking';
-import { dishNames, MAX_GUESSES } from '@/rules/foodGuess';
+import { rankDishes } from '@/rules/food/dishRanking';
+import { dishNames, MAX_GUESSES } from '@/rules/food/foodGuess';
 import type { FoodGuess } from '@/types/food';
 import notFood from '../../../assets/food/not-food.json';
 import { loadDishes } from './dishTable';

@@ -1,5 +1,9 @@
 import { decode } from 'jpeg-js';
-import { centreSquare, fitsModel, stepTowardsModel } from '@/rules/foodPixels';
+import {
+  centreSquare,
+  fitsModel,
+  stepTowardsModel,
+} from '@/rules/food/foodPixels';
 import type { Device } from '@/types/platform';
 
 const WORKING_QUALITY = 0.95;

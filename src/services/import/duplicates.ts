@@ -3,7 +3,7 @@ import {
   mealsAt,
   placesWithIds,
   tagKeysAt,
-} from '@/db/importLookups';
+} from '@/db/import/lookups';
 import { mealTimeOf } from '@/rules/import/dates';
 import { newParagraphs, wishNotes } from '@/rules/import/placeNotes';
 import { localDay } from '@/rules/mealTime';

@@ -1,5 +1,5 @@
-import { placesNamed, placesWithIds } from '@/db/importLookups';
-import { earlierPlaceIds } from '@/db/imports';
+import { placesNamed, placesWithIds } from '@/db/import/lookups';
+import { earlierPlaceIds } from '@/db/import/imports';
 import type { Sql } from '@/db/sql';
 import { mealTimeOf } from '@/rules/import/dates';
 import { createPlaceIndex } from '@/rules/import/placeIndex';

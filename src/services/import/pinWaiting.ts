@@ -1,4 +1,4 @@
-import { waitingRows } from '@/db/imports';
+import { waitingRows } from '@/db/import/imports';
 import type { ImportRow, WaitingPlace } from '@/types/imports';
 import type { PlaceChoice } from '@/types/journal';
 import { groupedBy } from '@/utils/collections';

@@ -1,4 +1,4 @@
-import { importedKeys } from '@/db/imports';
+import { importedKeys } from '@/db/import/imports';
 import { readRow } from '@/rules/import/readRow';
 import { createRowKeys } from '@/rules/import/rowKeys';
 import type { ImportAnswers, PlannedRow, SourceRow } from '@/types/imports';

@@ -1,4 +1,4 @@
-import { addImport, importedKeys, saveImportRows } from '@/db/imports';
+import { addImport, importedKeys, saveImportRows } from '@/db/import/imports';
 import { timeOnDay } from '@/rules/import/dates';
 import type {
   ImportResult,

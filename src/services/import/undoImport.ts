@@ -1,5 +1,5 @@
-import { claimedIds, type ClaimKind, releaseClaims } from '@/db/importClaims';
-import { deleteImport } from '@/db/imports';
+import { claimedIds, type ClaimKind, releaseClaims } from '@/db/import/claims';
+import { deleteImport } from '@/db/import/imports';
 import { liveRecords } from '@/db/records';
 import type { Writer } from '@/db/writer';
 import { placeOfParagraph, withoutParagraphs } from '@/rules/import/placeNotes';

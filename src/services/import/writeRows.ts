@@ -1,6 +1,6 @@
 import { STAND_IN_DISH } from '@/constants/imports';
-import { claim } from '@/db/importClaims';
-import { saveImportRows } from '@/db/imports';
+import { claim } from '@/db/import/claims';
+import { saveImportRows } from '@/db/import/imports';
 import { recordColumns } from '@/db/recordColumns';
 import { liveRecords } from '@/db/records';
 import type { Writer } from '@/db/writer';

@@ -1,6 +1,6 @@
 import { SAME_PLACE_METRES } from '@/constants/limits';
 import { pinChoice } from '@/rules/placeIdentity';
-import { placeAtFix } from '@/rules/preselect';
+import { placeAtFix } from '@/rules/forms/preselect';
 import type { Point } from '@/types/geo';
 import type { PlaceChoice } from '@/types/journal';
 import type { PositionFix } from '@/types/platform';

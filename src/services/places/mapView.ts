@@ -1,6 +1,6 @@
 import { latestPin, pinGroups, pinsNearest } from '@/db/pins';
 import type { Sql } from '@/db/sql';
-import { CLUSTER_CELL, joinOverlapping } from '@/rules/clusters';
+import { CLUSTER_CELL, joinOverlapping } from '@/rules/map/clusters';
 import { metresBetween } from '@/rules/geo';
 import {
   cameraAt,
@@ -8,7 +8,7 @@ import {
   gridSteps,
   viewBounds,
   WORLD_VIEW,
-} from '@/rules/viewport';
+} from '@/rules/map/viewport';
 import type { Point, Size } from '@/types/geo';
 import type { PinFilter, Viewport } from '@/types/pins';
 

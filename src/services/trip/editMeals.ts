@@ -1,7 +1,7 @@
 import { MINUTE } from '@/constants/time';
 import { removeDraft } from '@/db/drafts';
 import { findMeal, putMeal } from '@/db/trip';
-import { isConfident } from '@/rules/foodGuess';
+import { isConfident } from '@/rules/food/foodGuess';
 import {
   asPartOf,
   joined,

@@ -1,5 +1,5 @@
 import { LARGE_CITY_POPULATION, PACK_FOLDERS } from '@/constants/venues';
-import { countrySpellings } from '@/rules/areaNames';
+import { countrySpellings } from '@/rules/venues/areaNames';
 import { chooseCity, cityReach } from '@/rules/venues/cityChoice';
 import { CITY_NAME_COLUMNS, cityNameFile } from '@/rules/venues/layout';
 import { cityKey, nameKey } from '@/rules/venues/names';

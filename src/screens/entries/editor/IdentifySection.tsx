@@ -2,7 +2,7 @@ import { FoodGuessCard } from '@/components/entry/FoodGuessCard';
 import { Notice } from '@/components/feedback/Notice';
 import { ActionButton } from '@/components/forms/ActionButton';
 import { Column } from '@/components/layout/Stack';
-import { useFoodGuess } from '@/hooks/useFoodGuess';
+import { useFoodGuess } from '@/hooks/editor/useFoodGuess';
 import type { DishSuggestion } from '@/types/food';
 
 interface IdentifySectionProps {

@@ -5,7 +5,7 @@ import { SelectField } from '@/components/forms/SelectField';
 import { Column } from '@/components/layout/Stack';
 import { useDishesHadHere, useFormValue } from '@/hooks/editor/useEditorHints';
 import { usePreselectedPlace } from '@/hooks/editor/usePreselectedPlace';
-import { usePlacePicker } from '@/hooks/usePlacePicker';
+import { usePlacePicker } from '@/hooks/places/usePlacePicker';
 import { usePosition } from '@/hooks/usePosition';
 import { pinChoice } from '@/rules/placeIdentity';
 import type { EntryForm, SetBy } from '@/types/drafts';

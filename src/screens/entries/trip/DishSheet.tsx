@@ -12,7 +12,7 @@ import {
   useMealActions,
 } from '@/hooks/trip/useMealActions';
 import { usePhotoUris } from '@/hooks/usePhotoUris';
-import { optionalName } from '@/rules/formFields';
+import { optionalName } from '@/rules/forms/formFields';
 import { CORNER, TOUCH_SIZE } from '@/theme';
 import type { TripMeal } from '@/types/trip';
 

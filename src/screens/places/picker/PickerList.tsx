@@ -7,7 +7,7 @@ import { AppText } from '@/components/ui/AppText';
 import { ListRow } from '@/components/ui/ListRow';
 import type { PickerState } from '@/hooks/picker/usePicker';
 import { usePreference } from '@/hooks/usePreferences';
-import { regionLabel } from '@/rules/areaNames';
+import { regionLabel } from '@/rules/venues/areaNames';
 import { GAP } from '@/theme';
 import type { City, PlaceSuggestion } from '@/types/venues';
 

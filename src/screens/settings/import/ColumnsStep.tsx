@@ -5,7 +5,7 @@ import { TextField } from '@/components/forms/TextField';
 import { Column } from '@/components/layout/Stack';
 import { MenuSheet } from '@/components/modals/MenuSheet';
 import { AppText } from '@/components/ui/AppText';
-import type { ImportFlow, OpenFile } from '@/hooks/useImport';
+import type { ImportFlow, OpenFile } from '@/hooks/import/useImport';
 import { shortened } from '@/rules/import/cellText';
 import { columnsProblem, sampleOf, withField } from '@/rules/import/columns';
 import { FIELD_LABELS } from '@/rules/import/wording';

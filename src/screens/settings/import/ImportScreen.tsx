@@ -1,5 +1,5 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { useImport } from '@/hooks/useImport';
+import { useImport } from '@/hooks/import/useImport';
 import { ChooseStep } from './ChooseStep';
 import { ColumnsStep } from './ColumnsStep';
 import { DoneStep } from './DoneStep';

@@ -7,7 +7,10 @@ import { Page } from '@/components/layout/Page';
 import { RowList } from '@/components/layout/RowList';
 import { AppText } from '@/components/ui/AppText';
 import { useCore } from '@/hooks/useCore';
-import { useWaitingActions, useWaitingPlaces } from '@/hooks/useWaitingPlaces';
+import {
+  useWaitingActions,
+  useWaitingPlaces,
+} from '@/hooks/import/useWaitingPlaces';
 import { GAP } from '@/theme';
 import type { WaitingPlace } from '@/types/imports';
 import type { ScreenProps } from '@/types/routes';

@@ -3,7 +3,7 @@ import { Group } from '@/components/layout/Group';
 import { Column } from '@/components/layout/Stack';
 import { AppText } from '@/components/ui/AppText';
 import { ListRow } from '@/components/ui/ListRow';
-import type { ImportFlow, OpenFile } from '@/hooks/useImport';
+import type { ImportFlow, OpenFile } from '@/hooks/import/useImport';
 import { StepPage } from './StepPage';
 
 export function QuestionsStep({

@@ -1,8 +1,8 @@
 import { PlannedRowItem } from '@/components/import/PlannedRowItem';
 import { RowList } from '@/components/layout/RowList';
 import { useCore } from '@/hooks/useCore';
-import type { ImportFlow, OpenFile } from '@/hooks/useImport';
-import { useImportReview } from '@/hooks/useImportReview';
+import type { ImportFlow, OpenFile } from '@/hooks/import/useImport';
+import { useImportReview } from '@/hooks/import/useImportReview';
 import type { PlannedRow } from '@/types/imports';
 import { counted } from '@/utils/text';
 import { ReviewSummary } from './ReviewSummary';

@@ -9,7 +9,7 @@ import { Page } from '@/components/layout/Page';
 import { Column, Row } from '@/components/layout/Stack';
 import { AppText } from '@/components/ui/AppText';
 import { Meter } from '@/components/ui/Meter';
-import type { ImportFlow } from '@/hooks/useImport';
+import type { ImportFlow } from '@/hooks/import/useImport';
 
 interface StepPageProps {
   flow: ImportFlow;

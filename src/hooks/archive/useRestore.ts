@@ -7,8 +7,8 @@ import type { BackupSummary, RestoreOutcome } from '@/types/archive';
 import type { ToastMessage } from '@/types/feedback';
 import { counted, countedEntries } from '@/utils/text';
 import { useArchiveJob } from './useArchiveJob';
-import { useCore } from './useCore';
-import { useFeedback } from './useFeedback';
+import { useCore } from '../useCore';
+import { useFeedback } from '../useFeedback';
 
 interface ReviewedBackup {
   uri: string;

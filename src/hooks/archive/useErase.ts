@@ -3,8 +3,8 @@ import { syncStanding } from '@/db/erase';
 import { cloudWarning, deviceWarning } from '@/rules/archive/eraseWarnings';
 import { eraseDevice } from '@/services/archive/eraseDevice';
 import { eraseCloudCopy } from '@/services/sync/controls';
-import { useCore } from './useCore';
-import { useFeedback } from './useFeedback';
+import { useCore } from '../useCore';
+import { useFeedback } from '../useFeedback';
 
 const TARGETS = {
   device: {

@@ -2,7 +2,7 @@ import englishNames from 'countries-list/minimal/countries.en.min.json';
 import nativeNames from 'countries-list/minimal/countries.native.min.json';
 import type { PlaceFields } from '@/types/records';
 import type { City } from '@/types/venues';
-import spellings from '../../assets/venues/citySpellings.json';
+import spellings from '../../../assets/venues/citySpellings.json';
 
 type Lookup<Value> = Partial<Record<string, Value>>;
 

@@ -10,7 +10,7 @@ import {
 import { localDay, mealTimeAt } from '@/rules/mealTime';
 import type { PlannedRow } from '@/types/imports';
 import { singleLine } from '@/utils/text';
-import { useCore } from './useCore';
+import { useCore } from '../useCore';
 
 /** What the user changes in a plan before importing it. */
 export function useImportReview(plan: PlannedRow[]) {

@@ -4,7 +4,7 @@ import {
   venueSuggestions,
 } from '@/services/places/suggestPlaces';
 import type { Point } from '@/types/geo';
-import { useCoreQuery } from './useQuery';
+import { useCoreQuery } from '../useQuery';
 
 const WITHIN_METRES = 150;
 const LIMIT = 6;

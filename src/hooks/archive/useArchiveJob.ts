@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { currentToastAtom } from '@/store/atoms/feedback';
 import type { ArchiveJob, ArchiveProgress, JobState } from '@/types/archive';
 import { explainError } from '@/utils/errors';
-import { useSingleJob } from './useSingleJob';
+import { useSingleJob } from '../useSingleJob';
 
 const IDLE = { status: 'idle' } as const;
 

@@ -4,7 +4,7 @@ import { findPlace, HAS_PIN, searchPlaces } from '@/db/places';
 import type { Sql } from '@/db/sql';
 import { tagsOfPlace } from '@/db/tags';
 import type { Point } from '@/types/geo';
-import { useJournalQuery } from './useQuery';
+import { useJournalQuery } from '../useQuery';
 
 async function describePlace(db: Sql, placeId: string | null) {
   const place = placeId === null ? null : await findPlace(db, placeId);

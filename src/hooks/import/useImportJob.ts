@@ -2,7 +2,7 @@ import { useState } from 'react';
 import type { ImportProgress } from '@/types/imports';
 import type { Job } from '@/types/job';
 import { explainError } from '@/utils/errors';
-import { useSingleJob } from './useSingleJob';
+import { useSingleJob } from '../useSingleJob';
 
 interface Wording {
   doing: string;

@@ -15,7 +15,7 @@ import type {
   StandIns,
 } from '@/types/imports';
 import type { Job } from '@/types/job';
-import { useCore } from './useCore';
+import { useCore } from '../useCore';
 import { useImportJob } from './useImportJob';
 
 /** The open file, with all that the user has said about it so far. */

@@ -1,5 +1,5 @@
-import { selectPlaces } from './places';
-import { clause, LIST, listOf, type Sql } from './sql';
+import { selectPlaces } from '../places';
+import { clause, LIST, listOf, type Sql } from '../sql';
 
 /** Places by their folded names, which open their search text. */
 export const placesNamed = (db: Sql, foldedNames: Iterable<string>) =>

@@ -1,8 +1,8 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
 import { type AnyObjectSchema, object, type StringSchema } from 'yup';
-import { NOTES_AND_TAGS, type NotesAndTags } from '@/rules/formFields';
-import { useFeedback } from './useFeedback';
+import { NOTES_AND_TAGS, type NotesAndTags } from '@/rules/forms/formFields';
+import { useFeedback } from '../useFeedback';
 
 interface PlaceForm extends NotesAndTags {
   name: string;

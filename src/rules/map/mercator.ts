@@ -1,5 +1,5 @@
 import type { Point } from '@/types/geo';
-import { RADIANS, wrapLongitude } from './geo';
+import { RADIANS, wrapLongitude } from '../geo';
 
 const MAX_LATITUDE = 85.051128;
 

@@ -1,8 +1,8 @@
 import { exportJournal } from '@/services/archive/exportJournal';
 import type { ExportedJournal } from '@/types/archive';
 import { useArchiveJob } from './useArchiveJob';
-import { useCore } from './useCore';
-import { useFeedback } from './useFeedback';
+import { useCore } from '../useCore';
+import { useFeedback } from '../useFeedback';
 
 export function useExport() {
   const core = useCore();

@@ -1,10 +1,10 @@
-import { listImports } from '@/db/imports';
+import { listImports } from '@/db/import/imports';
 import { undoImport } from '@/services/import/undoImport';
 import type { PastImport } from '@/types/imports';
-import { useCore } from './useCore';
-import { useFeedback } from './useFeedback';
+import { useCore } from '../useCore';
+import { useFeedback } from '../useFeedback';
 import type { ImportFlow } from './useImport';
-import { useJournalQuery } from './useQuery';
+import { useJournalQuery } from '../useQuery';
 
 const UNDOING = {
   doing: 'Undoing the import',

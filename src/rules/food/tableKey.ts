@@ -8,7 +8,7 @@ export const dishWords = (name: string): string[] =>
   );
 
 /** The same for "Cup cakes" and "cupcake": blind to spacing and to a plural. */
-export const dishKey = (name: string): string =>
+export const tableKey = (name: string): string =>
   dishWords(name)
     .join('')
     .replace(/e?s$|e$/, '');

@@ -1,4 +1,4 @@
-import { LIST, listOf, type Sql } from './sql';
+import { LIST, listOf, type Sql } from '../sql';
 
 /**
  * An import claims what it adds, and shares the claim on what it needs of another

@@ -9,8 +9,8 @@ import {
 } from '@/services/places/editPlace';
 import { newPinAtom } from '@/store/atoms/map';
 import type { Place, PlaceChoice } from '@/types/journal';
-import { useCore } from './useCore';
-import { useFeedback } from './useFeedback';
+import { useCore } from '../useCore';
+import { useFeedback } from '../useFeedback';
 import { usePlacePicker } from './usePlacePicker';
 
 const UNSAVED = 'The place could not be saved.';

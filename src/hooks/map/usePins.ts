@@ -4,7 +4,7 @@ import { pinsInView } from '@/services/places/mapView';
 import { pinFilterAtom } from '@/store/atoms/map';
 import type { Bounds } from '@/types/geo';
 import type { Viewport } from '@/types/pins';
-import { useJournalQuery } from './useQuery';
+import { useJournalQuery } from '../useQuery';
 
 export const usePinGroups = (viewport: Viewport) =>
   useJournalQuery(pinsInView, useAtomValue(pinFilterAtom), viewport);

@@ -8,7 +8,7 @@ import {
   cameraFitting,
   isWellInView,
   STREET_ZOOM,
-} from '@/rules/viewport';
+} from '@/rules/map/viewport';
 import { nearestPins, openingCamera } from '@/services/places/mapView';
 import { positionAtom } from '@/store/atoms/location';
 import {
@@ -20,8 +20,8 @@ import {
 import type { Point, Size } from '@/types/geo';
 import type { MapCamera, MapHandle } from '@/types/map';
 import type { PinFilter } from '@/types/pins';
-import { useCore } from './useCore';
-import { useFeedback } from './useFeedback';
+import { useCore } from '../useCore';
+import { useFeedback } from '../useFeedback';
 
 const UNMOVED_METRES = 10;
 const UNREADABLE = 'Your pins could not be read.';

@@ -2,7 +2,7 @@ import { array, string } from 'yup';
 import { MAX_NAME_LENGTH, MAX_NOTES_LENGTH } from '@/constants/limits';
 import { uniqueBy } from '@/utils/collections';
 import { counted, fitsLength } from '@/utils/text';
-import { cleanTagName, tagKey, tagNameProblem } from './tags';
+import { cleanTagName, tagKey, tagNameProblem } from '../tags';
 
 /** The fields that an entry's form and a place's form share. */
 export interface NotesAndTags {

@@ -2,15 +2,15 @@ import {
   countWaitingPlaces,
   discardWaitingPlace,
   listWaitingPlaces,
-} from '@/db/imports';
+} from '@/db/import/imports';
 import { cutNotesWarning, rowTitle } from '@/rules/import/wording';
 import { pinWaitingPlace, whereToLook } from '@/services/import/pinWaiting';
 import { positionAtom } from '@/store/atoms/location';
 import type { WaitingPlace } from '@/types/imports';
-import { useCore } from './useCore';
-import { useFeedback } from './useFeedback';
-import { usePlacePicker } from './usePlacePicker';
-import { useJournalQuery } from './useQuery';
+import { useCore } from '../useCore';
+import { useFeedback } from '../useFeedback';
+import { usePlacePicker } from '../places/usePlacePicker';
+import { useJournalQuery } from '../useQuery';
 
 export const useWaitingCount = () =>
   useJournalQuery(countWaitingPlaces).data ?? 0;

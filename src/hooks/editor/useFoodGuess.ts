@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { photoUri } from '@/services/photos/photoFiles';
 import type { FoodGuess } from '@/types/food';
 import { withTimeout } from '@/utils/async';
-import { useCore } from './useCore';
+import { useCore } from '../useCore';
 
 const GIVE_UP_AFTER_MS = 120_000;
 

@@ -3,7 +3,7 @@ import { MINUTE } from '@/constants/time';
 import type { PhotoOrigin } from '@/types/drafts';
 import type { PlaceChoice } from '@/types/journal';
 import type { PositionFix } from '@/types/platform';
-import { pinChoice } from './placeIdentity';
+import { pinChoice } from '../placeIdentity';
 
 const USABLE_FIX = { metres: 100, age: 2 * MINUTE };
 const SAME_SITTING = 45 * MINUTE;

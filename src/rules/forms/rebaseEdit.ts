@@ -1,6 +1,6 @@
 import type { EntryForm, EntryValues } from '@/types/drafts';
-import { tagKey } from './tags';
-import { canonicalJson } from './versions';
+import { tagKey } from '../tags';
+import { canonicalJson } from '../versions';
 
 /** Fields that make sense only together. */
 const PARTS: (keyof EntryValues)[][] = [

@@ -6,9 +6,9 @@ import type { Entry, EntryInput } from '@/types/journal';
 import type { MealTime } from '@/types/records';
 import { singleLine } from '@/utils/text';
 import { finishNotesAndTags, NOTES_AND_TAGS, requiredName } from './formFields';
-import { savedChoice } from './placeIdentity';
-import { parsePrice, priceProblem, priceText } from './price';
-import { canonicalJson } from './versions';
+import { savedChoice } from '../placeIdentity';
+import { parsePrice, priceProblem, priceText } from '../price';
+import { canonicalJson } from '../versions';
 
 const parseCalories = (text: string) => parsePrice(text, null);
 

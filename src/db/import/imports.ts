@@ -6,7 +6,7 @@ import type {
   WaitingPlace,
   WaitingRow,
 } from '@/types/imports';
-import { LIST, listOf, runForRows, type Sql } from './sql';
+import { LIST, listOf, runForRows, type Sql } from '../sql';
 
 type Stored<T> = Omit<T, 'row'> & { waiting: string };
 
