@@ -25,7 +25,7 @@ export default defineConfig({
   webServer: running
     ? undefined
     : {
-        command: `vite build --logLevel error && vite preview --port ${port} --strictPort`,
+        command: `npm run -s preview -- --port ${port} --strictPort`,
         url: `http://127.0.0.1:${port}`,
         timeout: 300_000,
       },

@@ -46,8 +46,8 @@ test('check 3: Save is blocked, and both missing fields are highlighted', async 
     page.getByRole('radiogroup', { name: 'Rating' }),
   ).toHaveAttribute('aria-invalid', 'true');
   await expect(page.getByRole('alert')).toHaveText([
-    'Enter the name of the dish.',
     'Choose a rating.',
+    'Enter the name of the dish.',
   ]);
   await app.button('Cancel').click();
   await expect(app.text('No food pinned yet')).toBeVisible();
