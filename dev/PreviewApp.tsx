@@ -22,11 +22,23 @@ function closeSheetOnEscape(event: KeyboardEvent) {
   }
 }
 
+/** A browser scrolls even a clipped view to reveal a focused field, which would shift a moving sheet. */
+function keepClippedViewsStill({ target }: Event) {
+  if (
+    target instanceof HTMLDivElement &&
+    target.scrollTop &&
+    getComputedStyle(target).overflowY === 'hidden'
+  ) {
+    target.scrollTop = 0;
+  }
+}
+
 /** The real app, with the browser's stand-ins handed in. */
 export async function startPreviewApp() {
   applyTextSize();
   onSettingsChange(applyTextSize);
   addEventListener('keydown', closeSheetOnEscape, true);
+  addEventListener('scroll', keepClippedViewsStill, true);
   addEventListener('mousedown', dragToScroll, true);
   await Promise.all([claimStorage(), serveDeviceFiles()]);
 

@@ -14,8 +14,8 @@ const FROM_ZOOM = { towns: 8, venues: 14, venueNames: 15.5 };
 const MAX_NAME_WIDTH = 120;
 
 const INKS = {
-  light: { city: '#5F5B53', venue: '#8A857A', dot: '#CDC7BA' },
-  dark: { city: '#B5B5B5', venue: '#85878C', dot: '#45474C' },
+  light: { city: '#5F5B53', venue: '#8A857A', dot: '#DAD5CA' },
+  dark: { city: '#B5B5B5', venue: '#85878C', dot: '#3A3C40' },
 };
 
 const largeCities = openTileSet(browserBundle, PACK_FOLDERS.largeCities, 16);
@@ -96,7 +96,7 @@ function draw(
 
 /** City names and, at street zoom, faint venue dots. Gives a function that takes them away. */
 export function showPlaceLabels(map: L.Map, dark: boolean): () => void {
-  const canvas = L.DomUtil.create('canvas', '', map.getPane('shadowPane'));
+  const canvas = L.DomUtil.create('canvas', '', map.getPane('overlayPane'));
   canvas.style.position = 'absolute';
   canvas.style.pointerEvents = 'none';
   let latest = 0;

@@ -20,6 +20,9 @@ import type { Core } from '../core';
 import { areaAt } from './ensurePlace';
 
 const SAVED_NEARBY = { metres: 2000, limit: 6 };
+// More would push the venue that the user is sitting in out of view.
+const MAX_SAVED_A_WALK_AWAY = 2;
+const A_WALK_METRES = 150;
 const MAX_SAVED_MATCHES = 20;
 const SAME_CITY_METRES = 5000;
 
@@ -49,7 +52,11 @@ export async function savedSuggestions(
   const places = query.trim()
     ? await placesWithWords(journal, near, nameWords(query), MAX_SAVED_MATCHES)
     : await openPlacesAround(journal, near, metres, limit);
-  return places.map(place => suggestSaved(place, near));
+  const isWorthARow = (place: PlaceSuggestion, index: number) =>
+    query.trim() ||
+    index < MAX_SAVED_A_WALK_AWAY ||
+    (place.metres ?? 0) < A_WALK_METRES;
+  return places.map(place => suggestSaved(place, near)).filter(isWorthARow);
 }
 
 /** The saved places that a pin at this point may really be, nearest first. */
