@@ -80,6 +80,7 @@ test('ten places at one spot can each be opened', async ({ app }) => {
   );
   await app.open({ places });
   await app.button('10 places here').click();
+  await app.button('Show more').click();
   await expect(app.button(/^Stall/)).toHaveCount(10);
   await app.button(/^Stall 9/).click();
   await expect(app.heading('Stall 9')).toBeVisible();

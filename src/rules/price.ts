@@ -5,22 +5,26 @@ const WHOLE_PART = /^(\d*|[1-9]\d{0,2}(?:([.,])\d{2,3})*[.,]\d{3})$/;
 export const isCurrencyCode = (value: unknown): value is string =>
   typeof value === 'string' && /^[A-Z]{3}$/.test(value);
 
-const decimalsByCurrency = new Map<string, number>();
+const formats = new Map<string | null, Intl.NumberFormat>();
 
-export function currencyDecimals(currency: string | null): number {
-  if (!currency) {
-    return 2;
-  }
-  const decimals =
-    decimalsByCurrency.get(currency) ??
-    new Intl.NumberFormat('en', {
-      style: 'currency',
-      currency,
-    }).resolvedOptions().maximumFractionDigits ??
-    2;
-  decimalsByCurrency.set(currency, decimals);
-  return decimals;
+/** Shows the currency's usual decimals, and more rather than round an amount. */
+export function priceFormat(currency: string | null): Intl.NumberFormat {
+  const format =
+    formats.get(currency) ??
+    new Intl.NumberFormat('en-GB', {
+      ...(currency && { style: 'currency', currency }),
+      maximumFractionDigits: 4,
+    });
+  formats.set(currency, format);
+  return format;
 }
+
+export const currencyDecimals = (currency: string | null): number =>
+  currency
+    ? (priceFormat(currency)
+        .format(1)
+        .match(/1\.(0+)/)?.[1]?.length ?? 0)
+    : 2;
 
 const westernDigits = (text: string) =>
   text

@@ -2,6 +2,7 @@ import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { METRES_PER_MILE } from '@/rules/geo';
 import { localDay, wallClock } from '@/rules/mealTime';
+import { priceFormat } from '@/rules/price';
 import type { DistanceUnit } from '@/types/geo';
 import type { MealTime } from '@/types/records';
 import { counted } from './text';
@@ -26,17 +27,8 @@ export const starsLabel = (rating: number): string => counted(rating, 'star');
 export const kcalLabel = (kcal: number): string =>
   counted(kcal, 'kcal', 'kcal');
 
-export function priceLabel(amount: number, currency: string | null): string {
-  if (amount === 0) {
-    return 'Free';
-  }
-  return amount.toLocaleString(
-    'en-GB',
-    currency
-      ? { style: 'currency', currency, maximumFractionDigits: 4 }
-      : undefined,
-  );
-}
+export const priceLabel = (amount: number, currency: string | null): string =>
+  amount === 0 ? 'Free' : priceFormat(currency).format(amount);
 
 /** "80 m", "1.2 km", "37 km"; "260 ft", "0.7 mi", "23 mi". */
 export function distanceLabel(metres: number, unit: DistanceUnit): string {

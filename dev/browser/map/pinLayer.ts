@@ -18,7 +18,6 @@ export function inView(map: L.Map, { lat, lng }: Point): L.LatLng {
 function iconOf({ look, selected }: MapMarker) {
   const { width, height, anchor } = pinFrame(look, selected);
   return L.divIcon({
-    html: pinSvg(look, selected),
     className: '',
     iconSize: [width, height],
     iconAnchor: [width * anchor.x, height * anchor.y],
@@ -47,7 +46,7 @@ export function createPinLayer(
       draggable: marker.draggable,
       zIndexOffset: marker.selected || marker.draggable ? 1000 : 0,
     });
-    return pin
+    pin
       .on('click', () => onPress(marker.id))
       .on(
         'keypress',
@@ -55,6 +54,11 @@ export function createPinLayer(
       )
       .on('dragend', () => onDragEnd(marker.id, pointOf(pin.getLatLng())))
       .addTo(map);
+    const picture = encodeURIComponent(pinSvg(marker.look, marker.selected));
+    pin
+      .getElement()
+      ?.style.setProperty('background', `url("data:image/svg+xml,${picture}")`);
+    return pin;
   }
 
   return (markers: readonly MapMarker[]) => {

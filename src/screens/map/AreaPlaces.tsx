@@ -4,6 +4,7 @@ import { Pending } from '@/components/feedback/Pending';
 import { ActionButton } from '@/components/forms/ActionButton';
 import { Column } from '@/components/layout/Stack';
 import { usePlacesIn } from '@/hooks/map/usePins';
+import { useIsWide } from '@/theme';
 import type { Bounds } from '@/types/geo';
 import { PlaceRows } from '../places/PlaceRows';
 
@@ -12,11 +13,12 @@ interface AreaPlacesProps {
   onOpen(placeId: string): void;
 }
 
-const PAGE = 12;
+const FIRST_FEW = { sheet: 6, side: 12 };
+const MORE = 24;
 
 /** The pins in an area, best first. */
 export function AreaPlaces({ bounds, onOpen }: AreaPlacesProps) {
-  const [limit, setLimit] = useState(PAGE);
+  const [limit, setLimit] = useState(FIRST_FEW[useIsWide() ? 'side' : 'sheet']);
   const query = usePlacesIn(bounds, limit + 1);
   if (!query.data) {
     return <Pending query={query} />;
@@ -40,7 +42,7 @@ export function AreaPlaces({ bounds, onOpen }: AreaPlacesProps) {
         <ActionButton
           kind="text"
           text="Show more"
-          onPress={() => setLimit(limit + 2 * PAGE)}
+          onPress={() => setLimit(limit + MORE)}
         />
       )}
     </Column>

@@ -4,6 +4,7 @@ import type { Sql } from '@/db/sql';
 import { mealTimeOf } from '@/rules/import/dates';
 import { createPlaceIndex } from '@/rules/import/placeIndex';
 import { pinChoice, savedChoice } from '@/rules/placeIdentity';
+import { hasPin } from '@/rules/venues/savedVenues';
 import type { ImportRow, KeyedRow, PlacedRow } from '@/types/imports';
 import type { PlaceChoice } from '@/types/journal';
 import { groupedBy, uniqueBy } from '@/utils/collections';
@@ -46,16 +47,19 @@ async function earlierChoices(db: Sql, rows: readonly KeyedRow[]) {
   return new Map(earlier.map(row => [row.placeKey, byId.get(row.placeId)]));
 }
 
+const districtOf = ({ row: { point, city } }: KeyedRow) =>
+  point ? `${Math.round(point.lat)} ${Math.round(point.lng)}` : city;
+
 /**
  * Rows with a position go first, since the others may be the same places.
- * Then town by town, so that each town's venues are read once.
+ * Both go district by district, so that each one's cities and venues are read once.
  */
 function inSearchOrder(rows: readonly KeyedRow[]): KeyedRow[] {
-  const byTown = groupedBy(
-    rows.filter(({ row }) => !row.point),
-    ({ row }) => row.city,
-  );
-  return [rows.filter(({ row }) => row.point), ...byTown.values()].flat();
+  const grouped = [...groupedBy(rows, districtOf).values()].flat();
+  return [
+    ...grouped.filter(({ row }) => row.point),
+    ...grouped.filter(({ row }) => !row.point),
+  ];
 }
 
 /** The place for each `placeKey` that has one: saved already, in the file, or a clear match. */
@@ -69,9 +73,8 @@ export async function locateRows(
   const distinct = inSearchOrder(uniqueBy(rows, row => row.placeKey));
   const earlier = await earlierChoices(core.journal, distinct);
   const saved = await placesNamed(core.journal, new Set(distinct.map(nameOf)));
-  const pinned = groupedBy(
-    saved.filter(place => place.entryCount || place.wantToTry).map(savedChoice),
-    choice => foldText(choice.name),
+  const pinned = groupedBy(saved.filter(hasPin).map(savedChoice), choice =>
+    foldText(choice.name),
   );
   const index = createPlaceIndex();
   await mapPaced(saved, stretch(pace, 0, 0.05), place =>

@@ -13,7 +13,7 @@ export interface TonightRequest {
   round: number;
 }
 
-const NEAREST_CONSIDERED = 150;
+const NEAREST_CONSIDERED = 60;
 
 export async function picksForTonight(
   { journal, device }: Core,
