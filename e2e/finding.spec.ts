@@ -152,3 +152,31 @@ test('a tablet shows the detail beside the list, and places beside the map', asy
   await expect(app.button(/^Adega 1 entry/)).toBeInViewport();
   await expect(app.button(/^Adega, best/)).toBeInViewport();
 });
+
+test('a date range keeps the meals inside it', async ({ app, page }) => {
+  await app.button('Filter and sort').click();
+  for (const [end, daysAgo] of Object.entries({ From: 40, To: 10 })) {
+    await app.button(`${end}: Any date`).click();
+    const day = new Date(Date.now() - daysAgo * 86_400_000)
+      .toISOString()
+      .slice(0, 10);
+    await page.locator('dialog input').fill(day);
+    await app.button('OK').click();
+  }
+  await app.button('Apply').click();
+  await expectDishes(app, ['Tiramisu']);
+});
+
+test('a long journal scrolls to its first year with few rows mounted', async ({
+  app,
+  page,
+}) => {
+  await app.open({ errand: { kind: 'generate', entries: 150, seed: 1 } });
+  await app.tab('Journal');
+  await page.mouse.move(150, 400);
+  await expect(async () => {
+    await page.mouse.wheel(0, 4000);
+    expect(await app.text(/ 201[89]$/).count()).toBeGreaterThan(0);
+  }).toPass({ intervals: [200] });
+  expect(await app.button(/ stars? /).count()).toBeLessThan(30);
+});

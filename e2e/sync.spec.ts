@@ -177,3 +177,24 @@ test('it asks before uploading to another account or to an emptied cloud', async
   await expect(app.text('Sync is off')).toBeVisible();
   await expect(app.text(/^1 pending/)).toBeVisible();
 });
+
+test('an open entry that another device deletes gives way calmly', async ({
+  app,
+  context,
+}) => {
+  await app.open();
+  await logPho(app);
+  await expectSynced(app);
+  await app.change({ airplane: true });
+  await openPho(app);
+
+  const second = await openSecondDevice(context);
+  await openPho(second);
+  await second.button('Delete').click();
+  await second.sheet().getByRole('button', { name: 'Delete' }).click();
+  await syncNow(second);
+  await app.change({ airplane: false });
+  await expect(
+    app.text('This entry is no longer in your journal'),
+  ).toBeVisible();
+});

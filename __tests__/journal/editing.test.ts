@@ -11,6 +11,7 @@ import { fromWallClock } from '@/rules/mealTime';
 import { choiceKey, venueChoice } from '@/rules/placeIdentity';
 import { resolveRedirects } from '@/rules/redirects';
 import { deleteEntry, restoreEntry } from '@/services/entries/deleteEntry';
+import { suggestDishNames } from '@/services/entries/dishNames';
 import {
   keepDraft,
   saveForm,
@@ -222,4 +223,14 @@ describe('places', () => {
       { name: tasca.name, bestRating: null },
     ]);
   });
+});
+
+test('dish names complete from this place, then elsewhere, then the dish table', async () => {
+  await logDish(core, { place: cafe, dishName: 'Pad see elsewhere' });
+  await logDish(core, { place: cafe, dishName: 'Pad see elsewhere' });
+  await logDish(core, { place: tasca, dishName: 'House pad' });
+
+  const names = await suggestDishNames(core.journal, 'PAD', choiceKey(tasca));
+  expect(names.slice(0, 2)).toEqual(['House pad', 'Pad see elsewhere']);
+  expect(names.slice(2).join()).toMatch(/pad thai/i);
 });

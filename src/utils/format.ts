@@ -5,7 +5,7 @@ import { localDay, wallClock } from '@/rules/mealTime';
 import { priceFormat } from '@/rules/price';
 import type { DistanceUnit } from '@/types/geo';
 import type { MealTime } from '@/types/records';
-import { counted } from './text';
+import { counted, grouped } from './text';
 
 const FEET_PER_MILE = 5280;
 
@@ -41,5 +41,5 @@ export function distanceLabel(metres: number, unit: DistanceUnit): string {
   const tenths = Math.round(large * 10) / 10;
   return tenths < 10
     ? `${tenths.toFixed(1)} ${unit}`
-    : `${Math.round(large).toLocaleString('en-GB')} ${unit}`;
+    : `${grouped(Math.round(large))} ${unit}`;
 }

@@ -9,9 +9,13 @@ export const fitsLength = (text: string, limit: number): boolean =>
 export const singleLine = (text: string): string =>
   text.replace(/\s+/g, ' ').trim();
 
+/** "1,200". Lists call this for every row, where `toLocaleString` is slow. */
+export const grouped = (whole: number): string =>
+  String(whole).replace(/\B(?=(\d{3})+$)/g, ',');
+
 /** "1 entry", "1,200 entries". */
 export function counted(count: number, one: string, many = `${one}s`): string {
-  return `${count.toLocaleString('en-GB')} ${count === 1 ? one : many}`;
+  return `${grouped(count)} ${count === 1 ? one : many}`;
 }
 
 export const countedEntries = (count: number): string =>

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { CORNER, GAP, themedStyles } from '@/theme';
+import { grouped } from '@/utils/text';
 import { AppText } from './AppText';
 import { Glyph, type GlyphName } from './Glyph';
 
@@ -10,7 +11,7 @@ export interface Stat {
 }
 
 export const countStat = (count: number, one: string, many: string): Stat => ({
-  value: count.toLocaleString('en-GB'),
+  value: grouped(count),
   caption: count === 1 ? one : many,
 });
 
