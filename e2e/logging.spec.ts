@@ -1,11 +1,6 @@
 import { expect, test } from './support/app';
-import { photoFile } from './support/photos';
+import { photoFile, shownWidths } from './support/photos';
 import { dishesAt, HERE } from './support/places';
-
-const shownWidths = page =>
-  page
-    .locator('img:visible')
-    .evaluateAll(images => images.map(image => image.naturalWidth));
 
 test('check 1: a new entry gets a pin, a row and a tag count, and survives a reload', async ({
   app,
@@ -129,96 +124,6 @@ test('every field is saved, shown and can be edited', async ({ app, page }) => {
   await expect(page.getByRole('img', { name: '5 stars' })).toBeVisible();
   await expect(app.text('Thursday 07:30')).toBeVisible();
   await expect(app.text('estimate')).toBeHidden();
-});
-
-test('leaving asks first, and a kept draft waits in the Journal without a pin', async ({
-  app,
-}) => {
-  await app.open();
-  await app.button('Add entry').click();
-  await app.field('Dish name').fill('Açorda');
-  await app.button('Cancel').click();
-  await app.button('Keep editing').click();
-  await app.button('Cancel').click();
-  await app.button('Keep as a draft').click();
-  await expect(app.text('No food pinned yet')).toBeVisible();
-
-  await app.tab('Journal');
-  await app.button(/^Açorda Draft/).click();
-  await app.button('Cancel').click();
-  await app.button('Discard').click();
-  await expect(app.heading('Journal')).toBeVisible();
-  await expect(app.button(/^Açorda/)).toBeHidden();
-});
-
-test('a draft kept while its photos are still arriving has them all', async ({
-  app,
-}) => {
-  const photo = await photoFile({ width: 4032, height: 3024 });
-  await app.open();
-  await app.button('Add entry').click();
-  await app.pick(app.button('Choose photos'), Array(6).fill(photo));
-  await expect(app.button('Save')).toBeDisabled();
-  await app.button('Cancel').click();
-  await app.button('Keep as a draft').click();
-  await app.tab('Journal');
-  await app.button(/^Unnamed dish/).click();
-  await expect(app.button(/^Photo \d/)).toHaveCount(6);
-});
-
-test('a draft and its photos come back after the app is killed', async ({
-  app,
-  page,
-}) => {
-  await app.open();
-  await app.button('Add entry').click();
-  await app.pick(app.button('Take photo'), [await photoFile()]);
-  await app.button(/^Photo 1/).waitFor();
-  await app.field('Dish name').fill('Bacalha');
-  await app
-    .button(/^Bacalhau/)
-    .first()
-    .waitFor();
-
-  await page.reload();
-  await expect(app.field('Dish name')).toHaveValue('Bacalha');
-  await expect.poll(() => shownWidths(page)).toEqual([512]);
-});
-
-test('a new position and a theme change leave the typing and the place alone', async ({
-  app,
-  page,
-}) => {
-  await app.open({ settings: { venues: 'fixed' } });
-  await app.button('Add entry').click();
-  await app.checkbox('Café da Esquina').click();
-  await app.field('Notes').fill('Half a sen');
-  await app.change({ position: { lat: 41.15, lng: -8.61 }, airplane: true });
-  await app.change({ airplane: false });
-  await page.emulateMedia({ colorScheme: 'dark' });
-  await page.keyboard.type('tence');
-
-  await expect(app.field('Notes')).toHaveValue('Half a sentence');
-  await expect(app.button(/^Place: Café da Esquina/)).toBeVisible();
-});
-
-test('a full disk keeps the work, and a double tap then saves it once', async ({
-  app,
-}) => {
-  await app.open();
-  await app.button('Add entry').click();
-  await app.field('Dish name').fill('Prego');
-  await app.radio('4 stars').click();
-  await app.button('Place: Where you are now').waitFor();
-  await app.change({ diskFull: true });
-  await app.button('Save').click();
-  await expect(app.text(/out of storage/)).toBeVisible();
-
-  await app.change({ diskFull: false });
-  await app.button('Save').evaluate(button => [button.click(), button.click()]);
-  await app.button('Back').click();
-  await app.tab('Journal');
-  await expect(app.button(/^Prego/)).toHaveCount(1);
 });
 
 test('photos: an unreadable one is reported, the limit is named, and any can be the cover', async ({

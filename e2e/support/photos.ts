@@ -6,3 +6,9 @@ export const photoFile = async (photo = {}) => ({
   mimeType: 'image/jpeg',
   buffer: await makeTestPhoto(photo),
 });
+
+/** The real widths of the pictures on screen, in order. */
+export const shownWidths = page =>
+  page
+    .locator('img:visible')
+    .evaluateAll(images => images.map(image => image.naturalWidth));

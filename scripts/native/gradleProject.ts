@@ -69,7 +69,7 @@ export function* checkGradleProject(): Problems {
     yield* mustContain(
       `${module}/build.gradle`,
       `applicationId '${APP_ID}'`,
-      '../shared.gradle',
+      '../common.gradle',
     );
   }
   yield* mustContain('android/build.gradle', 'onnxruntime.gradle');

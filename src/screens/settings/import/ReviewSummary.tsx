@@ -11,7 +11,7 @@ import { MAX_NAME_LENGTH } from '@/constants/limits';
 import type { OpenFile } from '@/hooks/import/useImport';
 import type { ImportReview } from '@/hooks/import/useImportReview';
 import { isImportable } from '@/rules/import/review';
-import { counted, countedEntries, dotted } from '@/utils/text';
+import { counted, countedEntries, dotted, grouped } from '@/utils/text';
 import { DayField } from '../../entries/DateFields';
 
 export function ReviewSummary({
@@ -72,7 +72,7 @@ export function ReviewSummary({
             {groups.map(({ name, rows }) => (
               <Chip
                 key={name}
-                text={`${name} ${rows.length.toLocaleString('en-GB')}`}
+                text={`${name} ${grouped(rows.length)}`}
                 selected={name === review.filter}
                 onPress={() => review.setFilter(name)}
               />
