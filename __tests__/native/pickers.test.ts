@@ -106,7 +106,7 @@ describe('photos on Android', () => {
     expect(await files.readText(original)).toBe('seven');
   });
 
-  test('outlast the tidying at launch, so that a trip can carry on', async () => {
+  test('outlast the tidying at launch, so that a roll can carry on', async () => {
     outsideFile('lunch', 'lunch');
     pick.mockResolvedValueOnce([{ uri: 'content://lunch' }]);
     const outcome = await photoInput.pickPhotos(200);

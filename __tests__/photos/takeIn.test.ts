@@ -9,7 +9,7 @@ import { takeInPhoto } from '@/services/photos/takeIn';
 import { createNodeFiles } from '../../dev/node/files';
 import { makeTestPhoto } from '../../dev/node/testPhoto';
 import { LISBON, logDish, openTestCore } from '../support/core';
-import { fileCounts, picked } from '../trip/support';
+import { fileCounts, picked } from '../roll/support';
 
 const TAKEN = '2026:04:03 16:25:00';
 

@@ -15,7 +15,7 @@ import { files } from './files';
 async function collect(sources: string[]): Promise<PickOutcome> {
   const uris: string[] = [];
   for (const source of sources) {
-    // A trip's photos must still be there after the app is killed.
+    // A roll's photos must still be there after the app is killed.
     const uri = newCacheUri('jpg', `${files.cacheFolder}/picked`);
     uris.push(uri);
     try {

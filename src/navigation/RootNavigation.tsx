@@ -13,7 +13,7 @@ import { SheetHost } from '@/components/modals/SheetHost';
 import { EntryDetailScreen } from '@/screens/entries/detail/EntryDetail';
 import { PhotoViewerScreen } from '@/screens/entries/detail/PhotoViewerScreen';
 import { EntryEditorScreen } from '@/screens/entries/editor/EntryEditorScreen';
-import { TripReviewScreen } from '@/screens/entries/trip/TripReviewScreen';
+import { RollReviewScreen } from '@/screens/entries/roll/RollReviewScreen';
 import { InsightsScreen } from '@/screens/insights/InsightsScreen';
 import { PlacePickerScreen } from '@/screens/places/PlacePickerScreen';
 import { PlaceScreen } from '@/screens/places/PlaceScreen';
@@ -72,8 +72,8 @@ export function RootNavigation() {
             getComponent={() => PlacePickerScreen}
           />
           <Stack.Screen
-            name="TripReview"
-            getComponent={() => TripReviewScreen}
+            name="RollReview"
+            getComponent={() => RollReviewScreen}
           />
           <Stack.Screen name="Place" getComponent={() => PlaceScreen} />
           <Stack.Screen name="Insights" getComponent={() => InsightsScreen} />

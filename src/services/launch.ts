@@ -7,7 +7,7 @@ import { locate } from './location';
 import { sweepOrphanPhotos } from './photos/sweep';
 import { purgeExpired } from './purge';
 import { startSync } from './sync/startSync';
-import { clearStalePicks } from './trip/picks';
+import { clearStalePicks } from './roll/picks';
 import { startWatchFeed } from './watch/feed';
 
 const TIDY_DELAY = 5 * SECOND;

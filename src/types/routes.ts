@@ -16,7 +16,7 @@ export type RootRoutes = {
   EntryEditor: EditorTarget | undefined;
   EntryDetail: { entryId: string };
   PhotoViewer: { entryId: string; photoId: string };
-  TripReview: undefined;
+  RollReview: undefined;
   PlacePicker: undefined;
   Place: { placeId: string };
   Insights: undefined;

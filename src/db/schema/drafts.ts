@@ -6,7 +6,7 @@ export const DRAFT_TABLES = [
     form TEXT NOT NULL
   ) STRICT`,
 
-  // The photos last picked for a trip. `file` is a name in the cache's `picked` folder.
+  // The photos last picked for a roll. `file` is a name in the cache's `picked` folder.
   `CREATE TABLE trip_picks (
     position INTEGER PRIMARY KEY,
     file TEXT NOT NULL UNIQUE,

@@ -65,8 +65,8 @@ export function MapMenu({ onListPlaces }: { onListPlaces?(): void }) {
             {
               icon: 'image',
               title: 'Add from photos',
-              subtitle: 'Turn a trip’s photos into entries',
-              onPress: () => navigation.navigate('TripReview'),
+              subtitle: 'Turn a holiday’s photos into entries',
+              onPress: () => navigation.navigate('RollReview'),
             },
           ]}
         />

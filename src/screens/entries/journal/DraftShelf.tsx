@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { DraftRow } from '@/components/entry/DraftRow';
 import { ActionButton } from '@/components/forms/ActionButton';
-import { useTrip } from '@/hooks/trip/useTrip';
+import { useRoll } from '@/hooks/roll/useRoll';
 import { useKeptDrafts } from '@/hooks/useDrafts';
 import { usePhotoUris } from '@/hooks/usePhotoUris';
 import { mealDateLabel } from '@/utils/format';
@@ -18,7 +18,7 @@ export function DraftShelf() {
   const shown = all ? drafts : drafts.slice(0, FIRST_DRAFTS);
   return (
     <>
-      <UnfinishedTrip />
+      <UnfinishedRoll />
       {shown.map(draft => (
         <DraftRow
           key={draft.id}
@@ -45,10 +45,10 @@ export function DraftShelf() {
   );
 }
 
-function UnfinishedTrip() {
+function UnfinishedRoll() {
   const navigation = useNavigation();
   const { thumbnail } = usePhotoUris();
-  const { meals = [], tally = {} } = useTrip().data ?? {};
+  const { meals = [], tally = {} } = useRoll().data ?? {};
   const wanted = meals.filter(meal => !meal.skipped);
   const subtitle = dotted(
     wanted.length > 0 && `${counted(wanted.length, 'meal')} to review`,
@@ -59,7 +59,7 @@ function UnfinishedTrip() {
       title="Meals from your photos"
       subtitle={subtitle || 'All skipped'}
       thumbnailUri={thumbnail(wanted[0]?.photos[0])}
-      onPress={() => navigation.navigate('TripReview')}
+      onPress={() => navigation.navigate('RollReview')}
     />
   ) : null;
 }

@@ -18,7 +18,7 @@ export function EmptyJournal({ title }: { title: string }) {
         <ActionButton
           kind="text"
           text="Start from your photos"
-          onPress={() => navigation.navigate('TripReview')}
+          onPress={() => navigation.navigate('RollReview')}
         />
         <SignInOffer />
       </BlankState>

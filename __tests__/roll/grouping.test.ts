@@ -1,0 +1,55 @@
+import fc from 'fast-check';
+import { MINUTE } from '@/constants/time';
+import { centralPosition, groupIntoMeals } from '@/rules/roll/grouping';
+import { north } from './support';
+
+const at = (minutes, metres = null) => ({
+  time: minutes === null ? null : { eatenAt: minutes * MINUTE, utcOffset: 0 },
+  position: metres === null ? null : north(metres),
+});
+
+test.each([
+  ['a long dinner at one table', [at(0, 0), at(70, 30), at(150, 10)], [3]],
+  ['lunch and dinner at one place', [at(0, 0), at(360, 0)], [1, 1]],
+  ['two bars ten minutes apart', [at(0, 0), at(10, 300)], [1, 1]],
+  ['a walk in short steps', [at(0, 0), at(5, 80), at(10, 160)], [2, 1]],
+  ['a photo with no position in mid-meal', [at(0, 0), at(5), at(9, 0)], [3]],
+  ['one with none between two places', [at(0, 0), at(5), at(9, 900)], [2, 1]],
+  ['no positions, an hour apart', [at(0), at(20), at(80)], [2, 1]],
+  ['photos picked out of order', [at(500, 0), at(0, 0), at(505, 0)], [1, 2]],
+  ['undated photos', [at(null, 0), at(0, 0), at(1, 0), at(null, 0)], [2, 1, 1]],
+  ['a banquet', Array.from({ length: 23 }, (_, n) => at(n, 0)), [8, 8, 7]],
+])('groups %s', (_, photos, expected) => {
+  expect(groupIntoMeals(photos).map(meal => meal.length)).toEqual(expected);
+});
+
+test('a table on the date line is one meal', () => {
+  const photos = [179.9999, -179.9999].map(lng => ({
+    ...at(0),
+    position: { lat: -16.8, lng },
+  }));
+  expect(groupIntoMeals(photos)).toHaveLength(1);
+});
+
+test('every photo is in exactly one meal, of at most ten', () => {
+  const photo = fc
+    .tuple(fc.option(fc.nat(300)), fc.option(fc.nat(130)))
+    .map(([minutes, metres]) => at(minutes, metres));
+  fc.assert(
+    fc.property(fc.array(photo, { maxLength: 200, size: 'max' }), photos => {
+      const meals = groupIntoMeals(photos);
+      expect(meals.flat()).toHaveLength(photos.length);
+      expect(new Set(meals.flat()).size).toBe(photos.length);
+      expect(meals.filter(meal => !meal.length || meal.length > 10)).toEqual(
+        [],
+      );
+    }),
+  );
+});
+
+test('one stray fix does not move a meal', () => {
+  expect(centralPosition([at(0, 90), at(1, 5), at(2), at(3, 0)])).toEqual(
+    north(5),
+  );
+  expect(centralPosition([at(0)])).toBeNull();
+});
