@@ -1,21 +1,18 @@
 import type { ReactNode } from 'react';
-import { AppText } from '../ui/AppText';
+import { SectionHeading, type SectionHeadingProps } from './SectionHeading';
 import { Column } from './Stack';
 
-interface GroupProps {
-  title: string;
+interface GroupProps extends SectionHeadingProps {
   /** Between the children. Rows need none. */
   gap?: 'sm' | 'md';
   children: ReactNode;
 }
 
 /** A titled section of a page. */
-export function Group({ title, gap, children }: GroupProps) {
+export function Group({ gap, children, ...heading }: GroupProps) {
   return (
     <Column gap="sm">
-      <AppText role="heading" aria-level={2} kind="heading">
-        {title}
-      </AppText>
+      <SectionHeading {...heading} />
       <Column gap={gap}>{children}</Column>
     </Column>
   );

@@ -14,7 +14,9 @@ interface HeroPageProps {
   heroHeight: number;
   hero(height: number): ReactNode;
   actions: IconButtonProps[];
-  footer: ReactNode;
+  /** A control of another kind, before the actions. */
+  control?(look: 'plain' | 'overPhoto'): ReactNode;
+  footer?: ReactNode;
   children: ReactNode;
   onBack?(): void;
 }
@@ -30,12 +32,13 @@ export function HeroPage({
   heroHeight,
   hero,
   actions,
+  control,
   footer,
   children,
   onBack,
 }: HeroPageProps) {
   const styles = useStyles();
-  const { top, left, right } = useSafeAreaInsets();
+  const { top, left, right, bottom } = useSafeAreaInsets();
   const [solid, setSolid] = useState(false);
   const look = solid ? 'plain' : 'overPhoto';
   const solidFrom = heroHeight - CORNER.panel - TOUCH_SIZE - 2 * BAR_PADDING;
@@ -56,6 +59,7 @@ export function HeroPage({
         <AppText kind="heading" numberOfLines={1} style={styles.title}>
           {solid ? title : ''}
         </AppText>
+        {control?.(look)}
         {actions.map(action => (
           <IconButton key={action.label} {...action} look={look} />
         ))}
@@ -66,11 +70,11 @@ export function HeroPage({
           setSolid(event.nativeEvent.contentOffset.y > solidFrom)
         }>
         {hero(heroHeight + top)}
-        <View style={styles.panel}>
+        <View style={[styles.panel, !footer && { paddingBottom: bottom }]}>
           <View style={styles.content}>{children}</View>
         </View>
       </ScrollView>
-      <Footer>{footer}</Footer>
+      {footer ? <Footer>{footer}</Footer> : null}
     </View>
   );
 }

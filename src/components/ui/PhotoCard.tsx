@@ -1,0 +1,89 @@
+import { useId } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
+import { CORNER, GAP, themedStyles } from '@/theme';
+import { AppText } from './AppText';
+import { PhotoTile } from './PhotoTile';
+import { SpoonMark } from './SpoonMark';
+import { Tappable } from './Tappable';
+
+interface PhotoCardProps {
+  /** Null gives a tinted card with our mark. */
+  uri: string | null;
+  title: string;
+  caption?: string | null;
+  /** The spoken name, where it differs from the words. */
+  label?: string;
+  /** Its size. Left out, it suits a `ChipStrip`. */
+  style?: StyleProp<ViewStyle>;
+  onPress(): void;
+}
+
+/** Dark enough behind the words that white keeps its contrast on a white photo. */
+function Shade() {
+  const id = useId().replace(/\W/g, '');
+  return (
+    <Svg width="100%" height="100%" style={StyleSheet.absoluteFill}>
+      <Defs>
+        <LinearGradient id={id} x1="0" y1="0" x2="0" y2="1">
+          <Stop offset="0" stopColor="#000" stopOpacity={0} />
+          <Stop offset="0.45" stopColor="#000" stopOpacity={0.58} />
+          <Stop offset="1" stopColor="#000" stopOpacity={0.8} />
+        </LinearGradient>
+      </Defs>
+      <Rect width="100%" height="100%" fill={`url(#${id})`} />
+    </Svg>
+  );
+}
+
+/** A photo with a name and one small line over its foot. */
+export function PhotoCard({
+  uri,
+  title,
+  caption,
+  label,
+  style,
+  onPress,
+}: PhotoCardProps) {
+  const styles = useStyles();
+  const ink = uri ? 'onPhoto' : 'text';
+  return (
+    <Tappable
+      aria-label={label}
+      onPress={onPress}
+      style={[styles.card, style ?? styles.inStrip]}>
+      {uri ? (
+        <PhotoTile uri={uri} style={StyleSheet.absoluteFill} />
+      ) : (
+        <View aria-hidden style={styles.mark}>
+          <SpoonMark size={28} />
+        </View>
+      )}
+      <View>
+        {uri ? <Shade /> : null}
+        <View style={styles.words}>
+          <AppText kind="strong" ink={ink} numberOfLines={2}>
+            {title}
+          </AppText>
+          {caption ? (
+            <AppText kind="small" ink={ink} numberOfLines={2}>
+              {caption}
+            </AppText>
+          ) : null}
+        </View>
+      </View>
+    </Tappable>
+  );
+}
+
+const useStyles = themedStyles(palette => ({
+  card: {
+    justifyContent: 'flex-end',
+    borderRadius: CORNER.card,
+    backgroundColor: palette.coralTint,
+    overflow: 'hidden',
+  },
+  inStrip: { width: 144, minHeight: 152 },
+  mark: { position: 'absolute', top: 12, left: 12 },
+  words: { padding: 12, paddingTop: GAP.xxl },
+}));
