@@ -5,8 +5,9 @@ module.exports = {
   resolver: 'react-native-worklets/jest/resolver.js',
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
   modulePathIgnorePatterns: ['<rootDir>/(dist|\\.cache)/'],
+  transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
-    '/node_modules/(?!(@?react-native|@?expo|uuid|pbf|country-to-currency))',
+    '/node_modules/(?!(@?react-native|@?expo|uuid|pbf|country-to-currency|@rapideditor))',
     '/node_modules/(react-native-worklets/plugin|@react-native/babel-preset)/',
   ],
   testTimeout: 120_000,

@@ -5,6 +5,7 @@ import { createPreviewCloud } from '../cloud/previewCloud';
 import { createFakePlaceSearch } from '../fakes/placeSearch';
 import { changeSettings, readSettings } from '../settings';
 import { createPreviewWatchLink } from '../watch/link';
+import { zoneOffset } from '../zoneOffset';
 import { browserBundle, browserFiles } from './files';
 import { createBrowserFoodIdentifier } from './food/identifier';
 import { browserImages } from './images';
@@ -35,7 +36,7 @@ export function createBrowserDevice(): Device {
     settings: browserSettings,
     clock: {
       now: () => Date.now(),
-      utcOffsetAt: instant => 0 - new Date(instant).getTimezoneOffset(),
+      utcOffsetAt: zoneOffset,
     },
     newId: () => crypto.randomUUID(),
     region: { currency: 'EUR', distanceUnit: 'km' },

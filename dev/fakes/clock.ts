@@ -1,4 +1,5 @@
 import type { Clock } from '@/types/platform';
+import { zoneOffset } from '../zoneOffset';
 
 /** Stands still until it is moved. */
 export function createFakeClock(
@@ -8,7 +9,8 @@ export function createFakeClock(
   const clock = {
     utcOffset: 0,
     now: () => now,
-    utcOffsetAt: () => clock.utcOffset,
+    utcOffsetAt: (instant: number, zone?: string) =>
+      zone ? zoneOffset(instant, zone) : clock.utcOffset,
     advance(milliseconds: number) {
       now += milliseconds;
     },

@@ -6,6 +6,7 @@ import { createFakeCloud } from '../fakes/cloud';
 import { createFakeFoodIdentifier } from '../fakes/foodIdentifier';
 import { createFakeNetwork } from '../fakes/network';
 import { createFakePlaceSearch } from '../fakes/placeSearch';
+import { zoneOffset } from '../zoneOffset';
 import { createNodeBundle, createNodeFiles } from './files';
 import { createNodeImages } from './images';
 import { createNodeDriver } from './sqlite';
@@ -29,7 +30,10 @@ export function createNodeDevice(overrides: Partial<Device> = {}): Device {
   return {
     openDatabase: async () => createNodeDriver(),
     settings: createMemorySettings(),
-    clock: { now: Date.now, utcOffsetAt: () => 0 },
+    clock: {
+      now: Date.now,
+      utcOffsetAt: (instant, zone) => (zone ? zoneOffset(instant, zone) : 0),
+    },
     newId: () => randomUUID(),
     region: { currency: 'EUR', distanceUnit: 'km' },
     applyAppearance() {},

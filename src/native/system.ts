@@ -16,7 +16,7 @@ export const system = {
   settings: AsyncStorage,
   clock: {
     now: Date.now,
-    utcOffsetAt: instant => timeZone.utcOffsetAt(instant),
+    utcOffsetAt: (instant, zone) => timeZone.utcOffsetAt(instant, zone ?? null),
   },
   newId: randomUUID,
   region: readRegion(),

@@ -15,8 +15,8 @@ export type Unsubscribe = () => void;
 
 export interface Clock {
   now(): number;
-  /** Minutes east of UTC at that instant, in the zone that the device is in now. */
-  utcOffsetAt(instant: number): number;
+  /** Minutes east of UTC at that instant, in a zone such as `Asia/Tokyo`, or else where the device is now. */
+  utcOffsetAt(instant: number, zone?: string): number;
 }
 
 export interface KeyValueStore {

@@ -1,11 +1,7 @@
 import type { Place } from '@/types/journal';
 import type { Venue } from '@/types/venues';
-import { groupedBy } from '@/utils/collections';
 import { metresBetween } from '../geo';
-import { nameKey } from './names';
-
-/** Allows for a pin dropped indoors, and for packs that place a venue differently. */
-export const NAMESAKE_METRES = 100;
+import { isSamePlace } from '../samePlace';
 
 /** A place whose entries are all deleted is kept for a while, but has no pin. */
 export const hasPin = (place: Place): boolean =>
@@ -21,16 +17,12 @@ export function matchSavedPlaces(
   linked: ReadonlyMap<string, Place>,
   neighbours: readonly Place[],
 ): Map<string, Place> {
-  const byName = groupedBy(neighbours, place => nameKey(place.name));
   const pairs = venues
     .flatMap(venue =>
-      (byName.get(nameKey(venue.name)) ?? []).map(place => ({
-        venue,
-        place,
-        metres: metresBetween(venue, place),
-      })),
+      neighbours
+        .filter(place => isSamePlace(venue, place))
+        .map(place => ({ venue, place, metres: metresBetween(venue, place) })),
     )
-    .filter(pair => pair.metres <= NAMESAKE_METRES)
     .sort((a, b) => a.metres - b.metres);
 
   const matches = new Map(linked);

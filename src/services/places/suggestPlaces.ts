@@ -9,8 +9,9 @@ import {
 import { placesNear } from '@/db/places';
 import { metresBetween } from '@/rules/geo';
 import { savedChoice, venueChoice } from '@/rules/placeIdentity';
+import { NAMESAKE_METRES } from '@/rules/samePlace';
 import { nameWords } from '@/rules/venues/names';
-import { matchSavedPlaces, NAMESAKE_METRES } from '@/rules/venues/savedVenues';
+import { matchSavedPlaces } from '@/rules/venues/savedVenues';
 import type { Point } from '@/types/geo';
 import type { Place } from '@/types/journal';
 import type { PlaceQuery, PlaceSuggestion, Venue } from '@/types/venues';

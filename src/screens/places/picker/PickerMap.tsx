@@ -3,12 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { Corner } from '@/components/layout/Corner';
 import { Glyph } from '@/components/ui/Glyph';
 import { IconButton } from '@/components/ui/IconButton';
-import { SAME_PLACE_METRES } from '@/constants/limits';
 import type { PickerState } from '@/hooks/picker/usePicker';
 import { useHostViews } from '@/hooks/useCore';
 import { usePosition } from '@/hooks/usePosition';
 import { placeMarker } from '@/rules/map/clusters';
-import { metresBetween } from '@/rules/geo';
+import { isSameSpot } from '@/rules/samePlace';
 import { hasPin } from '@/rules/venues/savedVenues';
 import { cameraAt } from '@/rules/map/viewport';
 import { usePalette } from '@/theme';
@@ -40,8 +39,7 @@ export function PickerMap({ picker, onChoose }: PickerMapProps) {
   const { position, findUser } = usePosition();
   const { map, pin, dropPin } = picker;
   const { suggestions } = picker.results;
-  const isOnUser =
-    position && metresBetween(position, map.camera) <= SAME_PLACE_METRES;
+  const isOnUser = position && isSameSpot(position, map.camera);
   const markers = useMemo(
     () => (pin ? [droppedMarker(pin)] : savedMarkers(suggestions)),
     [pin, suggestions],

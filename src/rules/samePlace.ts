@@ -1,0 +1,87 @@
+import { SAME_PLACE_METRES } from '@/constants/limits';
+import type { Point } from '@/types/geo';
+import { metresBetween } from './geo';
+import { nameParts, namesAgree, signedName } from './venues/venueNames';
+
+/** Allows for a pin dropped indoors, and for maps that place a venue differently. */
+export const NAMESAKE_METRES = 100;
+
+/** A saved place, a venue, a pin or an imported row. */
+export interface NamedPoint extends Point {
+  name: string;
+  latinName?: string | null;
+  externalId?: string | null;
+}
+
+const namesOf = ({ name, latinName }: NamedPoint) =>
+  latinName ? [name, latinName] : [name];
+
+const isMapped = ({ externalId }: NamedPoint) => externalId?.startsWith('osm:');
+
+const isSameVenue = (a: NamedPoint, b: NamedPoint) =>
+  !!a.externalId && a.externalId === b.externalId;
+
+/** So close that a pin is offered the place, whatever its name. It is never taken for it unasked. */
+export const isSameSpot = (a: Point, b: Point): boolean =>
+  metresBetween(a, b) <= SAME_PLACE_METRES;
+
+/**
+ * The same venue, or names that agree within 100 m. Two that OpenStreetMap lists apart are
+ * branches of a chain, unless they are on one spot.
+ */
+export function isSamePlace(a: NamedPoint, b: NamedPoint): boolean {
+  const reach =
+    isMapped(a) && isMapped(b) ? SAME_PLACE_METRES : NAMESAKE_METRES;
+  return (
+    isSameVenue(a, b) ||
+    (metresBetween(a, b) <= reach &&
+      namesOf(a).some(name =>
+        namesOf(b).some(other => namesAgree(name, other)),
+      ))
+  );
+}
+
+/** The candidate that `place` is: the same venue, or else the nearest that is the same place. */
+export function findSamePlace<Candidate extends NamedPoint>(
+  place: NamedPoint,
+  candidates: readonly Candidate[],
+): Candidate | undefined {
+  return (
+    candidates.find(other => isSameVenue(place, other)) ??
+    candidates
+      .filter(other => isSamePlace(place, other))
+      .sort((a, b) => metresBetween(place, a) - metresBetween(place, b))[0]
+  );
+}
+
+/** Bands of latitude, each a little wider than `NAMESAKE_METRES`. */
+const BANDS_PER_DEGREE = 1000;
+
+/** Two places that are the same share one of these, within a band either way. */
+function keysOf(place: NamedPoint, bandsAway: number[]): string[] {
+  const band = Math.floor(place.lat * BANDS_PER_DEGREE);
+  const names = new Set(
+    namesOf(place).flatMap(name => [name, signedName(name)]),
+  );
+  return [...names]
+    .map(name => nameParts(name).own.join(''))
+    .flatMap(name => bandsAway.map(away => `${band + away} ${name}`))
+    .concat(place.externalId ?? []);
+}
+
+/** `findSamePlace` for thousands of places, without comparing each with every other. */
+export function createSamePlaceIndex<Known extends NamedPoint>() {
+  const known = new Map<string, Known[]>();
+  return {
+    add(place: Known) {
+      for (const key of keysOf(place, [0])) {
+        known.set(key, [...(known.get(key) ?? []), place]);
+      }
+    },
+    find: (place: NamedPoint) =>
+      findSamePlace(
+        place,
+        keysOf(place, [-1, 0, 1]).flatMap(key => known.get(key) ?? []),
+      ),
+  };
+}
