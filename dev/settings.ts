@@ -6,6 +6,8 @@ import type { SamplePlace } from './sample/types';
 /** The pretend world around the previewed devices. The studio's controls and tests change it. */
 export interface PreviewSettings {
   position: Point;
+  /** Of each fix, in metres. */
+  accuracy: number;
   /** `silent` is allowed, but never gives a fix. */
   location: 'allowed' | 'denied' | 'silent';
   cameraAllowed: boolean;
@@ -34,6 +36,7 @@ export const CENTRAL_LISBON = { lat: 38.7107, lng: -9.1395 };
 
 const INITIAL: PreviewSettings = {
   position: CENTRAL_LISBON,
+  accuracy: 10,
   location: 'allowed',
   cameraAllowed: true,
   photosAllowed: true,

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { findCurrencies } from '@/rules/currencies';
 import {
   blankForm,
   ENTRY_SCHEMA,
@@ -94,6 +95,23 @@ describe('price', () => {
   });
 });
 
+test.each([
+  ['baht', 'THB'],
+  ['thailand', 'THB'],
+  ['thb', 'THB'],
+  ['฿', 'THB'],
+  ['złoty', 'PLN'],
+  ['dong', 'VND'],
+  ['pounds', 'GBP'],
+  ['sterling', 'GBP'],
+  ['dollar', 'USD'],
+  ['mexican peso', 'MXN'],
+  ['south korea', 'KRW'],
+  ['€', 'EUR'],
+])('a search of currencies for %p starts with %s', (text, code) => {
+  expect(findCurrencies(text)[0].code).toBe(code);
+});
+
 describe('validation', () => {
   test('dish, rating and place are required, and spaces are no name', async () => {
     expect(await wrongFields({ ...blank, dishName: '  ' })).toEqual([
@@ -126,6 +144,36 @@ describe('validation', () => {
       entryOfForm({ ...complete, tagNames: ['Spicy'], tagText: 'spicy' }, null)
         .tagNames,
     ).toEqual(['Spicy']);
+  });
+
+  test.each([
+    'spicy, cheap',
+    ' spicy,cheap, ',
+    'spicy、cheap',
+    'spicy，cheap,Spicy',
+  ])('%p is two tags', tagText => {
+    expect(entryOfForm({ ...complete, tagText }, null).tagNames).toEqual([
+      'spicy',
+      'cheap',
+    ]);
+  });
+
+  test('the length limit is for each tag, not for the list', async () => {
+    const long = 'a'.repeat(30);
+    expect(await wrongFields({ tagText: `${long}, b` })).toEqual([]);
+    expect(await wrongFields({ tagText: `b, ${long}a` })).toEqual(['tagText']);
+  });
+
+  test.each([
+    ['calories', '25000', 'Enter at most 20,000 kcal.'],
+    ['calories', '54.5', 'Enter a whole number, such as 540.'],
+    ['calories', 'lots', 'Enter a whole number, such as 540.'],
+    ['price', '2000000000', 'Enter at most 1,000,000,000.'],
+  ])('%s of %p is told what is wrong', async (field, text, message) => {
+    const context = { currency: 'EUR', now: 0 };
+    await expect(
+      ENTRY_SCHEMA.validateAt(field, { [field]: text }, { context }),
+    ).rejects.toThrow(message);
   });
 
   test('cleared calories have no source', () => {

@@ -26,10 +26,12 @@ function whenChanged(read: () => unknown, listener: () => void) {
 const access = async () =>
   readSettings().location === 'denied' ? 'denied' : 'granted';
 
-const lastKnown = async () =>
-  readSettings().location === 'allowed'
-    ? { ...readSettings().position, accuracy: 10, takenAt: Date.now() }
+async function lastKnown() {
+  const { location, position, accuracy } = readSettings();
+  return location === 'allowed'
+    ? { ...position, accuracy, takenAt: Date.now() }
     : null;
+}
 
 export const browserLocation: LocationSource = {
   access,
@@ -41,8 +43,9 @@ export const browserLocation: LocationSource = {
 /** Moving the device or changing its permissions counts as leaving the app and coming back. */
 export function onForeground(listener: () => void) {
   return whenChanged(() => {
-    const { position, location, cameraAllowed, photosAllowed } = readSettings();
-    return [position, location, cameraAllowed, photosAllowed];
+    const { position, accuracy, location, cameraAllowed, photosAllowed } =
+      readSettings();
+    return [position, accuracy, location, cameraAllowed, photosAllowed];
   }, listener);
 }
 

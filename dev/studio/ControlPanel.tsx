@@ -102,6 +102,20 @@ export function ControlPanel({ settings, onErrand }: ControlPanelProps) {
           Tablet: 'tablet',
         })}
         {choice('Position', 'position', POSITIONS)}
+        <label>
+          Accuracy in metres
+          <input
+            type="number"
+            min={1}
+            className="host-control"
+            max={99_999}
+            defaultValue={settings.accuracy}
+            onChange={({ target }) =>
+              target.valueAsNumber > 0 &&
+              changeSettings({ accuracy: target.valueAsNumber })
+            }
+          />
+        </label>
         {toggle('Airplane mode', 'airplane')}
         {toggle('Large text', 'largeText')}
         {toggle('Storage full', 'diskFull')}

@@ -10,6 +10,7 @@ import {
 import { useMemo } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { SheetHost } from '@/components/modals/SheetHost';
+import { TapShield } from '@/components/ui/TapShield';
 import { EntryDetailScreen } from '@/screens/entries/detail/EntryDetail';
 import { PhotoViewerScreen } from '@/screens/entries/detail/PhotoViewerScreen';
 import { EntryEditorScreen } from '@/screens/entries/editor/EntryEditorScreen';
@@ -50,50 +51,52 @@ export function RootNavigation() {
   // With `getComponent`, phones load a screen's code when it first opens.
   return (
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
-      <SheetHost>
-        <Stack.Navigator
-          screenLayout={focusedOnly}
-          screenOptions={still ? { ...OPTIONS, animation: 'none' } : OPTIONS}>
-          <Stack.Screen name="Tabs" component={HomeTabs} />
-          <Stack.Screen
-            name="EntryEditor"
-            getComponent={() => EntryEditorScreen}
-          />
-          <Stack.Screen
-            name="EntryDetail"
-            getComponent={() => EntryDetailScreen}
-          />
-          <Stack.Screen
-            name="PhotoViewer"
-            getComponent={() => PhotoViewerScreen}
-          />
-          <Stack.Screen
-            name="PlacePicker"
-            getComponent={() => PlacePickerScreen}
-          />
-          <Stack.Screen
-            name="RollReview"
-            getComponent={() => RollReviewScreen}
-          />
-          <Stack.Screen name="Place" getComponent={() => PlaceScreen} />
-          <Stack.Screen name="Insights" getComponent={() => InsightsScreen} />
-          <Stack.Screen name="Tonight" getComponent={() => TonightScreen} />
-          <Stack.Screen
-            name="RecentlyDeleted"
-            getComponent={() => RecentlyDeletedScreen}
-          />
-          <Stack.Screen
-            name="PrivacyNotice"
-            getComponent={() => PrivacyNoticeScreen}
-          />
-          <Stack.Screen name="Credits" getComponent={() => CreditsScreen} />
-          <Stack.Screen name="Sync" getComponent={() => SyncScreen} />
-          <Stack.Screen name="Import" getComponent={() => ImportScreen} />
-          <Stack.Screen name="NeedsPin" getComponent={() => NeedsPinScreen} />
-        </Stack.Navigator>
-        <OpenQuestion />
-      </SheetHost>
-      <CurrentToast />
+      <TapShield>
+        <SheetHost>
+          <Stack.Navigator
+            screenLayout={focusedOnly}
+            screenOptions={still ? { ...OPTIONS, animation: 'none' } : OPTIONS}>
+            <Stack.Screen name="Tabs" component={HomeTabs} />
+            <Stack.Screen
+              name="EntryEditor"
+              getComponent={() => EntryEditorScreen}
+            />
+            <Stack.Screen
+              name="EntryDetail"
+              getComponent={() => EntryDetailScreen}
+            />
+            <Stack.Screen
+              name="PhotoViewer"
+              getComponent={() => PhotoViewerScreen}
+            />
+            <Stack.Screen
+              name="PlacePicker"
+              getComponent={() => PlacePickerScreen}
+            />
+            <Stack.Screen
+              name="RollReview"
+              getComponent={() => RollReviewScreen}
+            />
+            <Stack.Screen name="Place" getComponent={() => PlaceScreen} />
+            <Stack.Screen name="Insights" getComponent={() => InsightsScreen} />
+            <Stack.Screen name="Tonight" getComponent={() => TonightScreen} />
+            <Stack.Screen
+              name="RecentlyDeleted"
+              getComponent={() => RecentlyDeletedScreen}
+            />
+            <Stack.Screen
+              name="PrivacyNotice"
+              getComponent={() => PrivacyNoticeScreen}
+            />
+            <Stack.Screen name="Credits" getComponent={() => CreditsScreen} />
+            <Stack.Screen name="Sync" getComponent={() => SyncScreen} />
+            <Stack.Screen name="Import" getComponent={() => ImportScreen} />
+            <Stack.Screen name="NeedsPin" getComponent={() => NeedsPinScreen} />
+          </Stack.Navigator>
+          <OpenQuestion />
+        </SheetHost>
+        <CurrentToast />
+      </TapShield>
     </NavigationContainer>
   );
 }

@@ -1,40 +1,46 @@
+import { currencies } from 'countries-list/currencies';
 import countryToCurrency from 'country-to-currency';
 import { groupedBy } from '@/utils/collections';
-import { foldText } from '@/utils/fold';
+import { foldedWords } from '@/utils/fold';
 import { countryName } from './venues/areaNames';
 
-const COMMON: Record<string, string> = {
-  EUR: 'Euro',
-  USD: 'US dollar',
-  GBP: 'Pound sterling',
-  JPY: 'Japanese yen',
-  CHF: 'Swiss franc',
-  AUD: 'Australian dollar',
+const COMMON = ['EUR', 'USD', 'GBP', 'JPY', 'CHF', 'AUD'];
+
+const OTHER_NAMES: Partial<Record<string, string>> = {
+  CNY: 'renminbi RMB',
+  GBP: 'sterling',
 };
 
-/** Currencies by code, name or country. With no text, the common ones. */
+/**
+ * The currencies in use, by code, name, symbol or country. Whole words come before their
+ * starts, and common currencies before the rest. With no text, the common ones.
+ */
 export function findCurrencies(text: string) {
-  const wanted = foldText(text.trim());
+  const typed = text.trim();
+  const wanted = foldedWords(typed);
   const users = groupedBy(
     Object.entries(countryToCurrency),
     ([, code]): string => code,
   );
-  const codes = new Set([
-    ...Object.keys(COMMON),
-    ...(wanted ? users.keys() : []),
-  ]);
-  return [...codes]
-    .map(code => {
-      const countries = (users.get(code) ?? []).flatMap(
-        ([country]) => countryName(country) ?? [],
+  return [...new Set([...COMMON, ...(typed ? users.keys() : [])])]
+    .flatMap(code => {
+      const { name, native, symbol } =
+        currencies[code as keyof typeof currencies];
+      const countries = (users.get(code) ?? []).map(([country]) =>
+        countryName(country),
       );
-      const name = COMMON[code] ?? countries.slice(0, 3).join(', ');
-      return {
-        code,
-        name,
-        at: foldText([code, name, ...countries].join('\n')).indexOf(wanted),
-      };
+      const words = foldedWords(
+        [code, name, `${name}s`, native, OTHER_NAMES[code], ...countries].join(
+          ' ',
+        ),
+      );
+      const named = wanted.every(start =>
+        words.some(word => word.startsWith(start)),
+      );
+      const whole = wanted.filter(word => words.includes(word)).length;
+      return symbol === typed || (named && (wanted.length > 0 || !typed))
+        ? { code, name, whole }
+        : [];
     })
-    .filter(({ at }) => at >= 0)
-    .sort((a, b) => a.at - b.at);
+    .sort((a, b) => b.whole - a.whole);
 }

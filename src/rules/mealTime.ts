@@ -1,4 +1,4 @@
-import { MINUTE } from '@/constants/time';
+import { DAY, MINUTE } from '@/constants/time';
 import type { MealTime } from '@/types/records';
 
 type OffsetAt = (instant: number) => number;
@@ -34,3 +34,9 @@ export function movedTo(
     ? time
     : fromWallClock(reading, eatenHere ? offsetAt : () => time.utcOffset);
 }
+
+export const FUTURE_MEAL = 'This date is in the future.';
+
+/** A day's grace allows for a clock that was set in another zone. */
+export const isFutureMeal = ({ eatenAt }: MealTime, now: number): boolean =>
+  eatenAt > now + DAY;

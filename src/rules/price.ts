@@ -1,4 +1,5 @@
 import { MAX_PRICE } from '@/constants/limits';
+import { grouped } from '@/utils/text';
 
 const WHOLE_PART = /^(\d*|[1-9]\d{0,2}(?:([.,])\d{2,3})*[.,]\d{3})$/;
 
@@ -72,8 +73,11 @@ export function priceProblem(
   currency: string | null,
 ): string | null {
   const amount = parsePrice(text, currency) ?? 0;
+  if (amount > MAX_PRICE) {
+    return `Enter at most ${grouped(MAX_PRICE)}.`;
+  }
   if (currencyDecimals(currency) === 0 && !Number.isInteger(amount)) {
     return `Enter a whole amount in ${currency}, such as 1200.`;
   }
-  return amount <= MAX_PRICE ? null : 'Enter a price such as 12.50.';
+  return Number.isNaN(amount) ? 'Enter a price such as 12.50.' : null;
 }

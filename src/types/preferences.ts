@@ -7,6 +7,7 @@ export interface Preferences {
   distanceUnit: DistanceUnit;
   watchRadiusKm: number;
   journalLayout: 'list' | 'grid';
+  hideCalories: boolean;
   lastCurrency: string | null;
   syncEnabled: boolean;
   photosOnWifiOnly: boolean;

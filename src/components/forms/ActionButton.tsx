@@ -87,6 +87,10 @@ const useStyles = themedStyles(palette => ({
   outlined: { borderWidth: 1, borderColor: palette.accent },
   quiet: { borderWidth: 1, borderColor: palette.fieldLine },
   danger: { borderWidth: 1, borderColor: palette.danger },
-  text: { minHeight: TOUCH_SIZE, paddingHorizontal: GAP.sm },
+  text: {
+    minHeight: TOUCH_SIZE,
+    minWidth: TOUCH_SIZE,
+    paddingHorizontal: GAP.sm,
+  },
   words: { flexShrink: 1 },
 }));

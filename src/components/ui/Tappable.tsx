@@ -1,3 +1,4 @@
+import { useContext } from 'react';
 import {
   Pressable,
   type PressableProps,
@@ -5,6 +6,7 @@ import {
   StyleSheet,
   type ViewStyle,
 } from 'react-native';
+import { ShieldSpotContext } from './TapShield';
 
 interface TappableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   style?: StyleProp<ViewStyle>;
@@ -13,11 +15,19 @@ interface TappableProps extends Omit<PressableProps, 'style' | 'onPress'> {
 
 /** The base of every control: a button by default, dimmed while pressed or disabled. */
 export function Tappable({ style, onPress, ...rest }: TappableProps) {
+  const shield = useContext(ShieldSpotContext);
   return (
     <Pressable
       role="button"
       {...rest}
-      onPress={() => onPress()}
+      onPress={event => {
+        // A keyboard or screen reader presses without a position.
+        const { pageX: x, pageY: y } = event?.nativeEvent ?? {};
+        if (x && y) {
+          shield({ x, y });
+        }
+        onPress();
+      }}
       style={({ pressed }) => [
         style,
         pressed && styles.pressed,

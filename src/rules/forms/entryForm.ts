@@ -1,11 +1,11 @@
 import { type AnyObjectSchema, mixed, object, string } from 'yup';
 import { MAX_CALORIES } from '@/constants/limits';
-import { DAY } from '@/constants/time';
 import type { EntryForm, EntryValues } from '@/types/drafts';
 import type { Entry, EntryInput } from '@/types/journal';
 import type { MealTime } from '@/types/records';
-import { singleLine } from '@/utils/text';
+import { grouped, singleLine } from '@/utils/text';
 import { finishNotesAndTags, NOTES_AND_TAGS, requiredName } from './formFields';
+import { FUTURE_MEAL, isFutureMeal } from '../mealTime';
 import { savedChoice } from '../placeIdentity';
 import { parsePrice, priceProblem, priceText } from '../price';
 import { canonicalJson } from '../versions';
@@ -20,21 +20,22 @@ export const ENTRY_SCHEMA: AnyObjectSchema = object({
   ...NOTES_AND_TAGS,
   time: mixed<MealTime>().test(
     'past',
-    'This date is in the future.',
-    (time, { options }) => !time || time.eatenAt <= options.context?.now + DAY,
+    FUTURE_MEAL,
+    (time, { options }) => !time || !isFutureMeal(time, options.context?.now),
   ),
   price: string().test('price', (text = '', { options, createError }) => {
     const message = priceProblem(text, options.context?.currency);
     return !message || createError({ message });
   }),
-  calories: string().test(
-    'calories',
-    'Enter a whole number, such as 540.',
-    (text = '') => {
-      const kcal = parseCalories(text) ?? 0;
-      return Number.isInteger(kcal) && kcal <= MAX_CALORIES;
-    },
-  ),
+  calories: string()
+    .test('whole', 'Enter a whole number, such as 540.', (text = '') =>
+      Number.isInteger(parseCalories(text) ?? 0),
+    )
+    .test(
+      'limit',
+      `Enter at most ${grouped(MAX_CALORIES)} kcal.`,
+      (text = '') => (parseCalories(text) || 0) <= MAX_CALORIES,
+    ),
 });
 
 export const blankForm = (id: string, time: MealTime): EntryForm => ({

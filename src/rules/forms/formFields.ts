@@ -24,17 +24,29 @@ export const optionalName = upTo(MAX_NAME_LENGTH);
 export const requiredName = (message: string) =>
   optionalName.test('present', message, (text = '') => text.trim() !== '');
 
+/** Commas, in any script, part the names that were typed in one go. */
+export const typedNames = (text: string): string[] =>
+  text
+    .split(/[,，、،]/)
+    .map(cleanTagName)
+    .filter(Boolean);
+
+export const typedTagsProblem = (text: string): string | null =>
+  typedNames(text)
+    .map(name => tagNameProblem(name))
+    .find(Boolean) ?? null;
+
 export const NOTES_AND_TAGS = {
   notes: upTo(MAX_NOTES_LENGTH),
   tagNames: array(string()),
   tagText: string().test('tag', (text = '', { createError }) => {
-    const message = text.trim() && tagNameProblem(text);
+    const message = typedTagsProblem(text);
     return !message || createError({ message });
   }),
 };
 
-export const withTag = (names: string[], name: string): string[] =>
-  uniqueBy([...names, cleanTagName(name)].filter(Boolean), tagKey);
+export const withNames = (names: string[], added: string[]): string[] =>
+  uniqueBy([...names, ...added], tagKey);
 
 export const finishNotesAndTags = ({
   notes,
@@ -42,5 +54,5 @@ export const finishNotesAndTags = ({
   tagText,
 }: NotesAndTags) => ({
   notes: notes.trim(),
-  tagNames: withTag(tagNames, tagText),
+  tagNames: withNames(tagNames, typedNames(tagText)),
 });

@@ -6,8 +6,13 @@ import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
 import { MAX_NOTES_LENGTH } from '@/constants/limits';
 import { useTags } from '@/hooks/useTags';
-import { type NotesAndTags, withTag } from '@/rules/forms/formFields';
-import { tagKey, tagNameProblem } from '@/rules/tags';
+import {
+  type NotesAndTags,
+  typedNames,
+  typedTagsProblem,
+  withNames,
+} from '@/rules/forms/formFields';
+import { tagKey } from '@/rules/tags';
 import { foldText } from '@/utils/fold';
 import { counted, visibleLength } from '@/utils/text';
 
@@ -50,14 +55,21 @@ export function TagsField() {
     .filter(tag => !chosen.has(tag.key) && foldText(tag.name).includes(start))
     .slice(0, SUGGESTED_TAGS);
 
-  function add(name: string) {
-    if (tagNameProblem(name)) {
+  function add(added: string[]) {
+    names.onChange(withNames(names.value, added));
+    typed.onChange('');
+  }
+
+  function addTyped() {
+    if (typedTagsProblem(typed.value)) {
       void trigger('tagText');
     } else {
-      const spelling =
-        known.find(tag => tag.key === tagKey(name))?.name ?? name;
-      names.onChange(withTag(names.value, spelling));
-      typed.onChange('');
+      add(
+        typedNames(typed.value).map(
+          name =>
+            known.find(tag => tagKey(tag.name) === tagKey(name))?.name ?? name,
+        ),
+      );
     }
   }
 
@@ -88,14 +100,14 @@ export function TagsField() {
         enterKeyHint="done"
         submitBehavior="submit"
         blurOnSubmit={false}
-        onSubmitEditing={() => add(typed.value)}
+        onSubmitEditing={addTyped}
         end={
           start !== '' && (
             <IconButton
               icon="plus"
               look="quiet"
               label="Add this tag"
-              onPress={() => add(typed.value)}
+              onPress={addTyped}
             />
           )
         }
@@ -108,7 +120,7 @@ export function TagsField() {
               text={tag.name}
               dot={tag.color}
               selected={false}
-              onPress={() => add(tag.name)}
+              onPress={() => add([tag.name])}
             />
           ))}
         </ChipStrip>

@@ -7,6 +7,7 @@ export const preferencesAtom = atom<Preferences>({
   distanceUnit: 'km',
   watchRadiusKm: WATCH_RADIUS_KM.initial,
   journalLayout: 'list',
+  hideCalories: false,
   lastCurrency: null,
   syncEnabled: true,
   photosOnWifiOnly: false,

@@ -1,0 +1,42 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+/** The ids ticked in a list. `chosen` is null until selecting starts. */
+export function useSelection() {
+  const [chosen, setChosen] = useState<ReadonlySet<string> | null>(null);
+  const active = chosen !== null;
+
+  /** Starts selecting, with exactly these ticked. */
+  const select = useCallback(
+    (ids: readonly string[] = []) => setChosen(new Set(ids)),
+    [],
+  );
+  /** Ticks them all, unless they all are ticked. It starts selecting too. */
+  const toggle = useCallback(
+    (ids: readonly string[]) =>
+      setChosen(current => {
+        const next = new Set(current);
+        const allTicked = ids.every(id => next.has(id));
+        ids.forEach(id => (allTicked ? next.delete(id) : next.add(id)));
+        return next;
+      }),
+    [],
+  );
+  const end = useCallback(() => setChosen(null), []);
+
+  useFocusEffect(
+    useCallback(() => {
+      if (active && Platform.OS === 'android') {
+        return BackHandler.addEventListener('hardwareBackPress', () => {
+          end();
+          return true;
+        }).remove;
+      }
+    }, [active, end]),
+  );
+
+  return { chosen, select, toggle, end };
+}
+
+export type Selection = ReturnType<typeof useSelection>;
