@@ -17,6 +17,7 @@ import { RootNavigation } from '@/navigation/RootNavigation';
 import { launcherOf } from '@/services/launch';
 import { PaletteContext } from '@/theme';
 import type { Platform } from '@/types/platform';
+import { logged } from '@/utils/log';
 
 interface AppProps {
   platform: Platform;
@@ -43,7 +44,9 @@ function Spoonmark({ platform: { device, views } }: AppProps) {
       <StatusBar barStyle={palette.dark ? 'light-content' : 'dark-content'} />
       {host && (
         <HostContext value={host}>
-          <ErrorBoundary FallbackComponent={Crashed}>
+          <ErrorBoundary
+            FallbackComponent={Crashed}
+            onError={logged('screen.render')}>
             <RootNavigation />
           </ErrorBoundary>
         </HostContext>

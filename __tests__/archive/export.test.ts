@@ -4,6 +4,7 @@ import { readRecord } from '@/db/records';
 import { guardedCell, unguardedCell } from '@/rules/archive/cellText';
 import { pinChoice, savedChoice } from '@/rules/placeIdentity';
 import { exportJournal } from '@/services/archive/exportJournal';
+import { STAGES } from '@/services/archive/job';
 import { clearArchiveFiles } from '@/services/archive/workspace';
 import { deleteEntry } from '@/services/entries/deleteEntry';
 import { saveWish } from '@/services/places/editPlace';
@@ -204,8 +205,8 @@ test.each(['writing', 'packing'])(
     const core = await openPhone();
     await logDish(core, { photos: [await newPhoto(core)] });
     const stop = new AbortController();
-    const onProgress = now =>
-      now.stage === stage && now.fraction > 0 && stop.abort();
+    const onProgress = (fraction, doing) =>
+      doing === STAGES[stage] && fraction > 0 && stop.abort();
 
     await expect(
       exportJournal(core, { signal: stop.signal, onProgress }),

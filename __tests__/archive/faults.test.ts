@@ -1,5 +1,6 @@
 import { cpSync } from 'node:fs';
 import { DAY } from '@/constants/time';
+import { STAGES } from '@/services/archive/job';
 import { clearArchiveFiles } from '@/services/archive/workspace';
 import { sweepOrphanPhotos } from '@/services/photos/sweep';
 import { explainError } from '@/utils/errors';
@@ -124,7 +125,7 @@ test('cancelled at any report of progress, it has restored all or nothing', asyn
   for (let allowed = 0; ; allowed++) {
     const stop = new AbortController();
     let reports = 0;
-    function onProgress({ stage }) {
+    function onProgress(_, stage) {
       if (reports++ === allowed) {
         stages.add(stage);
         stop.abort();
@@ -141,7 +142,9 @@ test('cancelled at any report of progress, it has restored all or nothing', asyn
     expect(stop.signal.aborted).toBe(true);
     expect(await stateOf(phone)).toEqual(untouched);
   }
-  expect([...stages]).toEqual(['reading', 'unpacking', 'preparing', 'saving']);
+  expect([...stages]).toEqual(
+    ['reading', 'unpacking', 'preparing', 'saving'].map(stage => STAGES[stage]),
+  );
   expect(await stateOf(phone)).toEqual(restored);
 });
 

@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { currentToastAtom, openQuestionAtom } from '@/store/atoms/feedback';
 import type { Question, ToastMessage } from '@/types/feedback';
 import { explainError } from '@/utils/errors';
+import { logError } from '@/utils/log';
 
 interface Confirmation extends Pick<Question, 'title' | 'message'> {
   /** The text of the button that goes ahead. */
@@ -46,6 +47,7 @@ export function useFeedback() {
         await work();
         return true;
       } catch (error) {
+        logError('action.attempt', error);
         toast({ tone: 'danger', text: explainError(error, failure) });
         return false;
       }

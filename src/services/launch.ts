@@ -1,10 +1,12 @@
 import { createStore } from 'jotai/vanilla';
 import { DAY, SECOND } from '@/constants/time';
 import type { Device } from '@/types/platform';
+import { logError, logged } from '@/utils/log';
 import { clearArchiveFiles } from './archive/workspace';
 import { type Core, openCore } from './core';
 import { locate } from './location';
 import { sweepOrphanPhotos } from './photos/sweep';
+import { startProblemLog } from './problemLog';
 import { purgeExpired } from './purge';
 import { startSync } from './sync/startSync';
 import { clearStalePicks } from './roll/picks';
@@ -19,16 +21,14 @@ function startTidying(core: Core): void {
   function tidy() {
     if (clock.now() >= due) {
       due = clock.now() + DAY;
-      setTimeout(
-        () => Promise.allSettled([purgeExpired(core), sweepOrphanPhotos(core)]),
-        TIDY_DELAY,
-      );
+      setTimeout(() => {
+        purgeExpired(core).catch(logged('tidy.purge'));
+        sweepOrphanPhotos(core).catch(logged('tidy.photos'));
+      }, TIDY_DELAY);
     }
   }
-  void Promise.allSettled([
-    clearArchiveFiles(core.device),
-    clearStalePicks(core),
-  ]);
+  clearArchiveFiles(core.device).catch(logged('tidy.archive'));
+  clearStalePicks(core).catch(logged('tidy.picks'));
   tidy();
   onForeground(tidy);
 }
@@ -45,10 +45,12 @@ function startBackgroundWork(core: Core): Core {
 
 function createLauncher(device: Device) {
   const store = createStore();
+  startProblemLog({ device, store });
   let opening: Promise<Core> | null = null;
   function open() {
     opening ??= openCore(device, store).then(startBackgroundWork, error => {
       opening = null;
+      logError('launch.open', error);
       throw error;
     });
     return opening;

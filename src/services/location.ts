@@ -3,6 +3,7 @@ import { isRealPosition } from '@/rules/geo';
 import { locationAccessAtom, positionAtom } from '@/store/atoms/location';
 import type { PositionFix } from '@/types/platform';
 import { withTimeout } from '@/utils/async';
+import { logError, logged } from '@/utils/log';
 import type { Core } from './core';
 
 const FIX_TIMEOUT = 15 * SECOND;
@@ -28,13 +29,14 @@ export async function locate(
     }
     store.set(locationAccessAtom, access);
     if (access === 'granted') {
-      location.lastKnown().then(keepNewer, () => undefined);
+      location.lastKnown().then(keepNewer, logged('location.lastKnown'));
       keepNewer(await withTimeout(location.current(), FIX_TIMEOUT));
     } else {
       store.set(positionAtom, null);
     }
-  } catch {
+  } catch (error) {
     // No fix is an ordinary state, and every screen works without one.
+    logError('location.fix', error);
   }
   return store.get(positionAtom);
 }

@@ -1,28 +1,3 @@
-import type { Job } from './job';
-
-export interface ArchiveProgress {
-  stage:
-    | 'fetching'
-    | 'writing'
-    | 'packing'
-    | 'reading'
-    | 'unpacking'
-    | 'preparing'
-    | 'saving'
-    | 'erasing'
-    | 'stopping';
-  /** How far this stage has come, from 0 to 1. */
-  fraction: number;
-}
-
-export type ArchiveJob = Job<ArchiveProgress>;
-
-export type JobState<Result> =
-  | { status: 'idle' }
-  | ({ status: 'working' } & ArchiveProgress)
-  | { status: 'done'; result: Result }
-  | { status: 'failed'; message: string };
-
 export interface Holdings {
   entries: number;
   places: number;

@@ -131,12 +131,6 @@ export interface ImportCounts {
   waiting: number;
 }
 
-export interface ImportProgress {
-  doing: string;
-  /** From 0 to 1. */
-  fraction: number;
-}
-
 export interface ImportResult {
   importId: string;
   /** The places whose notes had no room for all that was added. */

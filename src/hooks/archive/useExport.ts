@@ -1,13 +1,19 @@
 import { exportJournal } from '@/services/archive/exportJournal';
 import type { ExportedJournal } from '@/types/archive';
-import { useArchiveJob } from './useArchiveJob';
 import { useCore } from '../useCore';
 import { useFeedback } from '../useFeedback';
+import { useJob } from '../useJob';
+
+const EXPORTING = {
+  doing: 'Getting ready',
+  failure: 'The export could not be made.',
+  aftermath: 'Nothing has changed.',
+};
 
 export function useExport() {
   const core = useCore();
   const { attempt } = useFeedback();
-  const { run, ...controls } = useArchiveJob<ExportedJournal>();
+  const job = useJob<ExportedJournal>();
 
   const share = ({ uri }: ExportedJournal) =>
     attempt('The export could not be shared.', () =>
@@ -15,8 +21,8 @@ export function useExport() {
     );
 
   const start = () =>
-    run('The export could not be made.', async job => {
-      const exported = await exportJournal(core, job);
+    job.run(EXPORTING, async work => {
+      const exported = await exportJournal(core, work);
       // The system's share sheet would cover the news that photos were left out.
       if (!exported.photosLeftOut) {
         void share(exported);
@@ -24,5 +30,5 @@ export function useExport() {
       return exported;
     });
 
-  return { ...controls, start, share };
+  return { job, start, share };
 }

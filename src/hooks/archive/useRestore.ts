@@ -6,9 +6,16 @@ import { discardPicked } from '@/services/archive/workspace';
 import type { BackupSummary, RestoreOutcome } from '@/types/archive';
 import type { ToastMessage } from '@/types/feedback';
 import { counted, countedEntries } from '@/utils/text';
-import { useArchiveJob } from './useArchiveJob';
 import { useCore } from '../useCore';
 import { useFeedback } from '../useFeedback';
+import { useJob } from '../useJob';
+
+const CHECKING = {
+  doing: 'Checking the backup',
+  failure: 'This file could not be read.',
+  aftermath: 'Nothing has changed.',
+};
+const RESTORING = { ...CHECKING, failure: 'The backup could not be restored.' };
 
 interface ReviewedBackup {
   uri: string;
@@ -37,50 +44,53 @@ function outcomeToast({
 export function useRestore() {
   const core = useCore();
   const { device } = core;
-  const { toast } = useFeedback();
-  const { state, run, cancel, close } = useArchiveJob<ReviewedBackup>();
+  const { attempt, toast } = useFeedback();
+  const job = useJob<ReviewedBackup>();
   // The picker copies the file before it answers, which takes a while for a large one.
   const [picking, setPicking] = useState(false);
 
-  const choose = () =>
-    run('This file could not be read.', async job => {
-      setPicking(true);
-      const picked = await device.documents
-        .pick()
-        .finally(() => setPicking(false));
-      if (!picked) {
-        return null;
-      }
-      const { uri } = picked;
+  const check = (uri: string) =>
+    job.run(CHECKING, async work => {
       try {
-        const backup = await openBackup(device, uri, job);
-        return { uri, backup, summary: await reviewBackup(core, backup, job) };
+        const backup = await openBackup(device, uri, work);
+        return { uri, backup, summary: await reviewBackup(core, backup, work) };
       } catch (error) {
         await discardPicked(device, uri);
         throw error;
       }
     });
 
+  const choose = () =>
+    !picking &&
+    attempt(CHECKING.failure, async () => {
+      setPicking(true);
+      const picked = await device.documents
+        .pick()
+        .finally(() => setPicking(false));
+      if (picked) {
+        await check(picked.uri);
+      }
+    });
+
   const restore = ({ uri, backup }: ReviewedBackup, bringBack: boolean) =>
-    run('The backup could not be restored.', async job => {
+    job.run(RESTORING, async work => {
       try {
         toast(
           outcomeToast(
-            await restoreBackup(core, backup, { ...job, bringBack }),
+            await restoreBackup(core, backup, { ...work, bringBack }),
           ),
         );
-        return null;
       } finally {
         await discardPicked(device, uri);
       }
     });
 
-  function dismiss() {
-    if (state.status === 'done') {
-      void discardPicked(device, state.result.uri);
+  function reset() {
+    if (job.result) {
+      void discardPicked(device, job.result.uri);
     }
-    close();
+    job.reset();
   }
 
-  return { state, picking, choose, restore, cancel, close: dismiss };
+  return { job: { ...job, reset }, picking, choose, restore };
 }

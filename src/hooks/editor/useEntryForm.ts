@@ -14,6 +14,7 @@ import {
 import type { EntryForm } from '@/types/drafts';
 import { latestOnly } from '@/utils/async';
 import { explainError } from '@/utils/errors';
+import { logError, logged } from '@/utils/log';
 import { useCore } from '../useCore';
 import { useFeedback } from '../useFeedback';
 import { useFormPhotos } from './useFormPhotos';
@@ -74,7 +75,7 @@ export function useEntryForm(start: EditorStart) {
       drafted ||= hasChanged(values, start.form);
       if (drafted && phase.current === 'editing') {
         // Save reports a full disk; until then the form holds the work.
-        await autosaveDraft(core, values).catch(() => undefined);
+        await autosaveDraft(core, values).catch(logged('draft.autosave'));
       }
     });
     return form.subscribe({ formState: { values: true }, callback: autosave });
@@ -93,7 +94,7 @@ export function useEntryForm(start: EditorStart) {
       await photos.arrived();
       phase.current = 'over';
       if (answer === 'discard') {
-        discardDraft(core, form.getValues()).catch(() => undefined);
+        discardDraft(core, form.getValues()).catch(logged('draft.discard'));
       } else if (
         await attempt('The draft could not be kept.', () =>
           keepDraft(core, form.getValues()),
@@ -131,6 +132,7 @@ export function useEntryForm(start: EditorStart) {
       phase.current = 'over';
       return true;
     } catch (error) {
+      logError('entry.save', error);
       phase.current = 'editing';
       setFailure(
         `${explainError(error, 'The entry could not be saved.')} Your work is still here.`,

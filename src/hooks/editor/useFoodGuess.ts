@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { photoUri } from '@/services/photos/photoFiles';
 import type { FoodGuess } from '@/types/food';
 import { withTimeout } from '@/utils/async';
+import { logError } from '@/utils/log';
 import { useCore } from '../useCore';
 
 const GIVE_UP_AFTER_MS = 120_000;
@@ -23,7 +24,8 @@ export function useFoodGuess(photoId: string) {
         GIVE_UP_AFTER_MS,
       );
       setAttempt({ status: 'answered', guess });
-    } catch {
+    } catch (error) {
+      logError('food.identify', error);
       setAttempt({ status: 'failed' });
     }
   }

@@ -5,6 +5,7 @@ import { guessPlaceHere } from '@/services/places/guessPlace';
 import { positionAtom } from '@/store/atoms/location';
 import type { EntryForm } from '@/types/drafts';
 import type { PositionFix } from '@/types/platform';
+import { logged } from '@/utils/log';
 import { useCore } from '../useCore';
 
 /**
@@ -20,7 +21,9 @@ export function usePreselectedPlace(resumed: boolean): boolean {
 
   useEffect(() => {
     async function preselect(fix: PositionFix | null) {
-      const place = fix && (await guessPlaceHere(core, fix).catch(() => null));
+      const place =
+        fix &&
+        (await guessPlaceHere(core, fix).catch(logged('place.guess', null)));
       if (place && getValues('placeSetBy') === 'default') {
         setValue('place', place, { shouldValidate: true });
       }

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import { surveyRows } from '@/rules/import/questions';
 import { sheetRows } from '@/rules/import/sheetRows';
 import { discardPicked } from '@/services/archive/workspace';
-import { partOfJob } from '@/services/import/pace';
 import { planImport, townProblem } from '@/services/import/planImport';
 import { runImport } from '@/services/import/runImport';
 import type {
@@ -15,8 +14,9 @@ import type {
   StandIns,
 } from '@/types/imports';
 import type { Job } from '@/types/job';
+import { partOfJob } from '@/utils/pace';
 import { useCore } from '../useCore';
-import { useImportJob } from './useImportJob';
+import { useJob } from '../useJob';
 
 /** The open file, with all that the user has said about it so far. */
 export interface OpenFile extends ImportSource {
@@ -61,7 +61,7 @@ function stepBefore(step: Step): Step | null {
 export function useImport() {
   const core = useCore();
   const { device } = core;
-  const job = useImportJob();
+  const job = useJob();
   const [step, setStep] = useState(START);
 
   async function review(open: OpenFile, work: Job) {
@@ -135,7 +135,7 @@ export function useImport() {
     });
 
   function goTo(next: Step) {
-    job.clearProblem();
+    job.reset();
     setStep(next);
   }
 

@@ -1,6 +1,7 @@
 import { useEffect, useImperativeHandle, useRef, useState } from 'react';
 import type MapView from 'react-native-maps';
 import type { MapSurfaceProps } from '@/types/map';
+import { logged } from '@/utils/log';
 import { network } from '../network';
 import { toCamera, toPoint } from './coordinates';
 
@@ -57,7 +58,7 @@ export function useNativeCamera({
       return;
     }
     // The event has no zoom in it. Asking fails when the map has just left the screen.
-    const camera = await map.current?.getCamera().catch(() => undefined);
+    const camera = await map.current?.getCamera().catch(logged('map.camera'));
     if (camera?.zoom !== undefined) {
       latest.current = { ...toPoint(camera.center), zoom: camera.zoom };
       onCameraChange?.(latest.current);

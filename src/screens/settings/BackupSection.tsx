@@ -1,6 +1,6 @@
 import { BackupReview } from '@/components/archive/BackupReview';
 import { ExportResult } from '@/components/archive/ExportResult';
-import { JobSheet } from '@/components/archive/JobSheet';
+import { JobSheet } from '@/components/feedback/JobSheet';
 import { Group } from '@/components/layout/Group';
 import { ListRow } from '@/components/ui/ListRow';
 import { useExport } from '@/hooks/archive/useExport';
@@ -16,7 +16,7 @@ export function BackupSection() {
 }
 
 function ExportRow() {
-  const { state, start, share, cancel, close } = useExport();
+  const { job, start, share } = useExport();
   const title = 'Export journal';
   return (
     <>
@@ -28,15 +28,13 @@ function ExportRow() {
       />
       <JobSheet
         title={title}
-        state={state}
-        retry={{ text: 'Try again', onPress: start }}
-        onCancel={cancel}
-        onClose={close}>
+        job={job}
+        retry={{ text: 'Try again', onPress: start }}>
         {exported => (
           <ExportResult
             exported={exported}
             onShare={() => share(exported)}
-            onDone={close}
+            onDone={job.reset}
           />
         )}
       </JobSheet>
@@ -45,7 +43,7 @@ function ExportRow() {
 }
 
 function RestoreRow() {
-  const { state, picking, choose, restore, cancel, close } = useRestore();
+  const { job, picking, choose, restore } = useRestore();
   const title = 'Restore from a backup';
   return (
     <>
@@ -61,15 +59,13 @@ function RestoreRow() {
       />
       <JobSheet
         title={title}
-        state={state}
-        retry={{ text: 'Choose a file', onPress: choose }}
-        onCancel={cancel}
-        onClose={close}>
+        job={job}
+        retry={{ text: 'Choose a file', onPress: choose }}>
         {reviewed => (
           <BackupReview
             summary={reviewed.summary}
             onRestore={bringBack => restore(reviewed, bringBack)}
-            onCancel={close}
+            onCancel={job.reset}
           />
         )}
       </JobSheet>

@@ -1,4 +1,4 @@
-import { ProgressPanel } from '@/components/archive/ProgressPanel';
+import { ProgressPanel } from '@/components/feedback/ProgressPanel';
 import { Group } from '@/components/layout/Group';
 import { Sheet } from '@/components/modals/Sheet';
 import { ListRow } from '@/components/ui/ListRow';
@@ -24,7 +24,9 @@ export function EraseSection() {
       />
       {fraction !== null && (
         <Sheet title="Erasing">
-          <ProgressPanel progress={{ stage: 'erasing', fraction }} />
+          <ProgressPanel
+            progress={{ doing: 'Removing entries and photos', fraction }}
+          />
         </Sheet>
       )}
     </Group>

@@ -8,6 +8,7 @@ import { BackupSection } from './BackupSection';
 import { EraseSection } from './EraseSection';
 import { ImportSection } from './ImportSection';
 import { PreferencesSection } from './PreferencesSection';
+import { ProblemLogRow } from './ProblemLogRow';
 import { SyncSection } from './SyncSection';
 
 export function SettingsScreen() {
@@ -39,6 +40,7 @@ export function SettingsScreen() {
           subtitle="The data and libraries inside Spoonmark"
           onPress={() => navigation.navigate('Credits')}
         />
+        <ProblemLogRow />
       </Group>
       <EraseSection />
       <AppText kind="small" ink="muted" centred>

@@ -2,8 +2,9 @@ import { countDrafts } from '@/db/drafts';
 import { inspectZip, totalSize } from '@/rules/archive/zipContents';
 import { localDay, mealTimeAt } from '@/rules/mealTime';
 import { photoFileName } from '@/rules/photoFiles';
-import type { ArchiveJob, ExportedJournal } from '@/types/archive';
+import type { ExportedJournal } from '@/types/archive';
 import type { FileInfo } from '@/types/files';
+import type { Job } from '@/types/job';
 import type { Device } from '@/types/platform';
 import type { Core } from '../core';
 import { fetchMissingPhotos } from '../sync/controls';
@@ -24,12 +25,7 @@ async function sourcesIn({ files }: Device, folder: string): Promise<Source[]> {
 }
 
 /** Lists the zip afterwards as a restore would, so that none is shared that cannot be read back. */
-async function pack(
-  device: Device,
-  uri: string,
-  sources: Source[],
-  job: ArchiveJob,
-) {
+async function pack(device: Device, uri: string, sources: Source[], job: Job) {
   const size = totalSize(sources);
   await requireSpace(device, size);
   checkpoint(job, 'packing', 0);
@@ -45,7 +41,7 @@ async function pack(
 /** Makes one zip of the whole journal in the cache, in place of the last one. */
 export async function exportJournal(
   core: Core,
-  job: ArchiveJob = {},
+  job: Job = {},
 ): Promise<ExportedJournal> {
   const { device } = core;
   const today = localDay(
@@ -61,7 +57,7 @@ export async function exportJournal(
     await fetchMissingPhotos(core, {
       cancelled: () => !!job.signal?.aborted,
       onProgress: ({ done, total }) =>
-        job.onProgress?.({ stage: 'fetching', fraction: done / (total || 1) }),
+        stageOf(job, 'fetching').onProgress?.(done / (total || 1)),
     });
     const { photoIds, ...counts } = await writeTextFiles(core, textFolder, job);
     const wanted = new Set(photoIds.map(photoFileName));

@@ -14,7 +14,6 @@ import {
   totalSize,
   type ZipContents,
 } from '@/rules/archive/zipContents';
-import type { ArchiveJob } from '@/types/archive';
 import type { Job } from '@/types/job';
 import type { Device } from '@/types/platform';
 import type { ZipEntry } from '@/types/zip';
@@ -109,7 +108,7 @@ async function readBackup(device: Device, uri: string, signal?: AbortSignal) {
 export async function openBackup(
   device: Device,
   uri: string,
-  job: ArchiveJob = {},
+  job: Job = {},
 ): Promise<Backup> {
   checkpoint(job, 'reading', 0);
   const { zip, text } = await readBackup(device, uri, job.signal);

@@ -3,10 +3,12 @@ import { registerPhotoFiles } from '@/db/photos';
 import type { Writer } from '@/db/writer';
 import { subjectsAmong } from '@/rules/archive/references';
 import { nextStamp } from '@/rules/versions';
-import type { ArchiveJob, RestoreOutcome } from '@/types/archive';
+import type { RestoreOutcome } from '@/types/archive';
+import type { Job } from '@/types/job';
 import type { Device } from '@/types/platform';
 import type { AnyRecord } from '@/types/records';
 import { chunked } from '@/utils/collections';
+import { logged } from '@/utils/log';
 import type { Core } from '../core';
 import {
   makeThumbnail,
@@ -36,7 +38,7 @@ async function preparePhotos(
   device: Device,
   { zip }: Backup,
   ids: string[],
-  job: ArchiveJob,
+  job: Job,
 ) {
   const prepared = new Map<string, boolean>();
   const photos = ids.flatMap(id => {
@@ -112,7 +114,7 @@ async function mergeAndQueue(
 export async function restoreBackup(
   core: Core,
   backup: Backup,
-  { bringBack = false, ...job }: ArchiveJob & { bringBack?: boolean } = {},
+  { bringBack = false, ...job }: Job & { bringBack?: boolean } = {},
 ): Promise<RestoreOutcome> {
   const { journal, device } = core;
   const moved: string[] = [];
@@ -155,7 +157,7 @@ export async function restoreBackup(
     });
   } catch (error) {
     // Whatever this cannot remove, the sweep after a later launch does.
-    await takeOutAgain(core, moved).catch(() => undefined);
+    await takeOutAgain(core, moved).catch(logged('restore.takeOut'));
     throw error;
   } finally {
     await discard(device, restoreFolder(device));

@@ -4,7 +4,8 @@ import type { Sql } from '@/db/sql';
 import { wholeOf } from '@/rules/archive/references';
 import { photoFileName } from '@/rules/photoFiles';
 import { compareVersions, keyOf } from '@/rules/versions';
-import type { ArchiveJob, BackupSummary } from '@/types/archive';
+import type { BackupSummary } from '@/types/archive';
+import type { Job } from '@/types/job';
 import type { Device } from '@/types/platform';
 import type { AnyRecord, JournalRecord, RecordType } from '@/types/records';
 import { chunked } from '@/utils/collections';
@@ -79,7 +80,7 @@ function holdings({ records, zip }: Backup) {
 export async function reviewBackup(
   { journal, device }: Core,
   backup: Backup,
-  job: ArchiveJob = {},
+  job: Job = {},
 ): Promise<BackupSummary> {
   const { records, deleted, photosNeeded } = await planRestore(
     journal,

@@ -2,6 +2,7 @@ import { MEGABYTE } from '@/constants/archive';
 import { sizeLabel } from '@/rules/archive/refusals';
 import type { Device } from '@/types/platform';
 import { ExplainedError, isDiskFull } from '@/utils/errors';
+import { logged } from '@/utils/log';
 
 type Host = Pick<Device, 'files'>;
 
@@ -48,7 +49,7 @@ export async function throwKnownCause(device: Host, error: unknown) {
 
 /** Tidying must not hide the outcome of the work, and the next launch tries again. */
 export const discard = ({ files }: Host, uri: string): Promise<void> =>
-  files.remove(uri).catch(() => undefined);
+  files.remove(uri).catch(logged('cache.remove'));
 
 /** Removes the picker's copy of a file, and never the user's own. */
 export async function discardPicked(device: Host, uri: string): Promise<void> {

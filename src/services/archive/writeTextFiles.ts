@@ -12,7 +12,7 @@ import { ENTRIES_LAYOUT, entryLine } from '@/rules/archive/entriesCsv';
 import { journalLayout, recordLine } from '@/rules/archive/journalFile';
 import type { ListLayout } from '@/rules/archive/listLayout';
 import { placeLine, PLACES_LAYOUT } from '@/rules/archive/placesGeoJson';
-import type { ArchiveJob } from '@/types/archive';
+import type { Job } from '@/types/job';
 import { chunked } from '@/utils/collections';
 import type { Core } from '../core';
 import { checkpoint } from './job';
@@ -23,7 +23,7 @@ const PAGE_SIZE = 1000;
 export const writeTextFiles = (
   { journal, device: { files, clock } }: Core,
   folder: string,
-  job: ArchiveJob,
+  job: Job,
 ) =>
   journal.transaction(async db => {
     const rows = await backupRows(db);

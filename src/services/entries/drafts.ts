@@ -14,6 +14,7 @@ import { newPinAtom } from '@/store/atoms/map';
 import type { EntryForm } from '@/types/drafts';
 import type { EditorTarget } from '@/types/routes';
 import { ExplainedError } from '@/utils/errors';
+import { logged } from '@/utils/log';
 import type { Core } from '../core';
 import { removeUnusedPhotos } from '../photos/sweep';
 import { updatePreferences } from '../preferences';
@@ -90,7 +91,7 @@ export async function saveForm(core: Core, form: EntryForm) {
   if (entry.currency) {
     // The entry is saved whether or not this is.
     updatePreferences(core, { lastCurrency: entry.currency }).catch(
-      () => undefined,
+      logged('preferences.save'),
     );
   }
 }

@@ -9,10 +9,10 @@ import type { ImportRow, KeyedRow, PlacedRow } from '@/types/imports';
 import type { PlaceChoice } from '@/types/journal';
 import { groupedBy, uniqueBy } from '@/utils/collections';
 import { foldText } from '@/utils/fold';
+import { mapPaced, type Pace, stretch } from '@/utils/pace';
 import type { Core } from '../core';
 import { placeFromChoice } from '../places/ensurePlace';
 import { createVenueMatcher } from './matchVenue';
-import { mapPaced, type Pace, stretch } from './pace';
 
 const UNNAMED = 'Saved pin';
 

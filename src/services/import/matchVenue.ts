@@ -9,6 +9,7 @@ import { venueChoice } from '@/rules/placeIdentity';
 import type { ImportRow } from '@/types/imports';
 import type { PlaceChoice } from '@/types/journal';
 import type { City, Gazetteer } from '@/types/venues';
+import { logError } from '@/utils/log';
 import type { Core } from '../core';
 
 type Towns = Pick<Gazetteer, 'citiesNamed'>;
@@ -86,8 +87,9 @@ export function createVenueMatcher({ device }: Core, town?: string) {
           return match;
         }
       }
-    } catch {
+    } catch (error) {
       // Without the venue list the row waits for a pin, like any other that has no match.
+      logError('import.matchVenue', error);
     }
     return null;
   };

@@ -2,6 +2,7 @@ import { waitingRows } from '@/db/import/imports';
 import type { ImportRow, WaitingPlace } from '@/types/imports';
 import type { PlaceChoice } from '@/types/journal';
 import { groupedBy } from '@/utils/collections';
+import { logged } from '@/utils/log';
 import type { Core } from '../core';
 import { placeForRow } from './locateRows';
 import { searchAreas } from './matchVenue';
@@ -9,7 +10,9 @@ import { writeRows } from './writeRows';
 
 /** Where the picker should start looking for a row's place. */
 export async function whereToLook({ device }: Core, row: ImportRow) {
-  const areas = await searchAreas(device.gazetteer, row).catch(() => []);
+  const areas = await searchAreas(device.gazetteer, row).catch(
+    logged('import.searchAreas', []),
+  );
   const area = areas.find(({ needsStreet }) => !needsStreet) ?? areas[0];
   return area ? { lat: area.lat, lng: area.lng } : null;
 }

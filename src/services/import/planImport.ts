@@ -3,10 +3,10 @@ import { readRow } from '@/rules/import/readRow';
 import { createRowKeys } from '@/rules/import/rowKeys';
 import type { ImportAnswers, PlannedRow, SourceRow } from '@/types/imports';
 import type { Job } from '@/types/job';
+import { createPace, inSteps, mapPaced, stretch } from '@/utils/pace';
 import type { Core } from '../core';
 import { createDuplicateTest } from './duplicates';
 import { locateRows } from './locateRows';
-import { createPace, inSteps, mapPaced, stretch } from './pace';
 
 export const townProblem = async ({ device }: Core, town?: string) =>
   town && !(await device.gazetteer.citiesNamed(town)).length

@@ -7,8 +7,8 @@ import type {
   StandIns,
 } from '@/types/imports';
 import type { Job } from '@/types/job';
+import { createPace, inSteps } from '@/utils/pace';
 import type { Core } from '../core';
-import { createPace, inSteps } from './pace';
 import { writeRows } from './writeRows';
 
 interface ImportOrder {

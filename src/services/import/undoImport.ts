@@ -5,8 +5,8 @@ import type { Writer } from '@/db/writer';
 import { placeOfParagraph, withoutParagraphs } from '@/rules/import/placeNotes';
 import type { Job } from '@/types/job';
 import type { JournalRecord, PlaceFields } from '@/types/records';
+import { createPace, inSteps, nthStretch } from '@/utils/pace';
 import type { Core } from '../core';
-import { createPace, inSteps, nthStretch } from './pace';
 
 type TakeBack = (writer: Writer, ids: string[]) => Promise<void>;
 

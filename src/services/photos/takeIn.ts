@@ -6,6 +6,7 @@ import type { PhotoOrigin } from '@/types/drafts';
 import type { Photo } from '@/types/journal';
 import type { Device } from '@/types/platform';
 import { isDiskFull } from '@/utils/errors';
+import { logError, logged } from '@/utils/log';
 import { storePhoto } from './photoFiles';
 
 const HEAD_BYTES = 256 * 1024;
@@ -73,6 +74,7 @@ export function nullIfUnreadable(error: unknown): null {
   if (isDiskFull(error)) {
     throw error;
   }
+  logError('photo.read', error);
   return null;
 }
 
@@ -87,6 +89,6 @@ export async function takeInPhoto(device: Device, uri: string) {
   } catch (error) {
     return nullIfUnreadable(error);
   } finally {
-    await device.files.remove(uri).catch(() => undefined);
+    await device.files.remove(uri).catch(logged('photo.removeOriginal'));
   }
 }

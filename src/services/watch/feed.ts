@@ -7,6 +7,7 @@ import type { Point } from '@/types/geo';
 import type { Device, Unsubscribe } from '@/types/platform';
 import type { WatchList, WatchPlace } from '@/types/watch';
 import { createQueue } from '@/utils/async';
+import { logError } from '@/utils/log';
 import type { Core } from '../core';
 import { locate } from '../location';
 import { choosePlaces } from './choosePlaces';
@@ -74,7 +75,11 @@ export function startWatchFeed(core: Core): Unsubscribe {
     failed = false;
     clearTimeout(timer);
     timer = setTimeout(
-      () => inTurn(publish).catch(() => (failed = true)),
+      () =>
+        inTurn(publish).catch(error => {
+          logError('watch.publish', error);
+          failed = true;
+        }),
       QUIET_TIME,
     );
   }

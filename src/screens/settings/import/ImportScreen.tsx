@@ -9,7 +9,7 @@ import { ReviewStep } from './ReviewStep';
 export function ImportScreen() {
   const flow = useImport();
   const { step, job, stepBack } = flow;
-  usePreventRemove(!!(stepBack ?? job.progress), stepBack ?? job.stop);
+  usePreventRemove(!!(stepBack ?? job.progress), stepBack ?? job.cancel);
   switch (step.at) {
     case 'choose':
       return <ChooseStep flow={flow} />;

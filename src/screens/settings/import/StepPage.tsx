@@ -22,7 +22,7 @@ interface StepPageProps {
 /** A step of the import. While its action runs, progress stands in the button's place. */
 export function StepPage({ flow, action, ...page }: StepPageProps) {
   const navigation = useNavigation();
-  const { progress, problem, stop } = flow.job;
+  const { progress, problem, cancel } = flow.job;
   const footer = progress ? (
     <Row gap="md">
       <Column fill gap="sm">
@@ -31,7 +31,7 @@ export function StepPage({ flow, action, ...page }: StepPageProps) {
         </AppText>
         <Meter label={progress.doing} fraction={progress.fraction} />
       </Column>
-      <ActionButton kind="quiet" text="Stop" onPress={stop} />
+      <ActionButton kind="quiet" text="Cancel" onPress={cancel} />
     </Row>
   ) : (
     <Column gap="sm">

@@ -8,7 +8,7 @@ import type {
   SourceRow,
   Spreadsheet,
 } from '@/types/imports';
-import type { Pace } from '../pace';
+import type { Pace } from '@/utils/pace';
 import { leftOutNotice } from './properties';
 import { readTable } from './table';
 

@@ -1,6 +1,6 @@
 import type { ImportSource, SourceRow } from '@/types/imports';
 import { ExplainedError } from '@/utils/errors';
-import { mapPaced, type Pace } from '../pace';
+import { mapPaced, type Pace } from '@/utils/pace';
 import { checkRowCount, UnknownFileError } from '../refusals';
 import { googleRow, isGooglePlace } from './googlePlaces';
 import { arrayOf, type JsonObject, objectOf, textOf } from './json';

@@ -1,5 +1,5 @@
 import type { ImportSource, SourceRow } from '@/types/imports';
-import { mapPaced, type Pace, stretch } from '../pace';
+import { mapPaced, type Pace, stretch } from '@/utils/pace';
 import { checkRowCount } from '../refusals';
 import {
   descendants,

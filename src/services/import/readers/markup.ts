@@ -1,7 +1,7 @@
 import { Parser } from 'htmlparser2';
 import { ExplainedError } from '@/utils/errors';
+import type { Pace } from '@/utils/pace';
 import { singleLine } from '@/utils/text';
-import type { Pace } from '../pace';
 
 const CHUNK_LENGTH = 20_000;
 const HTML =

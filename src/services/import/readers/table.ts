@@ -4,7 +4,7 @@ import { unguardedCell } from '@/rules/archive/cellText';
 import { cleanText } from '@/rules/import/cellText';
 import { fieldsNamedBy, looksLikeData } from '@/rules/import/columns';
 import { ExplainedError } from '@/utils/errors';
-import { mapPaced, type Pace } from '../pace';
+import { mapPaced, type Pace } from '@/utils/pace';
 import { checkRowCount, UnknownFileError } from '../refusals';
 
 const SEPARATORS = [',', ';', '\t', '|'];

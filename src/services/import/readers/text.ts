@@ -2,7 +2,7 @@ import type { PickedDocument } from '@/types/files';
 import type { ImportSource } from '@/types/imports';
 import type { Device } from '@/types/platform';
 import { ExplainedError } from '@/utils/errors';
-import type { Pace } from '../pace';
+import type { Pace } from '@/utils/pace';
 import { checkSize, UnknownFileError } from '../refusals';
 import { readCsv } from './csv';
 import { readGeoJson } from './geojson';

@@ -1,6 +1,6 @@
 import type { Job } from '@/types/job';
-import { letScreenUpdate } from '@/utils/async';
-import { chunked } from '@/utils/collections';
+import { letScreenUpdate, stopIfCancelled } from './async';
+import { chunked } from './collections';
 
 const BUSY_MILLISECONDS = 30;
 const ROWS_PER_STEP = 100;
@@ -14,9 +14,7 @@ export function createPace({ signal, onProgress }: Job): Pace {
   async function rest(fraction: number) {
     onProgress?.(fraction);
     await letScreenUpdate();
-    if (signal?.aborted) {
-      throw new Error('The import was cancelled');
-    }
+    stopIfCancelled(signal);
     busySince = Date.now();
   }
   return fraction =>
@@ -55,5 +53,6 @@ export const inSteps = <Item, Result>(
 
 export const partOfJob = (job: Job, from: number, to: number): Job => ({
   signal: job.signal,
-  onProgress: job.onProgress && stretch(job.onProgress, from, to),
+  onProgress: (fraction, doing) =>
+    job.onProgress?.(from + fraction * (to - from), doing),
 });
