@@ -1,14 +1,23 @@
 import { NitroModules } from 'react-native-nitro-modules';
-import { openDatabase } from '@/native/sqlite';
-import { isDiskFull } from '@/utils/errors';
+import { files, uriOf } from '@/native/files';
+import { moveDatabase, openDatabase } from '@/native/sqlite';
+import { errorCode, isDiskFull } from '@/utils/errors';
 import { createNodeDriver } from '../../dev/node/sqlite';
 import { logDish, openTestCore } from '../support/core';
+import { removeRoot, root } from './phoneFiles';
 
 // The library's own JavaScript runs; only its C++ side is replaced, by real SQLite.
 jest.mock('react-native-nitro-modules', () => {
   const native = { open: jest.fn(), close: jest.fn(), executeAsync: jest.fn() };
   return { NitroModules: { createHybridObject: () => native } };
 });
+
+jest.mock(
+  '@dr.pogodin/react-native-fs',
+  () => require('./phoneFiles').reactNativeFs,
+);
+jest.mock('expo-file-system', () => require('./phoneFiles').expoFileSystem);
+afterAll(removeRoot);
 
 const native = NitroModules.createHybridObject();
 
@@ -37,6 +46,28 @@ test('the journal migrates, saves and reads through the phone’s driver', async
   );
   expect(await logDish(core).catch(isDiskFull)).toBe(true);
   await core.journal.close();
+});
+
+test('a damaged database is known by the library’s words, and moves out of Documents', async () => {
+  const path = `${root}/Documents/journal.sqlite`;
+  await files.writeText(uriOf(path), 'Damaged');
+  const driver = await openDatabase();
+  expect(native.open).toHaveBeenCalledWith('journal.sqlite', undefined);
+  for (const words of [
+    'database disk image is malformed',
+    'file is not a database',
+  ]) {
+    native.executeAsync.mockImplementationOnce(
+      failWith('SqlExecutionError', words),
+    );
+    expect(await driver.execute('SELECT 1', []).catch(errorCode)).toBe(
+      'databaseDamaged',
+    );
+  }
+  await driver.close();
+  await moveDatabase(`${files.damagedFolder}/old`);
+  expect(await files.readText(`${files.damagedFolder}/old`)).toBe('Damaged');
+  expect(await files.stat(uriOf(path))).toBeNull();
 });
 
 test('a connection left by a reload is replaced', async () => {

@@ -19,7 +19,11 @@ beforeEach(async () => {
   const driver = createNodeDriver();
   core = await openDevice(createCloudSpace(), {
     openDatabase: async () => driver,
-    clock: { now: () => Date.now(), utcOffsetAt: () => 0 },
+    clock: {
+      now: () => Date.now(),
+      uptime: () => Date.now(),
+      utcOffsetAt: () => 0,
+    },
     onForeground(listener) {
       comeToFront = listener;
       return () => {};

@@ -33,9 +33,12 @@ export function createBrowserDevice(): Device {
 
   return {
     openDatabase: async () => driver,
+    moveDatabase: driver.moveTo,
     settings: browserSettings,
     clock: {
       now: () => Date.now(),
+      // Loading the page stands for starting the device.
+      uptime: () => Math.round(performance.now()),
       utcOffsetAt: zoneOffset,
     },
     newId: () => crypto.randomUUID(),

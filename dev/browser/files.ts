@@ -76,6 +76,7 @@ const infoOf = (file: File): FileInfo => ({
 
 export const browserFiles: FileSystem = {
   photoFolder: `${PREFIX}${DEVICE_NAME}/photos`,
+  damagedFolder: `${PREFIX}${DEVICE_NAME}/damaged`,
   cacheFolder: `${PREFIX}${DEVICE_NAME}/cache`,
   async readBytes(uri, range) {
     const file = await readFile(uri);

@@ -1,29 +1,42 @@
 import type { SqlDriver, SqlRow } from '@/types/sql';
 import { DEVICE_NAME } from '../settings';
+import { browserFiles } from './files';
+import type { DatabaseRequest } from './sqlite.worker';
 import { failIfDiskFull } from './storage';
 
-type Reply = { rows: SqlRow[] } | { error: string };
+type Reply = { result: unknown } | { error: string };
 
 /** Real SQLite in a worker, which answers in order and lives as long as the page. */
-export function createBrowserDriver(): SqlDriver {
+export function createBrowserDriver(): SqlDriver & {
+  moveTo(uri: string): Promise<void>;
+} {
   const worker = new Worker(new URL('./sqlite.worker.ts', import.meta.url), {
     name: `${DEVICE_NAME}/database`,
     type: 'module',
   });
   const waiting: ((reply: Reply) => void)[] = [];
   worker.onmessage = event => waiting.shift()?.(event.data);
+
+  async function ask<Result>(request: DatabaseRequest) {
+    worker.postMessage(request);
+    const reply = await new Promise<Reply>(resolve => waiting.push(resolve));
+    if ('error' in reply) {
+      throw new Error(reply.error);
+    }
+    return reply.result as Result;
+  }
+
   return {
     async execute(sql, params) {
       if (sql === 'COMMIT') {
         failIfDiskFull();
       }
-      worker.postMessage({ sql, params });
-      const reply = await new Promise<Reply>(resolve => waiting.push(resolve));
-      if ('error' in reply) {
-        throw new Error(reply.error);
-      }
-      return reply.rows;
+      return ask<SqlRow[]>({ sql, params });
     },
     async close() {},
+    async moveTo(uri) {
+      await browserFiles.writeBytes(uri, await ask({ file: 'read' }));
+      await ask({ file: 'remove' });
+    },
   };
 }

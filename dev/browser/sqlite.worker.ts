@@ -1,26 +1,37 @@
-import init from '@sqlite.org/sqlite-wasm';
+import init, { type Database, type SAHPoolUtil } from '@sqlite.org/sqlite-wasm';
 import type { SqlValue } from '@/types/sql';
 
+export type DatabaseRequest =
+  { sql: string; params: readonly SqlValue[] } | { file: 'read' | 'remove' };
+
+const FILE = '/journal.sqlite';
+
 // The worker's name is its database's folder. The lock lasts as long as the worker.
-const database = new Promise<void>(resolve => {
+const opening = new Promise<void>(resolve => {
   void navigator.locks.request(self.name, () => new Promise(() => resolve()));
 })
   .then(() => init())
-  .then(sqlite => sqlite.installOpfsSAHPoolVfs({ directory: self.name }))
-  .then(pool => new pool.OpfsSAHPoolDb('/journal.sqlite'))
-  // With one owner, SQLite need not check the file before each statement.
-  .then(db => db.exec('PRAGMA locking_mode = EXCLUSIVE'));
+  .then(sqlite => sqlite.installOpfsSAHPoolVfs({ directory: self.name }));
 
-self.onmessage = async (
-  event: MessageEvent<{ sql: string; params: SqlValue[] }>,
-) => {
-  const { sql, params } = event.data;
-  try {
-    const rows = (await database).selectObjects(
-      sql,
-      params.length ? params : undefined,
+let database: Database | null = null;
+
+function answer(pool: SAHPoolUtil, request: DatabaseRequest) {
+  if ('sql' in request) {
+    const { sql, params } = request;
+    // With one owner, SQLite need not check the file before each statement.
+    database ??= new pool.OpfsSAHPoolDb(FILE).exec(
+      'PRAGMA locking_mode = EXCLUSIVE',
     );
-    self.postMessage({ rows });
+    return database.selectObjects(sql, params.length ? [...params] : undefined);
+  }
+  database?.close();
+  database = null;
+  return request.file === 'read' ? pool.exportFile(FILE) : pool.unlink(FILE);
+}
+
+self.onmessage = async ({ data }: MessageEvent<DatabaseRequest>) => {
+  try {
+    self.postMessage({ result: await answer(await opening, data) });
   } catch (error) {
     self.postMessage({ error: String(error) });
   }

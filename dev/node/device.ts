@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { tmpdir } from 'node:os';
+import { mkdirSync } from 'node:fs';
+import { tmpdir, uptime } from 'node:os';
 import { join } from 'node:path';
 import type { Device, KeyValueStore } from '@/types/platform';
 import { createFakeCloud } from '../fakes/cloud';
@@ -22,6 +23,18 @@ function createMemorySettings(): KeyValueStore {
   };
 }
 
+/** The parts of a device that keep its files, and its database beside them, under `root`. */
+export function storageAt(root: string) {
+  const files = createNodeFiles(root);
+  const path = join(root, 'journal.sqlite');
+  mkdirSync(root, { recursive: true });
+  return {
+    files,
+    openDatabase: async () => createNodeDriver(path),
+    moveDatabase: (to: string) => files.move(path, to),
+  };
+}
+
 /** A device for tests, scripts and benchmarks: real SQLite in memory, real files in a temporary folder. */
 export function createNodeDevice(overrides: Partial<Device> = {}): Device {
   const files =
@@ -29,9 +42,11 @@ export function createNodeDevice(overrides: Partial<Device> = {}): Device {
     createNodeFiles(join(tmpdir(), `spoonmark-${randomUUID()}`));
   return {
     openDatabase: async () => createNodeDriver(),
+    moveDatabase: () => Promise.reject(new Error('The database is in memory')),
     settings: createMemorySettings(),
     clock: {
       now: Date.now,
+      uptime: () => Math.round(uptime() * 1000),
       utcOffsetAt: (instant, zone) => (zone ? zoneOffset(instant, zone) : 0),
     },
     newId: () => randomUUID(),

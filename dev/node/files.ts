@@ -18,6 +18,7 @@ async function stat(path: string): Promise<FileInfo | null> {
 /** Real files under `root`. A URI is a plain path. */
 export const createNodeFiles = (root: string): FileSystem => ({
   photoFolder: join(root, 'photos'),
+  damagedFolder: join(root, 'damaged'),
   cacheFolder: join(root, 'cache'),
   async readBytes(path, range) {
     if (!range) {

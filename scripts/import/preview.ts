@@ -49,6 +49,7 @@ async function main() {
     placeSearch: createVenueSearch(bundled, gazetteer),
     clock: {
       now: Date.now,
+      uptime: () => performance.now(),
       utcOffsetAt: instant => 0 - new Date(instant).getTimezoneOffset(),
     },
     region: { currency: null, distanceUnit: 'km' },

@@ -13,6 +13,7 @@ const host = {
   files: createNodeFiles(tmpdir()),
   clock: {
     now: Date.now,
+    uptime: () => performance.now(),
     utcOffsetAt: (instant: number) => -new Date(instant).getTimezoneOffset(),
   },
 };

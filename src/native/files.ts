@@ -76,6 +76,7 @@ const utf8 = (text: string) => new TextEncoder().encode(text);
 /** Contents go through expo-file-system, since react-native-fs would pass them as base64. */
 export const files: FileSystem = {
   photoFolder: uriOf(`${fs.DocumentDirectoryPath}/photos`),
+  damagedFolder: uriOf(`${fs.DocumentDirectoryPath}/damaged`),
   cacheFolder: uriOf(`${fs.CachesDirectoryPath}/spoonmark`),
   async readBytes(uri, range) {
     const file = new File(uri);

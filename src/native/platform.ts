@@ -12,7 +12,7 @@ import { location } from './location';
 import { MapSurface } from './map/MapSurface';
 import { network } from './network';
 import { photoInput } from './photoInput';
-import { openDatabase } from './sqlite';
+import { moveDatabase, openDatabase } from './sqlite';
 import { system } from './system';
 import { createWatchLink } from './watch';
 import { zip } from './zip';
@@ -23,6 +23,7 @@ export const platform: Platform = {
   device: {
     ...system,
     openDatabase,
+    moveDatabase,
     files,
     bundled,
     documents,

@@ -1,5 +1,7 @@
+import { DocumentDirectoryPath } from '@dr.pogodin/react-native-fs';
 import { NitroSQLite, open } from 'react-native-nitro-sqlite';
 import type { SqlDriver, SqlRow } from '@/types/sql';
+import { files, uriOf } from './files';
 
 const DATABASE_NAME = 'journal.sqlite';
 const LEFT_OPEN = /\[DatabaseCannotBeOpened\].* is already open/;
@@ -16,6 +18,10 @@ function connect() {
     return open({ name: DATABASE_NAME });
   }
 }
+
+/** The library keeps its files in Documents on iOS and `filesDir` on Android, as this path does. */
+export const moveDatabase = (to: string): Promise<void> =>
+  files.move(uriOf(`${DocumentDirectoryPath}/${DATABASE_NAME}`), to);
 
 export async function openDatabase(): Promise<SqlDriver> {
   const connection = connect();

@@ -16,6 +16,7 @@ export const system = {
   settings: AsyncStorage,
   clock: {
     now: Date.now,
+    uptime: () => timeZone.uptime(),
     utcOffsetAt: (instant, zone) => timeZone.utcOffsetAt(instant, zone ?? null),
   },
   newId: randomUUID,

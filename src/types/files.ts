@@ -11,6 +11,8 @@ export interface FileInfo {
 export interface FileSystem {
   /** Lasts as long as the app is installed, but may move between launches. */
   photoFolder: string;
+  /** Lasts likewise. Damaged databases are set aside in it. */
+  damagedFolder: string;
   /** The system may empty it whenever the app is not running. */
   cacheFolder: string;
   /** A range that runs past the end gives the bytes that are there. */

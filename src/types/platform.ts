@@ -15,6 +15,8 @@ export type Unsubscribe = () => void;
 
 export interface Clock {
   now(): number;
+  /** Milliseconds since the device started, sleep included. Setting the date does not move it. */
+  uptime(): number;
   /** Minutes east of UTC at that instant, in a zone such as `Asia/Tokyo`, or else where the device is now. */
   utcOffsetAt(instant: number, zone?: string): number;
 }
@@ -74,6 +76,8 @@ export interface DatePickerProps {
 /** Everything that the app needs from its host, apart from views. */
 export interface Device {
   openDatabase(): Promise<SqlDriver>;
+  /** Moves the closed database's file to a `FileSystem` URI, so that the next one opens empty. */
+  moveDatabase(to: string): Promise<void>;
   settings: KeyValueStore;
   clock: Clock;
   /** A random UUID. */

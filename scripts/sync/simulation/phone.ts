@@ -26,7 +26,11 @@ export async function startPhone(
     files,
     images,
     cloud,
-    clock: { now: () => world.time + quirks.clockError, utcOffsetAt: () => 0 },
+    clock: {
+      now: () => world.time + quirks.clockError,
+      uptime: () => world.time,
+      utcOffsetAt: () => 0,
+    },
     newId: world.random.uuid,
     openDatabase: async () => ({
       async execute(sql, params) {

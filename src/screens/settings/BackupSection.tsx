@@ -1,10 +1,10 @@
-import { BackupReview } from '@/components/archive/BackupReview';
 import { ExportResult } from '@/components/archive/ExportResult';
 import { JobSheet } from '@/components/feedback/JobSheet';
 import { Group } from '@/components/layout/Group';
 import { ListRow } from '@/components/ui/ListRow';
 import { useExport } from '@/hooks/archive/useExport';
 import { useRestore } from '@/hooks/archive/useRestore';
+import { RestoreSheet } from './RestoreSheet';
 
 export function BackupSection() {
   return (
@@ -43,32 +43,20 @@ function ExportRow() {
 }
 
 function RestoreRow() {
-  const { job, picking, choose, restore } = useRestore();
-  const title = 'Restore from a backup';
+  const restore = useRestore();
   return (
     <>
       <ListRow
         icon="rotate-ccw"
-        title={title}
+        title="Restore from a backup"
         subtitle={
-          picking
+          restore.picking
             ? 'Waiting for the file…'
             : 'Merge in an export from any device'
         }
-        onPress={choose}
+        onPress={restore.choose}
       />
-      <JobSheet
-        title={title}
-        job={job}
-        retry={{ text: 'Choose a file', onPress: choose }}>
-        {reviewed => (
-          <BackupReview
-            summary={reviewed.summary}
-            onRestore={bringBack => restore(reviewed, bringBack)}
-            onCancel={job.reset}
-          />
-        )}
-      </JobSheet>
+      <RestoreSheet restore={restore} />
     </>
   );
 }

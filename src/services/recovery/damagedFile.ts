@@ -1,0 +1,92 @@
+import {
+  type Cell,
+  FILE_HEADER_BYTES,
+  type FileRow,
+  pageSizeOf,
+  readOverflowPage,
+  readRow,
+  readTreePage,
+} from '@/rules/recovery/sqlitePage';
+import type { FileSystem } from '@/types/files';
+
+/** Reading past the end of a page or row is how scrambled bytes show. */
+function unlessScrambled<T>(read: () => T): T | null {
+  try {
+    return read();
+  } catch (error) {
+    if ((error as Error).name !== 'RangeError') {
+      throw error;
+    }
+    return null;
+  }
+}
+
+/**
+ * Reads a database file page by page. SQLite stops at the first bad page, and cannot reach
+ * any row below it, so through SQL one page could cost the whole journal.
+ */
+export async function openDamagedFile(
+  files: FileSystem,
+  uri: string,
+  usualPageSize: number,
+) {
+  const fileSize = (await files.stat(uri))?.size ?? 0;
+  const bytesAt = (start: number, length: number) =>
+    files.readBytes(uri, { start, length });
+  const pageSize =
+    pageSizeOf(await bytesAt(0, FILE_HEADER_BYTES)) ?? usualPageSize;
+  const pageCount = Math.ceil(fileSize / pageSize);
+
+  /** What was cut off reads as zeros. */
+  async function pageBytes(number: number) {
+    const page = new Uint8Array(pageSize);
+    if (number >= 1 && number <= pageCount) {
+      page.set(await bytesAt((number - 1) * pageSize, pageSize));
+    }
+    return page;
+  }
+
+  async function wholeCell({ size, start, overflow }: Cell) {
+    const bytes = new Uint8Array(Math.min(size, fileSize));
+    bytes.set(start);
+    for (let at = start.length, next = overflow; next && at < bytes.length;) {
+      const page = readOverflowPage(await pageBytes(next));
+      bytes.set(page.content.subarray(0, bytes.length - at), at);
+      at += page.content.length;
+      next = page.next;
+    }
+    return bytes;
+  }
+
+  /** Null for a page that is damaged, free, or the rest of a long row. */
+  async function readPage(number: number) {
+    const bytes = await pageBytes(number);
+    const page = unlessScrambled(() => readTreePage(bytes, number));
+    const rows: FileRow[] = [];
+    for (const cell of page?.cells ?? []) {
+      const content = cell.overflow ? await wholeCell(cell) : cell.start;
+      const row = unlessScrambled(() => readRow(content));
+      if (row) {
+        rows.push(row);
+      }
+    }
+    return page && { children: page.children, rows };
+  }
+
+  /** Visits the rows of one table or index, and says whether it reached them all. */
+  async function walkTree(root: number, visit: (row: FileRow) => void) {
+    const numbers = new Set([root]);
+    let isWhole = true;
+    for (const number of numbers) {
+      const page = await readPage(number);
+      isWhole &&= !!page;
+      page?.rows.forEach(visit);
+      page?.children.forEach(child => numbers.add(child));
+    }
+    return isWhole;
+  }
+
+  return { pageCount, readPage, walkTree };
+}
+
+export type DamagedFile = Awaited<ReturnType<typeof openDamagedFile>>;
