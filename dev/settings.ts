@@ -1,4 +1,5 @@
 import type { Point } from '@/types/geo';
+import type { CloudCondition } from './cloud/standIn';
 import type { FakeFoodMode } from './fakes/foodIdentifier';
 import type { FakePlaceSearchMode } from './fakes/placeSearch';
 import type { SamplePlace } from './sample/types';
@@ -13,14 +14,16 @@ export interface PreviewSettings {
   cameraAllowed: boolean;
   photosAllowed: boolean;
   mapsApp: boolean;
-  /** Applies to the first device alone. */
+  /** These three apply to the first device alone. An iPhone has iCloud as well, from its next launch. */
   airplane: boolean;
+  mobileData: boolean;
+  iphone: boolean;
   diskFull: boolean;
   largeText: boolean;
   venues: 'bundled' | FakePlaceSearchMode;
   food: 'model' | FakeFoodMode;
   account: string;
-  cloud: 'normal' | 'slow' | 'full' | 'signedOut';
+  cloud: CloudCondition;
   size: 'small' | 'phone' | 'tablet';
   secondDevice: boolean;
 }
@@ -42,6 +45,8 @@ const INITIAL: PreviewSettings = {
   photosAllowed: true,
   mapsApp: true,
   airplane: false,
+  mobileData: false,
+  iphone: false,
   diskFull: false,
   largeText: false,
   venues: 'bundled',

@@ -13,6 +13,7 @@ let core;
 let cloud;
 let stop;
 let comeToFront;
+let goToBackground;
 
 beforeEach(async () => {
   jest.useFakeTimers({ now: 0 });
@@ -26,6 +27,10 @@ beforeEach(async () => {
     },
     onForeground(listener) {
       comeToFront = listener;
+      return () => {};
+    },
+    onBackground(listener) {
+      goToBackground = listener;
       return () => {};
     },
   });
@@ -87,6 +92,21 @@ test('a burst of changes is sent soon, in one file', async () => {
 
   expect([await countPending(core.journal), cloud.space.files.size]).toEqual([
     0, 1,
+  ]);
+});
+
+test('a save goes out as the phone is locked, and so does one that ends just after', async () => {
+  stop = startSync(core);
+  await pass(SECOND);
+  await logDish(core);
+  goToBackground();
+  await pass(0);
+  expect(await countPending(core.journal)).toBe(0);
+
+  await logDish(core);
+  await pass(0);
+  expect([await countPending(core.journal), cloud.space.files.size]).toEqual([
+    0, 2,
   ]);
 });
 

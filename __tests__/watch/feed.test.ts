@@ -147,3 +147,20 @@ test('erasing the phone empties the watch', async () => {
     places: [],
   });
 });
+
+test('a new favourite is sent as the phone is locked, without waiting for a lull', async () => {
+  let lock;
+  const locked = await openPhone({
+    onBackground(listener) {
+      lock = listener;
+      return () => {};
+    },
+  });
+  const stopFeed = locked.start();
+  await locked.addPlace('Ramiro', [5]);
+  lock();
+  await jest.advanceTimersByTimeAsync(0);
+  stopFeed();
+
+  expect(locked.payloads).toEqual([expect.stringContaining('Ramiro')]);
+});

@@ -17,6 +17,7 @@ import {
   browserLocation,
   createBrowserNetwork,
   deviceSettings,
+  onBackground,
   onForeground,
 } from './surroundings';
 import { browserZip } from './zip';
@@ -48,6 +49,7 @@ export function createBrowserDevice(): Device {
         appearance === 'system' ? '' : appearance;
     },
     onForeground,
+    onBackground,
     files: browserFiles,
     bundled: browserBundle,
     documents: browserDocuments,

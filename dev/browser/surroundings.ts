@@ -9,6 +9,8 @@ export function deviceSettings() {
   return {
     ...settings,
     airplane: settings.airplane && DEVICE_NAME === 'first',
+    mobileData: settings.mobileData && DEVICE_NAME === 'first',
+    iphone: settings.iphone && DEVICE_NAME === 'first',
   };
 }
 
@@ -40,19 +42,32 @@ export const browserLocation: LocationSource = {
   current: async () => (await lastKnown()) ?? new Promise(() => {}),
 };
 
-/** Moving the device or changing its permissions counts as leaving the app and coming back. */
+function whenPageIs(state: DocumentVisibilityState, listener: () => void) {
+  const check = () => document.visibilityState === state && listener();
+  document.addEventListener('visibilitychange', check);
+  return () => document.removeEventListener('visibilitychange', check);
+}
+
+export const onBackground = (listener: () => void) =>
+  whenPageIs('hidden', listener);
+
+/** Moving the device or changing its permissions also counts as coming back to the app. */
 export function onForeground(listener: () => void) {
-  return whenChanged(() => {
-    const { position, accuracy, location, cameraAllowed, photosAllowed } =
-      readSettings();
-    return [position, accuracy, location, cameraAllowed, photosAllowed];
-  }, listener);
+  const stops = [
+    whenPageIs('visible', listener),
+    whenChanged(() => {
+      const { position, location, cameraAllowed, photosAllowed } =
+        readSettings();
+      return [position, location, cameraAllowed, photosAllowed];
+    }, listener),
+  ];
+  return () => stops.forEach(stop => stop());
 }
 
 export function createBrowserNetwork(): Network {
   const state = () => {
-    const online = !deviceSettings().airplane;
-    return { online, wifi: online };
+    const { airplane, mobileData } = deviceSettings();
+    return { online: !airplane, wifi: !airplane && !mobileData };
   };
   const network = createFakeNetwork(state());
   whenChanged(state, () => network.set(state()));

@@ -53,6 +53,7 @@ export function createNodeDevice(overrides: Partial<Device> = {}): Device {
     region: { currency: 'EUR', distanceUnit: 'km' },
     applyAppearance() {},
     onForeground: () => () => {},
+    onBackground: () => () => {},
     files,
     bundled: createNodeBundle(),
     documents: { pick: async () => null, async share() {} },

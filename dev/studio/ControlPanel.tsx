@@ -117,6 +117,7 @@ export function ControlPanel({ settings, onErrand }: ControlPanelProps) {
           />
         </label>
         {toggle('Airplane mode', 'airplane')}
+        {toggle('Mobile data', 'mobileData')}
         {toggle('Large text', 'largeText')}
         {toggle('Storage full', 'diskFull')}
         {toggle('Maps app installed', 'mapsApp')}
@@ -136,6 +137,9 @@ export function ControlPanel({ settings, onErrand }: ControlPanelProps) {
         {choice('Cloud', 'cloud', {
           Working: 'normal',
           Slow: 'slow',
+          Throttled: 'throttled',
+          'Cuts replies': 'cut',
+          Hangs: 'hanging',
           Full: 'full',
           'Signed out': 'signedOut',
         })}

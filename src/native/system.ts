@@ -1,7 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import { getLocales } from 'expo-localization';
-import { Appearance, AppState, Linking, Platform } from 'react-native';
+import {
+  Appearance,
+  AppState,
+  type AppStateStatus,
+  Linking,
+  Platform,
+} from 'react-native';
 import type { Device } from '@/types/platform';
 import timeZone from '../../modules/time-zone';
 
@@ -10,6 +16,15 @@ function readRegion(): Device['region'] {
   const inMiles = measurementSystem === 'us' || measurementSystem === 'uk';
   return { currency: currencyCode, distanceUnit: inMiles ? 'mi' : 'km' };
 }
+
+const onAppState = (wanted: AppStateStatus) => (listener: () => void) => {
+  const subscription = AppState.addEventListener('change', state => {
+    if (state === wanted) {
+      listener();
+    }
+  });
+  return () => subscription.remove();
+};
 
 /** The parts of the device that take one call each. */
 export const system = {
@@ -25,14 +40,8 @@ export const system = {
     Appearance.setColorScheme(
       appearance === 'system' ? 'unspecified' : appearance,
     ),
-  onForeground(listener) {
-    const subscription = AppState.addEventListener('change', state => {
-      if (state === 'active') {
-        listener();
-      }
-    });
-    return () => subscription.remove();
-  },
+  onForeground: onAppState('active'),
+  onBackground: onAppState('background'),
   links: {
     mapsScheme: Platform.OS === 'ios' ? 'maps' : 'geo',
     open: url => Linking.openURL(url),

@@ -48,3 +48,12 @@ export interface Cloud {
   batches: BatchFiles;
   photos: PhotoFiles;
 }
+
+export type CloudKind = 'drive' | 'icloud';
+
+/** A copy of the journal in a cloud that this device no longer syncs with. */
+export interface LeftoverCopy {
+  cloud: CloudKind;
+  account: string;
+  reason: 'moved' | 'partlyErased';
+}

@@ -86,6 +86,8 @@ export interface Device {
   /** Makes the keyboard and system dialogs match the app. */
   applyAppearance(appearance: Appearance): void;
   onForeground(listener: () => void): Unsubscribe;
+  /** The app has left the screen, and may be stopped within seconds. */
+  onBackground(listener: () => void): Unsubscribe;
   files: FileSystem;
   bundled: BundledFiles;
   documents: Documents;
@@ -98,7 +100,9 @@ export interface Device {
   placeSearch: PlaceSearch;
   gazetteer: Gazetteer;
   foodIdentifier: FoodIdentifier;
+  /** The platform's own cloud, and one that the user may choose in its place. */
   cloud: Cloud;
+  secondCloud?: Cloud;
   watch: WatchLink;
 }
 

@@ -1,3 +1,4 @@
+import type { CloudKind, LeftoverCopy } from './cloud';
 import type { DistanceUnit } from './geo';
 
 export type Appearance = 'system' | 'light' | 'dark';
@@ -10,6 +11,11 @@ export interface Preferences {
   hideCalories: boolean;
   lastCurrency: string | null;
   syncEnabled: boolean;
+  /** The journal came without its settings, so sync is off until the user says. */
+  syncUndecided: boolean;
+  /** Null for the platform's own. */
+  cloud: CloudKind | null;
+  leftovers: LeftoverCopy[];
   photosOnWifiOnly: boolean;
   lastSyncAt: number | null;
 }

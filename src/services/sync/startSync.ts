@@ -3,6 +3,7 @@ import { networkAtom } from '@/store/atoms/network';
 import { syncStatusAtom } from '@/store/atoms/sync';
 import type { Unsubscribe } from '@/types/platform';
 import type { Core } from '../core';
+import { whenQuiet } from '../whenQuiet';
 import { syncNow } from './engine';
 import { runnerOf } from './runner';
 
@@ -12,18 +13,13 @@ const AFTER_A_CHANGE = 2 * SECOND;
 export function startSync(core: Core): Unsubscribe {
   const { device, journal, store } = core;
   const sync = () => syncNow(core);
-  let soon: ReturnType<typeof setTimeout> | undefined;
+  const soon = whenQuiet(device, AFTER_A_CHANGE, sync);
   let retry: ReturnType<typeof setTimeout> | undefined;
   let network = store.get(networkAtom);
 
-  function syncSoon() {
-    clearTimeout(soon);
-    soon = setTimeout(sync, AFTER_A_CHANGE);
-  }
-
   const subscriptions = [
-    journal.subscribe(change => change.queued && syncSoon()),
-    device.cloud.subscribe?.(syncSoon),
+    journal.subscribe(change => change.queued && soon.request()),
+    device.cloud.subscribe?.(soon.request),
     device.onForeground(sync),
     store.sub(networkAtom, () => {
       const { online, wifi } = network;
@@ -46,7 +42,7 @@ export function startSync(core: Core): Unsubscribe {
   return () => {
     runnerOf(core).stopped = true;
     subscriptions.forEach(unsubscribe => unsubscribe?.());
-    clearTimeout(soon);
+    soon.stop();
     clearTimeout(retry);
   };
 }

@@ -10,6 +10,7 @@ import { createQueue } from '@/utils/async';
 import { logError } from '@/utils/log';
 import type { Core } from '../core';
 import { locate } from '../location';
+import { whenQuiet } from '../whenQuiet';
 import { choosePlaces } from './choosePlaces';
 
 const VERSION_KEY = 'watchListVersion';
@@ -40,7 +41,6 @@ const byName = (a: WatchPlace, b: WatchPlace) =>
 export function startWatchFeed(core: Core): Unsubscribe {
   const { device, journal, store } = core;
   const inTurn = createQueue();
-  let timer: ReturnType<typeof setTimeout> | undefined;
   let sent: string | null = null;
   let failed = false;
   let stopped = false;
@@ -71,17 +71,16 @@ export function startWatchFeed(core: Core): Unsubscribe {
     }
   }
 
+  const soon = whenQuiet(device, QUIET_TIME, () =>
+    inTurn(publish).catch(error => {
+      logError('watch.publish', error);
+      failed = true;
+    }),
+  );
+
   function schedule() {
     failed = false;
-    clearTimeout(timer);
-    timer = setTimeout(
-      () =>
-        inTurn(publish).catch(error => {
-          logError('watch.publish', error);
-          failed = true;
-        }),
-      QUIET_TIME,
-    );
+    soon.request();
   }
 
   function followPhone() {
@@ -111,7 +110,7 @@ export function startWatchFeed(core: Core): Unsubscribe {
 
   return () => {
     stopped = true;
-    clearTimeout(timer);
+    soon.stop();
     subscriptions.forEach(unsubscribe => unsubscribe());
   };
 }

@@ -10,6 +10,9 @@ export const preferencesAtom = atom<Preferences>({
   hideCalories: false,
   lastCurrency: null,
   syncEnabled: true,
+  syncUndecided: false,
+  cloud: null,
+  leftovers: [],
   photosOnWifiOnly: false,
   lastSyncAt: null,
 });
