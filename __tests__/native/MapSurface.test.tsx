@@ -115,3 +115,18 @@ test.each([
     expect(pin().title).toBe(title);
   },
 );
+
+test('a pin’s name is a second, untracked marker that opens the same pin', async () => {
+  const onMarkerPress = jest.fn();
+  const named = { ...PIN, caption: { text: 'Tasca', width: 48 } };
+  await show({ markers: [named, { ...PIN, id: 'other' }], onMarkerPress });
+  const markers = screen.UNSAFE_getAllByType('Marker');
+  expect(markers.map(({ props }) => props.tracksViewChanges)).toEqual([
+    false,
+    false,
+    false,
+  ]);
+  expect(markers[2]).toHaveTextContent('Tasca');
+  markers[2].props.onPress();
+  expect(onMarkerPress).toHaveBeenCalledWith('tasca');
+});

@@ -18,15 +18,16 @@ const pinned = ({ tagKeys, wishesOnly }: PinFilter, bounds?: Bounds) =>
   ]);
 
 /** The pins in `bounds`, grouped by squares that are `cell` grid steps wide. */
-export function pinGroups(
+export async function pinGroups(
   db: Sql,
   filter: PinFilter,
   bounds: Bounds,
   cell: number,
 ) {
   const where = pinned(filter, bounds);
-  return db.all<PinGroup>(
-    `SELECT count, cells.lat, cells.lng, south, north, west, east, id AS placeId, name, bestRating
+  const groups = await db.all<PinGroup>(
+    `SELECT count, cells.lat, cells.lng, south, north, west, east, id AS placeId, name,
+       bestRating, isFavorite, closed
      FROM (
        SELECT count(*) AS count, min(rowid) AS sample, avg(lat) AS lat, avg(lng) AS lng,
          min(lat) AS south, max(lat) AS north, min(lng) AS west, max(lng) AS east
@@ -34,6 +35,11 @@ export function pinGroups(
      ) cells CROSS JOIN places ON places.rowid = sample`,
     [...where.params, cell, cell],
   );
+  return groups.map(group => ({
+    ...group,
+    isFavorite: !!group.isFavorite,
+    closed: !!group.closed,
+  }));
 }
 
 export const bestPinsIn = (

@@ -1,5 +1,5 @@
 import { PIN_TONES, type PinTone, RATINGS } from '@/rules/rating';
-import type { PinLook } from '@/types/map';
+import type { PinBadge, PinLook } from '@/types/map';
 
 export const PIN_COLORS: Record<PinTone, { fill: string; ink: string }> = {
   gold: { fill: '#F5B323', ink: '#3B2600' },
@@ -17,10 +17,28 @@ const DROP = 'M22 49C17 41 6 32 6 20a16 16 0 0 1 32 0c0 12-11 21-16 29Z';
 const clusterStep = (count: number) =>
   CLUSTER_STEPS.find(step => step <= count) ?? count;
 
+const BADGE_DISC =
+  '<circle cx="35" cy="9" r="8.5" fill="#FFF" stroke="#000" stroke-opacity=".2"/>';
+
+const BADGES: Record<PinBadge, string> = {
+  heart:
+    '<path d="M35 14.4 30.6 10a2.9 2.9 0 0 1 4.4-3.7 2.9 2.9 0 0 1 4.4 3.7z" fill="#E0342C"/>',
+  closed:
+    '<g fill="none" stroke="#171717" stroke-width="1.7"><circle cx="35" cy="9" r="5"/><path d="m31.5 5.5 7 7"/></g>',
+};
+
+const badgeOf = (look: PinLook) => ('badge' in look ? look.badge : undefined);
+
+const placeLooks = (badge?: PinBadge): PinLook[] => [
+  ...RATINGS.map(rating => ({ kind: 'rated' as const, rating, badge })),
+  { kind: 'wish', badge },
+];
+
 export const ALL_PIN_LOOKS: PinLook[] = [
-  ...RATINGS.map(rating => ({ kind: 'rated' as const, rating })),
+  ...placeLooks(),
+  ...placeLooks('heart'),
+  ...placeLooks('closed'),
   ...CLUSTER_STEPS.map(count => ({ kind: 'cluster' as const, count })),
-  { kind: 'wish' },
   { kind: 'chosen' },
 ];
 
@@ -29,7 +47,9 @@ export function pinName(look: PinLook, selected = false): string {
   const detail =
     (look.kind === 'rated' && look.rating) ||
     (look.kind === 'cluster' && clusterStep(look.count));
-  return [look.kind, detail, selected && 'selected'].filter(Boolean).join('_');
+  return [look.kind, detail, badgeOf(look), selected && 'selected']
+    .filter(Boolean)
+    .join('_');
 }
 
 /** Its size in points, and the fraction across and down that sits on the position. */
@@ -71,8 +91,15 @@ function shapes(look: PinLook): string {
   }
 }
 
+function withBadge(look: PinLook): string {
+  const badge = badgeOf(look);
+  const veil =
+    badge === 'closed' ? `<path d="${DROP}" fill="#FFF" opacity=".4"/>` : '';
+  return shapes(look) + veil + (badge ? BADGE_DISC + BADGES[badge] : '');
+}
+
 export function pinSvg(look: PinLook, selected = false): string {
   const { width, height } = pinFrame(look, selected);
   const box = pinFrame(look);
-  return `<svg xmlns="http://www.w3.org/2000/svg" aria-hidden="true" width="${width}" height="${height}" viewBox="0 0 ${box.width} ${box.height}">${shapes(look)}</svg>`;
+  return `<svg xmlns="http://www.w3.org/2000/svg" aria-hidden="true" width="${width}" height="${height}" viewBox="0 0 ${box.width} ${box.height}">${withBadge(look)}</svg>`;
 }

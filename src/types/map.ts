@@ -7,9 +7,11 @@ export interface MapCamera extends Point {
   zoom: number;
 }
 
+export type PinBadge = 'heart' | 'closed';
+
 export type PinLook =
-  | { kind: 'rated'; rating: Rating }
-  | { kind: 'wish' }
+  | { kind: 'rated'; rating: Rating; badge?: PinBadge }
+  | { kind: 'wish'; badge?: PinBadge }
   /** The pin that the user is placing. */
   | { kind: 'chosen' }
   | { kind: 'cluster'; count: number };
@@ -19,6 +21,8 @@ export interface MapMarker extends Point {
   look: PinLook;
   /** What a screen reader says. */
   label: string;
+  /** Drawn on one line under the pin, and cut short rather than made wider. */
+  caption?: { text: string; width: number };
   selected?: boolean;
   draggable?: boolean;
 }

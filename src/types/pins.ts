@@ -7,6 +7,14 @@ export interface Viewport {
   size: Size;
 }
 
+/** Points at each edge of a map that something else covers. */
+export interface Margins {
+  top: number;
+  right: number;
+  bottom: number;
+  left: number;
+}
+
 export interface PinFilter {
   /** A place must have all of them, on itself or across its entries. */
   tagKeys: string[];
@@ -19,6 +27,8 @@ export interface PinGroup extends Point, Bounds {
   placeId: string;
   name: string;
   bestRating: Rating | null;
+  isFavorite: boolean;
+  closed: boolean;
 }
 
 /** A square of the heat map, by its column and row on the world map. */

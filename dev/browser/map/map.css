@@ -22,6 +22,19 @@
     color: light-dark(#555, #b5b5b5);
     text-shadow: none;
   }
+  .pin-caption {
+    position: absolute;
+    left: 50%;
+    translate: -50%;
+    overflow: hidden;
+    color: light-dark(#171717, #ededed);
+    font-weight: 600;
+    text-align: center;
+    text-overflow: ellipsis;
+    white-space: nowrap;
+    paint-order: stroke;
+    -webkit-text-stroke: 4px light-dark(#f4f2ee, #1f2022);
+  }
   .user-position {
     box-sizing: border-box;
     border: 2px solid #fff;

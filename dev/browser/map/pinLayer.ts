@@ -1,5 +1,6 @@
 import L from 'leaflet';
 import { wrapLongitude } from '@/rules/geo';
+import { CAPTION } from '@/rules/map/captions';
 import { pinFrame, pinName, pinSvg } from '@/theme/pinArt';
 import type { Point } from '@/types/geo';
 import type { MapMarker } from '@/types/map';
@@ -22,6 +23,20 @@ function iconOf({ look, selected }: MapMarker) {
     iconSize: [width, height],
     iconAnchor: [width * anchor.x, height * anchor.y],
   });
+}
+
+function showCaption(pin: HTMLElement, { caption, look, selected }: MapMarker) {
+  if (pin.textContent === (caption?.text ?? '')) {
+    return;
+  }
+  pin.replaceChildren();
+  if (caption) {
+    const { height, anchor } = pinFrame(look, selected);
+    const name = L.DomUtil.create('span', 'pin-caption', pin);
+    name.textContent = caption.text;
+    name.style.cssText = `top: ${height * anchor.y}px; width: ${caption.width}px;
+      font-size: ${CAPTION.fontSize}px; line-height: ${CAPTION.height}px`;
+  }
 }
 
 interface PinEvents {
@@ -73,8 +88,10 @@ export function createPinLayer(
       if (!pin.getElement()?.classList.contains('leaflet-drag-target')) {
         pin.setLatLng(inView(map, marker));
       }
-      if (interactive) {
-        pin.getElement()?.setAttribute('aria-label', marker.label);
+      const element = pin.getElement();
+      if (element && interactive) {
+        element.setAttribute('aria-label', marker.label);
+        showCaption(element, marker);
       }
       next.set(key, pin);
       shown.delete(key);

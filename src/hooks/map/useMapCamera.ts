@@ -7,6 +7,7 @@ import {
   cameraAt,
   cameraFitting,
   isWellInView,
+  PIN_ROOM,
   STREET_ZOOM,
 } from '@/rules/map/viewport';
 import { nearestPins, openingCamera } from '@/services/places/mapView';
@@ -85,7 +86,10 @@ export function useMapCamera() {
     store.set(pinFilterAtom, NO_PIN_FILTER);
     if (
       viewport &&
-      !(isWellInView(viewport, pin) && viewport.camera.zoom > STREET_ZOOM - 3)
+      !(
+        isWellInView(viewport, pin, PIN_ROOM) &&
+        viewport.camera.zoom > STREET_ZOOM - 3
+      )
     ) {
       moveTo(cameraAt(pin), false);
     }
@@ -100,7 +104,10 @@ export function useMapCamera() {
     if (viewport && (filter.wishesOnly || filter.tagKeys.length)) {
       void attempt(UNREADABLE, async () => {
         const pins = await nearestPins(journal, filter, viewport.camera);
-        if (pins.length && !pins.some(pin => isWellInView(viewport, pin))) {
+        if (
+          pins.length &&
+          !pins.some(pin => isWellInView(viewport, pin, PIN_ROOM))
+        ) {
           moveTo(cameraFitting(pins, viewport.size));
         }
       });

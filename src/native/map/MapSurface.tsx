@@ -4,6 +4,7 @@ import { DARK, LIGHT } from '@/theme/palettes';
 import type { Point } from '@/types/geo';
 import type { MapSurfaceProps } from '@/types/map';
 import { toCorners, toPoint } from './coordinates';
+import { MapCaption } from './MapCaption';
 import { MapPin } from './MapPin';
 import { DARK_MAP, LIGHT_MAP } from './mapStyles';
 import { useNativeCamera } from './useNativeCamera';
@@ -67,6 +68,19 @@ export function MapSurface(props: MapSurfaceProps) {
             onMarkerDragEnd={props.onMarkerDragEnd}
           />
         ))}
+        {markers.map(
+          ({ id, caption, ...point }) =>
+            caption && (
+              <MapCaption
+                // A marker's view is drawn once, so other words or ink need another marker.
+                key={`${id} ${dark} ${caption.text}`}
+                {...caption}
+                point={point}
+                dark={dark}
+                onPress={() => props.onMarkerPress?.(id)}
+              />
+            ),
+        )}
       </MapView>
     </View>
   );

@@ -35,22 +35,25 @@ export function joinOverlapping(
   return kept.map(({ group }) => group);
 }
 
-type Pinned = Pick<Place, 'id' | 'name' | 'lat' | 'lng' | 'bestRating'>;
+type Pinned = Pick<
+  Place,
+  'id' | 'name' | 'lat' | 'lng' | 'bestRating' | 'isFavorite' | 'closed'
+>;
 
-export function placeMarker({
-  id,
-  name,
-  lat,
-  lng,
-  bestRating,
-}: Pinned): MapMarker {
+export function placeMarker(place: Pinned): MapMarker {
+  const { id, name, lat, lng, bestRating, isFavorite, closed } = place;
+  const heart = isFavorite ? 'heart' : undefined;
+  const badge = closed ? 'closed' : heart;
   const look: PinLook = bestRating
-    ? { kind: 'rated', rating: bestRating }
-    : { kind: 'wish' };
-  const standing = bestRating
-    ? `best rating ${starsLabel(bestRating)}`
-    : 'want to try';
-  return { id, lat, lng, look, label: `${name}, ${standing}` };
+    ? { kind: 'rated', rating: bestRating, badge }
+    : { kind: 'wish', badge };
+  const label = [
+    name,
+    bestRating ? `best rating ${starsLabel(bestRating)}` : 'want to try',
+    isFavorite && 'favourite',
+    closed && 'closed',
+  ];
+  return { id, lat, lng, look, label: label.filter(Boolean).join(', ') };
 }
 
 export function groupMarker(group: PinGroup): MapMarker {

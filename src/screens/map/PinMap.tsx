@@ -3,7 +3,7 @@ import { useHostViews } from '@/hooks/useCore';
 import type { useMapCamera } from '@/hooks/map/useMapCamera';
 import { usePinGroups } from '@/hooks/map/usePins';
 import { usePosition } from '@/hooks/usePosition';
-import { groupMarker } from '@/rules/map/clusters';
+import { namedMarkers } from '@/rules/map/captions';
 import { cornersOf, metresBetween } from '@/rules/geo';
 import { cameraFitting, MAX_ZOOM } from '@/rules/map/viewport';
 import { usePalette } from '@/theme';
@@ -34,12 +34,8 @@ export function PinMap({
   const groups = usePinGroups(viewport).data;
 
   const markers = useMemo(
-    () =>
-      (groups ?? []).map(group => ({
-        ...groupMarker(group),
-        selected: group.count === 1 && group.placeId === selectedId,
-      })),
-    [groups, selectedId],
+    () => namedMarkers(groups ?? [], viewport, selectedId),
+    [groups, viewport, selectedId],
   );
 
   function press(id: string) {
