@@ -41,3 +41,10 @@ export interface DishKind {
   family: string | null;
   cuisine: string | null;
 }
+
+/** One answer to "Which was better?". When tied, the two ids are in no order. */
+export interface Answer {
+  betterId: string;
+  worseId: string;
+  tied: boolean;
+}
