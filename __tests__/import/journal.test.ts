@@ -8,7 +8,7 @@ import { readRecord, recordsWhere } from '@/db/records';
 import { clause } from '@/db/sql';
 import { isTickedAtFirst } from '@/rules/import/review';
 import { pinChoice } from '@/rules/placeIdentity';
-import { invalidField } from '@/rules/recordShape';
+import { invalidField } from '@/rules/records/validation';
 import { pinWaitingPlace } from '@/services/import/pinWaiting';
 import { undoImport } from '@/services/import/undoImport';
 import { saveWish } from '@/services/places/editPlace';

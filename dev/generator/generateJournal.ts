@@ -2,7 +2,7 @@ import { DAY } from '@/constants/time';
 import type { Journal } from '@/db/journal';
 import { nthTagColor } from '@/rules/tags';
 import { tagLink } from '@/services/tags/tagging';
-import type { JournalRecord, Rating, RecordInput } from '@/types/records';
+import type { AnyRecord, Rating, RecordInput } from '@/types/records';
 import { chunked } from '@/utils/collections';
 import { createRandom } from '../random';
 import * as words from './vocabulary';
@@ -26,7 +26,7 @@ function generateRecords({
   entries,
   seed,
   withPhoto = 0,
-}: JournalRecipe): JournalRecord[] {
+}: JournalRecipe): (AnyRecord & RecordInput)[] {
   const random = createRandom(seed);
   const many = <T>(count: number, make: (index: number) => T) =>
     Array.from({ length: count }, (_, index) => make(index));
@@ -124,7 +124,7 @@ function generateRecords({
 export async function generateJournal(
   journal: Journal,
   { queued, ...recipe }: JournalRecipe & { queued?: boolean },
-): Promise<JournalRecord[]> {
+): Promise<(AnyRecord & RecordInput)[]> {
   const records = generateRecords(recipe);
   for (const batch of chunked(records, 20_000)) {
     await journal.write(async writer => {

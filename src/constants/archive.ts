@@ -1,5 +1,5 @@
 export const BACKUP_FORMAT = 'spoonmark-journal';
-export const BACKUP_VERSION = 1;
+export const BACKUP_VERSION = 2;
 
 export const JOURNAL_FILE = 'journal.json';
 export const ENTRIES_FILE = 'entries.csv';

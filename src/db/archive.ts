@@ -1,32 +1,30 @@
+import { RECORD_TYPES } from '@/rules/records/registry';
 import { keyOf } from '@/rules/versions';
 import type { Entry, Place } from '@/types/journal';
-import type { JournalRecord, RecordKey } from '@/types/records';
+import type { RecordKey } from '@/types/records';
 import { groupedBy } from '@/utils/collections';
+import { isKeptSql } from './kept';
 import { photosOfEntries } from './photos';
 import { HAS_PIN, selectPlaces } from './places';
-import { recordsWhere } from './records';
+import { forReading, recordsWhere } from './records';
 import { clause, LIST, listOf, type Sql } from './sql';
 import { tagsOfEntries } from './tags';
 
-// A place left behind by a deleted entry goes no further, unless it says something itself.
-const KEPT = `SELECT id FROM places WHERE ${HAS_PIN.sql} OR isFavorite OR notes <> ''`;
-const KEPT_OR_MERGED = `${KEPT} UNION ALL SELECT id FROM place_redirects WHERE targetId IN (${KEPT})`;
-
 // Taking a tag off is an edit of its owner, so that is the one deletion a backup carries.
-const linksOf = (owners: string) =>
-  `substr(id, 1, instr(id, ':') - 1) IN (${owners}) AND substr(id, instr(id, ':') + 1) IN
-     (SELECT id FROM records WHERE type = 'tag' AND targetId IS NOT NULL AND NOT deleted)`;
+const isRemovedLink = (owner: 'entry' | 'place') => `deleted
+  AND substr(id, instr(id, ':') + 1) IN (SELECT id FROM tag_aliases)
+  AND EXISTS (SELECT 1 FROM records owner
+    WHERE owner.id = substr(records.id, 1, instr(records.id, ':') - 1)
+      AND owner.type = '${owner}' AND ${isKeptSql(owner, 'owner')})`;
 
 /** The rows of `records` that a backup holds, in the order that it lists them. */
 export const backupRows = (db: Sql): Promise<number[]> =>
   db.column(
     `SELECT rowid FROM records WHERE CASE type
-       WHEN 'entry' THEN id IN (SELECT id FROM entries)
-       WHEN 'photo' THEN id IN (SELECT id FROM photos)
-       WHEN 'place' THEN id IN (${KEPT_OR_MERGED})
-       WHEN 'entryTag' THEN ${linksOf('SELECT id FROM entries')}
-       WHEN 'placeTag' THEN ${linksOf(KEPT_OR_MERGED)}
+       ${RECORD_TYPES.map(type => `WHEN '${type}' THEN ${isKeptSql(type)}`).join(' ')}
        ELSE NOT deleted END
+       OR type = 'entryTag' AND ${isRemovedLink('entry')}
+       OR type = 'placeTag' AND ${isRemovedLink('place')}
      ORDER BY type, id`,
   );
 
@@ -60,7 +58,7 @@ export async function entriesInFull(
   const photos = groupedBy(await photosOfEntries(db, ids), row => row.entryId);
   const tags = groupedBy(await tagsOfEntries(db, ids), row => row.entryId);
   return rows.flatMap(({ body, placeId }) => {
-    const entry = JSON.parse(body) as JournalRecord<'entry'>;
+    const entry = forReading<'entry'>(JSON.parse(body));
     return (places.get(placeId) ?? []).map(place => ({
       ...entry,
       place,

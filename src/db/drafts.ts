@@ -1,3 +1,4 @@
+import { withFormDefaults } from '@/rules/forms/entryForm';
 import type { DraftState, EntryForm } from '@/types/drafts';
 import type { Sql } from './sql';
 
@@ -10,7 +11,7 @@ export async function selectDrafts<Form extends EntryForm = EntryForm>(
     `SELECT form FROM drafts ${rest}`,
     params,
   );
-  return forms.map(form => JSON.parse(form) as Form);
+  return forms.map(form => withFormDefaults(JSON.parse(form) as Form));
 }
 
 export const findDraft = async (db: Sql, id: string) =>

@@ -2,6 +2,7 @@ import type { DeletedEntry, Entry, EntrySummary } from '@/types/journal';
 import { groupedBy } from '@/utils/collections';
 import { photosOfEntries } from './photos';
 import { findPlace } from './places';
+import { fieldSql } from './recordColumns';
 import { readRecord } from './records';
 import { listOf, type Sql } from './sql';
 import { tagsOfEntries } from './tags';
@@ -32,7 +33,7 @@ export async function entrySummaries(
   }
   const [rows, photos, tags] = await Promise.all([
     db.all<SummaryRow>(
-      `SELECT entries.id, dishName, rating, eatenAt, utcOffset, body ->> 'notes' AS notes,
+      `SELECT entries.id, dishName, rating, eatenAt, utcOffset, ${fieldSql('entry', 'notes')} AS notes,
          placeId, name, city, lat, lng
        FROM json_each(?) wanted
        CROSS JOIN entries ON entries.id = wanted.value

@@ -9,6 +9,21 @@ const IN_DATE_ORDER = 'entries INDEXED BY entries_by_date';
 const TAGGED =
   'EXISTS (SELECT 1 FROM entry_tags WHERE entryId = entries.id AND tagKey = ?)';
 
+/** Tags are looked up as the search runs, so that renaming one rewrites no entry. */
+function hasWord(word: string): Clause {
+  const own = containing('entries.searchText', word);
+  const named = containing('tags.searchText', word);
+  const tags = `(SELECT key FROM tags WHERE ${named.sql})`;
+  return clause(
+    `${own.sql} OR EXISTS ${tags} AND EXISTS (
+       SELECT 1 FROM entry_tags tagged INDEXED BY entry_tags_by_tag WHERE tagged.tagKey IN ${tags}
+         AND tagged.eatenAt = entries.eatenAt AND tagged.entryId = entries.id)`,
+    ...own.params,
+    ...named.params,
+    ...named.params,
+  );
+}
+
 function conditions(search: EntrySearch): Clause {
   const { placeId, fromDay, toDay } = search;
   return allOf([
@@ -21,9 +36,7 @@ function conditions(search: EntrySearch): Clause {
       ),
     !!fromDay && clause('day >= ?', fromDay),
     !!toDay && clause('day <= ?', toDay),
-    ...foldedWords(search.text).map(word =>
-      containing('entries.searchText', word),
-    ),
+    ...foldedWords(search.text).map(hasWord),
     ...search.tagKeys.map(key => clause(TAGGED, key)),
   ]);
 }

@@ -1,27 +1,29 @@
 import { ExplainedError } from '@/utils/errors';
 import { DRAFT_TABLES } from './schema/drafts';
 import { IMPORT_TABLES } from './schema/imports';
-import { RECORD_TABLES } from './schema/records';
+import { RECORD_TABLES, RECORDS_FORMAT_2 } from './schema/records';
 import { SYNC_TABLES } from './schema/sync';
-import { VIEW_TABLES } from './schema/views';
 import type { Sql } from './sql';
+import { areViewsCurrent, type Rebuild, rebuildViews } from './views/rebuild';
 
-/** Migration n takes the database from format n - 1 to n. A released one never changes. */
+/**
+ * Migration n takes the database from format n - 1 to n. What a released one stores
+ * never changes. Derived tables need none: see views/rebuild.ts.
+ */
 export const MIGRATIONS: readonly (readonly string[])[] = [
+  [...RECORD_TABLES, ...DRAFT_TABLES, ...SYNC_TABLES, ...IMPORT_TABLES],
   [
-    ...RECORD_TABLES,
-    ...VIEW_TABLES,
-    ...DRAFT_TABLES,
-    ...SYNC_TABLES,
-    ...IMPORT_TABLES,
+    // Format 2.
+    ...RECORDS_FORMAT_2,
   ],
 ];
 
-/** Runs every outstanding migration in one transaction, so a failure changes nothing. */
+/** Brings the database up to date in one transaction, so a failure changes nothing. */
 export async function migrate(
   db: Sql,
   transaction: (work: (db: Sql) => Promise<void>) => Promise<void>,
   migrations: typeof MIGRATIONS,
+  rebuild: Rebuild,
 ): Promise<void> {
   const version = await db.count('PRAGMA user_version');
   if (version > migrations.length) {
@@ -29,12 +31,16 @@ export async function migrate(
       'This journal was saved by a newer Spoonmark. Update the app to open it.',
     );
   }
-  if (version < migrations.length) {
+  const viewsAreCurrent = await areViewsCurrent(db);
+  if (version < migrations.length || !viewsAreCurrent) {
     await transaction(async step => {
       for (const statement of migrations.slice(version).flat()) {
         await step.run(statement);
       }
       await step.run(`PRAGMA user_version = ${migrations.length}`);
+      if (!viewsAreCurrent) {
+        await rebuildViews(step, rebuild);
+      }
     });
   }
 }

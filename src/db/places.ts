@@ -1,5 +1,5 @@
 import { boundsAround, metresBetween, unitVector } from '@/rules/geo';
-import { meanRating } from '@/rules/rating';
+import { FAVOURITE_MEAN, meanRating } from '@/rules/rating';
 import type { Bounds, Point } from '@/types/geo';
 import type { Place } from '@/types/journal';
 import { foldedWords } from '@/utils/fold';
@@ -12,14 +12,27 @@ import {
   listOf,
   type Sql,
 } from './sql';
+import { PLACE_COLUMNS } from './views/places';
 
-type Flag = 'isFavorite' | 'wantToTry' | 'closed';
-type PlaceRow = Omit<Place, Flag | 'meanRating'> &
-  Record<Flag | 'ratingSum', number>;
-
-/** A place has a pin while it has entries or is on the wish list. */
+/** A place has a pin while it has entries or is one to try. */
 export const HAS_PIN = clause('entryCount > 0 OR wantToTry');
+
+/** While a place to try has entries, it shows as an ordinary place. */
 export const IS_WISH = clause('visitCount = 0 AND wantToTry');
+
+/** Hearted, or with a mean that shows as the favourite's or more. */
+export const COUNTS_AS_FAVOURITE = clause(
+  `isFavorite OR entryCount > 0 AND 20 * ratingSum >= ${20 * FAVOURITE_MEAN - 1} * entryCount`,
+);
+
+/** Something leads to it, or it says something itself. No other place is exported, found or spared by the purge. */
+export const IS_KEPT = clause(
+  'entryCount > 0 OR worthKeeping OR EXISTS (SELECT 1 FROM place_tags WHERE placeId = places.id)',
+);
+
+const COLUMNS = `id, ${PLACE_COLUMNS.names}, entryCount, visitCount, ratingSum, bestRating,
+  lastEatenAt, (${HAS_PIN.sql}) AS hasPin, (${IS_WISH.sql}) AS isWish,
+  (${COUNTS_AS_FAVOURITE.sql}) AS countsAsFavourite`;
 
 export function inBounds({ south, north, west, east }: Bounds): Clause {
   const joint = west <= east ? 'AND' : 'OR';
@@ -53,18 +66,15 @@ export async function selectPlaces(
   order = clause('name'),
   limit = -1,
 ): Promise<Place[]> {
-  const rows = await db.all<PlaceRow>(
-    `SELECT id, name, lat, lng, address, externalId, category, city, countryCode, notes,
-       isFavorite, wantToTry, closed, createdAt, entryCount, visitCount, ratingSum,
-       bestRating, lastEatenAt
-     FROM places WHERE ${where.sql} ORDER BY ${order.sql} LIMIT ?`,
+  const rows = await db.all<Place & { ratingSum: number }>(
+    `SELECT ${COLUMNS} FROM places WHERE ${where.sql} ORDER BY ${order.sql} LIMIT ?`,
     [...where.params, ...order.params, limit],
   );
   return rows.map(({ ratingSum, ...row }) => ({
-    ...row,
-    isFavorite: !!row.isFavorite,
-    wantToTry: !!row.wantToTry,
-    closed: !!row.closed,
+    ...PLACE_COLUMNS.fromRow(row),
+    hasPin: !!row.hasPin,
+    isWish: !!row.isWish,
+    countsAsFavourite: !!row.countsAsFavourite,
     meanRating: meanRating(ratingSum, row.entryCount),
   }));
 }

@@ -1,4 +1,5 @@
 import type { AnyRecord } from '@/types/records';
+import { IS_KEPT } from './places';
 import { LIST, listOf, type Sql } from './sql';
 import { BARE_MARKER } from './sync/outgoing';
 
@@ -17,10 +18,7 @@ export async function eraseDeleted(db: Sql, cutoff: number) {
     [cutoff, cutoff],
   );
   const ids = listOf(erased);
-  await db.run(
-    `DELETE FROM replaced_notes WHERE replacedAt <= ? OR entryId IN ${LIST}`,
-    [cutoff, ids],
-  );
+  await db.run(`DELETE FROM replaced_texts WHERE id IN ${LIST}`, [ids]);
   return db.column<string>(
     `DELETE FROM photo_files WHERE id IN ${LIST} OR id IN (
        SELECT id FROM records WHERE type = 'photo' AND ownerId IN ${LIST} AND ownerId IS NOT NULL)
@@ -37,7 +35,7 @@ export const unusedPlaces = (db: Sql, cutoff: number, spareQueued: boolean) =>
   db.all<Pick<AnyRecord, 'id' | 'updatedAt'>>(
     `SELECT place.id, updatedAt FROM places
      CROSS JOIN records place ON place.id = places.id AND place.type = 'place'
-     WHERE emptySince <= ? AND NOT isFavorite AND NOT wantToTry AND place.targetId IS NULL
+     WHERE emptySince <= ? AND NOT (${IS_KEPT.sql}) AND place.targetId IS NULL
        AND NOT EXISTS (SELECT 1 FROM records WHERE ownerId = place.id AND type = 'entry')
        AND NOT EXISTS (
          SELECT 1 FROM records WHERE targetId = place.id AND type = 'place' AND NOT deleted)

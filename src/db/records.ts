@@ -1,3 +1,4 @@
+import { withDefaults } from '@/rules/records/registry';
 import { hasContent, keyOf } from '@/rules/versions';
 import type {
   AnyRecord,
@@ -5,9 +6,13 @@ import type {
   RecordKey,
   RecordType,
 } from '@/types/records';
-import { recordColumns } from './recordColumns';
+import type { RecordColumns } from './recordColumns';
 import { type Clause, clause, LIST, listOf, runForRows, type Sql } from './sql';
 
+export const forReading = <T extends RecordType>(record: AnyRecord) =>
+  withDefaults(record) as AnyRecord as JournalRecord<T>;
+
+/** Versions exactly as stored, with no defaults. */
 export async function recordsWhere(db: Sql, where: Clause) {
   const bodies = await db.column<string>(
     `SELECT body FROM records WHERE ${where.sql}`,
@@ -21,6 +26,9 @@ export async function storedVersions(
   db: Sql,
   keys: readonly RecordKey[],
 ): Promise<Map<string, AnyRecord>> {
+  if (!keys.length) {
+    return new Map();
+  }
   const wanted = new Set(keys.map(keyOf));
   const ids = listOf(keys.map(key => key.id));
   const records = await recordsWhere(db, clause(`id IN ${LIST}`, ids));
@@ -39,47 +47,45 @@ export async function readRecord<T extends RecordType>(
 ): Promise<JournalRecord<T> | null> {
   const where = clause('id = ? AND type = ?', id, type);
   const [record] = await recordsWhere(db, where);
-  return record && hasContent(record) ? (record as JournalRecord<T>) : null;
+  return record && hasContent(record) ? forReading<T>(record) : null;
 }
 
 /** Live records by their own ids, their owners or their targets. */
-export function liveRecords<T extends RecordType>(
+export async function liveRecords<T extends RecordType>(
   db: Sql,
   type: T,
   column: 'id' | 'ownerId' | 'targetId',
   values: Iterable<string>,
 ) {
   const where = `type = ? AND NOT deleted AND ${column} IN ${LIST} AND ${column} IS NOT NULL`;
-  return recordsWhere(db, clause(where, type, listOf(values))) as Promise<
-    JournalRecord<T>[]
-  >;
+  const records = await recordsWhere(db, clause(where, type, listOf(values)));
+  return records.map(forReading<T>);
 }
 
 /** Only the writer calls this, since the views have to follow. */
 export function upsertRecords(
   db: Sql,
-  records: readonly AnyRecord[],
+  rows: readonly { record: AnyRecord; columns: RecordColumns }[],
   now: number,
 ): Promise<void> {
   return runForRows(
     db,
     `INSERT INTO records VALUES ? ON CONFLICT DO UPDATE SET
-       (updatedAt, deleted, deletedAt, ownerId, targetId, folded, body) =
-       (excluded.updatedAt, excluded.deleted, excluded.deletedAt,
-        excluded.ownerId, excluded.targetId, excluded.folded, excluded.body)`,
-    records.map(record => {
-      const { ownerId, targetId, folded } = recordColumns(record);
-      return [
-        record.type,
-        record.id,
-        record.updatedAt,
-        Number(record.deleted),
-        record.deleted ? now : null,
-        ownerId ?? null,
-        targetId ?? null,
-        folded ?? null,
-        JSON.stringify(record),
-      ];
-    }),
+       deletedAt = iif(deleted AND excluded.deleted AND updatedAt = excluded.updatedAt,
+         deletedAt, excluded.deletedAt),
+       (updatedAt, deleted, ownerId, targetId, folded, body) =
+       (excluded.updatedAt, excluded.deleted, excluded.ownerId, excluded.targetId,
+        excluded.folded, excluded.body)`,
+    rows.map(({ record, columns }) => [
+      record.type,
+      record.id,
+      record.updatedAt,
+      Number(record.deleted),
+      record.deleted ? now : null,
+      columns.ownerId ?? null,
+      columns.targetId ?? null,
+      columns.folded ?? null,
+      JSON.stringify(record),
+    ]),
   );
 }

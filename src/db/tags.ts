@@ -33,3 +33,18 @@ export const countTagRecords = (db: Sql): Promise<number> =>
   db.count(
     "SELECT count(*) FROM records WHERE type = 'tag' AND targetId IS NOT NULL",
   );
+
+/** The name key that the records of this tag share, in a list that is empty when the tag is gone. */
+export const nameKeyOfTag = (db: Sql, key: string) =>
+  db.column<string>(
+    'SELECT nameKey FROM tag_aliases CROSS JOIN tags ON key = tagKey WHERE id = ?',
+    [key],
+  );
+
+/** The tags that these keys now stand for, leaving out those that are gone. */
+export const currentTagKeys = (db: Sql, keys: readonly string[]) =>
+  db.column<string>(
+    `SELECT DISTINCT tagKey FROM json_each(?) wanted
+     CROSS JOIN tag_aliases ON tag_aliases.id = wanted.value`,
+    [listOf(keys)],
+  );

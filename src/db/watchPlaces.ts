@@ -1,13 +1,11 @@
-import { FAVOURITE_MEAN, meanRating } from '@/rules/rating';
+import { meanRating } from '@/rules/rating';
 import { watchPlaceOf } from '@/rules/watchList';
 import type { Point } from '@/types/geo';
 import type { WatchPlace } from '@/types/watch';
-import { nearestFirst } from './places';
+import { COUNTS_AS_FAVOURITE, nearestFirst } from './places';
 import { listOf, type Sql } from './sql';
 
-// The mean in tenths, rounded as `meanRating` rounds it.
-const ON_WATCH = `NOT closed AND (isFavorite OR
-  (20 * ratingSum + entryCount) / (2 * entryCount) >= ${FAVOURITE_MEAN * 10})`;
+const ON_WATCH = `NOT closed AND (${COUNTS_AS_FAVOURITE.sql})`;
 
 /** Where the latest meal was or, with no meals, the newest place. */
 export const latestWhereabouts = (db: Sql): Promise<Point | null> =>

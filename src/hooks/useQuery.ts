@@ -6,9 +6,9 @@ import {
   useReducer,
   useState,
 } from 'react';
+import type { JournalChange } from '@/db/journal';
 import type { Sql } from '@/db/sql';
 import type { Core } from '@/services/core';
-import { journalRevisionAtom } from '@/store/atoms/journal';
 import { useCore } from './useCore';
 
 const LULL = 400;
@@ -23,8 +23,8 @@ interface Query<T> {
 }
 
 /**
- * Runs `load(core, ...args)`, and again when the arguments, compared as JSON, or the
- * journal change. A screen that is out of sight waits for a lull, so the one in front goes first.
+ * Runs `load(core, ...args)`, and again when the arguments, compared as JSON, or the tables
+ * that it read change. A screen that is out of sight waits for a lull, so the one in front goes first.
  */
 export function useCoreQuery<T, Args extends unknown[]>(
   load: (core: Core, ...args: Args) => Promise<T>,
@@ -39,25 +39,33 @@ export function useCoreQuery<T, Args extends unknown[]>(
     data?: T;
     failed?: true;
   }>({});
-  const start = useEffectEvent(() => load(core, ...args));
+  const start = useEffectEvent((topics: Set<string>) => {
+    const journal = { ...core.journal, ...core.journal.reader(topics) };
+    return load({ ...core, journal }, ...args);
+  });
 
   useEffect(() => {
     let latest: Promise<T> | null = null;
-    let revision: number | null = null;
+    let topics = new Set<string>();
+    let isStale = true;
     function refresh() {
-      const current = core.store.get(journalRevisionAtom);
-      if (current === revision) {
+      if (!isStale) {
         return;
       }
-      revision = current;
-      const work = (latest = start());
+      isStale = false;
+      topics = new Set();
+      const work = (latest = start(topics));
       work.then(
         data => work === latest && setAnswer({ key, data }),
         () => work === latest && setAnswer({ key, failed: true }),
       );
     }
     let lull: ReturnType<typeof setTimeout> | undefined;
-    function onChange() {
+    function onChange(change: JournalChange) {
+      if (![...change.topics].some(topic => topics.has(topic))) {
+        return;
+      }
+      isStale = true;
       clearTimeout(lull);
       if (screen?.isFocused() === false) {
         lull = setTimeout(refresh, LULL);
@@ -67,7 +75,7 @@ export function useCoreQuery<T, Args extends unknown[]>(
     }
     refresh();
     const stops = [
-      core.store.sub(journalRevisionAtom, onChange),
+      core.journal.subscribe(onChange),
       screen?.addListener('focus', refresh),
     ];
     return () => {

@@ -1,8 +1,6 @@
 import { listTags } from '@/db/tags';
-import { tagKey, tagUseLabel } from '@/rules/tags';
+import { tagUseLabel } from '@/rules/tags';
 import { changeTag, createTag, deleteTag } from '@/services/tags/editTags';
-import { pinFilterAtom } from '@/store/atoms/map';
-import { entryFilterAtom } from '@/store/atoms/search';
 import type { Tag, TagUsage } from '@/types/journal';
 import { useCore } from './useCore';
 import { useFeedback } from './useFeedback';
@@ -15,22 +13,10 @@ export function useTagActions() {
   const core = useCore();
   const { attempt, confirm } = useFeedback();
 
-  function stopFilteringBy(key: string) {
-    const without = <Filter extends { tagKeys: string[] }>(filter: Filter) => ({
-      ...filter,
-      tagKeys: filter.tagKeys.filter(other => other !== key),
-    });
-    core.store.set(entryFilterAtom, without);
-    core.store.set(pinFilterAtom, without);
-  }
-
   const change = (tag: Tag, look: Omit<Tag, 'key'>) =>
-    attempt('The tag could not be saved.', async () => {
-      await changeTag(core, tag.key, look);
-      if (tagKey(look.name) !== tag.key) {
-        stopFilteringBy(tag.key);
-      }
-    });
+    attempt('The tag could not be saved.', () =>
+      changeTag(core, tag.key, look),
+    );
 
   return {
     change,
@@ -54,9 +40,6 @@ export function useTagActions() {
         verb: 'Delete',
         danger: true,
       })) &&
-      attempt('The tag could not be deleted.', async () => {
-        await deleteTag(core, tag.key);
-        stopFilteringBy(tag.key);
-      }),
+      attempt('The tag could not be deleted.', () => deleteTag(core, tag.key)),
   };
 }

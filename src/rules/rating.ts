@@ -1,4 +1,3 @@
-import type { Place } from '@/types/journal';
 import type { Rating } from '@/types/records';
 
 export const RATINGS: readonly Rating[] = [1, 2, 3, 4, 5];
@@ -10,9 +9,6 @@ export const isRating = (value: unknown): value is Rating =>
 /** Rounded half up to 0.1, in whole numbers so that 4.35 cannot become 4.3. */
 export const meanRating = (sum: number, count: number): number | null =>
   count ? Math.floor((20 * sum + count) / (2 * count)) / 10 : null;
-
-export const isFavourite = (place: Pick<Place, 'isFavorite' | 'meanRating'>) =>
-  place.isFavorite || (place.meanRating ?? 0) >= FAVOURITE_MEAN;
 
 export type PinTone = 'gold' | 'green' | 'grey' | 'red';
 

@@ -1,15 +1,21 @@
 import type { AnyRecord, RecordKey } from '@/types/records';
 
-const MARKER_FIELD_COUNT = 4;
+const NOT_FIELDS = new Set<string>([
+  'type',
+  'id',
+  'updatedAt',
+  'deleted',
+  'stamps',
+  'earlier',
+] satisfies (keyof AnyRecord)[]);
+
+export const isFieldName = (name: string): boolean => !NOT_FIELDS.has(name);
 
 export const keyOf = ({ type, id }: RecordKey): string => `${type}/${id}`;
 
-/** An edit always outranks the version that it was made from, whatever the clock says. */
-export const nextStamp = (now: number, previous?: AnyRecord): number =>
-  Math.max(now, (previous?.updatedAt ?? -1) + 1);
-
+/** False for a bare deletion marker. */
 export const hasContent = (record: AnyRecord): boolean =>
-  Object.keys(record).length > MARKER_FIELD_COUNT;
+  !record.deleted || Object.keys(record).some(isFieldName);
 
 /** A record as it leaves the device: a deleted one goes as a bare marker. */
 export function travelForm(record: AnyRecord): AnyRecord {
@@ -17,7 +23,8 @@ export function travelForm(record: AnyRecord): AnyRecord {
   return deleted ? { type, id, updatedAt, deleted } : record;
 }
 
-const byCodeUnit = (a: string, b: string) => Number(a > b) - Number(a < b);
+export const byCodeUnit = (a: string, b: string) =>
+  Number(a > b) - Number(a < b);
 
 export function canonicalJson(value: unknown): string {
   return JSON.stringify(value, (_key, part: unknown) =>
@@ -28,9 +35,3 @@ export function canonicalJson(value: unknown): string {
       : part,
   );
 }
-
-/** Positive when `a` wins: the newer, then the deleted, then the greater text. */
-export const compareVersions = (a: AnyRecord, b: AnyRecord): number =>
-  a.updatedAt - b.updatedAt ||
-  Number(a.deleted) - Number(b.deleted) ||
-  byCodeUnit(canonicalJson(travelForm(a)), canonicalJson(travelForm(b)));

@@ -1,5 +1,6 @@
+import type { NewPlace } from './journal';
 import type { Point } from './geo';
-import type { Rating, RecordInput } from './records';
+import type { Rating } from './records';
 
 /** What a column or property can hold. */
 export type ImportField =
@@ -108,7 +109,7 @@ export interface KeyedRow {
 }
 
 export interface PlacedRow extends KeyedRow {
-  place: RecordInput<'place'>;
+  place: NewPlace;
 }
 
 export type RowOutcome =

@@ -1,8 +1,16 @@
 import type { Point } from './geo';
-import type { EntryFields, MealTime, PlaceFields, Rating } from './records';
+import type {
+  EntryFields,
+  InputFields,
+  MealTime,
+  PlaceFields,
+  Rating,
+  RecordInput,
+} from './records';
 
-/** A tag as the user sees it: all live tag records that share a name key. */
+/** A tag as the user sees it: all live tag records that share a name. */
 export interface Tag {
+  /** The lowest of their ids, so it outlives a change of name. */
   key: string;
   name: string;
   color: string;
@@ -23,6 +31,10 @@ export interface Place extends Omit<PlaceFields, 'mergedInto'> {
   meanRating: number | null;
   bestRating: Rating | null;
   lastEatenAt: number | null;
+  /** These three follow the rules in `db/places.ts`. */
+  hasPin: boolean;
+  isWish: boolean;
+  countsAsFavourite: boolean;
 }
 
 export interface Photo {
@@ -64,7 +76,15 @@ export interface PlaceChoice extends Point {
   category: string | null;
 }
 
-export interface EntryInput extends Omit<EntryFields, 'placeId' | 'createdAt'> {
+/** The place that a choice would make. */
+export type NewPlace = RecordInput<'place'> &
+  Omit<PlaceChoice, 'placeId'> &
+  Pick<PlaceFields, 'city' | 'countryCode'>;
+
+export interface EntryInput extends Omit<
+  InputFields<'entry'>,
+  'placeId' | 'createdAt'
+> {
   id: string;
   place: PlaceChoice;
   photos: Photo[];

@@ -1,7 +1,13 @@
-import type { Point } from './geo';
+import type { NamesWithDefaults, ValuesOf } from '@/rules/records/definition';
+import type { ENTRY_FIELDS } from '@/rules/records/entry';
+import type { PLACE_FIELDS } from '@/rules/records/place';
+import type { RECORDS } from '@/rules/records/registry';
+
+/** Each has its definition in `rules/records`, from which the types below follow. */
+export type RecordType =
+  'tag' | 'place' | 'placeTag' | 'entry' | 'entryTag' | 'photo';
 
 export type Rating = 1 | 2 | 3 | 4 | 5;
-export type CaloriesSource = 'none' | 'suggested' | 'user';
 export type PhotoSyncState = 'local' | 'uploading' | 'synced' | 'failed';
 
 /** An instant, with the offset of the clock on the wall where it happened. */
@@ -12,58 +18,12 @@ export interface MealTime {
   utcOffset: number;
 }
 
-export interface PlaceFields extends Point {
-  name: string;
-  address: string | null;
-  externalId: string | null;
-  category: string | null;
-  city: string | null;
-  countryCode: string | null;
-  notes: string;
-  isFavorite: boolean;
-  wantToTry: boolean;
-  closed: boolean;
-  mergedInto: string | null;
-  createdAt: number;
-}
+type FieldsOf<T extends RecordType> = (typeof RECORDS)[T]['fields'];
 
-export interface EntryFields extends MealTime {
-  placeId: string;
-  dishName: string;
-  rating: Rating;
-  notes: string;
-  priceAmount: number | null;
-  currency: string | null;
-  caloriesEstimate: number | null;
-  caloriesSource: CaloriesSource;
-  createdAt: number;
-}
-
-export interface PhotoFields {
-  entryId: string;
-  width: number;
-  height: number;
-  order: number;
-  /** Identifies the original picture, so that it is recognised if picked again. */
-  fingerprint: string | null;
-}
-
-export interface TagFields {
-  name: string;
-  color: string;
-  createdAt: number;
-}
-
-export interface FieldsByType {
-  place: PlaceFields;
-  entry: EntryFields;
-  photo: PhotoFields;
-  tag: TagFields;
-  entryTag: { entryId: string; tagId: string };
-  placeTag: { placeId: string; tagId: string };
-}
-
-export type RecordType = keyof FieldsByType;
+export type FieldsByType = { [T in RecordType]: ValuesOf<FieldsOf<T>> };
+export type PlaceFields = ValuesOf<typeof PLACE_FIELDS>;
+export type EntryFields = ValuesOf<typeof ENTRY_FIELDS>;
+export type CaloriesSource = EntryFields['caloriesSource'];
 
 /** `type` is open, because a newer app may sync types that this one lacks. */
 export interface RecordKey {
@@ -71,20 +31,31 @@ export interface RecordKey {
   id: string;
 }
 
-/** What every record has. A deletion marker has nothing more. */
+/** What every record has. A deletion marker has only the first four. */
 export interface AnyRecord extends RecordKey {
+  /** The stamp of its existence, which each edit, delete or restore by a person raises. */
   updatedAt: number;
   deleted: boolean;
+  /** Each field's stamp, with `*` for those not named. A format 1 record has none. */
+  stamps?: Record<string, number>;
+  /** For each typed text, hashes of its earlier versions. */
+  earlier?: Record<string, string>;
 }
 
-/** A record with its content. A deleted one keeps it until the purge. */
+/** A record with its content and defaults. A deleted one keeps its content until the purge. */
 export type JournalRecord<T extends RecordType = RecordType> = {
   [K in T]: AnyRecord & { type: K } & FieldsByType[K];
 }[T];
 
-/** A record as an edit hands it in, before it is stamped. */
+/** Fields as an edit hands them in. One with a default may be left out, and then stays as it is. */
+export type InputFields<T extends RecordType> = Omit<
+  FieldsByType[T],
+  NamesWithDefaults<FieldsOf<T>>
+> &
+  Partial<FieldsByType[T]>;
+
 export type RecordInput<T extends RecordType = RecordType> = {
-  [K in T]: { type: K; id: string } & FieldsByType[K];
+  [K in T]: { type: K; id: string } & InputFields<K>;
 }[T];
 
 export interface SyncChange {

@@ -1,5 +1,5 @@
 import type { CloudAccount } from './cloud';
-import type { SyncChange } from './records';
+import type { RecordKey, SyncChange } from './records';
 
 /** Sync uploads nothing until the user has answered. */
 export type SyncQuestion = 'accountChanged' | 'cloudEmptied';
@@ -66,9 +66,18 @@ export interface SyncStore {
   push(changes: readonly SyncChange[]): Promise<SyncProblem | null>;
 }
 
-/** Notes that lost to an edit made elsewhere. */
-export interface ReplacedNotes {
-  entryId: string;
-  notes: string;
-  replacedAt: number;
+/** Typed text that lost to an edit which had not seen it. */
+export interface ReplacedText extends RecordKey {
+  field: string;
+  text: string;
+  /** Hashes of the versions that it grew from. */
+  earlier: string | null;
+}
+
+export interface OfferedText extends ReplacedText {
+  /** The field's name on screen. */
+  label: string;
+  /** The text that stands in its place. */
+  current: string;
+  recordName: string;
 }

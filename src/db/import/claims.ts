@@ -1,3 +1,4 @@
+import { IS_KEPT } from '../places';
 import { LIST, listOf, type Sql } from '../sql';
 
 /**
@@ -50,10 +51,9 @@ const ADOPTED: Partial<Record<ClaimKind, string>> = {
     WHERE places.id = mine.id AND NOT entryCount AND (${PLACE_IS_THE_USERS})`,
   place: `SELECT 1 FROM place_redirects WHERE place_redirects.id = mine.id
     UNION ALL SELECT 1 FROM places
-    WHERE places.id = mine.id AND (entryCount OR wantToTry OR ${PLACE_IS_THE_USERS})`,
-  tag: `SELECT 1 FROM records WHERE records.id = mine.id AND (
-    EXISTS (SELECT 1 FROM entry_tags WHERE tagKey = targetId) OR
-    EXISTS (SELECT 1 FROM place_tags WHERE tagKey = targetId))`,
+    WHERE places.id = mine.id AND (${IS_KEPT.sql})`,
+  tag: `SELECT 1 FROM tag_aliases CROSS JOIN place_tags USING (tagKey)
+    WHERE tag_aliases.id = mine.id`,
 };
 
 /** Gives up these claims, and gives the ids that nobody else has a use for. */

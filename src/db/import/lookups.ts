@@ -1,4 +1,5 @@
 import { selectPlaces } from '../places';
+import { fieldSql } from '../recordColumns';
 import { clause, LIST, listOf, type Sql } from '../sql';
 
 /** Places by their folded names, which open their search text. */
@@ -17,7 +18,8 @@ export const placesWithIds = (db: Sql, ids: Iterable<string>) =>
 /** The tags of these places, and of their entries. */
 export const tagKeysAt = (db: Sql, placeIds: Iterable<string>) =>
   db.all<{ placeId: string; tagKey: string }>(
-    `SELECT placeId, tagKey FROM place_tags WHERE placeId IN ${LIST}`,
+    `SELECT placeId, nameKey AS tagKey FROM place_tags CROSS JOIN tags ON key = place_tags.tagKey
+     WHERE placeId IN ${LIST}`,
     [listOf(placeIds)],
   );
 
@@ -31,7 +33,7 @@ export interface Meal {
 
 export const mealsAt = (db: Sql, placeIds: Iterable<string>) =>
   db.all<Meal & { id: string }>(
-    `SELECT entries.id, placeId, dishKey, day, rating, body ->> 'notes' AS notes
+    `SELECT entries.id, placeId, dishKey, day, rating, ${fieldSql('entry', 'notes')} AS notes
      FROM entries CROSS JOIN records ON records.id = entries.id AND type = 'entry'
      WHERE placeId IN ${LIST}`,
     [listOf(placeIds)],

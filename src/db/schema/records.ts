@@ -39,3 +39,38 @@ export const RECORD_TABLES = [
   ) STRICT, WITHOUT ROWID`,
   'CREATE INDEX photo_files_by_state ON photo_files (syncState)',
 ];
+
+const FORMAT_1_DERIVED_TABLES = [
+  'places',
+  'place_redirects',
+  'entries',
+  'photos',
+  'tags',
+  'entry_tags',
+  'place_tags',
+  'vocabulary',
+  'dish_totals',
+  'rating_totals',
+  'tag_totals',
+];
+const YEAR_9000 = Date.UTC(9000, 0);
+
+export const RECORDS_FORMAT_2 = [
+  ...FORMAT_1_DERIVED_TABLES.map(table => `DROP TABLE IF EXISTS ${table}`),
+
+  // Format 1 took stamps that leave no room for an edit.
+  `UPDATE records SET updatedAt = ${YEAR_9000}, body = json_set(body, '$.updatedAt', ${YEAR_9000})
+   WHERE updatedAt > ${YEAR_9000}`,
+
+  `CREATE TABLE replaced_texts (
+    id TEXT NOT NULL,
+    type TEXT NOT NULL,
+    field TEXT NOT NULL,
+    text TEXT NOT NULL,
+    earlier TEXT,
+    seen INTEGER NOT NULL,
+    PRIMARY KEY (id, field, text)
+  ) STRICT`,
+  "INSERT INTO replaced_texts SELECT entryId, 'entry', 'notes', notes, NULL, 1 FROM replaced_notes",
+  'DROP TABLE replaced_notes',
+];

@@ -32,11 +32,6 @@ export const SYNC_TABLES = [
     UPDATE sync_batches SET homeCount = homeCount + 1 WHERE name = new.batch;
   END`,
 
-  // Every photo that shows has a row, so that two small indexes find those still to move.
-  `CREATE TRIGGER photo_files_expect AFTER INSERT ON photos
-   WHEN NOT EXISTS (SELECT 1 FROM photo_files WHERE id = new.id) BEGIN
-    INSERT INTO photo_files (id, syncState) VALUES (new.id, 'local');
-  END`,
   'CREATE INDEX photo_files_not_here ON photo_files (id) WHERE localUri IS NULL',
   'CREATE INDEX photo_files_not_in_cloud ON photo_files (id) WHERE cloudAssetId IS NULL',
 

@@ -1,10 +1,10 @@
 import { BACKUP_FORMAT, BACKUP_VERSION } from '@/constants/archive';
 import type { AnyRecord, RecordKey } from '@/types/records';
 import { ExplainedError } from '@/utils/errors';
-import { invalidField } from '../recordShape';
+import { referencesOf } from '../records/registry';
+import { invalidField } from '../records/validation';
 import { keyOf, travelForm } from '../versions';
 import { jsonListLayout } from './listLayout';
-import { referencesOf } from './references';
 import { damagedFile, foreignFile, quoted } from './refusals';
 
 export interface JournalFile {
@@ -92,7 +92,8 @@ export function parseJournalFile(text: string): JournalFile {
     typeof exportedAt === 'string' && /^\d{4}-/.test(exportedAt)
       ? Date.parse(exportedAt)
       : NaN;
-  if (version !== BACKUP_VERSION || isNaN(time) || !Array.isArray(records)) {
+  const isKnown = version === 1 || version === BACKUP_VERSION;
+  if (!isKnown || isNaN(time) || !Array.isArray(records)) {
     throw damagedFile();
   }
   return { exportedAt: time, records: checkedRecords(records) };

@@ -1,5 +1,4 @@
 import type { Place } from '@/types/journal';
-import { isFavourite } from '../rating';
 import { jsonListLayout } from './listLayout';
 
 export const PLACES_LAYOUT = jsonListLayout(
@@ -21,8 +20,8 @@ export const placeLine = (place: Place & { tagNames: string[] }): string =>
       tags: place.tagNames,
       rating: place.meanRating,
       entries: place.entryCount,
-      favourite: isFavourite(place),
-      wantToTry: place.wantToTry && !place.entryCount,
+      favourite: place.countsAsFavourite,
+      wantToTry: place.isWish,
       closed: place.closed,
     },
   });

@@ -1,39 +1,12 @@
 import type { AnyRecord, RecordKey } from '@/types/records';
-import { isJournalRecord } from '../recordShape';
+import { parentOf, referencesOf } from '../records/registry';
 
 export const isLink = ({ type }: RecordKey): boolean =>
   type === 'entryTag' || type === 'placeTag';
 
-/** The records without which a live one cannot show. */
-export function referencesOf(record: AnyRecord): RecordKey[] {
-  if (record.deleted || !isJournalRecord(record)) {
-    return [];
-  }
-  switch (record.type) {
-    case 'entry':
-      return [{ type: 'place', id: record.placeId }];
-    case 'photo':
-      return [{ type: 'entry', id: record.entryId }];
-    case 'entryTag':
-      return [
-        { type: 'entry', id: record.entryId },
-        { type: 'tag', id: record.tagId },
-      ];
-    case 'placeTag':
-      return [
-        { type: 'place', id: record.placeId },
-        { type: 'tag', id: record.tagId },
-      ];
-    default:
-      return [];
-  }
-}
-
 /** The entry or place that a photo or tag link is part of. Anything else stands for itself. */
 export function wholeOf(record: AnyRecord): string {
-  const owner = isLink(record)
-    ? record.id.split(':')[0]
-    : record.type === 'photo' && referencesOf(record)[0]?.id;
+  const owner = isLink(record) ? record.id.split(':')[0] : parentOf(record)?.id;
   return owner || record.id;
 }
 

@@ -57,6 +57,13 @@ export const blankForm = (id: string, time: MealTime): EntryForm => ({
   photos: [],
 });
 
+/** A stored draft lacks the fields that were added since, and reads them as a blank form has them. */
+export function withFormDefaults<Form extends EntryForm>(draft: Form): Form {
+  const blank = blankForm(draft.id, draft.time);
+  const original = draft.original && { ...blank, ...draft.original };
+  return { ...blank, ...draft, original };
+}
+
 export const valuesOfEntry = (entry: Entry): EntryValues => ({
   dishName: entry.dishName,
   rating: entry.rating,

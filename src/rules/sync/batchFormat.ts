@@ -1,7 +1,7 @@
 import type { AnyRecord, RecordKey } from '@/types/records';
-import { invalidField } from '../recordShape';
+import { invalidField } from '../records/validation';
 
-const FORMAT = 1;
+const FORMAT = 2;
 export const MAX_BATCH_BYTES = 1024 * 1024;
 
 export interface Batch {
@@ -33,7 +33,8 @@ export function parseBatch(text: string): Batch | 'newerFormat' {
   if (Number.isInteger(format) && Number(format) > FORMAT) {
     return 'newerFormat';
   }
-  if (format !== FORMAT || !Array.isArray(records) || !Array.isArray(places)) {
+  const isKnown = format === 1 || format === FORMAT;
+  if (!isKnown || !Array.isArray(records) || !Array.isArray(places)) {
     return UNREADABLE_BATCH;
   }
   const sound = {

@@ -4,8 +4,7 @@ import { metresBetween } from '../geo';
 import { isSamePlace } from '../samePlace';
 
 /** A place whose entries are all deleted is kept for a while, but has no pin. */
-export const hasPin = (place: Place): boolean =>
-  place.entryCount > 0 || place.wantToTry;
+export const hasPin = (place: Place): boolean => place.hasPin;
 
 /**
  * The saved place that each venue stands for, by `externalId`: those in `linked`,

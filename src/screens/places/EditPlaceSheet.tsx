@@ -6,7 +6,7 @@ import { Sheet } from '@/components/modals/Sheet';
 import { usePlaceActions } from '@/hooks/places/usePlaceActions';
 import { usePlaceForm } from '@/hooks/places/usePlaceForm';
 import { finishNotesAndTags, requiredName } from '@/rules/forms/formFields';
-import { rebaseList } from '@/rules/forms/rebaseEdit';
+import { rebaseList } from '@/rules/records/rebase';
 import { tagKey } from '@/rules/tags';
 import type { Place, Tag } from '@/types/journal';
 import { singleLine } from '@/utils/text';

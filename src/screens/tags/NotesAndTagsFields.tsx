@@ -52,7 +52,10 @@ export function TagsField() {
   const chosen = new Set(names.value.map(tagKey));
   const start = foldText(typed.value.trim());
   const suggested = known
-    .filter(tag => !chosen.has(tag.key) && foldText(tag.name).includes(start))
+    .filter(
+      tag =>
+        !chosen.has(tagKey(tag.name)) && foldText(tag.name).includes(start),
+    )
     .slice(0, SUGGESTED_TAGS);
 
   function add(added: string[]) {

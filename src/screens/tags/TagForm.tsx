@@ -25,7 +25,7 @@ export function TagForm({ tag, allTags, onDone }: TagFormProps) {
 
   function save() {
     const namesake = allTags.find(
-      ({ key }) => key === tagKey(name) && key !== tag?.key,
+      other => tagKey(other.name) === tagKey(name) && other.key !== tag?.key,
     );
     const problem =
       tagNameProblem(name) ??

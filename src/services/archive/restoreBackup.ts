@@ -2,9 +2,10 @@ import { registeredPhotoIds } from '@/db/archive';
 import { registerPhotoFiles } from '@/db/photos';
 import type { Writer } from '@/db/writer';
 import { subjectsAmong } from '@/rules/archive/references';
-import { nextStamp } from '@/rules/versions';
 import type { RestoreOutcome } from '@/types/archive';
 import type { Job } from '@/types/job';
+import { withExistence } from '@/rules/records/edits';
+import { editStamp } from '@/rules/records/stamps';
 import type { Device } from '@/types/platform';
 import type { AnyRecord } from '@/types/records';
 import { chunked } from '@/utils/collections';
@@ -130,11 +131,9 @@ export async function restoreBackup(
       // Sync may have changed the journal while the photos were prepared.
       const plan = await planRestore(writer, device, backup, bringBack);
       const photos = plan.photosNeeded.filter(id => prepared.has(id));
-      const revived = (bringBack ? plan.deleted : []).map(entry => ({
-        ...entry,
-        deleted: false,
-        updatedAt: nextStamp(writer.now, entry),
-      }));
+      const revived = (bringBack ? plan.deleted : []).map(entry =>
+        withExistence(entry, false, editStamp(writer.now, entry)),
+      );
       const records = [...plan.records, ...revived];
       let done = 0;
       const advance = (count: number) => {

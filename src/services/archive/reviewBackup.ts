@@ -3,9 +3,10 @@ import { storedVersions } from '@/db/records';
 import type { Sql } from '@/db/sql';
 import { wholeOf } from '@/rules/archive/references';
 import { photoFileName } from '@/rules/photoFiles';
-import { compareVersions, keyOf } from '@/rules/versions';
 import type { BackupSummary } from '@/types/archive';
 import type { Job } from '@/types/job';
+import { mergeVersions } from '@/rules/records/merge';
+import { keyOf } from '@/rules/versions';
 import type { Device } from '@/types/platform';
 import type { AnyRecord, JournalRecord, RecordType } from '@/types/records';
 import { chunked } from '@/utils/collections';
@@ -28,9 +29,8 @@ async function deletedSince<R extends AnyRecord>(
   const deletions = await storedDeletions(db, records);
   return records.flatMap(record => {
     const deletion = deletions.get(keyOf(record));
-    return deletion && compareVersions(deletion, record) > 0
-      ? { ...record, ...deletion }
-      : [];
+    const merged = deletion && mergeVersions(deletion, record).record;
+    return merged?.deleted ? (merged as R) : [];
   });
 }
 
@@ -98,7 +98,7 @@ export async function reviewBackup(
       const known = stored.get(keyOf(record));
       if (!known) {
         added.push(record);
-      } else if (compareVersions(record, known) > 0) {
+      } else if (mergeVersions(known, record).gained) {
         updated.push(record);
       }
     }

@@ -1,15 +1,9 @@
 import { findDraft, putDraft, removeDraft } from '@/db/drafts';
 import { findEntry } from '@/db/entries';
 import { findPlace } from '@/db/places';
-import {
-  blankForm,
-  entryOfForm,
-  formOfEntry,
-  valuesOfEntry,
-} from '@/rules/forms/entryForm';
+import { blankForm, entryOfForm, formOfEntry } from '@/rules/forms/entryForm';
 import { mealTimeAt } from '@/rules/mealTime';
 import { savedChoice } from '@/rules/placeIdentity';
-import { rebaseEdit } from '@/rules/forms/rebaseEdit';
 import { newPinAtom } from '@/store/atoms/map';
 import type { EntryForm } from '@/types/drafts';
 import type { EditorTarget } from '@/types/routes';
@@ -78,13 +72,19 @@ export async function discardDraft(core: Core, form: EntryForm) {
 
 /** Saves the entry and removes its draft in one transaction. */
 export async function saveForm(core: Core, form: EntryForm) {
-  const current = form.original && (await findEntry(core.journal, form.id));
-  const values = current ? rebaseEdit(form, valuesOfEntry(current)) : form;
-  const entry = entryOfForm(values, await currencyOfForm(core, values));
+  const entry = entryOfForm(form, await currencyOfForm(core, form));
   if (!entry) {
     throw new ExplainedError('An entry needs a dish, a rating and a place.');
   }
-  await saveEntry(core, entry, writer => removeDraft(writer, form.id));
+  await saveEntry(core, entry, {
+    original:
+      form.original &&
+      entryOfForm(
+        { ...form, ...form.original, tagText: '' },
+        form.original.currency,
+      ),
+    alsoWrite: writer => removeDraft(writer, form.id),
+  });
   if (!form.original) {
     core.store.set(newPinAtom, entry.place);
   }

@@ -1,6 +1,9 @@
+import { findEntry } from '@/db/entries';
 import { registerPhotoFiles } from '@/db/photos';
 import { liveRecords, readRecord } from '@/db/records';
 import type { Writer } from '@/db/writer';
+import { rebaseList } from '@/rules/records/rebase';
+import { tagKey } from '@/rules/tags';
 import type { EntryInput, Photo } from '@/types/journal';
 import type { Core } from '../core';
 import { ensurePlace, placeFromChoice } from '../places/ensurePlace';
@@ -31,11 +34,17 @@ async function setPhotos(writer: Writer, entryId: string, photos: Photo[]) {
   );
 }
 
-/** Creates or replaces an entry, with its place, photos and tags, in one transaction. */
+interface SaveOptions {
+  /** What an edit began from. Only what differs from it is saved, so what sync brought meanwhile stays. */
+  original?: EntryInput | null;
+  alsoWrite?(writer: Writer): Promise<void>;
+}
+
+/** Creates or changes an entry, with its place, photos and tags, in one transaction. */
 export async function saveEntry(
   core: Core,
   { place: choice, photos, tagNames, ...entry }: EntryInput,
-  alsoWrite?: (writer: Writer) => Promise<void>,
+  { original, alsoWrite }: SaveOptions = {},
 ): Promise<void> {
   const place = await placeFromChoice(core, choice, entry.dishName);
   await core.journal.write(async writer => {
@@ -46,9 +55,30 @@ export async function saveEntry(
       placeId: await ensurePlace(writer, entry.id, place),
       createdAt: previous?.createdAt ?? writer.now,
     };
-    await writer.save(entry.id, [record]);
-    await setPhotos(writer, entry.id, photos);
-    await setTags(writer, record, tagNames);
+    const current = original && (await findEntry(writer, entry.id));
+    await writer.saveEdit(entry.id, record, {
+      ...original,
+      ...(original?.place.placeId && { placeId: original.place.placeId }),
+    });
+    await setPhotos(
+      writer,
+      entry.id,
+      current
+        ? rebaseList(original.photos, photos, current.photos, photo => photo.id)
+        : photos,
+    );
+    await setTags(
+      writer,
+      record,
+      current
+        ? rebaseList(
+            original.tagNames,
+            tagNames,
+            current.tags.map(tag => tag.name),
+            tagKey,
+          )
+        : tagNames,
+    );
     await alsoWrite?.(writer);
   });
 }

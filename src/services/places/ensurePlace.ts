@@ -1,11 +1,11 @@
 import { findPlace } from '@/db/places';
 import { storedVersions } from '@/db/records';
-import { storedRedirects } from '@/db/views/placeRows';
+import { storedRedirects } from '@/db/views/redirects';
 import type { Subject, Writer } from '@/db/writer';
 import { choiceKey } from '@/rules/placeIdentity';
-import { keyOf, nextStamp } from '@/rules/versions';
+import { keyOf } from '@/rules/versions';
 import type { Point } from '@/types/geo';
-import type { PlaceChoice } from '@/types/journal';
+import type { NewPlace, PlaceChoice } from '@/types/journal';
 import type { RecordInput } from '@/types/records';
 import { uniqueBy } from '@/utils/collections';
 import { singleLine } from '@/utils/text';
@@ -22,7 +22,7 @@ export async function placeFromChoice(
   core: Core,
   choice: PlaceChoice,
   dish: string,
-): Promise<RecordInput<'place'>> {
+): Promise<NewPlace> {
   const { placeId, externalId, lat, lng, address, category } = choice;
   const saved = placeId ? await findPlace(core.journal, placeId) : null;
   const { city, countryCode } = saved ?? (await areaAt(core, choice));
@@ -37,11 +37,6 @@ export async function placeFromChoice(
     category,
     city,
     countryCode,
-    notes: '',
-    isFavorite: false,
-    wantToTry: false,
-    closed: false,
-    mergedInto: null,
     createdAt: core.device.clock.now(),
   };
 }
@@ -56,19 +51,14 @@ export async function ensurePlaces(
   places: readonly RecordInput<'place'>[],
 ): Promise<Map<string, string>> {
   const stored = await storedVersions(writer, places);
-  const made = uniqueBy(places, keyOf).flatMap(place => {
+  const missing = places.flatMap(place => {
     const previous = stored.get(keyOf(place));
-    return previous && !previous.deleted
+    // A removed place comes back as it was.
+    return previous?.deleted === false
       ? []
-      : {
-          ...place,
-          ...previous,
-          deleted: false,
-          updatedAt: nextStamp(0, previous),
-        };
+      : { ...place, ...previous, type: place.type };
   });
-  await writer.store(made);
-  await writer.queue(subject, made);
+  await writer.make(subject, uniqueBy(missing, keyOf));
   const redirects = await storedRedirects(writer);
   return new Map(places.map(({ id }) => [id, redirects.get(id) ?? id]));
 }

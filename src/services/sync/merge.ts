@@ -1,39 +1,28 @@
 import { storedVersions } from '@/db/records';
-import { keepReplacedNotes } from '@/db/replacedNotes';
+import { keepReplacedTexts } from '@/db/replacedTexts';
 import { neededPlaceIds } from '@/db/sync/neededPlaces';
 import type { Writer } from '@/db/writer';
-import {
-  compareVersions,
-  hasContent,
-  keyOf,
-  nextStamp,
-} from '@/rules/versions';
-import type { AnyRecord, JournalRecord } from '@/types/records';
+import { withExistence } from '@/rules/records/edits';
+import { mergeVersions } from '@/rules/records/merge';
+import { referencesOf } from '@/rules/records/registry';
+import { unseenTexts } from '@/rules/records/typedText';
+import { hasContent, keyOf, travelForm } from '@/rules/versions';
+import type { AnyRecord } from '@/types/records';
+import type { ReplacedText } from '@/types/sync';
 
 interface MergeOutcome {
-  /** The records that won, as they were stored. They are not queued. */
+  /** The records that changed the journal, as it now has them. */
   stored: AnyRecord[];
+  /** Those of them that now stand exactly as they came. The others are queued, since nowhere else has them. */
+  adopted: AnyRecord[];
   /** The records that the journal already had in exactly this version. */
   matched: AnyRecord[];
 }
 
-const isEntry = (record?: AnyRecord): record is JournalRecord<'entry'> =>
-  record?.type === 'entry' && hasContent(record);
-
-/** Notes that were blank, or were only added to, have lost nothing. */
-const lostNotes = (record: AnyRecord, previous?: AnyRecord) =>
-  isEntry(previous) &&
-  isEntry(record) &&
-  !record.notes.startsWith(previous.notes)
-    ? [{ entryId: record.id, notes: previous.notes }]
-    : [];
-
-function placesAtStake(record: AnyRecord): string[] {
-  if (record.deleted) {
-    return record.type === 'place' ? [record.id] : [];
-  }
-  return isEntry(record) ? [record.placeId] : [];
-}
+const placesAtStake = (record: AnyRecord): string[] =>
+  (record.deleted ? [record] : referencesOf(record))
+    .filter(key => key.type === 'place')
+    .map(key => key.id);
 
 /** A place comes back with the lowest stamp that beats its marker, so real edits still win. */
 async function remakePlaces(
@@ -43,7 +32,7 @@ async function remakePlaces(
 ) {
   const needed = ids.size ? await neededPlaceIds(writer, ids) : [];
   if (!needed.length) {
-    return;
+    return [];
   }
   const keys = needed.map(id => ({ type: 'place', id }));
   const markers = await storedVersions(writer, keys);
@@ -55,19 +44,20 @@ async function remakePlaces(
   const places = keys.flatMap(key => {
     const marker = markers.get(keyOf(key));
     const copy = copies.get(key.id);
-    const place = marker
-      ? { ...copy, ...marker, deleted: false, updatedAt: nextStamp(0, marker) }
-      : copy;
-    return place && hasContent(place) ? place : [];
+    const place =
+      marker && copy ? mergeVersions(marker, copy).record : (marker ?? copy);
+    if (!place || !hasContent(place)) {
+      return [];
+    }
+    return place.deleted ? withExistence(place, false) : place;
   });
   await writer.store(places);
-  await writer.queue(null, places);
+  return places;
 }
 
 /**
- * Merges valid records from elsewhere: the greatest version of each wins. A live entry
- * whose place is missing or deleted gets it back, from what the journal still has of
- * it, from `records` or from `placeCopies`.
+ * Merges valid records from elsewhere, field by field. A live entry whose place is missing
+ * or deleted gets it back, from what the journal still has of it, from `records` or from `placeCopies`.
  */
 export async function mergeRecords(
   writer: Writer,
@@ -75,31 +65,53 @@ export async function mergeRecords(
   placeCopies: readonly AnyRecord[] = [],
 ): Promise<MergeOutcome> {
   const before = await storedVersions(writer, records);
-  const winners = new Map<string, AnyRecord>();
+  const changed = new Map<string, AnyRecord>();
+  const gainedKeys = new Set<string>();
+  const unsent = new Map<string, AnyRecord>();
   const matched: AnyRecord[] = [];
-  for (const record of records) {
-    const key = keyOf(record);
-    const known = winners.get(key) ?? before.get(key);
-    const rank = known ? compareVersions(record, known) : 1;
-    if (rank > 0) {
-      // A marker keeps the content under it, so it can be restored on any device.
-      winners.set(key, record.deleted ? { ...known, ...record } : record);
-    } else if (rank === 0 && !winners.has(key)) {
-      matched.push(record);
+  const replaced: ReplacedText[] = [];
+  for (const theirs of records) {
+    const key = keyOf(theirs);
+    const ours = changed.get(key) ?? before.get(key);
+    if (!ours) {
+      changed.set(key, theirs);
+      gainedKeys.add(key);
+      continue;
+    }
+    const { record, gained, ahead } = mergeVersions(ours, theirs);
+    // A marker keeps the content under it, so that it can be restored, but never gains any that was purged.
+    const staysBare = record.deleted && !hasContent(ours);
+    if (staysBare ? gained : record !== ours) {
+      changed.set(key, staysBare ? travelForm(record) : record);
+      replaced.push(...unseenTexts(ours, record, { wasShown: true }));
+    }
+    if (ahead && !staysBare) {
+      replaced.push(...unseenTexts(theirs, record, { wasShown: false }));
+    }
+    if (gained) {
+      gainedKeys.add(key);
+    }
+    if (gained && ahead) {
+      unsent.set(key, record);
+    } else if (!gained && !ahead) {
+      matched.push(theirs);
     }
   }
 
-  const stored = [...winners.values()];
-  await writer.store(stored);
-  await keepReplacedNotes(
+  await writer.store([...changed.values()]);
+  await keepReplacedTexts(writer, replaced, { seen: false });
+  const stored = [...gainedKeys].flatMap(key => changed.get(key) ?? []);
+  const remade = await remakePlaces(
     writer,
-    stored
-      .flatMap(record => lostNotes(record, before.get(keyOf(record))))
-      .map(lost => ({ ...lost, replacedAt: writer.now })),
+    new Set(stored.flatMap(placesAtStake)),
+    [...placeCopies, ...records],
   );
-  await remakePlaces(writer, new Set(stored.flatMap(placesAtStake)), [
-    ...placeCopies,
-    ...records,
-  ]);
-  return { stored, matched };
+  remade.forEach(place => unsent.set(keyOf(place), place));
+  await writer.queue(null, [...unsent.values()]);
+  const isSent = (record: AnyRecord) => !unsent.has(keyOf(record));
+  return {
+    stored,
+    adopted: stored.filter(isSent),
+    matched: matched.filter(isSent),
+  };
 }

@@ -69,13 +69,8 @@ async function mergePart({ journal }: Core, part: Part) {
         await writer.queue(null, merged.stored);
         return;
       }
-      // A place that the merge made again has to go out, although its marker won.
-      await dropNeedlessChanges(
-        writer,
-        withoutPlaceMarkers(merged.stored),
-        withoutPlaceMarkers(merged.matched),
-      );
-      await moveHomes(writer, merged.stored, file.name);
+      await dropNeedlessChanges(writer, merged.adopted, merged.matched);
+      await moveHomes(writer, merged.adopted, file.name);
       await offerHome(writer, merged.matched, file.name);
     });
     if (chunks.length) {

@@ -1,4 +1,5 @@
 import { liveRecords } from '@/db/records';
+import { nameKeyOfTag } from '@/db/tags';
 import type { Writer } from '@/db/writer';
 import { cleanTagName, tagKey } from '@/rules/tags';
 import type { Tag } from '@/types/journal';
@@ -6,8 +7,16 @@ import type { Core } from '../core';
 
 type TagLook = Pick<Tag, 'name' | 'color'>;
 
-const recordsOf = (writer: Writer, keys: string[]) =>
-  liveRecords(writer, 'tag', 'targetId', keys);
+/** The records that show as this tag, and as any other called `name`. */
+async function recordsOf(writer: Writer, key: string, name?: string) {
+  const nameKeys = await nameKeyOfTag(writer, key);
+  return liveRecords(
+    writer,
+    'tag',
+    'targetId',
+    name && nameKeys.length ? [...nameKeys, tagKey(name)] : nameKeys,
+  );
+}
 
 export const createTag = ({ journal }: Core, { name, color }: TagLook) =>
   journal.write(writer => {
@@ -30,7 +39,7 @@ export const changeTag = (
   { name, color }: TagLook,
 ) =>
   journal.write(async writer => {
-    const records = await recordsOf(writer, [key, tagKey(name)]);
+    const records = await recordsOf(writer, key, name);
     await writer.save(
       records[0]?.id ?? null,
       records.map(record => ({ ...record, name: cleanTagName(name), color })),
@@ -39,6 +48,6 @@ export const changeTag = (
 
 export const deleteTag = ({ journal }: Core, key: string) =>
   journal.write(async writer => {
-    const records = await recordsOf(writer, [key]);
+    const records = await recordsOf(writer, key);
     await writer.remove(records[0]?.id ?? null, records);
   });

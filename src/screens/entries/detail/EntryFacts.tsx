@@ -18,7 +18,7 @@ import {
 import { dotted } from '@/utils/text';
 import { MiniMap } from '../../places/MiniMap';
 import { TagLinks } from '../../tags/TagLinks';
-import { EarlierNotes } from './EarlierNotes';
+import { ReplacedTexts } from '../../settings/sync/ReplacedTexts';
 
 function statsOf(entry: Entry): Stat[] {
   const { caloriesEstimate, priceAmount, currency } = entry;
@@ -60,7 +60,7 @@ export function EntryFacts({ entry }: { entry: Entry }) {
           <AppText selectable>{entry.notes}</AppText>
         </Group>
       ) : null}
-      <EarlierNotes entryId={entry.id} />
+      <ReplacedTexts recordId={entry.id} />
       <Group title="Place" gap="sm">
         <ListRow
           icon="map-pin"

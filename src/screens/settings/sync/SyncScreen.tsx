@@ -7,6 +7,7 @@ import { useSyncActions } from '@/hooks/sync/useSyncActions';
 import { useSyncAccount } from '@/hooks/sync/useSyncStatus';
 import { usePreference } from '@/hooks/usePreferences';
 import type { ScreenProps } from '@/types/routes';
+import { ReplacedTexts } from './ReplacedTexts';
 import { SyncStatusPanel } from './SyncStatusPanel';
 
 export function SyncScreen({ navigation }: ScreenProps<'Sync'>) {
@@ -17,6 +18,7 @@ export function SyncScreen({ navigation }: ScreenProps<'Sync'>) {
   return (
     <Page title="Sync" onBack={navigation.goBack}>
       <SyncStatusPanel />
+      <ReplacedTexts />
       <Group title="Options">
         <SwitchRow
           icon="cloud"

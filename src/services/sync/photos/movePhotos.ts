@@ -1,4 +1,3 @@
-import { journalRevisionAtom } from '@/store/atoms/journal';
 import type { SyncProblem } from '@/types/sync';
 import type { Core } from '../../core';
 import { reportStatus, runnerOf } from '../runner';
@@ -12,7 +11,7 @@ import { pendingUploads } from './upload';
 export async function downloadPhotos(core: Core, options: TransferOptions) {
   const runner = runnerOf(core);
   const transfers = await pendingDownloads(core);
-  const reload = () => core.store.set(journalRevisionAtom, count => count + 1);
+  const reload = () => core.journal.announce('photo_files');
   if (!transfers.size) {
     return null;
   }

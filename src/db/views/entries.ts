@@ -1,0 +1,114 @@
+import { LIST, listOf, type Sql } from '../sql';
+import { addAll, type StaleSet, type View } from './stale';
+import { runningTotals } from './totals';
+
+const INSERT_ENTRIES = `
+  INSERT INTO entries (id, placeId, dishName, dishKey, rating, eatenAt, utcOffset, day,
+    searchText, ownTextLength)
+  SELECT entry.id, places.id, entry.body ->> 'dishName',
+    substr(entry.folded, 1, instr(entry.folded, char(10)) - 1),
+    entry.body ->> 'rating', entry.body ->> 'eatenAt', entry.body ->> 'utcOffset',
+    date((entry.body ->> 'eatenAt') / 1000 + (entry.body ->> 'utcOffset') * 60, 'unixepoch'),
+    entry.folded || char(10) || places.searchText, length(entry.folded) + 1
+  FROM records entry
+  LEFT JOIN place_redirects redirect ON redirect.id = entry.ownerId
+  CROSS JOIN places ON places.id = coalesce(redirect.targetId, entry.ownerId)
+  WHERE entry.id IN ${LIST} AND entry.type = 'entry' AND NOT entry.deleted
+  RETURNING placeId`;
+
+const INSERT_TAGS = `
+  INSERT INTO entry_tags
+  SELECT DISTINCT entries.id, tagKey, placeId, rating, eatenAt
+  FROM entries CROSS JOIN records link INDEXED BY records_by_owner
+  CROSS JOIN tag_aliases ON tag_aliases.id = link.targetId
+  WHERE entries.id IN ${LIST} AND link.ownerId = entries.id
+    AND link.type = 'entryTag' AND NOT link.deleted`;
+
+const INSERT_PHOTOS = `
+  INSERT OR REPLACE INTO photos
+  SELECT photo.id, entries.id, body ->> 'order', body ->> 'width', body ->> 'height',
+    body ->> 'fingerprint'
+  FROM entries CROSS JOIN records photo ON photo.ownerId = entries.id
+  WHERE entries.id IN ${LIST} AND photo.type = 'photo' AND NOT photo.deleted`;
+
+/** Rows are deleted and inserted, never updated but for their search text, so totals need just two triggers. */
+async function remakeRows(db: Sql, stale: StaleSet) {
+  const list = [listOf(stale.changed.entry)];
+  await db.run(`DELETE FROM entry_tags WHERE entryId IN ${LIST}`, list);
+  await db.run(`DELETE FROM photos WHERE entryId IN ${LIST}`, list);
+  for (const statement of [
+    `DELETE FROM entries WHERE id IN ${LIST} RETURNING placeId`,
+    INSERT_ENTRIES,
+  ]) {
+    addAll(stale.visitedPlaces, await db.column<string>(statement, list));
+  }
+  await db.run(INSERT_TAGS, list);
+  await db.run(INSERT_PHOTOS, list);
+}
+
+export const ENTRIES: View = {
+  schema: [
+    // `searchText` is the entry's own words, `ownTextLength` long, then those of its place.
+    `CREATE TABLE entries (
+      id TEXT PRIMARY KEY,
+      placeId TEXT NOT NULL,
+      dishName TEXT NOT NULL,
+      dishKey TEXT NOT NULL,
+      rating INTEGER NOT NULL,
+      eatenAt INTEGER NOT NULL,
+      utcOffset INTEGER NOT NULL,
+      day TEXT NOT NULL,
+      ownTextLength INTEGER NOT NULL,
+      searchText TEXT NOT NULL
+    ) STRICT`,
+    // Holds all that a search tests, so the search reads it straight through.
+    'CREATE INDEX entries_by_date ON entries (eatenAt, id, rating, day, searchText)',
+    'CREATE INDEX entries_by_rating ON entries (rating, eatenAt, id)',
+    'CREATE INDEX entries_by_dish ON entries (dishKey)',
+    'CREATE INDEX entries_by_place ON entries (placeId, eatenAt, rating, day, dishKey)',
+    'CREATE INDEX entries_best_at_place ON entries (placeId, rating, eatenAt)',
+
+    `CREATE TABLE photos (
+      id TEXT PRIMARY KEY,
+      entryId TEXT NOT NULL,
+      position INTEGER NOT NULL,
+      width INTEGER NOT NULL,
+      height INTEGER NOT NULL,
+      fingerprint TEXT
+    ) STRICT`,
+    'CREATE INDEX photos_by_entry ON photos (entryId)',
+    'CREATE INDEX photos_by_fingerprint ON photos (fingerprint) WHERE fingerprint IS NOT NULL',
+    // Every photo that shows has a row there, so that two small indexes find those still to move.
+    `CREATE TRIGGER photo_files_expect AFTER INSERT ON photos
+     WHEN NOT EXISTS (SELECT 1 FROM photo_files WHERE id = new.id) BEGIN
+      INSERT INTO photo_files (id, syncState) VALUES (new.id, 'local');
+    END`,
+
+    `CREATE TABLE entry_tags (
+      entryId TEXT NOT NULL,
+      tagKey TEXT NOT NULL,
+      atPlace TEXT NOT NULL,
+      rating INTEGER NOT NULL,
+      eatenAt INTEGER NOT NULL,
+      PRIMARY KEY (entryId, tagKey)
+    ) STRICT, WITHOUT ROWID`,
+    'CREATE INDEX entry_tags_by_tag ON entry_tags (tagKey, eatenAt)',
+
+    ...runningTotals('entries', 'dish_totals', 'dishKey', 'TEXT'),
+    ...runningTotals('entries', 'rating_totals', 'rating', 'INTEGER'),
+    ...runningTotals('entry_tags', 'tag_totals', 'tagKey', 'TEXT'),
+  ],
+
+  async refresh(db, stale) {
+    if (stale.reworded.place.size) {
+      await db.run(
+        `UPDATE entries SET searchText = substr(entries.searchText, 1, ownTextLength) || places.searchText
+         FROM places WHERE places.id IN ${LIST} AND placeId = places.id`,
+        [listOf(stale.reworded.place)],
+      );
+    }
+    if (stale.changed.entry.size) {
+      await remakeRows(db, stale);
+    }
+  },
+};

@@ -1,0 +1,41 @@
+import { isCurrencyCode } from '../price';
+import { RATINGS } from '../rating';
+import { entrySearchText } from '../searchText';
+import type { Definition } from './definition';
+import {
+  between,
+  idOf,
+  name,
+  oneOf,
+  optional,
+  text,
+  time,
+  typed,
+  whole,
+  withDefault,
+} from './fields';
+
+export const ENTRY_FIELDS = {
+  placeId: idOf('place'),
+  dishName: typed('dish name', name),
+  rating: oneOf(RATINGS),
+  notes: withDefault(typed('notes', text), ''),
+  priceAmount: optional(between(0, Number.MAX_SAFE_INTEGER)),
+  currency: optional({ ...text, check: isCurrencyCode }),
+  caloriesEstimate: optional(whole(0)),
+  caloriesSource: withDefault(oneOf(['none', 'suggested', 'user']), 'none'),
+  eatenAt: time,
+  utcOffset: whole(-18 * 60, 18 * 60),
+  createdAt: time,
+};
+
+export const ENTRY: Definition<typeof ENTRY_FIELDS> = {
+  fields: ENTRY_FIELDS,
+  together: [
+    ['priceAmount', 'currency'],
+    ['caloriesEstimate', 'caloriesSource'],
+    ['eatenAt', 'utcOffset'],
+  ],
+  owner: 'placeId',
+  searchText: entrySearchText,
+};

@@ -1,0 +1,40 @@
+import { placeSearchText } from '../searchText';
+import type { Definition } from './definition';
+import {
+  between,
+  flag,
+  idOf,
+  name,
+  optional,
+  text,
+  time,
+  typed,
+  withDefault,
+} from './fields';
+
+export const PLACE_FIELDS = {
+  name: typed('name', name),
+  lat: between(-90, 90),
+  lng: between(-180, 180),
+  address: optional(text),
+  externalId: optional(text),
+  category: optional(text),
+  city: optional(text),
+  countryCode: optional(text),
+  notes: withDefault(typed('notes', text), ''),
+  isFavorite: withDefault(flag, false),
+  wantToTry: withDefault(flag, false),
+  closed: withDefault(flag, false),
+  isHome: withDefault(flag, false),
+  mergedInto: optional(idOf('place')),
+  createdAt: time,
+};
+
+export const PLACE: Definition<typeof PLACE_FIELDS> = {
+  fields: PLACE_FIELDS,
+  together: [['lat', 'lng']],
+  target: place => place.mergedInto,
+  searchText: placeSearchText,
+  worthKeeping: place =>
+    place.isFavorite || place.wantToTry || place.isHome || place.notes !== '',
+};
