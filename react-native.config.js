@@ -4,7 +4,5 @@ module.exports = {
     'onnxruntime-react-native': {
       platforms: { android: { packageInstance: 'new OnnxruntimePackage()' } },
     },
-    // iPhones sync through iCloud, so they do without Google's sign-in library.
-    'react-native-nitro-google-signin': { platforms: { ios: null } },
   },
 };

@@ -103,7 +103,7 @@ test('a truncated zip and a full disk are each named', async ({
   await expect(app.text('out of storage')).toBeVisible();
 });
 
-test('each erase asks first, counting what is not synced', async ({
+test('each erase asks first, and says when this may be the only copy', async ({
   app,
   page,
 }) => {
@@ -117,7 +117,7 @@ test('each erase asks first, counting what is not synced', async ({
   await app.button('Cancel').click();
   await app.button(/^Erase this device/).click();
   await expect(
-    app.text('1 change and 1 photo are not synced yet and will be lost'),
+    app.text('This may be the only copy of your journal'),
   ).toBeVisible();
   await expectAccessible(page);
   await app.button('Erase').click();

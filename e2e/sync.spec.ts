@@ -154,6 +154,7 @@ test('signed out, a full cloud and sync off each say what is wrong and lead on',
 
 test('it asks before uploading to another account or to an emptied cloud', async ({
   app,
+  page,
   request,
 }) => {
   const account = `${crypto.randomUUID()}@example.com`;
@@ -170,9 +171,14 @@ test('it asks before uploading to another account or to an emptied cloud', async
   const headers = { Authorization: `Bearer ${tokenFor(account)}` };
   await request.post(STAND_IN_PATH + WIPE_PATH, { headers });
   await app.button('Sync now').click();
-  await expect(app.text('Waiting for Google Drive')).toBeVisible();
+  await expect(
+    app.text('Google Drive is not showing your journal'),
+  ).toBeVisible();
+  await page.clock.setSystemTime(Date.now() + 6 * 60_000);
   await app.button('Sync now').click();
-  await expect(app.sheet()).toContainText('no longer in Google Drive');
+  await expect(app.sheet()).toContainText(
+    'The copy in Google Drive was erased',
+  );
   await app.button('Turn sync off').click();
   await expect(app.text('Sync is off')).toBeVisible();
   await expect(app.text(/^1 pending/)).toBeVisible();
@@ -197,4 +203,61 @@ test('an open entry that another device deletes gives way calmly', async ({
   await expect(
     app.text('This entry is no longer in your journal'),
   ).toBeVisible();
+});
+
+test('an iPhone switches to Google Drive, meets the Android phone, erases the old copy and signs out', async ({
+  app,
+  context,
+  page,
+}) => {
+  await app.open({ settings: { iphone: true } });
+  await logPho(app);
+  await expect(app.text('Waiting for iCloud')).toBeVisible();
+  await syncNow(app);
+  await app.button(/^Sync options/).click();
+  await app.radio(/^Google Drive/).click();
+  await app.button('Switch').click();
+  await expect(
+    app.text('An old copy of your journal is still in iCloud'),
+  ).toBeVisible();
+  await expectAccessible(page);
+
+  await app.button('Erase it').click();
+  await app.button('Erase').click();
+  await expect(app.text('Old copy erased.')).toBeVisible();
+  await app.button('Sign out').click();
+  await app.sheet().getByRole('button', { name: 'Sign out' }).click();
+  await expect(app.text(/^Sync is off$/)).toBeVisible();
+
+  const android = await openSecondDevice(context);
+  await android.tab('Journal');
+  await expect(android.button(/^Pho\b/)).toBeVisible();
+});
+
+test('a cloud out of reach shows in the Journal, and holds up neither Cancel nor Erase', async ({
+  app,
+  page,
+}) => {
+  await app.open({ settings: { airplane: true, cloud: 'hanging' } });
+  await app.tab('Journal');
+  await expect(
+    app.text(/^You are offline, so a journal from another device/),
+  ).toBeVisible();
+  await app.logDish({ dish: 'Pho' });
+  await app.button('Back').click();
+  await expect(app.text('this device has not synced yet')).toBeVisible();
+
+  await app.change({ airplane: false });
+  await app.tab('Settings');
+  await app.button(/^Erase the cloud copy/).click();
+  await app.button('Erase').click();
+  await app.text('Removing your journal').waitFor();
+  await app.button('Cancel').click();
+  await expect(app.text('Cancelled, so nothing was erased.')).toBeVisible();
+
+  await app.button(/^Erase this device/).click();
+  await expect(app.sheet()).toContainText('This may be the only copy');
+  await expectAccessible(page);
+  await app.button('Erase').click();
+  await expect(app.text('Erased from this device')).toBeVisible();
 });

@@ -1,5 +1,5 @@
 #!/bin/bash
-# An Xcode build phase. It stops a release build that lacks its map key or its data, and puts
+# An Xcode build phase. It stops a release build that lacks its keys or its data, and puts
 # assets/bundled (the venue pack and the food model) into the app as the folder "bundled".
 set -eo pipefail
 
@@ -12,8 +12,8 @@ cd "$SRCROOT/.."
 
 if [[ "$CONFIGURATION" = *Debug* ]]; then
   npm run -s venues:ensure
-elif [[ -z "$MAPS_API_KEY" ]]; then
-  echo "error: A release build needs MAPS_API_KEY in ios/Config/Keys.xcconfig. See docs/releasing.md." >&2
+elif [[ -z "$MAPS_API_KEY" || -z "$GOOGLE_IOS_CLIENT" || -z "$GOOGLE_WEB_CLIENT" ]]; then
+  echo "error: A release build needs MAPS_API_KEY, GOOGLE_IOS_CLIENT and GOOGLE_WEB_CLIENT in ios/Config/Keys.xcconfig. See docs/releasing.md." >&2
   exit 1
 else
   npm run -s venues:ensure -- --store

@@ -1,13 +1,15 @@
 import { readFileSync } from 'node:fs';
-import { syncStanding } from '@/db/erase';
-import { cloudWarning, deviceWarning } from '@/rules/archive/eraseWarnings';
+import { countUnsynced } from '@/db/sync/counts';
+import { deviceWarning } from '@/rules/archive/eraseWarnings';
 import { eraseDevice } from '@/services/archive/eraseDevice';
 import { deleteEntry } from '@/services/entries/deleteEntry';
-import { turnSyncOn } from '@/services/sync/controls';
+import { checkCloudCopy } from '@/services/sync/checkCloudCopy';
+import { turnSyncOff, turnSyncOn } from '@/services/sync/controls';
 import { syncNow } from '@/services/sync/engine';
 import { preferencesAtom } from '@/store/atoms/preferences';
 import { createNodeDriver } from '../../dev/node/sqlite';
 import { logDish } from '../support/core';
+import { filesIn, syncInTurn, untilRequested } from '../sync/devices';
 import {
   contentOf,
   exportOf,
@@ -56,33 +58,65 @@ test('the cloud copy outlives the device’s, and comes back when sync is turned
   expect(contentOf(await exportOf(core))).toEqual(before);
 });
 
-test('the confirmations count what is not synced, and what is only in the cloud', async () => {
+test('erasing signs out, and does not wait for a sync that hangs', async () => {
   const core = await openPhone();
-  await logDish(core, { photos: [await newPhoto(core)] });
+  const { cloud } = core.device;
+  Object.assign(cloud, { behaviour: 'hanging', signOut: jest.fn() });
   await logDish(core);
-  const counts = await syncStanding(core.journal);
+  const sync = syncNow(core);
+  await untilRequested(cloud);
 
-  expect(deviceWarning(counts, 'iCloud')).toContain(
-    '2 changes and 1 photo are not synced yet and will be lost',
-  );
-  expect(cloudWarning({ ...counts, missingPhotos: 3 }, 'iCloud')).toMatch(
-    /2 changes and 1 photo are not synced.*3 photos are not on this device/s,
-  );
-  await syncNow(core);
-  expect(deviceWarning(await syncStanding(core.journal), 'iCloud')).toContain(
-    'Nothing is waiting to sync',
-  );
+  await Promise.all([eraseDevice(core), sync]);
+  expect((await stateOf(core)).records).toEqual([]);
+  expect(cloud.signOut).toHaveBeenCalledTimes(1);
 });
 
-test('a journal whose cloud copy has been emptied is not called synced', async () => {
-  const core = await openPhone();
-  await logDish(core);
-  await syncNow(core);
-  await syncNow(core);
-  core.device.cloud.space.files.clear();
-  await syncNow(core);
+const ONLY_COPY = 'This may be the only copy';
+const behave = behaviour => core => (core.device.cloud.behaviour = behaviour);
+const wipe =
+  ending =>
+  ({ device: { cloud } }) =>
+    filesIn(cloud.space, ending).forEach(({ id }) =>
+      cloud.space.files.delete(id),
+    );
 
-  expect(deviceWarning(await syncStanding(core.journal), 'iCloud')).toContain(
-    'all of it may be lost',
-  );
-});
+test.each([
+  ['whole', () => {}, 'Checked just now: iCloud has your journal.'],
+  [
+    'wiped since the last sync',
+    wipe(''),
+    `Your journal is not in iCloud. ${ONLY_COPY}`,
+  ],
+  [
+    'without the photo',
+    wipe('.jpg'),
+    '1 photo is not synced yet and will be lost',
+  ],
+  [
+    'out of reach',
+    behave('offline'),
+    `iCloud could not be checked. ${ONLY_COPY}`,
+  ],
+  [
+    'not in use',
+    turnSyncOff,
+    `Sync is off, so iCloud has not been checked. ${ONLY_COPY}`,
+  ],
+  [
+    'full',
+    core => behave('full')(core) && logDish(core),
+    `1 change is not synced yet and will be lost for good. ${ONLY_COPY}`,
+  ],
+])(
+  'the warning is true of a cloud that is %s',
+  async (_state, change, text) => {
+    const core = await openPhone();
+    await logDish(core, { photos: [await newPhoto(core)] });
+    await syncInTurn(core, core);
+    await change(core);
+
+    const verdict = await checkCloudCopy(core);
+    const unsynced = await countUnsynced(core.journal);
+    expect(deviceWarning(verdict, unsynced, 'iCloud').text).toContain(text);
+  },
+);

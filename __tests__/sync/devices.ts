@@ -3,6 +3,7 @@ import { readRecord } from '@/db/records';
 import { savedChoice } from '@/rules/placeIdentity';
 import { saveEntry } from '@/services/entries/saveEntry';
 import { photoUri } from '@/services/photos/photoFiles';
+import { keepPhotosToWifi } from '@/services/sync/controls';
 import { syncNow } from '@/services/sync/engine';
 import { preferencesAtom } from '@/store/atoms/preferences';
 import { syncStatusAtom } from '@/store/atoms/sync';
@@ -78,3 +79,20 @@ export async function takePhoto({ device }) {
 
 export const photoBytes = ({ device }, id) =>
   device.files.readBytes(photoUri(device, id)).catch(() => null);
+
+/** Waits until the fake cloud has been asked for something more. */
+export async function untilRequested(cloud, before = cloud.requests) {
+  while (cloud.requests === before) {
+    await new Promise(setImmediate);
+  }
+}
+
+export const preferencesOn = core => core.store.get(preferencesAtom);
+
+export const namesIn = space => filesIn(space, '').map(file => file.name);
+
+/** Leaves the device on mobile data, with photos kept to Wi-Fi. */
+export function syncWithoutPhotos(core) {
+  core.device.network.set({ online: true, wifi: false });
+  return keepPhotosToWifi(core, true);
+}

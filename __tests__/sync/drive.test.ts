@@ -16,6 +16,7 @@ function connect(standIn = createDriveStandIn(), account = 'owner') {
     fetch: jest.fn(answer),
     token: jest.fn(async () => account),
     dropToken: jest.fn(),
+    pause: jest.fn(async () => {}),
   };
   return { ...createDriveFiles(drive, files), drive, files, answer, standIn };
 }
@@ -69,7 +70,7 @@ describe('the Drive client', () => {
     for (const reason of ['backendError', 'notFound']) {
       drive.fetch
         .mockImplementationOnce(answer)
-        .mockResolvedValueOnce(driveError(reason));
+        .mockImplementation(async () => driveError(reason));
       await expect(batches.list()).rejects.toMatchObject({
         problem: 'unavailable',
       });
@@ -92,9 +93,10 @@ describe('the Drive client', () => {
     ['authError', 'signedOut', 2],
     ['insufficientPermissions', 'signedOut', 1],
     ['storageQuotaExceeded', 'cloudFull', 1],
-    ['userRateLimitExceeded', 'unavailable', 1],
-    ['rateLimitExceeded', 'unavailable', 1],
-    ['backendError', 'unavailable', 1],
+    ['userRateLimitExceeded', 'unavailable', 5],
+    ['rateLimitExceeded', 'unavailable', 5],
+    ['backendError', 'unavailable', 5],
+    ['badRequest', 'unavailable', 1],
   ])('takes %s as %s', async (reason, problem, requests) => {
     const { batches, drive } = connect();
     drive.fetch.mockImplementation(async () => driveError(reason));
@@ -105,7 +107,7 @@ describe('the Drive client', () => {
     expect(drive.fetch).toHaveBeenCalledTimes(requests);
   });
 
-  test('deletes an upload that arrived short', async () => {
+  test('deletes an upload that arrived short, and sends it again', async () => {
     const { photos, files, drive, answer } = connect();
     const from = `${files.cacheFolder}/photo`;
     await files.writeBytes(from, new Uint8Array(100));
@@ -115,10 +117,68 @@ describe('the Drive client', () => {
         answer(url, { ...init, body: init.body.slice(0, 60) }),
       );
 
-    await expect(photos.write('p-1.jpg', from)).rejects.toMatchObject({
+    await photos.write('p-1.jpg', from);
+    expect(await photos.list()).toMatchObject([{ size: 100 }]);
+  });
+
+  test('never gives a download that was cut short, whether or not it has listed the file', async () => {
+    const { batches, photos, files, drive, answer } = connect();
+    const [from, to] = ['from', 'to'].map(
+      name => `${files.cacheFolder}/${name}`,
+    );
+    await files.writeBytes(from, new Uint8Array(100));
+    const photo = await photos.write('p-1.jpg', from);
+    const batch = await batches.write('a.json', '{"dish":"ラーメン"}');
+    await batches.list();
+    drive.fetch.mockImplementation(async (url, init) => {
+      const body = await (await answer(url, init)).arrayBuffer();
+      return new Response(url.includes('alt=media') ? body.slice(0, -1) : body);
+    });
+
+    const failure = { problem: 'unavailable' };
+    await expect(batches.read(batch.id)).rejects.toMatchObject(failure);
+    await expect(photos.read(photo.id, to)).rejects.toMatchObject(failure);
+    expect(await files.stat(to)).toBeNull();
+  });
+
+  test('waits ever longer when throttled, and never in step with another request', async () => {
+    const { batches, drive } = connect();
+    drive.fetch.mockImplementation(async () => driveError('rateLimitExceeded'));
+    await expect(batches.list()).rejects.toThrow();
+    await expect(batches.list()).rejects.toThrow();
+
+    const waits = drive.pause.mock.calls.flat();
+    expect(waits.map(wait => Math.floor(Math.log2(wait / 1000)))).toEqual([
+      0, 1, 2, 3, 0, 1, 2, 3,
+    ]);
+    expect(new Set(waits).size).toBe(8);
+  });
+
+  test('waits as long as Drive asks, and leaves a long wait to the retry plan', async () => {
+    const { batches, drive } = connect();
+    const comeBackIn = seconds =>
+      new Response('', { status: 429, headers: { 'Retry-After': seconds } });
+    drive.fetch
+      .mockResolvedValueOnce(comeBackIn('20'))
+      .mockResolvedValueOnce(comeBackIn('600'));
+
+    await expect(batches.list()).rejects.toMatchObject({
       problem: 'unavailable',
     });
-    expect(await photos.list()).toEqual([]);
+    expect(
+      drive.pause.mock.calls.flat().map(wait => Math.floor(wait / 1000)),
+    ).toEqual([20]);
+  });
+
+  test('a cancelled call ends its request', async () => {
+    const { batches, drive } = connect();
+    const job = new AbortController();
+    drive.fetch.mockImplementation(() => new Promise(() => job.abort()));
+
+    await expect(batches.list(undefined, job.signal)).rejects.toMatchObject({
+      code: 'cancelled',
+    });
+    expect(drive.fetch.mock.lastCall[1].signal.aborted).toBe(true);
   });
 
   test('gives up on a request that never answers', async () => {
@@ -130,11 +190,11 @@ describe('the Drive client', () => {
         ),
     );
     jest.useFakeTimers();
-    const outcome = batches.list().catch(error => error.message);
+    const outcome = batches.list().catch(error => error.problem);
     await jest.advanceTimersByTimeAsync(2 * MINUTE);
     jest.useRealTimers();
 
-    expect(await outcome).toBe('Aborted');
+    expect(await outcome).toBe('unavailable');
   });
 });
 
@@ -148,7 +208,7 @@ describe('the Google account', () => {
     const google = {
       getCurrentUser: () => current,
       getTokens: jest.fn(async () => ({ accessToken: `token-${++issued}` })),
-      clearCachedAccessToken: jest.fn(),
+      clearCachedAccessToken: jest.fn(async () => {}),
       signOut: async () => (current = null),
     };
     return { google, ...createGoogleAccount(() => google) };
@@ -169,7 +229,7 @@ describe('the Google account', () => {
   test('signs out when the user declines, but not when the network fails', async () => {
     const { google, token, account } = signedIn();
     google.getTokens.mockRejectedValueOnce(kotlinError('7: '));
-    await expect(token()).rejects.toThrow('7: ');
+    await expect(token()).rejects.toMatchObject({ problem: 'unavailable' });
     expect(await account()).toEqual({ id: '108', label: 'you@example.com' });
 
     google.getTokens.mockRejectedValueOnce(
@@ -177,5 +237,30 @@ describe('the Google account', () => {
     );
     await expect(token()).rejects.toMatchObject({ problem: 'signedOut' });
     expect(await account()).toBeNull();
+  });
+
+  test('on iOS it restores the session after a launch, and only a refusal ends it', async () => {
+    let current = null;
+    const google = {
+      getCurrentUser: () => current,
+      signOut: jest.fn(async () => {}),
+      signIn: jest
+        .fn(async () => (current = { user: { id: '108', email: null } }))
+        .mockRejectedValueOnce(
+          new Error('The Internet connection appears to be offline.'),
+        )
+        .mockRejectedValueOnce(
+          new Error('invalid_grant: Token has been expired or revoked.'),
+        ),
+    };
+    const { account } = createGoogleAccount(() => google, {
+      restoresSession: true,
+    });
+
+    await expect(account()).rejects.toMatchObject({ problem: 'unavailable' });
+    expect(google.signOut).not.toHaveBeenCalled();
+    expect(await account()).toBeNull();
+    expect(google.signOut).toHaveBeenCalled();
+    expect(await account()).toEqual({ id: '108', label: null });
   });
 });

@@ -1,6 +1,16 @@
 import { MINUTE } from '@/constants/time';
+import { syncNow } from '@/services/sync/engine';
 import { createICloud } from '@/services/sync/icloud';
 import { problemOf } from '@/services/sync/syncError';
+import { createICloudStandIn } from '../../dev/cloud/icloudStandIn';
+import { logDish } from '../support/core';
+import {
+  openPair,
+  photoBytes,
+  problemOn,
+  syncInTurn,
+  takePhoto,
+} from './devices';
 
 const item = (name, more = {}) => ({
   name,
@@ -10,8 +20,10 @@ const item = (name, more = {}) => ({
   ...more,
 });
 
-test('a listing names placeholders by their file, once, and tells how each upload stands', async () => {
+test('a listing names placeholders by their file, once, tells how each upload stands, and starts the downloads together', async () => {
+  const startDownloads = jest.fn(async () => {});
   const { batches } = createICloud({
+    startDownloads,
     list: async () => [
       item('a.json', { uploaded: true }),
       item('.a.json.icloud', { size: 170 }),
@@ -26,6 +38,9 @@ test('a listing names placeholders by their file, once, and tells how each uploa
     { id: 'batches/b.json', name: 'b.json', upload: 'done' },
     { name: 'c.json', upload: 'waiting' },
     { name: 'd.json', upload: 'cloudFull' },
+  ]);
+  expect(startDownloads.mock.calls).toEqual([
+    [['batches/a.json', 'batches/b.json']],
   ]);
   expect(await batches.list(['b.json'])).toHaveLength(1);
 });
@@ -60,4 +75,54 @@ test('a call that hangs fails, so that later syncs can run', async () => {
   jest.useRealTimers();
 
   expect(await outcome).toBe('unavailable');
+});
+
+test.each([
+  ['ERR_DEVICE_FULL', 'deviceFull'],
+  ['ERR_UNEXPECTED', 'unavailable'],
+])('a download that fails with %s is reported as %s', async (code, problem) => {
+  const readText = () => Promise.reject(Object.assign(new Error(), { code }));
+  const { batches } = createICloud({ readText });
+  expect(await batches.read('batches/a.json').catch(problemOf)).toBe(problem);
+});
+
+describe('under the engine', () => {
+  function putOnICloud({ device }, identity = () => 'owner') {
+    const native = createICloudStandIn(device.cloud, device.files, identity);
+    device.cloud = createICloud(native);
+    return native;
+  }
+
+  test('a photo crosses, and once uploaded is not kept twice', async () => {
+    const { a, b } = await openPair();
+    const [container] = [a, b].map(core => putOnICloud(core).downloaded);
+    const photo = await takePhoto(a);
+    await logDish(a, { photos: [photo] });
+    await syncNow(a);
+    expect([problemOn(a), container.has(`photos/p-${photo.id}.jpg`)]).toEqual([
+      'waiting',
+      true,
+    ]);
+
+    await syncInTurn(a, b);
+    expect([problemOn(a), container.has(`photos/p-${photo.id}.jpg`)]).toEqual([
+      null,
+      false,
+    ]);
+    expect(await photoBytes(b, photo.id)).toEqual(
+      await photoBytes(a, photo.id),
+    );
+  });
+
+  test('another archive of the same identity is the same account', async () => {
+    const { a } = await openPair();
+    let owner = 'owner';
+    putOnICloud(a, () => owner);
+    await syncInTurn(a, a);
+    expect(problemOn(a)).toBeNull();
+
+    owner = 'someone else';
+    await syncNow(a);
+    expect(problemOn(a)).toBe('accountChanged');
+  });
 });

@@ -4,12 +4,9 @@ import { syncCounts } from '@/db/sync/counts';
 import { thumbnailUri } from '@/services/photos/photoFiles';
 import { deleteEntry } from '@/services/entries/deleteEntry';
 import { purgeExpired } from '@/services/purge';
-import {
-  fetchMissingPhotos,
-  keepPhotosToWifi,
-  removeDamagedFiles,
-} from '@/services/sync/controls';
+import { keepPhotosToWifi, removeDamagedFiles } from '@/services/sync/controls';
 import { syncNow } from '@/services/sync/engine';
+import { fetchMissingPhotos } from '@/services/sync/photos/fetchAll';
 import { wantPhoto } from '@/services/sync/photos/transfers';
 import { logDish } from '../support/core';
 import {

@@ -1,11 +1,18 @@
-import { MINUTE, SECOND } from '@/constants/time';
+import { DAY, HOUR, MINUTE, SECOND } from '@/constants/time';
 import { countPending } from '@/db/outbox';
+import { syncWarning } from '@/rules/sync/statusText';
 import { openCore } from '@/services/core';
+import { updatePreferences } from '@/services/preferences';
+import { turnSyncOn } from '@/services/sync/controls';
 import { startSync } from '@/services/sync/startSync';
+import { SyncError } from '@/services/sync/syncError';
+import { syncQuestionAtom, syncStatusAtom } from '@/store/atoms/sync';
 import { createCloudSpace } from '../../dev/fakes/cloud';
+import { createNodeDevice } from '../../dev/node/device';
 import { createNodeDriver } from '../../dev/node/sqlite';
+import { createMemoryFiles } from '../../scripts/sync/simulation/memoryFiles';
 import { logDish } from '../support/core';
-import { openDevice, problemOn } from './devices';
+import { lastSyncOn, openDevice, problemOn, takePhoto } from './devices';
 
 const pass = time => jest.advanceTimersByTimeAsync(time);
 
@@ -20,6 +27,8 @@ beforeEach(async () => {
   const driver = createNodeDriver();
   core = await openDevice(createCloudSpace(), {
     openDatabase: async () => driver,
+    // Real files would answer after the fake clock has moved on.
+    ...createMemoryFiles(new Map(), { step() {} }),
     clock: {
       now: () => Date.now(),
       uptime: () => Date.now(),
@@ -35,6 +44,7 @@ beforeEach(async () => {
     },
   });
   cloud = core.device.cloud;
+  await updatePreferences(core, { syncEnabled: true });
 });
 
 afterEach(() => {
@@ -136,18 +146,148 @@ test('once stopped, it makes no more requests', async () => {
   expect(cloud.requests).toBe(1);
 });
 
-test('a photo that the other device has yet to send is looked for again', async () => {
+test('progress starts the retries from 1 minute again', async () => {
   const tries = minutesOfTries();
-  const photo = {
-    id: 'late',
-    width: 4,
-    height: 3,
-    fingerprint: null,
-    localUri: null,
-  };
-  await logDish(core, { photos: [photo] });
+  await logDish(core, {
+    photos: [await takePhoto(core), await takePhoto(core)],
+  });
+  const refuse = jest
+    .spyOn(cloud.photos, 'write')
+    .mockRejectedValue(new SyncError('unavailable'));
   stop = startSync(core);
-  await pass(5 * MINUTE);
+  await pass(10 * MINUTE);
+  refuse.mockImplementationOnce(async name => cloud.space.add(name, 'photo'));
+  await pass(35 * MINUTE);
 
-  expect([tries, problemOn(core)]).toEqual([[0, 2, 4], null]);
+  expect(tries).toEqual([0, 1, 6, 36, 37, 42]);
+});
+
+async function logPhotosOfAnotherDevice(count) {
+  for (let number = 0; number < count; number++) {
+    const photo = { width: 4, height: 3, fingerprint: null, localUri: null };
+    await logDish(core, {
+      eatenAt: number,
+      photos: [{ ...photo, id: `late-${number}` }],
+    });
+  }
+}
+
+test('photos that never arrive are looked for ever more rarely, in one request', async () => {
+  const tries = minutesOfTries();
+  const list = jest.spyOn(cloud.photos, 'list');
+  await logPhotosOfAnotherDevice(41);
+  stop = startSync(core);
+  await pass(5 * HOUR);
+
+  expect(tries).toEqual([0, 2, 4, 8, 16, 32, 64, 128, 256]);
+  expect(list.mock.calls.slice(1).map(([names]) => names.length)).toEqual(
+    Array(8).fill(20),
+  );
+  expect(problemOn(core)).toBeNull();
+});
+
+test('when one of many awaited photos has come, all are looked for', async () => {
+  const read = jest.spyOn(cloud.photos, 'read').mockResolvedValue(false);
+  await logPhotosOfAnotherDevice(41);
+  stop = startSync(core);
+  await pass(MINUTE);
+  const sent = [40, 0].map(
+    number => cloud.space.add(`p-late-${number}.jpg`, '').id,
+  );
+  await pass(MINUTE);
+
+  expect(read.mock.calls.map(([id]) => id)).toEqual(sent);
+});
+
+test('"offline" ends on reconnecting, and begins at once, even while the cloud hangs', async () => {
+  const setOnline = online => core.device.network.set({ online, wifi: false });
+  const seen = [];
+  cloud.behaviour = 'hanging';
+  stop = startSync(core);
+  for (const online of [false, true, false]) {
+    setOnline(online);
+    await pass(0);
+    seen.push(problemOn(core));
+  }
+
+  expect(seen).toEqual(['offline', null, 'offline']);
+});
+
+describe('the Journal’s notice', () => {
+  const notice = () =>
+    syncWarning(
+      { ...core.store.get(syncStatusAtom), lastSyncAt: lastSyncOn(core) },
+      cloud,
+      Date.now(),
+    );
+
+  test('comes once sync has failed for a day, outlives a restart, and goes with a success', async () => {
+    stop = startSync(core);
+    await pass(3 * DAY);
+    cloud.behaviour = 'refusing';
+    comeToFront();
+    await pass(23 * HOUR);
+    expect(notice()).toBeNull();
+
+    stop();
+    await pass(HOUR);
+    core = await openCore(core.device);
+    stop = startSync(core);
+    await pass(0);
+    expect(notice()).toBe(
+      'Google Drive is not answering, so sync has not finished for 1 day.',
+    );
+
+    cloud.behaviour = 'normal';
+    await pass(HOUR);
+    expect(notice()).toBeNull();
+  });
+
+  test.each([
+    [
+      'refusing',
+      'Google Drive is not answering, so this device has not synced yet.',
+    ],
+    ['signedOut', null],
+  ])(
+    'on a new phone whose cloud is %s is at once: %s',
+    async (behaviour, text) => {
+      cloud.behaviour = behaviour;
+      stop = startSync(core);
+      await pass(0);
+      expect(notice()).toBe(text);
+    },
+  );
+});
+
+describe('with no saved settings', () => {
+  async function launch(settings) {
+    core = await openCore({ ...core.device, settings });
+    stop = startSync(core);
+    await pass(MINUTE);
+    return core.store.get(syncQuestionAtom);
+  }
+
+  test('a journal from a phone’s backup stays off the cloud, launch after launch, until the user says', async () => {
+    const { settings } = createNodeDevice();
+    await logDish(core);
+    expect(await launch(settings)).toBe('undecided');
+    stop();
+    expect([await launch(settings), cloud.requests]).toEqual(['undecided', 0]);
+
+    await turnSyncOn(core);
+    expect([core.store.get(syncQuestionAtom), cloud.space.files.size]).toEqual([
+      null,
+      1,
+    ]);
+  });
+
+  test('a new journal is never asked about, even if its first sync fails', async () => {
+    const { settings } = createNodeDevice();
+    cloud.behaviour = 'signedOut';
+    await launch(settings);
+    await logDish(core);
+    stop();
+    expect(await launch(settings)).toBeNull();
+  });
 });

@@ -1,7 +1,7 @@
 import { createGazetteer } from '@/services/venues/gazetteer';
 import { createVenueSearch } from '@/services/venues/venueSearch';
 import type { Device } from '@/types/platform';
-import { createPreviewCloud } from '../cloud/previewCloud';
+import { createPreviewClouds } from '../cloud/previewCloud';
 import { createFakePlaceSearch } from '../fakes/placeSearch';
 import { changeSettings, readSettings } from '../settings';
 import { createPreviewWatchLink } from '../watch/link';
@@ -64,8 +64,10 @@ export function createBrowserDevice(): Device {
     },
     gazetteer,
     zip: browserZip,
-    cloud: createPreviewCloud(deviceSettings, browserFiles, () =>
-      changeSettings({ cloud: 'normal' }),
+    ...createPreviewClouds(
+      deviceSettings,
+      { files: browserFiles, settings: browserSettings },
+      () => changeSettings({ cloud: 'normal' }),
     ),
     watch: createPreviewWatchLink(),
     foodIdentifier: createBrowserFoodIdentifier(

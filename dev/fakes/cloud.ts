@@ -34,7 +34,14 @@ export type CloudSpace = ReturnType<typeof createCloudSpace>;
 
 export interface FakeCloud extends Cloud {
   space: CloudSpace;
-  behaviour: 'normal' | 'slow' | 'offline' | 'refusing' | 'full' | 'signedOut';
+  behaviour:
+    | 'normal'
+    | 'slow'
+    | 'hanging'
+    | 'offline'
+    | 'refusing'
+    | 'full'
+    | 'signedOut';
   requests: number;
 }
 
@@ -48,6 +55,8 @@ export function createFakeCloud(
     cloud.requests += 1;
     if (behaviour === 'slow') {
       await pause(SLOW_REPLY);
+    } else if (behaviour === 'hanging') {
+      await new Promise(() => {});
     } else if (behaviour === 'offline' || behaviour === 'signedOut') {
       throw new SyncError(behaviour);
     } else if (behaviour === 'refusing') {
@@ -70,7 +79,7 @@ export function createFakeCloud(
   });
 
   const cloud: FakeCloud = {
-    name: 'Google Drive',
+    kind: 'drive',
     space,
     behaviour: 'normal',
     requests: 0,

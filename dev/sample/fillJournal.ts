@@ -2,6 +2,7 @@ import { DAY, HOUR, MINUTE } from '@/constants/time';
 import { photoFileName } from '@/rules/photoFiles';
 import { idFromName, pinChoice } from '@/rules/placeIdentity';
 import { type Core, openCore } from '@/services/core';
+import { updatePreferences } from '@/services/preferences';
 import { saveEntry } from '@/services/entries/saveEntry';
 import { storePhoto } from '@/services/photos/photoFiles';
 import { saveWish } from '@/services/places/editPlace';
@@ -71,6 +72,8 @@ export async function fillJournal(
 ) {
   const hide = showHostNotice('Filling the journal…', { stay: true });
   const core = await openCore(device);
+  // As a first launch would, or the app takes the journal for one from a phone's backup.
+  await updatePreferences(core, {});
   if (errand.kind === 'generate') {
     await generateJournal(core.journal, errand);
   } else {

@@ -143,6 +143,7 @@ export function ControlPanel({ settings, onErrand }: ControlPanelProps) {
           Full: 'full',
           'Signed out': 'signedOut',
         })}
+        {toggle('iCloud, as on an iPhone', 'iphone')}
         {toggle('Second device', 'secondDevice')}
         <button className="host-control" onClick={wipeCloud}>
           Wipe the cloud

@@ -42,7 +42,7 @@ export function Studio() {
       <main>
         {devices.map(([name, title]) => (
           <iframe
-            key={name + launches}
+            key={`${name} ${launches} ${settings.iphone}`}
             title={title}
             src={`/?device=${name}`}
             {...SCREENS[settings.size]}

@@ -1,11 +1,6 @@
 import { existsSync, readdirSync } from 'node:fs';
 import { appPackage, OUTPUT, type Phone, type Problems, run } from './tools';
 
-const LEFT_OUT: Record<Phone, string[]> = {
-  ios: ['react-native-nitro-google-signin'],
-  android: [],
-};
-
 /** Libraries that update the app from a server, or report on its use. */
 const PHONES_HOME =
   /expo-(updates|insights|eas-client|observe)|firebase|sentry|code-?push/;
@@ -42,14 +37,12 @@ export function* checkLinking(phone: Phone): Problems {
   for (const [name, folder] of folders) {
     const isExpoModule = existsSync(`${folder}/expo-module.config.json`);
     const linked = (isExpoModule ? byExpo : byReactNative).includes(name);
-    const wanted =
-      hasNativeCode(folder, phone) && !LEFT_OUT[phone].includes(name);
-    if (wanted && !linked) {
+    if (hasNativeCode(folder, phone) && !linked) {
       yield `${name} has native code, but is not linked`;
     }
   }
   for (const name of [...byReactNative, ...byExpo]) {
-    if (PHONES_HOME.test(name) || LEFT_OUT[phone].includes(name)) {
+    if (PHONES_HOME.test(name)) {
       yield `${name} must not be linked`;
     }
   }

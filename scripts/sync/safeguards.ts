@@ -38,8 +38,8 @@ const SAFEGUARDS: Record<string, [string, string, string]> = {
   ],
   'A home never moves down': [
     'db/sync/cursor.ts',
-    'WHERE excluded.batch > batch',
-    '',
+    'max(batch, excluded.batch)',
+    'excluded.batch',
   ],
   'Records whose home is gone go out again': [
     'services/sync/pull.ts',
@@ -58,8 +58,23 @@ const SAFEGUARDS: Record<string, [string, string, string]> = {
   ],
   'A photo that goes missing is uploaded again': [
     'services/sync/photos/survey.ts',
-    'checkAll ? allPhotoStates : photosNotInCloud',
-    'photosNotInCloud',
+    'await allPhotoStates(journal)',
+    '(await allPhotoStates(journal)).filter(photo => !photo.cloudAssetId)',
+  ],
+  'A download is checked against its size': [
+    'services/sync/drive/driveFiles.ts',
+    'measure(body) !== size',
+    'false',
+  ],
+  'A sign of erasure stops uploads': [
+    'services/sync/pull.ts',
+    'await stopAtSigns(core, files, since);',
+    '',
+  ],
+  'A cloud that lost most records gets no uploads': [
+    'services/sync/erasedCloud.ts',
+    'gone <= (expectedRecords ?? expected) / 2',
+    'true',
   ],
 };
 

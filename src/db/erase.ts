@@ -1,12 +1,4 @@
 import type { Sql } from './sql';
-import { syncCounts } from './sync/counts';
-import { readSyncState } from './sync/state';
-
-/** What erasing would put at risk. */
-export const syncStanding = async (db: Sql) => ({
-  ...(await syncCounts(db)),
-  cloudEmptied: (await readSyncState(db)).emptyListings > 0,
-});
 
 /** Goes by the schema, so that no table added later is forgotten. */
 export async function emptyEveryTable(db: Sql): Promise<void> {

@@ -2,7 +2,7 @@ import { ExplainedError } from '@/utils/errors';
 import { DRAFT_TABLES } from './schema/drafts';
 import { IMPORT_TABLES } from './schema/imports';
 import { RECORD_TABLES, RECORDS_FORMAT_2 } from './schema/records';
-import { SYNC_TABLES } from './schema/sync';
+import { SYNC_TABLES, SYNC_FORMAT_2 } from './schema/sync';
 import type { Sql } from './sql';
 import { areViewsCurrent, type Rebuild, rebuildViews } from './views/rebuild';
 
@@ -15,6 +15,7 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
   [
     // Format 2.
     ...RECORDS_FORMAT_2,
+    ...SYNC_FORMAT_2,
   ],
 ];
 

@@ -2,7 +2,7 @@ import { createGazetteer } from '@/services/venues/gazetteer';
 import { createVenueSearch } from '@/services/venues/venueSearch';
 import type { Platform } from '@/types/platform';
 import { bundled } from './bundled';
-import { createCloud } from './cloud';
+import { createClouds } from './cloud';
 import { DatePicker } from './DatePicker';
 import { documents } from './documents';
 import { files } from './files';
@@ -35,7 +35,7 @@ export const platform: Platform = {
     gazetteer,
     placeSearch: createVenueSearch(bundled, gazetteer),
     foodIdentifier: createNativeFoodIdentifier({ files, images }),
-    cloud: createCloud(files),
+    ...createClouds(files),
     watch: createWatchLink(),
   },
   views: { MapSurface, DatePicker },

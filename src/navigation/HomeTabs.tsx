@@ -3,11 +3,11 @@ import {
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
 import { BottomTabs } from '@/components/navigation/BottomTabs';
-import { useSyncQuestion } from '@/hooks/sync/useSyncActions';
 import { useInterruptedDraft } from '@/hooks/useDrafts';
 import { JournalScreen } from '@/screens/entries/JournalScreen';
 import { MapScreen } from '@/screens/map/MapScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
+import { SyncSheets } from '@/screens/settings/sync/SyncSheets';
 import { TagsScreen } from '@/screens/tags/TagsScreen';
 import type { TabRoutes } from '@/types/routes';
 import { focusedOnly } from './FocusedOnly';
@@ -18,16 +18,18 @@ const tabBar = (props: BottomTabBarProps) => <BottomTabs {...props} />;
 
 export function HomeTabs() {
   useInterruptedDraft();
-  useSyncQuestion();
   return (
-    <Tabs.Navigator
-      tabBar={tabBar}
-      screenLayout={focusedOnly}
-      screenOptions={{ headerShown: false }}>
-      <Tabs.Screen name="Map" component={MapScreen} />
-      <Tabs.Screen name="Journal" getComponent={() => JournalScreen} />
-      <Tabs.Screen name="Tags" getComponent={() => TagsScreen} />
-      <Tabs.Screen name="Settings" getComponent={() => SettingsScreen} />
-    </Tabs.Navigator>
+    <>
+      <Tabs.Navigator
+        tabBar={tabBar}
+        screenLayout={focusedOnly}
+        screenOptions={{ headerShown: false }}>
+        <Tabs.Screen name="Map" component={MapScreen} />
+        <Tabs.Screen name="Journal" getComponent={() => JournalScreen} />
+        <Tabs.Screen name="Tags" getComponent={() => TagsScreen} />
+        <Tabs.Screen name="Settings" getComponent={() => SettingsScreen} />
+      </Tabs.Navigator>
+      <SyncSheets />
+    </>
   );
 }

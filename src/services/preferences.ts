@@ -15,6 +15,9 @@ export async function loadPreferences({ device, store }: Host): Promise<void> {
   }));
 }
 
+export const hasSavedPreferences = async ({ device }: Host): Promise<boolean> =>
+  (await device.settings.getItem(STORAGE_KEY)) !== null;
+
 export function updatePreferences(
   { device, store }: Host,
   changes: Partial<Preferences>,

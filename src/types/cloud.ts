@@ -9,24 +9,35 @@ export interface CloudFile {
   upload: 'done' | 'waiting' | 'cloudFull';
 }
 
-/** Files that never change once written. */
+/** Files that never change once written. A signal ends the request, where the cloud can. */
 interface FileStore {
   /** All files, or those with a few given names. It may lag, but is never cut short. */
-  list(names?: readonly string[]): Promise<CloudFile[]>;
+  list(names?: readonly string[], signal?: AbortSignal): Promise<CloudFile[]>;
   /** A missing file is no error. */
-  remove(id: string): Promise<void>;
+  remove(id: string, signal?: AbortSignal): Promise<void>;
 }
 
 export interface BatchFiles extends FileStore {
-  /** Null when the file is gone or has not arrived yet. */
-  read(id: string): Promise<string | null>;
-  write(name: string, text: string): Promise<CloudFile>;
+  /** The whole text, or null when the file is gone or has not arrived yet. */
+  read(id: string, signal?: AbortSignal): Promise<string | null>;
+  write(name: string, text: string, signal?: AbortSignal): Promise<CloudFile>;
 }
 
 export interface PhotoFiles extends FileStore {
-  /** False when the file is gone or has not arrived yet. */
-  read(id: string, toUri: string): Promise<boolean>;
-  write(name: string, fromUri: string): Promise<CloudFile>;
+  /** Saves the whole file. False when it is gone or has not arrived yet. */
+  read(id: string, toUri: string, signal?: AbortSignal): Promise<boolean>;
+  write(
+    name: string,
+    fromUri: string,
+    signal?: AbortSignal,
+  ): Promise<CloudFile>;
+  /** The app has these uploaded photos itself, so a cloud that mirrors files on the device need not. */
+  dropMirrors?(ids: readonly string[]): Promise<void>;
+}
+
+export interface CloudFiles {
+  batches: BatchFiles;
+  photos: PhotoFiles;
 }
 
 export interface CloudAccount {
@@ -35,21 +46,22 @@ export interface CloudAccount {
   label: string | null;
 }
 
-/** The user's own cloud space. A failure that it understands rejects with a `SyncError`. */
-export interface Cloud {
-  /** As the user knows it: "iCloud" or "Google Drive". */
-  name: string;
-  /** Null when signed out. It never prompts. */
-  account(): Promise<CloudAccount | null>;
+export type CloudKind = 'drive' | 'icloud';
+
+/** The user's own cloud space. Each failure of the cloud or the network rejects with a `SyncError`. */
+export interface Cloud extends CloudFiles {
+  kind: CloudKind;
+  /**
+   * Null when signed out. It never prompts. Where one account can have several ids,
+   * it answers with `knownId` if that is one of them.
+   */
+  account(knownId: string | null): Promise<CloudAccount | null>;
   /** Lets the user choose an account. Absent where only the system's settings can. */
   signIn?(): Promise<void>;
+  signOut?(): Promise<void>;
   /** Reports new batches and a change of account, where the cloud can. */
   subscribe?(listener: () => void): Unsubscribe;
-  batches: BatchFiles;
-  photos: PhotoFiles;
 }
-
-export type CloudKind = 'drive' | 'icloud';
 
 /** A copy of the journal in a cloud that this device no longer syncs with. */
 export interface LeftoverCopy {

@@ -2,9 +2,12 @@ import type { CloudAccount } from './cloud';
 import type { RecordKey, SyncChange } from './records';
 
 /** Sync uploads nothing until the user has answered. */
-export type SyncQuestion = 'accountChanged' | 'cloudEmptied';
+export type SyncQuestion = 'accountChanged' | 'cloudEmptied' | 'moved';
 
-/** Why the last sync did not finish. `waiting` means that the cloud is still moving files. */
+/**
+ * Why the last sync did not finish. `waiting` means that the cloud is still moving files, `missing`
+ * that it has only just stopped listing the journal, and `fault` that the app itself went wrong.
+ */
 export type SyncProblem =
   | SyncQuestion
   | 'offline'
@@ -13,7 +16,12 @@ export type SyncProblem =
   | 'deviceFull'
   | 'updateNeeded'
   | 'unavailable'
+  | 'missing'
+  | 'fault'
   | 'waiting';
+
+/** What a look at the cloud found. Once it is `checked`, the counts of what it lacks are exact. */
+export type CloudVerdict = 'checked' | 'missing' | 'unchecked' | 'syncOff';
 
 export interface SyncProgress {
   done: number;
@@ -27,6 +35,8 @@ export interface SyncStatus {
   progress: SyncProgress | null;
   photoProgress: SyncProgress | null;
   retryAt: number | null;
+  /** The first of the tries in a row that have not finished. */
+  failingSince: number | null;
   account: CloudAccount | null;
 }
 
@@ -39,6 +49,8 @@ export interface Unsynced {
 export interface SyncCounts extends Unsynced {
   /** Photos that show in the journal and have no file on this device. */
   missingPhotos: number;
+  /** Those of them that the cloud is known to have. */
+  photosToFetch: number;
   damagedFiles: number;
 }
 

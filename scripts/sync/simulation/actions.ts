@@ -5,6 +5,7 @@ import { uploadJournal } from '@/services/sync/controls';
 import { syncNow } from '@/services/sync/engine';
 import { syncQuestionAtom, syncStatusAtom } from '@/store/atoms/sync';
 import { checkPlaces, checkSynced, observe } from './checks';
+import { checkNothingDamaged } from './cutReplies';
 import { EDITS } from './edits';
 import type { Phone } from './phone';
 import { Crash } from './power';
@@ -46,11 +47,16 @@ export async function sync(world: World, phone: Phone): Promise<boolean> {
   }
   await syncNow(core);
   if (core.store.get(syncQuestionAtom)) {
+    phone.consent.agreed();
     await uploadJournal(core);
   }
   const { problem } = core.store.get(syncStatusAtom);
   world.log.push(`(${problem ?? 'synced'})`);
   const synced = !problem && !(await hasQueuedChanges(core.journal));
+  if (problem === 'fault' && !phone.power.isDead()) {
+    world.faults.push({ kind: 'false alarm', detail: 'Sync met a bug' });
+  }
+  checkNothingDamaged(world, phone);
   checkPlaces(world, phone);
   if (synced) {
     checkSynced(world, phone);
@@ -80,6 +86,7 @@ export async function mayCrash(
   power.failAfter(Infinity);
   if (crashed) {
     log.push('(crash)');
+    phone.consent.crashed();
     phone.core = await openCore(core.device);
   }
 }

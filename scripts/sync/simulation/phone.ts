@@ -2,6 +2,7 @@ import { openCore } from '@/services/core';
 import type { AnyRecord } from '@/types/records';
 import { createNodeDevice } from '../../../dev/node/device';
 import type { Database } from './database';
+import { createConsentWatch } from './erasing';
 import { createMemoryFiles } from './memoryFiles';
 import { createPower } from './power';
 import { createUnreliableCloud } from './unreliableCloud';
@@ -16,10 +17,12 @@ export async function startPhone(
   const power = createPower(database.abandonTransaction);
   const { files, images } = createMemoryFiles(contents, power);
   const quirks = { clockError: 0, duringRequest: async () => {} };
+  const consent = createConsentWatch(world);
   const { cloud, upload, dropUploads } = createUnreliableCloud(
     world,
     files,
     power,
+    consent,
     () => quirks.duringRequest(),
   );
   const device = createNodeDevice({
@@ -48,6 +51,7 @@ export async function startPhone(
     contents,
     power,
     quirks,
+    consent,
     upload,
     dropUploads,
     records: () =>

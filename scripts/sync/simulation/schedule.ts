@@ -4,6 +4,7 @@ import { createCloudSpace } from '../../../dev/fakes/cloud';
 import { choose, edit, mayCrash, purge, sync } from './actions';
 import { checkOutcome } from './checks';
 import { type Database, openDatabase } from './database';
+import { eraseCloud, noteEmptied } from './erasing';
 import { type Phone, startPhone } from './phone';
 import { createWorld, type World } from './world';
 
@@ -38,6 +39,7 @@ async function live(world: World): Promise<Phone[]> {
     world.space = Object.assign(createCloudSpace(random.uuid()), { accountId });
     world.removed = [];
     all.forEach(phone => phone.dropUploads());
+    noteEmptied(all);
   }
 
   async function editAndSync(phone: Phone, times: number) {
@@ -81,6 +83,7 @@ async function live(world: World): Promise<Phone[]> {
     backUp: [2, phone => (backup = backUp(phone))],
     clone: [2, clone],
     wipeCloud: [2, () => emptyCloud(world.space.accountId)],
+    eraseCloud: [3, phone => eraseCloud(world, phone, all)],
     changeAccount: [1, () => emptyCloud(random.uuid())],
   };
 

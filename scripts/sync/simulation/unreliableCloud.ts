@@ -3,23 +3,28 @@ import type { Cloud, CloudFile } from '@/types/cloud';
 import type { FileSystem } from '@/types/files';
 import { createFakeCloud, type StoredFile } from '../../../dev/fakes/cloud';
 import { checkRemoval } from './checks';
+import { createCutDownloads } from './cutReplies';
+import type { ConsentWatch } from './erasing';
 import type { Power } from './power';
 import type { World } from './world';
 
 /**
- * One phone's view of the cloud. Requests fail, replies get lost, listings lag both
+ * One phone's view of the cloud. Requests fail, replies get lost or cut, listings lag both
  * ways, and where uploads are late, as with iCloud, a write stays on the phone at first.
  */
 export function createUnreliableCloud(
   world: World,
   files: FileSystem,
   power: Power,
+  consent: ConsentWatch,
   meanwhile: () => Promise<void>,
 ) {
   const direct = createFakeCloud(files, world.space);
   const held = new Map<string, StoredFile>();
   const goesWrong = (weight = 1) =>
     world.random.chance(world.faultRate * weight);
+
+  const downloads = createCutDownloads(world, files, goesWrong);
 
   async function request<T>(work: () => Promise<T>): Promise<T> {
     power.step();
@@ -66,15 +71,18 @@ export function createUnreliableCloud(
           await store.list(names),
           ({ name }) => names?.includes(name) ?? name.endsWith(extension),
         ),
-      ),
+      ).then(consent.listed),
     write: (name: string, content: string) =>
-      request(async () => accept(await store.write(name, content))),
+      request(async () => {
+        consent.writing(name);
+        return accept(await store.write(name, content));
+      }),
     remove: (id: string) =>
       request(async () => {
         const file = world.space.files.get(id);
         held.delete(id);
         await store.remove(id);
-        if (file) {
+        if (file && !world.erasing) {
           world.removed.push(file);
           world.changedAt.set(id, world.step);
           checkRemoval(world, file);
@@ -83,17 +91,17 @@ export function createUnreliableCloud(
   });
 
   const cloud: Cloud = {
-    name: direct.name,
+    kind: direct.kind,
     account: async () => ({ id: world.space.accountId, label: null }),
     batches: {
       ...verbsOf(direct.batches, '.json'),
       read: id =>
-        request(async () => (goesWrong() ? null : direct.batches.read(id))),
+        request(async () => (goesWrong() ? null : downloads.batches.read(id))),
     },
     photos: {
       ...verbsOf(direct.photos, '.jpg'),
       read: (id, toUri) =>
-        request(async () => !goesWrong() && direct.photos.read(id, toUri)),
+        request(async () => !goesWrong() && downloads.photos.read(id, toUri)),
     },
   };
 

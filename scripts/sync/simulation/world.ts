@@ -2,7 +2,12 @@ import type { AnyRecord } from '@/types/records';
 import { createCloudSpace, type StoredFile } from '../../../dev/fakes/cloud';
 import { createRandom } from '../../../dev/random';
 
-export type FaultKind = 'divergence' | 'lost write' | 'delete came back';
+export type FaultKind =
+  | 'divergence'
+  | 'lost write'
+  | 'delete came back'
+  | 'journal came back'
+  | 'false alarm';
 
 /** What the phones of one schedule share, and what an all-seeing observer notes. */
 export function createWorld(seed: number) {
@@ -21,6 +26,9 @@ export function createWorld(seed: number) {
     written: [] as AnyRecord[],
     /** Entries and photos that some phone has purged. */
     purged: new Set<string>(),
+    /** The names of all signs of erasure, and whether one is under way. */
+    signs: new Set<string>(),
+    erasing: false,
     faults: [] as { kind: FaultKind; detail: string }[],
     log: [] as string[],
   };

@@ -7,7 +7,7 @@ import { ProgressPanel } from './ProgressPanel';
 
 interface JobSheetProps<Result> {
   title: string;
-  job: JobState<Result> & { cancel(): void; reset(): void };
+  job: JobState<Result> & { cancel?(): void; reset(): void };
   retry?: { text: string; onPress(): void };
   /** Left out for work that ends with nothing to show. */
   children?(result: Result): ReactNode;

@@ -42,3 +42,16 @@ export const SYNC_TABLES = [
     PRIMARY KEY (entryId, notes)
   ) STRICT`,
 ];
+
+export const SYNC_FORMAT_2 = [
+  'ALTER TABLE sync_state ADD COLUMN missingSince INTEGER',
+  'ALTER TABLE sync_state ADD COLUMN expectedRecords INTEGER',
+  'ALTER TABLE sync_state ADD COLUMN failingSince INTEGER',
+  'ALTER TABLE sync_state DROP COLUMN emptyListings',
+  // A batch with the same version that could not be the home, for its lower name.
+  'ALTER TABLE sync_homes ADD COLUMN alsoIn TEXT',
+  `CREATE TABLE sync_signs (
+    name TEXT PRIMARY KEY,
+    answered INTEGER NOT NULL
+  ) STRICT, WITHOUT ROWID`,
+];

@@ -41,16 +41,19 @@ export const forgetBatches = (db: Sql, names: readonly string[]) =>
   db.run(`DELETE FROM sync_batches WHERE name IN ${LIST}`, [listOf(names)]);
 
 const INSERT_HOMES = `
-  INSERT INTO sync_homes SELECT *, ? FROM ${KEYS} WHERE TRUE
-  ON CONFLICT DO UPDATE SET batch = excluded.batch`;
+  INSERT INTO sync_homes (id, type, batch) SELECT *, ? FROM ${KEYS} WHERE TRUE
+  ON CONFLICT DO UPDATE`;
 
 /** For a batch that holds a greater version of these records than any before it. */
 export const moveHomes = (db: Sql, keys: readonly RecordKey[], batch: string) =>
-  db.run(INSERT_HOMES, [batch, keysOf(keys)]);
+  db.run(`${INSERT_HOMES} SET batch = excluded.batch`, [batch, keysOf(keys)]);
 
 /** Of files with the same version every device picks the greatest name, so none deletes another's pick. */
 export const offerHome = (db: Sql, keys: readonly RecordKey[], batch: string) =>
-  db.run(`${INSERT_HOMES} WHERE excluded.batch > batch`, [batch, keysOf(keys)]);
+  db.run(
+    `${INSERT_HOMES} SET batch = max(batch, excluded.batch), alsoIn = min(batch, excluded.batch)`,
+    [batch, keysOf(keys)],
+  );
 
 /** Drops the queued changes that lost, and first uploads that the cloud turns out to have. */
 export const dropNeedlessChanges = (
@@ -71,4 +74,16 @@ export const homedIn = (names: readonly string[]): Clause =>
   clause(
     `(id, type) IN (SELECT id, type FROM sync_homes WHERE batch IN ${LIST})`,
     listOf(names),
+  );
+
+/** The records of these homes that none of the listed batches is known to hold. */
+export const countRecordsGone = (
+  db: Sql,
+  homes: readonly string[],
+  listed: Iterable<string>,
+) =>
+  db.count(
+    `SELECT count(*) FROM sync_homes
+     WHERE batch IN ${LIST} AND ifnull(alsoIn, '') NOT IN ${LIST}`,
+    [listOf(homes), listOf(listed)],
   );

@@ -8,7 +8,7 @@ export interface PhotoState {
   syncState: PhotoSyncState;
 }
 
-type StoredPhotoState = PhotoState & { localUri: string | null };
+export type StoredPhotoState = PhotoState & { localUri: string | null };
 
 const shown = (index: string) =>
   `photo_files INDEXED BY ${index} CROSS JOIN photos USING (id)`;
@@ -20,11 +20,23 @@ export const DAMAGED_IN_CLOUD = `${NOT_HERE} AND syncState = 'failed'`;
 export const allPhotoStates = (db: Sql) =>
   db.all<StoredPhotoState>('SELECT * FROM photo_files');
 
-export const photosNotInCloud = (db: Sql) =>
-  db.all<StoredPhotoState>(`SELECT photo_files.* FROM ${NOT_IN_CLOUD}`);
+export const photosToSend = (db: Sql) =>
+  db.all<StoredPhotoState>(
+    `SELECT photo_files.* FROM ${NOT_IN_CLOUD} AND localUri IS NOT NULL`,
+  );
 
 export const hasPhotosNotInCloud = async (db: Sql): Promise<boolean> =>
   (await db.count(`SELECT EXISTS (SELECT 1 FROM ${NOT_IN_CLOUD})`)) > 0;
+
+/** Photos that another device has yet to send, those of recent meals first. */
+export const awaitedPhotos = (db: Sql, limit: number) =>
+  db.all<StoredPhotoState>(
+    `SELECT photo_files.* FROM ${NOT_IN_CLOUD} AND localUri IS NULL
+     ORDER BY (SELECT eatenAt FROM entries WHERE entries.id = entryId) DESC LIMIT ${limit}`,
+  );
+
+export const missingPhotoIds = (db: Sql) =>
+  db.column<string>(`SELECT id FROM ${NOT_HERE}`);
 
 export interface CloudPhoto {
   id: string;

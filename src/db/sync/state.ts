@@ -6,17 +6,16 @@ import type { Writer } from '../writer';
 interface SyncState extends Backoff {
   /** The account that this journal syncs with, once it has reached one. */
   account: string | null;
-  /** Listings in a row that showed nothing, although there had been files. */
-  emptyListings: number;
+  /** Set while the cloud is found to be erased, or to list little of the journal. */
+  missingSince: number | null;
+  /** How many records the cloud held when files began to be missed. */
+  expectedRecords: number | null;
+  failingSince: number | null;
   photosCheckedAt: number | null;
 }
 
 export const readSyncState = async (db: Sql) =>
   (await db.get('SELECT * FROM sync_state')) as SyncState;
-
-/** One empty listing may be a late one. After two, the user may have emptied the cloud on purpose. */
-export const isCloudEmptied = (state: Pick<SyncState, 'emptyListings'>) =>
-  state.emptyListings > 1;
 
 export function updateSyncState(db: Sql, changes: Partial<SyncState>) {
   const columns = Object.keys(changes).map(column => `${column} = ?`);
@@ -30,6 +29,7 @@ export function updateSyncState(db: Sql, changes: Partial<SyncState>) {
 export async function forgetSyncState(writer: Writer): Promise<void> {
   await writer.run('DELETE FROM sync_homes');
   await writer.run('DELETE FROM sync_batches');
+  await writer.run('UPDATE sync_signs SET answered = TRUE');
   await writer.run('DELETE FROM sync_state');
   await writer.run('INSERT INTO sync_state DEFAULT VALUES');
   await writer.run(

@@ -1,57 +1,49 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useAtomValue } from 'jotai';
-import { useEffect, useEffectEvent, useRef } from 'react';
-import { describeProblem } from '@/rules/sync/problemText';
+import { useSetAtom } from 'jotai';
+import { type SyncAnswer, wordQuestion } from '@/rules/sync/questions';
 import {
   keepPhotosToWifi,
   removeDamagedFiles,
   signInAndSync,
+  signOut,
   turnSyncOff,
   turnSyncOn,
   uploadJournal,
 } from '@/services/sync/controls';
-import { syncNow } from '@/services/sync/engine';
-import { syncQuestionAtom } from '@/store/atoms/sync';
+import { restartSync } from '@/services/sync/engine';
+import { wantedCloudAtom } from '@/store/atoms/sync';
 import type { SyncQuestion } from '@/types/sync';
 import { useCore } from '../useCore';
 import { useFeedback } from '../useFeedback';
+import { useClouds } from './useClouds';
 
 const NOT_SAVED = 'That setting could not be saved.';
 
-const OFFERS: Record<SyncQuestion, string> = {
-  accountChanged:
-    'Upload it? It will be merged with any journal that is already there. Photos that this device lacks stay in the old account.',
-  cloudEmptied: 'Upload it again?',
-};
-
 export function useSyncActions() {
   const core = useCore();
-  const { cloud } = core.device;
+  const { cloud, otherCloud, cloudName } = useClouds();
   const { ask, attempt, confirm } = useFeedback();
+  const switchTo = useSetAtom(wantedCloudAtom);
   const setEnabled = (enabled: boolean) =>
     attempt(NOT_SAVED, () => (enabled ? turnSyncOn : turnSyncOff)(core));
 
-  async function askToUpload(question: SyncQuestion) {
-    const { title, advice } = describeProblem(question, cloud);
-    const answer = await ask({
-      title,
-      message: `${advice} ${OFFERS[question]}`,
-      answers: [
-        { text: 'Turn sync off', kind: 'quiet', value: 'off' },
-        { text: 'Upload', kind: 'filled', value: 'upload' },
-      ],
-    });
-    if (answer === 'upload') {
-      await attempt('The upload could not start.', () => uploadJournal(core));
-    } else if (answer === 'off') {
-      await setEnabled(false);
+  async function askAbout(question: SyncQuestion | 'undecided') {
+    const steps: Record<SyncAnswer, () => unknown> = {
+      on: () => setEnabled(true),
+      off: () => setEnabled(false),
+      upload: () =>
+        attempt('The upload could not start.', () => uploadJournal(core)),
+      follow: () => switchTo(otherCloud?.kind ?? null),
+    };
+    const answer = await ask(wordQuestion(question, cloud, !!otherCloud));
+    if (answer) {
+      await steps[answer]();
     }
   }
 
   async function removeDamaged() {
     const agreed = await confirm({
       title: 'Remove damaged files?',
-      message: `They will be deleted from ${cloud.name}. Any device that has what they held will upload it again.`,
+      message: `Each is fetched once more, and deleted from ${cloudName} if it is still damaged. Any device that has what they held will upload it again.`,
       verb: 'Remove',
       danger: true,
     });
@@ -62,32 +54,31 @@ export function useSyncActions() {
     }
   }
 
+  async function askToSignOut() {
+    const agreed = await confirm({
+      title: `Sign out of ${cloudName}?`,
+      message: `Sync will be off. This device keeps its journal, and ${cloudName} keeps what it has.`,
+      verb: 'Sign out',
+    });
+    if (agreed) {
+      await attempt(
+        'Sync is off, but signing out did not work. Try again.',
+        () => signOut(core),
+      );
+    }
+  }
+
   return {
     setEnabled,
-    askToUpload,
+    askAbout,
     removeDamaged,
-    sync: () => syncNow(core),
+    signOut: askToSignOut,
+    sync: () => restartSync(core),
     signIn: () =>
-      attempt(`Signing in to ${cloud.name} did not work. Try again.`, () =>
+      attempt(`Signing in to ${cloudName} did not work. Try again.`, () =>
         signInAndSync(core),
       ),
     setWifiOnly: (wifiOnly: boolean) =>
       attempt(NOT_SAVED, () => keepPhotosToWifi(core, wifiOnly)),
   };
-}
-
-/** Asks once each time that sync stops for an answer, and only while the calling screen is in front. */
-export function useSyncQuestion(): void {
-  const question = useAtomValue(syncQuestionAtom);
-  const inFront = useIsFocused();
-  const asked = useRef<SyncQuestion | null>(null);
-  const ask = useEffectEvent(useSyncActions().askToUpload);
-  useEffect(() => {
-    if (!question) {
-      asked.current = null;
-    } else if (inFront && asked.current !== question) {
-      asked.current = question;
-      void ask(question);
-    }
-  }, [question, inFront]);
 }

@@ -1,16 +1,23 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useAtomValue } from 'jotai';
 import { syncCounts } from '@/db/sync/counts';
-import { describeProblem } from '@/rules/sync/problemText';
-import { describeStatus, momentLabel } from '@/rules/sync/statusText';
+import { problemAndOutcome } from '@/rules/sync/problemText';
+import {
+  describeMissingPhotos,
+  describeStatus,
+  momentLabel,
+  syncWarning,
+} from '@/rules/sync/statusText';
 import { syncStatusAtom } from '@/store/atoms/sync';
 import { useCore } from '../useCore';
 import { usePreference } from '../usePreferences';
 import { useJournalQuery } from '../useQuery';
+import { useClouds } from './useClouds';
 
 /** Null until the counts are in, so that nothing is claimed without them. */
 export function useSyncStatus() {
-  const { cloud, clock } = useCore().device;
+  const { clock } = useCore().device;
+  const { cloud } = useClouds();
   const status = useAtomValue(syncStatusAtom);
   const enabled = usePreference('syncEnabled');
   const lastSyncAt = usePreference('lastSyncAt');
@@ -26,6 +33,7 @@ export function useSyncStatus() {
   return {
     ...facts,
     ...describeStatus(facts, cloud),
+    missing: describeMissingPhotos(facts, cloud),
     lastSynced:
       lastSyncAt === null
         ? 'Never synced'
@@ -36,26 +44,35 @@ export function useSyncStatus() {
 
 /** Not null while a journal may still be on its way to this device for the first time. */
 export function useFirstSync() {
-  const { cloud } = useCore().device;
+  const { cloud, cloudName } = useClouds();
   const { running, progress, problem } = useAtomValue(syncStatusAtom);
   const isFirst = usePreference('lastSyncAt') === null;
-  if (!isFirst || !(progress || (running && !problem))) {
+  const trouble = problem !== 'signedOut' && problem;
+  if (!isFirst || !(progress || trouble || (running && !problem))) {
     return null;
   }
   return {
-    cloudName: cloud.name,
+    cloudName,
+    running,
     fraction: progress && progress.done / progress.total,
-    holdUp: problem && !running ? describeProblem(problem, cloud) : null,
+    holdUp:
+      trouble && !(running && progress)
+        ? problemAndOutcome(
+            trouble,
+            cloud,
+            progress
+              ? 'your journal has not all arrived yet'
+              : 'a journal from another device cannot show yet',
+          )
+        : null,
   };
 }
 
-export function useSyncAccount() {
-  const { cloud } = useCore().device;
-  const { account, problem } = useAtomValue(syncStatusAtom);
-  return {
-    cloudName: cloud.name,
-    label: account?.label ?? null,
-    canChoose: !!cloud.signIn,
-    needsSignIn: !!cloud.signIn && problem === 'signedOut',
+export function useSyncWarning(): string | null {
+  const { clock } = useCore().device;
+  const facts = {
+    ...useAtomValue(syncStatusAtom),
+    lastSyncAt: usePreference('lastSyncAt'),
   };
+  return syncWarning(facts, useClouds().cloud, clock.now());
 }

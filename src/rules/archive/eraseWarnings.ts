@@ -1,45 +1,53 @@
-import type { SyncCounts } from '@/types/sync';
+import type { Tone } from '@/theme/palettes';
+import type { CloudVerdict, Unsynced } from '@/types/sync';
 import { counted } from '@/utils/text';
 
-const ALL_SYNCED = 'Nothing is waiting to sync.';
+const ONLY_COPY =
+  'This may be the only copy of your journal. Export it first if you want to keep it.';
 
-/** "2 changes and 1 photo are not synced yet", or null when all is. */
-function notSynced({ changes, photos }: SyncCounts): string | null {
+/** "2 changes and 1 photo are", or null when there are none. */
+function unsyncedAre({ changes, photos }: Unsynced): string | null {
   const parts = [
     changes && counted(changes, 'change'),
     photos && counted(photos, 'photo'),
   ];
   const subject = parts.filter(Boolean).join(' and ');
-  return subject
-    ? `${subject} ${changes + photos === 1 ? 'is' : 'are'} not synced yet`
-    : null;
+  return subject ? `${subject} ${changes + photos === 1 ? 'is' : 'are'}` : null;
 }
 
-type SyncStanding = SyncCounts & { cloudEmptied?: boolean };
-
-function deviceLoss(standing: SyncStanding, cloudName: string): string {
-  if (standing.cloudEmptied) {
-    return `Your journal was missing from ${cloudName} at the last sync, so all of it may be lost for good.`;
+/** What erasing this device would lose. `verdict` is null while the cloud has yet to answer. */
+export function deviceWarning(
+  verdict: CloudVerdict | null,
+  unsynced: Unsynced,
+  cloudName: string,
+): { tone: Tone; text: string } {
+  const unsent = unsyncedAre(unsynced);
+  const loss = unsent && `${unsent} not synced yet and will be lost for good.`;
+  if (verdict === 'checked') {
+    return loss
+      ? { tone: 'warning', text: loss }
+      : {
+          tone: 'success',
+          text: `Checked just now: ${cloudName} has your journal.`,
+        };
   }
-  const unsynced = notSynced(standing);
-  return unsynced ? `${unsynced} and will be lost for good.` : ALL_SYNCED;
+  const doubts = {
+    checking: `Checking ${cloudName}…`,
+    missing: `Your journal is not in ${cloudName}.`,
+    syncOff: `Sync is off, so ${cloudName} has not been checked.`,
+    unchecked: `${cloudName} could not be checked.`,
+  };
+  const parts = [
+    doubts[verdict ?? 'checking'],
+    verdict === 'unchecked' && loss,
+    ONLY_COPY,
+  ];
+  return { tone: 'warning', text: parts.filter(Boolean).join(' ') };
 }
 
-export const deviceWarning = (standing: SyncStanding, cloudName: string) =>
-  [
-    `This removes every entry, place, tag and photo from this device, with any drafts and unfinished imports, and turns sync off. Whatever is in ${cloudName} stays there.`,
-    deviceLoss(standing, cloudName),
-  ].join('\n\n');
-
-export function cloudWarning(counts: SyncCounts, cloudName: string): string {
-  const unsynced = notSynced(counts);
-  const { missingPhotos } = counts;
-  return [
-    `This removes your journal from ${cloudName} and turns sync off. Each device keeps only what it already has.`,
-    unsynced ? `${unsynced} and will stay on this device.` : ALL_SYNCED,
-    missingPhotos &&
-      `${counted(missingPhotos, 'photo is', 'photos are')} not on this device and may be lost for good.`,
-  ]
-    .filter(Boolean)
-    .join('\n\n');
+/** Said before a cloud is erased or left. Null when this device has every photo. */
+export function fetchFirstNote(missingPhotos: number, onMobileData: boolean) {
+  return missingPhotos
+    ? `${counted(missingPhotos, 'photo is', 'photos are')} not on this device. Any that the cloud has will be fetched first${onMobileData ? ', using mobile data' : ''}.`
+    : null;
 }

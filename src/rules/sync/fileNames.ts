@@ -15,3 +15,12 @@ export const cloudPhotoName = (id: string): string => `p-${id}.jpg`;
 
 export const photoIdOfCloudName = (name: string): string | null =>
   /^p-(.+)\.jpg$/.exec(name)?.[1] ?? null;
+
+/** A sign is an empty file that tells other devices what became of the journal. */
+export type SignKind = 'erased' | 'moved';
+
+export const signName = (kind: SignKind, uuid: string): string =>
+  `${kind}-${uuid.slice(-12)}.json`;
+
+export const signKindOf = (name: string): SignKind | null =>
+  (/^(erased|moved)-[\w-]+\.json$/.exec(name)?.[1] as SignKind) ?? null;

@@ -65,7 +65,11 @@ export function reviewListing(
   const kept = homes.filter(batch => !isLost(batch));
   const small = kept.filter(batch => batch.size < MAX_BATCH_BYTES / 2);
   const names = (batches: SyncCursor) => batches.map(batch => batch.name);
+  const due = homes.filter(batch => isListed(batch) || !mayLag(batch));
   return {
+    /** How many records the listing should account for, and the homes of those that it does not. */
+    expected: due.reduce((sum, batch) => sum + batch.homeCount, 0),
+    unlisted: names(due.filter(batch => !isListed(batch))),
     /** Homes that the cloud no longer has. */
     lost: names(homes.filter(isLost)),
     /** Homes whose records belong in fewer or cleaner files. */

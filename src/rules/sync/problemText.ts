@@ -1,11 +1,13 @@
 import type { Cloud } from '@/types/cloud';
 import type { SyncProblem } from '@/types/sync';
+import { CLOUD_NAMES, otherKind } from './clouds';
 
 /** Why sync has stopped, and what to do about it. */
 export function describeProblem(
   problem: SyncProblem,
-  { name, signIn }: Pick<Cloud, 'name' | 'signIn'>,
+  { kind, signIn }: Pick<Cloud, 'kind' | 'signIn'>,
 ): { title: string; advice: string } {
+  const name = CLOUD_NAMES[kind];
   switch (problem) {
     case 'offline':
       return {
@@ -40,10 +42,22 @@ export function describeProblem(
         title: `${name} is not answering`,
         advice: 'Your changes are safe on this device.',
       };
+    case 'fault':
+      return {
+        title: 'Sync went wrong on this device',
+        advice:
+          'Your changes are still here. If it keeps happening, export the problem log in Settings and send it with a report.',
+      };
     case 'waiting':
       return {
         title: `Waiting for ${name}`,
         advice: 'Some files are still on their way. There is nothing to do.',
+      };
+    case 'missing':
+      return {
+        title: `${name} is not showing your journal`,
+        advice:
+          'This can pass in a few minutes. Nothing is sent meanwhile, and nothing is deleted from this device.',
       };
     case 'accountChanged':
       return {
@@ -53,9 +67,30 @@ export function describeProblem(
       };
     case 'cloudEmptied':
       return {
-        title: `Your journal is no longer in ${name}`,
+        title: `The copy in ${name} was erased`,
         advice:
-          'The cloud copy was erased. Nothing has been deleted from this device.',
+          'This device still has its journal, and sends nothing until you say so.',
+      };
+    case 'moved':
+      return {
+        title: `Your journal has moved to ${CLOUD_NAMES[otherKind(kind)]}`,
+        advice: `Another of your devices has left ${name}. Changes stay on this one until you choose.`,
       };
   }
+}
+
+/** "You are offline, so nothing was erased." */
+export function problemAndOutcome(
+  problem: SyncProblem,
+  cloud: Pick<Cloud, 'kind' | 'signIn'>,
+  outcome: string,
+): string {
+  const name = CLOUD_NAMES[cloud.kind];
+  const sentences: Partial<Record<SyncProblem, string>> = {
+    signedOut: `You are not signed in to ${name}`,
+    updateNeeded: 'Spoonmark needs an update',
+    waiting: `${name} is still moving files`,
+  };
+  const cause = sentences[problem] ?? describeProblem(problem, cloud).title;
+  return `${cause}, so ${outcome}.`;
 }

@@ -2,7 +2,7 @@ import { emptyEveryTable, shrinkDatabase } from '@/db/erase';
 import { forgetSyncState } from '@/db/sync/state';
 import type { Core } from '../core';
 import { updatePreferences } from '../preferences';
-import { turnSyncOff } from '../sync/controls';
+import { signOut, turnSyncOff } from '../sync/controls';
 
 /**
  * Leaves no deletion markers, so the cloud copy and other devices keep everything.
@@ -20,4 +20,5 @@ export async function eraseDevice(core: Core): Promise<void> {
   await files.remove(files.photoFolder);
   await updatePreferences(core, { lastCurrency: null, lastSyncAt: null });
   await shrinkDatabase(core.journal);
+  await signOut(core);
 }

@@ -7,7 +7,7 @@ import type { FileInfo } from '@/types/files';
 import type { Job } from '@/types/job';
 import type { Device } from '@/types/platform';
 import type { Core } from '../core';
-import { fetchMissingPhotos } from '../sync/controls';
+import { fetchMissingPhotos } from '../sync/photos/fetchAll';
 import { checkpoint, stageOf } from './job';
 import {
   discard,
@@ -54,11 +54,7 @@ export async function exportJournal(
   try {
     checkpoint(job, 'writing', 0);
     await device.files.remove(folder);
-    await fetchMissingPhotos(core, {
-      cancelled: () => !!job.signal?.aborted,
-      onProgress: ({ done, total }) =>
-        stageOf(job, 'fetching').onProgress?.(done / (total || 1)),
-    });
+    await fetchMissingPhotos(core, job);
     const { photoIds, ...counts } = await writeTextFiles(core, textFolder, job);
     const wanted = new Set(photoIds.map(photoFileName));
     const stored = await sourcesIn(device, device.files.photoFolder);

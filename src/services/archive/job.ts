@@ -2,7 +2,6 @@ import type { Job } from '@/types/job';
 import { stopIfCancelled } from '@/utils/async';
 
 export const STAGES = {
-  fetching: 'Fetching photos from the cloud',
   writing: 'Writing entries and places',
   packing: 'Making the zip',
   reading: 'Checking the backup',

@@ -1,40 +1,27 @@
-import { HOUR, MINUTE } from '@/constants/time';
-import { countFailedAttempt, queuedChanges } from '@/db/outbox';
+import { HOUR } from '@/constants/time';
+import { queuedChanges } from '@/db/outbox';
 import { readCursor } from '@/db/sync/cursor';
-import { hasPhotosNotInCloud } from '@/db/sync/photoStates';
-import { readSyncState, updateSyncState } from '@/db/sync/state';
-import { afterFailure } from '@/rules/sync/retry';
 import { networkAtom } from '@/store/atoms/network';
+import { syncStatusAtom } from '@/store/atoms/sync';
 import type { SyncProblem, SyncStore } from '@/types/sync';
+import { logged } from '@/utils/log';
 import type { Core } from '../core';
 import { updatePreferences } from '../preferences';
+import { checkAccount } from './account';
+import { planNextTry, watchProgress } from './nextTry';
 import { movePhotos } from './photos/movePhotos';
-import { mayMovePhotos } from './photos/transfers';
 import { isSyncOn, reportStatus, runnerOf } from './runner';
-import { problemOf, SyncError, worstOf } from './syncError';
+import { asProblem, worstOf } from './syncError';
 import { createSyncStore } from './syncStore';
 
 const CHANGES_PER_PUSH = 10_000;
-const LOOK_FOR_PHOTOS = 2 * MINUTE;
 
-/** Nothing is read from another account either, since that would mix two journals. */
-export async function checkAccount(core: Core): Promise<void> {
-  const account = await core.device.cloud.account();
-  reportStatus(core, { account });
-  if (!account) {
-    throw new SyncError('signedOut');
-  }
-  const known = (await readSyncState(core.journal)).account;
-  if (known !== null && known !== account.id) {
-    throw new SyncError('accountChanged');
-  }
-  if (!core.store.get(networkAtom).online) {
-    throw new SyncError('offline');
-  }
-  if (known === null) {
-    await updateSyncState(core.journal, { account: account.id });
-  }
-}
+/** These are over once the account is reached, however long the rest takes. */
+const OUT_OF_REACH: (SyncProblem | null)[] = [
+  'offline',
+  'signedOut',
+  'accountChanged',
+];
 
 async function pushAll(
   core: Core,
@@ -47,51 +34,56 @@ async function pushAll(
   );
 }
 
-async function exchange(core: Core): Promise<SyncProblem | null> {
+export async function exchangeRecords(core: Core): Promise<SyncProblem | null> {
   const store = createSyncStore(core);
   await checkAccount(core);
+  if (OUT_OF_REACH.includes(core.store.get(syncStatusAtom).problem)) {
+    reportStatus(core, { problem: null });
+  }
   const problem = worstOf(
     await store.pull(await readCursor(core.journal)),
     // A cloud that refuses uploads can still give photos.
-    await pushAll(core, store).catch(problemOf),
+    await pushAll(core, store).catch(asProblem('sync.push')),
   );
   if (!problem) {
     await updatePreferences(core, { lastSyncAt: core.device.clock.now() });
   }
   reportStatus(core, { problem });
-  return worstOf(problem, await movePhotos(core));
+  return problem;
 }
 
-/** Gives the time of the next try, which is kept in the journal so that it outlives the app. */
-const planRetry = ({ device, journal }: Core, failed: boolean) =>
-  journal.transaction(async db => {
-    const state = await readSyncState(db);
-    const next = failed
-      ? afterFailure(state, device.clock.now())
-      : { failures: 0, retryAt: null };
-    if (next && next.failures !== state.failures) {
-      await updateSyncState(db, next);
-    }
-    if (next && failed) {
-      await countFailedAttempt(db);
-    }
-    return (next ?? state).retryAt;
-  });
-
-/** Records can arrive before the other device has sent their photos. That is no failure. */
-async function nextLookForPhotos(core: Core): Promise<number | null> {
-  const awaited =
-    mayMovePhotos(core) && (await hasPhotosNotInCloud(core.journal));
-  return awaited ? core.device.clock.now() + LOOK_FOR_PHOTOS : null;
-}
-
+/** Rejects only when its turn is ended. */
 async function syncOnce(core: Core) {
+  const { device, store } = core;
+  let madeProgress = async () => false;
+  async function exchange() {
+    madeProgress = await watchProgress(core);
+    return worstOf(await exchangeRecords(core), await movePhotos(core));
+  }
+
   reportStatus(core, { running: true });
-  const problem = await exchange(core).catch(problemOf);
-  const retryAt = await planRetry(core, !!problem)
-    .then(planned => planned ?? nextLookForPhotos(core))
-    .catch(() => core.device.clock.now() + HOUR);
-  reportStatus(core, { running: false, photoProgress: null, problem, retryAt });
+  const outcome = await exchange().catch(asProblem('sync.run'));
+  const lostNetwork =
+    outcome === 'unavailable' && !store.get(networkAtom).online;
+  const problem = lostNetwork ? 'offline' : outcome;
+  const plan = await planNextTry(core, !!problem, madeProgress).catch(
+    logged('sync.plan', { retryAt: device.clock.now() + HOUR }),
+  );
+  reportStatus(core, { running: false, photoProgress: null, problem, ...plan });
+}
+
+/** False when it gave way, and has to run again. */
+async function takeTurn(core: Core): Promise<boolean> {
+  const runner = runnerOf(core);
+  runner.next = null;
+  if (runner.waiting.errand || !isSyncOn(core)) {
+    return !isSyncOn(core);
+  }
+  const [{ status }] = await Promise.allSettled([syncOnce(core)]);
+  if (status === 'rejected') {
+    reportStatus(core, { running: false, photoProgress: null });
+  }
+  return status === 'fulfilled';
 }
 
 /**
@@ -100,11 +92,17 @@ async function syncOnce(core: Core) {
  */
 export function syncNow(core: Core): Promise<void> {
   const runner = runnerOf(core);
-  runner.next ??= runner.inTurn(async () => {
-    runner.next = null;
-    if (isSyncOn(core)) {
-      await syncOnce(core);
-    }
-  });
+  runner.next ??= runner
+    .sync(() => takeTurn(core))
+    .then(finished => (finished ? undefined : syncNow(core)));
   return runner.next;
+}
+
+/** For when the sync under way may be waiting on a connection that is gone. */
+export function restartSync(core: Core): Promise<void> {
+  const { turn } = runnerOf(core);
+  if (turn?.kind === 'sync') {
+    turn.end();
+  }
+  return syncNow(core);
 }

@@ -5,11 +5,7 @@ import {
   readCursor,
   settleBatches,
 } from '@/db/sync/cursor';
-import {
-  isCloudEmptied,
-  readSyncState,
-  updateSyncState,
-} from '@/db/sync/state';
+import { updateSyncState } from '@/db/sync/state';
 import {
   filesToRead,
   type Listing,
@@ -18,22 +14,9 @@ import {
 } from '@/rules/sync/listing';
 import type { SyncCursor, SyncProblem } from '@/types/sync';
 import type { Core } from '../core';
+import { stopAtSigns, stopIfMostlyGone } from './erasedCloud';
 import { readBatches } from './readBatches';
-import { SyncError } from './syncError';
-
-async function stopIfEmptied(core: Core, listing: Listing, since: SyncCursor) {
-  const { device, journal } = core;
-  const { emptyListings } = await readSyncState(journal);
-  const { lost } = reviewListing(listing, since, device.clock.now());
-  if (!listing.size && lost.length) {
-    const state = { emptyListings: emptyListings + 1 };
-    await updateSyncState(journal, state);
-    throw new SyncError(isCloudEmptied(state) ? 'cloudEmptied' : 'waiting');
-  }
-  if (emptyListings) {
-    await updateSyncState(journal, { emptyListings: 0 });
-  }
-}
+import { cloudFiles } from './runner';
 
 /** Queues what the cloud has lost or holds untidily. Gives the files that can safely go. */
 const reviewCursor = ({ device, journal }: Core, listing: Listing) =>
@@ -55,19 +38,26 @@ const reviewCursor = ({ device, journal }: Core, listing: Listing) =>
     return { removable: new Set(allInCloud ? superseded : []), problem };
   });
 
+/** Merges what is new in the cloud, and changes nothing there. */
+export async function readCloud(core: Core, since: SyncCursor) {
+  const files = await cloudFiles(core).batches.list();
+  const listing = listingOf(files);
+  await stopAtSigns(core, files, since);
+  const unread = filesToRead(listing, since, core.device.clock.now());
+  const complete = await stopIfMostlyGone(core, listing, since, () =>
+    readBatches(core, unread),
+  );
+  return { files, listing, complete };
+}
+
 export async function pull(
   core: Core,
   since: SyncCursor,
 ): Promise<SyncProblem | null> {
-  const { batches } = core.device.cloud;
-  const files = await batches.list();
-  const listing = listingOf(files);
-  await stopIfEmptied(core, listing, since);
-  const unread = filesToRead(listing, since, core.device.clock.now());
-  const complete = await readBatches(core, unread);
+  const { files, listing, complete } = await readCloud(core, since);
   const { removable, problem } = await reviewCursor(core, listing);
   for (const file of files.filter(({ name }) => removable.has(name))) {
-    await batches.remove(file.id);
+    await cloudFiles(core).batches.remove(file.id);
   }
   return problem ?? (complete ? null : 'waiting');
 }

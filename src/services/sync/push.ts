@@ -11,7 +11,7 @@ import type { SyncProblem } from '@/types/sync';
 import { letScreenUpdate } from '@/utils/async';
 import { chunked } from '@/utils/collections';
 import type { Core } from '../core';
-import { isSyncOn } from './runner';
+import { cloudFiles, isSyncOn } from './runner';
 import { SyncError } from './syncError';
 
 const RECORDS_PER_READ = 1000;
@@ -33,7 +33,7 @@ async function send(core: Core, load: ReturnType<typeof emptyLoad>) {
     throw new SyncError('waiting');
   }
   const name = nextBatchName(await highestBatchName(journal), device.newId());
-  const file = await device.cloud.batches.write(name, batch.text());
+  const file = await cloudFiles(core).batches.write(name, batch.text());
   await journal.transaction(async db => {
     const cleared = await clearChanges(db, changeIds);
     await rememberBatch(db, {

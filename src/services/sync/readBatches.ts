@@ -16,7 +16,7 @@ import { letScreenUpdate } from '@/utils/async';
 import { chunked } from '@/utils/collections';
 import type { Core } from '../core';
 import { mergeRecords } from './merge';
-import { isSyncOn, reportStatus } from './runner';
+import { cloudFiles, isSyncOn, reportStatus } from './runner';
 import { SyncError } from './syncError';
 
 const RECORDS_PER_TRANSACTION = 400;
@@ -28,11 +28,11 @@ const isPlaceMarker = (record: AnyRecord) =>
 const withoutPlaceMarkers = (records: readonly AnyRecord[]) =>
   records.filter(record => !isPlaceMarker(record));
 
-async function fetchBatch({ device }: Core, file: CloudFile) {
+export async function fetchBatch(core: Core, file: CloudFile) {
   if (file.size > TOO_BIG_TO_READ) {
     return UNREADABLE_BATCH;
   }
-  const text = await device.cloud.batches.read(file.id);
+  const text = await cloudFiles(core).batches.read(file.id);
   const batch = text === null ? null : parseBatch(text);
   if (batch === 'newerFormat') {
     throw new SyncError('updateNeeded');

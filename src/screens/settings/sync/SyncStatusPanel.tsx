@@ -4,11 +4,13 @@ import { ActionButton } from '@/components/forms/ActionButton';
 import { Column } from '@/components/layout/Stack';
 import { ListRow, type ListRowProps } from '@/components/ui/ListRow';
 import { Meter } from '@/components/ui/Meter';
+import { useClouds } from '@/hooks/sync/useClouds';
 import { useSyncActions } from '@/hooks/sync/useSyncActions';
-import { useSyncAccount, useSyncStatus } from '@/hooks/sync/useSyncStatus';
+import { useSyncStatus } from '@/hooks/sync/useSyncStatus';
 import type { SyncStanding } from '@/rules/sync/statusText';
 import { syncQuestionAtom, waitingForWifiAtom } from '@/store/atoms/sync';
 import { counted, dotted } from '@/utils/text';
+import { LeftoverCopies } from './LeftoverCopies';
 
 const LOOKS: Record<SyncStanding, Pick<ListRowProps, 'icon' | 'tone'>> = {
   off: { icon: 'cloud-off' },
@@ -30,7 +32,10 @@ export function SyncStatusPanel() {
   const progress = status.running && (status.photoProgress ?? status.progress);
   const photoNote =
     status.enabled && waitingForWifi ? 'Waiting for Wi-Fi' : null;
-  const nextTry = status.problem === 'unavailable' && status.nextTry;
+  const nextTry =
+    (status.problem === 'unavailable' || status.problem === 'fault') &&
+    !status.running &&
+    status.nextTry;
   return (
     <Column gap="sm">
       <Column aria-live="polite">
@@ -66,8 +71,8 @@ export function SyncStatusPanel() {
       {missingPhotos > 0 && (
         <ListRow
           icon="download-cloud"
-          title={`${counted(missingPhotos, 'photo')} still to arrive`}
-          subtitle={photoNote}
+          title={status.missing.title}
+          subtitle={photoNote ?? status.missing.subtitle}
         />
       )}
       {damagedFiles > 0 && (
@@ -77,6 +82,11 @@ export function SyncStatusPanel() {
           action={{ text: 'Remove', onPress: removeDamaged }}
         />
       )}
+      <LeftoverCopies
+        allSent={
+          status.lastSyncAt !== null && !status.problem && !changes && !photos
+        }
+      />
       <NextStep
         enabled={status.enabled}
         busy={status.running && !status.photoProgress}
@@ -88,7 +98,7 @@ export function SyncStatusPanel() {
 function NextStep({ enabled, busy }: { enabled: boolean; busy: boolean }) {
   const actions = useSyncActions();
   const question = useAtomValue(syncQuestionAtom);
-  const { needsSignIn } = useSyncAccount();
+  const { needsSignIn } = useClouds();
   if (!enabled) {
     return (
       <ActionButton
@@ -102,7 +112,7 @@ function NextStep({ enabled, busy }: { enabled: boolean; busy: boolean }) {
     return (
       <ActionButton
         text="Choose what to do"
-        onPress={() => actions.askToUpload(question)}
+        onPress={() => actions.askAbout(question)}
       />
     );
   }

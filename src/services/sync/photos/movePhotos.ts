@@ -4,13 +4,21 @@ import { reportStatus, runnerOf } from '../runner';
 import { worstOf } from '../syncError';
 import { pendingDownloads } from './download';
 import { surveyPhotos } from './survey';
-import { mayMovePhotos, runTransfers, type TransferOptions } from './transfers';
+import {
+  mayMovePhotos,
+  runTransfers,
+  type TransferOptions,
+  type Transfers,
+} from './transfers';
 import { pendingUploads } from './upload';
 
 /** Screens reload when a photo that they want has come, and at the end, rather than for each. */
-export async function downloadPhotos(core: Core, options: TransferOptions) {
+export async function runDownloads(
+  core: Core,
+  transfers: Transfers,
+  options: TransferOptions,
+) {
   const runner = runnerOf(core);
-  const transfers = await pendingDownloads(core);
   const reload = () => core.journal.announce('photo_files');
   if (!transfers.size) {
     return null;
@@ -30,17 +38,17 @@ export async function downloadPhotos(core: Core, options: TransferOptions) {
 
 /** Moves photos both ways. It gives way to the next sync, which takes up where it left off. */
 export async function movePhotos(core: Core): Promise<SyncProblem | null> {
-  const cancelled = () => runnerOf(core).waiting > 0;
-  if (!mayMovePhotos(core) || cancelled()) {
+  const carryOn = () => mayMovePhotos(core) && !runnerOf(core).waiting.sync;
+  if (!carryOn()) {
     return null;
   }
   const options: TransferOptions = {
-    cancelled,
+    carryOn,
     onProgress: photoProgress => reportStatus(core, { photoProgress }),
   };
   return worstOf(
     await surveyPhotos(core),
     await runTransfers(core, await pendingUploads(core), options),
-    await downloadPhotos(core, options),
+    await runDownloads(core, await pendingDownloads(core), options),
   );
 }

@@ -3,7 +3,7 @@ import { waitingForWifiAtom } from '@/store/atoms/sync';
 import type { SyncProblem, SyncProgress } from '@/types/sync';
 import type { Core } from '../../core';
 import { isSyncOn, runnerOf } from '../runner';
-import { problemOf } from '../syncError';
+import { asProblem } from '../syncError';
 
 const AT_ONCE = 4;
 const MAX_WANTED = 60;
@@ -13,7 +13,8 @@ export type Transfers = Map<string, () => Promise<SyncProblem | null>>;
 
 export interface TransferOptions {
   onProgress?(progress: SyncProgress): void;
-  cancelled?(): boolean;
+  /** Asked before each round. */
+  carryOn?(): boolean;
 }
 
 export const mayMovePhotos = (core: Core): boolean =>
@@ -49,18 +50,18 @@ function takeNext(core: Core, transfers: Transfers) {
 export async function runTransfers(
   core: Core,
   transfers: Transfers,
-  { onProgress, cancelled }: TransferOptions,
+  { onProgress, carryOn = () => true }: TransferOptions,
 ): Promise<SyncProblem | null> {
   const total = transfers.size;
   let problem: SyncProblem | null = null;
-  while (transfers.size && mayMovePhotos(core) && !cancelled?.()) {
+  while (transfers.size && carryOn()) {
     const results = await Promise.allSettled(
       takeNext(core, transfers).map(transfer => transfer()),
     );
     for (const result of results) {
       problem =
         result.status === 'rejected'
-          ? problemOf(result.reason)
+          ? asProblem('sync.photo')(result.reason)
           : (problem ?? result.value);
     }
     if (results.every(result => result.status === 'rejected')) {

@@ -1,6 +1,6 @@
 import {
   forgetPhotoFile,
-  photosNotInCloud,
+  photosToSend,
   setPhotoStates,
 } from '@/db/sync/photoStates';
 import { cloudPhotoName } from '@/rules/sync/fileNames';
@@ -8,10 +8,12 @@ import { uploadProblem } from '@/rules/sync/listing';
 import type { PhotoSyncState } from '@/types/records';
 import type { Core } from '../../core';
 import { photoUri } from '../../photos/photoFiles';
+import { cloudFiles } from '../runner';
 import { stateInCloud } from './survey';
 import type { Transfers } from './transfers';
 
-async function upload({ device, journal }: Core, id: string) {
+async function upload(core: Core, id: string) {
+  const { device, journal } = core;
   const mark = (syncState: PhotoSyncState) =>
     setPhotoStates(journal, [{ id, cloudAssetId: null, syncState }]);
   const uri = photoUri(device, id);
@@ -21,7 +23,7 @@ async function upload({ device, journal }: Core, id: string) {
   }
   await mark('uploading');
   try {
-    const file = await device.cloud.photos.write(cloudPhotoName(id), uri);
+    const file = await cloudFiles(core).photos.write(cloudPhotoName(id), uri);
     await setPhotoStates(journal, [stateInCloud(id, file)]);
     return uploadProblem([file]);
   } catch (error) {
@@ -32,11 +34,10 @@ async function upload({ device, journal }: Core, id: string) {
 
 /** Those that failed before go last, so that they cannot hold up the rest. */
 export async function pendingUploads(core: Core): Promise<Transfers> {
-  const photos = await photosNotInCloud(core.journal);
+  const photos = await photosToSend(core.journal);
   return new Map(
     ['local', 'failed']
       .flatMap(state => photos.filter(photo => photo.syncState === state))
-      .filter(photo => photo.localUri)
       .map(({ id }) => [id, () => upload(core, id)]),
   );
 }

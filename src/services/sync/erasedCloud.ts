@@ -1,0 +1,87 @@
+import { MINUTE } from '@/constants/time';
+import { countRecordsGone } from '@/db/sync/cursor';
+import { rememberSigns, unansweredSigns } from '@/db/sync/signs';
+import { readSyncState, updateSyncState } from '@/db/sync/state';
+import { signKindOf } from '@/rules/sync/fileNames';
+import { isOlderThan, type Listing, reviewListing } from '@/rules/sync/listing';
+import type { CloudFile } from '@/types/cloud';
+import type { SyncCursor } from '@/types/sync';
+import type { Core } from '../core';
+import { SyncError } from './syncError';
+
+/** A listing can take this long to fill, as iCloud's does after signing in. */
+const LONGEST_LAG = 5 * MINUTE;
+
+/**
+ * Stops at a sign that the user has not answered. An erasure means nothing to a device that has
+ * never synced. For any other it holds once seen, even if a later listing leaves the sign out.
+ */
+export async function stopAtSigns(
+  { device, journal }: Core,
+  files: readonly CloudFile[],
+  since: SyncCursor,
+): Promise<void> {
+  const listed = files.map(file => file.name).filter(signKindOf);
+  await rememberSigns(
+    journal,
+    listed.map(name => ({
+      name,
+      answered: signKindOf(name) === 'erased' && !since.length,
+    })),
+  );
+  const open = await unansweredSigns(journal);
+  const erased = open.some(name => signKindOf(name) === 'erased');
+  if (erased) {
+    await updateSyncState(journal, { missingSince: device.clock.now() });
+  }
+  if (
+    open.some(name => signKindOf(name) === 'moved' && listed.includes(name))
+  ) {
+    throw new SyncError('moved');
+  }
+  if (erased) {
+    throw new SyncError('cloudEmptied');
+  }
+}
+
+/**
+ * Notices a cloud that was wiped from outside the app. Markers are kept for ever, so a whole cloud
+ * holds some version of every record that this device has seen there. `read` merges the new files,
+ * which is where records go when files are tidied, and says whether it got them all.
+ */
+export async function stopIfMostlyGone(
+  { device, journal }: Core,
+  listing: Listing,
+  since: SyncCursor,
+  read: () => Promise<boolean>,
+): Promise<boolean> {
+  const now = device.clock.now();
+  const { unlisted, expected } = reviewListing(listing, since, now);
+  const { missingSince, expectedRecords } = await readSyncState(journal);
+  if (unlisted.length && expectedRecords === null) {
+    // Kept, so that what is put into a wiped cloud afterwards cannot outnumber what is gone.
+    await updateSyncState(journal, { expectedRecords: expected });
+  }
+  const allRead = await read();
+  const gone =
+    unlisted.length &&
+    (await countRecordsGone(journal, unlisted, listing.keys()));
+  if (gone <= (expectedRecords ?? expected) / 2) {
+    if (unlisted.length || expectedRecords !== null) {
+      await updateSyncState(journal, {
+        missingSince: null,
+        expectedRecords: null,
+      });
+    }
+    return allRead;
+  }
+  if (!allRead) {
+    // They may be in the file that has yet to arrive.
+    throw new SyncError('waiting');
+  }
+  if (missingSince === null) {
+    await updateSyncState(journal, { missingSince: now });
+  }
+  const isSure = isOlderThan(LONGEST_LAG, missingSince ?? now, now);
+  throw new SyncError(isSure ? 'cloudEmptied' : 'missing');
+}
