@@ -42,6 +42,13 @@ export const browserPhotoInput: PhotoInput = {
   pickPhotos: () => choosePhotos('library', { multiple: true }),
 };
 
+function download(file: File) {
+  const link = document.createElement('a');
+  link.href = URL.createObjectURL(file);
+  link.download = file.name;
+  link.click();
+}
+
 export const browserDocuments: Documents = {
   async pick() {
     const [file] = await chooseFiles({});
@@ -49,11 +56,6 @@ export const browserDocuments: Documents = {
       ? { uri: await writeToCache(file), name: file.name, size: file.size }
       : null;
   },
-  async share(uri) {
-    const file = await readFile(uri);
-    const link = document.createElement('a');
-    link.href = URL.createObjectURL(file);
-    link.download = file.name;
-    link.click();
-  },
+  share: async uri => download(await readFile(uri)),
+  shareText: async (title, text) => download(new File([text], `${title}.txt`)),
 };

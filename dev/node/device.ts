@@ -56,7 +56,11 @@ export function createNodeDevice(overrides: Partial<Device> = {}): Device {
     onBackground: () => () => {},
     files,
     bundled: createNodeBundle(),
-    documents: { pick: async () => null, async share() {} },
+    documents: {
+      pick: async () => null,
+      async share() {},
+      async shareText() {},
+    },
     photoInput: {
       isDenied: async () => false,
       takePhoto: async () => ({ status: 'cancelled' }),

@@ -1,4 +1,4 @@
-import { directionsUrl } from '@/rules/directions';
+import { directionsUrl, phoneUrl } from '@/rules/directions';
 import type { Point } from '@/types/geo';
 import { useCore } from './useCore';
 import { useFeedback } from './useFeedback';
@@ -10,6 +10,12 @@ export function useLinks() {
     openDirections: (place: Point & { name: string }) =>
       attempt('No maps app answered. Install one to get directions.', () =>
         links.open(directionsUrl(links.mapsScheme, place)),
+      ),
+    openWebPage: (url: string) =>
+      attempt('The link could not be opened.', () => links.open(url)),
+    call: (phone: string) =>
+      attempt('This device cannot make calls.', () =>
+        links.open(phoneUrl(phone)),
       ),
     openSettings: () =>
       attempt('The system settings could not be opened.', () =>

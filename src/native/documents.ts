@@ -42,4 +42,7 @@ export const documents: Documents = {
   async share(uri, mimeType) {
     await Share.open({ url: uri, type: mimeType, failOnCancel: false });
   },
+  async shareText(subject, message) {
+    await Share.open({ subject, message, failOnCancel: false });
+  },
 };

@@ -18,3 +18,11 @@ export function directionsUrl(
     ? `maps://?daddr=${position}`
     : `geo:0,0?q=${position}(${escapeLabel(place.name)})`;
 }
+
+/** For an exported list: it opens on any phone or computer. The app itself never follows it. */
+export const mapLink = ({ lat, lng }: Point): string =>
+  `https://maps.google.com/?q=${degrees(lat)},${degrees(lng)}`;
+
+/** The first of a venue's numbers. */
+export const phoneUrl = (phone: string): string =>
+  `tel:${phone.replace(/[;,].*|[^\d+]/g, '')}`;

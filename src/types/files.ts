@@ -52,4 +52,6 @@ export interface Documents {
   pick(): Promise<PickedDocument | null>;
   /** Offers a file in the cache folder to other apps. */
   share(uri: string, mimeType: string): Promise<void>;
+  /** Offers text to other apps, as a message rather than a file. */
+  shareText(title: string, text: string): Promise<void>;
 }

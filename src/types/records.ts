@@ -5,7 +5,14 @@ import type { RECORDS } from '@/rules/records/registry';
 
 /** Each has its definition in `rules/records`, from which the types below follow. */
 export type RecordType =
-  'tag' | 'place' | 'placeTag' | 'entry' | 'entryTag' | 'photo';
+  | 'tag'
+  | 'place'
+  | 'placeTag'
+  | 'entry'
+  | 'entryTag'
+  | 'photo'
+  | 'tip'
+  | 'tipTag';
 
 export type Rating = 1 | 2 | 3 | 4 | 5;
 export type PhotoSyncState = 'local' | 'uploading' | 'synced' | 'failed';

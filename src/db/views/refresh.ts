@@ -5,6 +5,7 @@ import { PLACES } from './places';
 import { REDIRECTS } from './redirects';
 import type { StaleSet, View } from './stale';
 import { TAGS } from './tags';
+import { TIPS } from './tips';
 import { VOCABULARY } from './vocabulary';
 
 /** Raise it when a rule that the views follow changes. A change of their schema is noticed without it. */
@@ -20,6 +21,7 @@ export const VIEWS: readonly View[] = [
   PLACES,
   ENTRIES,
   PLACE_SUMMARIES,
+  TIPS,
   VOCABULARY,
 ];
 

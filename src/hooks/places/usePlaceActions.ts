@@ -1,4 +1,5 @@
 import { savedChoice } from '@/rules/placeIdentity';
+import { wishNews } from '@/rules/tips';
 import {
   changePlace,
   mergePlaces,
@@ -21,17 +22,20 @@ export function usePlaceActions() {
   const pickPlace = usePlacePicker();
   const { attempt, confirm, toast } = useFeedback();
 
-  const change = (place: Place, changes: PlaceChanges) =>
-    attempt(UNSAVED, () => changePlace(core, place.id, changes));
+  const change = (
+    place: Place,
+    changes: PlaceChanges,
+    original?: PlaceChanges,
+  ) => attempt(UNSAVED, () => changePlace(core, place.id, changes, original));
 
   return {
     change,
 
     wish: (choice: PlaceChoice, remarks: Remarks) =>
       attempt(UNSAVED, async () => {
-        await saveWish(core, choice, remarks);
+        const before = await saveWish(core, choice, remarks);
         core.store.set(newPinAtom, choice);
-        toast({ text: 'Saved to Want to try' });
+        toast({ text: wishNews(before, remarks) });
       }),
 
     async unwish(place: Place) {

@@ -8,6 +8,13 @@ interface PlaceForm extends NotesAndTags {
   name: string;
 }
 
+export const DISCARD_QUESTION = {
+  title: 'Discard changes?',
+  message: 'What you typed has not been saved.',
+  verb: 'Discard',
+  danger: true,
+};
+
 /** A place's name, notes and tags, with a way to close that asks before typing is lost. */
 export function usePlaceForm(
   start: Omit<PlaceForm, 'tagText'>,
@@ -23,14 +30,7 @@ export function usePlaceForm(
   const { isDirty } = form.formState;
 
   async function cancel() {
-    const question = {
-      title: 'Discard changes?',
-      message: 'What you typed has not been saved.',
-    };
-    if (
-      !isDirty ||
-      (await confirm({ ...question, verb: 'Discard', danger: true }))
-    ) {
+    if (!isDirty || (await confirm(DISCARD_QUESTION))) {
       close();
     }
   }

@@ -1,19 +1,10 @@
-import Papa from 'papaparse';
 import type { Entry } from '@/types/journal';
 import { mealClockLabel } from '@/utils/format';
 import { localDay } from '../mealTime';
 import { photoFileName } from '../photoFiles';
-import { guardedCell } from './cellText';
-import type { ListLayout } from './listLayout';
+import { csvWriter, textCell as text } from './csvWriter';
 
-type Cell = string | number | null;
-
-// Without it Excel reads UTF-8 as the system's old code page.
-const BYTE_ORDER_MARK = '\ufeff';
-
-const text = (value: string | null) => value && guardedCell(value);
-
-const COLUMNS: Record<string, (entry: Entry) => Cell> = {
+export const { layout: ENTRIES_LAYOUT, line: entryLine } = csvWriter<Entry>({
   Date: localDay,
   Time: mealClockLabel,
   'UTC offset': entry => entry.utcOffset / 60,
@@ -32,17 +23,4 @@ const COLUMNS: Record<string, (entry: Entry) => Cell> = {
   Notes: entry => text(entry.notes),
   Photos: ({ photos }) =>
     text(photos.map(({ id }) => photoFileName(id)).join('; ')),
-};
-
-const isText = (cell: Cell) => typeof cell === 'string';
-
-export const ENTRIES_LAYOUT: ListLayout = {
-  head: `${BYTE_ORDER_MARK}${Object.keys(COLUMNS).join()}\r\n`,
-  separator: '\r\n',
-  tail: '',
-};
-
-export function entryLine(entry: Entry): string {
-  const cells = Object.values(COLUMNS).map(cellOf => cellOf(entry));
-  return Papa.unparse([cells], { quotes: isText });
-}
+});

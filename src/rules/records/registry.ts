@@ -10,6 +10,7 @@ import { ENTRY } from './entry';
 import { PHOTO } from './photo';
 import { PLACE } from './place';
 import { ENTRY_TAG, PLACE_TAG, TAG } from './tag';
+import { TIP, TIP_TAG } from './tip';
 
 /** Every synced type, each after those that it refers to. */
 export const RECORDS = {
@@ -19,6 +20,8 @@ export const RECORDS = {
   entry: ENTRY,
   entryTag: ENTRY_TAG,
   photo: PHOTO,
+  tip: TIP,
+  tipTag: TIP_TAG,
 } satisfies Record<RecordType, unknown>;
 
 export const RECORD_TYPES = Object.keys(RECORDS) as RecordType[];

@@ -19,22 +19,28 @@ async function change(
   writer: Writer,
   id: string,
   { tagNames, ...fields }: PlaceChanges,
+  original?: Partial<PlaceFields>,
 ) {
   const place = await readRecord(writer, 'place', id);
   if (!place) {
     throw gone();
   }
-  await writer.save(id, [{ ...place, ...fields }]);
+  const edited = { ...place, ...fields };
+  await (original
+    ? writer.saveEdit<'place'>(id, edited, { ...place, ...original })
+    : writer.save(id, [edited]));
   if (tagNames) {
     await setTags(writer, place, tagNames);
   }
 }
 
+/** A form gives the `original` values that it was opened on. */
 export const changePlace = (
   { journal }: Core,
   id: string,
   changes: PlaceChanges,
-) => journal.write(writer => change(writer, id, changes));
+  original?: Partial<PlaceFields>,
+) => journal.write(writer => change(writer, id, changes, original));
 
 export async function movePlace(core: Core, id: string, { lat, lng }: Point) {
   await changePlace(core, id, {
@@ -53,24 +59,40 @@ async function remarksOf(writer: Writer, id: string): Promise<Remarks> {
   };
 }
 
-const joinRemarks = (first: Remarks, second: Remarks): Remarks => ({
+export const joinRemarks = (first: Remarks, second: Remarks): Remarks => ({
   notes: [...new Set([first.notes, second.notes])].filter(Boolean).join('\n\n'),
   tagNames: [...first.tagNames, ...second.tagNames],
 });
 
-/** Marks a place as one to try, making it if it is new. The remarks add to any that it has. */
+/** Adds to a place's notes and tags, and changes any other fields given. */
+export const addRemarks = async (
+  writer: Writer,
+  id: string,
+  added: Remarks & PlaceChanges,
+) =>
+  change(writer, id, {
+    ...added,
+    ...joinRemarks(await remarksOf(writer, id), added),
+  });
+
+/**
+ * Marks a place as one to try, unless the user has been there, making it if it is new. The
+ * remarks add to any that it has. Gives the place as it was before, if it was saved.
+ */
 export async function saveWish(
   core: Core,
   choice: PlaceChoice,
   remarks: Remarks,
 ) {
   const place = await placeFromChoice(core, choice, 'Somewhere to try');
-  await core.journal.write(async writer => {
+  return core.journal.write(async writer => {
     const id = await ensurePlace(writer, place.id, place);
-    await change(writer, id, {
-      ...joinRemarks(await remarksOf(writer, id), remarks),
-      wantToTry: true,
+    const before = await findPlace(writer, id);
+    await addRemarks(writer, id, {
+      ...remarks,
+      ...(!before?.entryCount && { wantToTry: true }),
     });
+    return before;
   });
 }
 

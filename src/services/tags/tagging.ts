@@ -5,13 +5,18 @@ import { cleanTagName, linkId, nthTagColor, tagKey } from '@/rules/tags';
 import type { RecordInput } from '@/types/records';
 import { uniqueBy } from '@/utils/collections';
 
-type Owner = { type: 'entry' | 'place'; id: string };
+type Owner = { type: 'entry' | 'place' | 'tip'; id: string };
 
 export function tagLink(owner: Owner, tagId: string): RecordInput {
   const id = linkId(owner.id, tagId);
-  return owner.type === 'entry'
-    ? { type: 'entryTag', id, entryId: owner.id, tagId }
-    : { type: 'placeTag', id, placeId: owner.id, tagId };
+  switch (owner.type) {
+    case 'entry':
+      return { type: 'entryTag', id, entryId: owner.id, tagId };
+    case 'place':
+      return { type: 'placeTag', id, placeId: owner.id, tagId };
+    case 'tip':
+      return { type: 'tipTag', id, tipId: owner.id, tagId };
+  }
 }
 
 /** Makes the tags that do not exist yet. Gives each name's tag id by its key. */

@@ -1,0 +1,118 @@
+import { findPlace } from '@/db/places';
+import { readRecord } from '@/db/records';
+import { tagsOfTips, tipsWithKeys } from '@/db/tips';
+import type { Writer } from '@/db/writer';
+import { rebaseList } from '@/rules/records/rebase';
+import { isDroppedPin } from '@/rules/placeIdentity';
+import { tagKey } from '@/rules/tags';
+import { notesWithLink, tipKey } from '@/rules/tips';
+import type { PlaceChoice } from '@/types/journal';
+import type { Tip } from '@/types/tips';
+import { ExplainedError } from '@/utils/errors';
+import { foldText } from '@/utils/fold';
+import type { Core } from '../core';
+import { addRemarks, joinRemarks } from '../places/editPlace';
+import { ensurePlace, placeFromChoice } from '../places/ensurePlace';
+import { setTags } from '../tags/tagging';
+
+export interface TipInput extends Pick<
+  Tip,
+  'name' | 'link' | 'town' | 'notes'
+> {
+  tagNames: string[];
+}
+
+async function recordOf(writer: Writer, id: string) {
+  const tip = await readRecord(writer, 'tip', id);
+  if (!tip) {
+    throw new ExplainedError('That tip is no longer in your journal.');
+  }
+  return tip;
+}
+
+const tagNamesOf = async (writer: Writer, id: string) =>
+  (await tagsOfTips(writer, [id])).map(tag => tag.name);
+
+const identity = ({ name, town, link }: Omit<TipInput, 'tagNames'>) =>
+  [foldText(name), foldText(town ?? ''), link].join('\n');
+
+/** Gives the tip's id. The same tip saved again adds its notes and tags to the first. */
+export const saveTip = ({ journal }: Core, { tagNames, ...fields }: TipInput) =>
+  journal.write(async writer => {
+    const namesakes = await tipsWithKeys(writer, [tipKey(fields.name)]);
+    const known = namesakes.find(tip => identity(tip) === identity(fields));
+    const tip = {
+      type: 'tip' as const,
+      ...(known ?? { ...fields, id: writer.newId(), createdAt: writer.now }),
+    };
+    const joined = joinRemarks(
+      { notes: tip.notes, tagNames: await tagNamesOf(writer, tip.id) },
+      { notes: fields.notes, tagNames },
+    );
+    await writer.save(tip.id, [{ ...tip, notes: joined.notes }]);
+    await setTags(writer, tip, joined.tagNames);
+    return tip.id;
+  });
+
+/** Saves what the user changed since `original`, so that what sync brought meanwhile stays. */
+export const changeTip = (
+  { journal }: Core,
+  id: string,
+  { tagNames, ...fields }: TipInput,
+  { tagNames: originalNames, ...original }: TipInput,
+) =>
+  journal.write(async writer => {
+    const tip = await recordOf(writer, id);
+    const current = tip.deleted ? originalNames : await tagNamesOf(writer, id);
+    await writer.saveEdit<'tip'>(
+      id,
+      { ...tip, ...fields },
+      { ...tip, ...original },
+    );
+    await setTags(
+      writer,
+      tip,
+      rebaseList(originalNames, tagNames, current, tagKey),
+    );
+  });
+
+export const declineVenue = (
+  { journal }: Core,
+  id: string,
+  externalId: string,
+) =>
+  journal.write(async writer => {
+    const tip = await recordOf(writer, id);
+    await writer.save(id, [
+      { ...tip, declined: [...tip.declined, externalId] },
+    ]);
+  });
+
+/** Turns a tip into the chosen place, which takes over its link, notes and tags. Gives that place. */
+export async function pinTip(core: Core, id: string, choice: PlaceChoice) {
+  const chosen = await placeFromChoice(core, choice, '');
+  const placeId = await core.journal.write(async writer => {
+    const tip = await recordOf(writer, id);
+    const { address, category, createdAt } = tip;
+    const target = await ensurePlace(writer, id, {
+      ...chosen,
+      ...(isDroppedPin(choice) && {
+        name: choice.name.trim() ? chosen.name : tip.name,
+        address,
+        category,
+      }),
+      createdAt,
+    });
+    await addRemarks(writer, target, {
+      notes: notesWithLink(tip),
+      tagNames: await tagNamesOf(writer, id),
+      ...(!(await findPlace(writer, target))?.entryCount && {
+        wantToTry: true,
+      }),
+    });
+    await writer.save(id, [{ ...tip, placeId: target }]);
+    await writer.remove(id, [tip]);
+    return target;
+  });
+  return findPlace(core.journal, placeId);
+}
