@@ -32,7 +32,7 @@ test('the zip holds the three files and each photo, and nothing of this device',
   });
   expect(made.json).toMatchObject({
     format: 'spoonmark-journal',
-    version: 1,
+    version: 2,
     exportedAt: '2026-04-03T12:00:00.000Z',
   });
   expect(made.bytes.toString()).not.toMatch(

@@ -10,7 +10,7 @@ import { mergePlaces, saveWish } from '@/services/places/editPlace';
 import { purgeExpired } from '@/services/purge';
 import { changeTag, deleteTag } from '@/services/tags/editTags';
 import { createRandom } from '../../dev/random';
-import { logDish } from '../support/core';
+import { keyOfTag, logDish } from '../support/core';
 import {
   contentOf,
   exportOf,
@@ -81,9 +81,12 @@ async function perform(core, { action, choice, photoCount, pin, fields }) {
     revisit: () => entry && logAt(savedChoice(entry.place)),
     edit: () => entry && logAt(savedChoice(entry.place), { id: entry.id }),
     deleteEntry: () => entry && deleteEntry(core, entry.id),
-    deleteTag: () => deleteTag(core, 'spicy'),
-    mergeTags: () =>
-      changeTag(core, 'café', { name: 'SPICY', color: '#123456' }),
+    deleteTag: async () => deleteTag(core, await keyOfTag(core, 'spicy')),
+    mergeTags: async () =>
+      changeTag(core, await keyOfTag(core, 'café'), {
+        name: 'SPICY',
+        color: '#123456',
+      }),
     wish: () => saveWish(core, pinChoice(...pin), fields),
     async merge() {
       const [gone, kept] = [await pick('places'), await pick('places', 1)];

@@ -95,13 +95,17 @@ describe('migrations', () => {
     const device = await savedJournal();
     const broken = [...MIGRATIONS, ['DELETE FROM entries', 'NOT SQL']];
 
-    await expect(openJournal(device, broken)).rejects.toThrow('syntax error');
+    await expect(openJournal(device, { migrations: broken })).rejects.toThrow(
+      'syntax error',
+    );
     expect(await countEntries(await openJournal(device))).toBe(1);
   });
 
   test('a journal from a newer app is refused', async () => {
     const device = await savedJournal();
-    await (await openJournal(device, [...MIGRATIONS, []])).close();
+    await (
+      await openJournal(device, { migrations: [...MIGRATIONS, []] })
+    ).close();
 
     await expect(openJournal(device)).rejects.toThrow('newer Spoonmark');
   });

@@ -25,7 +25,7 @@ import {
 } from '@/services/places/editPlace';
 import { changeTag, deleteTag } from '@/services/tags/editTags';
 import { FIXED_VENUES } from '../../dev/fakes/placeSearch';
-import { logDish, openTestCore } from '../support/core';
+import { keyOfTag, logDish, openTestCore } from '../support/core';
 
 const [tasca, cafe] = FIXED_VENUES.map(venueChoice);
 const photo = id => ({
@@ -158,12 +158,15 @@ describe('tags', () => {
   });
 
   test('renaming onto another merges them, counting an entry that had both once', async () => {
-    await changeTag(core, 'hot', { name: 'Spicy', color: '#112233' });
+    await changeTag(core, await keyOfTag(core, 'hot'), {
+      name: 'Spicy',
+      color: '#112233',
+    });
     expect(await tagCounts(core)).toEqual([['Spicy', 2]]);
   });
 
   test('deleting takes it off every entry, and the name starts afresh', async () => {
-    await deleteTag(core, 'hot');
+    await deleteTag(core, await keyOfTag(core, 'hot'));
     await logDish(core, { tagNames: ['hot'] });
     expect(await tagCounts(core)).toEqual([
       ['hot', 1],

@@ -6,7 +6,7 @@ import { ratedAreas, readInsights } from '@/services/insights';
 import { openingCamera, pinsInView } from '@/services/places/mapView';
 import { NO_PIN_FILTER } from '@/store/atoms/map';
 import { generateJournal } from '../../dev/generator/generateJournal';
-import { LISBON, logDish, openTestCore } from '../support/core';
+import { LISBON, keyOfTag, logDish, openTestCore } from '../support/core';
 
 const size = { width: 390, height: 800 };
 const view = (point, zoom) => ({ camera: cameraAt(point, zoom), size });
@@ -67,7 +67,9 @@ test('several tags must all be found across a place’s entries', async () => {
   await logDish(core, { tagNames: ['spicy'] });
 
   expect(
-    await pins(core, view(LISBON, 16), { tagKeys: ['spicy', 'cheap'] }),
+    await pins(core, view(LISBON, 16), {
+      tagKeys: [await keyOfTag(core, 'spicy'), await keyOfTag(core, 'cheap')],
+    }),
   ).toMatchObject([{ count: 1, name: 'Both' }]);
 });
 

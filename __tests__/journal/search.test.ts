@@ -11,7 +11,7 @@ import { changePlace } from '@/services/places/editPlace';
 import { changeTag } from '@/services/tags/editTags';
 import { foldedWords, foldText } from '@/utils/fold';
 import { generateJournal } from '../../dev/generator/generateJournal';
-import { LISBON, logDish, openTestCore } from '../support/core';
+import { LISBON, keyOfTag, logDish, openTestCore } from '../support/core';
 
 const search = (
   core,
@@ -134,7 +134,10 @@ test('renaming a place or tag changes what finds its entries', async () => {
   await changePlace(core, (await findEntry(core.journal, id)).place.id, {
     name: 'Adega',
   });
-  await changeTag(core, 'hot', { name: 'fiery', color: '#000000' });
+  await changeTag(core, await keyOfTag(core, 'hot'), {
+    name: 'fiery',
+    color: '#000000',
+  });
   expect(await dishes(core, 'adega fiery')).toEqual(['Bifana']);
   expect(await dishes(core, 'tasca')).toEqual([]);
   expect(await dishes(core, 'hot')).toEqual([]);
@@ -230,9 +233,14 @@ test('every mix of filter and order gives the right entries in order, page by pa
     [{}, () => true],
     [{ minRating: 4 }, entry => entry.rating >= 4],
     [
-      { tagKeys: ['spicy', 'date night'] },
+      {
+        tagKeys: [
+          await keyOfTag(core, 'spicy'),
+          await keyOfTag(core, 'date night'),
+        ],
+      },
       ({ tags }) =>
-        tags.filter(tag => /spicy|date night/.test(tag.key)).length === 2,
+        tags.filter(tag => /spicy|date night/.test(tag.name)).length === 2,
     ],
   ];
   expect(all).toHaveLength(400);

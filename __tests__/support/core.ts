@@ -1,3 +1,4 @@
+import { tagKey } from '@/rules/tags';
 import { pinChoice } from '@/rules/placeIdentity';
 import { openCore } from '@/services/core';
 import { saveEntry } from '@/services/entries/saveEntry';
@@ -31,3 +32,11 @@ export async function logDish(core, changes = {}) {
   await saveEntry(core, input);
   return input;
 }
+
+/** The key of the tag with this name, or '' when there is none. */
+export const keyOfTag = async ({ journal }, name) =>
+  (
+    await journal.column('SELECT key FROM tags WHERE nameKey = ?', [
+      tagKey(name),
+    ])
+  )[0] ?? '';

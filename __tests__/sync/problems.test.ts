@@ -198,12 +198,12 @@ describe('a damaged file', () => {
 
 test('a file in a newer format pauses sync, and nothing is written or deleted', async () => {
   const { a, space } = await openPair();
-  space.add(NAME, '{"format":2}');
+  space.add(NAME, '{"format":3}');
   await logDish(a);
   await syncInTurn(a, a);
 
   expect(problemOn(a)).toBe('updateNeeded');
-  expect(textIn(space)).toBe('{"format":2}');
+  expect(textIn(space)).toBe('{"format":3}');
 });
 
 test('an edit made during a push stays pending', async () => {

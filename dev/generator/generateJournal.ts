@@ -22,7 +22,7 @@ const capitalised = (text: string) =>
   text.charAt(0).toUpperCase() + text.slice(1);
 
 /** Eight years of meals, three to a place, most of them near home. The same seed gives the same journal. */
-function generateRecords({
+export function generateRecords({
   entries,
   seed,
   withPhoto = 0,

@@ -7,14 +7,34 @@ const COPIED = ['src', 'dev', 'scripts/sync', 'tsconfig.json'];
 /** Each safeguard: its file under src, its code, and what takes its place. */
 const SAFEGUARDS: Record<string, [string, string, string]> = {
   'An edit outranks the version before it': [
-    'db/writer.ts',
-    '{ ...record, updatedAt: nextStamp(now, previous) }',
-    '{ ...record, updatedAt: now }',
+    'rules/records/edits.ts',
+    'const updatedAt = editStamp(now, previous);',
+    'const updatedAt = now;',
+  ],
+  'Records merge field by field': [
+    'rules/records/merge.ts',
+    'const rank = compareGroups(',
+    'const rank = existence * Number(!ours.deleted && !theirs.deleted) || compareGroups(',
   ],
   'Equal stamps are settled by content': [
-    'rules/versions.ts',
-    'byCodeUnit(canonicalJson(travelForm(a)), canonicalJson(travelForm(b)))',
+    'rules/records/merge.ts',
+    'byCodeUnit(canonicalJson(a), canonicalJson(b))',
     '0',
+  ],
+  'A merged record goes out again': [
+    'services/sync/merge.ts',
+    'if (gained && ahead)',
+    'if (false)',
+  ],
+  'An edit beats a field of format 1': [
+    'rules/records/stamps.ts',
+    'record.updatedAt / 1000',
+    'record.updatedAt',
+  ],
+  'Text replaced unseen is kept': [
+    'services/sync/merge.ts',
+    'keepReplacedTexts(writer, replaced,',
+    'keepReplacedTexts(writer, [],',
   ],
   'Deletion markers are kept for ever': [
     'db/purge.ts',

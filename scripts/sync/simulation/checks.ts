@@ -1,10 +1,12 @@
 import { isDeepStrictEqual } from 'node:util';
-import { canonicalJson, keyOf, travelForm } from '@/rules/versions';
+import { isBatchName } from '@/rules/sync/fileNames';
+import { canonicalJson, hasContent, keyOf, travelForm } from '@/rules/versions';
 import { photoUri } from '@/services/photos/photoFiles';
 import type { AnyRecord } from '@/types/records';
 import { groupedBy } from '@/utils/collections';
 import type { StoredFile } from '../../../dev/fakes/cloud';
 import { photoBytes } from './edits';
+import { checkFields, checkTypedText, noteEdits } from './fieldOracle';
 import type { Phone } from './phone';
 import type { FaultKind, World } from './world';
 
@@ -16,7 +18,7 @@ const SHOWN = [
   'SELECT * FROM photos',
 ];
 
-/** The spec's rule, stated apart from the code under test. Of equal ranks, any may win. */
+/** Which version decides whether a record exists, stated apart from the code under test. */
 const rank = (record?: AnyRecord) =>
   record ? record.updatedAt * 2 + Number(record.deleted) : -1;
 
@@ -26,7 +28,7 @@ const report = (world: World, kind: FaultKind, detail: string) =>
 const parsed = new WeakMap<Uint8Array, AnyRecord[]>();
 
 function recordsIn({ name, bytes }: StoredFile): AnyRecord[] {
-  if (name.endsWith('.json') && !parsed.has(bytes)) {
+  if (isBatchName(name) && !parsed.has(bytes)) {
     parsed.set(bytes, JSON.parse(Buffer.from(bytes).toString()).records);
   }
   return parsed.get(bytes) ?? [];
@@ -57,10 +59,14 @@ export async function observe(
 ) {
   const before = new Map(phone.records().map(record => [record.id, record]));
   await action().finally(() => {
-    for (const record of phone.records().map(travelForm)) {
+    for (const record of phone.records()) {
       const previous = before.get(record.id);
-      if (!previous || !isDeepStrictEqual(record, travelForm(previous))) {
-        world.written.push(record);
+      const sent = travelForm(record);
+      if (!previous || !isDeepStrictEqual(sent, travelForm(previous))) {
+        const isNewPlace =
+          record.type === 'place' && !(previous && hasContent(previous));
+        noteEdits(world, isNewPlace ? 'app' : 'person', record, previous);
+        world.written.push(sent);
         if (rank(record) <= rank(previous)) {
           report(world, 'lost write', `${keyOf(record)} loses to its past`);
         }
@@ -69,7 +75,7 @@ export async function observe(
   });
 }
 
-function checkWinners(world: World, phone: Phone) {
+function checkExistence(world: World, phone: Phone) {
   const final = new Map(phone.records().map(record => [keyOf(record), record]));
   for (const [key, versions] of groupedBy(world.written, keyOf)) {
     const top = Math.max(...versions.map(rank));
@@ -80,9 +86,7 @@ function checkWinners(world: World, phone: Phone) {
       !record.deleted &&
       rank(record) >= top &&
       versions.some(old => old.deleted && rank(old) + 1 === rank(record));
-    const won = (winner: AnyRecord) =>
-      record && isDeepStrictEqual(winner, travelForm(record));
-    if (!isRemadePlace && !winners.some(won)) {
+    if (!isRemadePlace && rank(record) !== top) {
       const kind = winners[0]?.deleted ? 'delete came back' : 'lost write';
       report(world, kind, `${key} is not in its newest version`);
     }
@@ -123,7 +127,7 @@ function checkPhotos(world: World, phones: readonly [Phone, ...Phone[]]) {
 }
 
 /** Once the phones have settled. */
-export function checkOutcome(
+export async function checkOutcome(
   world: World,
   phones: readonly [Phone, ...Phone[]],
 ) {
@@ -136,6 +140,8 @@ export function checkOutcome(
       report(world, 'divergence', `Only some phones have ${row}`);
     }
   }
-  checkWinners(world, phones[0]);
+  checkExistence(world, phones[0]);
+  checkFields(world, phones[0]);
+  await checkTypedText(world, phones);
   checkPhotos(world, phones);
 }

@@ -1,7 +1,8 @@
 import { findEntry } from '@/db/entries';
 import { pinChoice, savedChoice } from '@/rules/placeIdentity';
+import { nthTagColor } from '@/rules/tags';
 import { hasContent } from '@/rules/versions';
-import { tagKey } from '@/rules/tags';
+import { RATINGS } from '@/rules/rating';
 import { deleteEntry, restoreEntry } from '@/services/entries/deleteEntry';
 import { saveEntry } from '@/services/entries/saveEntry';
 import { photoUri } from '@/services/photos/photoFiles';
@@ -78,7 +79,13 @@ const editEntry = onRecord('entry', 'live', async ({ id }, phone, random) => {
     const { place, photos, tags, ...fields } = entry;
     await saveEntry(phone.core, {
       ...fields,
-      notes: random.uuid(),
+      ...random.pick([
+        { notes: random.uuid() },
+        { notes: random.pick(['', random.uuid()]) },
+        { dishName: random.uuid() },
+        { rating: random.pick(RATINGS) },
+        { priceAmount: random.below(3), currency: random.pick(['EUR', 'JPY']) },
+      ]),
       place: random.chance(0.2) ? somePlace(random) : savedChoice(place),
       photos: [...takePhoto(phone, random), ...photos.slice(random.below(2))],
       tagNames: random.pick([someTags(random), tags.map(tag => tag.name)]),
@@ -94,8 +101,16 @@ const restoreOne = onRecord('entry', 'deleted', ({ id }, { core }) =>
   restoreEntry(core, id),
 );
 
-const toggleHeart = onRecord('place', 'live', (place, { core }) =>
-  changePlace(core, place.id, { isFavorite: !place.isFavorite }),
+const editPlace = onRecord('place', 'live', (place, { core }, random) =>
+  changePlace(
+    core,
+    place.id,
+    random.pick([
+      { isFavorite: !place.isFavorite },
+      { name: random.uuid() },
+      { notes: random.pick(['', random.uuid()]) },
+    ]),
+  ),
 );
 
 const mergeTwo: Edit = async ({ core }, random) => {
@@ -106,10 +121,20 @@ const mergeTwo: Edit = async ({ core }, random) => {
   }
 };
 
-const editTag = onRecord('tag', 'live', ({ name, color }, { core }, random) =>
-  random.chance(0.5)
-    ? deleteTag(core, tagKey(name))
-    : changeTag(core, tagKey(name), { name: random.pick(TAGS), color }),
+const editTag = onRecord(
+  'tag',
+  'live',
+  ({ id, name, color }, { core }, random) =>
+    random.chance(0.5)
+      ? deleteTag(core, id)
+      : changeTag(
+          core,
+          id,
+          random.pick([
+            { name: random.pick(TAGS), color },
+            { name, color: nthTagColor(random.below(8)) },
+          ]),
+        ),
 );
 
 /** What users do, each with its weight. */
@@ -118,7 +143,7 @@ export const EDITS = {
   editEntry: [6, editEntry],
   deleteEntry: [5, deleteOne],
   restoreEntry: [1, restoreOne],
-  toggleHeart: [2, toggleHeart],
+  editPlace: [3, editPlace],
   mergePlaces: [1, mergeTwo],
   editTag: [2, editTag],
 } as const;

@@ -5,6 +5,7 @@ import { choose, edit, mayCrash, purge, sync } from './actions';
 import { checkOutcome } from './checks';
 import { type Database, openDatabase } from './database';
 import { eraseCloud, noteEmptied } from './erasing';
+import { upgradeFromFormatOne } from './formatOne';
 import { type Phone, startPhone } from './phone';
 import { createWorld, type World } from './world';
 
@@ -33,6 +34,9 @@ async function live(world: World): Promise<Phone[]> {
   const { random } = world;
   const inUse = await Promise.all([0, 1, 2].map(n => newPhone(world, n)));
   const all = [...inUse];
+  const uploadFromOldPhone = random.chance(0.4)
+    ? await upgradeFromFormatOne(world, inUse)
+    : () => {};
   let backup: ReturnType<typeof backUp> | undefined;
 
   function emptyCloud(accountId: string) {
@@ -82,6 +86,7 @@ async function live(world: World): Promise<Phone[]> {
     loseUploads: [2, phone => phone.dropUploads()],
     backUp: [2, phone => (backup = backUp(phone))],
     clone: [2, clone],
+    oldPhoneUploads: [4, uploadFromOldPhone],
     wipeCloud: [2, () => emptyCloud(world.space.accountId)],
     eraseCloud: [3, phone => eraseCloud(world, phone, all)],
     changeAccount: [1, () => emptyCloud(random.uuid())],
@@ -100,6 +105,8 @@ async function live(world: World): Promise<Phone[]> {
     };
     await mayCrash(world, phone, () => choose(world, events)(phone));
   }
+  // Release 1.0 also sends again what the cloud has lost.
+  uploadFromOldPhone();
   return all;
 }
 
@@ -129,7 +136,7 @@ export async function runSchedule(seed: number): Promise<World> {
   await settle(world, phones);
   const newcomer = await newPhone(world, 3);
   await settle(world, [newcomer]);
-  checkOutcome(world, [newcomer, ...phones]);
+  await checkOutcome(world, [newcomer, ...phones]);
   phones
     .filter(({ database }) => !databases.includes(database))
     .forEach(({ database }) => database.close());

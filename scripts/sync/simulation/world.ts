@@ -1,6 +1,7 @@
 import type { AnyRecord } from '@/types/records';
 import { createCloudSpace, type StoredFile } from '../../../dev/fakes/cloud';
 import { createRandom } from '../../../dev/random';
+import type { FieldEdit } from './fieldOracle';
 
 export type FaultKind =
   | 'divergence'
@@ -24,7 +25,8 @@ export function createWorld(seed: number) {
     changedAt: new Map<string, number>(),
     /** Every version that a user or a purge has made, on any phone. */
     written: [] as AnyRecord[],
-    /** Entries and photos that some phone has purged. */
+    edits: [] as FieldEdit[],
+    /** Records that some phone has purged. */
     purged: new Set<string>(),
     /** The names of all signs of erasure, and whether one is under way. */
     signs: new Set<string>(),

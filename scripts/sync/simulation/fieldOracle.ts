@@ -1,0 +1,111 @@
+import { offeredTexts } from '@/db/replacedTexts';
+import { definitionOf, withDefaults } from '@/rules/records/registry';
+import { hasContent, keyOf } from '@/rules/versions';
+import type { AnyRecord } from '@/types/records';
+import { groupedBy } from '@/utils/collections';
+import type { Phone } from './phone';
+import type { World } from './world';
+
+/*
+ * What each field must end as, worked out from the values that people saw change and
+ * from when they changed them. It never looks at a field's stamp or history.
+ */
+
+const STANDING = { app: 0, formatOne: 1, person: 2 };
+
+export interface FieldEdit {
+  key: string;
+  part: readonly string[];
+  /** The values, as JSON. */
+  before: string | null;
+  after: string;
+  standing: number;
+  at: number;
+}
+
+function valuesOf(record: AnyRecord, part: readonly string[]) {
+  const values = withDefaults(record);
+  return JSON.stringify(part.map(name => values[name]));
+}
+
+export function noteEdits(
+  world: World,
+  author: keyof typeof STANDING,
+  record: AnyRecord,
+  previous?: AnyRecord,
+) {
+  const { type, id, updatedAt: at } = record;
+  const blank = { type, id, updatedAt: 0, deleted: false };
+  for (const part of hasContent(record) ? definitionOf(type).parts : []) {
+    const after = valuesOf(record, part);
+    // Format 1 does not say which fields were edited, so all that it has count.
+    const before =
+      author === 'formatOne' && part.some(name => name in record)
+        ? null
+        : valuesOf(previous ?? blank, part);
+    if (after !== before) {
+      const standing = STANDING[author];
+      world.edits.push({
+        key: keyOf(record),
+        part,
+        before,
+        after,
+        standing,
+        at,
+      });
+    }
+  }
+}
+
+/** Content that a purge erased before a late edit revived its record may be gone. */
+function* fieldsToCheck(world: World, phone: Phone) {
+  const final = new Map(phone.records().map(record => [keyOf(record), record]));
+  const fields = groupedBy(world.edits, edit => `${edit.part} of ${edit.key}`);
+  for (const [name, edits] of fields) {
+    const record = final.get(edits[0]?.key ?? '');
+    if (record && !record.deleted && !world.purged.has(record.id)) {
+      yield { name, edits, record, part: edits[0]?.part ?? [] };
+    }
+  }
+}
+
+const byAge = (a: FieldEdit, b: FieldEdit) =>
+  a.standing - b.standing || a.at - b.at;
+
+export function checkFields(world: World, phone: Phone) {
+  for (const { name, edits, record, part } of fieldsToCheck(world, phone)) {
+    const newest = edits.filter(a => edits.every(b => byAge(a, b) >= 0));
+    if (!newest.some(edit => edit.after === valuesOf(record, part))) {
+      const detail = `The ${name} is not at its newest edit`;
+      world.faults.push({ kind: 'lost write', detail });
+    }
+  }
+}
+
+/** Typed text still shows, was replaced by someone who had it in front of them, or is offered back. */
+export async function checkTypedText(
+  world: World,
+  phones: readonly [Phone, ...Phone[]],
+) {
+  const offered = await Promise.all(
+    phones.map(({ core }) => offeredTexts(core.journal, null)),
+  );
+  for (const { name, edits, record, part } of fieldsToCheck(world, phones[0])) {
+    if (definitionOf(record.type).typedFields.includes(part.join())) {
+      const accountedFor = new Set([
+        '[""]',
+        valuesOf(record, part),
+        ...edits.map(edit => edit.before),
+        ...offered
+          .flat()
+          .filter(({ id }) => id === record.id)
+          .map(({ text }) => JSON.stringify([text])),
+      ]);
+      const typed = edits.filter(edit => edit.standing === STANDING.person);
+      if (typed.some(edit => !accountedFor.has(edit.after))) {
+        const detail = `Text typed as the ${name} vanished unseen`;
+        world.faults.push({ kind: 'lost write', detail });
+      }
+    }
+  }
+}
