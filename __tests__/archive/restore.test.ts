@@ -1,17 +1,16 @@
 import { rmSync } from 'node:fs';
-import { DAY } from '@/constants/time';
 import { findEntry } from '@/db/entries';
 import { countPending } from '@/db/outbox';
-import { savedChoice } from '@/rules/placeIdentity';
-import { deleteEntry } from '@/services/entries/deleteEntry';
 import { photoUri } from '@/services/photos/photoFiles';
-import { purgeExpired } from '@/services/purge';
 import { syncNow } from '@/services/sync/engine';
 import { createCloudSpace } from '../../dev/fakes/cloud';
+import { generateJournal } from '../../dev/generator/generateJournal';
 import { logDish } from '../support/core';
 import {
+  backedUp,
   contentOf,
   dishesOf,
+  edit,
   exportOf,
   fileOf,
   newPhoto,
@@ -21,23 +20,6 @@ import {
   stateOf,
   zipOf,
 } from './support';
-
-async function backedUp(options) {
-  const core = await openPhone(options);
-  const entry = await logDish(core, {
-    dishName: 'X',
-    tagNames: ['spicy'],
-    photos: [await newPhoto(core)],
-  });
-  const backup = await exportOf(core);
-  core.device.clock.advance(1000);
-  return { core, entry, backup };
-}
-
-async function edit(core, entry, changes) {
-  const { place } = await findEntry(core.journal, entry.id);
-  await logDish(core, { ...entry, place: savedChoice(place), ...changes });
-}
 
 test('add X, export, add Y, restore twice: X and Y, once each', async () => {
   const { core, backup } = await backedUp();
@@ -63,7 +45,7 @@ test('the review says what a backup holds and changes nothing', async () => {
     photos: 1,
     newEntries: 1,
     updatedEntries: 0,
-    deletedEntries: 0,
+    deleted: {},
     photosMissing: 0,
     addsAnything: true,
   });
@@ -74,7 +56,7 @@ test('newer edits stay, with the tags and photos that they took off', async () =
   const { core, entry, backup } = await backedUp();
   await edit(core, entry, { rating: 1, tagNames: [], photos: [] });
 
-  await restore(core, backup.uri, { bringBack: true });
+  await restore(core, backup.uri, { bringBack: ['entries'] });
   expect(await findEntry(core.journal, entry.id)).toMatchObject({
     rating: 1,
     tags: [],
@@ -109,63 +91,6 @@ test('a deletion marker in a file erases nothing', async () => {
 
   await restore(core, fileOf(JSON.stringify({ ...backup.json, records })));
   expect(await stateOf(core)).toEqual(before);
-});
-
-describe('an entry deleted since the export', () => {
-  async function deleteAndPurge(core, entry) {
-    await deleteEntry(core, entry.id);
-    core.device.clock.advance(31 * DAY);
-    await purgeExpired(core);
-  }
-
-  test('is counted, and stays deleted unless asked for', async () => {
-    const { core, entry, backup } = await backedUp();
-    await deleteAndPurge(core, entry);
-    const before = await stateOf(core);
-
-    expect(await review(core, backup.uri)).toMatchObject({
-      deletedEntries: 1,
-      addsAnything: false,
-    });
-    await restore(core, backup.uri);
-    expect(await stateOf(core)).toEqual({ ...before, photos: [] });
-  });
-
-  test('comes back with the edits made before it was deleted', async () => {
-    const { core, entry, backup } = await backedUp();
-    await edit(core, entry, { notes: 'Written after the export' });
-    await deleteEntry(core, entry.id);
-
-    expect(await restore(core, backup.uri, { bringBack: true })).toMatchObject({
-      entries: 1,
-    });
-    expect((await findEntry(core.journal, entry.id)).notes).toBe(
-      'Written after the export',
-    );
-  });
-
-  test('comes back whole after the purge, on every device', async () => {
-    const space = createCloudSpace();
-    const { core, entry, backup } = await backedUp({ space });
-    const other = await openPhone({ space, clock: core.device.clock });
-    const syncBoth = () => syncNow(core).then(() => syncNow(other));
-    await syncBoth();
-    await deleteEntry(core, entry.id);
-    await syncBoth();
-    await deleteAndPurge(core, entry);
-    await purgeExpired(other);
-    await syncBoth();
-
-    await restore(core, backup.uri, { bringBack: true });
-    await syncBoth();
-    for (const phone of [core, other]) {
-      const { files } = await exportOf(phone);
-      expect({ ...files, 'journal.json': null }).toEqual({
-        ...backup.files,
-        'journal.json': null,
-      });
-    }
-  });
 });
 
 test('restored records and photos sync onward, an entry counting as one change', async () => {
@@ -256,4 +181,24 @@ test('fields and types from a newer app pass through untouched', async () => {
 
   await restore(phone, fileOf(JSON.stringify({ ...json, records })));
   expect((await exportOf(phone)).json.records).toEqual(records);
+});
+
+test('a journal of many pages restores whole, however an editor has saved it', async () => {
+  const core = await openPhone();
+  await generateJournal(core.journal, { entries: 700, seed: 1, withPhoto: 0 });
+  await logDish(core, { notes: '豚骨🍜'.repeat(60_000) });
+  const backup = await exportOf(core);
+  const { records, ...head } = backup.json;
+  const resaved = { records: [...records].reverse(), ...head };
+  const text = JSON.stringify(resaved, null, '\t').replaceAll('\n', '\r\n');
+
+  for (const uri of [backup.uri, fileOf(`\ufeff${text}`)]) {
+    const phone = await openPhone();
+    const reads = jest.spyOn(phone.device.files, 'readText');
+    await restore(phone, uri);
+    const pages = await Promise.all(reads.mock.results.map(read => read.value));
+    expect(Math.max(...pages.map(page => page.length))).toBeLessThan(450_000);
+    expect((await exportOf(phone)).json.records).toEqual(records);
+    expect(await dishesOf(phone)).toEqual(await dishesOf(core));
+  }
 });

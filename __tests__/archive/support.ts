@@ -8,14 +8,16 @@ import {
 import { tmpdir } from 'node:os';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import sharp from 'sharp';
+import { findEntry } from '@/db/entries';
+import { savedChoice } from '@/rules/placeIdentity';
 import { exportJournal } from '@/services/archive/exportJournal';
-import { openBackup } from '@/services/archive/openBackup';
+import { closeBackup, openBackup } from '@/services/archive/openBackup';
 import { restoreBackup } from '@/services/archive/restoreBackup';
 import { reviewBackup } from '@/services/archive/reviewBackup';
 import { storePhoto } from '@/services/photos/photoFiles';
 import { createCloudSpace, createFakeCloud } from '../../dev/fakes/cloud';
 import { createNodeFiles } from '../../dev/node/files';
-import { openTestCore } from '../support/core';
+import { logDish, openTestCore } from '../support/core';
 
 const scratch = mkdtempSync(`${tmpdir()}/spoonmark-archive-`);
 afterAll(() => rmSync(scratch, { recursive: true }));
@@ -89,10 +91,10 @@ export const zipOf = files =>
   );
 
 export const review = async (core, uri) =>
-  reviewBackup(core, await openBackup(core.device, uri));
+  reviewBackup(core, await openBackup(core, uri)).finally(() => closeBackup(core.device));
 
 export const restore = async (core, uri, options) =>
-  restoreBackup(core, await openBackup(core.device, uri, options), options);
+  restoreBackup(core, await openBackup(core, uri, options), options);
 
 export function filesUnder(folder) {
   try {
@@ -117,3 +119,20 @@ export const stateOf = async ({ journal, device: { files } }) => ({
 
 export const dishesOf = ({ journal }) =>
   journal.column('SELECT dishName FROM entries ORDER BY 1');
+
+export async function backedUp(options) {
+  const core = await openPhone(options);
+  const entry = await logDish(core, {
+    dishName: 'X',
+    tagNames: ['spicy'],
+    photos: [await newPhoto(core)],
+  });
+  const backup = await exportOf(core);
+  core.device.clock.advance(1000);
+  return { core, entry, backup };
+}
+
+export async function edit(core, entry, changes) {
+  const { place } = await findEntry(core.journal, entry.id);
+  await logDish(core, { ...entry, place: savedChoice(place), ...changes });
+}

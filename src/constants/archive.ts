@@ -8,6 +8,5 @@ export const PLACES_FILE = 'places.geojson';
 export const MEGABYTE = 1e6;
 export const GIGABYTE = 1e9;
 
-export const MAX_JOURNAL_BYTES = 200 * MEGABYTE;
+export const MAX_RECORD_LENGTH = 16 * MEGABYTE;
 export const MAX_PHOTO_BYTES = 20 * MEGABYTE;
-export const MAX_BACKUP_BYTES = 200 * GIGABYTE;

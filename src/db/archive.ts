@@ -1,7 +1,8 @@
-import { RECORD_TYPES } from '@/rules/records/registry';
+import { subjectIdOf } from '@/rules/archive/references';
+import { RECORD_TYPES, referencesOf } from '@/rules/records/registry';
 import { keyOf } from '@/rules/versions';
 import type { Entry, Place } from '@/types/journal';
-import type { RecordKey } from '@/types/records';
+import type { AnyRecord, RecordKey } from '@/types/records';
 import { groupedBy } from '@/utils/collections';
 import { isKeptSql } from './kept';
 import { photosOfEntries } from './photos';
@@ -9,6 +10,7 @@ import { HAS_PIN, selectPlaces } from './places';
 import { forReading, recordsWhere } from './records';
 import { clause, LIST, listOf, type Sql } from './sql';
 import { tagsOfEntries } from './tags';
+import type { Writer } from './writer';
 
 // Taking a tag off is an edit of its owner, so that is the one deletion a backup carries.
 const isRemovedLink = (owner: 'entry' | 'place') => `deleted
@@ -28,9 +30,10 @@ export const backupRows = (db: Sql): Promise<number[]> =>
      ORDER BY type, id`,
   );
 
+/** `json` fails on a record that the disk has damaged, so that none goes into a backup. */
 export const recordBodiesAt = (db: Sql, rows: readonly number[]) =>
   db.all<{ body: string; deleted: number }>(
-    `SELECT body, deleted FROM json_each(?) wanted
+    `SELECT json(body) AS body, deleted FROM json_each(?) wanted
      CROSS JOIN records ON records.rowid = wanted.value ORDER BY wanted.key`,
     [listOf(rows)],
   );
@@ -106,4 +109,24 @@ export async function storedDeletions(db: Sql, keys: readonly RecordKey[]) {
     clause(`id IN ${LIST} AND deleted`, ids),
   );
   return new Map(found.map(record => [keyOf(record), record]));
+}
+
+/** In "N pending", the places and tags that this write has queued are part of the entries that have them. */
+export async function countWithTheirEntries(
+  writer: Writer,
+  stored: readonly AnyRecord[],
+) {
+  const ids = stored.flatMap(record =>
+    referencesOf(record)
+      .map(({ id }) => id)
+      .filter(id => id !== subjectIdOf(record)),
+  );
+  // The range takes in a place's tag links, whose ids are its own, a colon and the tag's.
+  await writer.run(
+    `UPDATE outbox SET subject = NULL WHERE rowid IN (
+       SELECT outbox.rowid FROM json_each(?) CROSS JOIN outbox
+         ON entityId >= value AND entityId < value || ';'
+       WHERE subject = value AND changedAt = ?)`,
+    [listOf(new Set(ids)), writer.now],
+  );
 }

@@ -1,3 +1,5 @@
+import type { DeletedKind } from '@/rules/archive/bringBack';
+
 export interface Holdings {
   entries: number;
   places: number;
@@ -13,17 +15,19 @@ export interface ExportedJournal extends Holdings {
   draftsLeftOut: number;
 }
 
+export type DeletedCounts = Partial<Record<DeletedKind, number>>;
+
 /** What a backup holds, and how it stands to the journal. */
 export interface BackupSummary extends Holdings {
   exportedAt: number;
   newEntries: number;
   /** Entries whose version in the backup is the newer one. */
   updatedEntries: number;
-  /** Entries deleted since the export. They stay deleted unless the user asks. */
-  deletedEntries: number;
+  /** What was deleted since the export. It stays deleted unless the user asks. */
+  deleted: DeletedCounts;
   /** Photos whose files are neither in the backup nor on this device. */
   photosMissing: number;
-  /** False when the journal already has all of it, deleted entries aside. */
+  /** False when the journal already has all of it, apart from what was deleted. */
   addsAnything: boolean;
 }
 

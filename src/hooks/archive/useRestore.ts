@@ -1,10 +1,12 @@
 import { useState } from 'react';
-import { type Backup, openBackup } from '@/services/archive/openBackup';
+import type { DeletedKind } from '@/rules/archive/bringBack';
+import { type Backup, closeBackup, openBackup } from '@/services/archive/openBackup';
 import { restoreBackup } from '@/services/archive/restoreBackup';
 import { reviewBackup } from '@/services/archive/reviewBackup';
 import { discardPicked } from '@/services/archive/workspace';
 import type { BackupSummary, RestoreOutcome } from '@/types/archive';
 import type { ToastMessage } from '@/types/feedback';
+import { partOfJob } from '@/utils/pace';
 import { counted, countedEntries } from '@/utils/text';
 import { useCore } from '../useCore';
 import { useFeedback } from '../useFeedback';
@@ -49,13 +51,16 @@ export function useRestore() {
   // The picker copies the file before it answers, which takes a while for a large one.
   const [picking, setPicking] = useState(false);
 
+  const putAway = (uri: string) =>
+ Promise.all([closeBackup(device), discardPicked(device, uri)]);
+
   const check = (uri: string) =>
     job.run(CHECKING, async work => {
       try {
-        const backup = await openBackup(device, uri, work);
-        return { uri, backup, summary: await reviewBackup(core, backup, work) };
+        const backup = await openBackup(core, uri, partOfJob(work, 0, 0.7));
+        return { uri, backup, summary: await reviewBackup(core, backup, partOfJob(work, 0.7, 1)) };
       } catch (error) {
-        await discardPicked(device, uri);
+        await putAway(uri);
         throw error;
       }
     });
@@ -72,7 +77,7 @@ export function useRestore() {
       }
     });
 
-  const restore = ({ uri, backup }: ReviewedBackup, bringBack: boolean) =>
+  const restore = ({ uri, backup }: ReviewedBackup, bringBack: DeletedKind[]) =>
     job.run(RESTORING, async work => {
       try {
         toast(
@@ -87,7 +92,7 @@ export function useRestore() {
 
   function reset() {
     if (job.result) {
-      void discardPicked(device, job.result.uri);
+      void putAway(job.result.uri);
     }
     job.reset();
   }

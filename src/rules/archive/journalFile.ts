@@ -1,16 +1,20 @@
-import { BACKUP_FORMAT, BACKUP_VERSION } from '@/constants/archive';
-import type { AnyRecord, RecordKey } from '@/types/records';
+import {
+  BACKUP_FORMAT,
+  BACKUP_VERSION,
+  MAX_RECORD_LENGTH,
+} from '@/constants/archive';
+import type { AnyRecord } from '@/types/records';
 import { ExplainedError } from '@/utils/errors';
-import { referencesOf } from '../records/registry';
 import { invalidField } from '../records/validation';
-import { keyOf, travelForm } from '../versions';
+import { travelForm } from '../versions';
 import { jsonListLayout } from './listLayout';
+import { createListSplitter } from './listSplitter';
 import { damagedFile, foreignFile, quoted } from './refusals';
 
-export interface JournalFile {
-  exportedAt: number;
-  records: AnyRecord[];
-}
+const LIST_NAME = 'records';
+
+/** A record with its position in the file, from 1. */
+export type NumberedRecord = [number, AnyRecord];
 
 export const journalLayout = (exportedAt: number) =>
   jsonListLayout(
@@ -19,7 +23,7 @@ export const journalLayout = (exportedAt: number) =>
       version: BACKUP_VERSION,
       exportedAt: new Date(exportedAt).toISOString(),
     },
-    'records',
+    LIST_NAME,
   );
 
 export const recordLine = ({
@@ -31,55 +35,20 @@ export const recordLine = ({
 }) =>
   deleted ? JSON.stringify(travelForm(JSON.parse(body) as AnyRecord)) : body;
 
-function invalidRecord(value: unknown, index: number, problem: string) {
-  const { dishName, name, type } = Object(value) as Record<string, unknown>;
+const fieldsOf = (value: unknown) => Object(value) as Record<string, unknown>;
+
+export function invalidRecord([number, value]: NumberedRecord, problem: string) {
+  const { dishName, name, type } = fieldsOf(value);
   const title = [dishName, name, type].find(
     part => part && typeof part === 'string',
   );
   const label = title ? ` (${quoted(String(title))})` : '';
   return new ExplainedError(
-    `Record ${index + 1}${label} of this backup is not valid: ${problem}.`,
+    `Record ${number}${label} of this backup is not valid: ${problem}.`,
   );
 }
 
-function checkedRecords(values: unknown[]): AnyRecord[] {
-  const records = values as AnyRecord[];
-  const seen = new Map<string, AnyRecord>();
-  records.forEach((record, index) => {
-    const field = invalidField(record);
-    if (field || seen.has(keyOf(record))) {
-      const problem = field
-        ? `its ${field} is missing or wrong`
-        : 'it appears twice';
-      throw invalidRecord(record, index, problem);
-    }
-    seen.set(keyOf(record), record);
-  });
-  const isAbsent = (key: RecordKey) => seen.get(keyOf(key))?.deleted ?? true;
-  records.forEach((record, index) => {
-    const absent = referencesOf(record).find(isAbsent);
-    if (absent) {
-      throw invalidRecord(
-        record,
-        index,
-        `its ${absent.type} is not in the backup`,
-      );
-    }
-  });
-  return records;
-}
-
-function parsedFields(text: string): Record<string, unknown> {
-  try {
-    return Object(JSON.parse(text)) as Record<string, unknown>;
-  } catch {
-    throw text.includes(BACKUP_FORMAT) ? damagedFile() : foreignFile();
-  }
-}
-
-/** Gives a whole, valid journal, or throws the reason why it is not one. */
-export function parseJournalFile(text: string): JournalFile {
-  const { format, version, exportedAt, records } = parsedFields(text);
+function checkFormat({ format, version }: Record<string, unknown>) {
   if (format !== BACKUP_FORMAT) {
     throw foreignFile();
   }
@@ -88,13 +57,58 @@ export function parseJournalFile(text: string): JournalFile {
       'This backup was made by a newer Spoonmark. Update the app to restore it.',
     );
   }
+}
+
+function exportTime(fields: Record<string, unknown>): number {
+  checkFormat(fields);
+  const { version, exportedAt, records } = fields;
   const time =
     typeof exportedAt === 'string' && /^\d{4}-/.test(exportedAt)
       ? Date.parse(exportedAt)
       : NaN;
   const isKnown = version === 1 || version === BACKUP_VERSION;
-  if (!isKnown || isNaN(time) || !Array.isArray(records)) {
+  if (!isKnown || isNaN(time) || !Array.isArray(records) || records.length) {
     throw damagedFile();
   }
-  return { exportedAt: time, records: checkedRecords(records) };
+  return time;
+}
+
+/** Reads journal.json in pieces, however it is laid out. Either call throws the reason why it is no valid journal. */
+export function createJournalReader() {
+  const splitter = createListSplitter(LIST_NAME);
+  let count = 0;
+
+  const unreadable = () =>
+    splitter.rest().includes(BACKUP_FORMAT) ? damagedFile() : foreignFile();
+
+  function parsed<T>(parse: () => T): T {
+    try {
+      return parse();
+    } catch {
+      throw unreadable();
+    }
+  }
+
+  function checked(value: unknown): NumberedRecord {
+    const record: NumberedRecord = [++count, value as AnyRecord];
+    const field = invalidField(value);
+    if (field) {
+      checkFormat(fieldsOf(parsed(splitter.head)));
+      throw invalidRecord(record, `its ${field} is missing or wrong`);
+    }
+    return record;
+  }
+
+  return {
+    /** Gives the records that this piece completes. */
+    read(piece: string): NumberedRecord[] {
+      if (splitter.held() > MAX_RECORD_LENGTH) {
+        throw unreadable();
+      }
+      return parsed(() => splitter.push(piece)).map(checked);
+    },
+    /** Gives the time of the export. */
+    finish: () =>
+      exportTime(fieldsOf(parsed(() => JSON.parse(splitter.rest())))),
+  };
 }

@@ -1,4 +1,6 @@
 const STRING = String.raw`"[^"\\]*(?:\\[^][^"\\]*)*"`;
+/** How far before its bracket a list's name is looked for. */
+const NAME_ROOM = 200;
 
 /**
  * Takes a JSON object in pieces, and gives the items of one of its lists as they become whole.
@@ -53,7 +55,7 @@ export function createListSplitter(listName: string) {
       } else if (
         stage === 'before' &&
         depth === 2 &&
-        listStart.test(waiting.slice(0, scanned))
+        listStart.test(waiting.slice(Math.max(0, scanned - NAME_ROOM), scanned))
       ) {
         stage = 'inside';
         outside = take(scanned);

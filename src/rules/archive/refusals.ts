@@ -21,9 +21,10 @@ export const foreignFile = () =>
     'This file is not a Spoonmark backup. For places from another app, use Import.',
   );
 
-export const damagedFile = () =>
+export const damagedFile = (cause?: unknown) =>
   new ExplainedError(
     'This file is damaged or incomplete. Copy it again, or make a new export.',
+{ cause },
   );
 
 export function checkSize(what: string, size: number, limit: number): void {

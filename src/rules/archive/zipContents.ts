@@ -1,7 +1,5 @@
 import {
   JOURNAL_FILE,
-  MAX_BACKUP_BYTES,
-  MAX_JOURNAL_BYTES,
   MAX_PHOTO_BYTES,
 } from '@/constants/archive';
 import type { ZipEntry } from '@/types/zip';
@@ -52,10 +50,6 @@ export function inspectZip(entries: readonly ZipEntry[]): ZipContents {
       'This zip has a password. Zip its files again without one.',
     );
   }
-  const size = totalSize(entries);
-  checkSize(JOURNAL_FILE, journal.size, MAX_JOURNAL_BYTES);
-  checkSize('This backup', size, MAX_BACKUP_BYTES);
-
   const folder = journal.path.slice(0, -JOURNAL_FILE.length);
   const photos = new Map<string, ZipEntry>();
   for (const entry of entries) {
@@ -65,5 +59,5 @@ export function inspectZip(entries: readonly ZipEntry[]): ZipContents {
       photos.set(id, entry);
     }
   }
-  return { journal, photos, size };
+  return { journal, photos, size: totalSize(entries) };
 }

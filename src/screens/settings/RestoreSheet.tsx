@@ -1,12 +1,15 @@
 import { BackupReview } from '@/components/archive/BackupReview';
 import { JobSheet } from '@/components/feedback/JobSheet';
 import type { useRestore } from '@/hooks/archive/useRestore';
+import { useCore } from '@/hooks/useCore';
+import { mealTimeAt } from '@/rules/mealTime';
 
 export function RestoreSheet({
   restore: { job, choose, restore },
 }: {
   restore: ReturnType<typeof useRestore>;
 }) {
+  const { utcOffsetAt } = useCore().device.clock;
   return (
     <JobSheet
       title="Restore from a backup"
@@ -15,6 +18,7 @@ export function RestoreSheet({
       {reviewed => (
         <BackupReview
           summary={reviewed.summary}
+exported={mealTimeAt(reviewed.summary.exportedAt, utcOffsetAt)}
           onRestore={bringBack => restore(reviewed, bringBack)}
           onCancel={job.reset}
         />

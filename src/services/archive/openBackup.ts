@@ -1,14 +1,4 @@
-import {
-  JOURNAL_FILE,
-  MAX_BACKUP_BYTES,
-  MAX_JOURNAL_BYTES,
-} from '@/constants/archive';
-import {
-  type JournalFile,
-  parseJournalFile,
-} from '@/rules/archive/journalFile';
-import { isLink } from '@/rules/archive/references';
-import { checkSize, damagedFile, foreignFile } from '@/rules/archive/refusals';
+import { damagedFile, foreignFile } from '@/rules/archive/refusals';
 import {
   inspectZip,
   totalSize,
@@ -17,7 +7,11 @@ import {
 import type { Job } from '@/types/job';
 import type { Device } from '@/types/platform';
 import type { ZipEntry } from '@/types/zip';
-import { checkpoint } from './job';
+import { stopIfCancelled } from '@/utils/async';
+import { partOfJob } from '@/utils/pace';
+import type { Core } from '../core';
+import { checkReferences, splitIntoPages } from './backupPages';
+import { checkpoint, stageOf } from './job';
 import {
   discard,
   requireSpace,
@@ -34,7 +28,10 @@ interface BackupZip extends ZipContents {
   uri: string;
 }
 
-export interface Backup extends JournalFile {
+export interface Backup {
+  exportedAt: number;
+  /** Its records, as files in the cache: see backupPages.ts. */
+  pages: string[];
   /** Null for a bare journal.json. */
   zip: BackupZip | null;
 }
@@ -59,64 +56,59 @@ export async function unpack(
     await device.zip.unpack(zip.uri, folder, { ...job, only });
     // The limits were checked against the sizes that the zip claims.
     for (const entry of wanted) {
+stopIfCancelled(job.signal);
       const file = await device.files.stat(unpackedUri(device, entry));
       if (file?.size !== entry.size) {
         throw new Error(`${entry.path} is not the size that the zip says`);
       }
     }
   } catch (error) {
+    stopIfCancelled(job.signal);
     await throwKnownCause(device, error);
-    throw damagedFile();
-  }
-}
-
-async function readZip(device: Device, uri: string, signal?: AbortSignal) {
-  const entries = await device.zip.list(uri).catch(() => {
-    throw damagedFile();
-  });
-  const zip = { ...inspectZip(entries), uri };
-  try {
-    await unpack(device, zip, [zip.journal], { signal });
-    return {
-      zip,
-      text: await device.files.readText(unpackedUri(device, zip.journal)),
-    };
-  } finally {
-    await discard(device, restoreFolder(device));
+    throw damagedFile(error);
   }
 }
 
 /** Goes by content, because mail and chat apps rename files. */
-async function readBackup(device: Device, uri: string, signal?: AbortSignal) {
-  const { files } = device;
-  const size = (await files.stat(uri))?.size ?? 0;
-  const opening = String.fromCharCode(
-    ...(await files.readBytes(uri, { start: 0, length: OPENING_BYTES })),
+async function findJournalFile(device: Device, uri: string, job: Job) {
+  const opening = new TextDecoder().decode(
+    await device.files.readBytes(uri, { start: 0, length: OPENING_BYTES }),
   );
-  if (opening.startsWith('PK')) {
-    checkSize('This backup', size, MAX_BACKUP_BYTES);
-    return readZip(device, uri, signal);
+  if (opening.trimStart().startsWith('{')) {
+    return { zip: null, uri };
   }
-  if (!opening.trimStart().startsWith('{')) {
-    throw size ? foreignFile() : damagedFile();
+  if (!opening.startsWith('PK')) {
+    throw opening ? foreignFile() : damagedFile();
   }
-  checkSize(JOURNAL_FILE, size, MAX_JOURNAL_BYTES);
-  return { zip: null, text: await files.readText(uri) };
+  const entries = await device.zip.list(uri).catch(error => {
+    throw damagedFile(error);
+  });
+  const zip = { ...inspectZip(entries), uri };
+  await unpack(device, zip, [zip.journal], stageOf(job, 'reading'));
+  return { zip, uri: unpackedUri(device, zip.journal) };
 }
 
-/** Reads and checks an exported zip, or its bare JSON. It changes nothing. */
+export const closeBackup = (device: Device): Promise<void> =>
+  discard(device, restoreFolder(device));
+
+/** Reads and checks an exported zip, or its bare JSON. It changes nothing but the cache, which holds one backup at a time. */
 export async function openBackup(
-  device: Device,
-  uri: string,
+  { device, journal }: Core,
+  pickedUri: string,
   job: Job = {},
 ): Promise<Backup> {
-  checkpoint(job, 'reading', 0);
-  const { zip, text } = await readBackup(device, uri, job.signal);
-  const { exportedAt, records } = parseJournalFile(text);
-  return {
-    zip,
-    exportedAt,
-    // Whatever a file says, restoring it deletes no entry, place, photo or tag.
-    records: records.filter(record => !record.deleted || isLink(record)),
-  };
+  const { files } = device;
+  try {
+    checkpoint(job, 'reading', 0);
+    const { zip, uri } = await findJournalFile(device, pickedUri, partOfJob(job, 0, 0.1));
+    const backup = await splitIntoPages(files, uri, partOfJob(job, 0.1, 0.7));
+    if (zip) {
+      await discard(device, uri);
+    }
+    await checkReferences(journal, files, backup.pages, partOfJob(job, 0.7, 1));
+    return { ...backup, zip };
+  } catch (error) {
+    await closeBackup(device);
+    throw error;
+  }
 }

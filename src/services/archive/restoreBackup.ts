@@ -1,164 +1,84 @@
-import { registeredPhotoIds } from '@/db/archive';
+import { countWithTheirEntries } from '@/db/archive';
 import { registerPhotoFiles } from '@/db/photos';
 import type { Writer } from '@/db/writer';
-import { subjectsAmong } from '@/rules/archive/references';
+import type { DeletedKind } from '@/rules/archive/bringBack';
+import { subjectIdOf } from '@/rules/archive/references';
 import type { RestoreOutcome } from '@/types/archive';
 import type { Job } from '@/types/job';
-import { withExistence } from '@/rules/records/edits';
-import { editStamp } from '@/rules/records/stamps';
-import type { Device } from '@/types/platform';
 import type { AnyRecord } from '@/types/records';
-import { chunked } from '@/utils/collections';
 import { logged } from '@/utils/log';
 import type { Core } from '../core';
-import {
-  makeThumbnail,
-  photoUri,
-  removePhotoFiles,
-  thumbnailUri,
-} from '../photos/photoFiles';
 import { mergeRecords } from '../sync/merge';
-import { checkpoint, stageOf } from './job';
-import { type Backup, unpack, unpackedUri } from './openBackup';
-import { ofType, planRestore, RECORDS_PER_STEP } from './reviewBackup';
-import { discard, restoreFolder, throwKnownCause } from './workspace';
+import { recordsOfPage } from './backupPages';
+import { createDeletionSieve } from './deletedSince';
+import { checkpoint } from './job';
+import { type Backup, closeBackup } from './openBackup';
+import { movePhotoIn, photosOnDevice, preparePhotos, takePhotosOut } from './restorePhotos';
 
-const THUMBNAILS_AT_ONCE = 4;
-
-/** The device as if its photo folder were the one where restored photos wait. */
-const waitingRoom = (device: Device) => ({
-  images: device.images,
-  files: { ...device.files, photoFolder: `${restoreFolder(device)}/ready` },
-});
-
-/**
- * Does the slow work in the cache, where failing costs nothing. Gives whether each
- * photo got a thumbnail: one that cannot be read is kept, so that it holds up no others.
- */
-async function preparePhotos(
-  device: Device,
-  { zip }: Backup,
-  ids: string[],
-  job: Job,
-) {
-  const prepared = new Map<string, boolean>();
-  const photos = ids.flatMap(id => {
-    const entry = zip?.photos.get(id);
-    return entry ? { ...entry, id } : [];
-  });
-  if (zip && photos.length) {
-    await unpack(device, zip, photos, stageOf(job, 'unpacking'));
-  }
-  const waiting = waitingRoom(device);
-  for (const group of chunked(photos, THUMBNAILS_AT_ONCE)) {
-    checkpoint(job, 'preparing', prepared.size / photos.length);
-    for (const photo of group) {
-      await device.files.move(
-        unpackedUri(device, photo),
-        photoUri(waiting, photo.id),
-      );
-    }
-    const results = await Promise.allSettled(
-      group.map(({ id }) => makeThumbnail(waiting, id)),
-    );
-    for (const [index, { id }] of group.entries()) {
-      const result = results[index];
-      if (result?.status === 'rejected') {
-        await throwKnownCause(device, result.reason);
-      }
-      prepared.set(id, result?.status === 'fulfilled');
-    }
-  }
-  return prepared;
+interface RestoreOptions extends Job {
+  bringBack?: readonly DeletedKind[];
 }
 
-async function moveIn(device: Device, id: string, hasThumbnail?: boolean) {
-  const waiting = waitingRoom(device);
-  for (const uriOf of hasThumbnail ? [photoUri, thumbnailUri] : [photoUri]) {
-    await device.files.move(uriOf(waiting, id), uriOf(device, id));
-  }
-}
-
-/** Asks the journal which to keep, since an error can also come after the commit. */
-async function takeOutAgain({ journal, device }: Core, ids: string[]) {
-  const registered = new Set(await registeredPhotoIds(journal));
-  for (const id of ids.filter(each => !registered.has(each))) {
-    await removePhotoFiles(device, id);
-  }
-}
+const idsOf = (type: string, records: readonly AnyRecord[]) =>
+  records.filter(record => record.type === type).map(record => record.id);
 
 async function mergeAndQueue(
   writer: Writer,
   records: AnyRecord[],
-  onStep: (count: number) => void,
+  places?: AnyRecord[],
 ) {
-  const places = new Map(
-    ofType('place', records).map(place => [place.id, place]),
-  );
-  const others = records.filter(record => record.type !== 'place');
-  const stored: AnyRecord[] = [];
-  for (const step of chunked(
-    [...places.values(), ...others],
-    RECORDS_PER_STEP,
-  )) {
-    onStep(step.length);
-    const copies = ofType('entry', step).flatMap(
-      entry => places.get(entry.placeId) ?? [],
-    );
-    stored.push(...(await mergeRecords(writer, step, copies)).stored);
-  }
-  await writer.queue(subjectsAmong(stored), stored);
+  const { stored } = await mergeRecords(writer, records, places);
+  await writer.queue(subjectIdOf, stored);
+  await writer.refreshViews();
   return stored;
 }
 
-/** Merges a backup in one transaction: a failure, or cancelling, leaves the journal as it was. */
+/**
+ * Merges a backup a page at a time, and closes it. That is one transaction, so a
+ * failure, or cancelling, leaves the journal as it was.
+ */
 export async function restoreBackup(
   core: Core,
   backup: Backup,
-  { bringBack = false, ...job }: Job & { bringBack?: boolean } = {},
+  { bringBack = [], ...job }: RestoreOptions = {},
 ): Promise<RestoreOutcome> {
   const { journal, device } = core;
   const moved: string[] = [];
   try {
-    const { photosNeeded } = await planRestore(
-      journal,
-      device,
-      backup,
-      bringBack,
-    );
-    const prepared = await preparePhotos(device, backup, photosNeeded, job);
+    const onDevice = await photosOnDevice(journal, device);
+const prepared = await preparePhotos(device, backup, onDevice, job);
     return await journal.write(async writer => {
-      // Sync may have changed the journal while the photos were prepared.
-      const plan = await planRestore(writer, device, backup, bringBack);
-      const photos = plan.photosNeeded.filter(id => prepared.has(id));
-      const revived = (bringBack ? plan.deleted : []).map(entry =>
-        withExistence(entry, false, editStamp(writer.now, entry)),
-      );
-      const records = [...plan.records, ...revived];
-      let done = 0;
-      const advance = (count: number) => {
-        checkpoint(job, 'saving', done / (records.length + photos.length));
-        done += count;
-      };
+      const sieve = createDeletionSieve(writer, writer.now, bringBack);
+      const outcome = { entries: 0, photos: 0 };
+      for (const [index, uri] of backup.pages.entries()) {
+        const report = () =>
+          checkpoint(job, 'saving', index / backup.pages.length);
+        report();
+        const page = await recordsOfPage(device.files, uri);
+        const { records, places } = await sieve.sift(page);
+        const stored = await mergeAndQueue(writer, records, places);
 
-      const stored = await mergeAndQueue(writer, records, advance);
-      for (const id of photos) {
-        advance(1);
-        moved.push(id);
-        await moveIn(device, id, prepared.get(id));
+        const photos = idsOf('photo', records).filter(id => prepared.has(id));
+        for (const id of photos) {
+          report();
+          moved.push(id);
+          await movePhotoIn(device, id, prepared.get(id));
+        }
+        await registerPhotoFiles(writer, photos);
+        outcome.entries += idsOf('entry', stored).length;
+        outcome.photos += photos.length + idsOf('photo', stored).filter(id => onDevice.has(id)).length;
+        await countWithTheirEntries(writer, stored);
       }
-      await registerPhotoFiles(writer, photos);
-      return {
-        entries: ofType('entry', stored).length,
-        photos: photos.length,
-        photosUnreadable: photos.filter(id => !prepared.get(id)).length,
-      };
+      await mergeAndQueue(writer, sieve.finish());
+      checkpoint(job, 'saving', 1);
+      const photosUnreadable = moved.filter(id => !prepared.get(id)).length;
+      return { ...outcome, photosUnreadable };
     });
   } catch (error) {
     // Whatever this cannot remove, the sweep after a later launch does.
-    await takeOutAgain(core, moved).catch(logged('restore.takeOut'));
+    await takePhotosOut(core, moved).catch(logged('restore.takeOut'));
     throw error;
   } finally {
-    await discard(device, restoreFolder(device));
+    await closeBackup(device);
   }
 }
