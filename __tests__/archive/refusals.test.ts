@@ -120,7 +120,7 @@ test.each([
   ],
   [
     'a newer format',
-    () => jsonWith({ version: 2, records: {} }),
+    () => jsonWith({ version: 3, records: {} }),
     'newer Spoonmark',
   ],
   [
@@ -192,8 +192,12 @@ test.each([
 
 test('a listing is refused for a path from the root, and never for its size', () => {
   const journal = { path: 'journal.json', size: 3e9 };
-  expect(() => inspectZip([journal, { path: '/x.jpg', size: 1 }])).toThrow('leads outside');
-  expect(inspectZip([journal, { path: 'entries.csv', size: 300e9 }]).size).toBe(303e9);
+  expect(() => inspectZip([journal, { path: '/x.jpg', size: 1 }])).toThrow(
+    'leads outside',
+  );
+  expect(inspectZip([journal, { path: 'entries.csv', size: 300e9 }]).size).toBe(
+    303e9,
+  );
 });
 
 test('a journal that would not fit is refused before it is unpacked', async () => {
@@ -201,6 +205,8 @@ test('a journal that would not fit is refused before it is unpacked', async () =
   core.device.files.freeBytes = async () => 1e9;
   const unpack = jest.spyOn(core.device.zip, 'unpack');
 
-  await expect(restore(core, claiming('journal.json', 3e9))).rejects.toThrow('Free about 2.1 GB');
+  await expect(restore(core, claiming('journal.json', 3e9))).rejects.toThrow(
+    'Free about 2.1 GB',
+  );
   expect(unpack).not.toHaveBeenCalled();
 });

@@ -91,7 +91,9 @@ export const zipOf = files =>
   );
 
 export const review = async (core, uri) =>
-  reviewBackup(core, await openBackup(core, uri)).finally(() => closeBackup(core.device));
+  reviewBackup(core, await openBackup(core, uri)).finally(() =>
+    closeBackup(core.device),
+  );
 
 export const restore = async (core, uri, options) =>
   restoreBackup(core, await openBackup(core, uri, options), options);

@@ -1,8 +1,8 @@
-import { subjectIdOf } from '@/rules/archive/references';
+import { subjectIdOf, TAGGED_TYPES } from '@/rules/archive/references';
 import { RECORD_TYPES, referencesOf } from '@/rules/records/registry';
 import { keyOf } from '@/rules/versions';
 import type { Entry, Place } from '@/types/journal';
-import type { AnyRecord, RecordKey } from '@/types/records';
+import type { AnyRecord, RecordKey, RecordType } from '@/types/records';
 import { groupedBy } from '@/utils/collections';
 import { isKeptSql } from './kept';
 import { photosOfEntries } from './photos';
@@ -10,10 +10,11 @@ import { HAS_PIN, selectPlaces } from './places';
 import { forReading, recordsWhere } from './records';
 import { clause, LIST, listOf, type Sql } from './sql';
 import { tagsOfEntries } from './tags';
+import { selectTips, tagsOfTips } from './tips';
 import type { Writer } from './writer';
 
 // Taking a tag off is an edit of its owner, so that is the one deletion a backup carries.
-const isRemovedLink = (owner: 'entry' | 'place') => `deleted
+const isRemovedLink = (owner: RecordType) => `type = '${owner}Tag' AND deleted
   AND substr(id, instr(id, ':') + 1) IN (SELECT id FROM tag_aliases)
   AND EXISTS (SELECT 1 FROM records owner
     WHERE owner.id = substr(records.id, 1, instr(records.id, ':') - 1)
@@ -25,8 +26,7 @@ export const backupRows = (db: Sql): Promise<number[]> =>
     `SELECT rowid FROM records WHERE CASE type
        ${RECORD_TYPES.map(type => `WHEN '${type}' THEN ${isKeptSql(type)}`).join(' ')}
        ELSE NOT deleted END
-       OR type = 'entryTag' AND ${isRemovedLink('entry')}
-       OR type = 'placeTag' AND ${isRemovedLink('place')}
+       OR ${TAGGED_TYPES.map(isRemovedLink).join(' OR ')}
      ORDER BY type, id`,
   );
 
@@ -91,6 +91,15 @@ export async function placesWithTagNames(
   return places.map(place => ({
     ...place,
     tagNames: byPlace.get(place.id)?.map(tag => tag.name) ?? [],
+  }));
+}
+
+export async function tipsWithTagNames(db: Sql, ids: readonly string[]) {
+  const tags = groupedBy(await tagsOfTips(db, ids), tag => tag.tipId);
+  const tips = await selectTips(db, clause(`id IN ${LIST}`, listOf(ids)));
+  return tips.map(tip => ({
+    ...tip,
+    tagNames: tags.get(tip.id)?.map(tag => tag.name) ?? [],
   }));
 }
 

@@ -25,6 +25,7 @@ interface BackupReviewProps {
 const ICONS: Record<DeletedKind, GlyphName> = {
   entries: 'book-open',
   places: 'map-pin',
+  tips: 'bookmark',
   photos: 'image',
   tags: 'tag',
   tagLinks: 'link',

@@ -1,6 +1,10 @@
 import { useState } from 'react';
 import type { DeletedKind } from '@/rules/archive/bringBack';
-import { type Backup, closeBackup, openBackup } from '@/services/archive/openBackup';
+import {
+  type Backup,
+  closeBackup,
+  openBackup,
+} from '@/services/archive/openBackup';
 import { restoreBackup } from '@/services/archive/restoreBackup';
 import { reviewBackup } from '@/services/archive/reviewBackup';
 import { discardPicked } from '@/services/archive/workspace';
@@ -52,13 +56,17 @@ export function useRestore() {
   const [picking, setPicking] = useState(false);
 
   const putAway = (uri: string) =>
- Promise.all([closeBackup(device), discardPicked(device, uri)]);
+    Promise.all([closeBackup(device), discardPicked(device, uri)]);
 
   const check = (uri: string) =>
     job.run(CHECKING, async work => {
       try {
         const backup = await openBackup(core, uri, partOfJob(work, 0, 0.7));
-        return { uri, backup, summary: await reviewBackup(core, backup, partOfJob(work, 0.7, 1)) };
+        return {
+          uri,
+          backup,
+          summary: await reviewBackup(core, backup, partOfJob(work, 0.7, 1)),
+        };
       } catch (error) {
         await putAway(uri);
         throw error;

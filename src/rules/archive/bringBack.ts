@@ -1,5 +1,5 @@
 import type { DeletedCounts } from '@/types/archive';
-import type { RecordType } from '@/types/records';
+import type { AnyRecord, JournalRecord, RecordType } from '@/types/records';
 import { counted } from '@/utils/text';
 
 /** What a restore offers to bring back, in the order that it asks. */
@@ -7,6 +7,7 @@ export const DELETED_KINDS = {
   entries: (count: number) =>
     counted(count, 'deleted entry', 'deleted entries'),
   places: (count: number) => counted(count, 'removed place'),
+  tips: (count: number) => counted(count, 'removed tip'),
   photos: (count: number) => counted(count, 'deleted photo'),
   tags: (count: number) => counted(count, 'deleted tag'),
   tagLinks: (count: number) => `${counted(count, 'tag')} that you took off`,
@@ -22,12 +23,17 @@ const KIND_OF_TYPE: Record<RecordType, DeletedKind | null> = {
   tag: 'tags',
   entryTag: 'tagLinks',
   placeTag: 'tagLinks',
+  tip: 'tips',
+  tipTag: 'tagLinks',
 };
 
 const KINDS = new Map(Object.entries(KIND_OF_TYPE));
 
-export const deletedKindOf = (type: string): DeletedKind | null =>
-  KINDS.get(type) ?? null;
+const isPinnedTip = (record: AnyRecord) =>
+  record.type === 'tip' && !!(record as JournalRecord<'tip'>).placeId;
+
+export const deletedKindOf = (record: AnyRecord): DeletedKind | null =>
+  isPinnedTip(record) ? null : (KINDS.get(record.type) ?? null);
 
 export const bringBackOffers = (deleted: DeletedCounts) =>
   (Object.keys(DELETED_KINDS) as DeletedKind[]).flatMap(kind => {

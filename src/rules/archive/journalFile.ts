@@ -37,7 +37,10 @@ export const recordLine = ({
 
 const fieldsOf = (value: unknown) => Object(value) as Record<string, unknown>;
 
-export function invalidRecord([number, value]: NumberedRecord, problem: string) {
+export function invalidRecord(
+  [number, value]: NumberedRecord,
+  problem: string,
+) {
   const { dishName, name, type } = fieldsOf(value);
   const title = [dishName, name, type].find(
     part => part && typeof part === 'string',

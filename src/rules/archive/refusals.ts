@@ -24,7 +24,7 @@ export const foreignFile = () =>
 export const damagedFile = (cause?: unknown) =>
   new ExplainedError(
     'This file is damaged or incomplete. Copy it again, or make a new export.',
-{ cause },
+    { cause },
   );
 
 export function checkSize(what: string, size: number, limit: number): void {

@@ -1,7 +1,4 @@
-import {
-  JOURNAL_FILE,
-  MAX_PHOTO_BYTES,
-} from '@/constants/archive';
+import { JOURNAL_FILE, MAX_PHOTO_BYTES } from '@/constants/archive';
 import type { ZipEntry } from '@/types/zip';
 import { ExplainedError } from '@/utils/errors';
 import { photoFileName, photoIdOfFile } from '../photoFiles';

@@ -18,7 +18,7 @@ export function RestoreSheet({
       {reviewed => (
         <BackupReview
           summary={reviewed.summary}
-exported={mealTimeAt(reviewed.summary.exportedAt, utcOffsetAt)}
+          exported={mealTimeAt(reviewed.summary.exportedAt, utcOffsetAt)}
           onRestore={bringBack => restore(reviewed, bringBack)}
           onCancel={job.reset}
         />

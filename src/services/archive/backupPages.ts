@@ -81,7 +81,8 @@ export const checkReferences = (
           throw invalidRecord(numbered, 'it appears twice');
         }
         const needed =
-          absent.size && referencesOf(record).find(key => absent.has(keyOf(key)));
+          absent.size &&
+          referencesOf(record).find(key => absent.has(keyOf(key)));
         if (needed) {
           throw invalidRecord(
             numbered,

@@ -25,7 +25,7 @@ export function createDeletionSieve(
   const eatenAt = new Set<AnyRecord>();
 
   function offer(deleted: AnyRecord): AnyRecord[] {
-    const kind = deletedKindOf(deleted.type);
+    const kind = deletedKindOf(deleted);
     if (kind) {
       counts[kind] = (counts[kind] ?? 0) + 1;
     }

@@ -56,7 +56,7 @@ export async function unpack(
     await device.zip.unpack(zip.uri, folder, { ...job, only });
     // The limits were checked against the sizes that the zip claims.
     for (const entry of wanted) {
-stopIfCancelled(job.signal);
+      stopIfCancelled(job.signal);
       const file = await device.files.stat(unpackedUri(device, entry));
       if (file?.size !== entry.size) {
         throw new Error(`${entry.path} is not the size that the zip says`);
@@ -100,7 +100,11 @@ export async function openBackup(
   const { files } = device;
   try {
     checkpoint(job, 'reading', 0);
-    const { zip, uri } = await findJournalFile(device, pickedUri, partOfJob(job, 0, 0.1));
+    const { zip, uri } = await findJournalFile(
+      device,
+      pickedUri,
+      partOfJob(job, 0, 0.1),
+    );
     const backup = await splitIntoPages(files, uri, partOfJob(job, 0.1, 0.7));
     if (zip) {
       await discard(device, uri);

@@ -13,7 +13,12 @@ import { recordsOfPage } from './backupPages';
 import { createDeletionSieve } from './deletedSince';
 import { checkpoint } from './job';
 import { type Backup, closeBackup } from './openBackup';
-import { movePhotoIn, photosOnDevice, preparePhotos, takePhotosOut } from './restorePhotos';
+import {
+  movePhotoIn,
+  photosOnDevice,
+  preparePhotos,
+  takePhotosOut,
+} from './restorePhotos';
 
 interface RestoreOptions extends Job {
   bringBack?: readonly DeletedKind[];
@@ -46,7 +51,7 @@ export async function restoreBackup(
   const moved: string[] = [];
   try {
     const onDevice = await photosOnDevice(journal, device);
-const prepared = await preparePhotos(device, backup, onDevice, job);
+    const prepared = await preparePhotos(device, backup, onDevice, job);
     return await journal.write(async writer => {
       const sieve = createDeletionSieve(writer, writer.now, bringBack);
       const outcome = { entries: 0, photos: 0 };
@@ -66,7 +71,9 @@ const prepared = await preparePhotos(device, backup, onDevice, job);
         }
         await registerPhotoFiles(writer, photos);
         outcome.entries += idsOf('entry', stored).length;
-        outcome.photos += photos.length + idsOf('photo', stored).filter(id => onDevice.has(id)).length;
+        outcome.photos +=
+          photos.length +
+          idsOf('photo', stored).filter(id => onDevice.has(id)).length;
         await countWithTheirEntries(writer, stored);
       }
       await mergeAndQueue(writer, sieve.finish());

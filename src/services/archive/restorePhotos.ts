@@ -52,7 +52,10 @@ export async function preparePhotos(
   for (const group of chunked(photos, THUMBNAILS_AT_ONCE)) {
     checkpoint(job, 'preparing', prepared.size / photos.length);
     for (const [id, entry] of group) {
-      await device.files.move(unpackedUri(device, entry), photoUri(waiting, id));
+      await device.files.move(
+        unpackedUri(device, entry),
+        photoUri(waiting, id),
+      );
     }
     const results = await Promise.allSettled(
       group.map(([id]) => makeThumbnail(waiting, id)),
@@ -82,7 +85,9 @@ export async function movePhotoIn(
 
 /** Asks the journal which to keep, since an error can also come after the commit. */
 export async function takePhotosOut({ journal, device }: Core, ids: string[]) {
-  const registered = new Set(ids.length ? await registeredPhotoIds(journal) : []);
+  const registered = new Set(
+    ids.length ? await registeredPhotoIds(journal) : [],
+  );
   for (const id of ids.filter(each => !registered.has(each))) {
     await removePhotoFiles(device, id);
   }

@@ -7,11 +7,18 @@ import {
   placesWithTagNames,
   recordBodiesAt,
   shownPhotoIds,
+  tipsWithTagNames,
 } from '@/db/archive';
+import { clause } from '@/db/sql';
+import { tipIds } from '@/db/tips';
 import { ENTRIES_LAYOUT, entryLine } from '@/rules/archive/entriesCsv';
 import { journalLayout, recordLine } from '@/rules/archive/journalFile';
 import type { ListLayout } from '@/rules/archive/listLayout';
-import { placeLine, PLACES_LAYOUT } from '@/rules/archive/placesGeoJson';
+import {
+  placeLine,
+  PLACES_LAYOUT,
+  tipLine,
+} from '@/rules/archive/placesGeoJson';
 import type { Job } from '@/types/job';
 import { chunked } from '@/utils/collections';
 import type { Core } from '../core';
@@ -29,7 +36,8 @@ export const writeTextFiles = (
     const rows = await backupRows(db);
     const entryIds = await entryIdsByDate(db);
     const placeIds = await pinnedPlaceIds(db);
-    const total = rows.length + entryIds.length + placeIds.length;
+    const featureIds = [...placeIds, ...(await tipIds(db, clause('TRUE')))];
+    const total = rows.length + entryIds.length + featureIds.length;
     let done = 0;
 
     async function write<Key>(
@@ -55,9 +63,10 @@ export const writeTextFiles = (
     await write(ENTRIES_FILE, ENTRIES_LAYOUT, entryIds, async page =>
       (await entriesInFull(db, page)).map(entryLine),
     );
-    await write(PLACES_FILE, PLACES_LAYOUT, placeIds, async page =>
-      (await placesWithTagNames(db, page)).map(placeLine),
-    );
+    await write(PLACES_FILE, PLACES_LAYOUT, featureIds, async page => [
+      ...(await placesWithTagNames(db, page)).map(placeLine),
+      ...(await tipsWithTagNames(db, page)).map(tipLine),
+    ]);
     return {
       entries: entryIds.length,
       places: placeIds.length,
