@@ -40,10 +40,10 @@ test.each([
 });
 
 test('ramen is noodles, salmon is seafood and Sichuan is Chinese', async () => {
-  const { topics } = await loadFamilyTable();
-  expect(topics.family.get('ramen').within).toEqual(['noodles']);
-  expect(topics.family.get('salmon').within).toEqual(['fish', 'seafood']);
-  expect(topics.cuisine.get('sichuan').within).toEqual(['chinese']);
+  const { classes } = await loadFamilyTable();
+  expect(classes.family.get('ramen').within).toEqual(['noodles']);
+  expect(classes.family.get('salmon').within).toEqual(['fish', 'seafood']);
+  expect(classes.cuisine.get('sichuan').within).toEqual(['chinese']);
 });
 
 test('the table names only groups and cuisines that it has, and no name means two things', () => {

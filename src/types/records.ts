@@ -11,6 +11,7 @@ export type RecordType =
   | 'entry'
   | 'entryTag'
   | 'photo'
+  | 'verdict'
   | 'tip'
   | 'tipTag';
 

@@ -1,5 +1,6 @@
+import type { ClassKind, ClassName } from './families';
 import type { Point } from './geo';
-import type { EntrySummary } from './journal';
+import type { EntrySummary, Tag } from './journal';
 import type { Rating } from './records';
 
 export type EntryOrder = 'date' | 'rating' | 'distance';
@@ -20,6 +21,21 @@ export interface EntrySearch extends EntryFilter {
   placeId?: string;
   /** Where distance is measured from. Without it, that order falls back to date. */
   origin?: Point | null;
+}
+
+export interface FoundClass extends ClassName {
+  kind: ClassKind;
+  /** Its own key and those within it. */
+  members: string[];
+}
+
+/** One folded word of a search, with all that it finds besides text. */
+export interface SearchWord {
+  text: string;
+  classes: FoundClass[];
+  tags: Tag[];
+  /** The meals' days that it names, as a pattern for `LIKE`. */
+  days: string | null;
 }
 
 export interface EntryResults {

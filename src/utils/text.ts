@@ -9,6 +9,9 @@ export const fitsLength = (text: string, limit: number): boolean =>
 export const singleLine = (text: string): string =>
   text.replace(/\s+/g, ' ').trim();
 
+export const capitalised = (text: string): string =>
+  text.charAt(0).toUpperCase() + text.slice(1);
+
 /** "1,200". Lists call this for every row, where `toLocaleString` is slow. */
 export const grouped = (whole: number): string =>
   String(whole).replace(/\B(?=(\d{3})+$)/g, ',');

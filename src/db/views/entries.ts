@@ -1,19 +1,20 @@
 import { LIST, listOf, type Sql } from '../sql';
+import { kindsOfEntries } from './families';
 import { addAll, type StaleSet, type View } from './stale';
 import { runningTotals } from './totals';
 
 const INSERT_ENTRIES = `
   INSERT INTO entries (id, placeId, dishName, dishKey, rating, eatenAt, utcOffset, day,
-    searchText, ownTextLength)
+    searchText, ownTextLength, family, cuisine)
   SELECT entry.id, places.id, entry.body ->> 'dishName',
     substr(entry.folded, 1, instr(entry.folded, char(10)) - 1),
     entry.body ->> 'rating', entry.body ->> 'eatenAt', entry.body ->> 'utcOffset',
     date((entry.body ->> 'eatenAt') / 1000 + (entry.body ->> 'utcOffset') * 60, 'unixepoch'),
-    entry.folded || char(10) || places.searchText, length(entry.folded) + 1
-  FROM records entry
+    entry.folded || char(10) || places.searchText, length(entry.folded) + 1,
+    kind.value ->> 0, kind.value ->> 1
+  FROM json_each(?) kind CROSS JOIN records entry ON entry.id = kind.key AND entry.type = 'entry'
   LEFT JOIN place_redirects redirect ON redirect.id = entry.ownerId
   CROSS JOIN places ON places.id = coalesce(redirect.targetId, entry.ownerId)
-  WHERE entry.id IN ${LIST} AND entry.type = 'entry' AND NOT entry.deleted
   RETURNING placeId`;
 
 const INSERT_TAGS = `
@@ -36,12 +37,10 @@ async function remakeRows(db: Sql, stale: StaleSet) {
   const list = [listOf(stale.changed.entry)];
   await db.run(`DELETE FROM entry_tags WHERE entryId IN ${LIST}`, list);
   await db.run(`DELETE FROM photos WHERE entryId IN ${LIST}`, list);
-  for (const statement of [
-    `DELETE FROM entries WHERE id IN ${LIST} RETURNING placeId`,
-    INSERT_ENTRIES,
-  ]) {
-    addAll(stale.visitedPlaces, await db.column<string>(statement, list));
-  }
+  const left = `DELETE FROM entries WHERE id IN ${LIST} RETURNING placeId`;
+  addAll(stale.visitedPlaces, await db.column<string>(left, list));
+  const kinds = await kindsOfEntries(db, stale.changed.entry);
+  addAll(stale.visitedPlaces, await db.column<string>(INSERT_ENTRIES, [kinds]));
   await db.run(INSERT_TAGS, list);
   await db.run(INSERT_PHOTOS, list);
 }
@@ -58,12 +57,15 @@ export const ENTRIES: View = {
       eatenAt INTEGER NOT NULL,
       utcOffset INTEGER NOT NULL,
       day TEXT NOT NULL,
+      family TEXT NOT NULL,
+      cuisine TEXT,
       ownTextLength INTEGER NOT NULL,
       searchText TEXT NOT NULL
     ) STRICT`,
     // Holds all that a search tests, so the search reads it straight through.
-    'CREATE INDEX entries_by_date ON entries (eatenAt, id, rating, day, searchText)',
+    'CREATE INDEX entries_by_date ON entries (eatenAt, id, rating, day, family, cuisine, searchText)',
     'CREATE INDEX entries_by_rating ON entries (rating, eatenAt, id)',
+    'CREATE INDEX entries_by_family ON entries (family, rating, eatenAt, id, placeId)',
     'CREATE INDEX entries_by_dish ON entries (dishKey)',
     'CREATE INDEX entries_by_place ON entries (placeId, eatenAt, rating, day, dishKey)',
     'CREATE INDEX entries_best_at_place ON entries (placeId, rating, eatenAt)',

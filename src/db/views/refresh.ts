@@ -1,11 +1,13 @@
 import type { Sql } from '../sql';
 import { ENTRIES } from './entries';
+import { FAMILIES } from './families';
 import { PLACE_SUMMARIES } from './placeSummaries';
 import { PLACES } from './places';
 import { REDIRECTS } from './redirects';
 import type { StaleSet, View } from './stale';
 import { TAGS } from './tags';
 import { TIPS } from './tips';
+import { VERDICTS } from './verdicts';
 import { VOCABULARY } from './vocabulary';
 
 /** Raise it when a rule that the views follow changes. A change of their schema is noticed without it. */
@@ -22,6 +24,8 @@ export const VIEWS: readonly View[] = [
   ENTRIES,
   PLACE_SUMMARIES,
   TIPS,
+  FAMILIES,
+  VERDICTS,
   VOCABULARY,
 ];
 

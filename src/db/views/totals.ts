@@ -11,7 +11,7 @@ export function runningTotals(
       entryCount INTEGER NOT NULL,
       ratingSum INTEGER NOT NULL
     ) STRICT, WITHOUT ROWID`,
-    `CREATE TRIGGER ${totals}_add AFTER INSERT ON ${source} BEGIN
+    `CREATE TRIGGER ${totals}_add AFTER INSERT ON ${source} WHEN new.${key} IS NOT NULL BEGIN
       INSERT INTO ${totals} VALUES (new.${key}, 1, new.rating) ON CONFLICT DO UPDATE
       SET entryCount = entryCount + 1, ratingSum = ratingSum + new.rating;
     END`,

@@ -25,6 +25,7 @@ const KIND_OF_TYPE: Record<RecordType, DeletedKind | null> = {
   placeTag: 'tagLinks',
   tip: 'tips',
   tipTag: 'tagLinks',
+  verdict: null,
 };
 
 const KINDS = new Map(Object.entries(KIND_OF_TYPE));

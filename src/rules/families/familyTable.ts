@@ -1,4 +1,9 @@
-import type { FamilyFile, Topic, TopicKind, TopicRow } from '@/types/families';
+import type {
+  FamilyFile,
+  DishClass,
+  ClassKind,
+  ClassRow,
+} from '@/types/families';
 import { dishKey } from '../searchText';
 import {
   FALSE_FRIENDS,
@@ -10,7 +15,7 @@ import {
 
 export interface FamilyMeaning {
   is: 'family';
-  family: Topic;
+  family: DishClass;
   cuisine: string | null;
   role: string | undefined;
 }
@@ -22,14 +27,14 @@ export type Meaning =
   | { is: 'joining' | 'plain' | 'spoiling' | 'unknown' };
 
 export interface FamilyTable {
-  topics: Record<TopicKind, Map<string, Topic>>;
+  classes: Record<ClassKind, Map<string, DishClass>>;
   /** By `phraseKey`. */
   meanings: Map<string, Meaning>;
   /** Each family's usual cuisine. */
   cuisines: Map<string, string | null>;
 }
 
-function topicsOf(rows: TopicRow[]): Map<string, Topic> {
+function classesOf(rows: ClassRow[]): Map<string, DishClass> {
   const parents = new Map(rows.map(row => [row.name, row.within ?? []]));
   const above = (name: string): string[] =>
     parents.get(name)?.flatMap(parent => [parent, ...above(parent)]) ?? [];
@@ -43,9 +48,9 @@ function topicsOf(rows: TopicRow[]): Map<string, Topic> {
 }
 
 export function readFamilyTable(file: FamilyFile): FamilyTable {
-  const topics = {
-    family: topicsOf(file.families),
-    cuisine: topicsOf(file.cuisines),
+  const classes = {
+    family: classesOf(file.families),
+    cuisine: classesOf(file.cuisines),
   };
   const meanings = new Map<string, Meaning>();
   const cuisines = new Map<string, string | null>();
@@ -56,11 +61,11 @@ export function readFamilyTable(file: FamilyFile): FamilyTable {
   define(PLAIN_WORDS, { is: 'plain' });
   define(SPOILING_WORDS, { is: 'spoiling' });
   define(FALSE_FRIENDS, { is: 'unknown' });
-  for (const { key, name, localNames } of topics.cuisine.values()) {
+  for (const { key, name, localNames } of classes.cuisine.values()) {
     define([name, ...localNames], { is: 'cuisine', cuisine: key });
   }
   for (const row of file.families) {
-    const family = topics.family.get(dishKey(row.name)) as Topic;
+    const family = classes.family.get(dishKey(row.name)) as DishClass;
     const meaning = (cuisine = row.cuisine): FamilyMeaning => ({
       is: 'family',
       family,
@@ -78,5 +83,5 @@ export function readFamilyTable(file: FamilyFile): FamilyTable {
       }
     }
   }
-  return { topics, meanings, cuisines };
+  return { classes, meanings, cuisines };
 }

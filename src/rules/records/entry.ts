@@ -18,6 +18,10 @@ import {
 export const ENTRY_FIELDS = {
   placeId: idOf('place'),
   dishName: typed('dish name', name),
+  /** The family that the user gave it, by name. Empty means none but its namesakes. */
+  family: optional(text),
+  /** The family of a sure guess from its photo. */
+  photoFamily: optional(text),
   rating: oneOf(RATINGS),
   notes: withDefault(typed('notes', text), ''),
   priceAmount: optional(between(0, Number.MAX_SAFE_INTEGER)),

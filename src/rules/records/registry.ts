@@ -11,6 +11,7 @@ import { PHOTO } from './photo';
 import { PLACE } from './place';
 import { ENTRY_TAG, PLACE_TAG, TAG } from './tag';
 import { TIP, TIP_TAG } from './tip';
+import { VERDICT } from './verdict';
 
 /** Every synced type, each after those that it refers to. */
 export const RECORDS = {
@@ -20,6 +21,7 @@ export const RECORDS = {
   entry: ENTRY,
   entryTag: ENTRY_TAG,
   photo: PHOTO,
+  verdict: VERDICT,
   tip: TIP,
   tipTag: TIP_TAG,
 } satisfies Record<RecordType, unknown>;

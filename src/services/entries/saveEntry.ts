@@ -6,6 +6,7 @@ import { rebaseList } from '@/rules/records/rebase';
 import { tagKey } from '@/rules/tags';
 import type { EntryInput, Photo } from '@/types/journal';
 import type { Core } from '../core';
+import { familyAfterRenaming } from '../families/correctFamily';
 import { ensurePlace, placeFromChoice } from '../places/ensurePlace';
 import { setTags } from '../tags/tagging';
 
@@ -51,6 +52,7 @@ export async function saveEntry(
     const previous = await readRecord(writer, 'entry', entry.id);
     const record = {
       ...entry,
+      ...(await familyAfterRenaming(previous, entry.dishName)),
       type: 'entry' as const,
       placeId: await ensurePlace(writer, entry.id, place),
       createdAt: previous?.createdAt ?? writer.now,
