@@ -1,13 +1,12 @@
 import { countFilters, limitsRating } from '@/rules/entryFilter';
 import type { EntrySearch } from '@/types/search';
 import { foldedWords } from '@/utils/fold';
-import { nearestFirst } from './places';
+import { entryTagged, nearestFirst } from './places';
+import { onEntriesAlone } from './tags';
 import { allOf, type Clause, clause, containing, type Sql } from './sql';
 
 const NEWEST = 'entries.eatenAt DESC, entries.id DESC';
 const IN_DATE_ORDER = 'entries INDEXED BY entries_by_date';
-const TAGGED =
-  'EXISTS (SELECT 1 FROM entry_tags WHERE entryId = entries.id AND tagKey = ?)';
 
 /** Tags are looked up as the search runs, so that renaming one rewrites no entry. */
 function hasWord(word: string): Clause {
@@ -37,7 +36,7 @@ function conditions(search: EntrySearch): Clause {
     !!fromDay && clause('day >= ?', fromDay),
     !!toDay && clause('day <= ?', toDay),
     ...foldedWords(search.text).map(hasWord),
-    ...search.tagKeys.map(key => clause(TAGGED, key)),
+    ...search.tagKeys.map(entryTagged),
   ]);
 }
 
@@ -45,10 +44,11 @@ function conditions(search: EntrySearch): Clause {
 function plan(
   search: EntrySearch,
   reach: number,
+  /** A tag of the search whose own links lead to every match. */
+  tagKey?: string,
 ): { from: Clause; order: Clause } {
   const narrowed = search.text.trim() !== '' || countFilters(search) > 0;
   const source = narrowed && !search.placeId ? IN_DATE_ORDER : 'entries';
-  const [tagKey] = search.tagKeys;
 
   if (search.order === 'distance' && search.origin) {
     const near = nearestFirst(search.origin);
@@ -79,13 +79,14 @@ function plan(
   return { from: clause(source), order: clause(NEWEST) };
 }
 
-export function searchEntryIds(
+export async function searchEntryIds(
   db: Sql,
   search: EntrySearch,
   limit: number,
   offset = 0,
 ) {
-  const { from, order } = plan(search, offset + limit);
+  const [tagKey] = await onEntriesAlone(db, search.tagKeys);
+  const { from, order } = plan(search, offset + limit, tagKey);
   const where = conditions(search);
   return db.column<string>(
     `SELECT entries.id FROM ${from.sql} WHERE ${where.sql} ORDER BY ${order.sql} LIMIT ? OFFSET ?`,

@@ -14,7 +14,7 @@ const pinned = ({ tagKeys, wishesOnly }: PinFilter, bounds?: Bounds) =>
   allOf([
     bounds && inBounds(bounds),
     wishesOnly ? IS_WISH : HAS_PIN,
-    ...tagKeys.map(placeTagged),
+    placeTagged(tagKeys),
   ]);
 
 /** The pins in `bounds`, grouped by squares that are `cell` grid steps wide. */

@@ -40,11 +40,55 @@ export function inBounds({ south, north, west, east }: Bounds): Clause {
   return clause(sql, south, north, west, east);
 }
 
-/** The place itself or one of its entries has the tag. */
-export const placeTagged = (tagKey: string): Clause =>
+const placeHas = (tagKey: string, how = 'TRUE') =>
   clause(
-    'EXISTS (SELECT 1 FROM place_tags WHERE placeId = places.id AND tagKey = ?)',
+    `EXISTS (SELECT 1 FROM place_tags WHERE placeId = places.id AND tagKey = ? AND ${how})`,
     tagKey,
+  );
+
+const OWNERS = '(SELECT placeId FROM place_tags WHERE tagKey = ? AND own = 1)';
+
+/** The entry has the tag, or its place has it itself. */
+export const entryTagged = (tagKey: string): Clause =>
+  clause(
+    `EXISTS (SELECT 1 FROM entry_tags WHERE entryId = entries.id AND tagKey = ?)
+     OR EXISTS ${OWNERS} AND entries.placeId IN ${OWNERS}`,
+    tagKey,
+    tagKey,
+    tagKey,
+  );
+
+/** The place has all the tags itself, or has an entry that the Journal would list for them. */
+export function placeTagged(tagKeys: readonly string[]): Clause {
+  const own = allOf(tagKeys.map(key => placeHas(key, 'own')));
+  const entry = allOf(tagKeys.map(entryTagged));
+  return allOf([
+    ...tagKeys.map(key => placeHas(key)),
+    tagKeys.length > 1 &&
+      clause(
+        `${own.sql} OR EXISTS (SELECT 1 FROM entries WHERE placeId = places.id AND ${entry.sql})`,
+        ...own.params,
+        ...entry.params,
+      ),
+  ]);
+}
+
+/** Each word is in the place's own text, or in one of its tags or dishes. */
+export const withWords = (text: string): Clause =>
+  allOf(
+    foldedWords(text).map(word => {
+      const own = containing('places.searchText', word);
+      const tag = containing('tags.searchText', word);
+      const dish = containing('dish_totals.dishKey', word);
+      return clause(
+        `${own.sql} OR places.id IN (
+           SELECT placeId FROM tags CROSS JOIN place_tags ON tagKey = key WHERE ${tag.sql} UNION ALL
+           SELECT placeId FROM dish_totals CROSS JOIN entries USING (dishKey) WHERE ${dish.sql})`,
+        ...own.params,
+        ...tag.params,
+        ...dish.params,
+      );
+    }),
   );
 
 /** Pinned, with one of the tags on the place itself. */
@@ -129,17 +173,7 @@ export function searchPlaces(
   db: Sql,
   { text, tagKeys = [], among, near, limit }: PlaceQuery,
 ) {
-  const words = foldedWords(text).map(word => {
-    const own = containing('places.searchText', word);
-    const tag = containing('tags.searchText', word);
-    return clause(
-      `${own.sql} OR EXISTS (SELECT 1 FROM place_tags CROSS JOIN tags ON key = tagKey
-         WHERE placeId = places.id AND ${tag.sql})`,
-      ...own.params,
-      ...tag.params,
-    );
-  });
-  const where = allOf([among, ...words, ...tagKeys.map(placeTagged)]);
+  const where = allOf([among, withWords(text), placeTagged(tagKeys)]);
   return near
     ? nearestPlaces(db, near, where, limit)
     : selectPlaces(db, where, undefined, limit);

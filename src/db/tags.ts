@@ -8,7 +8,9 @@ export const listTags = (db: Sql): Promise<TagUsage[]> =>
     `SELECT key, name, color, coalesce(entryCount, 0) AS entryCount,
        coalesce(ratingSum, 0) AS ratingSum,
        (SELECT count(*) FROM place_tags link CROSS JOIN places ON places.id = placeId
-        WHERE link.tagKey = key AND own = 1 AND (${HAS_PIN.sql})) AS placeCount
+        WHERE link.tagKey = key AND own = 1 AND (${HAS_PIN.sql}))
+       + (SELECT count(DISTINCT tipId) FROM tag_aliases alias CROSS JOIN tip_tags ON tagId = alias.id
+          WHERE alias.tagKey = key) AS placeCount
      FROM tags LEFT JOIN tag_totals ON tagKey = key
      ORDER BY 4 DESC, searchText`,
   );
@@ -48,3 +50,34 @@ export const currentTagKeys = (db: Sql, keys: readonly string[]) =>
      CROSS JOIN tag_aliases ON tag_aliases.id = wanted.value`,
     [listOf(keys)],
   );
+
+/** Those of the tags that no entry takes from its place. */
+export const onEntriesAlone = async (db: Sql, keys: readonly string[]) =>
+  keys.length
+    ? db.column<string>(
+        `SELECT value FROM json_each(?) WHERE NOT EXISTS (
+           SELECT 1 FROM place_tags CROSS JOIN places ON places.id = placeId
+           WHERE tagKey = value AND own = 1 AND entryCount)`,
+        [listOf(keys)],
+      )
+    : [];
+
+/** What has a tag although no list counts it: entries in Recently deleted, and places off the map. */
+export async function hiddenUsesOfTag(db: Sql, key: string) {
+  return {
+    deletedEntries: await db.count(
+      `SELECT count(DISTINCT entry.id) FROM records entry INDEXED BY records_by_deletion
+       CROSS JOIN records link INDEXED BY records_by_owner
+         ON link.ownerId = entry.id AND link.type = 'entryTag' AND NOT link.deleted
+       CROSS JOIN tag_aliases ON tag_aliases.id = link.targetId
+       WHERE entry.deletedAt IS NOT NULL AND entry.type = 'entry' AND entry.ownerId IS NOT NULL
+         AND tagKey = ?`,
+      [key],
+    ),
+    placesOffTheMap: await db.count(
+      `SELECT count(*) FROM place_tags CROSS JOIN places ON id = placeId
+       WHERE tagKey = ? AND own = 1 AND NOT (${HAS_PIN.sql})`,
+      [key],
+    ),
+  };
+}

@@ -1,5 +1,6 @@
-import { listTags } from '@/db/tags';
-import { tagUseLabel } from '@/rules/tags';
+import { tagsWithCovers } from '@/db/covers';
+import { hiddenUsesOfTag, listTags } from '@/db/tags';
+import { tagDeletionMessage } from '@/rules/tags';
 import { changeTag, createTag, deleteTag } from '@/services/tags/editTags';
 import type { Tag, TagUsage } from '@/types/journal';
 import { useCore } from './useCore';
@@ -7,6 +8,9 @@ import { useFeedback } from './useFeedback';
 import { useJournalQuery } from './useQuery';
 
 export const useTags = () => useJournalQuery(listTags);
+
+export const useTagCards = () =>
+  useJournalQuery(async db => tagsWithCovers(db, await listTags(db)));
 
 /** Each verb says whether it was carried out. */
 export function useTagActions() {
@@ -30,16 +34,21 @@ export function useTagActions() {
         verb: 'Merge',
       })) && change(tag, into),
 
-    remove: async (tag: TagUsage) =>
-      (await confirm({
-        title: `Delete “${tag.name}”?`,
-        message:
-          tag.entryCount + tag.placeCount
-            ? `It will be taken off ${tagUseLabel(tag)}. Nothing else is deleted.`
-            : 'Nothing has this tag.',
-        verb: 'Delete',
-        danger: true,
-      })) &&
-      attempt('The tag could not be deleted.', () => deleteTag(core, tag.key)),
+    async remove(tag: TagUsage) {
+      let agreed = false;
+      const done = await attempt('The tag could not be deleted.', async () => {
+        agreed = await confirm({
+          title: `Delete “${tag.name}”?`,
+          message: tagDeletionMessage(
+            tag,
+            await hiddenUsesOfTag(core.journal, tag.key),
+          ),
+          verb: 'Delete',
+          danger: true,
+        });
+        return agreed && deleteTag(core, tag.key);
+      });
+      return done && agreed;
+    },
   };
 }

@@ -35,3 +35,20 @@ export const tagUseLabel = ({ entryCount, placeCount }: TagUsage): string =>
   ]
     .filter(Boolean)
     .join(' and ');
+
+/** What deleting a tag will do. */
+export function tagDeletionMessage(
+  tag: TagUsage,
+  hidden: { deletedEntries: number; placesOffTheMap: number },
+): string {
+  const uses = [
+    tag.entryCount + tag.placeCount && tagUseLabel(tag),
+    hidden.deletedEntries &&
+      `${countedEntries(hidden.deletedEntries)} in Recently deleted`,
+    hidden.placesOffTheMap &&
+      `${counted(hidden.placesOffTheMap, 'place')} no longer on the map`,
+  ].filter(Boolean);
+  return uses.length
+    ? `It will be taken off ${uses.join(', and off ')}. Nothing else is deleted.`
+    : 'Nothing has this tag.';
+}

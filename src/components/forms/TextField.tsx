@@ -1,6 +1,6 @@
 import { type ReactNode, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
-import { themedStyles, TYPE, usePalette } from '@/theme';
+import { CORNER, GAP, LIFT, themedStyles, TYPE, usePalette } from '@/theme';
 import { Glyph, type GlyphName } from '../ui/Glyph';
 import { FieldFrame, useFieldBox } from './FieldFrame';
 
@@ -14,6 +14,8 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'> {
   icon?: GlyphName;
   /** A control inside the field's far end. */
   end?: ReactNode;
+  /** A pill that floats over a map. */
+  floating?: boolean;
 }
 
 export function TextField({
@@ -23,6 +25,7 @@ export function TextField({
   hint,
   icon,
   end,
+  floating,
   onFocus,
   onBlur,
   ...input
@@ -34,7 +37,12 @@ export function TextField({
   return (
     <FieldFrame label={hideLabel ? undefined : label} error={error} hint={hint}>
       <View
-        style={[field.box, focused && field.focused, !!error && field.invalid]}>
+        style={[
+          field.box,
+          floating && styles.floating,
+          focused && field.focused,
+          !!error && field.invalid,
+        ]}>
         {icon && <Glyph name={icon} ink="muted" />}
         <TextInput
           aria-label={label}
@@ -75,6 +83,13 @@ const useStyles = themedStyles(palette => ({
     color: palette.text,
     outlineWidth: 0,
     outlineStyle: 'solid',
+  },
+  floating: {
+    paddingLeft: GAP.md,
+    borderColor: palette.floating,
+    borderRadius: CORNER.round,
+    backgroundColor: palette.dark ? palette.tile : palette.floating,
+    boxShadow: LIFT.floating,
   },
   padded: { paddingRight: 12 },
   tall: { minHeight: 104, textAlignVertical: 'top' },

@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { GAP } from '@/theme';
 import { ReadingColumn } from './Stack';
@@ -7,7 +7,12 @@ import { ReadingColumn } from './Stack';
 interface RowListProps<Item> {
   items: Item[];
   header?: ReactElement;
+  empty?: ReactElement;
+  /** The list goes back to its top when this changes. */
+  listKey?: string;
   keyOf(item: Item): string;
+  /** Rows of one kind are recycled into each other. */
+  kindOf?(item: Item): string;
   row(item: Item): ReactElement;
   onEndReached?(): void;
 }
@@ -16,14 +21,24 @@ interface RowListProps<Item> {
 export function RowList<Item>({
   items,
   header,
+  empty,
+  listKey,
   keyOf,
+  kindOf,
   row,
   onEndReached,
 }: RowListProps<Item>) {
+  const list = useRef<FlashListRef<Item>>(null);
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [listKey]);
   return (
     <ReadingColumn>
       <FlashList
+        ref={list}
         data={items}
+        getItemType={kindOf}
+        ListEmptyComponent={empty}
         keyExtractor={keyOf}
         renderItem={({ item }) => row(item)}
         ListHeaderComponent={header}

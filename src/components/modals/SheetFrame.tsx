@@ -37,6 +37,10 @@ export interface SheetContent {
 }
 
 interface SheetFrameProps extends SheetContent {
+  /** Leaves what is behind it in use, and sits on the tab bar. */
+  docked?: boolean;
+  /** Beside the title. */
+  control?: ReactNode;
   closing: boolean;
   onGone(): void;
 }
@@ -47,6 +51,8 @@ export function SheetFrame({
   title,
   onClose,
   onShown,
+  docked,
+  control,
   closing,
   onGone,
   children,
@@ -107,26 +113,29 @@ export function SheetFrame({
     <View
       ref={dialog}
       role="dialog"
-      aria-modal
-      accessibilityViewIsModal
+      aria-modal={!docked}
+      accessibilityViewIsModal={!docked}
       aria-label={title}
       tabIndex={-1}
       onAccessibilityEscape={onClose}
-      style={styles.dialog}>
-      <Animated.View style={[styles.scrim, fade]}>
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={onClose}
-          style={styles.dialog}
-        />
-      </Animated.View>
+      style={[styles.dialog, docked && styles.docked]}>
+      {!docked && (
+        <Animated.View style={[styles.scrim, fade]}>
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={onClose}
+            style={styles.dialog}
+          />
+        </Animated.View>
+      )}
       <KeyboardAvoidingView behavior="padding" style={styles.column}>
         <View
           style={[styles.column, { marginTop: insets.top }]}
           onLayout={event => setRoom(event.nativeEvent.layout.height)}>
           <GorhomSheet
             ref={sheet}
+            style={docked && styles.lifted}
             // The library ignores a move to the very top, such as the keyboard can call for.
             maxDynamicContentSize={room && room - GAP.lg}
             animatedIndex={position}
@@ -146,7 +155,7 @@ export function SheetFrame({
               <View
                 style={[
                   styles.content,
-                  { paddingBottom: insets.bottom + GAP.md },
+                  { paddingBottom: (docked ? 0 : insets.bottom) + GAP.md },
                 ]}>
                 <View style={styles.heading}>
                   <AppText
@@ -158,6 +167,7 @@ export function SheetFrame({
                     style={styles.title}>
                     {title}
                   </AppText>
+                  {control}
                   {onClose && (
                     <IconButton icon="x" label="Close" onPress={onClose} />
                   )}
@@ -183,6 +193,15 @@ function Grip() {
 
 const useStyles = themedStyles(palette => ({
   dialog: { flex: 1, outlineWidth: 0, outlineStyle: 'solid' },
+  docked: {
+    ...StyleSheet.absoluteFill,
+    pointerEvents: 'box-none',
+    overflow: 'hidden',
+  },
+  lifted: {
+    borderRadius: CORNER.card,
+    boxShadow: '0 0 12px rgba(0, 0, 0, 0.18)',
+  },
   scrim: { ...StyleSheet.absoluteFill, backgroundColor: palette.scrim },
   column: {
     flex: 1,

@@ -1,40 +1,32 @@
+import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { BlankState } from '@/components/feedback/BlankState';
 import { Pending } from '@/components/feedback/Pending';
 import { Page } from '@/components/layout/Page';
-import { RowList } from '@/components/layout/RowList';
 import { Sheet } from '@/components/modals/Sheet';
-import { TagBadge } from '@/components/tag/TagBadge';
+import { TagCard } from '@/components/tag/TagCard';
 import { IconButton } from '@/components/ui/IconButton';
-import { ListRow } from '@/components/ui/ListRow';
 import { useShowEntries } from '@/hooks/useJournalSearch';
-import { useTags } from '@/hooks/useTags';
-import { tagUseLabel } from '@/rules/tags';
+import { usePhotoUris } from '@/hooks/usePhotoUris';
+import { useTagCards } from '@/hooks/useTags';
 import type { TagUsage } from '@/types/journal';
 import { TagForm } from './TagForm';
 
+const CARD_WIDTH = 200;
+
 export function TagsScreen() {
-  const query = useTags();
+  const query = useTagCards();
   const tags = query.data;
   const showEntries = useShowEntries();
   const [editing, setEditing] = useState<{ tag?: TagUsage } | null>(null);
   const close = () => setEditing(null);
 
-  const row = (tag: TagUsage) => (
-    <ListRow
-      title={tag.name}
-      subtitle={tagUseLabel(tag)}
-      leading={<TagBadge color={tag.color} />}
-      onPress={() => showEntries({ tagKeys: [tag.key] })}
-      control={
-        <IconButton
-          icon="edit-2"
-          look="quiet"
-          label={`Edit ${tag.name}`}
-          onPress={() => setEditing({ tag })}
-        />
-      }
-    />
+  const { thumbnail } = usePhotoUris();
+  const { width, fontScale } = useWindowDimensions();
+  const columns = Math.max(
+    fontScale > 1.4 ? 1 : 2,
+    Math.floor(width / (CARD_WIDTH * fontScale)),
   );
 
   return (
@@ -58,7 +50,22 @@ export function TagsScreen() {
         />
       )}
       {!!tags?.length && (
-        <RowList items={tags} keyOf={tag => tag.key} row={row} />
+        <FlashList
+          key={columns}
+          data={tags}
+          numColumns={columns}
+          keyExtractor={tag => tag.key}
+          maintainVisibleContentPosition={{ disabled: true }}
+          contentContainerStyle={styles.grid}
+          renderItem={({ item: tag }) => (
+            <TagCard
+              tag={tag}
+              uri={thumbnail(tag.cover)}
+              onOpen={() => showEntries({ tagKeys: [tag.key] })}
+              onEdit={() => setEditing({ tag })}
+            />
+          )}
+        />
       )}
       {editing && (
         <Sheet title={editing.tag ? 'Edit tag' : 'New tag'} onClose={close}>
@@ -68,3 +75,7 @@ export function TagsScreen() {
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  grid: { paddingHorizontal: 10, paddingBottom: 10 },
+});

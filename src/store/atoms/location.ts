@@ -5,3 +5,11 @@ export const locationAccessAtom = atom<LocationAccess>('undetermined');
 
 /** The latest fix, however old. Null without access. */
 export const positionAtom = atom<PositionFix | null>(null);
+
+/** The position to about 10 m and nothing else, so that a fresh fix on one spot asks the same question. */
+export const roughPositionAtom = atom(get => {
+  const fix = get(positionAtom);
+  return (
+    fix && { lat: Number(fix.lat.toFixed(4)), lng: Number(fix.lng.toFixed(4)) }
+  );
+});

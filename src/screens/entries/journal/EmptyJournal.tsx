@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { BlankState } from '@/components/feedback/BlankState';
 import { ActionButton } from '@/components/forms/ActionButton';
+import { BringJournal } from './BringJournal';
 import { FirstSync, SignInOffer } from './FirstSync';
 
 export function EmptyJournal({ title }: { title: string }) {
@@ -21,6 +22,7 @@ export function EmptyJournal({ title }: { title: string }) {
           onPress={() => navigation.navigate('RollReview')}
         />
         <SignInOffer />
+        <BringJournal />
       </BlankState>
     </FirstSync>
   );
