@@ -3,6 +3,7 @@ import { parseArgs } from 'node:util';
 import { PACK_FOLDERS } from '@/constants/venues';
 import { counted } from '@/utils/text';
 import { packRoot, runCommand, typedPath } from './command';
+import { describeVenues } from './pack/describeVenues';
 import { withoutDuplicates } from './pack/duplicates';
 import { folderBytes } from './pack/packFolder';
 import { ensureGazetteer } from './pack/writeGazetteer';
@@ -43,6 +44,8 @@ runCommand(async () => {
 
   console.error('Removing duplicates');
   const venues = withoutDuplicates(found);
+  console.error('Working out spellings and towns');
+  await describeVenues(venues);
   const out = packRoot(values.out);
   const writing = progress('Writing');
   writeVenues(out, venues, {

@@ -1,7 +1,19 @@
 import type { Point } from './geo';
 import type { Place, PlaceChoice } from './journal';
 
-export interface Venue extends Point {
+/** What a venue list may know of a venue beyond its address and kind. */
+export interface VenueDetails {
+  /** As shown: "Italian, Pizza". */
+  cuisine: string | null;
+  /** A name in Latin letters that is fit to show beside a name in another script. */
+  latinName: string | null;
+  /** Other names and guessed readings, for search alone, with commas between. */
+  spellings: string | null;
+  website: string | null;
+  phone: string | null;
+}
+
+export interface Venue extends Point, Partial<VenueDetails> {
   externalId: string;
   name: string;
   address: string | null;
@@ -10,21 +22,40 @@ export interface Venue extends Point {
 
 export interface PlaceSearch {
   nearby(lat: number, lng: number): Promise<Venue[]>;
-  /** `near` is the meal's position, when there is one. */
-  text(query: string, near?: Point | null): Promise<Venue[]>;
+  /** `near` is the meal's position, when there is one. `quick` looks only in the streets around it. */
+  text(query: string, near?: Point | null, quick?: boolean): Promise<Venue[]>;
 }
 
+/** A row of the gazetteer: a city, a town or a district of one. */
 export interface City extends Point {
   name: string;
   countryCode: string;
-  /** A US state's code, which tells that country's many namesakes apart. */
+  /** The code of a state or province in the US, Canada or Australia, which tells their namesakes apart. */
   state: string | null;
   population: number;
+  /** The city that this is a district of. */
+  partOf: string | null;
+  /** The larger district that holds this one, as Brooklyn holds Williamsburg. */
+  borough: string | null;
+  /** The much larger city that it, or the city it is part of, lies beside. */
+  metro: string | null;
+}
+
+/** The town that a point is in. */
+export interface Town
+  extends Pick<City, 'name' | 'countryCode' | 'state' | 'borough' | 'metro'> {
+  district: string | null;
+}
+
+/** A position, with whatever else may say which town it is in. */
+export interface Spot extends Point {
+  externalId?: string | null;
+  address?: string | null;
 }
 
 export interface Gazetteer {
-  cityAt(point: Point): Promise<City | null>;
-  /** Cities that go by this name, likeliest first. "Paris, France" narrows them. */
+  cityAt(spot: Spot): Promise<Town | null>;
+  /** Cities that go by this name, likeliest first. "Portland, ME, USA" narrows them. */
   citiesNamed(name: string): Promise<City[]>;
 }
 

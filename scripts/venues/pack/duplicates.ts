@@ -1,18 +1,14 @@
 import { SAME_PLACE_METRES } from '@/constants/limits';
-import { boundsAround, metresBetween } from '@/rules/geo';
+import { boundsAround } from '@/rules/geo';
+import { isSameSpot } from '@/rules/samePlace';
 import { STEPS_PER_DEGREE } from '@/rules/venues/layout';
 import { nameKey } from '@/rules/venues/names';
-import type { VenueRow } from '../sources/venueRow';
+import { pointOf, TEXT_COLUMNS, type VenueRow } from '../sources/venueRow';
 
 const STEPS_ROUND = 360 * STEPS_PER_DEGREE;
 
-const pointOf = ({ lat, lng }: VenueRow) => ({
-  lat: lat / STEPS_PER_DEGREE,
-  lng: lng / STEPS_PER_DEGREE,
-});
-
 const isSameVenue = (a: VenueRow, b: VenueRow) =>
-  metresBetween(pointOf(a), pointOf(b)) <= SAME_PLACE_METRES &&
+  isSameSpot(pointOf(a), pointOf(b)) &&
   nameKey(a.name) === nameKey(b.name);
 
 /** Looks back through rows that are in order of latitude. */
@@ -46,7 +42,7 @@ export function withoutDuplicates(venues: VenueRow[]): VenueRow[] {
   for (const venue of distinct) {
     const twin = findTwin(venue, kept);
     if (twin) {
-      twin.address ||= venue.address;
+      TEXT_COLUMNS.forEach(column => (twin[column] ||= venue[column]));
     } else {
       kept.push(venue);
     }

@@ -1,7 +1,8 @@
 import { MAX_NAME_LENGTH } from '@/constants/limits';
 import { isRealPosition } from '@/rules/geo';
 import { VENUE_CATEGORIES } from '@/rules/venues/venueCategory';
-import { ID_KINDS, packedId } from '@/rules/venues/layout';
+import { ID_KINDS, packedId, STEPS_PER_DEGREE } from '@/rules/venues/layout';
+import { tidyCuisine, VENUE_DETAILS } from '@/rules/venues/venueDetails';
 import type { Point } from '@/types/geo';
 import { fitsLength, singleLine } from '@/utils/text';
 import { type TileRow, toSteps } from '../pack/writeTiles';
@@ -12,6 +13,13 @@ export interface SourceVenue extends Point {
   category: string;
   name: string;
   address: string;
+  /** Where the source has the address's town apart. */
+  town?: string;
+  cuisine?: string;
+  /** English, romanised and brand names, the best to show first. */
+  otherNames?: string[];
+  website?: string;
+  phone?: string;
 }
 
 export interface SourceListener {
@@ -20,17 +28,31 @@ export interface SourceListener {
   onProgress(fraction: number): void;
 }
 
-/** A venue as the pack stores it. */
-export interface VenueRow extends TileRow {
+export const TEXT_COLUMNS = ['address', 'town', 'district', 'sounds', ...VENUE_DETAILS] as const;
+
+/** A venue as the pack stores it, once `describeVenues` has been over it. */
+export interface VenueRow extends TileRow, Record<(typeof TEXT_COLUMNS)[number], string> {
   id: number;
   category: number;
-  address: string;
 }
+
+export const pointOf = ({ lat, lng }: TileRow): Point => ({
+  lat: lat / STEPS_PER_DEGREE,
+  lng: lng / STEPS_PER_DEGREE,
+});
 
 const ID = new RegExp(`^[${ID_KINDS}]\\d{1,14}$`);
 const NO_CATEGORY = 255;
 
-const tidy = (text: string) => singleLine(text.replace(/\p{Cc}/gu, ' '));
+const MAX_CUISINES = 4;
+
+const tidy = (text = '') => text && singleLine(text.replace(/\p{Cc}/gu, ' '));
+
+/** Nothing, if it is too long for a place to keep. */
+const short = (text: string) => (fitsLength(text, MAX_NAME_LENGTH) ? text : '');
+
+/** OpenStreetMap puts semicolons between several values. */
+const firstOf = (text = '', count = 1) => short(tidy(text.split(';', count).join(';')));
 
 /** Null for a venue that could not be saved as a place. */
 export function toVenueRow(venue: SourceVenue): VenueRow | null {
@@ -40,6 +62,7 @@ export function toVenueRow(venue: SourceVenue): VenueRow | null {
     return null;
   }
   const category = VENUE_CATEGORIES.indexOf(venue.category);
+  const [latinName = '', ...spellings] = (venue.otherNames ?? []).map(other => short(tidy(other))).filter(Boolean);
   return {
     id: packedId(venue.id.charAt(0), Number(venue.id.slice(1))),
     lat: toSteps(venue.lat),
@@ -47,6 +70,14 @@ export function toVenueRow(venue: SourceVenue): VenueRow | null {
     name,
     category: category < 0 ? NO_CATEGORY : category,
     address: tidy(venue.address),
+    town: tidy(venue.town),
+    district: '',
+    cuisine: venue.cuisine ? tidyCuisine(firstOf(venue.cuisine.toLowerCase(), MAX_CUISINES)) : '',
+    latinName,
+    spellings: spellings.join(', '),
+    sounds: '',
+    website: firstOf(venue.website),
+    phone: firstOf(venue.phone),
   };
 }
 

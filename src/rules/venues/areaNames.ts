@@ -3,6 +3,7 @@ import nativeNames from 'countries-list/minimal/countries.native.min.json';
 import type { PlaceFields } from '@/types/records';
 import type { City } from '@/types/venues';
 import spellings from '../../../assets/venues/citySpellings.json';
+import { nameKey } from './names';
 
 type Lookup<Value> = Partial<Record<string, Value>>;
 
@@ -37,9 +38,27 @@ export function citySpellings(name: string, code: string | null): string[] {
   return [name, ...(lookUp(cities, name) ?? [])];
 }
 
-/** "Portugal", or "ME, United States". */
-export const regionLabel = ({ state, countryCode }: City): string =>
-  [state, countryName(countryCode)].filter(Boolean).join(', ');
+/** They name a country in an address, but are not what each of its places goes by. */
+const NAMES_IN_ADDRESSES: Lookup<string[]> = {
+  GB: ['England', 'Scotland', 'Wales', 'Northern Ireland', 'Great Britain'],
+  US: ['United States of America'],
+};
+
+let countryCodes: Map<string, string> | undefined;
+
+/** `DE` for "Germany", "Deutschland" or "DE". */
+export function countryNamed(text: string): string | null {
+  countryCodes ??= new Map(
+    Object.keys(englishNames).flatMap(code =>
+      [code, ...countrySpellings(code), ...(NAMES_IN_ADDRESSES[code] ?? [])].map(name => [nameKey(name), code] as const),
+    ),
+  );
+  return countryCodes.get(nameKey(text)) ?? null;
+}
+
+/** "Portugal", "ME, United States" or, for a district, "Tokyo, Japan". */
+export const regionLabel = ({ partOf, state, countryCode }: City): string =>
+  [partOf, state, countryName(countryCode)].filter(Boolean).join(', ');
 
 /** The names of a place's city and country that search finds it by. */
 export const areaNames = ({

@@ -1,25 +1,120 @@
+import { LARGE_CITY_POPULATION } from '@/constants/venues';
 import type { Point } from '@/types/geo';
-import type { City } from '@/types/venues';
+import type { City, Spot, Town } from '@/types/venues';
 import { metresBetween } from '../geo';
+import { citySpellings } from './areaNames';
+import { cityKey } from './names';
+
+/** How many addresses around a pin have a say, and from how far. */
+export const ADDRESSES = { count: 6, metres: 2500 };
+
+/** What the gazetteer's blank populations count as. */
+const LEAST_POPULATION = 500;
+const DISTRICT_METRES = 1500;
+const SAME_STREET_METRES = 500;
+
+/** A venue close by whose address names a town. */
+export interface Addressed {
+  externalId: string;
+  town: string;
+  district: string;
+  metres: number;
+}
 
 /** How far from its centre a city of this size plausibly stretches. */
 export const cityReach = (population: number): number =>
   Math.min(20_000, Math.sqrt(population) * 10);
 
+/** The distance to a city's centre, discounted for its size. */
+const remoteness = (point: Point, city: Point & { population: number }) =>
+  metresBetween(point, city) /
+  Math.max(city.population, LEAST_POPULATION) ** 0.35;
+
+export function likeliest<Row extends Point & { population: number }>(
+  point: Point,
+  cities: readonly Row[],
+): Row | undefined {
+  const scores = cities.map(city => remoteness(point, city));
+  return cities[scores.indexOf(Math.min(...scores))];
+}
+
+/** The nearest address all but decides, unless several about as near agree against it. */
+function commonTown(addresses: readonly Addressed[]): string | undefined {
+  const votes = new Map<string, number>();
+  for (const { town, metres } of addresses) {
+    votes.set(town, (votes.get(town) ?? 0) + 1 / (metres + 20) ** 2);
+  }
+  return [...votes].sort((a, b) => b[1] - a[1])[0]?.[0];
+}
+
+/** The town among these that a typed or imported address has as one of its parts. */
+function townInAddress(address: string, towns: string[], countryCode: string) {
+  const parts = address
+    .split(',')
+    // A first part with a number is a house, even on a street called Broadway.
+    .filter((part, at, all) => at > 0 || all.length === 1 || !/\d/.test(part))
+    .map(part => cityKey(part.replace(/\S*\d\S*/g, '')));
+  const keyed = [...new Set(towns)].flatMap(town =>
+    citySpellings(town, countryCode).map(name => [cityKey(name), town] as const),
+  );
+  const known = new Map(keyed);
+  return parts.flatMap(part => known.get(part) ?? []).at(-1);
+}
+
+const townOf = (city: City) => city.partOf ?? city.name;
+
 /**
- * The city that people would say a point is in: the most populous that reaches it,
- * else the nearest. The nearest alone would put Trastevere in Vatican City.
+ * The town by the spot's own address, else by the addresses around it, else by the gazetteer.
+ * Both lists hold only what is in the spot's country, and `addresses` come nearest first.
  */
-export function chooseCity(point: Point, cities: readonly City[]): City | null {
-  const nearestFirst = cities
-    .map(city => ({ city, metres: metresBetween(point, city) }))
-    .sort((a, b) => a.metres - b.metres);
-  const reaching = nearestFirst
-    .filter(({ city, metres }) => metres <= cityReach(city.population))
-    .map(({ city }) => city);
-  // The nearest of them settles the country, or Detroit would swallow Windsor.
-  const [largest] = reaching
-    .filter(city => city.countryCode === reaching[0]?.countryCode)
-    .sort((a, b) => b.population - a.population);
-  return largest ?? nearestFirst[0]?.city ?? null;
+export function chooseTown(
+  spot: Spot,
+  addresses: readonly Addressed[],
+  cities: readonly City[],
+): Town | null {
+  const listed = likeliest(spot, cities);
+  if (!listed) {
+    return null;
+  }
+  const { countryCode } = listed;
+  const own = addresses.find(each => each.externalId === spot.externalId);
+  // An address further off than a village's centre is likely in the next village.
+  const trusted = Math.max(SAME_STREET_METRES, metresBetween(spot, listed));
+  const around = addresses.filter(({ metres }) => metres <= trusted);
+  const name =
+    (spot.address &&
+      townInAddress(
+        spot.address,
+        [...addresses.map(each => each.town), ...cities.map(townOf)],
+        countryCode,
+      )) ||
+    (own?.town ?? commonTown(around) ?? townOf(listed));
+
+  const row = likeliest(spot, cities.filter(city => city.name === name)) ?? listed;
+  const reaches = (city: City) =>
+    metresBetween(spot, city) <=
+    Math.max(DISTRICT_METRES, cityReach(city.population));
+  const isLarge = row.population >= LARGE_CITY_POPULATION;
+  const metro = row.metro ?? row.partOf ?? (isLarge && reaches(row) ? row.name : null);
+
+  const [nearest] = around;
+  const ward = (own ?? (nearest && nearest.metres <= SAME_STREET_METRES ? nearest : null))?.district;
+  const districts = cities.filter(
+    city =>
+      (city.partOf === name || (city.partOf && city.partOf === row.partOf)) &&
+      city.name !== name &&
+      reaches(city) &&
+      (!ward || ward === city.name || ward === city.borough),
+  );
+  const district = districts.sort(
+    (a, b) => metresBetween(spot, a) - metresBetween(spot, b),
+  )[0];
+  return {
+    name,
+    countryCode,
+    state: row.state,
+    metro: metro === name ? null : metro,
+    district: district?.name ?? (ward || null),
+    borough: district?.borough ?? null,
+  };
 }

@@ -13,6 +13,9 @@ export function wordsOf(folded: string): string[] {
   return words.length ? words : (folded.match(/\S+/g) ?? []);
 }
 
+/** So that "timeout" is found in "Time Out". */
+export const unspaced = (text: string): string => text.replace(/[ -]/g, '');
+
 export const nameWords = (name: string): string[] => wordsOf(foldText(name));
 
 /** Names with the same key are the same name, however they are spaced and accented. */

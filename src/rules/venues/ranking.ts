@@ -3,7 +3,10 @@ import { isBreak, wordsOf } from './names';
 /** Within a walk, how well the name matches counts for more than the distance. */
 const WALK_METRES = 1000;
 
-const WEIGHTS = { exact: 1, wholeWords: 3, wordStarts: 6, inside: 15 };
+/** A venue this close is offered on the strength of a title's first words alone. */
+export const BESIDE_METRES = 150;
+
+export const WEIGHTS = { exact: 1, sameSound: 1.5, wholeWords: 3, startOfTitle: 5, wordStarts: 6, inside: 15, ownWords: 20 };
 
 function partWeight(name: string, part: string): number {
   let weight = Infinity;
@@ -34,23 +37,3 @@ export function matchWeight(name: string, query: string[]): number | null {
 /** Matches are listed by this, lowest first. With no weight it is the best possible that far away. */
 export const matchCost = (metres: number, weight = WEIGHTS.exact): number =>
   (metres + WALK_METRES) * weight;
-
-const MAX_CITY_WORDS = 4;
-
-/** The ways to read words as "name city", "name in city" or "city name", likeliest first. */
-export function cityReadings(words: string[]) {
-  const longest = Math.min(MAX_CITY_WORDS, words.length - 1);
-  const lengths = Array.from({ length: longest }, (_, at) => longest - at);
-  const withoutIn = (name: string[]) =>
-    name.length > 1 && name.at(-1) === 'in' ? name.slice(0, -1) : name;
-  return [
-    ...lengths.map(length => ({
-      name: withoutIn(words.slice(0, -length)),
-      city: words.slice(-length).join(' '),
-    })),
-    ...lengths.map(length => ({
-      name: words.slice(length),
-      city: words.slice(0, length).join(' '),
-    })),
-  ];
-}

@@ -1,7 +1,7 @@
 import { inflateSync, strFromU8 } from 'fflate';
 
 /** Raise it whenever the layout of any pack file changes. */
-export const PACK_FORMAT = 1;
+export const PACK_FORMAT = 2;
 
 /** Little-endian 32-bit words: checksum, format, rows, columns. Then two for each column. */
 export const HEADER_BYTES = 16;
@@ -39,6 +39,11 @@ export class Lines {
     return this.text.slice(this.starts[row], (this.starts[row + 1] ?? 0) - 1);
   }
 
+  /** Whether the row has any text. */
+  has(row: number): boolean {
+    return (this.starts[row + 1] ?? 0) - (this.starts[row] ?? 0) > 1;
+  }
+
   rowsContaining(part: string): number[] {
     const { text, starts } = this;
     const rows: number[] = [];
@@ -64,13 +69,13 @@ export class Table {
   private readonly inflated: Uint8Array[] = [];
   private readonly texts: Lines[] = [];
 
-  constructor(bytes: Uint8Array) {
+  constructor(bytes: Uint8Array, format = PACK_FORMAT) {
     const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
     const word = (offset: number) => view.getUint32(offset, true);
     if (
       bytes.length < HEADER_BYTES ||
       word(0) !== tableChecksum(bytes) ||
-      word(4) !== PACK_FORMAT
+      word(4) !== format
     ) {
       throw new Error('A pack file is damaged or in another format');
     }
@@ -92,9 +97,13 @@ export class Table {
     return inflateSync(column.deflated, { out: new Uint8Array(column.size) });
   }
 
+  protected text(column: number): string {
+    return this.texts[column]?.text ?? strFromU8(this.inflate(column));
+  }
+
   lines(column: number): Lines {
     return (this.texts[column] ??= new Lines(
-      strFromU8(this.inflate(column)),
+      this.text(column),
       this.rows,
     ));
   }

@@ -10,12 +10,14 @@ import {
   TILE_COLUMNS,
   VENUE_COLUMNS,
 } from './layout';
+import { unspaced } from './names';
 import { Lines, Table } from './table';
+import { VENUE_DETAILS } from './venueDetails';
 
 /** A table whose rows are named points. */
 export class Tile extends Table {
   private steps: [lats: Int32Array, lngs: Int32Array] | null = null;
-  private folded: Lines | null = null;
+  private readonly derived: Record<string, Lines> = {};
 
   private positions() {
     return (this.steps ??= [
@@ -54,29 +56,52 @@ export class Tile extends Table {
     return rows;
   }
 
-  foldedNames(): Lines {
-    return (this.folded ??= new Lines(
-      foldText(this.lines(TILE_COLUMNS.name).text),
-      this.rows,
-    ));
+  private derive(name: string, text: () => string): Lines {
+    return (this.derived[name] ??= new Lines(text(), this.rows));
+  }
+
+  folded(column: number): Lines {
+    return this.derive(`${column}`, () => foldText(this.text(column)));
+  }
+
+  unspacedNames(): Lines {
+    return this.derive('unspaced', () =>
+      unspaced(this.folded(TILE_COLUMNS.name).text),
+    );
   }
 }
 
-export const venueIn = (tile: Tile, row: number): Venue => ({
-  externalId: externalIdOf(tile.number(VENUE_COLUMNS.id, row)),
-  name: tile.lines(VENUE_COLUMNS.name).at(row),
-  ...tile.pointAt(row),
-  address: tile.lines(VENUE_COLUMNS.address).at(row) || null,
-  category: VENUE_CATEGORIES[tile.number(VENUE_COLUMNS.category, row)] ?? null,
-});
+export const venueIdIn = (tile: Tile, row: number): string =>
+  externalIdOf(tile.number(VENUE_COLUMNS.id, row));
+
+export function venueIn(tile: Tile, row: number): Venue {
+  const venue: Venue = {
+    externalId: venueIdIn(tile, row),
+    name: tile.lines(VENUE_COLUMNS.name).at(row),
+    ...tile.pointAt(row),
+    address: tile.lines(VENUE_COLUMNS.address).at(row) || null,
+    category: VENUE_CATEGORIES[tile.number(VENUE_COLUMNS.category, row)] ?? null,
+  };
+  for (const detail of VENUE_DETAILS) {
+    const text = tile.lines(VENUE_COLUMNS[detail]).at(row);
+    if (text) {
+      venue[detail] = text;
+    }
+  }
+  return venue;
+}
 
 export function cityIn(tile: Tile, row: number): City {
-  const region = tile.lines(CITY_COLUMNS.region).at(row);
+  const text = (column: number) => tile.lines(column).at(row);
+  const region = text(CITY_COLUMNS.region);
   return {
-    name: tile.lines(CITY_COLUMNS.name).at(row),
+    name: text(CITY_COLUMNS.name),
     ...tile.pointAt(row),
     countryCode: region.slice(0, 2),
     state: region.slice(2) || null,
     population: tile.number(CITY_COLUMNS.population, row),
+    partOf: text(CITY_COLUMNS.partOf) || null,
+    borough: text(CITY_COLUMNS.borough) || null,
+    metro: text(CITY_COLUMNS.metro) || null,
   };
 }

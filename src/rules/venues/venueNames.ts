@@ -12,6 +12,18 @@ export const VENUE_KINDS = new Set(
   gelateria steakhouse`),
 );
 
+/** Guidebooks add these to a name, or translate them, and signs leave them out. */
+const DESCRIPTIONS = new Set(
+  nameWords(`
+  of at in by du del di do dos das no ta to tou dr house shop store kitchen grill deli eatery
+  pizza burger sushi ramen soba udon tonkatsu tempura noodle noodles dumpling dumplings hotpot
+  bbq roast fried duck chicken beef pork seafood tea honten honke`),
+);
+
+/** Whether many unrelated venues have this folded word in their name. */
+export const isCommonWord = (word: string): boolean =>
+  SMALL_WORDS.has(word) || VENUE_KINDS.has(word) || DESCRIPTIONS.has(word);
+
 /** The name without a branch or a slogan: "Obicà - Duomo" is signed "Obicà". */
 export const signedName = (name: string): string =>
   name.split(/\s[-–|]\s|\s?\(/)[0] || name;

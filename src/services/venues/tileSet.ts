@@ -5,6 +5,7 @@ import { Tile } from '@/rules/venues/tile';
 import { readTileIndex } from '@/rules/venues/tileIndex';
 import type { BundledFiles } from '@/types/files';
 import type { Point } from '@/types/geo';
+import { inTurn } from './turns';
 
 const FIRST_LOOK_METRES = 100;
 
@@ -17,15 +18,17 @@ export interface Hit {
   cost: number;
 }
 
-interface TileSearch {
+type RowTest = (tile: Tile, row: number) => boolean;
+
+interface TileSearch<Found extends Hit> {
   centre: Point;
   metres: number;
   limit: number;
   maxTiles?: number;
   /** The least that a row so far from the centre can cost. */
   leastCost(metres: number): number;
-  /** The rows worth keeping, in a tile that begins `metres` away. Those that cost more than `toBeat` may be left out. */
-  hitsIn(tile: Tile, toBeat: number, metres: number): Hit[];
+  /** The rows worth keeping. Those that cost more than `toBeat` may be left out. */
+  hitsIn(tile: Tile, toBeat: number): Found[];
 }
 
 /** Remembers the latest answers of `load`. A failure is forgotten, so the next call tries again. */
@@ -62,12 +65,13 @@ export const tileReader = (
   );
 
 /** Widens its look until it has enough, so that few rows of a dense tile are measured. */
-function nearestIn(tile: Tile, centre: Point, metres: number, limit: number) {
+function nearestIn(tile: Tile, centre: Point, metres: number, limit: number, among?: RowTest) {
   const first = limit < tile.rows ? FIRST_LOOK_METRES : metres;
   for (let look = first; ; look *= 3) {
     const reach = Math.min(look, metres);
     const hits = tile
       .rowsAround(centre, reach)
+.filter(row => !among || among(tile, row))
       .map(row => ({
         tile,
         row,
@@ -92,31 +96,32 @@ export function openTileSet(
   );
 
   /** The cheapest rows. Reads outwards from the centre, until no further tile could do better. */
-  async function best(search: TileSearch): Promise<Hit[]> {
+  async function best<Found extends Hit>(search: TileSearch<Found>) {
     const { tilesAround } = await readIndex(INDEX_FILE);
     const tiles = tilesAround(search.centre, search.metres);
-    let hits: Hit[] = [];
+    let hits: Found[] = [];
     for (const { tile, metres } of tiles.slice(0, search.maxTiles)) {
       const toBeat = hits[search.limit - 1]?.cost ?? Infinity;
       if (search.leastCost(metres) > toBeat) {
         break;
       }
+      const opened = await readTile(tile);
       hits = hits
-        .concat(search.hitsIn(await readTile(tile), toBeat, metres))
+        .concat(await inTurn(() => search.hitsIn(opened, toBeat)))
         .sort((a, b) => a.cost - b.cost)
         .slice(0, search.limit);
     }
     return hits;
   }
 
-  const nearest = (centre: Point, metres: number, limit = Infinity) =>
+  const nearest = (centre: Point, metres: number, limit = Infinity, among?: RowTest) =>
     best({
       centre,
       metres,
       limit,
       leastCost: distance => distance,
       hitsIn: (tile, toBeat) =>
-        nearestIn(tile, centre, Math.min(metres, toBeat), limit),
+        nearestIn(tile, centre, Math.min(metres, toBeat), limit, among),
     });
 
   const tileCount = async () => (await readIndex(INDEX_FILE)).tileCount;

@@ -1,122 +1,114 @@
 import {
   LARGE_CITY_POPULATION,
   MAX_VENUE_RESULTS,
-  PACK_FOLDERS,
   VENUE_SEARCH_METRES,
 } from '@/constants/venues';
-import { metresBetween } from '@/rules/geo';
+import { cityReadings } from '@/rules/venues/cityReadings';
 import { nameWords } from '@/rules/venues/names';
-import { cityReadings, matchCost, matchWeight } from '@/rules/venues/ranking';
+import { BESIDE_METRES, matchCost } from '@/rules/venues/ranking';
 import { venueIn } from '@/rules/venues/tile';
+import { knownAs } from '@/rules/venues/venueDetails';
+import { readVenueQuery } from '@/rules/venues/venueQuery';
 import type { BundledFiles } from '@/types/files';
 import type { Point } from '@/types/geo';
 import type { Gazetteer, PlaceSearch } from '@/types/venues';
 import { uniqueBy } from '@/utils/collections';
-import {
-  type Hit,
-  openTileSet,
-  type TileSet,
-  WHOLE_WORLD_METRES,
-} from './tileSet';
+import { logged } from '@/utils/log';
+import { type MatchHit, matchesInTile } from './matchTile';
+import { WHOLE_WORLD_METRES } from './tileSet';
+import { MAX_TILES_SEARCHED, venueTiles } from './venueTiles';
 
-/** Bounds both time and memory. It takes in all of the largest cities. */
-const MAX_TILES_SEARCHED = 44;
-const TILES_KEPT = MAX_TILES_SEARCHED + 4;
+const QUICK_TILES = 2;
 const MAX_NAMESAKE_CITIES = 3;
 
-const venuesOf = (hits: Hit[]) =>
-  hits.map(({ tile, row }) => venueIn(tile, row));
+type Found = MatchHit & { words: string[] };
 
-function matchesAround(
-  pack: TileSet,
-  words: string[],
-  centre: Point,
-  metres = VENUE_SEARCH_METRES,
-) {
-  const longest = words.reduce((a, b) => (b.length > a.length ? b : a));
-  return pack.best({
-    centre,
-    metres,
-    limit: MAX_VENUE_RESULTS,
-    maxTiles: MAX_TILES_SEARCHED,
-    leastCost: matchCost,
-    hitsIn(tile, toBeat, tileMetres) {
-      const names = tile.foldedNames();
-      const hits: Hit[] = [];
-      for (const row of names.rowsContaining(longest)) {
-        const weight = matchWeight(names.at(row), words);
-        if (weight && matchCost(tileMetres, weight) <= toBeat) {
-          const distance = metresBetween(centre, tile.pointAt(row));
-          const cost = matchCost(distance, weight);
-          if (distance <= metres && cost <= toBeat) {
-            hits.push({ tile, row, cost });
-          }
-        }
-      }
-      return hits;
-    },
-  });
-}
+const isFull = (hit: Found) => !hit.partial;
+
+const venuesOf = (hits: Found[]) =>
+  uniqueBy(
+    hits.map(({ tile, row, bySound, partial, words }) =>
+      bySound && !partial ? knownAs(venueIn(tile, row), words) : venueIn(tile, row),
+    ),
+    venue => venue.externalId,
+  ).slice(0, MAX_VENUE_RESULTS);
 
 /** The built-in place search, over the bundled pack. A missing or damaged tile rejects. */
 export function createVenueSearch(
   bundled: BundledFiles,
   gazetteer: Gazetteer,
 ): PlaceSearch {
-  const pack = openTileSet(bundled, PACK_FOLDERS.venues, TILES_KEPT);
+  const pack = venueTiles(bundled);
 
-  async function matchesHere(words: string[], near?: Point | null) {
+  async function matchesAround(
+    text: string,
+    centre: Point,
+    { reach = VENUE_SEARCH_METRES, maxTiles = MAX_TILES_SEARCHED } = {},
+  ): Promise<Found[]> {
+    const words = nameWords(text);
+    if (!words.length) {
+      return [];
+    }
+    const query = readVenueQuery(words);
+    const hits = await pack.best({
+      centre,
+      metres: reach,
+      limit: MAX_VENUE_RESULTS,
+      maxTiles,
+      leastCost: matchCost,
+      hitsIn: (tile, toBeat) => matchesInTile(tile, query, { centre, reach, toBeat }),
+    });
+    return hits.map(hit => ({ ...hit, words }));
+  }
+
+  async function matchesHere(text: string, near?: Point | null) {
     if (near) {
-      return matchesAround(pack, words, near);
+      return matchesAround(text, near);
     }
     // With no position, only a pack small enough to read whole can answer.
     return (await pack.tileCount()) <= MAX_TILES_SEARCHED
-      ? matchesAround(pack, words, { lat: 0, lng: 0 }, WHOLE_WORLD_METRES)
+      ? matchesAround(text, { lat: 0, lng: 0 }, { reach: WHOLE_WORLD_METRES })
       : [];
   }
 
-  async function matchesInNamedCity(words: string[], minPopulation: number) {
-    for (const { name, city } of cityReadings(words)) {
-      const cities = await gazetteer.citiesNamed(city).catch(() => []);
+  async function matchesInNamedCity(text: string, minPopulation: number) {
+    let partly: Found[] = [];
+    for (const { name, city, marked } of cityReadings(text)) {
+      const cities = await gazetteer.citiesNamed(city).catch(logged('venues.cityNames', []));
       for (const centre of cities.slice(0, MAX_NAMESAKE_CITIES)) {
         const hits =
-          centre.population >= minPopulation
-            ? await matchesAround(pack, name, centre)
-            : [];
-        if (hits.length) {
-          return hits;
+          marked || centre.population >= minPopulation ? await matchesAround(name, centre) : [];
+        if (hits.some(isFull)) {
+          return hits.filter(isFull);
+        }
+        if (!partly.length && (marked || centre.population >= LARGE_CITY_POPULATION)) {
+          partly = hits;
         }
       }
     }
-    return [];
+    return partly;
   }
 
   return {
-    nearby: async (lat, lng) =>
-      venuesOf(
-        await pack.nearest(
-          { lat, lng },
-          VENUE_SEARCH_METRES,
-          MAX_VENUE_RESULTS,
-        ),
-      ),
+    async nearby(lat, lng) {
+      const hits = await pack.nearest({ lat, lng }, VENUE_SEARCH_METRES, MAX_VENUE_RESULTS);
+      return hits.map(({ tile, row }) => venueIn(tile, row));
+    },
 
-    async text(query, near) {
-      const words = nameWords(query);
-      if (!words.length) {
-        return [];
+    async text(text, near, quick) {
+      if (quick) {
+        const close = near ? await matchesAround(text, near, { maxTiles: QUICK_TILES }) : [];
+        return venuesOf(close.filter(isFull));
       }
-      const here = await matchesHere(words, near);
-      if (here.length === MAX_VENUE_RESULTS) {
-        return venuesOf(here);
+      const here = await matchesHere(text, near);
+      const sure = here.filter(hit => isFull(hit) || hit.metres <= BESIDE_METRES);
+      if (sure.length === MAX_VENUE_RESULTS) {
+        return venuesOf(sure);
       }
       // "Burger King" is no search of King, North Carolina, while there is one here.
-      const minPopulation = here.length ? LARGE_CITY_POPULATION : 0;
-      const elsewhere = await matchesInNamedCity(words, minPopulation);
-      return uniqueBy(
-        venuesOf([...here, ...elsewhere]),
-        venue => venue.externalId,
-      ).slice(0, MAX_VENUE_RESULTS);
+      const minPopulation = here.some(isFull) ? LARGE_CITY_POPULATION : 0;
+      const elsewhere = await matchesInNamedCity(text, minPopulation);
+      return venuesOf(elsewhere.length ? [...sure, ...elsewhere, ...here] : here);
     },
   };
 }

@@ -1,0 +1,58 @@
+import { PACK_FOLDERS } from '@/constants/venues';
+import { type Addressed, ADDRESSES } from '@/rules/venues/cityChoice';
+import { VENUE_COLUMNS } from '@/rules/venues/layout';
+import { cityIn, venueIdIn } from '@/rules/venues/tile';
+import { countryAt } from '@/rules/whereabouts';
+import type { BundledFiles } from '@/types/files';
+import type { Point } from '@/types/geo';
+import { openTileSet, WHOLE_WORLD_METRES } from './tileSet';
+import { venueTiles } from './venueTiles';
+
+const TILES_KEPT = { largeCities: 16, towns: 32 };
+const AROUND = { metres: 30_000, largeCities: 30, towns: 12 };
+
+/** Reads the addresses and cities around a point, on its side of any border. */
+export function openSurroundings(bundled: BundledFiles) {
+  const open = (set: 'largeCities' | 'towns') =>
+    openTileSet(bundled, PACK_FOLDERS[set], TILES_KEPT[set]);
+  const largeCities = open('largeCities');
+  const towns = open('towns');
+
+  async function citiesAround(point: Point, metres: number) {
+    const found = await Promise.all([
+      largeCities.nearest(point, metres, AROUND.largeCities),
+      towns.nearest(point, metres, AROUND.towns),
+    ]);
+    return found.flat().map(({ tile, row }) => cityIn(tile, row));
+  }
+
+  async function addressesAround(point: Point, country: string | null) {
+    const hits = await venueTiles(bundled).nearest(
+      point,
+      ADDRESSES.metres,
+      ADDRESSES.count,
+      (tile, row) => tile.lines(VENUE_COLUMNS.town).has(row),
+    );
+    return hits
+      .filter(({ tile, row }) => countryAt(tile.pointAt(row)) === country)
+      .map(
+        ({ tile, row, cost }): Addressed => ({
+          externalId: venueIdIn(tile, row),
+          town: tile.lines(VENUE_COLUMNS.town).at(row),
+          district: tile.lines(VENUE_COLUMNS.district).at(row),
+          metres: cost,
+        }),
+      );
+  }
+
+  return async (point: Point) => {
+    const country = countryAt(point);
+    const [addresses, close] = await Promise.all([
+      addressesAround(point, country),
+      citiesAround(point, AROUND.metres),
+    ]);
+    const cities = close.length ? close : await citiesAround(point, WHOLE_WORLD_METRES);
+    const inland = cities.filter(city => city.countryCode === country);
+    return { country, addresses, cities: inland.length ? inland : cities };
+  };
+}
