@@ -17,7 +17,11 @@ const PINS = 2000;
 
 const percent = (share: number) => `${(share * 100).toFixed(1)}%`;
 
-async function reportTowns(bundled: BundledFiles, sources: string[], seed: number) {
+async function reportTowns(
+  bundled: BundledFiles,
+  sources: string[],
+  seed: number,
+) {
   let least = 1;
   for (const source of sources) {
     const right = await tryTowns(bundled, typedPath(source), PINS, seed);
@@ -38,7 +42,9 @@ async function reportNames(bundled: BundledFiles, half: string) {
     throw new Error(USAGE);
   }
   for (const [script, tried] of groupedBy(results, each => each.script)) {
-    const missed = tried.filter(each => !each.found).map(each => each.guidebook);
+    const missed = tried
+      .filter(each => !each.found)
+      .map(each => each.guidebook);
     console.log(
       `${script}: ${tried.length - missed.length} of ${tried.length}`,
       missed.length ? `(missed ${missed.join(', ')})` : '',
@@ -51,11 +57,18 @@ async function reportNames(bundled: BundledFiles, half: string) {
 
 runCommand(async () => {
   const { values, positionals } = parseArgs({
-    options: { pack: { type: 'string' }, seed: { type: 'string', default: '1' } },
+    options: {
+      pack: { type: 'string' },
+      seed: { type: 'string', default: '1' },
+    },
     allowPositionals: true,
   });
   const [kind, ...rest] = positionals;
-  if ((kind !== 'towns' && kind !== 'names') || !rest[0] || !/^\d+$/.test(values.seed)) {
+  if (
+    (kind !== 'towns' && kind !== 'names') ||
+    !rest[0] ||
+    !/^\d+$/.test(values.seed)
+  ) {
     throw new Error(USAGE);
   }
   const bundled = createNodeBundle(packRoot(values.pack));

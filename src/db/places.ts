@@ -30,7 +30,7 @@ export const IS_KEPT = clause(
   'entryCount > 0 OR worthKeeping OR EXISTS (SELECT 1 FROM place_tags WHERE placeId = places.id)',
 );
 
-const COLUMNS = `id, ${PLACE_COLUMNS.names}, entryCount, visitCount, ratingSum, bestRating,
+const COLUMNS = `id, ${PLACE_COLUMNS.names}, metro, district, borough, entryCount, visitCount, ratingSum, bestRating,
   lastEatenAt, (${HAS_PIN.sql}) AS hasPin, (${IS_WISH.sql}) AS isWish,
   (${COUNTS_AS_FAVOURITE.sql}) AS countsAsFavourite`;
 

@@ -2,6 +2,7 @@ import { v5 as uuidFromName } from 'uuid';
 import type { Point } from '@/types/geo';
 import type { Place, PlaceChoice } from '@/types/journal';
 import type { Venue } from '@/types/venues';
+import { knownDetails } from './venues/venueDetails';
 
 const NAMESPACE = 'c3b0f6de-5a47-4c19-9d2e-71f84a6be0d5';
 
@@ -24,6 +25,7 @@ export const venueChoice = (venue: Venue | Place): PlaceChoice => ({
   externalId: venue.externalId,
   address: venue.address,
   category: venue.category,
+  ...knownDetails(venue),
 });
 
 export const savedChoice = (place: Place): PlaceChoice => ({

@@ -1,7 +1,7 @@
 import type { EntryFields, PlaceFields } from '@/types/records';
 import { foldText } from '@/utils/fold';
 import { singleLine } from '@/utils/text';
-import { areaNames } from './venues/areaNames';
+import { otherNames } from './venues/venueDetails';
 
 /** Dishes with the same key count as the same dish. */
 export const dishKey = (dishName: string): string =>
@@ -11,9 +11,19 @@ export const dishKey = (dishName: string): string =>
 export const entrySearchText = (entry: EntryFields): string =>
   `${dishKey(entry.dishName)}\n${foldText(entry.notes)}`;
 
-export const placeSearchText = (place: PlaceFields): string =>
+export const placeSearchText = (
+  place: PlaceFields,
+  areaNames: string[],
+): string =>
   foldText(
-    [place.name, place.address, ...areaNames(place), place.notes]
+    [
+      place.name,
+      ...otherNames(place),
+      place.cuisine,
+      place.address,
+      ...areaNames,
+      place.notes,
+    ]
       .filter(Boolean)
       .join('\n'),
   );

@@ -42,9 +42,21 @@ export interface City extends Point {
 }
 
 /** The town that a point is in. */
-export interface Town
-  extends Pick<City, 'name' | 'countryCode' | 'state' | 'borough' | 'metro'> {
+export interface Town extends Pick<
+  City,
+  'name' | 'countryCode' | 'state' | 'borough' | 'metro'
+> {
   district: string | null;
+}
+
+export interface PlaceArea {
+  /** The town that is shown. */
+  city: string | null;
+  /** The larger city that it is grouped under, which is the town itself when there is none. */
+  metro: string | null;
+  district: string | null;
+  borough: string | null;
+  countryCode: string | null;
 }
 
 /** A position, with whatever else may say which town it is in. */
@@ -54,6 +66,8 @@ export interface Spot extends Point {
 }
 
 export interface Gazetteer {
+  /** Changes with the files that its answers come from. */
+  edition?(): Promise<string>;
   cityAt(spot: Spot): Promise<Town | null>;
   /** Cities that go by this name, likeliest first. "Portland, ME, USA" narrows them. */
   citiesNamed(name: string): Promise<City[]>;

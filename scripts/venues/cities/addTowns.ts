@@ -22,7 +22,9 @@ const INNER_CITY = /^(?:.{2,3}[都道府県省])?(.+?[市시]|.+区)(?:.+[区區
 
 const capitalised = (name: string) =>
   name === name.toLowerCase() || name === name.toUpperCase()
-    ? name.toLowerCase().replace(/(?<=^|[ -])\p{L}/gu, first => first.toUpperCase())
+    ? name
+        .toLowerCase()
+        .replace(/(?<=^|[ -])\p{L}/gu, first => first.toUpperCase())
     : name;
 
 function indexBy(cities: SourceCity[], names: keyof typeof NAMED_WITHIN) {
@@ -53,13 +55,17 @@ export function addTowns(
   const unlisted: { venue: VenueRow; name: string; sure: boolean }[] = [];
 
   for (const venue of venues) {
-    const written = townText(venue.town ? `Street, ${venue.town}` : venue.address);
+    const written = townText(
+      venue.town ? `Street, ${venue.town}` : venue.address,
+    );
     venue.town = '';
     if (!written) {
       continue;
     }
     const point = pointOf(venue);
-    const full = written.text.replace(CITY_PREFIX, '').replace(INNER_CITY, '$1');
+    const full = written.text
+      .replace(CITY_PREFIX, '')
+      .replace(INNER_CITY, '$1');
     const bare = full.replace(CITY_SUFFIX, '');
     const latin = isLatin(bare) ? bare : romanise(bare, point)?.reading;
     const city =
@@ -73,20 +79,27 @@ export function addTowns(
       venue.district = city?.partOf ? city.name : '';
     } else if (city) {
       venue.town = city.name;
-    } else if (latin && !namesRegion(latin) && (bare !== full || !UNSPACED_SCRIPT.test(full))) {
+    } else if (
+      latin &&
+      !namesRegion(latin) &&
+      (bare !== full || !UNSPACED_SCRIPT.test(full))
+    ) {
       const name = bare === full ? latin : latin.replaceAll(' ', '');
       unlisted.push({ venue, name: capitalised(name), sure: written.sure });
     }
   }
 
   // A village that the gazetteer lacks needs one address that is sure to name it, and takes its spelling.
-  for (const namesakes of groupedBy(unlisted, ({ name }) => cityKey(name)).values()) {
+  for (const namesakes of groupedBy(unlisted, ({ name }) =>
+    cityKey(name),
+  ).values()) {
     const sure = namesakes.filter(each => each.sure);
     for (const { venue } of namesakes) {
       venue.town =
         sure.find(
           other =>
-            metresBetween(pointOf(venue), pointOf(other.venue)) <= ONE_VILLAGE_METRES,
+            metresBetween(pointOf(venue), pointOf(other.venue)) <=
+            ONE_VILLAGE_METRES,
         )?.name ?? '';
     }
   }

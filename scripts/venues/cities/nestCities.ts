@@ -8,6 +8,7 @@ import type { SourceCity } from './geoNames';
 const TIMES_LARGER = 3;
 /** Suburbs lie a little beyond a city's own reach. */
 const SUBURBS = 1.5;
+const SATELLITE = { population: 300_000, metres: 12_000 };
 const MOST_DEGREES_APART = 0.3;
 
 /** The country, the state and the county, which in the US holds many cities. */
@@ -16,12 +17,20 @@ const US_COUNTY = /^US\/\w+\/\w+\/$/;
 const isWithin = (place: SourceCity, city: SourceCity, reaches: number) =>
   metresBetween(place, city) <= cityReach(city.population) * reaches;
 
+/** GeoNames files some cities under their state alone, which would give Guarulhos to São Paulo. */
+const isSatellite = (place: SourceCity, city: SourceCity) =>
+  place.feature === 'PPL' &&
+  place.path !== city.path &&
+  place.population >= SATELLITE.population &&
+  metresBetween(place, city) > SATELLITE.metres;
+
 function isPartOf(place: SourceCity, city: SourceCity): boolean {
   const isInside = place.path.startsWith(city.path);
   return place.feature === 'PPLX'
     ? isInside || city.path.startsWith(place.path)
     : isInside &&
         !US_COUNTY.test(city.path) &&
+        !isSatellite(place, city) &&
         city.population >= place.population * TIMES_LARGER &&
         isWithin(place, city, 1);
 }
@@ -51,7 +60,10 @@ export function nestCities(cities: SourceCity[]): SourceCity[] {
           Math.abs(city.lat - place.lat) < MOST_DEGREES_APART &&
           isWithin(place, city, SUBURBS),
       );
-      const parent = likeliest(place, around.filter(city => isPartOf(place, city)));
+      const parent = likeliest(
+        place,
+        around.filter(city => isPartOf(place, city)),
+      );
       if (parent) {
         place.partOf = parent.name;
         place.metro = parent.metro;
@@ -60,7 +72,9 @@ export function nestCities(cities: SourceCity[]): SourceCity[] {
       }
       const neighbour = likeliest(
         place,
-        around.filter(city => city.population >= place.population * TIMES_LARGER),
+        around.filter(
+          city => city.population >= place.population * TIMES_LARGER,
+        ),
       );
       place.metro = neighbour?.metro ?? neighbour?.name ?? null;
       if (place.population >= LARGE_CITY_POPULATION) {

@@ -12,7 +12,10 @@ export async function tryLatinNames(search: PlaceSearch, half: string) {
   >(LABELLED).filter(row => row.half === half);
   const results = [];
   for (const { script, lat, lng, local, guidebook } of rows) {
-    const venues = await search.text(guidebook, { lat: Number(lat), lng: Number(lng) });
+    const venues = await search.text(guidebook, {
+      lat: Number(lat),
+      lng: Number(lng),
+    });
     const found = venues
       .slice(0, FIRST_RESULTS)
       .some(({ name }) => nameKey(name).includes(nameKey(local)));

@@ -14,25 +14,36 @@ import { pointOf } from '../sources/venueRow';
 const PIN_DEGREES = 80 / 111_195;
 
 /** A street, a postcode and a town. Read here afresh, so that the pack's own reading is tested too. */
-const FULL_ADDRESS = /\p{L}.*, (?:\d{5}(?:-\d{4})?|[A-Z]{1,2}\d[A-Z\d]? \d[A-Z]{2}) ([^,\d]+)$/u;
+const FULL_ADDRESS =
+  /\p{L}.*, (?:\d{5}(?:-\d{4})?|[A-Z]{1,2}\d[A-Z\d]? \d[A-Z]{2}) ([^,\d]+)$/u;
 
 /** The share of pins, each 80 m from an addressed venue of the source, that get its address's town. */
-export async function tryTowns(bundled: BundledFiles, source: string, pins: number, seed: number) {
+export async function tryTowns(
+  bundled: BundledFiles,
+  source: string,
+  pins: number,
+  seed: number,
+) {
   const random = createRandom(seed);
-  const addressed = withoutDuplicates((await readSources([source])).venues).filter(
-    venue => FULL_ADDRESS.test(venue.address),
-  );
+  const addressed = withoutDuplicates(
+    (await readSources([source])).venues,
+  ).filter(venue => FULL_ADDRESS.test(venue.address));
   if (!addressed.length) {
-    throw new Error(`${source} has no address with a street, a postcode and a town.`);
+    throw new Error(
+      `${source} has no address with a street, a postcode and a town.`,
+    );
   }
-  const surroundingsOf = openSurroundings(bundled);
+  const { surroundingsOf } = openSurroundings(bundled);
   const right = { withVenue: 0, leftOut: 0, gazetteerAlone: 0 };
   const sample = Array.from({ length: pins }, () => random.pick(addressed));
   // In order of latitude, so that tiles are still in memory when they are next needed.
   for (const venue of sample.sort((a, b) => a.lat - b.lat)) {
     const wanted = cityKey(FULL_ADDRESS.exec(venue.address)?.[1] ?? '');
     const score = (town: Town | null) =>
-      town && citySpellings(town.name, town.countryCode).map(cityKey).includes(wanted) ? 1 / pins : 0;
+      town &&
+      citySpellings(town.name, town.countryCode).map(cityKey).includes(wanted)
+        ? 1 / pins
+        : 0;
     const { lat, lng } = pointOf(venue);
     const bearing = random.next() * 2 * Math.PI;
     const pin = {
@@ -40,7 +51,9 @@ export async function tryTowns(bundled: BundledFiles, source: string, pins: numb
       lng: lng + (PIN_DEGREES * Math.sin(bearing)) / Math.cos(lat * RADIANS),
     };
     const { addresses, cities } = await surroundingsOf(pin);
-    const others = addresses.filter(each => each.externalId !== externalIdOf(venue.id));
+    const others = addresses.filter(
+      each => each.externalId !== externalIdOf(venue.id),
+    );
     right.withVenue += score(chooseTown(pin, addresses, cities));
     right.leftOut += score(chooseTown(pin, others, cities));
     right.gazetteerAlone += score(chooseTown(pin, [], cities));

@@ -8,8 +8,7 @@ import { pointOf, TEXT_COLUMNS, type VenueRow } from '../sources/venueRow';
 const STEPS_ROUND = 360 * STEPS_PER_DEGREE;
 
 const isSameVenue = (a: VenueRow, b: VenueRow) =>
-  isSameSpot(pointOf(a), pointOf(b)) &&
-  nameKey(a.name) === nameKey(b.name);
+  isSameSpot(pointOf(a), pointOf(b)) && nameKey(a.name) === nameKey(b.name);
 
 /** Looks back through rows that are in order of latitude. */
 function findTwin(venue: VenueRow, southward: VenueRow[]): VenueRow | null {

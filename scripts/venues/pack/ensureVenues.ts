@@ -20,7 +20,9 @@ export async function ensureVenues(out: string, { store = false } = {}) {
   const present = readManifest(folder);
   if (present?.source === 'openstreetmap') {
     if (present.format === 1) {
-      console.error(`Remaking the venue pack in today's format, which takes minutes for the whole world. It will have no cuisines until it is built afresh. ${REBUILD}`);
+      console.error(
+        `Remaking the venue pack in today's format, which takes minutes for the whole world. It will have no cuisines until it is built afresh. ${REBUILD}`,
+      );
       writeVenues(out, await describeVenues(readFirstFormatPack(folder)));
     } else if (!present.readable) {
       throw new Error(`The venue pack is in another format. ${REBUILD}`);

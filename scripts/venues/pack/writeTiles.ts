@@ -6,7 +6,14 @@ import {
   STEPS_PER_DEGREE,
   tileFile,
 } from '@/rules/venues/layout';
-import { encodeTable, linesColumn, seriesColumn } from './encodeTable';
+import { tableChecksum } from '@/rules/venues/table';
+import type { Bounds } from '@/types/geo';
+import {
+  encodeTable,
+  linesColumn,
+  numberColumn,
+  seriesColumn,
+} from './encodeTable';
 
 /** A named point, with its position in steps. */
 export interface TileRow {
@@ -63,14 +70,16 @@ export function writeTiles<Row extends TileRow>(
 ): void {
   mkdirSync(folder, { recursive: true });
   const tiles = splitByCount(rows, rowsPerTile);
-  tiles.forEach((tile, at) => {
+  const checksums = tiles.map((tile, at) => {
     // Neighbours share streets and most of a position, so they deflate best side by side.
     const neighbourly = splitByCount(tile, 2).flat();
-    writeFileSync(join(folder, tileFile(at)), encode(neighbourly));
+    const bytes = encode(neighbourly);
+    writeFileSync(join(folder, tileFile(at)), bytes);
     onTile?.(at + 1, tiles.length);
+    return tableChecksum(bytes);
   });
   const bounds = tiles.map(boundsOf);
-  const edge = (side: keyof typeof INDEX_COLUMNS) =>
+  const edge = (side: keyof Bounds) =>
     seriesColumn(bounds.map(tile => tile[side]));
   writeFileSync(
     join(folder, INDEX_FILE),
@@ -79,6 +88,8 @@ export function writeTiles<Row extends TileRow>(
       west: edge('west'),
       north: edge('north'),
       east: edge('east'),
+      // So that the index's own checksum changes with any tile.
+      checksum: numberColumn(checksums),
     }),
   );
 }

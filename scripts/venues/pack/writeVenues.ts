@@ -1,7 +1,11 @@
 import { join } from 'node:path';
 import { PACK_FOLDERS } from '@/constants/venues';
 import { VENUE_COLUMNS } from '@/rules/venues/layout';
-import { isStarter, type TEXT_COLUMNS, type VenueRow } from '../sources/venueRow';
+import {
+  isStarter,
+  type TEXT_COLUMNS,
+  type VenueRow,
+} from '../sources/venueRow';
 import { encodeTable, linesColumn, numberColumn } from './encodeTable';
 import { replacePack } from './packFolder';
 import { tileColumns, writeTiles } from './writeTiles';
@@ -15,21 +19,22 @@ interface VenueOptions {
 }
 
 function encodeVenues(rows: VenueRow[]) {
-  const text = (column: (typeof TEXT_COLUMNS)[number]) => linesColumn(rows.map(row => row[column]));
+  const text = (column: (typeof TEXT_COLUMNS)[number]) =>
+    linesColumn(rows.map(row => row[column]));
   return encodeTable(VENUE_COLUMNS, rows.length, {
     ...tileColumns(rows),
     id: numberColumn(rows.map(row => row.id)),
     category: numberColumn(rows.map(row => row.category)),
-address: text('address'),
-town: text('town'),
-district: text('district'),
-cuisine: text('cuisine'),
-latinName: text('latinName'),
-spellings: text('spellings'),
-sounds: text('sounds'),
-website: text('website'),
-phone: text('phone'),
-});
+    address: text('address'),
+    town: text('town'),
+    district: text('district'),
+    cuisine: text('cuisine'),
+    latinName: text('latinName'),
+    spellings: text('spellings'),
+    sounds: text('sounds'),
+    website: text('website'),
+    phone: text('phone'),
+  });
 }
 
 /** Replaces the venue pack under `out`. */

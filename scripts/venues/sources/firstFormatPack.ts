@@ -1,6 +1,11 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { ID_KINDS, INDEX_FILE, tileFile, VENUE_COLUMNS } from '@/rules/venues/layout';
+import {
+  ID_KINDS,
+  INDEX_FILE,
+  tileFile,
+  VENUE_COLUMNS,
+} from '@/rules/venues/layout';
 import { Tile } from '@/rules/venues/tile';
 import { VENUE_CATEGORIES } from '@/rules/venues/venueCategory';
 import { toVenueRow, type VenueRow } from './venueRow';
@@ -13,11 +18,14 @@ export function readFirstFormatPack(folder: string): VenueRow[] {
     return Array.from({ length: tile.rows }).flatMap((__, row) => {
       const id = tile.number(VENUE_COLUMNS.id, row);
       const venue = toVenueRow({
-        id: ID_KINDS.charAt(id % ID_KINDS.length) + Math.floor(id / ID_KINDS.length),
+        id:
+          ID_KINDS.charAt(id % ID_KINDS.length) +
+          Math.floor(id / ID_KINDS.length),
         name: tile.lines(VENUE_COLUMNS.name).at(row),
         ...tile.pointAt(row),
         address: tile.lines(VENUE_COLUMNS.address).at(row),
-        category: VENUE_CATEGORIES[tile.number(VENUE_COLUMNS.category, row)] ?? '',
+        category:
+          VENUE_CATEGORIES[tile.number(VENUE_COLUMNS.category, row)] ?? '',
       });
       return venue ?? [];
     });

@@ -13,7 +13,20 @@ import type { SourceListener, SourceVenue } from './venueRow';
 const PASSES = 3;
 
 /** The best to show first. */
-const OTHER_NAMES = ['name:en','int_name','brand:en','name:ja-Latn','name:ja_rm','name:ko-Latn','name:ko_rm','name:zh-Latn-pinyin','name:zh_pinyin','name:sr-Latn','name:th-Latn','brand'];
+const OTHER_NAMES = [
+  'name:en',
+  'int_name',
+  'brand:en',
+  'name:ja-Latn',
+  'name:ja_rm',
+  'name:ko-Latn',
+  'name:ko_rm',
+  'name:zh-Latn-pinyin',
+  'name:zh_pinyin',
+  'name:sr-Latn',
+  'name:th-Latn',
+  'brand',
+];
 
 type Details = Omit<SourceVenue, keyof Point>;
 
@@ -35,10 +48,17 @@ function venueDetails(kind: string, id: number, tag: TagLookup) {
     street && joined([tag('addr:housenumber'), street], ' '),
     joined([tag('addr:postcode'), tag('addr:city')], ' '),
   ];
-  return { id: kind + id, name, category, address: joined(lines, ', '),
-town: tag('addr:city'), cuisine: tag('cuisine'),
-otherNames: OTHER_NAMES.flatMap(key => tag(key)?.split(';') ?? []),
-website: tag('website') ?? tag('contact:website'), phone: tag('phone') ?? tag('contact:phone') };
+  return {
+    id: kind + id,
+    name,
+    category,
+    address: joined(lines, ', '),
+    town: tag('addr:city'),
+    cuisine: tag('cuisine'),
+    otherNames: OTHER_NAMES.flatMap(key => tag(key)?.split(';') ?? []),
+    website: tag('website') ?? tag('contact:website'),
+    phone: tag('phone') ?? tag('contact:phone'),
+  };
 }
 
 /** The middle of the points' bounds. It is NaN, and so no real position, when there are none. */

@@ -21,10 +21,10 @@ function rowReader(header: string): (line: string) => SourceVenue {
       category: cell('category'),
       name: cell('name'),
       address: cell('address'),
-cuisine: cell('cuisine'),
-otherNames: cell('latin').split(';'),
-website: cell('website'),
-phone: cell('phone'),
+      cuisine: cell('cuisine'),
+      otherNames: cell('latin').split(';'),
+      website: cell('website'),
+      phone: cell('phone'),
     };
   };
 }

@@ -28,10 +28,17 @@ export interface SourceListener {
   onProgress(fraction: number): void;
 }
 
-export const TEXT_COLUMNS = ['address', 'town', 'district', 'sounds', ...VENUE_DETAILS] as const;
+export const TEXT_COLUMNS = [
+  'address',
+  'town',
+  'district',
+  'sounds',
+  ...VENUE_DETAILS,
+] as const;
 
 /** A venue as the pack stores it, once `describeVenues` has been over it. */
-export interface VenueRow extends TileRow, Record<(typeof TEXT_COLUMNS)[number], string> {
+export interface VenueRow
+  extends TileRow, Record<(typeof TEXT_COLUMNS)[number], string> {
   id: number;
   category: number;
 }
@@ -52,7 +59,8 @@ const tidy = (text = '') => text && singleLine(text.replace(/\p{Cc}/gu, ' '));
 const short = (text: string) => (fitsLength(text, MAX_NAME_LENGTH) ? text : '');
 
 /** OpenStreetMap puts semicolons between several values. */
-const firstOf = (text = '', count = 1) => short(tidy(text.split(';', count).join(';')));
+const firstOf = (text = '', count = 1) =>
+  short(tidy(text.split(';', count).join(';')));
 
 /** Null for a venue that could not be saved as a place. */
 export function toVenueRow(venue: SourceVenue): VenueRow | null {
@@ -62,7 +70,9 @@ export function toVenueRow(venue: SourceVenue): VenueRow | null {
     return null;
   }
   const category = VENUE_CATEGORIES.indexOf(venue.category);
-  const [latinName = '', ...spellings] = (venue.otherNames ?? []).map(other => short(tidy(other))).filter(Boolean);
+  const [latinName = '', ...spellings] = (venue.otherNames ?? [])
+    .map(other => short(tidy(other)))
+    .filter(Boolean);
   return {
     id: packedId(venue.id.charAt(0), Number(venue.id.slice(1))),
     lat: toSteps(venue.lat),
@@ -72,7 +82,9 @@ export function toVenueRow(venue: SourceVenue): VenueRow | null {
     address: tidy(venue.address),
     town: tidy(venue.town),
     district: '',
-    cuisine: venue.cuisine ? tidyCuisine(firstOf(venue.cuisine.toLowerCase(), MAX_CUISINES)) : '',
+    cuisine: venue.cuisine
+      ? tidyCuisine(firstOf(venue.cuisine.toLowerCase(), MAX_CUISINES))
+      : '',
     latinName,
     spellings: spellings.join(', '),
     sounds: '',

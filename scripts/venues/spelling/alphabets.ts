@@ -42,9 +42,11 @@ const BY_COUNTRY: Partial<Record<string, Rules>> = {
 };
 
 const SILENT_SIGNS: Rules = [[/[ьъ]/giu, '']];
-const LETTERS = /[\p{sc=Greek}\p{sc=Cyrillic}\p{sc=Georgian}\p{sc=Armenian}]+/gu;
+const LETTERS =
+  /[\p{sc=Greek}\p{sc=Cyrillic}\p{sc=Georgian}\p{sc=Armenian}]+/gu;
 
-const isCapitals = (text: string) => text !== text.toLowerCase() && text === text.toUpperCase();
+const isCapitals = (text: string) =>
+  text !== text.toLowerCase() && text === text.toUpperCase();
 
 function spellWord(word: string, rules: Rules): string {
   const latin = rules
@@ -63,6 +65,10 @@ function spellWord(word: string, rules: Rules): string {
 
 /** Greek, Cyrillic, Georgian or Armenian in Latin letters. */
 export function transliterate(name: string, country: string | null): string {
-  const rules = [...GREEK_PAIRS, ...(BY_COUNTRY[country ?? ''] ?? []), ...SILENT_SIGNS];
+  const rules = [
+    ...GREEK_PAIRS,
+    ...(BY_COUNTRY[country ?? ''] ?? []),
+    ...SILENT_SIGNS,
+  ];
   return name.replace(/\p{L}+/gu, word => spellWord(word, rules));
 }

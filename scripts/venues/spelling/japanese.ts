@@ -35,7 +35,8 @@ export async function openJapanese() {
     dicPath: join(dirname(require.resolve('kuromoji/package.json')), 'dict'),
   });
   const tokenizer = await promisify(builder.build.bind(builder))();
-  const readingOf = (kanji: string) => tokenizer.tokenize(kanji)[0]?.reading ?? kanji;
+  const readingOf = (kanji: string) =>
+    tokenizer.tokenize(kanji)[0]?.reading ?? kanji;
 
   return (name: string): string => {
     const sign = SIGN_WORDS.reduce(
@@ -43,7 +44,11 @@ export async function openJapanese() {
       name,
     );
     return spelled(
-      tokenizer.tokenize(sign).map(word => word.reading ?? word.surface_form.replace(KANJI, readingOf)),
+      tokenizer
+        .tokenize(sign)
+        .map(
+          word => word.reading ?? word.surface_form.replace(KANJI, readingOf),
+        ),
     );
   };
 }

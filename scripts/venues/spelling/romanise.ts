@@ -24,7 +24,8 @@ const ALPHABETS = /[\p{sc=Cyrillic}\p{sc=Georgian}\p{sc=Armenian}]{2}/gu;
 
 export const isLatin = (name: string): boolean => !name.match(OTHER_LETTERS);
 
-const capitalised = (word: string) => word.charAt(0).toUpperCase() + word.slice(1);
+const capitalised = (word: string) =>
+  word.charAt(0).toUpperCase() + word.slice(1);
 
 /** The dictionaries are large, so they load only when a pack is really built. */
 export async function openRomaniser(): Promise<Romaniser> {
@@ -39,13 +40,20 @@ export async function openRomaniser(): Promise<Romaniser> {
   // The dictionary of readings knows words only in their simplified form.
   const simplified = Converter({ from: 'tw', to: 'cn' });
   const chinese = (name: string) =>
-    name.replace(HAN, signs => ` ${pinyin(simplified(signs), { toneType: 'none' })} `);
+    name.replace(
+      HAN,
+      signs => ` ${pinyin(simplified(signs), { toneType: 'none' })} `,
+    );
   const korean = (name: string) =>
     name.replace(HANGUL, word => capitalised(romanize(word)));
 
   function read(name: string, point: Point): Romanised | null {
     if (name.match(HANGUL)) {
-      return { language: 'K', reading: korean(name), reliable: !LONG_HANGUL.test(name) };
+      return {
+        language: 'K',
+        reading: korean(name),
+        reliable: !LONG_HANGUL.test(name),
+      };
     }
     if (name.match(HAN) ? countryAt(point) === 'JP' : name.match(KANA)) {
       return { language: 'J', reading: japanese(name), reliable: false };
@@ -54,11 +62,13 @@ export async function openRomaniser(): Promise<Romaniser> {
       return { language: 'Z', reading: chinese(name), reliable: false };
     }
     const language = name.match(GREEK) ? 'G' : name.match(ALPHABETS) && 'C';
-    return language && {
-      language,
-      reading: capitalised(transliterate(name, countryAt(point))),
-      reliable: true,
-    };
+    return (
+      language && {
+        language,
+        reading: capitalised(transliterate(name, countryAt(point))),
+        reliable: true,
+      }
+    );
   }
 
   return (name, point) => {

@@ -1,23 +1,75 @@
 import { unitVector } from '@/rules/geo';
 import { toGrid } from '@/rules/map/mercator';
+import { areaOf } from '@/rules/placeArea';
 import { PLACE } from '@/rules/records/place';
 import { placeSearchText } from '@/rules/searchText';
+import { areaNames } from '@/rules/venues/areaNames';
+import type { JournalRecord } from '@/types/records';
+import type { Spot } from '@/types/venues';
+import { foldText } from '@/utils/fold';
 import { fieldColumns } from '../recordColumns';
 import { liveRecords } from '../records';
 import { LIST, listOf, runForRows } from '../sql';
 import { storedRedirects } from './redirects';
-import type { View } from './stale';
+import { countWords, type StaleSet, type View } from './stale';
 
 export const PLACE_COLUMNS = fieldColumns('place', ['mergedInto']);
 
 const OWN_COLUMNS = [
   ...PLACE_COLUMNS.names,
   ...['x', 'y', 'z', 'mapX', 'mapY', 'searchText', 'worthKeeping'],
+  ...[
+    'metro',
+    'district',
+    'borough',
+    'areaText',
+    'foundTown',
+    'townBasis',
+    'townEdition',
+  ],
 ];
 
 const UPSERT = `
   INSERT INTO places (id, emptySince, ${OWN_COLUMNS}) VALUES ? ON CONFLICT DO UPDATE
   SET (${OWN_COLUMNS}) = (${OWN_COLUMNS.map(name => `excluded.${name}`)})`;
+
+/** All that a town is worked out from. While it stays the same, so does the town that db/towns.ts put in the row. */
+export const townBasis = ({ lat, lng, externalId, address }: Spot): string =>
+  [lat, lng, externalId, address].join(' ');
+
+interface TownColumns {
+  id: string;
+  areaText: string;
+  foundTown: string | null;
+  townBasis: string;
+  townEdition: string;
+}
+
+function rowOf(
+  place: JournalRecord<'place'>,
+  before: TownColumns | undefined,
+  stale: StaleSet,
+) {
+  const basis = townBasis(place);
+  const { foundTown = null, townEdition = '' } =
+    before?.townBasis === basis ? before : {};
+  const area = areaOf(place, JSON.parse(foundTown ?? 'null'));
+  const names = areaNames(area);
+  const areaText = foldText(names.join('\n'));
+  countWords(stale, areaText, 1);
+  if (before && before.areaText !== areaText) {
+    stale.reworded.place.add(place.id);
+  }
+  return [
+    ...PLACE_COLUMNS.toRow({ ...place, ...area }),
+    ...unitVector(place),
+    ...toGrid(place),
+    placeSearchText(place, names),
+    Number(PLACE.worthKeeping?.(place)),
+    ...[area.metro, area.district, area.borough, areaText],
+    ...[foundTown, basis, townEdition],
+  ];
+}
 
 export const PLACES: View = {
   schema: [
@@ -33,6 +85,13 @@ export const PLACES: View = {
       mapY INTEGER NOT NULL,
       searchText TEXT NOT NULL,
       worthKeeping INTEGER NOT NULL,
+      metro TEXT,
+      district TEXT,
+      borough TEXT,
+      areaText TEXT NOT NULL,
+      foundTown TEXT,
+      townBasis TEXT NOT NULL,
+      townEdition TEXT NOT NULL,
       entryCount INTEGER NOT NULL DEFAULT 0,
       visitCount INTEGER NOT NULL DEFAULT 0,
       ratingSum INTEGER NOT NULL DEFAULT 0,
@@ -44,27 +103,31 @@ export const PLACES: View = {
     `CREATE INDEX places_by_position
       ON places (lat, lng, mapX, mapY, entryCount, ratingSum, wantToTry)`,
     'CREATE INDEX places_by_venue ON places (externalId) WHERE externalId IS NOT NULL',
+    'CREATE INDEX places_by_town_edition ON places (townEdition)',
     'CREATE INDEX places_by_visits ON places (visitCount, lastEatenAt)',
   ],
 
-  async refresh(db, { changed }, now) {
+  async refresh(db, stale, now) {
+    const { changed } = stale;
     if (!changed.place.size) {
       return;
     }
     const redirects = await storedRedirects(db);
     const unmerged = [...changed.place].filter(id => !redirects.has(id));
     const places = await liveRecords(db, 'place', 'id', unmerged);
+    const rows = await db.all<TownColumns>(
+      `SELECT id, areaText, foundTown, townBasis, townEdition FROM places WHERE id IN ${LIST}`,
+      [listOf(changed.place)],
+    );
+    rows.forEach(row => countWords(stale, row.areaText, -1));
+    const before = new Map(rows.map(row => [row.id, row]));
     await runForRows(
       db,
       UPSERT,
       places.map(place => [
         place.id,
         now,
-        ...PLACE_COLUMNS.toRow(place),
-        ...unitVector(place),
-        ...toGrid(place),
-        placeSearchText(place),
-        Number(PLACE.worthKeeping?.(place)),
+        ...rowOf(place, before.get(place.id), stale),
       ]),
     );
     const gone = new Set(changed.place);

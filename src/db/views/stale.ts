@@ -34,7 +34,7 @@ export interface View {
 export const addAll = (set: Set<string>, ids: Iterable<string>) =>
   [...ids].forEach(id => set.add(id));
 
-function countWords(
+export function countWords(
   { wordUses }: StaleSet,
   folded: string | undefined,
   step: number,

@@ -19,6 +19,14 @@ export const PLACE_FIELDS = {
   address: optional(text),
   externalId: optional(text),
   category: optional(text),
+  cuisine: optional(text),
+  latinName: optional(text),
+  spellings: optional(text),
+  website: optional(text),
+  phone: optional(text),
+  /** A person's correction of the town. */
+  town: optional(text),
+  /** These two are as they were when the pin was placed. Each device works out its own: see `areaOf`. */
   city: optional(text),
   countryCode: optional(text),
   notes: withDefault(typed('notes', text), ''),
@@ -34,7 +42,7 @@ export const PLACE: Definition<typeof PLACE_FIELDS> = {
   fields: PLACE_FIELDS,
   together: [['lat', 'lng']],
   target: place => place.mergedInto,
-  searchText: placeSearchText,
+  searchText: place => placeSearchText(place, []),
   worthKeeping: place =>
     place.isFavorite || place.wantToTry || place.isHome || place.notes !== '',
 };

@@ -1,7 +1,6 @@
 import englishNames from 'countries-list/minimal/countries.en.min.json';
 import nativeNames from 'countries-list/minimal/countries.native.min.json';
-import type { PlaceFields } from '@/types/records';
-import type { City } from '@/types/venues';
+import type { City, PlaceArea } from '@/types/venues';
 import spellings from '../../../assets/venues/citySpellings.json';
 import { nameKey } from './names';
 
@@ -50,7 +49,11 @@ let countryCodes: Map<string, string> | undefined;
 export function countryNamed(text: string): string | null {
   countryCodes ??= new Map(
     Object.keys(englishNames).flatMap(code =>
-      [code, ...countrySpellings(code), ...(NAMES_IN_ADDRESSES[code] ?? [])].map(name => [nameKey(name), code] as const),
+      [
+        code,
+        ...countrySpellings(code),
+        ...(NAMES_IN_ADDRESSES[code] ?? []),
+      ].map(name => [nameKey(name), code] as const),
     ),
   );
   return countryCodes.get(nameKey(text)) ?? null;
@@ -60,13 +63,18 @@ export function countryNamed(text: string): string | null {
 export const regionLabel = ({ partOf, state, countryCode }: City): string =>
   [partOf, state, countryName(countryCode)].filter(Boolean).join(', ');
 
-/** The names of a place's city and country that search finds it by. */
+/** The names of a place's town, district, larger city and country that search finds it by. */
 export const areaNames = ({
   city,
-  countryCode,
-}: Pick<PlaceFields, 'city' | 'countryCode'>): string[] => [
+  district,
+  borough,
+  metro,
+  countryCode = null,
+}: Partial<PlaceArea>): string[] => [
   ...new Set([
-    ...(city ? citySpellings(city, countryCode) : []),
+    ...[city, district, borough, metro].flatMap(name =>
+      name ? citySpellings(name, countryCode) : [],
+    ),
     ...countrySpellings(countryCode),
   ]),
 ];

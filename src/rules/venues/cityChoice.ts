@@ -5,6 +5,9 @@ import { metresBetween } from '../geo';
 import { citySpellings } from './areaNames';
 import { cityKey } from './names';
 
+/** Raise it when `chooseTown` changes, so that saved places are worked out again. */
+export const TOWN_RULES_REVISION = 1;
+
 /** How many addresses around a pin have a say, and from how far. */
 export const ADDRESSES = { count: 6, metres: 2500 };
 
@@ -55,7 +58,9 @@ function townInAddress(address: string, towns: string[], countryCode: string) {
     .filter((part, at, all) => at > 0 || all.length === 1 || !/\d/.test(part))
     .map(part => cityKey(part.replace(/\S*\d\S*/g, '')));
   const keyed = [...new Set(towns)].flatMap(town =>
-    citySpellings(town, countryCode).map(name => [cityKey(name), town] as const),
+    citySpellings(town, countryCode).map(
+      name => [cityKey(name), town] as const,
+    ),
   );
   const known = new Map(keyed);
   return parts.flatMap(part => known.get(part) ?? []).at(-1);
@@ -90,15 +95,22 @@ export function chooseTown(
       )) ||
     (own?.town ?? commonTown(around) ?? townOf(listed));
 
-  const row = likeliest(spot, cities.filter(city => city.name === name)) ?? listed;
+  const row =
+    likeliest(
+      spot,
+      cities.filter(city => city.name === name),
+    ) ?? listed;
   const reaches = (city: City) =>
     metresBetween(spot, city) <=
     Math.max(DISTRICT_METRES, cityReach(city.population));
   const isLarge = row.population >= LARGE_CITY_POPULATION;
-  const metro = row.metro ?? row.partOf ?? (isLarge && reaches(row) ? row.name : null);
+  const metro =
+    row.metro ?? row.partOf ?? (isLarge && reaches(row) ? row.name : null);
 
   const [nearest] = around;
-  const ward = (own ?? (nearest && nearest.metres <= SAME_STREET_METRES ? nearest : null))?.district;
+  const ward = (
+    own ?? (nearest && nearest.metres <= SAME_STREET_METRES ? nearest : null)
+  )?.district;
   const districts = cities.filter(
     city =>
       (city.partOf === name || (city.partOf && city.partOf === row.partOf)) &&

@@ -39,21 +39,33 @@ function cityLast(all: string[], regions: string[]): CityReading[] {
       ? countsUpTo(Math.min(MAX_REGION_WORDS, words.length - 2))
           .filter(count => namesRegion(phrase(words.slice(-count))))
           .flatMap(count =>
-            cityLast(words.slice(0, -count), [phrase(words.slice(-count)), ...regions]),
+            cityLast(words.slice(0, -count), [
+              phrase(words.slice(-count)),
+              ...regions,
+            ]),
           )
       : [];
-  const plain = countsUpTo(Math.min(MAX_CITY_WORDS, words.length - 1)).map(count => {
-    const before = words.slice(0, -count);
-    // What comes between the name and the city, as in "Ramiro, 1 Avenida…, Lisbon", is the street.
-    const comma = before.findIndex(word => COMMA.test(word));
-    const hasIn = before.length > 1 && phrase(before.slice(-1)).toLowerCase() === 'in';
-    return {
-      name: phrase(comma >= 0 ? before.slice(0, comma + 1) : hasIn ? before.slice(0, -1) : before),
-      city: [phrase(words.slice(-count)), ...regions].join(', '),
-      cityFirst: false,
-      marked: comma >= 0 || hasIn || regions.length > 0,
-    };
-  });
+  const plain = countsUpTo(Math.min(MAX_CITY_WORDS, words.length - 1)).map(
+    count => {
+      const before = words.slice(0, -count);
+      // What comes between the name and the city, as in "Ramiro, 1 Avenida…, Lisbon", is the street.
+      const comma = before.findIndex(word => COMMA.test(word));
+      const hasIn =
+        before.length > 1 && phrase(before.slice(-1)).toLowerCase() === 'in';
+      return {
+        name: phrase(
+          comma >= 0
+            ? before.slice(0, comma + 1)
+            : hasIn
+              ? before.slice(0, -1)
+              : before,
+        ),
+        city: [phrase(words.slice(-count)), ...regions].join(', '),
+        cityFirst: false,
+        marked: comma >= 0 || hasIn || regions.length > 0,
+      };
+    },
+  );
   return [...narrowed, ...plain];
 }
 

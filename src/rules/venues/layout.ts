@@ -8,11 +8,31 @@ export const VENUE_COLUMNS = {
   id: 3,
   category: 4,
   address: 5,
- town: 6, district: 7, cuisine: 8, latinName: 9, spellings: 10, sounds: 11, website: 12, phone: 13,
+  town: 6,
+  district: 7,
+  cuisine: 8,
+  latinName: 9,
+  spellings: 10,
+  sounds: 11,
+  website: 12,
+  phone: 13,
 };
-export const CITY_COLUMNS = { ...TILE_COLUMNS, region: 3, population: 4, partOf: 5, borough: 6, metro: 7 };
+export const CITY_COLUMNS = {
+  ...TILE_COLUMNS,
+  region: 3,
+  population: 4,
+  partOf: 5,
+  borough: 6,
+  metro: 7,
+};
 export const CITY_NAME_COLUMNS = { ...CITY_COLUMNS, key: 8 };
-export const INDEX_COLUMNS = { south: 0, west: 1, north: 2, east: 3 };
+export const INDEX_COLUMNS = {
+  south: 0,
+  west: 1,
+  north: 2,
+  east: 3,
+  checksum: 4,
+};
 
 export const INDEX_FILE = 'index.bin';
 export const tileFile = (tile: number): string => `${tile}.bin`;

@@ -6,7 +6,15 @@ const WALK_METRES = 1000;
 /** A venue this close is offered on the strength of a title's first words alone. */
 export const BESIDE_METRES = 150;
 
-export const WEIGHTS = { exact: 1, sameSound: 1.5, wholeWords: 3, startOfTitle: 5, wordStarts: 6, inside: 15, ownWords: 20 };
+export const WEIGHTS = {
+  exact: 1,
+  sameSound: 1.5,
+  wholeWords: 3,
+  startOfTitle: 5,
+  wordStarts: 6,
+  inside: 15,
+  ownWords: 20,
+};
 
 function partWeight(name: string, part: string): number {
   let weight = Infinity;

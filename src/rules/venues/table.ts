@@ -65,6 +65,7 @@ export class Lines {
 /** One pack file: columns that are deflated apart, so a query unpacks only those it needs. */
 export class Table {
   readonly rows: number;
+  readonly checksum: number;
   private readonly columns: { deflated: Uint8Array; size: number }[] = [];
   private readonly inflated: Uint8Array[] = [];
   private readonly texts: Lines[] = [];
@@ -79,6 +80,7 @@ export class Table {
     ) {
       throw new Error('A pack file is damaged or in another format');
     }
+    this.checksum = word(0);
     this.rows = word(8);
     const headerEnd = HEADER_BYTES + word(12) * COLUMN_HEADER_BYTES;
     let start = headerEnd;
@@ -102,10 +104,7 @@ export class Table {
   }
 
   lines(column: number): Lines {
-    return (this.texts[column] ??= new Lines(
-      this.text(column),
-      this.rows,
-    ));
+    return (this.texts[column] ??= new Lines(this.text(column), this.rows));
   }
 
   /** Whole numbers are stored as every row's lowest byte, then every row's next byte. */

@@ -80,7 +80,8 @@ export function venueIn(tile: Tile, row: number): Venue {
     name: tile.lines(VENUE_COLUMNS.name).at(row),
     ...tile.pointAt(row),
     address: tile.lines(VENUE_COLUMNS.address).at(row) || null,
-    category: VENUE_CATEGORIES[tile.number(VENUE_COLUMNS.category, row)] ?? null,
+    category:
+      VENUE_CATEGORIES[tile.number(VENUE_COLUMNS.category, row)] ?? null,
   };
   for (const detail of VENUE_DETAILS) {
     const text = tile.lines(VENUE_COLUMNS[detail]).at(row);

@@ -46,5 +46,5 @@ export function readTileIndex(table: Table) {
       .sort((a, b) => a.metres - b.metres);
   }
 
-  return { tilesAround, tileCount: table.rows };
+  return { tilesAround, tileCount: table.rows, checksum: table.checksum };
 }

@@ -12,13 +12,16 @@ export const VENUE_DETAILS = [
   'phone',
 ] as const;
 
-export const detailsOf = (venue: Partial<VenueDetails>): VenueDetails => ({
-  cuisine: venue.cuisine ?? null,
-  latinName: venue.latinName ?? null,
-  spellings: venue.spellings ?? null,
-  website: venue.website ?? null,
-  phone: venue.phone ?? null,
-});
+/** Only the details that it has. */
+export const knownDetails = (
+  venue: Omit<Venue, 'externalId'>,
+): Partial<VenueDetails> =>
+  Object.fromEntries(
+    VENUE_DETAILS.filter(detail => venue[detail]).map(detail => [
+      detail,
+      venue[detail],
+    ]),
+  );
 
 /** "Italian, Ice cream" for what a person typed, or for OpenStreetMap's `italian;ice_cream`. */
 export function tidyCuisine(text: string): string {
@@ -36,8 +39,15 @@ export const cuisinesOf = ({
   cuisine ? cuisine.split(', ') : [];
 
 /** What the journal's search finds a place by, besides its own name: each spelling, and its words run together. */
-export const otherNames = ({ latinName, spellings }: Partial<VenueDetails>): string[] => [
-  ...new Set([latinName, spellings].flatMap(text => (text ? [text, unspaced(text)] : []))),
+export const otherNames = ({
+  latinName,
+  spellings,
+}: Partial<VenueDetails>): string[] => [
+  ...new Set(
+    [latinName, spellings].flatMap(text =>
+      text ? [text, unspaced(text)] : [],
+    ),
+  ),
 ];
 
 /** Keeps the words that a venue was found by, so that they find it in the journal too. */
@@ -45,5 +55,10 @@ export function knownAs(venue: Venue, words: string[]): Venue {
   const known = foldText([venue.name, ...otherNames(venue)].join(' '));
   return words.every(word => known.includes(word))
     ? venue
-    : { ...venue, spellings: [venue.spellings, words.join(' ')].filter(Boolean).join(', ') };
+    : {
+        ...venue,
+        spellings: [venue.spellings, words.join(' ')]
+          .filter(Boolean)
+          .join(', '),
+      };
 }

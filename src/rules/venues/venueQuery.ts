@@ -40,7 +40,8 @@ function soundWeight(sound: string, whole: string, parts: string[]) {
   if (sound.endsWith(whole)) {
     return WEIGHTS.wordStarts;
   }
-  return sound.includes(whole) || parts.every(part => part.length > 2 && sound.includes(part))
+  return sound.includes(whole) ||
+    parts.every(part => part.length > 2 && sound.includes(part))
     ? WEIGHTS.inside
     : Infinity;
 }
@@ -51,12 +52,15 @@ export function readVenueQuery(words: string[]) {
   const telling = own.length ? own : words;
   const [first = ''] = telling;
   const typed = words.join('');
-  const languages = LATIN_WORDS.test(typed) && /[a-z]/.test(typed) ? LANGUAGES : [];
+  const languages =
+    LATIN_WORDS.test(typed) && /[a-z]/.test(typed) ? LANGUAGES : [];
   const heard = new Map(
     languages.map(language => {
       const sound = (text: string) => soundOf(text, language);
       // A first word as short as "Da" says nothing until the next is added.
-      const leads = telling.map((_, at) => sound(telling.slice(0, at + 1).join('')));
+      const leads = telling.map((_, at) =>
+        sound(telling.slice(0, at + 1).join('')),
+      );
       return [
         language,
         {
@@ -80,17 +84,26 @@ export function readVenueQuery(words: string[]) {
     const cuisines = wordsOf(cuisine);
     const isFound = (word: string) =>
       theirs.some(their => their.startsWith(word)) ||
-      (word.length >= LETTERS.ofCuisine && cuisines.some(each => each.startsWith(word)));
-    if (words.every(isFound) || theirs.some((_, at) => theirs.slice(at).join('').startsWith(typed))) {
+      (word.length >= LETTERS.ofCuisine &&
+        cuisines.some(each => each.startsWith(word)));
+    if (
+      words.every(isFound) ||
+      theirs.some((_, at) => theirs.slice(at).join('').startsWith(typed))
+    ) {
       return { weight: WEIGHTS.wordStarts, partial: false };
     }
     const startsWith = (all: string[], some: string[]) =>
       some.length > 0 && some.every((word, at) => all[at] === word);
     const theirOwn = theirs.filter(word => !isCommonWord(word));
     if (startsWith(words, theirs) || startsWith(own, theirOwn)) {
-      return { weight: WEIGHTS.startOfTitle, partial: true, onlyBeside: !theirOwn.length };
+      return {
+        weight: WEIGHTS.startOfTitle,
+        partial: true,
+        onlyBeside: !theirOwn.length,
+      };
     }
-    const isWholeWord = (word: string) => theirs.includes(word) || cuisines.includes(word);
+    const isWholeWord = (word: string) =>
+      theirs.includes(word) || cuisines.includes(word);
     return own.length && own.every(isWholeWord)
       ? { weight: WEIGHTS.ownWords, partial: true }
       : null;
@@ -102,7 +115,9 @@ export function readVenueQuery(words: string[]) {
       return null;
     }
     const theirs = sounds.slice(1).split(' ');
-    const weight = Math.min(...theirs.map(sound => soundWeight(sound, query.whole, query.parts)));
+    const weight = Math.min(
+      ...theirs.map(sound => soundWeight(sound, query.whole, query.parts)),
+    );
     if (weight < Infinity) {
       return { weight, partial: false, bySound: true };
     }
@@ -112,24 +127,39 @@ export function readVenueQuery(words: string[]) {
       sound => sound === ownSound || (words.length > 1 && sound === lead),
     )
       ? WEIGHTS.startOfTitle
-      : lead && theirs.some(sound => sound.includes(ownSound) || sound.startsWith(lead)) && WEIGHTS.ownWords;
-    return partWeight ? { weight: partWeight, partial: true, bySound: true } : null;
+      : lead &&
+        theirs.some(
+          sound => sound.includes(ownSound) || sound.startsWith(lead),
+        ) &&
+        WEIGHTS.ownWords;
+    return partWeight
+      ? { weight: partWeight, partial: true, bySound: true }
+      : null;
   }
 
   return {
     /** A venue can match only if one of these is in that column, which is quick to tell. */
     clues: {
-      name: [...new Set([first, words[0] ?? ''].filter(word => word === first || word.length > 3))],
+      name: [
+        ...new Set(
+          [first, words[0] ?? ''].filter(
+            word => word === first || word.length > 3,
+          ),
+        ),
+      ],
       cuisine: first.length >= LETTERS.ofCuisine ? [first] : [],
       sounds: [...heard].map(([language, { lead, own: ownSound, parts }]) => ({
         language,
         // Its ends may merge with the words around it.
-        clue: (parts.length > 1 ? (lead ?? ownSound).slice(1, -1) : ownSound) || longest(parts),
+        clue:
+          (parts.length > 1 ? (lead ?? ownSound).slice(1, -1) : ownSound) ||
+          longest(parts),
       })),
     },
     match(candidate: Candidate): Match | null {
       const named = byName(candidate);
-      const sounded = named?.weight === WEIGHTS.exact ? null : bySound(candidate.sounds);
+      const sounded =
+        named?.weight === WEIGHTS.exact ? null : bySound(candidate.sounds);
       if (!named || !sounded) {
         return named ?? sounded;
       }

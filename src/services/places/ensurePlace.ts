@@ -3,18 +3,20 @@ import { storedVersions } from '@/db/records';
 import { storedRedirects } from '@/db/views/redirects';
 import type { Subject, Writer } from '@/db/writer';
 import { choiceKey } from '@/rules/placeIdentity';
+import { knownDetails } from '@/rules/venues/venueDetails';
 import { keyOf } from '@/rules/versions';
-import type { Point } from '@/types/geo';
 import type { NewPlace, PlaceChoice } from '@/types/journal';
 import type { RecordInput } from '@/types/records';
+import type { Spot } from '@/types/venues';
 import { uniqueBy } from '@/utils/collections';
+import { logged } from '@/utils/log';
 import { singleLine } from '@/utils/text';
 import type { Core } from '../core';
 
 /** A missing or damaged gazetteer costs the city, never the save. */
-export async function areaAt({ device }: Core, point: Point) {
-  const city = await device.gazetteer.cityAt(point).catch(() => null);
-  return { city: city?.name ?? null, countryCode: city?.countryCode ?? null };
+export async function areaAt({ device }: Core, spot: Spot) {
+  const town = await device.gazetteer.cityAt(spot).catch(logged('towns.find'));
+  return { city: town?.name ?? null, countryCode: town?.countryCode ?? null };
 }
 
 /** The place that a choice would make. A pin left blank is named after `dish` and the city. */
@@ -35,6 +37,7 @@ export async function placeFromChoice(
     address,
     externalId,
     category,
+    ...knownDetails(choice),
     city,
     countryCode,
     createdAt: core.device.clock.now(),

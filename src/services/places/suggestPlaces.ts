@@ -17,6 +17,7 @@ import type { Place } from '@/types/journal';
 import type { PlaceQuery, PlaceSuggestion, Venue } from '@/types/venues';
 import { withTimeout } from '@/utils/async';
 import { uniqueBy } from '@/utils/collections';
+import { logged } from '@/utils/log';
 import type { Core } from '../core';
 import { areaAt } from './ensurePlace';
 
@@ -100,7 +101,9 @@ export const venueSuggestions = (
   core: Core,
   request: PlaceQuery,
 ): Promise<PlaceSuggestion[] | null> =>
-  withTimeout(findVenues(core, request), VENUE_TIMEOUT).catch(() => null);
+  withTimeout(findVenues(core, request), VENUE_TIMEOUT).catch(
+    logged('venues.search', null),
+  );
 
 /** Saved places first, and each place once. */
 export function mergeSuggestions(

@@ -1,5 +1,5 @@
 import { PACK_FOLDERS } from '@/constants/venues';
-import { chooseTown } from '@/rules/venues/cityChoice';
+import { chooseTown, TOWN_RULES_REVISION } from '@/rules/venues/cityChoice';
 import { CITY_NAME_COLUMNS, cityNameFile } from '@/rules/venues/layout';
 import { cityKey } from '@/rules/venues/names';
 import { fitsRegions } from '@/rules/venues/regions';
@@ -12,10 +12,17 @@ import { tileReader } from './tileSet';
 const NAME_FILES_KEPT = 8;
 
 export function createGazetteer(bundled: BundledFiles): Gazetteer {
-  const surroundingsOf = openSurroundings(bundled);
-  const readNames = tileReader(bundled, PACK_FOLDERS.cityNames, NAME_FILES_KEPT);
+  const { surroundingsOf, checksums } = openSurroundings(bundled);
+  const readNames = tileReader(
+    bundled,
+    PACK_FOLDERS.cityNames,
+    NAME_FILES_KEPT,
+  );
 
   return {
+    edition: async () =>
+      [TOWN_RULES_REVISION, ...(await checksums())].join(' '),
+
     async cityAt(spot) {
       const { country, addresses, cities } = await surroundingsOf(spot);
       const town = chooseTown(spot, addresses, cities);

@@ -22,7 +22,9 @@ export function matchesInTile(
     ...clues.cuisine.flatMap(clue => cuisines.rowsContaining(clue)),
     ...clues.sounds.flatMap(({ language, clue }) =>
       clue && sounds.text.includes(language)
-        ? sounds.rowsContaining(clue).filter(row => sounds.at(row).startsWith(language))
+        ? sounds
+            .rowsContaining(clue)
+            .filter(row => sounds.at(row).startsWith(language))
         : [],
     ),
   ]);
@@ -32,9 +34,19 @@ export function matchesInTile(
     const found =
       metres <= reach &&
       matchCost(metres) <= toBeat &&
-      match({ name: names.at(row), cuisine: cuisines.at(row), sounds: sounds.at(row) });
+      match({
+        name: names.at(row),
+        cuisine: cuisines.at(row),
+        sounds: sounds.at(row),
+      });
     if (found && (!found.onlyBeside || metres <= BESIDE_METRES)) {
-      hits.push({ tile, row, metres, cost: matchCost(metres, found.weight), ...found });
+      hits.push({
+        tile,
+        row,
+        metres,
+        cost: matchCost(metres, found.weight),
+        ...found,
+      });
     }
   }
   return hits;

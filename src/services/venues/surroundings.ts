@@ -35,24 +35,31 @@ export function openSurroundings(bundled: BundledFiles) {
     );
     return hits
       .filter(({ tile, row }) => countryAt(tile.pointAt(row)) === country)
-      .map(
-        ({ tile, row, cost }): Addressed => ({
-          externalId: venueIdIn(tile, row),
-          town: tile.lines(VENUE_COLUMNS.town).at(row),
-          district: tile.lines(VENUE_COLUMNS.district).at(row),
-          metres: cost,
-        }),
-      );
+      .map(({ tile, row, cost }): Addressed => ({
+        externalId: venueIdIn(tile, row),
+        town: tile.lines(VENUE_COLUMNS.town).at(row),
+        district: tile.lines(VENUE_COLUMNS.district).at(row),
+        metres: cost,
+      }));
   }
 
-  return async (point: Point) => {
+  async function surroundingsOf(point: Point) {
     const country = countryAt(point);
     const [addresses, close] = await Promise.all([
       addressesAround(point, country),
       citiesAround(point, AROUND.metres),
     ]);
-    const cities = close.length ? close : await citiesAround(point, WHOLE_WORLD_METRES);
+    const cities = close.length
+      ? close
+      : await citiesAround(point, WHOLE_WORLD_METRES);
     const inland = cities.filter(city => city.countryCode === country);
     return { country, addresses, cities: inland.length ? inland : cities };
-  };
+  }
+
+  const checksums = () =>
+    Promise.all(
+      [venueTiles(bundled), largeCities, towns].map(set => set.checksum()),
+    );
+
+  return { surroundingsOf, checksums };
 }

@@ -65,13 +65,19 @@ export const tileReader = (
   );
 
 /** Widens its look until it has enough, so that few rows of a dense tile are measured. */
-function nearestIn(tile: Tile, centre: Point, metres: number, limit: number, among?: RowTest) {
+function nearestIn(
+  tile: Tile,
+  centre: Point,
+  metres: number,
+  limit: number,
+  among?: RowTest,
+) {
   const first = limit < tile.rows ? FIRST_LOOK_METRES : metres;
   for (let look = first; ; look *= 3) {
     const reach = Math.min(look, metres);
     const hits = tile
       .rowsAround(centre, reach)
-.filter(row => !among || among(tile, row))
+      .filter(row => !among || among(tile, row))
       .map(row => ({
         tile,
         row,
@@ -114,7 +120,12 @@ export function openTileSet(
     return hits;
   }
 
-  const nearest = (centre: Point, metres: number, limit = Infinity, among?: RowTest) =>
+  const nearest = (
+    centre: Point,
+    metres: number,
+    limit = Infinity,
+    among?: RowTest,
+  ) =>
     best({
       centre,
       metres,
@@ -126,7 +137,9 @@ export function openTileSet(
 
   const tileCount = async () => (await readIndex(INDEX_FILE)).tileCount;
 
-  return { best, nearest, tileCount };
+  const checksum = async () => (await readIndex(INDEX_FILE)).checksum;
+
+  return { best, nearest, tileCount, checksum };
 }
 
 export type TileSet = ReturnType<typeof openTileSet>;

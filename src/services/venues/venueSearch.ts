@@ -28,7 +28,9 @@ const isFull = (hit: Found) => !hit.partial;
 const venuesOf = (hits: Found[]) =>
   uniqueBy(
     hits.map(({ tile, row, bySound, partial, words }) =>
-      bySound && !partial ? knownAs(venueIn(tile, row), words) : venueIn(tile, row),
+      bySound && !partial
+        ? knownAs(venueIn(tile, row), words)
+        : venueIn(tile, row),
     ),
     venue => venue.externalId,
   ).slice(0, MAX_VENUE_RESULTS);
@@ -56,7 +58,8 @@ export function createVenueSearch(
       limit: MAX_VENUE_RESULTS,
       maxTiles,
       leastCost: matchCost,
-      hitsIn: (tile, toBeat) => matchesInTile(tile, query, { centre, reach, toBeat }),
+      hitsIn: (tile, toBeat) =>
+        matchesInTile(tile, query, { centre, reach, toBeat }),
     });
     return hits.map(hit => ({ ...hit, words }));
   }
@@ -74,14 +77,21 @@ export function createVenueSearch(
   async function matchesInNamedCity(text: string, minPopulation: number) {
     let partly: Found[] = [];
     for (const { name, city, marked } of cityReadings(text)) {
-      const cities = await gazetteer.citiesNamed(city).catch(logged('venues.cityNames', []));
+      const cities = await gazetteer
+        .citiesNamed(city)
+        .catch(logged('venues.cityNames', []));
       for (const centre of cities.slice(0, MAX_NAMESAKE_CITIES)) {
         const hits =
-          marked || centre.population >= minPopulation ? await matchesAround(name, centre) : [];
+          marked || centre.population >= minPopulation
+            ? await matchesAround(name, centre)
+            : [];
         if (hits.some(isFull)) {
           return hits.filter(isFull);
         }
-        if (!partly.length && (marked || centre.population >= LARGE_CITY_POPULATION)) {
+        if (
+          !partly.length &&
+          (marked || centre.population >= LARGE_CITY_POPULATION)
+        ) {
           partly = hits;
         }
       }
@@ -91,24 +101,34 @@ export function createVenueSearch(
 
   return {
     async nearby(lat, lng) {
-      const hits = await pack.nearest({ lat, lng }, VENUE_SEARCH_METRES, MAX_VENUE_RESULTS);
+      const hits = await pack.nearest(
+        { lat, lng },
+        VENUE_SEARCH_METRES,
+        MAX_VENUE_RESULTS,
+      );
       return hits.map(({ tile, row }) => venueIn(tile, row));
     },
 
     async text(text, near, quick) {
       if (quick) {
-        const close = near ? await matchesAround(text, near, { maxTiles: QUICK_TILES }) : [];
+        const close = near
+          ? await matchesAround(text, near, { maxTiles: QUICK_TILES })
+          : [];
         return venuesOf(close.filter(isFull));
       }
       const here = await matchesHere(text, near);
-      const sure = here.filter(hit => isFull(hit) || hit.metres <= BESIDE_METRES);
+      const sure = here.filter(
+        hit => isFull(hit) || hit.metres <= BESIDE_METRES,
+      );
       if (sure.length === MAX_VENUE_RESULTS) {
         return venuesOf(sure);
       }
       // "Burger King" is no search of King, North Carolina, while there is one here.
       const minPopulation = here.some(isFull) ? LARGE_CITY_POPULATION : 0;
       const elsewhere = await matchesInNamedCity(text, minPopulation);
-      return venuesOf(elsewhere.length ? [...sure, ...elsewhere, ...here] : here);
+      return venuesOf(
+        elsewhere.length ? [...sure, ...elsewhere, ...here] : here,
+      );
     },
   };
 }

@@ -11,7 +11,8 @@ const opened = new WeakMap<BundledFiles, TileSet>();
 /** The search and the gazetteer read the same tiles, so they share one cache. */
 export function venueTiles(bundled: BundledFiles): TileSet {
   const tiles =
-    opened.get(bundled) ?? openTileSet(bundled, PACK_FOLDERS.venues, TILES_KEPT);
+    opened.get(bundled) ??
+    openTileSet(bundled, PACK_FOLDERS.venues, TILES_KEPT);
   opened.set(bundled, tiles);
   return tiles;
 }

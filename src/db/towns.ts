@@ -1,0 +1,44 @@
+import type { Spot, Town } from '@/types/venues';
+import type { Sql } from './sql';
+import { townBasis } from './views/places';
+import { refreshViews } from './views/refresh';
+import { addAll, createStaleSet } from './views/stale';
+import type { Writer } from './writer';
+
+export type PlaceSpot = Required<Spot> & { id: string };
+
+/** Places whose town was not worked out from this edition of the gazetteer, with neighbours together. */
+export const placesWithoutTown = (db: Sql, edition: string) =>
+  db.all<PlaceSpot>(
+    `SELECT id, lat, lng, address, externalId FROM places
+     WHERE townEdition < ? OR townEdition > ?
+     ORDER BY round(lat), round(lng), round(lat, 1), lng`,
+    [edition, edition],
+  );
+
+/** It writes no record, so nothing syncs. A place that has moved meanwhile is left for next time. */
+export async function keepTowns(
+  writer: Writer,
+  edition: string,
+  found: (PlaceSpot & { town: Town | null })[],
+): Promise<void> {
+  const ids = await writer.column<string>(
+    `UPDATE places SET foundTown = spot.value ->> 'town', townEdition = ?
+     FROM json_each(?) spot
+     WHERE places.id = spot.value ->> 'id' AND townBasis = spot.value ->> 'basis'
+     RETURNING places.id`,
+    [
+      edition,
+      JSON.stringify(
+        found.map(spot => ({
+          id: spot.id,
+          town: spot.town,
+          basis: townBasis(spot),
+        })),
+      ),
+    ],
+  );
+  const stale = createStaleSet();
+  addAll(stale.changed.place, ids);
+  await refreshViews(writer, stale, writer.now);
+}
