@@ -13,7 +13,10 @@ export type RecordType =
   | 'photo'
   | 'verdict'
   | 'tip'
-  | 'tipTag';
+  | 'tipTag'
+  | 'waitingMeal'
+  | 'import'
+  | 'importPart';
 
 export type Rating = 1 | 2 | 3 | 4 | 5;
 export type PhotoSyncState = 'local' | 'uploading' | 'synced' | 'failed';

@@ -26,6 +26,9 @@ const KIND_OF_TYPE: Record<RecordType, DeletedKind | null> = {
   tip: 'tips',
   tipTag: 'tagLinks',
   verdict: null,
+  waitingMeal: 'entries',
+  import: null,
+  importPart: null,
 };
 
 const KINDS = new Map(Object.entries(KIND_OF_TYPE));

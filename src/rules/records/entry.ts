@@ -1,3 +1,4 @@
+import type { Correction } from '@/types/importHistory';
 import { isCurrencyCode } from '../price';
 import { RATINGS } from '../rating';
 import { entrySearchText } from '../searchText';
@@ -5,6 +6,7 @@ import type { Definition } from './definition';
 import {
   between,
   idOf,
+  json,
   name,
   oneOf,
   optional,
@@ -14,6 +16,16 @@ import {
   whole,
   withDefault,
 } from './fields';
+import { everyOne, shaped } from './shapes';
+
+const correction = json<Correction>(
+  shaped({
+    before: shaped({}),
+    after: shaped({}),
+    tagsAdded: everyOne(idOf('tag').check),
+    tagsRemoved: everyOne(idOf('tag').check),
+  }),
+);
 
 export const ENTRY_FIELDS = {
   placeId: idOf('place'),
@@ -31,6 +43,8 @@ export const ENTRY_FIELDS = {
   eatenAt: time,
   utcOffset: whole(-18 * 60, 18 * 60),
   createdAt: time,
+  /** What a later import changed in it. */
+  correction: optional(correction),
 };
 
 export const ENTRY: Definition<typeof ENTRY_FIELDS> = {

@@ -7,6 +7,7 @@ import type {
 import { hasContent } from '../versions';
 import type { Definition } from './definition';
 import { ENTRY } from './entry';
+import { IMPORT, IMPORT_PART, WAITING_MEAL } from './imports';
 import { PHOTO } from './photo';
 import { PLACE } from './place';
 import { ENTRY_TAG, PLACE_TAG, TAG } from './tag';
@@ -24,6 +25,9 @@ export const RECORDS = {
   verdict: VERDICT,
   tip: TIP,
   tipTag: TIP_TAG,
+  waitingMeal: WAITING_MEAL,
+  import: IMPORT,
+  importPart: IMPORT_PART,
 } satisfies Record<RecordType, unknown>;
 
 export const RECORD_TYPES = Object.keys(RECORDS) as RecordType[];
