@@ -4,6 +4,7 @@ import { syncWarning } from '@/rules/sync/statusText';
 import { openCore } from '@/services/core';
 import { updatePreferences } from '@/services/preferences';
 import { turnSyncOn } from '@/services/sync/controls';
+import { fetchMissingPhotos } from '@/services/sync/photos/fetchAll';
 import { startSync } from '@/services/sync/startSync';
 import { SyncError } from '@/services/sync/syncError';
 import { syncQuestionAtom, syncStatusAtom } from '@/store/atoms/sync';
@@ -184,6 +185,18 @@ test('photos that never arrive are looked for ever more rarely, in one request',
     Array(8).fill(20),
   );
   expect(problemOn(core)).toBeNull();
+});
+
+test('an export waits half a minute at most for photos from a cloud that hangs', async () => {
+  const fetched = jest.fn();
+  await logPhotosOfAnotherDevice(1);
+  cloud.behaviour = 'hanging';
+  stop = startSync(core);
+  await pass(SECOND);
+  fetchMissingPhotos(core).then(fetched);
+  await pass(30 * SECOND);
+
+  expect(fetched).toHaveBeenCalled();
 });
 
 test('when one of many awaited photos has come, all are looked for', async () => {

@@ -180,3 +180,17 @@ test('signing out stops sync, and another account then has to be agreed to', asy
   await syncNow(phone);
   expect(problemOn(phone)).toBe('accountChanged');
 });
+
+test('a cloud that was left is signed in to for erasing its old copy, and then signed out of', async () => {
+  const { phone, drive } = await openAppleDevices();
+  const google = phone.device.secondCloud;
+  await move(phone, 'drive');
+  await move(phone, 'icloud');
+  await google.signOut();
+  await eraseCloudCopy(phone, {}, { cloud: google });
+
+  expect([textIn(drive), await google.account(null)]).toEqual([
+    expect.stringMatching(/^\s*$/),
+    null,
+  ]);
+});

@@ -3,6 +3,7 @@ import { countUnsynced } from '@/db/sync/counts';
 import { deviceWarning } from '@/rules/archive/eraseWarnings';
 import { eraseDevice } from '@/services/archive/eraseDevice';
 import { checkCloudCopy } from '@/services/sync/checkCloudCopy';
+import { currentToastAtom } from '@/store/atoms/feedback';
 import { logError } from '@/utils/log';
 import { useClouds } from '../sync/useClouds';
 import { useCore } from '../useCore';
@@ -39,8 +40,17 @@ export function useEraseDevice() {
   const core = useCore();
   const { toast } = useFeedback();
   const job = useJob();
-  const erase = () =>
-    job.run(
+  const [asking, setAsking] = useState(false);
+
+  function ask() {
+    // An earlier toast would cover the warning.
+    core.store.set(currentToastAtom, null);
+    setAsking(true);
+  }
+
+  function erase() {
+    setAsking(false);
+    return job.run(
       {
         doing: 'Removing entries and photos',
         failure: 'This device is not fully erased.',
@@ -54,5 +64,7 @@ export function useEraseDevice() {
         });
       },
     );
-  return { job, erase };
+  }
+
+  return { job, asking, ask, erase, close: () => setAsking(false) };
 }

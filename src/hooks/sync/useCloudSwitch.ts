@@ -1,5 +1,6 @@
 import { useAtom, useSetAtom } from 'jotai';
 import { useEffect, useEffectEvent } from 'react';
+import { readSyncState } from '@/db/sync/state';
 import { CLOUD_NAMES, cloudOfKind } from '@/rules/sync/clouds';
 import { problemAndOutcome } from '@/rules/sync/problemText';
 import { switchCloud } from '@/services/sync/switchCloud';
@@ -13,6 +14,7 @@ import { useFetchFirstNote } from './useFetchFirstNote';
 
 /** Gives a way to ask for a switch from any screen. `useCloudSwitch` carries it out. */
 export function useAskToSwitch() {
+  const { journal } = useCore();
   const { cloudName } = useClouds();
   const { attempt, confirm } = useFeedback();
   const fetchFirstNote = useFetchFirstNote();
@@ -20,7 +22,9 @@ export function useAskToSwitch() {
   return (kind: CloudKind) =>
     attempt('The switch could not start.', async () => {
       const message = [
-        `Your journal will be uploaded to ${CLOUD_NAMES[kind]}, and merged with any that is already there. Devices that use ${cloudName} will be asked to follow.`,
+        `Your journal will be uploaded to ${CLOUD_NAMES[kind]}, and merged with any that is already there.`,
+        (await readSyncState(journal)).account &&
+          `Devices that use ${cloudName} will be asked to follow.`,
         await fetchFirstNote(),
       ];
       const agreed = await confirm({

@@ -55,6 +55,7 @@ export function useEraseCloud() {
 
   const erase = (kind: CloudKind) =>
     attempt('Erasing could not start. Nothing has changed.', async () => {
+      job.reset();
       const cloud = cloudOfKind(core.device, kind);
       const name = CLOUD_NAMES[kind];
       const isOld = cloud !== inUse;

@@ -36,7 +36,7 @@ export function useSyncStatus() {
     missing: describeMissingPhotos(facts, cloud),
     lastSynced:
       lastSyncAt === null
-        ? 'Never synced'
+        ? 'Not synced'
         : `Last synced ${momentLabel(lastSyncAt, clock)}`,
     nextTry: status.retryAt && momentLabel(status.retryAt, clock),
   };
@@ -53,7 +53,6 @@ export function useFirstSync() {
   }
   return {
     cloudName,
-    running,
     fraction: progress && progress.done / progress.total,
     holdUp:
       trouble && !(running && progress)

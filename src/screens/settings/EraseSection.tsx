@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { JobSheet } from '@/components/feedback/JobSheet';
 import { Notice } from '@/components/feedback/Notice';
 import { ActionButton } from '@/components/forms/ActionButton';
@@ -18,7 +17,6 @@ export function EraseSection() {
   const { cloud, cloudName } = useClouds();
   const here = useEraseDevice();
   const there = useEraseCloud();
-  const [asking, setAsking] = useState(false);
   const eraseCloud = () => there.erase(cloud.kind);
   return (
     <Group title="Erase">
@@ -27,7 +25,7 @@ export function EraseSection() {
         tone="danger"
         title="Erase this device’s journal"
         subtitle="Leaves the cloud and your other devices alone"
-        onPress={() => setAsking(true)}
+        onPress={here.ask}
       />
       <ListRow
         icon="cloud-off"
@@ -36,21 +34,19 @@ export function EraseSection() {
         subtitle={`Removes your journal from ${cloudName}`}
         onPress={eraseCloud}
       />
-      {asking && (
-        <EraseDeviceSheet
-          onClose={() => setAsking(false)}
-          onErase={() => {
-            setAsking(false);
-            void here.erase();
-          }}
-        />
+      {here.asking && (
+        <EraseDeviceSheet onClose={here.close} onErase={here.erase} />
       )}
       <JobSheet
         title="Erase this device’s journal"
         job={{ ...here.job, cancel: undefined }}
         retry={{ text: 'Try again', onPress: here.erase }}
       />
-      <JobSheet title="Erase the cloud copy" job={there.job} />
+      <JobSheet
+        title="Erase the cloud copy"
+        job={there.job}
+        retry={{ text: 'Try again', onPress: eraseCloud }}
+      />
     </Group>
   );
 }

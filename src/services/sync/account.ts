@@ -5,6 +5,13 @@ import type { Core } from '../core';
 import { callCloud, chosenCloud, reportStatus } from './runner';
 import { SyncError } from './syncError';
 
+/** For work that the user has asked for, and so expects a prompt from. */
+export async function signInIfNeeded(core: Core, cloud: Cloud): Promise<void> {
+  if (!(await callCloud(core, () => cloud.account(null)))) {
+    await callCloud(core, async () => cloud.signIn?.());
+  }
+}
+
 /** Gives the account's id, once it is signed in, in reach, and the known one if there is one. */
 export async function reachAccount(
   core: Core,

@@ -3,7 +3,7 @@ import { type SignKind, signKindOf, signName } from '@/rules/sync/fileNames';
 import type { Cloud, CloudFile } from '@/types/cloud';
 import type { Job } from '@/types/job';
 import type { Core } from '../core';
-import { checkAccount, reachAccount } from './account';
+import { checkAccount, reachAccount, signInIfNeeded } from './account';
 import { chooseSync, explainAs, startAfresh } from './controls';
 import { forgetLeftover, leftoverIn, noteLeftover } from './leftovers';
 import { fetchAllPhotos } from './photos/fetchAll';
@@ -81,6 +81,7 @@ export function eraseCloudCopy(
   { cloud = chosenCloud(core), withoutPhotos }: CloudErasure = {},
 ): Promise<void> {
   async function erase() {
+    await signInIfNeeded(core, cloud);
     const leftover = leftoverIn(core, cloud.kind);
     const account = await (leftover
       ? reachAccount(core, cloud, leftover.account)

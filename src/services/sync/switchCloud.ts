@@ -8,27 +8,19 @@ import type { Job } from '@/types/job';
 import type { SyncProblem } from '@/types/sync';
 import type { Core } from '../core';
 import { updatePreferences } from '../preferences';
-import { checkAccount, reachAccount } from './account';
+import { checkAccount, reachAccount, signInIfNeeded } from './account';
 import { chooseSync, explainAs, startAfresh } from './controls';
 import { syncNow } from './engine';
 import { putUpSign } from './eraseCloud';
-import { forgetLeftover, noteLeftover } from './leftovers';
+import { forgetLeftover, leftoverIn, noteLeftover } from './leftovers';
 import { fetchAllPhotos } from './photos/fetchAll';
 import { readCloud } from './pull';
-import {
-  callCloud,
-  chosenCloud,
-  cloudFiles,
-  reportStatus,
-  runnerOf,
-} from './runner';
+import { chosenCloud, cloudFiles, reportStatus, runnerOf } from './runner';
 import { asProblem, SyncError } from './syncError';
 
 /** Signs in if need be, and gives the signs there that say that the journal has left. */
 async function reachDestination(core: Core, cloud: Cloud) {
-  if (!(await callCloud(core, () => cloud.account(null)))) {
-    await callCloud(core, async () => cloud.signIn?.());
-  }
+  await signInIfNeeded(core, cloud);
   await reachAccount(core, cloud, null);
   const files = await cloudFiles(core, cloud).batches.list();
   return files.filter(({ name }) => signKindOf(name) === 'moved');
@@ -76,6 +68,7 @@ export async function switchCloud(
   const isFollowing = store.get(syncStatusAtom).problem === 'moved';
 
   async function move() {
+    const from = chosenCloud(core).kind;
     const signs = await reachDestination(core, to);
     // The journal is coming back. A device that only follows may itself be behind the news.
     for (const { id, name } of isFollowing ? [] : signs) {
@@ -93,6 +86,9 @@ export async function switchCloud(
       await updatePreferences(core, { cloud: to.kind });
       await startAfresh(core);
       await forgetLeftover(core, to.kind);
+      if (!leftoverIn(core, from)) {
+        await forgetLeftover(core, from);
+      }
       await chooseSync(core, true);
       reportStatus(core, { account: null });
       void syncNow(core);

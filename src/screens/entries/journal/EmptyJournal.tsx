@@ -1,29 +1,33 @@
 import { useNavigation } from '@react-navigation/native';
 import { BlankState } from '@/components/feedback/BlankState';
 import { ActionButton } from '@/components/forms/ActionButton';
+import { useFirstSync } from '@/hooks/sync/useSyncStatus';
 import { BringJournal } from './BringJournal';
-import { FirstSync, SignInOffer } from './FirstSync';
+import { FirstSync, SyncOffer } from './FirstSync';
 
 export function EmptyJournal({ title }: { title: string }) {
   const navigation = useNavigation();
+  const firstSync = useFirstSync();
+  const holdUp = firstSync?.holdUp;
+  if (firstSync && !holdUp) {
+    return <FirstSync {...firstSync} />;
+  }
   return (
-    <FirstSync>
-      <BlankState
-        icon="map-pin"
-        title={title}
-        message="Log a dish, and always find your way back."
-        action={{
-          text: 'Add your first dish',
-          onPress: () => navigation.navigate('EntryEditor'),
-        }}>
-        <ActionButton
-          kind="text"
-          text="Start from your photos"
-          onPress={() => navigation.navigate('RollReview')}
-        />
-        <SignInOffer />
-        <BringJournal />
-      </BlankState>
-    </FirstSync>
+    <BlankState
+      icon={holdUp ? 'cloud-off' : 'map-pin'}
+      title={holdUp ? 'Not synced yet' : title}
+      message={holdUp ?? 'Log a dish, and always find your way back.'}
+      action={{
+        text: 'Add your first dish',
+        onPress: () => navigation.navigate('EntryEditor'),
+      }}>
+      <SyncOffer />
+      <ActionButton
+        kind="text"
+        text="Start from your photos"
+        onPress={() => navigation.navigate('RollReview')}
+      />
+      <BringJournal />
+    </BlankState>
   );
 }

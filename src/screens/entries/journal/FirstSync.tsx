@@ -1,25 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import { useAtomValue } from 'jotai';
-import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BlankState } from '@/components/feedback/BlankState';
 import { ActionButton } from '@/components/forms/ActionButton';
 import { Meter } from '@/components/ui/Meter';
 import { useClouds } from '@/hooks/sync/useClouds';
 import { useSyncActions } from '@/hooks/sync/useSyncActions';
-import { useFirstSync } from '@/hooks/sync/useSyncStatus';
 import { syncProblemAtom } from '@/store/atoms/sync';
 
+interface FirstSyncProps {
+  cloudName: string;
+  /** Null until the cloud is known to have a journal. */
+  fraction: number | null;
+}
+
 /** Stands in for an empty state while the journal may still be on its way from the cloud. */
-export function FirstSync({ children }: { children: ReactNode }) {
-  const firstSync = useFirstSync();
-  if (!firstSync) {
-    return children;
-  }
-  const { cloudName, running, fraction, holdUp } = firstSync;
-  if (holdUp) {
-    return <HeldUp message={holdUp} trying={running} />;
-  }
+export function FirstSync({ cloudName, fraction }: FirstSyncProps) {
   if (fraction === null) {
     return (
       <BlankState
@@ -41,32 +37,18 @@ export function FirstSync({ children }: { children: ReactNode }) {
   );
 }
 
-function HeldUp({ message, trying }: { message: string; trying: boolean }) {
+/** On a new phone, the way to a journal that waits behind a sign-in or a failure. */
+export function SyncOffer() {
   const navigation = useNavigation();
-  const { sync } = useSyncActions();
-  return (
-    <BlankState
-      icon="cloud-off"
-      title="Not synced yet"
-      message={`${message} Anything that you add now is kept.`}
-      action={{
-        text: 'Add a dish',
-        onPress: () => navigation.navigate('EntryEditor'),
-      }}>
-      <ActionButton kind="text" text="Try again" busy={trying} onPress={sync} />
-    </BlankState>
-  );
-}
-
-/** On a new phone, the way to a journal that waits behind a sign-in. */
-export function SignInOffer() {
-  const navigation = useNavigation();
+  const problem = useAtomValue(syncProblemAtom);
   const { needsSignIn } = useClouds();
   const { signIn } = useSyncActions();
-  return useAtomValue(syncProblemAtom) === 'signedOut' ? (
+  return problem ? (
     <ActionButton
       kind="text"
-      text="Sign in to get your journal"
+      text={
+        problem === 'signedOut' ? 'Sign in to get your journal' : 'Check sync'
+      }
       onPress={needsSignIn ? signIn : () => navigation.navigate('Sync')}
     />
   ) : null;
