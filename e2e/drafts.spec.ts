@@ -42,7 +42,7 @@ test('a draft and its photos come back after the app is killed', async ({
 }) => {
   await app.open();
   await app.button('Add entry').click();
-  await app.pick(app.button('Take photo'), [await photoFile()]);
+  await app.pick(app.button('Take photo'), [await photoFile({ width: 800 })]);
   await app.button(/^Photo 1/).waitFor();
   await app.field('Dish name').fill('Bacalha');
   await app
@@ -52,7 +52,27 @@ test('a draft and its photos come back after the app is killed', async ({
 
   await page.reload();
   await expect(app.field('Dish name')).toHaveValue('Bacalha');
-  await expect.poll(() => shownWidths(page)).toEqual([512]);
+  await expect.poll(() => shownWidths(page)).toEqual([800]);
+});
+
+test('photos that were being added when the app was killed carry on, and a lost camera shot is owned up to', async ({
+  app,
+  page,
+}) => {
+  const photo = await photoFile({ width: 4032, height: 3024 });
+  await app.open();
+  await app.button('Add entry').click();
+  await app.pick(app.button('Choose photos'), Array(6).fill(photo));
+  await app.button(/^Photo 1/).waitFor();
+  await page.reload();
+  await expect(app.button(/^Photo \d/)).toHaveCount(6);
+
+  await Promise.all([
+    page.waitForEvent('filechooser'),
+    app.button('Take photo').click(),
+  ]);
+  await page.reload();
+  await expect(app.text(/closed while the camera was open/)).toBeVisible();
 });
 
 test('a new position and a theme change leave the typing and the place alone', async ({
@@ -79,7 +99,7 @@ test('a full disk keeps the work, and a double tap then saves it once', async ({
   await app.button('Add entry').click();
   await app.field('Dish name').fill('Prego');
   await app.radio('4 stars').click();
-  await app.button('Place: Where you are now').waitFor();
+  await app.button(/^Place: .*Where you are now/).waitFor();
   await app.change({ diskFull: true });
   await app.button('Save').click();
   await expect(app.text(/out of storage/)).toBeVisible();

@@ -198,10 +198,12 @@ test('a library photo fills the date and place, and an old one with no position 
   const taken = '2025:04:03 16:25:00';
   await app.open({ settings: { venues: 'fixed' } });
   await app.button('Add entry').click();
-  await app.button('Place: Where you are now').waitFor();
+  await app.button(/^Place: .*Where you are now/).waitFor();
   await app.pick(app.button('Choose photos'), [await photoFile({ taken })]);
-  await expect(app.button('Date and time: 3 April 2025, 16:25')).toBeVisible();
-  await expect(app.button('Place: Choose a place')).toBeVisible();
+  await expect(app.button(/^Date and time: 3 Apr 2025, 16:25/)).toBeVisible();
+  await expect(
+    app.button(/^Place: Choose a place · The photo does not say/),
+  ).toBeVisible();
 
   await app.pick(app.button('Choose photos'), [
     await photoFile({ taken, position: { lat: 38.7119, lng: -9.1411 } }),

@@ -60,6 +60,10 @@ export async function entriesInFull(
   );
   const photos = groupedBy(await photosOfEntries(db, ids), row => row.entryId);
   const tags = groupedBy(await tagsOfEntries(db, ids), row => row.entryId);
+  const people = groupedBy(
+    await tagsOfEntries(db, ids, 'person'),
+    row => row.entryId,
+  );
   return rows.flatMap(({ body, placeId }) => {
     const entry = forReading<'entry'>(JSON.parse(body));
     return (places.get(placeId) ?? []).map(place => ({
@@ -67,6 +71,7 @@ export async function entriesInFull(
       place,
       photos: photos.get(entry.id) ?? [],
       tags: tags.get(entry.id) ?? [],
+      people: people.get(entry.id) ?? [],
     }));
   });
 }
@@ -82,7 +87,7 @@ export async function placesWithTagNames(
   const list = listOf(ids);
   const tags = await db.all<{ placeId: string; name: string }>(
     `SELECT placeId, name FROM place_tags CROSS JOIN tags ON key = tagKey
-     WHERE placeId IN ${LIST} ORDER BY searchText`,
+     WHERE placeId IN ${LIST} AND kind = 'tag' ORDER BY searchText`,
     [list],
   );
   const byPlace = groupedBy(tags, tag => tag.placeId);

@@ -1,26 +1,32 @@
+import type { TimedDish } from '@/rules/meals/redate';
 import type { DeletedEntry, Entry, EntrySummary } from '@/types/journal';
 import { groupedBy } from '@/utils/collections';
 import { photosOfEntries } from './photos';
 import { findPlace } from './places';
 import { fieldSql } from './recordColumns';
 import { readRecord } from './records';
-import { listOf, type Sql } from './sql';
+import { LIST, listOf, type Sql } from './sql';
 import { tagsOfEntries } from './tags';
 
-type SummaryRow = Omit<EntrySummary, 'place' | 'cover' | 'tags'> &
+type SummaryRow = Omit<EntrySummary, 'place' | 'cover' | 'tags' | 'people'> &
   Omit<EntrySummary['place'], 'id'> & { placeId: string };
+
+const FROM_RECORD = (['notes', 'priceAmount', 'currency', 'createdAt'] as const)
+  .map(name => `${fieldSql('entry', name)} AS ${name}`)
+  .join();
 
 export async function findEntry(db: Sql, id: string): Promise<Entry | null> {
   const record = await readRecord(db, 'entry', id);
   if (!record || record.deleted) {
     return null;
   }
-  const [place, photos, tags] = await Promise.all([
+  const [place, photos, tags, people] = await Promise.all([
     findPlace(db, record.placeId),
     photosOfEntries(db, [id]),
     tagsOfEntries(db, [id]),
+    tagsOfEntries(db, [id], 'person'),
   ]);
-  return place && { ...record, place, photos, tags };
+  return place && { ...record, place, photos, tags, people };
 }
 
 /** What lists show of these entries, in the order given. */
@@ -31,9 +37,9 @@ export async function entrySummaries(
   if (!ids.length) {
     return [];
   }
-  const [rows, photos, tags] = await Promise.all([
+  const [rows, photos, tags, people] = await Promise.all([
     db.all<SummaryRow>(
-      `SELECT entries.id, dishName, rating, eatenAt, utcOffset, ${fieldSql('entry', 'notes')} AS notes,
+      `SELECT entries.id, dishName, rating, eatenAt, utcOffset, ${FROM_RECORD},
          placeId, name, city, lat, lng
        FROM json_each(?) wanted
        CROSS JOIN entries ON entries.id = wanted.value
@@ -44,16 +50,26 @@ export async function entrySummaries(
     ),
     photosOfEntries(db, ids),
     tagsOfEntries(db, ids),
+    tagsOfEntries(db, ids, 'person'),
   ]);
   const photosByEntry = groupedBy(photos, photo => photo.entryId);
   const tagsByEntry = groupedBy(tags, tag => tag.entryId);
+  const peopleByEntry = groupedBy(people, person => person.entryId);
   return rows.map(({ placeId, name, city, lat, lng, ...entry }) => ({
     ...entry,
     place: { id: placeId, name, city, lat, lng },
     cover: photosByEntry.get(entry.id)?.[0] ?? null,
     tags: tagsByEntry.get(entry.id) ?? [],
+    people: peopleByEntry.get(entry.id) ?? [],
   }));
 }
+
+export const entryTimes = (db: Sql, ids: readonly string[]) =>
+  db.all<TimedDish>(
+    `SELECT entries.id, eatenAt, utcOffset, placeId, lat, lng
+     FROM entries CROSS JOIN places ON places.id = placeId WHERE entries.id IN ${LIST}`,
+    [listOf(ids)],
+  );
 
 export const countEntries = (db: Sql): Promise<number> =>
   db.count('SELECT sum(entryCount) FROM rating_totals');

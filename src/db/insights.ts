@@ -15,7 +15,12 @@ export const countVisitedPlaces = (db: Sql) =>
   db.count(`SELECT count(*) FROM places WHERE ${VISITED.sql}`);
 
 export const mostVisitedPlaces = (db: Sql, limit: number) =>
-  selectPlaces(db, VISITED, clause('visitCount DESC, lastEatenAt DESC'), limit);
+  selectPlaces(
+    db,
+    clause(`${VISITED.sql} AND NOT isHome`),
+    clause('visitCount DESC, lastEatenAt DESC'),
+    limit,
+  );
 
 /** The part of an area that has entries. */
 export function visitedExtent(db: Sql, bounds: Bounds) {

@@ -1,5 +1,6 @@
 import { ExplainedError } from '@/utils/errors';
 import { DRAFT_TABLES } from './schema/drafts';
+import { EDITOR_FORMAT_2 } from './schema/editor';
 import { IMPORT_TABLES } from './schema/imports';
 import { RECORD_TABLES, RECORDS_FORMAT_2 } from './schema/records';
 import { SYNC_TABLES, SYNC_FORMAT_2 } from './schema/sync';
@@ -15,6 +16,7 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
   [
     // Format 2.
     ...RECORDS_FORMAT_2,
+    ...EDITOR_FORMAT_2,
     ...SYNC_FORMAT_2,
   ],
 ];

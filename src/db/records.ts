@@ -39,16 +39,22 @@ export async function storedVersions(
   );
 }
 
-/** A record that still has its content, whether live or deleted. */
-export async function readRecord<T extends RecordType>(
+/** Records that still have their content, whether live or deleted. */
+export async function readRecords<T extends RecordType>(
+  db: Sql,
+  type: T,
+  ids: Iterable<string>,
+) {
+  const where = clause(`id IN ${LIST} AND type = ?`, listOf(ids), type);
+  return (await recordsWhere(db, where)).filter(hasContent).map(forReading<T>);
+}
+
+export const readRecord = async <T extends RecordType>(
   db: Sql,
   type: T,
   id: string,
-): Promise<JournalRecord<T> | null> {
-  const where = clause('id = ? AND type = ?', id, type);
-  const [record] = await recordsWhere(db, where);
-  return record && hasContent(record) ? forReading<T>(record) : null;
-}
+): Promise<JournalRecord<T> | null> =>
+  (await readRecords(db, type, [id]))[0] ?? null;
 
 /** Live records by their own ids, their owners or their targets. */
 export async function liveRecords<T extends RecordType>(

@@ -1,4 +1,4 @@
-import type { Tag, TagUsage } from '@/types/journal';
+import type { Person, Tag, TagKind, TagUsage } from '@/types/journal';
 import { HAS_PIN } from './places';
 import { LIST, listOf, type Sql } from './sql';
 
@@ -11,15 +11,27 @@ export const listTags = (db: Sql): Promise<TagUsage[]> =>
         WHERE link.tagKey = key AND own = 1 AND (${HAS_PIN.sql}))
        + (SELECT count(DISTINCT tipId) FROM tag_aliases alias CROSS JOIN tip_tags ON tagId = alias.id
           WHERE alias.tagKey = key) AS placeCount
-     FROM tags LEFT JOIN tag_totals ON tagKey = key
+     FROM tags LEFT JOIN tag_totals ON tagKey = key WHERE kind = 'tag'
      ORDER BY 4 DESC, searchText`,
   );
 
-export const tagsOfEntries = (db: Sql, entryIds: readonly string[]) =>
+/** Everyone the user has eaten with, most often first. */
+export const listPeople = (db: Sql): Promise<Person[]> =>
+  db.all(
+    `SELECT key, name, color, coalesce(entryCount, 0) AS entryCount
+     FROM tags LEFT JOIN tag_totals ON tagKey = key WHERE kind = 'person'
+     ORDER BY 4 DESC, searchText`,
+  );
+
+export const tagsOfEntries = (
+  db: Sql,
+  entryIds: readonly string[],
+  kind: TagKind = 'tag',
+) =>
   db.all<Tag & { entryId: string }>(
     `SELECT entryId, tags.key, name, color FROM entry_tags CROSS JOIN tags ON tags.key = tagKey
-     WHERE entryId IN ${LIST} ORDER BY searchText`,
-    [listOf(entryIds)],
+     WHERE entryId IN ${LIST} AND kind = ? ORDER BY searchText`,
+    [listOf(entryIds), kind],
   );
 
 /** The tags put on the place itself, rather than on its entries. */
@@ -80,4 +92,24 @@ export async function hiddenUsesOfTag(db: Sql, key: string) {
       [key],
     ),
   };
+}
+
+/** The tags put on these entries or places themselves, with how many have each. */
+export const tagsAmong = (db: Sql, type: string, ids: readonly string[]) =>
+  db.all<Tag & { count: number }>(
+    `SELECT key, name, color, count(DISTINCT link.ownerId) AS count
+     FROM records link INDEXED BY records_by_owner
+     CROSS JOIN tag_aliases ON tag_aliases.id = link.targetId CROSS JOIN tags ON key = tagKey
+     WHERE link.ownerId IN ${LIST} AND link.ownerId IS NOT NULL AND link.type = ?
+       AND NOT link.deleted AND kind = 'tag'
+     GROUP BY key ORDER BY count DESC, searchText`,
+    [listOf(ids), `${type}Tag`],
+  );
+
+/** The key of the tag that each live tag record shows as. */
+export async function tagRecordKeys(db: Sql): Promise<Map<string, string>> {
+  const rows = await db.all<{ id: string; tagKey: string }>(
+    'SELECT id, tagKey FROM tag_aliases',
+  );
+  return new Map(rows.map(row => [row.id, row.tagKey]));
 }

@@ -5,7 +5,7 @@ import type { WatchPlace } from '@/types/watch';
 import { COUNTS_AS_FAVOURITE, nearestFirst } from './places';
 import { listOf, type Sql } from './sql';
 
-const ON_WATCH = `NOT closed AND (${COUNTS_AS_FAVOURITE.sql})`;
+const ON_WATCH = `NOT closed AND NOT isHome AND (${COUNTS_AS_FAVOURITE.sql})`;
 
 /** Where the latest meal was or, with no meals, the newest place. */
 export const latestWhereabouts = (db: Sql): Promise<Point | null> =>

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
-import { keepOpenDrafts, keptDrafts } from '@/db/drafts';
+import { keepOpenDrafts, keptDrafts, removeOrphanedDrafts } from '@/db/drafts';
 import { useCore } from './useCore';
 import { useFeedback } from './useFeedback';
 import { useJournalQuery } from './useQuery';
@@ -14,6 +14,7 @@ export function useInterruptedDraft(): void {
   const { attempt } = useFeedback();
   useEffect(() => {
     void attempt('Your draft could not be reopened.', async () => {
+      await removeOrphanedDrafts(journal);
       const [entryId] = await keepOpenDrafts(journal);
       if (entryId) {
         navigate('EntryEditor', { entryId });

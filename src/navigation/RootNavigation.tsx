@@ -22,6 +22,7 @@ import { TonightScreen } from '@/screens/places/TonightScreen';
 import { CreditsScreen } from '@/screens/settings/CreditsScreen';
 import { ImportScreen } from '@/screens/settings/import/ImportScreen';
 import { NeedsPinScreen } from '@/screens/settings/import/NeedsPinScreen';
+import { PeopleScreen } from '@/screens/settings/PeopleScreen';
 import { PrivacyNoticeScreen } from '@/screens/settings/PrivacyNoticeScreen';
 import { RecentlyDeletedScreen } from '@/screens/settings/RecentlyDeletedScreen';
 import { SyncScreen } from '@/screens/settings/sync/SyncScreen';
@@ -88,6 +89,7 @@ export function RootNavigation() {
               name="PrivacyNotice"
               getComponent={() => PrivacyNoticeScreen}
             />
+            <Stack.Screen name="People" getComponent={() => PeopleScreen} />
             <Stack.Screen name="Credits" getComponent={() => CreditsScreen} />
             <Stack.Screen name="Sync" getComponent={() => SyncScreen} />
             <Stack.Screen name="Import" getComponent={() => ImportScreen} />

@@ -1,6 +1,6 @@
 import { MAX_TAG_LENGTH } from '@/constants/limits';
 import { TAG_COLORS } from '@/constants/tagColors';
-import type { TagUsage } from '@/types/journal';
+import type { TagKind, TagUsage } from '@/types/journal';
 import { counted, countedEntries, fitsLength, singleLine } from '@/utils/text';
 
 export const cleanTagName = (name: string): string =>
@@ -10,14 +10,21 @@ export const cleanTagName = (name: string): string =>
 export const tagKey = (name: string): string =>
   cleanTagName(name).toLowerCase();
 
-export function tagNameProblem(name: string): string | null {
+/** No name holds a line break, so a person never shares a key with a tag. */
+export const nameKeyOf = (name: string, kind = 'tag'): string =>
+  kind === 'tag' ? tagKey(name) : `${kind}\n${tagKey(name)}`;
+
+export function tagNameProblem(
+  name: string,
+  kind: TagKind = 'tag',
+): string | null {
   const clean = cleanTagName(name);
   if (!clean) {
-    return 'Enter a tag name.';
+    return kind === 'tag' ? 'Enter a tag name.' : 'Enter a name.';
   }
   return fitsLength(clean, MAX_TAG_LENGTH)
     ? null
-    : `A tag can have up to ${MAX_TAG_LENGTH} characters.`;
+    : `A ${kind === 'tag' ? 'tag' : 'name'} can have up to ${MAX_TAG_LENGTH} characters.`;
 }
 
 export const nthTagColor = (index: number): string =>

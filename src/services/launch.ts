@@ -1,5 +1,6 @@
 import { createStore } from 'jotai/vanilla';
 import { DAY, SECOND } from '@/constants/time';
+import { forgetOldSittings } from '@/db/sittings';
 import type { Device } from '@/types/platform';
 import { logError, logged } from '@/utils/log';
 import { clearArchiveFiles } from './archive/workspace';
@@ -23,6 +24,9 @@ function startTidying(core: Core): void {
       due = clock.now() + DAY;
       setTimeout(() => {
         purgeExpired(core).catch(logged('tidy.purge'));
+        forgetOldSittings(core.journal, clock.now()).catch(
+          logged('tidy.sittings'),
+        );
         sweepOrphanPhotos(core).catch(logged('tidy.photos'));
       }, TIDY_DELAY);
     }

@@ -1,5 +1,7 @@
 import type { Point } from './geo';
 import type { Photo, PlaceChoice } from './journal';
+import type { PhotoSource } from './photos';
+import type { PositionFix } from './platform';
 import type { CaloriesSource, MealTime, Rating } from './records';
 
 /** Who set a value. A photo may replace a default; nothing replaces the user's choice. */
@@ -10,6 +12,7 @@ export interface EntryValues {
   rating: Rating | null;
   notes: string;
   tagNames: string[];
+  companions: string[];
   price: string;
   /** Null follows the place's country. */
   currency: string | null;
@@ -27,8 +30,51 @@ export interface EntryForm extends EntryValues {
   /** What an edit began from. Null for a new entry. */
   original: EntryValues | null;
   tagText: string;
-  timeSetBy: SetBy;
+  /** `table` is the time of another dish of the meal. */
+  timeSetBy: SetBy | 'table';
   placeSetBy: SetBy;
+  /** Whether the user has seen the saved places under a new pin, and wants the pin. */
+  pinConfirmed: boolean;
+  /** While it holds, the company is that of the meal that the dish joins. */
+  keepsCompany: boolean;
+  /** When a new entry was begun, and where the phone was. */
+  begun: MealTime;
+  fix: PositionFix | null;
+  /** In the order that their photos were added. */
+  clues: PhotoClue[];
+  arriving: Arrivals | null;
+  /** Suggested calories and the name that they were for, once that has been retyped. */
+  estimate: Pick<EntryValues, 'dishName' | 'calories'> | null;
+}
+
+/** The form in the editor. It may change at any moment, so read it again after waiting. */
+export interface OpenForm {
+  read(): EntryForm;
+  change(changes: Partial<EntryForm>): void;
+}
+
+/** Photos on their way into the form. */
+export interface Arrivals {
+  source: PhotoSource;
+  /** Names in the cache's `picked` folder; null while the picker or camera is open. */
+  files: string[] | null;
+}
+
+export interface PhotoClue extends Omit<PhotoOrigin, 'fingerprint'> {
+  photoId: string;
+}
+
+/** What a new dish takes from the last one of the meal that it joins. */
+export type Table = Pick<
+  EntryValues,
+  'dishName' | 'currency' | 'companions' | 'tagNames'
+>;
+
+/** A dish's time and place and, if this phone logged it lately, where the phone then was. */
+export interface Sitting {
+  eatenAt: number;
+  place: Point & { id: string };
+  fix: Omit<PositionFix, 'takenAt'> | null;
 }
 
 /**

@@ -7,6 +7,27 @@ export interface DishSuggestion {
 export interface DishGuess extends DishSuggestion {
   /** From 0 to 1. */
   confidence: number;
+  /** Set for a dish from the person's journal. */
+  eaten?: 'here' | 'before';
+}
+
+export interface TableGuess extends DishGuess {
+  /** The name of the dish that it is a kind of, or its own. */
+  general: string;
+}
+
+/** How a dish looks, as numbers that `likeness` compares. */
+export type Look = number[];
+
+/** All that the model makes of one photo. */
+export interface PhotoStudy {
+  /** Best first. */
+  guesses: TableGuess[];
+  /** From 0 to 1: the dishes' share of the vote, against things that are not food. */
+  foodShare: number;
+  look: Look;
+  /** The look of the table's best dish, from its name alone. */
+  tableLook: Look;
 }
 
 export interface FoodGuess extends DishGuess {
@@ -16,6 +37,10 @@ export interface FoodGuess extends DishGuess {
 
 export interface FoodIdentifier {
   identify(photoUri: string): Promise<FoodGuess>;
+  /** This and `glance` need the model: without it they are missing, or give null. */
+  study?(photoUri: string): Promise<PhotoStudy | null>;
+  /** A quick, rough `foodShare`. */
+  glance?(photoUri: string): Promise<number | null>;
 }
 
 /** A row of the calorie table. */

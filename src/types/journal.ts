@@ -16,6 +16,13 @@ export interface Tag {
   color: string;
 }
 
+/** People are tag records of their own kind, so they are linked, renamed and synced as tags are. */
+export type TagKind = 'tag' | 'person';
+
+export interface Person extends Tag {
+  entryCount: number;
+}
+
 export interface TagUsage extends Tag {
   /** Pinned places that have it themselves. */
   placeCount: number;
@@ -53,8 +60,20 @@ export interface EntrySummary extends MealTime {
   rating: Rating;
   notes: string;
   place: Point & { id: string; name: string; city: string | null };
+  priceAmount: number | null;
+  currency: string | null;
+  createdAt: number;
   cover: Photo | null;
   tags: Tag[];
+  people: Tag[];
+}
+
+/** The entries of one sitting. Its id and end are those of its last dish. */
+export interface Meal {
+  id: string;
+  endedAt: number;
+  /** In the order eaten. */
+  dishes: [EntrySummary, ...EntrySummary[]];
 }
 
 export interface Entry extends Omit<EntryFields, 'placeId'> {
@@ -62,6 +81,7 @@ export interface Entry extends Omit<EntryFields, 'placeId'> {
   place: Place;
   photos: Photo[];
   tags: Tag[];
+  people: Tag[];
 }
 
 /**
@@ -89,6 +109,8 @@ export interface EntryInput extends Omit<
   place: PlaceChoice;
   photos: Photo[];
   tagNames: string[];
+  /** Left out, the company stays as it is. */
+  companions?: string[];
 }
 
 export interface DeletedEntry {

@@ -1,5 +1,6 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
+import type { PlaceChoice } from './journal';
 
 export type TabRoutes = {
   Map: undefined;
@@ -8,8 +9,13 @@ export type TabRoutes = {
   Settings: undefined;
 };
 
-/** An entry or its draft to carry on with, or else the place of a new entry. */
-export type EditorTarget = { entryId?: string; placeId?: string };
+/** An entry or its draft to carry on with; or else a new entry's place, or the entry that it goes beside. */
+export type EditorTarget = {
+  entryId?: string;
+  placeId?: string;
+  place?: PlaceChoice;
+  besideId?: string;
+};
 
 export type RootRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
@@ -24,6 +30,7 @@ export type RootRoutes = {
   Sync: undefined;
   Import: undefined;
   NeedsPin: undefined;
+  People: undefined;
   RecentlyDeleted: undefined;
   PrivacyNotice: undefined;
   Credits: undefined;

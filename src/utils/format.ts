@@ -1,5 +1,7 @@
 import { format } from 'date-fns/format';
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { parseISO } from 'date-fns/parseISO';
+import { DAY } from '@/constants/time';
 import { METRES_PER_MILE } from '@/rules/geo';
 import { localDay, wallClock } from '@/rules/mealTime';
 import { priceFormat } from '@/rules/price';
@@ -21,6 +23,26 @@ export const mealDateLabel = (time: MealTime): string =>
 
 export const mealClockLabel = (time: MealTime): string =>
   wallClock(time).slice(-5);
+
+const daysBetween = (day: string, today: string) =>
+  (Date.parse(today) - Date.parse(day)) / DAY;
+
+/** "Today", "Yesterday", "Thu 7 Jan", or in another year "3 Apr 2025". */
+export const recentDayLabel = (day: string, today: string): string =>
+  ['Today', 'Yesterday'][daysBetween(day, today)] ??
+  (day.startsWith(today.slice(0, 4))
+    ? dayLabel(day, 'EEE d MMM')
+    : shortDayLabel(day));
+
+/** "Today, 20:15". */
+export const mealTimeLabel = (time: MealTime, today: string): string =>
+  `${recentDayLabel(localDay(time), today)}, ${mealClockLabel(time)}`;
+
+/** "5 days ago", "16 years ago"; null for yesterday and since. */
+export function agoLabel(day: string, today: string): string | null {
+  const days = daysBetween(day, today);
+  return days > 1 ? `${formatDistanceStrict(0, days * DAY)} ago` : null;
+}
 
 export const starsLabel = (rating: number): string => counted(rating, 'star');
 

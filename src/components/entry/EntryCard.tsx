@@ -1,13 +1,15 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { companyAt } from '@/rules/meals/wording';
+import { localDay } from '@/rules/mealTime';
 import { notesSnippet } from '@/rules/snippet';
 import { GAP } from '@/theme';
 import type { EntrySummary } from '@/types/journal';
-import { mealDateLabel } from '@/utils/format';
+import { recentDayLabel } from '@/utils/format';
 import { dotted } from '@/utils/text';
 import { useCardStyles } from '../layout/Card';
+import { selectable, SelectMark } from '../selection/SelectMark';
 import { AppText } from '../ui/AppText';
-import { ColorDot } from '../ui/ColorDot';
 import { PhotoTile } from '../ui/PhotoTile';
 import { Stars } from '../ui/Stars';
 import { Tappable } from '../ui/Tappable';
@@ -20,31 +22,41 @@ export interface EntryCardProps {
   distance?: string | null;
   /** On a place's own screen, the notes stand where its name would. */
   hidePlace?: boolean;
-  selected?: boolean;
-  onPress(entryId: string): void;
+  today: string;
+  /** Whether it is the entry shown beside the list. */
+  open?: boolean;
+  /** Undefined unless entries are being selected. */
+  ticked?: boolean;
+  onOpen(entryId: string): void;
+  onToggle?(entryIds: string[]): void;
 }
 
-const MAX_DOTS = 4;
-
-export const EntryCard = memo(function SplitCard({
+/** A tap opens an entry, or ticks it while selecting. A long press starts selecting. */
+export const entryGestures = ({
   entry,
-  thumbnailUri,
-  query,
-  distance,
-  hidePlace,
-  selected,
-  onPress,
-}: EntryCardProps) {
+  ticked,
+  onOpen,
+  onToggle,
+}: Pick<EntryCardProps, 'entry' | 'ticked' | 'onOpen' | 'onToggle'>) => ({
+  ...selectable(ticked),
+  onPress: () =>
+    ticked === undefined ? onOpen(entry.id) : onToggle?.([entry.id]),
+  onLongPress: onToggle && (() => onToggle([entry.id])),
+});
+
+export const EntryCard = memo(function SplitCard(props: EntryCardProps) {
+  const { entry, thumbnailUri, query, distance, hidePlace, ticked } = props;
   const card = useCardStyles();
   const snippet = query ? notesSnippet(entry, query) : null;
   const { name, city } = entry.place;
   const subtitle = hidePlace
     ? entry.notes
     : dotted(name, city && !name.endsWith(city) && city);
+  const company = companyAt([entry]);
   return (
     <Tappable
-      onPress={() => onPress(entry.id)}
-      style={[card.card, styles.card, selected && card.selected]}>
+      {...entryGestures(props)}
+      style={[card.card, styles.card, (ticked ?? props.open) && card.selected]}>
       <View style={styles.words}>
         <AppText kind="strong" numberOfLines={2}>
           {entry.dishName}
@@ -64,16 +76,19 @@ export const EntryCard = memo(function SplitCard({
           </AppText>
         )}
         <Stars rating={entry.rating} size={18} />
-        <View style={styles.foot}>
-          <AppText kind="small" ink="muted" style={styles.date}>
-            {dotted(mealDateLabel(entry), distance)}
-          </AppText>
-          {entry.tags.slice(0, MAX_DOTS).map((tag, index) => (
-            <ColorDot key={index} color={tag.color} />
-          ))}
-        </View>
+        <AppText kind="small" ink="muted" numberOfLines={1} style={styles.foot}>
+          {dotted(
+            recentDayLabel(localDay(entry), props.today),
+            distance,
+            company && `with ${company}`,
+            entry.tags.map(tag => tag.name).join(', '),
+          )}
+        </AppText>
       </View>
       <PhotoTile uri={thumbnailUri} style={styles.photo} />
+      {ticked !== undefined && (
+        <SelectMark ticked={ticked} style={styles.mark} />
+      )}
     </Tappable>
   );
 });
@@ -86,12 +101,7 @@ const styles = StyleSheet.create({
     overflow: 'hidden',
   },
   words: { flex: 1, gap: GAP.xs, padding: 14 },
-  foot: {
-    marginTop: 'auto',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: GAP.xs,
-  },
-  date: { flex: 1 },
+  foot: { marginTop: 'auto' },
+  mark: { position: 'absolute', top: GAP.sm, right: GAP.sm },
   photo: { width: 120, maxWidth: '36%' },
 });

@@ -1,19 +1,21 @@
 import { View } from 'react-native';
 import { CORNER, GAP, themedStyles } from '@/theme';
 import { starsLabel } from '@/utils/format';
+import { SelectMark } from '../selection/SelectMark';
 import { AppText } from '../ui/AppText';
 import { PhotoTile } from '../ui/PhotoTile';
 import { StarShapes } from '../ui/Stars';
 import { Tappable } from '../ui/Tappable';
-import type { EntryCardProps } from './EntryCard';
+import { type EntryCardProps, entryGestures } from './EntryCard';
 
 /** An entry in the photo grid. One with no photo shows its name instead. */
-export function EntryTile({ entry, thumbnailUri, onPress }: EntryCardProps) {
+export function EntryTile(props: EntryCardProps) {
+  const { entry, thumbnailUri, ticked } = props;
   const styles = useStyles();
   return (
     <Tappable
       aria-label={`${entry.dishName}, ${starsLabel(entry.rating)}, ${entry.place.name}`}
-      onPress={() => onPress(entry.id)}
+      {...entryGestures(props)}
       style={styles.tile}>
       {thumbnailUri ? (
         <PhotoTile uri={thumbnailUri} style={styles.photo} />
@@ -28,6 +30,9 @@ export function EntryTile({ entry, thumbnailUri, onPress }: EntryCardProps) {
           {entry.rating}
         </AppText>
       </View>
+      {ticked !== undefined && (
+        <SelectMark ticked={ticked} style={styles.mark} />
+      )}
     </Tappable>
   );
 }
@@ -41,6 +46,7 @@ const useStyles = themedStyles(palette => ({
   },
   photo: { flex: 1 },
   name: { margin: GAP.sm },
+  mark: { position: 'absolute', right: 6, bottom: 6 },
   badge: {
     position: 'absolute',
     left: 6,

@@ -1,108 +1,124 @@
+import { useState } from 'react';
 import { isConfident, plausibleGuesses } from '@/rules/food/foodGuess';
-import type { DishSuggestion, FoodGuess } from '@/types/food';
+import { CORNER, GAP, themedStyles } from '@/theme';
+import type { DishGuess, DishSuggestion, FoodGuess } from '@/types/food';
 import { kcalLabel } from '@/utils/format';
+import { dotted } from '@/utils/text';
+import { useAnnouncement } from '../feedback/useAnnouncement';
 import { ActionButton } from '../forms/ActionButton';
 import { Card } from '../layout/Card';
 import { ButtonRow, Column, Row } from '../layout/Stack';
 import { AppText } from '../ui/AppText';
-import type { GlyphName } from '../ui/Glyph';
+import { Glyph } from '../ui/Glyph';
 import { GlyphCircle } from '../ui/GlyphCircle';
+import { IconButton } from '../ui/IconButton';
 import { Meter } from '../ui/Meter';
+import { Tappable } from '../ui/Tappable';
 
 interface FoodGuessCardProps {
   guess: FoodGuess;
+  hideCalories: boolean;
   onAccept(suggestion: DishSuggestion): void;
   onIgnore(): void;
 }
 
-export function FoodGuessCard(props: FoodGuessCardProps) {
+const EATEN = { here: 'You’ve had it here', before: 'From your journal' };
+
+export function FoodGuessCard({
+  guess,
+  hideCalories,
+  onAccept,
+  onIgnore,
+}: FoodGuessCardProps) {
+  const styles = useStyles();
+  const [unfolded, setUnfolded] = useState(false);
+  const sure = isConfident(guess);
+  const others = plausibleGuesses(guess).slice(sure ? 1 : 0);
+  const title = sure ? guess.dish : 'Not sure';
+  useAnnouncement(title);
+
+  const noteOn = ({ eaten, kcal }: DishGuess) =>
+    dotted(
+      eaten && EATEN[eaten],
+      !hideCalories && kcal !== null && `${kcalLabel(kcal)} (estimate)`,
+    );
+  const advice = others.length
+    ? 'Tap a guess, or type the name.'
+    : 'No dish stands out in the first photo. Type its name instead.';
+  const detail = sure ? noteOn(guess) : advice;
+
   return (
-    <Card grey role="group" aria-label="Suggestion">
-      <Column gap="md">
-        {isConfident(props.guess) ? (
-          <Suggestion {...props} />
-        ) : (
-          <Guesses {...props} />
-        )}
-      </Column>
+    <Card grey role="group" aria-label="Suggestion" style={styles.card}>
+      <Row style={styles.verdict}>
+        <GlyphCircle name={sure ? 'zap' : 'help-circle'} />
+        <Column fill role="status">
+          <AppText kind="heading" numberOfLines={3}>
+            {title}
+          </AppText>
+          {detail ? (
+            <AppText kind="detail" ink="muted">
+              {detail}
+            </AppText>
+          ) : null}
+        </Column>
+        <IconButton icon="x" label="Ignore" onPress={onIgnore} />
+      </Row>
+      {sure && <Meter fraction={guess.confidence} />}
+      {sure && (
+        <ButtonRow>
+          {others.length > 0 && (
+            <ActionButton
+              text={unfolded ? 'Hide others' : 'Other guesses'}
+              kind="quiet"
+              grow={1}
+              onPress={() => setUnfolded(!unfolded)}
+            />
+          )}
+          <ActionButton
+            text="Use this"
+            grow={1}
+            onPress={() => onAccept(guess)}
+          />
+        </ButtonRow>
+      )}
+      {(unfolded || !sure) && others.length > 0 && (
+        <Column gap="sm">
+          {others.map(other => (
+            <Tappable
+              key={other.dish}
+              aria-label={`Use ${other.dish}`}
+              onPress={() => onAccept(other)}
+              style={styles.other}>
+              <Column fill>
+                <AppText kind="item" numberOfLines={2}>
+                  {other.dish}
+                </AppText>
+                {noteOn(other) ? (
+                  <AppText kind="small" ink="muted">
+                    {noteOn(other)}
+                  </AppText>
+                ) : null}
+              </Column>
+              <Glyph name="arrow-down-left" size={18} ink="accent" />
+            </Tappable>
+          ))}
+        </Column>
+      )}
     </Card>
   );
 }
 
-function Suggestion({ guess, onAccept, onIgnore }: FoodGuessCardProps) {
-  const { dish, kcal, confidence } = guess;
-  // The model is never certain, however its scores round.
-  const percent = Math.min(99, Math.round(confidence * 100));
-  return (
-    <>
-      <Verdict
-        icon="zap"
-        title={dish}
-        detail={
-          kcal === null
-            ? 'No calorie estimate for this dish'
-            : `${kcalLabel(kcal)} (estimate)`
-        }
-      />
-      <Row gap="sm">
-        <Column fill>
-          <Meter fraction={confidence} />
-        </Column>
-        <AppText kind="small" ink="muted">
-          {percent}% sure
-        </AppText>
-      </Row>
-      <ButtonRow>
-        <ActionButton text="Ignore" kind="quiet" grow={1} onPress={onIgnore} />
-        <ActionButton
-          text="Use this"
-          grow={2}
-          onPress={() => onAccept(guess)}
-        />
-      </ButtonRow>
-    </>
-  );
-}
-
-function Guesses({ guess, onAccept, onIgnore }: FoodGuessCardProps) {
-  const options = plausibleGuesses(guess);
-  return (
-    <>
-      <Verdict
-        icon="help-circle"
-        title="Not sure"
-        detail={
-          options.length > 0
-            ? 'Tap a guess, or type the name.'
-            : 'No dish stands out in the first photo. Type its name instead.'
-        }
-      />
-      <Column gap="sm">
-        {options.map(option => (
-          <ActionButton
-            key={option.dish}
-            text={option.dish}
-            label={`Use ${option.dish}`}
-            kind="quiet"
-            onPress={() => onAccept(option)}
-          />
-        ))}
-        <ActionButton text="Ignore" kind="text" onPress={onIgnore} />
-      </Column>
-    </>
-  );
-}
-
-function Verdict(props: { icon: GlyphName; title: string; detail: string }) {
-  return (
-    <Row gap="md">
-      <GlyphCircle name={props.icon} />
-      <Column fill>
-        <AppText kind="heading">{props.title}</AppText>
-        <AppText kind="detail" ink="muted">
-          {props.detail}
-        </AppText>
-      </Column>
-    </Row>
-  );
-}
+const useStyles = themedStyles(palette => ({
+  card: { gap: 12 },
+  verdict: { gap: 12, marginRight: -GAP.sm },
+  other: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: GAP.sm,
+    paddingHorizontal: 12,
+    paddingVertical: GAP.sm,
+    borderRadius: CORNER.control,
+    backgroundColor: palette.card,
+  },
+}));

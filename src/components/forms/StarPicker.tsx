@@ -11,6 +11,7 @@ import { useFieldBox } from './FieldFrame';
 interface StarPickerProps {
   value: Rating | null;
   invalid?: boolean;
+  centred?: boolean;
   onChange(rating: Rating): void;
 }
 
@@ -22,11 +23,17 @@ const VERDICTS: Record<Rating, string> = {
   5: 'Superb',
 };
 
-export function StarPicker({ value, invalid, onChange }: StarPickerProps) {
+export function StarPicker({
+  value,
+  invalid,
+  centred,
+  onChange,
+}: StarPickerProps) {
   const styles = useStyles();
   const field = useFieldBox();
   return (
     <View style={[styles.row, invalid && field.invalid]}>
+      {centred && <View style={styles.side} />}
       <View
         role="radiogroup"
         aria-label="Rating"
@@ -48,11 +55,9 @@ export function StarPicker({ value, invalid, onChange }: StarPickerProps) {
           </Tappable>
         ))}
       </View>
-      {value && (
-        <AppText kind="label" ink="muted">
-          {VERDICTS[value]}
-        </AppText>
-      )}
+      <AppText kind="label" ink="muted" style={centred && styles.verdict}>
+        {value && VERDICTS[value]}
+      </AppText>
     </View>
   );
 }
@@ -67,6 +72,8 @@ const useStyles = themedStyles(() => ({
     borderColor: 'transparent',
     borderRadius: CORNER.control,
   },
+  side: { flex: 1 },
+  verdict: { flex: 1, minWidth: 50 },
   stars: { flexDirection: 'row' },
   star: {
     width: TOUCH_SIZE,

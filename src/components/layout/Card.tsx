@@ -21,6 +21,7 @@ export const useCardStyles = themedStyles(palette => ({
     boxShadow: LIFT.card,
   },
   selected: { borderColor: palette.coral },
+  ruled: { borderTopWidth: 1, borderTopColor: palette.line },
   grey: { borderRadius: CORNER.tile, backgroundColor: palette.tile },
   padded: { padding: GAP.md, gap: GAP.sm },
 }));

@@ -2,8 +2,10 @@ import { useWatch } from 'react-hook-form';
 import { dishesAt } from '@/db/dishes';
 import { currencyOfForm } from '@/services/entries/currency';
 import { suggestDishNames } from '@/services/entries/dishNames';
+import { placeOfRecentDish, tableOf } from '@/services/entries/table';
 import { caloriesFor } from '@/services/food/dishTable';
-import type { EntryForm } from '@/types/drafts';
+import { areaAt } from '@/services/places/ensurePlace';
+import type { EntryForm, Table } from '@/types/drafts';
 import { useCoreQuery, useJournalQuery } from '../useQuery';
 
 const REMEMBERED_DISHES = 3;
@@ -26,6 +28,7 @@ export function useCurrency(): string | null {
   const values = {
     currency: useFormValue('currency'),
     place: useFormValue('place'),
+    time: useFormValue('time'),
   };
   return useCoreQuery(currencyOfForm, values).data ?? null;
 }
@@ -36,6 +39,30 @@ export function useCalorieEstimate(): number | null {
   const query = useCoreQuery(
     async (_core, name) => (name ? caloriesFor(name) : null),
     dish,
+  );
+  return query.outdated ? null : (query.data ?? null);
+}
+
+/** The meal that a new dish joins. `known` stands in until that has been read. */
+export function useTable(known: Table | null = null): Table | null {
+  const place = useFormValue('place');
+  const { data } = useJournalQuery(tableOf, {
+    place: useFormValue('original') ? null : place,
+    time: useFormValue('time'),
+  });
+  return data === undefined ? known : data;
+}
+
+/** Where the last dish was, if it was recent enough for this one to join it. */
+export const useLastTable = () =>
+  useJournalQuery(placeOfRecentDish, useFormValue('time').eatenAt).data ?? null;
+
+/** The city of a pin that has no name yet. */
+export function usePinCity(): string | null {
+  const query = useCoreQuery(
+    async (core, place) =>
+      place && !place.name ? (await areaAt(core, place)).city : null,
+    useFormValue('place'),
   );
   return query.outdated ? null : (query.data ?? null);
 }

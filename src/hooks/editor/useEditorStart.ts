@@ -9,7 +9,7 @@ import type { EditorTarget } from '@/types/routes';
 import { useCore } from '../useCore';
 
 /** What the editor starts from. It is read once, so that a sync never resets the form. */
-export function useEditorStart({ entryId, placeId }: EditorTarget = {}) {
+export function useEditorStart(target: EditorTarget | undefined) {
   const core = useCore();
   const [state, setState] = useState<{
     start?: EditorStart | null;
@@ -23,8 +23,8 @@ export function useEditorStart({ entryId, placeId }: EditorTarget = {}) {
     );
   }, []);
   const retry = useCallback(
-    () => adopt(startEditing(core, { entryId, placeId })),
-    [adopt, core, entryId, placeId],
+    () => adopt(startEditing(core, target ?? {})),
+    [adopt, core, target],
   );
   useEffect(retry, [retry]);
 

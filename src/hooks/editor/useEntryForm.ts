@@ -8,6 +8,7 @@ import {
   autosaveDraft,
   discardDraft,
   type EditorStart,
+  followTagEdits,
   keepDraft,
   saveForm,
 } from '@/services/entries/drafts';
@@ -18,6 +19,8 @@ import { logError, logged } from '@/utils/log';
 import { useCore } from '../useCore';
 import { useFeedback } from '../useFeedback';
 import { useFormPhotos } from './useFormPhotos';
+import { useOpenFormOf } from './useOpenForm';
+import { useSaveQuestions } from './useSaveQuestions';
 
 const validate = yupResolver(ENTRY_SCHEMA, undefined, { raw: true });
 
@@ -66,7 +69,9 @@ export function useEntryForm(start: EditorStart) {
       ),
   });
 
-  const photos = useFormPhotos(form);
+  const open = useOpenFormOf(form);
+  const photos = useFormPhotos(open);
+  const askFirst = useSaveQuestions();
 
   useEffect(() => {
     let drafted = start.resumed;
@@ -74,12 +79,13 @@ export function useEntryForm(start: EditorStart) {
       const values = form.getValues();
       drafted ||= hasChanged(values, start.form);
       if (drafted && phase.current === 'editing') {
-        // Save reports a full disk; until then the form holds the work.
-        await autosaveDraft(core, values).catch(logged('draft.autosave'));
+        await autosaveDraft(core, values);
       }
     });
     return form.subscribe({ formState: { values: true }, callback: autosave });
   }, [core, form, start]);
+
+  useEffect(() => followTagEdits(core, open), [core, open]);
 
   const settle = useEffectEvent(async () => {
     const values = form.getValues();
@@ -91,7 +97,7 @@ export function useEntryForm(start: EditorStart) {
       : 'discard';
     if (answer) {
       phase.current = 'saving';
-      await photos.arrived();
+      await photos.settled();
       phase.current = 'over';
       if (answer === 'discard') {
         discardDraft(core, form.getValues()).catch(logged('draft.discard'));
@@ -128,9 +134,12 @@ export function useEntryForm(start: EditorStart) {
     }
     phase.current = 'saving';
     try {
-      await saveForm(core, values);
-      phase.current = 'over';
-      return true;
+      const answered = await askFirst(values);
+      if (answered) {
+        await saveForm(core, answered.form, answered.correction);
+      }
+      phase.current = answered ? 'over' : 'editing';
+      return !!answered;
     } catch (error) {
       logError('entry.save', error);
       phase.current = 'editing';

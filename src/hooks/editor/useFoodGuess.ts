@@ -1,34 +1,36 @@
 import { useState } from 'react';
 import { photoUri } from '@/services/photos/photoFiles';
 import type { FoodGuess } from '@/types/food';
-import { withTimeout } from '@/utils/async';
-import { logError } from '@/utils/log';
+import { logged } from '@/utils/log';
 import { useCore } from '../useCore';
-
-const GIVE_UP_AFTER_MS = 120_000;
 
 type Attempt =
   | { status: 'idle' | 'busy' | 'failed' }
   | { status: 'answered'; guess: FoodGuess };
 
-/** For one photo: remount its component when the photo changes. */
-export function useFoodGuess(photoId: string) {
-  const { device } = useCore();
-  const [attempt, setAttempt] = useState<Attempt>({ status: 'idle' });
+const IDLE: Attempt = { status: 'idle' };
+
+/** Works out the answer as soon as there is a photo, so that Identify has only to show it. */
+export function useFoodGuess(photoId: string | null, _placeId: string | null) {
+  const core = useCore();
+  const [shown, setShown] = useState({ photoId, attempt: IDLE });
+  if (shown.photoId !== photoId) {
+    setShown({ photoId, attempt: IDLE });
+  }
+
+  /** An answer for a photo that is no longer first is dropped. */
+  const show = (attempt: Attempt) =>
+    setShown(now => (now.photoId === photoId ? { photoId, attempt } : now));
 
   async function identify() {
-    setAttempt({ status: 'busy' });
-    try {
-      const guess = await withTimeout(
-        device.foodIdentifier.identify(photoUri(device, photoId)),
-        GIVE_UP_AFTER_MS,
-      );
-      setAttempt({ status: 'answered', guess });
-    } catch (error) {
-      logError('food.identify', error);
-      setAttempt({ status: 'failed' });
+    if (photoId && shown.attempt.status !== 'busy') {
+      show({ status: 'busy' });
+      const guess = await core.device.foodIdentifier
+        .identify(photoUri(core.device, photoId))
+        .catch(logged('food.identify'));
+      show(guess ? { status: 'answered', guess } : { status: 'failed' });
     }
   }
 
-  return { attempt, identify, dismiss: () => setAttempt({ status: 'idle' }) };
+  return { ...shown.attempt, identify, dismiss: () => show(IDLE) };
 }

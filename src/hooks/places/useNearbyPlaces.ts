@@ -1,3 +1,4 @@
+import { isInUse, NEAR_METRES } from '@/rules/forms/preselect';
 import {
   mergeSuggestions,
   savedSuggestions,
@@ -6,15 +7,16 @@ import {
 import type { Point } from '@/types/geo';
 import { useCoreQuery } from '../useQuery';
 
-const WITHIN_METRES = 150;
 const LIMIT = 6;
 
 /** The saved places and venues that someone at this point could be in. */
-export function useNearbyPlaces({ lat, lng }: Point) {
-  const request = { near: { lat, lng }, query: '' };
+export function useNearbyPlaces(point: Point | null) {
+  const near = point && { lat: point.lat, lng: point.lng };
+  const request = { near, query: '' };
   const saved = useCoreQuery(savedSuggestions, request).data;
   const venues = useCoreQuery(venueSuggestions, request).data;
   return mergeSuggestions(saved ?? [], venues ?? [])
-    .filter(({ metres }) => metres !== null && metres <= WITHIN_METRES)
+    .filter(({ metres }) => near && metres !== null && metres <= NEAR_METRES)
+    .filter(place => place.externalId || (place.saved && isInUse(place.saved)))
     .slice(0, LIMIT);
 }

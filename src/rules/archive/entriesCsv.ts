@@ -23,4 +23,5 @@ export const { layout: ENTRIES_LAYOUT, line: entryLine } = csvWriter<Entry>({
   Notes: entry => text(entry.notes),
   Photos: ({ photos }) =>
     text(photos.map(({ id }) => photoFileName(id)).join('; ')),
+  With: ({ people }) => text(people.map(person => person.name).join('; ')),
 });

@@ -1,14 +1,21 @@
 import { type AnyObjectSchema, mixed, object, string } from 'yup';
 import { MAX_CALORIES } from '@/constants/limits';
-import type { EntryForm, EntryValues } from '@/types/drafts';
+import type { EntryForm, EntryValues, Table } from '@/types/drafts';
 import type { Entry, EntryInput } from '@/types/journal';
+import type { Clock } from '@/types/platform';
 import type { MealTime } from '@/types/records';
 import { grouped, singleLine } from '@/utils/text';
 import { finishNotesAndTags, NOTES_AND_TAGS, requiredName } from './formFields';
-import { FUTURE_MEAL, isFutureMeal } from '../mealTime';
+import {
+  fromWallClock,
+  FUTURE_MEAL,
+  isFutureMeal,
+  wallClock,
+} from '../mealTime';
 import { savedChoice } from '../placeIdentity';
 import { parsePrice, priceProblem, priceText } from '../price';
 import { canonicalJson } from '../versions';
+import { offsetAtPlace } from '../whereabouts';
 
 const parseCalories = (text: string) => parsePrice(text, null);
 
@@ -45,6 +52,8 @@ export const blankForm = (id: string, time: MealTime): EntryForm => ({
   rating: null,
   notes: '',
   tagNames: [],
+  companions: [],
+  keepsCompany: false,
   tagText: '',
   price: '',
   currency: null,
@@ -54,7 +63,13 @@ export const blankForm = (id: string, time: MealTime): EntryForm => ({
   timeSetBy: 'default',
   place: null,
   placeSetBy: 'default',
+  pinConfirmed: false,
+  begun: time,
+  fix: null,
   photos: [],
+  clues: [],
+  arriving: null,
+  estimate: null,
 });
 
 /** A stored draft lacks the fields that were added since, and reads them as a blank form has them. */
@@ -69,6 +84,7 @@ export const valuesOfEntry = (entry: Entry): EntryValues => ({
   rating: entry.rating,
   notes: entry.notes,
   tagNames: entry.tags.map(tag => tag.name),
+  companions: entry.people.map(person => person.name),
   price: priceText(entry.priceAmount, entry.currency),
   currency: entry.currency,
   calories: String(entry.caloriesEstimate ?? ''),
@@ -79,20 +95,42 @@ export const valuesOfEntry = (entry: Entry): EntryValues => ({
 });
 
 export const formOfEntry = (entry: Entry): EntryForm => ({
+  ...blankForm(entry.id, valuesOfEntry(entry).time),
   ...valuesOfEntry(entry),
-  id: entry.id,
   original: valuesOfEntry(entry),
-  tagText: '',
   timeSetBy: 'user',
   placeSetBy: 'user',
 });
+
+export const companyOf = (
+  form: Pick<EntryForm, 'companions' | 'keepsCompany'>,
+  table: Table | null,
+): string[] =>
+  form.keepsCompany && table ? table.companions : form.companions;
+
+/**
+ * A time that was typed, or read from a photo that names no zone, is what the clock showed at
+ * the place, whichever of the two was chosen first. "Now" and a saved time never move.
+ */
+export function timeAtPlace(form: EntryForm, clock: Clock): MealTime {
+  const { time, timeSetBy, original, place } = form;
+  const zone = offsetAtPlace(clock, place);
+  const typed = timeSetBy === 'user' && time.eatenAt !== original?.time.eatenAt;
+  const zoneless =
+    timeSetBy === 'photo' &&
+    form.placeSetBy === 'user' &&
+    time.utcOffset === clock.utcOffsetAt(time.eatenAt);
+  return (typed || zoneless) && zone(time.eatenAt) !== time.utcOffset
+    ? fromWallClock(wallClock(time), zone)
+    : time;
+}
 
 /** Null while the dish, rating or place is missing. */
 export function entryOfForm(
   form: EntryForm,
   currency: string | null,
 ): EntryInput | null {
-  const { id, rating, place, photos } = form;
+  const { id, rating, place, photos, companions } = form;
   const dishName = singleLine(form.dishName);
   if (!dishName || !rating || !place) {
     return null;
@@ -105,6 +143,7 @@ export function entryOfForm(
     rating,
     place,
     photos,
+    companions,
     ...form.time,
     ...finishNotesAndTags(form),
     priceAmount,
@@ -117,6 +156,7 @@ export function entryOfForm(
 const userPart = (form: EntryForm) =>
   canonicalJson({
     ...form,
+    fix: null,
     place: form.placeSetBy === 'default' ? null : form.place,
   });
 

@@ -1,5 +1,6 @@
 import { array, string } from 'yup';
 import { MAX_NAME_LENGTH, MAX_NOTES_LENGTH } from '@/constants/limits';
+import type { TagKind } from '@/types/journal';
 import { uniqueBy } from '@/utils/collections';
 import { counted, fitsLength } from '@/utils/text';
 import { cleanTagName, tagKey, tagNameProblem } from '../tags';
@@ -31,9 +32,9 @@ export const typedNames = (text: string): string[] =>
     .map(cleanTagName)
     .filter(Boolean);
 
-export const typedTagsProblem = (text: string): string | null =>
+export const typedTagsProblem = (text: string, kind?: TagKind): string | null =>
   typedNames(text)
-    .map(name => tagNameProblem(name))
+    .map(name => tagNameProblem(name, kind))
     .find(Boolean) ?? null;
 
 export const NOTES_AND_TAGS = {

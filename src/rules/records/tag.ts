@@ -1,18 +1,19 @@
 import { foldText } from '@/utils/fold';
-import { linkId, tagKey } from '../tags';
+import { linkId, nameKeyOf } from '../tags';
 import type { Definition } from './definition';
-import { idOf, matching, name, time, typed } from './fields';
+import { idOf, matching, name, text, time, typed, withDefault } from './fields';
 
 const TAG_FIELDS = {
   name: typed('name', name),
   color: matching(/^#[0-9a-f]{6}$/i),
+  kind: withDefault(text, 'tag'),
   createdAt: time,
 };
 
 /** Tags with the same target show as one. */
 export const TAG: Definition<typeof TAG_FIELDS> = {
   fields: TAG_FIELDS,
-  target: tag => tagKey(tag.name),
+  target: tag => nameKeyOf(tag.name, tag.kind),
   searchText: tag => foldText(tag.name),
 };
 

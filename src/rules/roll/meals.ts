@@ -102,7 +102,7 @@ export function asPartOf(whole: RollMeal, fresh: RollMeal): RollMeal {
 
 export const TOO_MANY_TO_JOIN = `An entry can have up to ${MAX_PHOTOS} photos, so these cannot be joined.`;
 
-const AUTHORITY: Record<SetBy, number> = { default: 0, photo: 1, user: 2 };
+const AUTHORITY = { default: 0, table: 1, photo: 1, user: 2 };
 
 /** The user's choices beat suggestions, and otherwise `first` wins. Null when the photos would not fit. */
 export function joined(first: RollMeal, second: RollMeal): RollMeal | null {

@@ -1,99 +1,112 @@
-import { useScrollToTop } from '@react-navigation/native';
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useCallback, useLayoutEffect, useRef } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { EntryCard } from '@/components/entry/EntryCard';
 import { EntryTile } from '@/components/entry/EntryTile';
-import { Pending } from '@/components/feedback/Pending';
-import type { useEntrySearch } from '@/hooks/useEntrySearch';
+import { MealCard } from '@/components/entry/MealCard';
 import { usePhotoUris } from '@/hooks/usePhotoUris';
 import { useDistanceLabel } from '@/hooks/usePosition';
+import type { Selection } from '@/hooks/useSelection';
+import { useToday } from '@/hooks/useToday';
+import type { JournalRow } from '@/rules/meals/journalRows';
 import { GAP } from '@/theme';
-import type { EntrySummary } from '@/types/journal';
 
-interface EntryListProps {
-  results: ReturnType<typeof useEntrySearch>;
+export interface EntryListProps {
+  rows: JournalRow[];
+  /** The list goes back to its top when this changes. */
+  subject?: string;
+  /** The search text, to show where it matched. */
+  query?: string;
   grid?: boolean;
   columns?: number;
   showDistance?: boolean;
   hidePlace?: boolean;
-  selectedId?: string;
+  /** The entry that is open beside the list. */
+  openId?: string;
+  selection?: Selection;
   header?: ReactElement;
   empty?: ReactElement | null;
   onOpen(entryId: string): void;
+  onEndReached(): void;
 }
 
-const idOf = (entry: EntrySummary) => entry.id;
+const idOf = (row: JournalRow) => row.id;
+const kindOf = (row: JournalRow) => row.kind;
 const DRAW_AHEAD = 200;
 const STAY_AT_TOP = { disabled: true };
 
-export function EntryList({
-  results,
-  grid,
-  columns = 1,
-  showDistance,
-  hidePlace,
-  selectedId,
-  header,
-  empty,
-  onOpen,
-}: EntryListProps) {
-  const list = useRef<FlashListRef<EntrySummary>>(null);
+export function EntryList(props: EntryListProps) {
+  const { grid, columns = 1, openId, onOpen } = props;
+  const { chosen, toggle } = props.selection ?? {};
+  const list = useRef<FlashListRef<JournalRow>>(null);
+  const navigation = useNavigation();
   const { thumbnail } = usePhotoUris();
   const distanceTo = useDistanceLabel();
-  const { entries, query, key } = results.data ?? {};
+  const today = useToday();
   useScrollToTop(list);
   useLayoutEffect(
     () => list.current?.scrollToOffset({ offset: 0, animated: false }),
-    [key],
+    [props.subject],
   );
 
-  const renderItem = useCallback(
-    ({ item }: { item: EntrySummary }) => {
-      const Cell = grid ? EntryTile : EntryCard;
-      return (
-        <View style={grid ? styles.tile : styles.card}>
+  const openPlace = useCallback(
+    (placeId: string) => navigation.navigate('Place', { placeId }),
+    [navigation],
+  );
+
+  function draw(row: JournalRow) {
+    const Cell = grid ? EntryTile : EntryCard;
+    switch (row.kind) {
+      case 'dish':
+        return (
           <Cell
-            entry={item}
-            thumbnailUri={thumbnail(item.cover)}
-            query={query}
-            distance={showDistance ? distanceTo(item.place) : null}
-            hidePlace={hidePlace}
-            selected={item.id === selectedId}
-            onPress={onOpen}
+            entry={row.entry}
+            today={today}
+            thumbnailUri={thumbnail(row.entry.cover)}
+            query={props.query}
+            distance={props.showDistance ? distanceTo(row.entry.place) : null}
+            hidePlace={props.hidePlace}
+            open={row.id === openId}
+            ticked={chosen?.has(row.id)}
+            onOpen={onOpen}
+            onToggle={toggle}
           />
-        </View>
-      );
-    },
-    [
-      grid,
-      thumbnail,
-      query,
-      showDistance,
-      distanceTo,
-      hidePlace,
-      selectedId,
-      onOpen,
-    ],
-  );
-
-  if (!entries) {
-    return <Pending query={results} />;
+        );
+      case 'meal':
+        return (
+          <MealCard
+            meal={row.meal}
+            today={today}
+            openId={openId}
+            chosen={chosen}
+            thumbnailOf={thumbnail}
+            onOpen={onOpen}
+            onOpenPlace={openPlace}
+            onToggle={toggle}
+          />
+        );
+    }
   }
+
   return (
     <FlashList
       ref={list}
       key={`${grid} ${columns}`}
-      data={entries}
+      data={props.rows}
       numColumns={columns}
+      masonry={!grid && columns > 1}
       keyExtractor={idOf}
-      renderItem={renderItem}
-      onEndReached={results.loadMore}
+      getItemType={kindOf}
+      renderItem={({ item }) => (
+        <View style={grid ? styles.tile : styles.card}>{draw(item)}</View>
+      )}
+      onEndReached={props.onEndReached}
       onEndReachedThreshold={1.5}
       drawDistance={DRAW_AHEAD}
-      ListHeaderComponent={header}
+      ListHeaderComponent={props.header}
       ListHeaderComponentStyle={grid ? styles.tile : styles.header}
-      ListEmptyComponent={empty}
+      ListEmptyComponent={props.empty}
       maintainVisibleContentPosition={STAY_AT_TOP}
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={Keyboard.dismiss}

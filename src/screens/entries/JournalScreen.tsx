@@ -1,18 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { BlankState } from '@/components/feedback/BlankState';
+import { JobSheet } from '@/components/feedback/JobSheet';
 import { Corner } from '@/components/layout/Corner';
 import { Page } from '@/components/layout/Page';
 import { SIDE_WIDTH, SplitView } from '@/components/layout/SplitView';
+import { Row } from '@/components/layout/Stack';
+import { selectionTopBar } from '@/components/selection/SelectionBar';
 import { IconButton } from '@/components/ui/IconButton';
+import { useBulkEdit } from '@/hooks/useBulkEdit';
 import { usePreference, useUpdatePreferences } from '@/hooks/usePreferences';
-import { useIsWide } from '@/theme';
+import { useSelection } from '@/hooks/useSelection';
+import { useSelectResults } from '@/hooks/useSelectResults';
+import { TOUCH_SIZE, useIsWide } from '@/theme';
 import { AddEntryButton } from './AddEntryButton';
 import { EntryDetail } from './detail/EntryDetail';
 import { FilterSheet } from './journal/FilterSheet';
+import { JournalMenu } from './journal/JournalMenu';
 import { JournalResults } from './journal/JournalResults';
 import { SearchBar } from './journal/SearchBar';
+import { SelectedEntries } from './journal/SelectedEntries';
 
 const CARD_WIDTH = 300;
 const TILE_WIDTH = 150;
@@ -27,6 +35,11 @@ export function JournalScreen() {
   const [filtering, setFiltering] = useState(false);
   const [besideId, setBesideId] = useState<string>();
 
+  const selection = useSelection();
+  const { chosen } = selection;
+  const { job, edit } = useBulkEdit(selection.end);
+  const selectAll = useSelectResults(selection);
+
   const open = useCallback(
     (entryId: string) =>
       wide
@@ -35,24 +48,36 @@ export function JournalScreen() {
     [wide, navigation],
   );
 
+  const topBar = chosen
+    ? selectionTopBar(chosen.size, {
+        onSelectAll: selectAll,
+        onEnd: selection.end,
+      })
+    : {
+        title: 'Journal',
+        left: (
+          <Row style={styles.corner}>
+            <JournalMenu onSelect={() => selection.select()} />
+          </Row>
+        ),
+        right: (
+          <Row style={styles.corner}>
+            <IconButton
+              icon={grid ? 'list' : 'grid'}
+              label={grid ? 'Show as a list' : 'Show as a photo grid'}
+              onPress={() => update({ journalLayout: grid ? 'list' : 'grid' })}
+            />
+            <IconButton
+              icon="sliders"
+              label="Filter and sort"
+              onPress={() => setFiltering(true)}
+            />
+          </Row>
+        ),
+      };
+
   const list = (
-    <Page
-      title="Journal"
-      scroll={false}
-      left={
-        <IconButton
-          icon={grid ? 'list' : 'grid'}
-          label={grid ? 'Show as a list' : 'Show as a photo grid'}
-          onPress={() => update({ journalLayout: grid ? 'list' : 'grid' })}
-        />
-      }
-      right={
-        <IconButton
-          icon="sliders"
-          label="Filter and sort"
-          onPress={() => setFiltering(true)}
-        />
-      }>
+    <Page {...topBar} scroll={false}>
       <SearchBar onOpenFilters={() => setFiltering(true)} />
       <JournalResults
         grid={grid}
@@ -60,12 +85,19 @@ export function JournalScreen() {
           grid ? 3 : 1,
           Math.floor(width / (grid ? TILE_WIDTH : CARD_WIDTH)),
         )}
-        selectedId={wide ? besideId : undefined}
+        selection={selection}
+        onSelectAll={selectAll}
+        openId={wide ? besideId : undefined}
         onOpen={open}
       />
-      <Corner>
-        <AddEntryButton />
-      </Corner>
+      {chosen ? (
+        <SelectedEntries ids={[...chosen]} edit={edit} />
+      ) : (
+        <Corner>
+          <AddEntryButton />
+        </Corner>
+      )}
+      <JobSheet title="Selected entries" job={job} />
       {filtering && <FilterSheet onClose={() => setFiltering(false)} />}
     </Page>
   );
@@ -86,3 +118,5 @@ export function JournalScreen() {
 
   return <SplitView side={list} main={wide && beside} />;
 }
+
+const styles = StyleSheet.create({ corner: { width: 2 * TOUCH_SIZE } });

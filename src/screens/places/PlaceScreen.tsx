@@ -7,6 +7,7 @@ import { ButtonRow, ReadingColumn } from '@/components/layout/Stack';
 import { useEntrySearch } from '@/hooks/useEntrySearch';
 import { usePlace } from '@/hooks/places/usePlace';
 import { NO_FILTER } from '@/rules/entryFilter';
+import { dishRow } from '@/rules/meals/journalRows';
 import type { ScreenProps } from '@/types/routes';
 import { EntryList } from '../entries/EntryList';
 import { DirectionsButton } from './DirectionsButton';
@@ -64,7 +65,8 @@ export function PlaceScreen({ navigation, route }: ScreenProps<'Place'>) {
         <ReadingColumn>
           <EntryList
             hidePlace
-            results={dishes}
+            rows={dishes.data?.entries.map(dishRow) ?? []}
+            onEndReached={dishes.loadMore}
             header={<PlaceSummary place={place} tags={tags} />}
             onOpen={openEntry}
           />

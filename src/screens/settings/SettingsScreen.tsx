@@ -7,6 +7,7 @@ import { version } from '../../../package.json';
 import { BackupSection } from './BackupSection';
 import { EraseSection } from './EraseSection';
 import { ImportSection } from './ImportSection';
+import { LoggingSection } from './LoggingSection';
 import { PreferencesSection } from './PreferencesSection';
 import { ProblemLogRow } from './ProblemLogRow';
 import { SyncSection } from './SyncSection';
@@ -17,6 +18,7 @@ export function SettingsScreen() {
     <Page title="Settings">
       <SyncSection />
       <PreferencesSection />
+      <LoggingSection />
       <Group title="Your journal">
         <ListRow
           icon="trash-2"

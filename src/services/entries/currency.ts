@@ -1,8 +1,9 @@
 import countryToCurrency from 'country-to-currency';
+import { countryAt } from '@/rules/whereabouts';
 import { preferencesAtom } from '@/store/atoms/preferences';
 import type { EntryValues } from '@/types/drafts';
 import type { Core } from '../core';
-import { areaAt } from '../places/ensurePlace';
+import { tableOf } from './table';
 
 const BY_COUNTRY: Record<string, string | undefined> = countryToCurrency;
 
@@ -15,9 +16,11 @@ export const currencyFor = (
   store.get(preferencesAtom).lastCurrency ??
   device.region.currency;
 
+/** The user's choice, else what the rest of the meal was paid in. */
 export const currencyOfForm = async (
   core: Core,
-  { currency, place }: Pick<EntryValues, 'currency' | 'place'>,
+  form: Pick<EntryValues, 'currency' | 'place' | 'time'>,
 ) =>
-  currency ??
-  currencyFor(core, place && (await areaAt(core, place)).countryCode);
+  form.currency ??
+  (await tableOf(core.journal, form))?.currency ??
+  currencyFor(core, form.place && countryAt(form.place));

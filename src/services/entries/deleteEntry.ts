@@ -1,19 +1,44 @@
-import { readRecord } from '@/db/records';
+import { removeDrafts } from '@/db/drafts';
+import { liveRecords, readRecords } from '@/db/records';
+import type { Writer } from '@/db/writer';
+import type { Job } from '@/types/job';
 import { ExplainedError } from '@/utils/errors';
+import { itself, type Step, writeInBulk } from '../bulk';
 import type { Core } from '../core';
-import { ensurePlace } from '../places/ensurePlace';
+import { ensurePlaces } from '../places/ensurePlace';
 
-export const deleteEntry = ({ journal }: Core, id: string) =>
-  journal.write(writer => writer.remove(id, [{ type: 'entry', id }]));
+/** Photos and tags come back too, since deleting only hid them. Gives how many entries did. */
+async function bringBack(writer: Writer, ids: string[]): Promise<number> {
+  const entries = await readRecords(writer, 'entry', ids);
+  const entryAt = new Map(entries.map(entry => [entry.placeId, entry.id]));
+  const places = await ensurePlaces(
+    writer,
+    place => entryAt.get(place.id) ?? null,
+    await readRecords(writer, 'place', entryAt.keys()),
+  );
+  const whole = entries.filter(entry => places.has(entry.placeId));
+  await writer.save(itself, whole);
+  return whole.length;
+}
 
-/** Its photos and tags come back with it, since deleting only hid them. */
+async function removeWithDrafts(writer: Writer, ids: string[]): Promise<Step> {
+  const entries = await liveRecords(writer, 'entry', 'id', ids);
+  const gone = entries.map(itself);
+  await writer.remove(itself, entries);
+  await removeDrafts(writer, gone);
+  return { changed: gone.length, undo: later => bringBack(later, gone) };
+}
+
+export async function deleteEntry({ journal }: Core, id: string) {
+  await journal.write(writer => removeWithDrafts(writer, [id]));
+}
+
+export const deleteEntries = (core: Core, ids: string[], job: Job) =>
+  writeInBulk(core, ids, job, removeWithDrafts);
+
 export const restoreEntry = ({ journal }: Core, id: string) =>
   journal.write(async writer => {
-    const entry = await readRecord(writer, 'entry', id);
-    const place = entry && (await readRecord(writer, 'place', entry.placeId));
-    if (!entry || !place) {
+    if (!(await bringBack(writer, [id]))) {
       throw new ExplainedError('That entry has been erased for good.');
     }
-    await ensurePlace(writer, id, place);
-    await writer.save(id, [entry]);
   });

@@ -1,11 +1,20 @@
 import { findDraft, putDraft, removeDraft } from '@/db/drafts';
 import { findEntry } from '@/db/entries';
 import { findPlace } from '@/db/places';
-import { blankForm, entryOfForm, formOfEntry } from '@/rules/forms/entryForm';
+import { forgetOldSittings, noteSitting } from '@/db/sittings';
+import {
+  blankForm,
+  companyOf,
+  entryOfForm,
+  formOfEntry,
+  timeAtPlace,
+  valuesOfEntry,
+} from '@/rules/forms/entryForm';
 import { mealTimeAt } from '@/rules/mealTime';
 import { savedChoice } from '@/rules/placeIdentity';
 import { newPinAtom } from '@/store/atoms/map';
-import type { EntryForm } from '@/types/drafts';
+import type { EntryForm, OpenForm, Table } from '@/types/drafts';
+import type { MealTime } from '@/types/records';
 import type { EditorTarget } from '@/types/routes';
 import { ExplainedError } from '@/utils/errors';
 import { logged } from '@/utils/log';
@@ -13,21 +22,29 @@ import type { Core } from '../core';
 import { removeUnusedPhotos } from '../photos/sweep';
 import { updatePreferences } from '../preferences';
 import { currencyOfForm } from './currency';
+import { correctMeal, type MealCorrection } from './mealCorrection';
 import { saveEntry } from './saveEntry';
+import { tableOf } from './table';
 
 export interface EditorStart {
   form: EntryForm;
   /** Whether the form came from a draft, and so already holds unsaved work. */
   resumed: boolean;
+  /** The meal that the form starts out joining. */
+  table?: Table | null;
+  /** The time of the entry that a new one was asked for beside. */
+  earlierVisit?: MealTime;
 }
 
-const newForm = ({ device: { newId, clock } }: Core) =>
-  blankForm(newId(), mealTimeAt(clock.now(), clock.utcOffsetAt));
+const newForm = ({ device: { newId, clock } }: Core): EntryForm => ({
+  ...blankForm(newId(), mealTimeAt(clock.now(), clock.utcOffsetAt)),
+  keepsCompany: true,
+});
 
 /** Null when the entry or draft is gone. */
 export async function startEditing(
   core: Core,
-  { entryId, placeId }: EditorTarget,
+  { entryId, placeId, besideId, place: given }: EditorTarget,
 ): Promise<EditorStart | null> {
   if (entryId) {
     const draft = await findDraft(core.journal, entryId);
@@ -35,27 +52,62 @@ export async function startEditing(
     const form = draft ?? (entry && formOfEntry(entry));
     return form && { form, resumed: !!draft };
   }
-  const place = placeId && (await findPlace(core.journal, placeId));
-  const form = newForm(core);
+  const beside = besideId ? await findEntry(core.journal, besideId) : null;
+  const saved = placeId
+    ? await findPlace(core.journal, placeId)
+    : beside?.place;
+  const place = saved ? savedChoice(saved) : given;
   return {
-    form: place
-      ? { ...form, place: savedChoice(place), placeSetBy: 'user' }
-      : form,
-    resumed: false,
+    ...(await startNew(core, place && { place, placeSetBy: 'user' })),
+    earlierVisit: beside ? valuesOfEntry(beside).time : undefined,
   };
 }
 
-/** A blank form for another dish of the meal that was just saved. */
-export async function startNextDish(core: Core, saved: EntryForm) {
-  const { time, currency } = saved;
-  const placeId = (await findEntry(core.journal, saved.id))?.place.id;
-  const start = await startEditing(core, { placeId });
-  return start && { ...start, form: { ...start.form, time, currency } };
+async function startNew(
+  core: Core,
+  given?: Partial<EntryForm> | null,
+): Promise<EditorStart> {
+  const form = { ...newForm(core), ...given };
+  return { form, resumed: false, table: await tableOf(core.journal, form) };
 }
 
-/** No screen shows an open draft, so none is told. */
+/** A blank form for another dish of the meal that was just saved. */
+export async function startNextDish(core: Core, { id, currency }: EntryForm) {
+  const saved = await findEntry(core.journal, id);
+  return startNew(
+    core,
+    saved && {
+      place: savedChoice(saved.place),
+      placeSetBy: 'user',
+      time: valuesOfEntry(saved).time,
+      timeSetBy: 'table',
+      // The table knows the currency only once a dish has a price.
+      currency: saved.currency ? null : currency,
+    },
+  );
+}
+
+/** No screen shows an open draft, so none is told. Save reports a full disk; until then the form holds the work. */
 export const autosaveDraft = ({ journal, device }: Core, form: EntryForm) =>
-  putDraft(journal, form, 'open', device.clock.now());
+  putDraft(journal, form, 'open', device.clock.now()).catch(
+    logged('draft.autosave'),
+  );
+
+/** Has the open form follow tags and people that are renamed or deleted under it, as its draft does. */
+export function followTagEdits({ journal }: Core, form: OpenForm) {
+  async function follow() {
+    const draft = await findDraft(journal, form.read().id);
+    if (draft) {
+      const { tagNames, companions, original } = draft;
+      form.change({ tagNames, companions, original });
+    }
+  }
+  return journal.subscribe(({ topics }) => {
+    if (topics.has('tags')) {
+      follow().catch(logged('draft.followTags'));
+    }
+  });
+}
 
 export const keepDraft = ({ journal }: Core, form: EntryForm) =>
   journal.write(writer => putDraft(writer, form, 'kept', writer.now));
@@ -71,7 +123,16 @@ export async function discardDraft(core: Core, form: EntryForm) {
 }
 
 /** Saves the entry and removes its draft in one transaction. */
-export async function saveForm(core: Core, form: EntryForm) {
+export async function saveForm(
+  core: Core,
+  typed: EntryForm,
+  correction?: MealCorrection | null,
+) {
+  const form = {
+    ...typed,
+    time: timeAtPlace(typed, core.device.clock),
+    companions: companyOf(typed, await tableOf(core.journal, typed)),
+  };
   const entry = entryOfForm(form, await currencyOfForm(core, form));
   if (!entry) {
     throw new ExplainedError('An entry needs a dish, a rating and a place.');
@@ -83,7 +144,16 @@ export async function saveForm(core: Core, form: EntryForm) {
         { ...form, ...form.original, tagText: '' },
         form.original.currency,
       ),
-    alsoWrite: writer => removeDraft(writer, form.id),
+    async alsoWrite(writer) {
+      await removeDraft(writer, form.id);
+      await forgetOldSittings(writer, writer.now);
+      if (form.fix) {
+        await noteSitting(writer, form.id, form.fix, writer.now);
+      }
+      if (correction) {
+        await correctMeal(writer, form.id, correction);
+      }
+    },
   });
   if (!form.original) {
     core.store.set(newPinAtom, entry.place);

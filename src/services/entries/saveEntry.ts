@@ -4,7 +4,7 @@ import { liveRecords, readRecord } from '@/db/records';
 import type { Writer } from '@/db/writer';
 import { rebaseList } from '@/rules/records/rebase';
 import { tagKey } from '@/rules/tags';
-import type { EntryInput, Photo } from '@/types/journal';
+import type { EntryInput, Photo, Tag } from '@/types/journal';
 import type { Core } from '../core';
 import { familyAfterRenaming } from '../families/correctFamily';
 import { ensurePlace, placeFromChoice } from '../places/ensurePlace';
@@ -35,6 +35,20 @@ async function setPhotos(writer: Writer, entryId: string, photos: Photo[]) {
   );
 }
 
+const rebaseNames = (
+  original: string[] | undefined,
+  edited: string[],
+  current?: Tag[],
+) =>
+  original && current
+    ? rebaseList(
+        original,
+        edited,
+        current.map(tag => tag.name),
+        tagKey,
+      )
+    : edited;
+
 interface SaveOptions {
   /** What an edit began from. Only what differs from it is saved, so what sync brought meanwhile stays. */
   original?: EntryInput | null;
@@ -44,7 +58,7 @@ interface SaveOptions {
 /** Creates or changes an entry, with its place, photos and tags, in one transaction. */
 export async function saveEntry(
   core: Core,
-  { place: choice, photos, tagNames, ...entry }: EntryInput,
+  { place: choice, photos, tagNames, companions, ...entry }: EntryInput,
   { original, alsoWrite }: SaveOptions = {},
 ): Promise<void> {
   const place = await placeFromChoice(core, choice, entry.dishName);
@@ -72,15 +86,16 @@ export async function saveEntry(
     await setTags(
       writer,
       record,
-      current
-        ? rebaseList(
-            original.tagNames,
-            tagNames,
-            current.tags.map(tag => tag.name),
-            tagKey,
-          )
-        : tagNames,
+      rebaseNames(original?.tagNames, tagNames, current?.tags),
     );
+    if (companions) {
+      await setTags(
+        writer,
+        record,
+        rebaseNames(original?.companions, companions, current?.people),
+        'person',
+      );
+    }
     await alsoWrite?.(writer);
   });
 }

@@ -57,3 +57,12 @@ export async function searchEntries(
     correction: corrected ? text : null,
   };
 }
+
+/** Every entry that the search finds, beyond the pages shown. */
+export async function matchingEntryIds(db: Sql, search: EntrySearch) {
+  const { entries, correction } = await searchEntries(db, search, 1);
+  const text = correction ?? search.text;
+  return entries.length
+    ? searchEntryIds(db, { ...search, text, order: 'date' }, -1)
+    : [];
+}

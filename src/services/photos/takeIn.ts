@@ -79,15 +79,24 @@ export function nullIfUnreadable(error: unknown): null {
 }
 
 /**
- * Stores a picked original and removes its temporary copy. Gives null for a picture
- * that cannot be read, and rejects only when the disk is full.
+ * Stores a picked original and, once `keep` has noted the photo, removes the temporary copy.
+ * Gives null for a picture that cannot be read.
  */
-export async function takeInPhoto(device: Device, uri: string) {
-  try {
+export async function takeInPhoto(
+  device: Device,
+  uri: string,
+  keep?: (photo: Photo, origin: PhotoOrigin) => Promise<void>,
+) {
+  async function store() {
     const origin = await readOrigin(device, uri);
     return { origin, photo: await storeOriginal(device, uri, origin) };
-  } catch (error) {
-    return nullIfUnreadable(error);
+  }
+  try {
+    const taken = await store().catch(nullIfUnreadable);
+    if (taken) {
+      await keep?.(taken.photo, taken.origin);
+    }
+    return taken;
   } finally {
     await device.files.remove(uri).catch(logged('photo.removeOriginal'));
   }

@@ -1,3 +1,4 @@
+import { arrivingFiles } from '@/db/drafts';
 import { addPicks, settlePicks, waitingPicks } from '@/db/roll';
 import type { FileSystem } from '@/types/files';
 import type { PickFate } from '@/types/roll';
@@ -22,7 +23,10 @@ export async function clearStalePicks(core: Core): Promise<void> {
   const { files } = core.device;
   const names = (await files.list(pickedFolder(files))).map(file => file.name);
   if (names.length) {
-    const waiting = new Set(await waitingPicks(core.journal));
+    const waiting = new Set([
+      ...(await waitingPicks(core.journal)),
+      ...(await arrivingFiles(core.journal)),
+    ]);
     await removePicked(
       core,
       names.filter(name => !waiting.has(name)),

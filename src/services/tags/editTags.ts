@@ -1,21 +1,22 @@
 import { liveRecords } from '@/db/records';
 import { nameKeyOfTag } from '@/db/tags';
 import type { Writer } from '@/db/writer';
-import { cleanTagName, tagKey } from '@/rules/tags';
+import { cleanTagName, nameKeyOf } from '@/rules/tags';
 import type { Tag } from '@/types/journal';
 import type { Core } from '../core';
 
 type TagLook = Pick<Tag, 'name' | 'color'>;
 
-/** The records that show as this tag, and as any other called `name`. */
+/** The records that show as this tag, and as any other of its kind called `name`. */
 async function recordsOf(writer: Writer, key: string, name?: string) {
   const nameKeys = await nameKeyOfTag(writer, key);
-  return liveRecords(
-    writer,
-    'tag',
-    'targetId',
-    name && nameKeys.length ? [...nameKeys, tagKey(name)] : nameKeys,
-  );
+  const own = await liveRecords(writer, 'tag', 'targetId', nameKeys);
+  return name && own[0]
+    ? liveRecords(writer, 'tag', 'targetId', [
+        ...nameKeys,
+        nameKeyOf(name, own[0].kind),
+      ])
+    : own;
 }
 
 export const createTag = ({ journal }: Core, { name, color }: TagLook) =>

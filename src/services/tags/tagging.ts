@@ -1,11 +1,18 @@
 import { liveRecords } from '@/db/records';
 import { countTagRecords } from '@/db/tags';
 import type { Subject, Writer } from '@/db/writer';
-import { cleanTagName, linkId, nthTagColor, tagKey } from '@/rules/tags';
+import {
+  cleanTagName,
+  linkId,
+  nameKeyOf,
+  nthTagColor,
+  tagKey,
+} from '@/rules/tags';
+import type { TagKind } from '@/types/journal';
 import type { RecordInput } from '@/types/records';
 import { uniqueBy } from '@/utils/collections';
 
-type Owner = { type: 'entry' | 'place' | 'tip'; id: string };
+export type Owner = { type: 'entry' | 'place' | 'tip'; id: string };
 
 export function tagLink(owner: Owner, tagId: string): RecordInput {
   const id = linkId(owner.id, tagId);
@@ -24,8 +31,14 @@ export async function ensureTags(
   writer: Writer,
   subject: Subject,
   names: readonly string[],
+  kind: TagKind = 'tag',
 ): Promise<Map<string, string>> {
-  const known = await liveRecords(writer, 'tag', 'targetId', names.map(tagKey));
+  const known = await liveRecords(
+    writer,
+    'tag',
+    'targetId',
+    names.map(name => nameKeyOf(name, kind)),
+  );
   const ids = new Map(known.map(tag => [tagKey(tag.name), tag.id]));
   const missing = uniqueBy(names, tagKey).filter(
     name => !ids.has(tagKey(name)),
@@ -36,6 +49,7 @@ export async function ensureTags(
     id: writer.newId(),
     name: cleanTagName(name),
     color: nthTagColor(count + index),
+    kind,
     createdAt: writer.now,
   }));
   await writer.save(subject, made);
@@ -43,11 +57,12 @@ export async function ensureTags(
   return ids;
 }
 
-/** Leaves an entry or place with exactly these tags. */
+/** Leaves an entry or place with exactly these tags, or these people. */
 export async function setTags(
   writer: Writer,
   owner: Owner,
   names: readonly string[],
+  kind: TagKind = 'tag',
 ): Promise<void> {
   const links = await liveRecords(writer, `${owner.type}Tag`, 'ownerId', [
     owner.id,
@@ -56,7 +71,9 @@ export async function setTags(
     return;
   }
   const tagIds = links.map(link => link.tagId);
-  const current = await liveRecords(writer, 'tag', 'id', tagIds);
+  const current = (await liveRecords(writer, 'tag', 'id', tagIds)).filter(
+    tag => tag.kind === kind,
+  );
   const wanted = new Set(names.map(tagKey));
   const dropped = current.filter(tag => !wanted.has(tagKey(tag.name)));
   await writer.remove(
@@ -66,7 +83,7 @@ export async function setTags(
 
   const had = new Set(current.map(tag => tagKey(tag.name)));
   const added = names.filter(name => !had.has(tagKey(name)));
-  const ids = await ensureTags(writer, owner.id, added);
+  const ids = await ensureTags(writer, owner.id, added, kind);
   await writer.save(
     owner.id,
     [...ids.values()].map(tagId => tagLink(owner, tagId)),

@@ -87,7 +87,7 @@ export function EntryDetail({ entryId, onBack, onDeleted }: EntryDetailProps) {
             text="Add another dish here"
             grow={1}
             onPress={() =>
-              navigation.navigate('EntryEditor', { placeId: entry.place.id })
+              navigation.navigate('EntryEditor', { besideId: entryId })
             }
           />
           <DirectionsButton place={entry.place} />

@@ -6,6 +6,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Stars } from '@/components/ui/Stars';
 import { type Stat, StatTiles } from '@/components/ui/StatTiles';
 import { useDistanceLabel } from '@/hooks/usePosition';
+import { usePreference } from '@/hooks/usePreferences';
 import { localDay } from '@/rules/mealTime';
 import type { Entry } from '@/types/journal';
 import {
@@ -17,19 +18,17 @@ import {
 } from '@/utils/format';
 import { dotted } from '@/utils/text';
 import { MiniMap } from '../../places/MiniMap';
+import { NoteText } from '../../places/NoteText';
 import { TagLinks } from '../../tags/TagLinks';
 import { ReplacedTexts } from '../../settings/sync/ReplacedTexts';
+import { MealFacts } from './MealFacts';
 
-function statsOf(entry: Entry): Stat[] {
+function statsOf(entry: Entry, hideCalories: boolean): Stat[] {
   const { caloriesEstimate, priceAmount, currency } = entry;
-  const stats: Stat[] = [];
-  if (caloriesEstimate !== null) {
-    stats.push({
-      icon: 'zap',
-      value: kcalLabel(caloriesEstimate),
-      caption: 'estimate',
-    });
-  }
+  const caption = `${dayLabel(localDay(entry), 'EEEE')} ${mealClockLabel(entry)}`;
+  const stats: Stat[] = [
+    { icon: 'calendar', value: mealDateLabel(entry), caption },
+  ];
   if (priceAmount !== null) {
     stats.push({
       icon: 'credit-card',
@@ -37,13 +36,20 @@ function statsOf(entry: Entry): Stat[] {
       caption: 'price',
     });
   }
-  const caption = `${dayLabel(localDay(entry), 'EEEE')} ${mealClockLabel(entry)}`;
-  return [...stats, { icon: 'calendar', value: mealDateLabel(entry), caption }];
+  if (caloriesEstimate !== null && !hideCalories) {
+    stats.push({
+      icon: 'zap',
+      value: kcalLabel(caloriesEstimate),
+      caption: 'estimate',
+    });
+  }
+  return stats;
 }
 
 export function EntryFacts({ entry }: { entry: Entry }) {
   const navigation = useNavigation();
   const distanceTo = useDistanceLabel();
+  const hideCalories = usePreference('hideCalories');
   const { place } = entry;
   return (
     <>
@@ -54,16 +60,17 @@ export function EntryFacts({ entry }: { entry: Entry }) {
         </AppText>
         <Stars rating={entry.rating} size={24} />
       </Column>
-      <StatTiles stats={statsOf(entry)} />
+      <StatTiles stats={statsOf(entry, hideCalories)} />
       {entry.notes ? (
         <Group title="Notes">
-          <AppText selectable>{entry.notes}</AppText>
+          <NoteText text={entry.notes} />
         </Group>
       ) : null}
       <ReplacedTexts recordId={entry.id} />
+      <MealFacts entry={entry} />
       <Group title="Place" gap="sm">
         <ListRow
-          icon="map-pin"
+          icon={place.isHome ? 'home' : 'map-pin'}
           title={place.name}
           subtitle={dotted(
             place.closed && 'Closed',

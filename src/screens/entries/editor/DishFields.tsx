@@ -1,34 +1,41 @@
 import { useController, useFormContext } from 'react-hook-form';
 import { FieldFrame } from '@/components/forms/FieldFrame';
-import { FormTextField } from '@/components/forms/FormTextField';
 import { StarPicker } from '@/components/forms/StarPicker';
+import { TextField } from '@/components/forms/TextField';
 import { ChipStrip, Column } from '@/components/layout/Stack';
 import { Chip } from '@/components/ui/Chip';
 import { useDishNames } from '@/hooks/editor/useEditorHints';
+import { useOpenForm } from '@/hooks/editor/useOpenForm';
+import { renamedDish } from '@/rules/forms/estimate';
 import type { EntryForm } from '@/types/drafts';
 
 export function DishField({ autoFocus }: { autoFocus: boolean }) {
-  const { setValue } = useFormContext<EntryForm>();
+  const { setFocus } = useFormContext<EntryForm>();
+  const { field, fieldState } = useController<EntryForm, 'dishName'>({
+    name: 'dishName',
+  });
+  const form = useOpenForm();
   const names = useDishNames();
+  const rename = (name: string) => form.change(renamedDish(form.read(), name));
   return (
     <Column gap="xs">
-      <FormTextField
-        name="dishName"
+      <TextField
+        ref={field.ref}
         label="Dish name"
         placeholder="What did you have?"
+        value={field.value}
+        error={fieldState.error?.message}
         autoFocus={autoFocus}
-        enterKeyHint="done"
+        enterKeyHint="next"
+        submitBehavior="submit"
+        blurOnSubmit={false}
+        onChangeText={rename}
+        onSubmitEditing={() => setFocus('price')}
       />
       {names.length > 0 && (
         <ChipStrip>
           {names.map(name => (
-            <Chip
-              key={name}
-              text={name}
-              onPress={() =>
-                setValue('dishName', name, { shouldValidate: true })
-              }
-            />
+            <Chip key={name} text={name} onPress={() => rename(name)} />
           ))}
         </ChipStrip>
       )}
@@ -41,8 +48,9 @@ export function RatingField() {
     name: 'rating',
   });
   return (
-    <FieldFrame label="Rating" error={fieldState.error?.message}>
+    <FieldFrame error={fieldState.error?.message}>
       <StarPicker
+        centred
         value={field.value}
         invalid={fieldState.invalid}
         onChange={field.onChange}

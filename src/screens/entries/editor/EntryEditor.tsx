@@ -1,36 +1,36 @@
 import { useRef } from 'react';
 import { type FieldErrors, FormProvider } from 'react-hook-form';
 import { Keyboard, type ScrollView } from 'react-native';
+import { PastDishes } from '@/components/entry/PastDishes';
 import { Notice } from '@/components/feedback/Notice';
 import { ActionButton } from '@/components/forms/ActionButton';
-import { Group } from '@/components/layout/Group';
 import { Page } from '@/components/layout/Page';
 import { ButtonRow, Column } from '@/components/layout/Stack';
 import { IconButton } from '@/components/ui/IconButton';
+import { useDishesHadHere, useTable } from '@/hooks/editor/useEditorHints';
 import { useEntryForm } from '@/hooks/editor/useEntryForm';
+import { usePreference } from '@/hooks/usePreferences';
 import type { EditorStart } from '@/services/entries/drafts';
 import type { EntryForm } from '@/types/drafts';
-import { NotesField, TagsField } from '../../tags/NotesAndTagsFields';
-import { CaloriesField, TimeField } from './DetailFields';
+import { NotesField } from '../../tags/NotesAndTagsFields';
+import { CaloriesField } from './CaloriesField';
+import { DetailChips } from './DetailChips';
 import { DishField, RatingField } from './DishFields';
 import { PhotosField } from './PhotosField';
 import { PlaceField } from './PlaceField';
-import { PriceField } from './PriceField';
+import { TimeField, type TimeFieldProps } from './TimeField';
 
 interface EntryEditorProps {
   start: EditorStart;
   onCancel(): void;
   onSaved(form: EntryForm): void;
   onAddAnother(form: EntryForm): void;
+  onAddFromPhotos(): void;
 }
 
-export function EntryEditor({
-  start,
-  onCancel,
-  onSaved,
-  onAddAnother,
-}: EntryEditorProps) {
+export function EntryEditor({ start, ...on }: EntryEditorProps) {
   const { form, photos, save, failure } = useEntryForm(start);
+  const hideCalories = usePreference('hideCalories');
   const scroller = useRef<ScrollView>(null);
   const placeTop = useRef(0);
   const isEdit = start.form.original !== null;
@@ -42,22 +42,22 @@ export function EntryEditor({
     place,
     time,
   }: FieldErrors<EntryForm>) {
-    if (rating || place) {
+    if (rating || place || time) {
       Keyboard.dismiss();
       scroller.current?.scrollTo({
         y: rating || dishName ? 0 : placeTop.current,
         animated: false,
       });
-    } else if (time) {
-      scroller.current?.scrollToEnd({ animated: false });
     }
   }
 
-  const saveThen = (next: (saved: EntryForm) => void) =>
-    form.handleSubmit(
+  const saveThen = (next: (saved: EntryForm) => void) => async () => {
+    await photos.settled();
+    await form.handleSubmit(
       async values => (await save(values)) && next(values),
       showErrors,
-    );
+    )();
+  };
 
   const footer = (
     <>
@@ -69,14 +69,14 @@ export function EntryEditor({
             text="Save and add another"
             grow={1}
             disabled={photos.adding}
-            onPress={saveThen(onAddAnother)}
+            onPress={saveThen(on.onAddAnother)}
           />
         )}
         <ActionButton
           text="Save"
           grow={4}
           busy={photos.adding}
-          onPress={saveThen(onSaved)}
+          onPress={saveThen(on.onSaved)}
         />
       </ButtonRow>
     </>
@@ -86,26 +86,47 @@ export function EntryEditor({
     <FormProvider {...form}>
       <Page
         title={isEdit ? 'Edit entry' : 'New entry'}
-        left={<IconButton icon="x" label="Cancel" onPress={onCancel} />}
+        left={<IconButton icon="x" label="Cancel" onPress={on.onCancel} />}
         scrollRef={scroller}
         footer={footer}>
-        <Column gap="md">
-          <PhotosField {...photos} />
-          <RatingField />
-          <DishField autoFocus={!isEdit && !start.resumed} />
-          <Column
-            onLayout={event => (placeTop.current = event.nativeEvent.layout.y)}>
-            <PlaceField resumed={start.resumed} />
+        <Column gap="sm">
+          <PhotosField
+            {...photos}
+            onAddFromPhotos={isEdit ? undefined : on.onAddFromPhotos}
+          />
+          <Column>
+            <RatingField />
+            <DishField autoFocus={!isEdit && !start.resumed} />
           </Column>
-          <TagsField />
-          <NotesField placeholder="What made it good, or not?" />
+          <Column
+            gap="xs"
+            onLayout={event => (placeTop.current = event.nativeEvent.layout.y)}>
+            <MealFields start={start} onFollowPhoto={photos.follow} />
+          </Column>
+          <Column gap="md">
+            {!isEdit && <HadHere />}
+            <NotesField placeholder="What made it good, or not?" />
+            {!hideCalories && <CaloriesField />}
+          </Column>
         </Column>
-        <Group title="Details" gap="md">
-          <PriceField />
-          <TimeField />
-          <CaloriesField />
-        </Group>
       </Page>
     </FormProvider>
   );
+}
+
+/** The fields that a dish shares with the rest of its meal. */
+function MealFields({ start, onFollowPhoto }: TimeFieldProps) {
+  const table = useTable(start.table);
+  return (
+    <>
+      <PlaceField resumed={start.resumed} table={table} />
+      <TimeField start={start} onFollowPhoto={onFollowPhoto} />
+      <DetailChips table={table} />
+    </>
+  );
+}
+
+function HadHere() {
+  const dishes = useDishesHadHere();
+  return dishes.length > 0 && <PastDishes dishes={dishes} />;
 }

@@ -36,6 +36,7 @@ export function EntryEditorScreen({
         onCancel={navigation.goBack}
         onSaved={showSaved}
         onAddAnother={addAnother}
+        onAddFromPhotos={() => navigation.replace('RollReview')}
       />
     );
   }

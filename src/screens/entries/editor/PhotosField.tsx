@@ -1,51 +1,82 @@
 import { useState } from 'react';
-import { useFormContext } from 'react-hook-form';
-import { PhotoTray } from '@/components/entry/PhotoTray';
+import { PhotoStage } from '@/components/entry/PhotoStage';
 import { Notice } from '@/components/feedback/Notice';
 import { MenuSheet } from '@/components/modals/MenuSheet';
+import { Chip } from '@/components/ui/Chip';
 import { useFormValue } from '@/hooks/editor/useEditorHints';
+import { useFoodGuess } from '@/hooks/editor/useFoodGuess';
 import type { useFormPhotos } from '@/hooks/editor/useFormPhotos';
+import { useOpenForm } from '@/hooks/editor/useOpenForm';
 import { useLinks } from '@/hooks/useLinks';
 import { usePhotoUris } from '@/hooks/usePhotoUris';
-import type { EntryForm } from '@/types/drafts';
-import type { FoodGuess } from '@/types/food';
-import { useSuggestCalories } from './DetailFields';
+import { usePreference } from '@/hooks/usePreferences';
+import { renamedDish, suggestedCalories } from '@/rules/forms/estimate';
+import type { DishSuggestion } from '@/types/food';
 import { IdentifySection } from './IdentifySection';
+
+type PhotosFieldProps = ReturnType<typeof useFormPhotos> & {
+  onAddFromPhotos?(): void;
+};
 
 export function PhotosField({
   sources,
   adding,
+  missing,
   add,
   makeCover,
   remove,
-}: ReturnType<typeof useFormPhotos>) {
+  onAddFromPhotos,
+}: PhotosFieldProps) {
+  const form = useOpenForm();
   const photos = useFormValue('photos');
-  const { thumbnail } = usePhotoUris();
+  const uris = usePhotoUris();
   const { openSettings } = useLinks();
-  const [openIndex, setOpenIndex] = useState(-1);
+  const hideCalories = usePreference('hideCalories');
+  const [openId, setOpenId] = useState<string | null>(null);
+  const openIndex = photos.findIndex(photo => photo.id === openId);
   const opened = photos[openIndex];
+  const coverId = photos[0]?.localUri ? photos[0].id : null;
+  const guess = useFoodGuess(coverId, useFormValue('place')?.placeId ?? null);
 
-  const { getValues, setValue } = useFormContext<EntryForm>();
-  const suggestCalories = useSuggestCalories();
-
-  function accept({ dish, kcal }: Pick<FoodGuess, 'dish' | 'kcal'>) {
-    setValue('dishName', dish, { shouldValidate: true });
-    if (getValues('caloriesSource') !== 'user') {
-      suggestCalories(kcal);
+  function accept({ dish, kcal }: DishSuggestion) {
+    form.change(renamedDish(form.read(), dish));
+    if (!hideCalories && form.read().caloriesSource !== 'user') {
+      form.change(suggestedCalories(kcal));
     }
   }
 
   return (
     <>
       {photos.length + sources.length > 0 && (
-        <PhotoTray
-          uris={photos.map(thumbnail)}
+        <PhotoStage
+          photos={photos.map((photo, index) => ({
+            id: photo.id,
+            uri: index ? uris.thumbnail(photo) : uris.full(photo),
+          }))}
           sources={sources}
           busy={adding}
+          alternative={
+            onAddFromPhotos && sources.includes('library')
+              ? {
+                  icon: 'layers',
+                  label: 'Several meals',
+                  onPress: onAddFromPhotos,
+                }
+              : undefined
+          }
           onAdd={add}
-          onOpen={setOpenIndex}
-        />
+          onOpen={setOpenId}>
+          {coverId !== null && guess.status !== 'answered' && (
+            <Chip
+              look="floating"
+              icon="zap"
+              text={guess.status === 'busy' ? 'Identifying…' : 'Identify'}
+              onPress={guess.identify}
+            />
+          )}
+        </PhotoStage>
       )}
+      {missing && <Notice tone="warning" text={missing} />}
       {!sources.length && (
         <Notice
           icon="camera-off"
@@ -53,14 +84,11 @@ export function PhotosField({
           action={{ text: 'Open settings', onPress: openSettings }}
         />
       )}
-      <IdentifySection
-        photoId={photos[0]?.localUri ? photos[0].id : null}
-        onAccept={accept}
-      />
+      <IdentifySection guess={guess} onAccept={accept} />
       {opened && (
         <MenuSheet
           title={`Photo ${openIndex + 1} of ${photos.length}`}
-          onClose={() => setOpenIndex(-1)}
+          onClose={() => setOpenId(null)}
           items={[
             openIndex > 0 && {
               icon: 'image',

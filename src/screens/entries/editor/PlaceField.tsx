@@ -1,45 +1,46 @@
 import { useState } from 'react';
-import { useController, useFormContext } from 'react-hook-form';
-import { PastDishes } from '@/components/entry/PastDishes';
-import { SelectField } from '@/components/forms/SelectField';
+import { useController } from 'react-hook-form';
+import { RowField } from '@/components/forms/RowField';
 import { Column } from '@/components/layout/Stack';
-import { useDishesHadHere, useFormValue } from '@/hooks/editor/useEditorHints';
-import { usePreselectedPlace } from '@/hooks/editor/usePreselectedPlace';
+import { useFormValue, usePinCity } from '@/hooks/editor/useEditorHints';
+import { useEditorFix } from '@/hooks/editor/useEditorFix';
+import { useOpenForm } from '@/hooks/editor/useOpenForm';
 import { usePlacePicker } from '@/hooks/places/usePlacePicker';
 import { usePosition } from '@/hooks/usePosition';
-import { pinChoice } from '@/rules/placeIdentity';
-import type { EntryForm, SetBy } from '@/types/drafts';
+import { NEAR_METRES } from '@/rules/forms/preselect';
+import { placeSource } from '@/rules/forms/sources';
+import { metresBetween } from '@/rules/geo';
+import type { EntryForm, Table } from '@/types/drafts';
 import type { Point } from '@/types/geo';
 import type { PlaceChoice } from '@/types/journal';
-import { NearbyChips } from '../../places/NearbyChips';
+import { PlaceChips } from './PlaceChips';
 
-const UNNAMED: Record<SetBy, string> = {
-  default: 'Where you are now',
-  photo: 'Where the photo was taken',
-  user: 'Dropped pin',
-};
+interface PlaceFieldProps {
+  resumed: boolean;
+  table: Table | null;
+}
 
-export function PlaceField({ resumed }: { resumed: boolean }) {
-  const { setValue } = useFormContext<EntryForm>();
+export function PlaceField({ resumed, table }: PlaceFieldProps) {
+  const form = useOpenForm();
   const { field, fieldState } = useController<EntryForm, 'place'>({
     name: 'place',
   });
   const place = field.value;
-  const setBy = useFormValue('placeSetBy');
-  const isEdit = useFormValue('original') !== null;
-  const looking = usePreselectedPlace(resumed);
+  const placeSetBy = useFormValue('placeSetBy');
+  const fix = useFormValue('fix');
+  const looking = useEditorFix(resumed) && placeSetBy === 'default';
   const { position } = usePosition();
   const pickPlace = usePlacePicker();
-  const hadHere = useDishesHadHere();
+  const city = usePinCity();
 
   // Once a chip is tapped the chips stay as they are, so that a wrong tap is easy to mend.
   const [chipsAround, setChipsAround] = useState<Point | null>(null);
-  const near = setBy === 'user' ? chipsAround : place;
+  const guessedAt = placeSetBy === 'default' ? (fix ?? place) : place;
+  const near = (placeSetBy === 'user' && chipsAround) || guessedAt;
 
-  function choose(choice: PlaceChoice, around: Point | null) {
-    setChipsAround(around);
-    setValue('placeSetBy', 'user');
-    field.onChange(choice);
+  function choose(choice: PlaceChoice, inPicker: boolean) {
+    setChipsAround(inPicker ? null : near);
+    form.change({ placeSetBy: 'user', pinConfirmed: inPicker, place: choice });
   }
 
   async function openPicker() {
@@ -49,38 +50,32 @@ export function PlaceField({ resumed }: { resumed: boolean }) {
       current: place,
     });
     if (choice) {
-      choose(choice, null);
+      choose(choice, true);
     }
   }
 
+  const unplaced = looking ? 'Finding where you are…' : 'Choose a place';
+  const unnamed = city ? `New place in ${city}` : 'New place';
+  const stillThere =
+    !!position &&
+    !!guessedAt &&
+    metresBetween(position, guessedAt) <= NEAR_METRES;
+
   return (
-    <Column gap="xs">
-      <SelectField
+    <Column>
+      <RowField
         label="Place"
         icon="map-pin"
-        value={place && (place.name || UNNAMED[setBy])}
-        detail={place?.address}
-        placeholder={
-          looking && setBy === 'default'
-            ? 'Finding where you are…'
-            : 'Choose a place'
-        }
-        hint={
-          setBy === 'photo' && !place
-            ? 'The photo does not say where it was taken.'
-            : null
-        }
+        value={place ? place.name || unnamed : unplaced}
+        detail={placeSource({ place, placeSetBy, table, stillThere })}
         error={fieldState.error?.message}
         onPress={openPicker}
       />
-      {near && (
-        <NearbyChips
-          near={near}
-          chosen={place}
-          onChoose={choice => choose(choice ?? pinChoice(near), near)}
-        />
-      )}
-      {!isEdit && hadHere.length > 0 && <PastDishes dishes={hadHere} />}
+      <PlaceChips
+        near={near}
+        chosen={place}
+        onChoose={choice => choose(choice, false)}
+      />
     </Column>
   );
 }

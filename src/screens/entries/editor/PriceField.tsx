@@ -1,14 +1,16 @@
 import { useState } from 'react';
 import { useFormContext } from 'react-hook-form';
-import { ActionButton } from '@/components/forms/ActionButton';
-import { FormTextField } from '@/components/forms/FormTextField';
+import { StyleSheet } from 'react-native';
+import { ChipField } from '@/components/forms/ChipField';
 import { SearchField } from '@/components/forms/SearchField';
 import { Column } from '@/components/layout/Stack';
 import { Sheet } from '@/components/modals/Sheet';
 import { AppText } from '@/components/ui/AppText';
 import { ListRow } from '@/components/ui/ListRow';
+import { Tappable } from '@/components/ui/Tappable';
 import { useCurrency } from '@/hooks/editor/useEditorHints';
 import { findCurrencies } from '@/rules/currencies';
+import { TOUCH_SIZE } from '@/theme';
 import type { EntryForm } from '@/types/drafts';
 
 const SHOWN_CURRENCIES = 6;
@@ -25,18 +27,21 @@ export function PriceField() {
 
   return (
     <>
-      <FormTextField
+      <ChipField
         name="price"
         label="Price"
-        placeholder="Optional"
+        icon="credit-card"
         inputMode="decimal"
+        enterKeyHint="done"
         end={
-          <ActionButton
-            kind="text"
-            text={currency ?? 'Currency'}
-            label={`Currency: ${currency ?? 'none'}`}
+          <Tappable
+            aria-label={`Currency: ${currency ?? 'none'}`}
             onPress={() => setChoosing(true)}
-          />
+            style={styles.currency}>
+            <AppText kind="label" ink="accent">
+              {currency ?? 'Currency'}
+            </AppText>
+          </Tappable>
         }
       />
       {choosing && (
@@ -61,7 +66,7 @@ function CurrencyChoices({
     <>
       <SearchField
         label="Search currencies"
-        placeholder="Country or code"
+        placeholder="Name, country or code"
         value={text}
         onChangeText={setText}
       />
@@ -80,3 +85,12 @@ function CurrencyChoices({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  currency: {
+    minWidth: TOUCH_SIZE,
+    minHeight: TOUCH_SIZE,
+    justifyContent: 'center',
+    paddingRight: 12,
+  },
+});

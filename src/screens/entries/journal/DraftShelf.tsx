@@ -25,7 +25,7 @@ export function DraftShelf() {
           title={draft.dishName.trim() || 'Unnamed dish'}
           subtitle={dotted(
             draft.original ? 'Unsaved changes' : 'Draft',
-            draft.place?.name,
+            draft.place && (draft.place.name || 'New place'),
             mealDateLabel(draft.time),
           )}
           thumbnailUri={thumbnail(draft.photos[0])}

@@ -1,21 +1,28 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useAtomValue } from 'jotai';
+import { useMemo, useState } from 'react';
 import { BlankState } from '@/components/feedback/BlankState';
 import { Notice } from '@/components/feedback/Notice';
+import { Pending } from '@/components/feedback/Pending';
 import { ActionButton } from '@/components/forms/ActionButton';
-import { Column } from '@/components/layout/Stack';
+import { ChipWrap, Column } from '@/components/layout/Stack';
+import { Chip } from '@/components/ui/Chip';
 import { useJournalSearch, useShowEntries } from '@/hooks/useJournalSearch';
+import { useMeals } from '@/hooks/useMeals';
+import { dishRow, mealRow } from '@/rules/meals/journalRows';
+import { entryFilterAtom } from '@/store/atoms/search';
 import type { Place } from '@/types/journal';
 import { PlaceRows } from '../../places/PlaceRows';
-import { EntryList } from '../EntryList';
+import { EntryList, type EntryListProps } from '../EntryList';
 import { DraftShelf } from './DraftShelf';
 import { EmptyJournal } from './EmptyJournal';
+import { SyncNotice } from './SyncNotice';
 
-interface JournalResultsProps {
-  grid: boolean;
-  columns: number;
-  selectedId?: string;
-  onOpen(entryId: string): void;
+interface JournalResultsProps extends Pick<
+  EntryListProps,
+  'grid' | 'columns' | 'openId' | 'selection' | 'onOpen'
+> {
+  onSelectAll(): void;
 }
 
 const FIRST_PLACES = 3;
@@ -23,6 +30,18 @@ const FIRST_PLACES = 3;
 export function JournalResults(props: JournalResultsProps) {
   const { results, places, narrowed, byDistance } = useJournalSearch();
   const correction = results.data?.correction;
+  const meals = useMeals();
+  const { order } = useAtomValue(entryFilterAtom);
+  const byMeal = !narrowed && !props.grid && !byDistance && order !== 'rating';
+  const source = byMeal ? meals : results;
+  const entries = results.data?.entries;
+  const rows = useMemo(
+    () => (byMeal ? meals.data?.map(mealRow) : entries?.map(dishRow)),
+    [byMeal, meals.data, entries],
+  );
+  if (!rows) {
+    return <Pending query={source} />;
+  }
 
   const header = (
     <Column>
@@ -32,11 +51,23 @@ export function JournalResults(props: JournalResultsProps) {
           alone={results.data?.entries.length === 0}
         />
       ) : (
-        <DraftShelf />
+        <>
+          {rows.length > 0 && <SyncNotice />}
+          <DraftShelf />
+        </>
       )}
       {correction ? (
         <Notice icon="search" text={`Showing results for “${correction}”`} />
       ) : null}
+      {narrowed && rows.length > 1 && !props.selection?.chosen && (
+        <ChipWrap>
+          <Chip
+            icon="check-square"
+            text="Select all"
+            onPress={props.onSelectAll}
+          />
+        </ChipWrap>
+      )}
     </Column>
   );
   const noMatches = places.length ? null : <NoMatches />;
@@ -44,11 +75,14 @@ export function JournalResults(props: JournalResultsProps) {
   return (
     <EntryList
       {...props}
-      results={results}
+      rows={rows}
+      subject={byMeal ? 'meals' : results.data?.key}
+      query={byMeal ? undefined : results.data?.query}
+      onEndReached={source.loadMore}
       showDistance={byDistance}
       header={header}
       empty={
-        narrowed || results.outdated ? (
+        narrowed || source.outdated ? (
           noMatches
         ) : (
           <EmptyJournal title="Your journal is empty" />

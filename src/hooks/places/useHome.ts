@@ -1,0 +1,41 @@
+import { currentHome } from '@/db/home';
+import { pinChoice } from '@/rules/placeIdentity';
+import { setHome } from '@/services/places/home';
+import type { Point } from '@/types/geo';
+import type { Place } from '@/types/journal';
+import { useCore } from '../useCore';
+import { useFeedback } from '../useFeedback';
+import { usePosition } from '../usePosition';
+import { useJournalQuery } from '../useQuery';
+import { usePlacePicker } from './usePlacePicker';
+import { useSameSpotQuestion } from './useSameSpotQuestion';
+
+const NAME = 'Home';
+
+export function useHome() {
+  const core = useCore();
+  const { position } = usePosition();
+  const { attempt } = useFeedback();
+  const pickPlace = usePlacePicker();
+  const confirmPin = useSameSpotQuestion();
+  const here = position && { lat: position.lat, lng: position.lng };
+
+  /** Asks where home is, and saves it. Null if the user backs out. */
+  async function chooseHome(near: Point | null = here): Promise<Place | null> {
+    let home: Place | null = null;
+    await attempt('Home could not be saved.', async () => {
+      const spot = await pickPlace({
+        title: 'Where is home?',
+        near,
+        current: near && pinChoice(near, NAME),
+        pinOnly: true,
+      });
+      const choice = spot && (await confirmPin(pinChoice(spot, NAME)));
+      home = choice && (await setHome(core, choice));
+    });
+    return home;
+  }
+
+  /** `home` is undefined while it is being read, and null until one is set. */
+  return { home: useJournalQuery(currentHome, here).data, chooseHome };
+}

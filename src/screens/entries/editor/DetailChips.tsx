@@ -1,0 +1,38 @@
+import { useFormState } from 'react-hook-form';
+import { FieldFrame } from '@/components/forms/FieldFrame';
+import { ChipField } from '@/components/forms/ChipField';
+import { ChipStrip, ChipWrap, Column } from '@/components/layout/Stack';
+import { NameChips } from '@/components/tag/NameChips';
+import { useTagsField } from '@/hooks/useTagsField';
+import type { EntryForm, Table } from '@/types/drafts';
+import { CompanyChip } from './CompanyChip';
+import { PriceField } from './PriceField';
+
+/** Price, company and tags, as one run of chips. */
+export function DetailChips({ table }: { table: Table | null }) {
+  const { errors } = useFormState<EntryForm>({ name: ['price', 'tagText'] });
+  const tags = useTagsField(table?.tagNames);
+  return (
+    <FieldFrame error={errors.price?.message ?? errors.tagText?.message}>
+      <Column>
+        <ChipWrap>
+          <PriceField />
+          <CompanyChip table={table} />
+          <NameChips names={tags.atHand} onToggle={tags.toggle} />
+          <ChipField
+            name="tagText"
+            label="Add a tag"
+            icon="plus"
+            autoCapitalize="none"
+            {...tags.input}
+          />
+        </ChipWrap>
+        {tags.suggested.length > 0 && (
+          <ChipStrip>
+            <NameChips names={tags.suggested} onToggle={tags.toggle} />
+          </ChipStrip>
+        )}
+      </Column>
+    </FieldFrame>
+  );
+}

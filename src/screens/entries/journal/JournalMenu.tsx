@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { MenuSheet } from '@/components/modals/MenuSheet';
+import { IconButton } from '@/components/ui/IconButton';
+
+export function JournalMenu({ onSelect }: { onSelect(): void }) {
+  const navigation = useNavigation();
+  const [open, setOpen] = useState(false);
+  return (
+    <>
+      <IconButton
+        icon="menu"
+        label="Journal menu"
+        onPress={() => setOpen(true)}
+      />
+      {open && (
+        <MenuSheet
+          title="Your journal"
+          onClose={() => setOpen(false)}
+          items={[
+            {
+              icon: 'check-square',
+              title: 'Select entries',
+              subtitle: 'Tag, move, redate or delete several at once',
+              onPress: onSelect,
+            },
+            {
+              icon: 'layers',
+              title: 'Add from photos',
+              subtitle: 'Several meals from your library',
+              onPress: () => navigation.navigate('RollReview'),
+            },
+            {
+              icon: 'users',
+              title: 'People',
+              subtitle: 'Those you have eaten with',
+              onPress: () => navigation.navigate('People'),
+            },
+          ]}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import { SwitchRow } from '@/components/forms/SwitchRow';
+import { Group } from '@/components/layout/Group';
+import { ListRow } from '@/components/ui/ListRow';
+import { useHome } from '@/hooks/places/useHome';
+import { usePreference, useUpdatePreferences } from '@/hooks/usePreferences';
+import { dotted } from '@/utils/text';
+
+export function LoggingSection() {
+  const navigation = useNavigation();
+  const update = useUpdatePreferences();
+  const { home, chooseHome } = useHome();
+  return (
+    <Group title="Logging">
+      <ListRow
+        icon="home"
+        title={home ? 'Home' : 'Set Home'}
+        subtitle={
+          home
+            ? dotted(home.city, 'Kept out of Tonight and off your watch')
+            : 'Log what you cook with one tap'
+        }
+        onPress={() =>
+          home
+            ? navigation.navigate('Place', { placeId: home.id })
+            : chooseHome()
+        }
+      />
+      <ListRow
+        icon="users"
+        title="People"
+        subtitle="Those you have eaten with"
+        onPress={() => navigation.navigate('People')}
+      />
+      <SwitchRow
+        icon="eye-off"
+        title="Hide calories"
+        subtitle="On every screen. Those you have saved are kept."
+        value={usePreference('hideCalories')}
+        onChange={hideCalories => update({ hideCalories })}
+      />
+    </Group>
+  );
+}

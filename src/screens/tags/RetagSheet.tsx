@@ -1,0 +1,106 @@
+import { useState } from 'react';
+import { Pending } from '@/components/feedback/Pending';
+import { ActionButton } from '@/components/forms/ActionButton';
+import { FieldFrame } from '@/components/forms/FieldFrame';
+import { TextField } from '@/components/forms/TextField';
+import { ChipWrap } from '@/components/layout/Stack';
+import { Sheet } from '@/components/modals/Sheet';
+import { NameChips } from '@/components/tag/NameChips';
+import { TagToggles } from '@/components/tag/TagToggles';
+import { COUNTED, type RetagTarget, useRetag } from '@/hooks/useRetag';
+import { useTags } from '@/hooks/useTags';
+import { ADDS_ON_ENTER } from '@/hooks/useTagsField';
+import { typedTagsProblem } from '@/rules/forms/formFields';
+import {
+  type NameChoice,
+  nameOffers,
+  withToggled,
+  withTyped,
+} from '@/rules/forms/nameOffers';
+import { dotted, grouped } from '@/utils/text';
+
+interface RetagSheetProps extends RetagTarget {
+  onClose(): void;
+}
+
+const OFFERED_TAGS = 8;
+
+/** Adds tags to a selection and takes others off, in one go. */
+export function RetagSheet(props: RetagSheetProps) {
+  return (
+    <Sheet
+      title={`Tag ${COUNTED[props.type](props.ids.length)}`}
+      onClose={props.onClose}>
+      <Retagger {...props} />
+    </Sheet>
+  );
+}
+
+function Retagger({ onClose, ...target }: RetagSheetProps) {
+  const known = useTags().data ?? [];
+  const { present, apply } = useRetag(target);
+  const [choice, setChoice] = useState<NameChoice>({ names: [], text: '' });
+  const [removeKeys, setRemoveKeys] = useState<string[]>([]);
+  if (!present.data) {
+    return <Pending query={present} />;
+  }
+
+  const onAll = present.data.filter(tag => tag.count === target.ids.length);
+  const addable = known.filter(
+    ({ key }) =>
+      !removeKeys.includes(key) && !onAll.some(tag => tag.key === key),
+  );
+  const { atHand, suggested } = nameOffers(choice, addable, OFFERED_TAGS);
+  const problem = typedTagsProblem(choice.text);
+  const addNames = withTyped(choice, known).names;
+
+  function finish() {
+    onClose();
+    void apply({ addNames, removeKeys });
+  }
+
+  return (
+    <>
+      <FieldFrame label="Add">
+        <TextField
+          hideLabel
+          label="Add a tag"
+          placeholder="Add a tag"
+          icon="tag"
+          autoCapitalize="none"
+          value={choice.text}
+          error={problem}
+          {...ADDS_ON_ENTER}
+          onChangeText={text => setChoice({ ...choice, text })}
+          onSubmitEditing={() => problem ?? setChoice(withTyped(choice, known))}
+        />
+        <ChipWrap>
+          <NameChips
+            names={[...atHand, ...suggested]}
+            onToggle={name => setChoice(withToggled(choice, name))}
+          />
+        </ChipWrap>
+      </FieldFrame>
+      {present.data.length > 0 && (
+        <FieldFrame label="Take off">
+          <ChipWrap>
+            <TagToggles
+              tags={present.data.map(tag => ({
+                ...tag,
+                name: dotted(tag.name, grouped(tag.count)),
+              }))}
+              firstFew={OFFERED_TAGS}
+              selected={removeKeys}
+              onChange={setRemoveKeys}
+            />
+          </ChipWrap>
+        </FieldFrame>
+      )}
+      <ActionButton
+        text="Apply"
+        disabled={!!problem || addNames.length + removeKeys.length === 0}
+        onPress={finish}
+      />
+    </>
+  );
+}

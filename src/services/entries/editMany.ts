@@ -1,0 +1,92 @@
+import { entryTimes } from '@/db/entries';
+import { liveRecords } from '@/db/records';
+import type { Writer } from '@/db/writer';
+import { redated } from '@/rules/meals/redate';
+import { FUTURE_MEAL, isFutureMeal } from '@/rules/mealTime';
+import { offsetAtPlace } from '@/rules/whereabouts';
+import type { Job } from '@/types/job';
+import type { PlaceChoice } from '@/types/journal';
+import type { EntryFields } from '@/types/records';
+import { ExplainedError } from '@/utils/errors';
+import { type BulkOutcome, itself, type Step, writeInBulk } from '../bulk';
+import type { Core } from '../core';
+import { ensurePlace, placeFromChoice } from '../places/ensurePlace';
+
+type Changes = Partial<EntryFields>;
+
+const fieldsIn = (changes: Changes) =>
+  Object.keys(changes) as (keyof Changes)[];
+const holds = (entry: Changes, changes: Changes) =>
+  fieldsIn(changes).every(field => entry[field] === changes[field]);
+
+/** Undoing puts back only those fields, and spares an entry in which they have changed again. */
+export async function changeEntries(
+  writer: Writer,
+  ids: string[],
+  changesOf: (entry: EntryFields & { id: string }) => Changes | undefined,
+): Promise<Step> {
+  const edits = (await liveRecords(writer, 'entry', 'id', ids))
+    .map(entry => ({ entry, changes: changesOf(entry) ?? {} }))
+    .filter(({ entry, changes }) => !holds(entry, changes));
+  await writer.save(
+    itself,
+    edits.map(({ entry, changes }) => ({ ...entry, ...changes })),
+  );
+  const made = new Map(
+    edits.map(({ entry, changes }) => {
+      const before: Changes = Object.fromEntries(
+        fieldsIn(changes).map(field => [field, entry[field]]),
+      );
+      return [entry.id, { before, changes }];
+    }),
+  );
+  return {
+    changed: made.size,
+    undo: later =>
+      changeEntries(later, [...made.keys()], entry => {
+        const edit = made.get(entry.id);
+        return edit && holds(entry, edit.changes) ? edit.before : undefined;
+      }),
+  };
+}
+
+export async function moveEntries(
+  core: Core,
+  ids: string[],
+  choice: PlaceChoice,
+  job: Job,
+): Promise<BulkOutcome> {
+  const [first] = await liveRecords(
+    core.journal,
+    'entry',
+    'id',
+    ids.slice(0, 1),
+  );
+  const place = await placeFromChoice(
+    core,
+    choice,
+    first?.dishName ?? 'A meal',
+  );
+  return writeInBulk(core, ids, job, async (writer, step) => {
+    const placeId = await ensurePlace(writer, step[0] ?? null, place);
+    return changeEntries(writer, step, () => ({ placeId }));
+  });
+}
+
+export async function redateEntries(
+  core: Core,
+  ids: string[],
+  day: string,
+  job: Job,
+): Promise<BulkOutcome> {
+  const { clock } = core.device;
+  const times = redated(await entryTimes(core.journal, ids), day, place =>
+    offsetAtPlace(clock, place),
+  );
+  if ([...times.values()].some(time => isFutureMeal(time, clock.now()))) {
+    throw new ExplainedError(FUTURE_MEAL);
+  }
+  return writeInBulk(core, ids, job, (writer, step) =>
+    changeEntries(writer, step, ({ id }) => times.get(id)),
+  );
+}

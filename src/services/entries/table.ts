@@ -1,0 +1,40 @@
+import { mealAt } from '@/db/meals';
+import { findPlace } from '@/db/places';
+import { sittingsAround } from '@/db/sittings';
+import type { Sql } from '@/db/sql';
+import { savedChoice } from '@/rules/placeIdentity';
+import type { EntryValues, Sitting, Table } from '@/types/drafts';
+import type { PlaceChoice } from '@/types/journal';
+
+/** What a dish at this place and time takes from the meal that it joins. Null if it starts one. */
+export async function tableOf(
+  db: Sql,
+  { place, time }: Pick<EntryValues, 'place' | 'time'>,
+): Promise<Table | null> {
+  const meal = place?.placeId
+    ? await mealAt(db, place.placeId, time.eatenAt)
+    : null;
+  const lastLoggedFirst = [...(meal?.dishes ?? [])]
+    .reverse()
+    .sort((a, b) => b.createdAt - a.createdAt);
+  const [last] = lastLoggedFirst;
+  return last
+    ? {
+        dishName: last.dishName,
+        currency: lastLoggedFirst.find(dish => dish.currency)?.currency ?? null,
+        companions: last.people.map(person => person.name),
+        tagNames: last.tags.map(tag => tag.name),
+      }
+    : null;
+}
+
+/** The place of the dish nearest in time to `instant`, within a meal of it, that `fits`. */
+export async function placeOfRecentDish(
+  db: Sql,
+  instant: number,
+  fits: (sitting: Sitting) => boolean = () => true,
+): Promise<PlaceChoice | null> {
+  const sitting = (await sittingsAround(db, instant)).find(fits);
+  const place = sitting && (await findPlace(db, sitting.place.id));
+  return place ? savedChoice(place) : null;
+}

@@ -1,0 +1,87 @@
+import { liveRecords } from '@/db/records';
+import { tagRecordKeys } from '@/db/tags';
+import type { Writer } from '@/db/writer';
+import { parentOf } from '@/rules/records/registry';
+import type { Job } from '@/types/job';
+import type { AnyRecord } from '@/types/records';
+import { type Step, writeInBulk } from '../bulk';
+import type { Core } from '../core';
+import { ensureTags, type Owner, tagLink } from './tagging';
+
+export interface Retagging {
+  addNames: string[];
+  removeKeys: string[];
+}
+
+const ownerOf = (link: AnyRecord) => parentOf(link)?.id ?? null;
+
+async function retagBatch(
+  writer: Writer,
+  type: Owner['type'],
+  batch: string[],
+  { addNames, removeKeys }: Retagging,
+): Promise<Step> {
+  const ids = (await liveRecords(writer, type, 'id', batch)).map(
+    ({ id }) => id,
+  );
+  const addIds = [
+    ...(await ensureTags(writer, ids[0] ?? null, addNames)).values(),
+  ];
+  const keys = await tagRecordKeys(writer);
+  const keyOf = (tagId: string) => keys.get(tagId) ?? tagId;
+  const links = await liveRecords(writer, `${type}Tag`, 'ownerId', ids);
+  const had = new Set(
+    links.map(link => `${ownerOf(link)} ${keyOf(link.tagId)}`),
+  );
+
+  const gained = ids.flatMap(id =>
+    addIds
+      .filter(tagId => !had.has(`${id} ${keyOf(tagId)}`))
+      .map(tagId => ({ id, link: tagLink({ type, id }, tagId) })),
+  );
+  const going = removeKeys.filter(key => !addIds.map(keyOf).includes(key));
+  const removed = links.filter(link => going.includes(keyOf(link.tagId)));
+  const added = gained.map(({ link }) => link);
+  await writer.save(ownerOf, added);
+  await writer.remove(ownerOf, removed);
+
+  return {
+    changed: new Set([...gained.map(({ id }) => id), ...removed.map(ownerOf)])
+      .size,
+    async undo(later) {
+      await later.remove(ownerOf, added);
+      await later.save(ownerOf, removed);
+      await removeIfUnused(
+        later,
+        addIds.filter(tagId => !keys.has(tagId)),
+      );
+    },
+  };
+}
+
+/** A tag that was made for the occasion goes again, unless something else has it by now. */
+async function removeIfUnused(writer: Writer, tagIds: string[]) {
+  const unused = new Set(tagIds);
+  for (const type of ['entryTag', 'placeTag', 'tipTag'] as const) {
+    const links = unused.size
+      ? await liveRecords(writer, type, 'targetId', unused)
+      : [];
+    links.forEach(link => unused.delete(link.tagId));
+  }
+  await writer.remove(
+    null,
+    [...unused].map(id => ({ type: 'tag', id })),
+  );
+}
+
+/** Adds tags to many entries, places or tips, and takes others off them. */
+export const retag = (
+  core: Core,
+  type: Owner['type'],
+  ids: string[],
+  change: Retagging,
+  job: Job,
+) =>
+  writeInBulk(core, ids, job, (writer, batch) =>
+    retagBatch(writer, type, batch, change),
+  );
