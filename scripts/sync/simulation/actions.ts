@@ -31,13 +31,8 @@ export function choose<T>(
 export const edit = (world: World, phone: Phone) =>
   observe(world, phone, () => choose(world, EDITS)(phone, world.random));
 
-export async function purge(world: World, phone: Phone) {
-  await observe(world, phone, () => purgeExpired(phone.core)).finally(() =>
-    phone.database
-      .query('SELECT id FROM records WHERE deleted AND deletedAt IS NULL')
-      .forEach(({ id }) => world.purged.add(String(id))),
-  );
-}
+export const purge = (world: World, phone: Phone) =>
+  observe(world, phone, () => purgeExpired(phone.core));
 
 /** Syncs, saying yes if the app asks before uploading. True when nothing is left to do. */
 export async function sync(world: World, phone: Phone): Promise<boolean> {

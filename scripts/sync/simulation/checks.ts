@@ -61,6 +61,9 @@ export async function observe(
   await action().finally(() => {
     for (const record of phone.records()) {
       const previous = before.get(record.id);
+      if (previous && hasContent(previous) && !hasContent(record)) {
+        world.purged.add(record.id);
+      }
       const sent = travelForm(record);
       if (!previous || !isDeepStrictEqual(sent, travelForm(previous))) {
         const isNewPlace =
