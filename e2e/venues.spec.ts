@@ -105,6 +105,25 @@ test('typing a city moves the map there, and typing on brings it back', async ({
   await expect(app.text('Munich, Germany')).toBeVisible();
 });
 
+test('a name with a city drops its pin there, unless it is the whole name', async ({ app, page }) => {
+  await openPicker(app);
+  await search(app, 'Little Tokyo');
+  await expect(app.button(/^Pin “Little” in Tokyo/)).toBeVisible();
+  await expectAccessible(page);
+  await app.button(/^Pin “Little Tokyo” nearby/).click();
+  await expect(app.text('Lisbon, Portugal')).toBeVisible();
+  await expect(app.field('Place name')).toHaveValue('Little Tokyo');
+
+  await app.button('Search').click();
+  await search(app, 'Unlisted Tokyo');
+  await app.button('Drop pin here').click();
+  await expect(app.text('Tokyo, Japan')).toBeVisible();
+  await expect(app.field('Place name')).toHaveValue('Unlisted');
+  await app.button('Use this pin').click();
+  await app.field('Price').fill('900');
+  await expect(app.text('JPY')).toBeVisible();
+});
+
 test('a pasted map link drops a pin, and a short link says why it cannot', async ({
   app,
 }) => {

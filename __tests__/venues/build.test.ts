@@ -1,7 +1,8 @@
-import { mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { cpSync, mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { metresBetween } from '@/rules/geo';
+import { describeVenues } from '../../scripts/venues/pack/describeVenues';
 import { withoutDuplicates } from '../../scripts/venues/pack/duplicates';
 import {
   ensureVenues,
@@ -132,7 +133,39 @@ test('a folder that holds other files is never replaced', () => {
   expect(readdirSync(join(out, 'venues'))).toEqual(['PT.tsv.gz']);
 });
 
+test('an extract gives Latin names, cuisines, websites and phone numbers', async () => {
+  const folder = scratchFolder();
+  const { venues } = await readSources([fixture('names.osm.pbf')]);
+  writeVenues(folder, await describeVenues(venues));
+  const find = text => searchIn(folder).text(text, { lat: 35.66, lng: 139.7 });
+  for (const text of ['blue sky', 'aozora', 'sky group', 'ramen']) {
+    expect(await find(text)).toMatchObject([
+      { name: '蒼空', latinName: 'Blue Sky', cuisine: 'Ramen, Ice cream', website: 'https://example.com/sky', phone: '+81 3 0000 0000' },
+    ]);
+  }
+  expect(await find('golden tiger')).toMatchObject([{ name: 'U Zlatého tygra', phone: '+81 3 1111 1111' }]);
+  expect(venues.find(venue => venue.address)).toMatchObject({ town: 'Tokyo', district: 'Shibuya' });
+});
+
+test('a pack that release 1.0 built is remade with all its venues', async () => {
+  const out = scratchFolder();
+  cpSync(fixture('format-1'), join(out, 'venues'), { recursive: true });
+  const notice = jest.spyOn(console, 'error').mockImplementation(() => {});
+  await ensureVenues(out, { store: true });
+  expect(notice).toHaveBeenCalledWith(expect.stringContaining('venues:build'));
+  notice.mockRestore();
+  const rows = (await nearbyIn(out)).map(venue => Object.values(venue).slice(0, 6));
+  expect(rows).toEqual((await packed(fixture('street.osm.pbf'))).rows);
+  expect(namesOf(await searchIn(out).text('pan kobo', LISBON))).toEqual(['パン工房']);
+});
+
 describe('the starter list', () => {
+  test('has a Latin name for each place in another script, and cuisines', async () => {
+    const { venues } = await readSources([STARTER_LIST]);
+    expect(venues.filter(({ name, latinName }) => !/[a-z]/i.test(name + latinName))).toEqual([]);
+    expect(venues.filter(venue => venue.cuisine).length).toBeGreaterThan(400);
+  });
+
   test('is packed when there is no pack, but will not do for a store', async () => {
     const out = scratchFolder();
     await expect(ensureVenues(out, { store: true })).rejects.toThrow('store');

@@ -4,6 +4,7 @@ import { join } from 'node:path';
 import { createGazetteer } from '@/services/venues/gazetteer';
 import { createVenueSearch } from '@/services/venues/venueSearch';
 import { createNodeBundle } from '../../dev/node/files';
+import { describeVenues } from '../../scripts/venues/pack/describeVenues';
 import { writeVenues } from '../../scripts/venues/pack/writeVenues';
 import { toVenueRow } from '../../scripts/venues/sources/venueRow';
 
@@ -35,4 +36,15 @@ export function packOf(venues, venuesPerTile = 4) {
   const folder = scratchFolder();
   writeVenues(folder, rowsOf(venues), { venuesPerTile });
   return { folder, search: searchIn(folder) };
+}
+
+/** A pack as `venues:build` makes it, with the real gazetteer reading that pack's addresses. */
+export async function builtPackOf(venues) {
+  const folder = scratchFolder();
+  writeVenues(folder, await describeVenues(rowsOf(venues)), { venuesPerTile: 4 });
+  const bundled = {
+    read: path => createNodeBundle(path.startsWith('venues') ? folder : undefined).read(path),
+  };
+  const towns = createGazetteer(bundled);
+  return { gazetteer: towns, placeSearch: createVenueSearch(bundled, towns) };
 }

@@ -1,8 +1,8 @@
 import { boundsAround } from '@/rules/geo';
-import { idFromName } from '@/rules/placeIdentity';
 import type { Point } from '@/types/geo';
 import type { Place } from '@/types/journal';
 import { HAS_PIN, inBounds, nearestFirst, selectPlaces } from './places';
+import { fieldSql } from './recordColumns';
 import { allOf, clause, containing, LIST, listOf, type Sql } from './sql';
 
 const LATEST_FIRST = clause('coalesce(lastEatenAt, createdAt) DESC');
@@ -59,16 +59,12 @@ export async function placesOfVenues(
   db: Sql,
   externalIds: string[],
 ): Promise<Map<string, Place>> {
-  const links = await db.all<{ externalId: string; id: string | null }>(
-    `SELECT venue.key AS externalId, coalesce(
-       (SELECT id FROM places WHERE externalId = venue.key),
-       (SELECT targetId FROM place_redirects WHERE id = venue.value)) AS id
-     FROM json_each(?) venue`,
-    [
-      JSON.stringify(
-        Object.fromEntries(externalIds.map(id => [id, idFromName(id)])),
-      ),
-    ],
+  const links = await db.all<{ externalId: string; id: string }>(
+    `SELECT ${fieldSql('place', 'externalId')} AS externalId, place_redirects.targetId AS id
+     FROM place_redirects CROSS JOIN records ON records.id = place_redirects.id AND type = 'place'
+     WHERE externalId IN ${LIST}
+     UNION ALL SELECT externalId, id FROM places WHERE externalId IN ${LIST}`,
+    [listOf(externalIds), listOf(externalIds)],
   );
   const ids = listOf(links.map(link => link.id));
   const places = await selectPlaces(db, clause(`id IN ${LIST}`, ids));

@@ -1,16 +1,15 @@
 import type { Spot, Town } from '@/types/venues';
 import type { Sql } from './sql';
-import { townBasis } from './views/places';
 import { refreshViews } from './views/refresh';
 import { addAll, createStaleSet } from './views/stale';
 import type { Writer } from './writer';
 
-export type PlaceSpot = Required<Spot> & { id: string };
+export type PlaceSpot = Required<Spot> & { id: string; townBasis: string };
 
 /** Places whose town was not worked out from this edition of the gazetteer, with neighbours together. */
 export const placesWithoutTown = (db: Sql, edition: string) =>
   db.all<PlaceSpot>(
-    `SELECT id, lat, lng, address, externalId FROM places
+    `SELECT id, lat, lng, address, externalId, townBasis FROM places
      WHERE townEdition < ? OR townEdition > ?
      ORDER BY round(lat), round(lng), round(lat, 1), lng`,
     [edition, edition],
@@ -33,7 +32,7 @@ export async function keepTowns(
         found.map(spot => ({
           id: spot.id,
           town: spot.town,
-          basis: townBasis(spot),
+          basis: spot.townBasis,
         })),
       ),
     ],

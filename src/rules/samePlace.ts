@@ -1,5 +1,6 @@
 import { SAME_PLACE_METRES } from '@/constants/limits';
 import type { Point } from '@/types/geo';
+import type { Place } from '@/types/journal';
 import { metresBetween } from './geo';
 import { nameParts, namesAgree, signedName } from './venues/venueNames';
 
@@ -52,6 +53,22 @@ export function findSamePlace<Candidate extends NamedPoint>(
       .filter(other => isSamePlace(place, other))
       .sort((a, b) => metresBetween(place, a) - metresBetween(place, b))[0]
   );
+}
+
+/** What a place takes from one that is merged into it. An address or number holds only next door. */
+export function inheritedFacts(kept: Place, merged: Place) {
+  const beside = metresBetween(kept, merged) <= NAMESAKE_METRES ? merged : null;
+  const namesake = namesAgree(kept.name, merged.name) ? merged : null;
+  return {
+    category: kept.category ?? merged.category,
+    cuisine: kept.cuisine ?? merged.cuisine,
+    website: kept.website ?? merged.website,
+    address: kept.address ?? beside?.address ?? null,
+    town: kept.town ?? beside?.town ?? null,
+    phone: kept.phone ?? beside?.phone ?? null,
+    latinName: kept.latinName ?? namesake?.latinName ?? null,
+    spellings: kept.spellings ?? namesake?.spellings ?? null,
+  };
 }
 
 /** Bands of latitude, each a little wider than `NAMESAKE_METRES`. */

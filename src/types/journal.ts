@@ -7,6 +7,7 @@ import type {
   Rating,
   RecordInput,
 } from './records';
+import type { PlaceArea, VenueDetails } from './venues';
 
 /** A tag as the user sees it: all live tag records that share a name. */
 export interface Tag {
@@ -30,7 +31,7 @@ export interface TagUsage extends Tag {
   ratingSum: number;
 }
 
-export interface Place extends Omit<PlaceFields, 'mergedInto'> {
+export interface Place extends Omit<PlaceFields, 'mergedInto'>, PlaceArea {
   id: string;
   entryCount: number;
   visitCount: number;
@@ -88,7 +89,7 @@ export interface Entry extends Omit<EntryFields, 'placeId'> {
  * Where a meal was: a saved place (`placeId`), a venue (`externalId`) or a
  * dropped pin (neither, and its name may be blank).
  */
-export interface PlaceChoice extends Point {
+export interface PlaceChoice extends Point, Partial<VenueDetails> {
   placeId: string | null;
   externalId: string | null;
   name: string;

@@ -77,6 +77,8 @@ export interface Gazetteer {
 export interface PlaceQuery {
   near: Point | null;
   query: string;
+  /** Only the matches close by, which are found at once. */
+  quick?: boolean;
 }
 
 export interface PlaceSuggestion extends PlaceChoice {

@@ -1,11 +1,11 @@
 import { metresBetween } from '@/rules/geo';
 import { likeliest } from '@/rules/venues/cityChoice';
-import { cityKey } from '@/rules/venues/names';
+import { cityKey, isLatin } from '@/rules/venues/names';
 import { namesRegion } from '@/rules/venues/regions';
 import type { Point } from '@/types/geo';
 import { groupedBy } from '@/utils/collections';
 import { pointOf, type VenueRow } from '../sources/venueRow';
-import { isLatin, type Romaniser } from '../spelling/romanise';
+import type { Romaniser } from '../spelling/romanise';
 import { townText } from './addressTown';
 import { type SourceCity, WARD } from './geoNames';
 
@@ -26,6 +26,15 @@ const capitalised = (name: string) =>
         .toLowerCase()
         .replace(/(?<=^|[ -])\p{L}/gu, first => first.toUpperCase())
     : name;
+
+/** Indexing the world's names takes longer than packing a small country. */
+function citiesAround(venues: VenueRow[], cities: SourceCity[]) {
+  const cell = ({ lat, lng }: Point, up = 0, across = 0) =>
+    (Math.round(lat) + up) * 1000 + Math.round(lng) + across;
+  const cells = new Set(venues.map(venue => cell(pointOf(venue))));
+  const steps = [-1, 0, 1];
+  return cities.filter(city => steps.some(up => steps.some(across => cells.has(cell(city, up, across)))));
+}
 
 function indexBy(cities: SourceCity[], names: keyof typeof NAMED_WITHIN) {
   const index = groupedBy(
@@ -50,8 +59,9 @@ export function addTowns(
   cities: SourceCity[],
   romanise: Romaniser,
 ): void {
-  const bySpelling = indexBy(cities, 'spellings');
-  const byAlternate = indexBy(cities, 'alternates');
+  const around = citiesAround(venues, cities);
+  const bySpelling = indexBy(around, 'spellings');
+  const byAlternate = indexBy(around, 'alternates');
   const unlisted: { venue: VenueRow; name: string; sure: boolean }[] = [];
 
   for (const venue of venues) {

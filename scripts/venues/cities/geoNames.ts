@@ -2,7 +2,6 @@ import { readFileSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import { metresBetween } from '@/rules/geo';
 import { citySpellings } from '@/rules/venues/areaNames';
-import { cityKey } from '@/rules/venues/names';
 import type { City } from '@/types/venues';
 import { groupedBy } from '@/utils/collections';
 import { singleLine } from '@/utils/text';
@@ -116,9 +115,9 @@ function listedDistricts(): SourceCity[] {
 
 function read(): SourceCity[] {
   const cities = nestCities(readGeoNames());
-  const named = groupedBy(cities, city => cityKey(city.name));
+  const named = groupedBy(cities, city => city.name);
   const beside = (district: City, name: string, metres: number) =>
-    (named.get(cityKey(name)) ?? []).filter(
+    (named.get(name) ?? []).filter(
       city => metresBetween(city, district) <= metres,
     );
   const districts = listedDistricts().map(district => ({

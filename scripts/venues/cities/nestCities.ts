@@ -1,13 +1,11 @@
 import { LARGE_CITY_POPULATION } from '@/constants/venues';
 import { metresBetween } from '@/rules/geo';
-import { cityReach, likeliest } from '@/rules/venues/cityChoice';
+import { cityReach, likeliest, SUBURBS } from '@/rules/venues/cityChoice';
 import { groupedBy } from '@/utils/collections';
 import type { SourceCity } from './geoNames';
 
 /** Manila and Quezon City are neighbours, and neither stands for the other. */
 const TIMES_LARGER = 3;
-/** Suburbs lie a little beyond a city's own reach. */
-const SUBURBS = 1.5;
 const SATELLITE = { population: 300_000, metres: 12_000 };
 const MOST_DEGREES_APART = 0.3;
 

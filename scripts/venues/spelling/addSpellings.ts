@@ -1,11 +1,11 @@
-import { nameKey } from '@/rules/venues/names';
+import { isLatin, nameKey } from '@/rules/venues/names';
 import { soundOf } from '@/rules/venues/sounds';
 import { uniqueBy } from '@/utils/collections';
 import { foldText } from '@/utils/fold';
 import { singleLine } from '@/utils/text';
 import { readAssetTable } from '../sources/assetTable';
 import { pointOf, type VenueRow } from '../sources/venueRow';
-import { isLatin, type Romaniser } from './romanise';
+import type { Romaniser } from './romanise';
 
 export const CHAIN_LIST = 'assets/venues/chains.tsv';
 

@@ -1,3 +1,4 @@
+import { isLatin, NON_LATIN_LETTERS } from '@/rules/venues/names';
 import type { Language } from '@/rules/venues/sounds';
 import { countryAt } from '@/rules/whereabouts';
 import type { Point } from '@/types/geo';
@@ -13,16 +14,14 @@ interface Romanised {
 /** Null for a name in Latin letters, or in a script that cannot be read out, such as Thai. */
 export type Romaniser = (name: string, point: Point) => Romanised | null;
 
-const OTHER_LETTERS = /[^\P{L}\p{sc=Latin}\p{sc=Common}]/gu;
 const HAN = /\p{sc=Han}+/gu;
-const KANA = /[\p{sc=Hiragana}\p{sc=Katakana}]/gu;
+/** Two, because Chinese signs borrow a lone の. */
+const KANA = /[\p{sc=Hiragana}\p{sc=Katakana}ー]{2}/gu;
 const HANGUL = /[가-힣]+/g;
 /** Signs leave out spaces, and six syllables in one Latin word cannot be read. */
 const LONG_HANGUL = /[가-힣]{6}/;
 const GREEK = /\p{sc=Greek}{2}/gu;
 const ALPHABETS = /[\p{sc=Cyrillic}\p{sc=Georgian}\p{sc=Armenian}]{2}/gu;
-
-export const isLatin = (name: string): boolean => !name.match(OTHER_LETTERS);
 
 const capitalised = (word: string) =>
   word.charAt(0).toUpperCase() + word.slice(1);
@@ -55,7 +54,7 @@ export async function openRomaniser(): Promise<Romaniser> {
         reliable: !LONG_HANGUL.test(name),
       };
     }
-    if (name.match(HAN) ? countryAt(point) === 'JP' : name.match(KANA)) {
+    if (name.match(KANA) || (name.match(HAN) && countryAt(point) === 'JP')) {
       return { language: 'J', reading: japanese(name), reliable: false };
     }
     if (name.match(HAN)) {
@@ -77,7 +76,7 @@ export async function openRomaniser(): Promise<Romaniser> {
       found && {
         ...found,
         reliable: found.reliable && isLatin(found.reading),
-        reading: singleLine(found.reading.replace(OTHER_LETTERS, ' ')),
+        reading: singleLine(found.reading.replace(NON_LATIN_LETTERS, ' ')),
       }
     );
   };

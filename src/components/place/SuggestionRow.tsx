@@ -1,5 +1,5 @@
+import { isLatin } from '@/rules/venues/names';
 import { categoryLabel } from '@/rules/venues/venueCategory';
-import { hasPin } from '@/rules/venues/savedVenues';
 import type { DistanceUnit } from '@/types/geo';
 import type { PlaceSuggestion } from '@/types/venues';
 import { distanceLabel } from '@/utils/format';
@@ -13,6 +13,8 @@ import { PlaceBadge } from './PlaceBadge';
 interface SuggestionRowProps {
   place: PlaceSuggestion;
   unit: DistanceUnit;
+  /** Gives the guessed reading of a name that has no Latin one, to say why it was found. */
+  showReading?: boolean;
   onPress(): void;
   /** Gives a venue a bookmark. */
   onWish?(): void;
@@ -32,20 +34,24 @@ const CATEGORY_ICONS = new Map<string | null, GlyphName>([
 export function SuggestionRow({
   place,
   unit,
+showReading,
   onPress,
   onWish,
 }: SuggestionRowProps) {
   const { name, category, metres, address, city, saved } = place;
-  const pinned = saved && hasPin(saved) ? saved : null;
+  const pinned = saved?.hasPin ? saved : null;
   const standing =
     pinned &&
     (pinned.entryCount ? countedEntries(pinned.entryCount) : 'Want to try');
+  const reading = showReading && !isLatin(name) && place.spellings?.split(', ')[0];
   return (
     <ListRow
       title={name}
+ otherTitle={place.latinName ?? (reading ? `Perhaps “${reading}”` : null)}
       subtitle={dotted(
         saved?.closed && 'Closed',
         standing ?? categoryLabel(category),
+!pinned && place.cuisine !== categoryLabel(category) && place.cuisine,
         metres !== null && distanceLabel(metres, unit),
         address,
         city && !address?.includes(city) && city,

@@ -8,6 +8,8 @@ import { Tappable } from './Tappable';
 
 export interface ListRowProps {
   title: string;
+  /** The title in other letters, on a line of its own. */
+  otherTitle?: string | null;
   subtitle?: string | null;
   icon?: GlyphName;
   tone?: Tone;
@@ -29,6 +31,7 @@ const CHOICE_GLYPHS = {
 
 export function ListRow({
   title,
+otherTitle,
   subtitle,
   icon,
   tone,
@@ -48,6 +51,7 @@ export function ListRow({
           numberOfLines={3}>
           {title}
         </AppText>
+{otherTitle ? <AppText kind="detail" numberOfLines={2}>{otherTitle}</AppText> : null}
         {subtitle ? (
           <AppText kind="small" ink="muted">
             {subtitle}

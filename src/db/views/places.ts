@@ -34,8 +34,8 @@ const UPSERT = `
   SET (${OWN_COLUMNS}) = (${OWN_COLUMNS.map(name => `excluded.${name}`)})`;
 
 /** All that a town is worked out from. While it stays the same, so does the town that db/towns.ts put in the row. */
-export const townBasis = ({ lat, lng, externalId, address }: Spot): string =>
-  [lat, lng, externalId, address].join(' ');
+const townBasis = ({ lat, lng, externalId, address }: Spot): string =>
+  JSON.stringify([lat, lng, externalId, address]);
 
 interface TownColumns {
   id: string;

@@ -1,8 +1,9 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import type { ValidationError } from 'yup';
 import { optionalName } from '@/rules/forms/formFields';
 import { isDroppedPin } from '@/rules/placeIdentity';
+import { isAround } from '@/rules/venues/cityChoice';
 import { pastedPosition } from '@/rules/venues/pastedPosition';
 import { cameraAt } from '@/rules/map/viewport';
 import type { Point } from '@/types/geo';
@@ -36,25 +37,51 @@ export function usePicker(request: PlaceRequest, start: MapCamera) {
   );
   const results = usePickerResults({ near: map.near, query });
   // Text that the picker was opened with is a place's name, whatever else it spells.
-  const typedCity = query === request.query ? undefined : results.cities[0];
+  const isTyped = query !== request.query;
+  const typedCity = isTyped ? results.cities[0] : undefined;
+  const inCity = isTyped ? results.inCity : null;
+  const away = inCity?.isAway ? inCity : null;
+  const shownCity = typedCity ?? away?.city;
+  // The texts that last moved the map and named the pin. Each does so once, so the user's own change stays.
+  const used = useRef({ forMap: '', forName: request.query ?? '' });
 
-  const glance = useEffectEvent(
-    (city: City) => pin ?? map.glanceAt(cameraAt(city, CITY_ZOOM)),
-  );
-  useEffect(() => {
-    const timer =
-      typedCity && setTimeout(() => glance(typedCity), TYPING_PAUSE);
-    return () => clearTimeout(timer);
-  }, [typedCity]);
-
-  function dropPin(point: Point) {
-    const isName = !typedCity && !results.position && !results.isEmptyLink;
-    if (!pin && !pinName) {
-      setPinName((isName && query.trim()) || (request.query ?? ''));
+  const glance = useEffectEvent((city: City) => {
+    if (!pin && used.current.forMap !== query) {
+      used.current.forMap = query;
+      map.glanceAt(cameraAt(city, CITY_ZOOM));
     }
+  });
+  useEffect(() => {
+    const timer = shownCity && setTimeout(() => glance(shownCity), TYPING_PAUSE);
+    return () => clearTimeout(timer);
+  }, [shownCity]);
+
+  function dropNamedPin(point: Point, name: string) {
+    const isName = !typedCity && !results.position && !results.isEmptyLink;
+    const typedName = isName ? name.trim() : '';
+    if (!pin && (!pinName || (typedName && used.current.forName !== query))) {
+      setPinName(typedName || (request.query ?? ''));
+    }
+    used.current = { forMap: query, forName: query };
     Keyboard.dismiss();
     map.stay();
     setPin(point);
+  }
+
+  const dropPin = (point: Point) =>
+    dropNamedPin(point, inCity && isAround(point, inCity.city) ? inCity.name : query);
+
+  /** "Here" is the city in the text, even if the map has not got there yet. */
+  async function dropPinHere() {
+    const meant = isTyped && used.current.forMap !== query && (await results.awaitInCity());
+    if (!meant) {
+      dropPin(map.camera);
+    } else if (meant.isAway) {
+      map.moveTo(cameraAt(meant.city, CITY_ZOOM));
+      dropNamedPin(meant.city, meant.name);
+    } else {
+      dropNamedPin(map.camera, meant.name);
+    }
   }
 
   function goToPin(point: Point) {
@@ -70,6 +97,7 @@ export function usePicker(request: PlaceRequest, start: MapCamera) {
   function type(text: string) {
     const pasted =
       Math.abs(text.length - query.length) > 1 && pastedPosition(text);
+    used.current.forMap = '';
     setQuery(pasted ? '' : text);
     if (pasted) {
       goToPin(pasted);
@@ -100,7 +128,10 @@ export function usePicker(request: PlaceRequest, start: MapCamera) {
     pinName,
     pinNameError: nameProblem(pinName),
     setPinName,
+    /** A name to pin in another city. */
+    away: pinOnly ? null : away,
     dropPin,
+    dropPinHere,
     goToPin,
     liftPin: () => setPin(null),
   };

@@ -3,11 +3,11 @@ import { wishNews } from '@/rules/tips';
 import {
   changePlace,
   mergePlaces,
-  movePlace,
   type PlaceChanges,
   type Remarks,
   saveWish,
 } from '@/services/places/editPlace';
+import { movePlace } from '@/services/places/movePlace';
 import { newPinAtom } from '@/store/atoms/map';
 import type { Place, PlaceChoice } from '@/types/journal';
 import { useCore } from '../useCore';
@@ -58,7 +58,10 @@ export function usePlaceActions() {
         current,
         pinOnly: true,
       });
-      return !!pin && attempt(UNSAVED, () => movePlace(core, place.id, pin));
+      return !!pin && attempt(UNSAVED, async () => {
+const before = await movePlace(core, place.id, pin);
+toast({ text: 'Pin moved', action: { text: 'Undo', onPress: () => change(place, before) } });
+});
     },
 
     merge: async (place: Place, into: Place) =>

@@ -1,6 +1,6 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
-import { type AnyObjectSchema, object, type StringSchema } from 'yup';
+import { type AnyObjectSchema, object, type ObjectShape, type StringSchema } from 'yup';
 import { NOTES_AND_TAGS, type NotesAndTags } from '@/rules/forms/formFields';
 import { useFeedback } from '../useFeedback';
 
@@ -20,9 +20,10 @@ export function usePlaceForm(
   start: Omit<PlaceForm, 'tagText'>,
   name: StringSchema,
   close: () => void,
+  moreRules: ObjectShape = {},
 ) {
   const { confirm } = useFeedback();
-  const schema: AnyObjectSchema = object({ name, ...NOTES_AND_TAGS });
+  const schema: AnyObjectSchema = object({ name, ...moreRules, ...NOTES_AND_TAGS });
   const form = useForm<PlaceForm>({
     defaultValues: { ...start, tagText: '' },
     resolver: yupResolver(schema),

@@ -13,6 +13,8 @@ export const ADDRESSES = { count: 6, metres: 2500 };
 
 /** What the gazetteer's blank populations count as. */
 const LEAST_POPULATION = 500;
+/** Suburbs lie a little beyond a city's own reach. */
+export const SUBURBS = 1.5;
 const DISTRICT_METRES = 1500;
 const SAME_STREET_METRES = 500;
 
@@ -27,6 +29,10 @@ export interface Addressed {
 /** How far from its centre a city of this size plausibly stretches. */
 export const cityReach = (population: number): number =>
   Math.min(20_000, Math.sqrt(population) * 10);
+
+/** Whether someone at this point would count themselves as in that city, or on its edge. */
+export const isAround = (point: Point, city: City): boolean =>
+  metresBetween(point, city) <= Math.max(DISTRICT_METRES, cityReach(city.population)) * SUBURBS;
 
 /** The distance to a city's centre, discounted for its size. */
 const remoteness = (point: Point, city: Point & { population: number }) =>

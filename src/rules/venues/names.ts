@@ -16,6 +16,10 @@ export function wordsOf(folded: string): string[] {
 /** So that "timeout" is found in "Time Out". */
 export const unspaced = (text: string): string => text.replace(/[ -]/g, '');
 
+export const NON_LATIN_LETTERS = /[^\P{L}\p{Script=Latin}\p{Script=Common}]/gu;
+
+export const isLatin = (name: string): boolean => !name.match(NON_LATIN_LETTERS);
+
 export const nameWords = (name: string): string[] => wordsOf(foldText(name));
 
 /** Names with the same key are the same name, however they are spaced and accented. */

@@ -51,6 +51,9 @@ export function readVenueQuery(words: string[]) {
   const own = words.filter(word => !isCommonWord(word));
   const telling = own.length ? own : words;
   const [first = ''] = telling;
+  // A title may start with a name that is all common words, such as "The Kitchen".
+  const [opener = '', second = ''] = words;
+  const opening = opener === first || opener.length > 3 ? opener : opener + second;
   const typed = words.join('');
   const languages =
     LATIN_WORDS.test(typed) && /[a-z]/.test(typed) ? LANGUAGES : [];
@@ -140,13 +143,7 @@ export function readVenueQuery(words: string[]) {
   return {
     /** A venue can match only if one of these is in that column, which is quick to tell. */
     clues: {
-      name: [
-        ...new Set(
-          [first, words[0] ?? ''].filter(
-            word => word === first || word.length > 3,
-          ),
-        ),
-      ],
+      name: [...new Set([first, opening])],
       cuisine: first.length >= LETTERS.ofCuisine ? [first] : [],
       sounds: [...heard].map(([language, { lead, own: ownSound, parts }]) => ({
         language,

@@ -6,11 +6,13 @@ import { Sheet } from '@/components/modals/Sheet';
 import { usePlaceActions } from '@/hooks/places/usePlaceActions';
 import { usePlaceForm } from '@/hooks/places/usePlaceForm';
 import { finishNotesAndTags, requiredName } from '@/rules/forms/formFields';
+import { changedFacts, factRules, factsOf } from '@/rules/forms/placeFacts';
 import { rebaseList } from '@/rules/records/rebase';
 import { tagKey } from '@/rules/tags';
+import { isLatin } from '@/rules/venues/names';
 import type { Place, Tag } from '@/types/journal';
-import { singleLine } from '@/utils/text';
 import { NotesField, TagsField } from '../tags/NotesAndTagsFields';
+import { PlaceFactFields } from './PlaceFactFields';
 
 interface EditPlaceSheetProps {
   place: Place;
@@ -23,22 +25,26 @@ const NAME = requiredName('Enter the name of the place.');
 export function EditPlaceSheet({ place, tags, onClose }: EditPlaceSheetProps) {
   const { change } = usePlaceActions();
   const current = {
-    name: place.name,
+...factsOf(place),
     notes: place.notes,
     tagNames: tags.map(tag => tag.name),
   };
   const [start] = useState(current);
-  const { form, cancel } = usePlaceForm(start, NAME, onClose);
+  const { form, cancel } = usePlaceForm(start, NAME, onClose, factRules(start));
 
   // Only what the user changed is saved, so that what sync brought meanwhile stays.
   const save = form.handleSubmit(async values => {
     const { notes, tagNames } = finishNotesAndTags(values);
     const changes = {
-      ...(values.name !== start.name && { name: singleLine(values.name) }),
+...changedFacts(start, { ...start, ...values }),
       ...(values.notes !== start.notes && { notes }),
       tagNames: rebaseList(start.tagNames, tagNames, current.tagNames, tagKey),
     };
-    if (await change(place, changes)) {
+    const original = {
+      ...('name' in changes && { name: start.name }),
+      ...('notes' in changes && { notes: start.notes }),
+    };
+    if (await change(place, changes, original)) {
       onClose();
     }
   });
@@ -47,8 +53,10 @@ export function EditPlaceSheet({ place, tags, onClose }: EditPlaceSheetProps) {
     <Sheet title="Edit place" onClose={cancel}>
       <FormProvider {...form}>
         <FormTextField name="name" label="Place name" autoCapitalize="words" />
-        <NotesField placeholder="Opening days, how to book, where to sit" />
+{(start.latinName !== '' || !isLatin(start.name)) && <FormTextField name="latinName" label="In Latin letters" placeholder="Optional" autoCapitalize="words" />}
+<NotesField placeholder="Opening days, how to book, where to sit" />
         <TagsField />
+<PlaceFactFields start={start} />
         <ActionButton text="Save" onPress={save} />
       </FormProvider>
     </Sheet>

@@ -1,19 +1,28 @@
 import { findPlace } from '@/db/places';
 import { readRecord } from '@/db/records';
+import type { Sql } from '@/db/sql';
 import { tagsOfPlace } from '@/db/tags';
 import type { Writer } from '@/db/writer';
-import type { Point } from '@/types/geo';
+import { inheritedFacts } from '@/rules/samePlace';
 import type { PlaceChoice } from '@/types/journal';
 import type { PlaceFields } from '@/types/records';
 import { ExplainedError } from '@/utils/errors';
 import type { Core } from '../core';
 import { setTags } from '../tags/tagging';
-import { areaAt, ensurePlace, placeFromChoice } from './ensurePlace';
+import { ensurePlace, placeFromChoice } from './ensurePlace';
 
 export type PlaceChanges = Partial<PlaceFields> & { tagNames?: string[] };
 
 const gone = () =>
   new ExplainedError('That place is no longer in your journal.');
+
+export async function requirePlace(db: Sql, id: string) {
+  const place = await readRecord(db, 'place', id);
+  if (!place) {
+    throw gone();
+  }
+return place;
+}
 
 async function change(
   writer: Writer,
@@ -21,10 +30,7 @@ async function change(
   { tagNames, ...fields }: PlaceChanges,
   original?: Partial<PlaceFields>,
 ) {
-  const place = await readRecord(writer, 'place', id);
-  if (!place) {
-    throw gone();
-  }
+  const place = await requirePlace(writer, id);
   const edited = { ...place, ...fields };
   await (original
     ? writer.saveEdit<'place'>(id, edited, { ...place, ...original })
@@ -41,14 +47,6 @@ export const changePlace = (
   changes: PlaceChanges,
   original?: Partial<PlaceFields>,
 ) => journal.write(writer => change(writer, id, changes, original));
-
-export async function movePlace(core: Core, id: string, { lat, lng }: Point) {
-  await changePlace(core, id, {
-    lat,
-    lng,
-    ...(await areaAt(core, { lat, lng })),
-  });
-}
 
 export type Remarks = Required<Pick<PlaceChanges, 'notes' | 'tagNames'>>;
 
@@ -113,8 +111,7 @@ export const mergePlaces = (
       mergedInto: null,
       isFavorite: kept.isFavorite || merged.isFavorite,
       wantToTry: kept.wantToTry || merged.wantToTry,
-      address: kept.address ?? merged.address,
-      category: kept.category ?? merged.category,
+...inheritedFacts(kept, merged),
       ...joinRemarks(
         await remarksOf(writer, kept.id),
         await remarksOf(writer, merged.id),

@@ -1,12 +1,14 @@
+import { placesOfVenues } from '@/db/placeMatches';
 import { findPlace } from '@/db/places';
 import { storedVersions } from '@/db/records';
+import type { Sql } from '@/db/sql';
 import { storedRedirects } from '@/db/views/redirects';
 import type { Subject, Writer } from '@/db/writer';
-import { choiceKey } from '@/rules/placeIdentity';
+import { idFromName } from '@/rules/placeIdentity';
 import { knownDetails } from '@/rules/venues/venueDetails';
 import { keyOf } from '@/rules/versions';
 import type { NewPlace, PlaceChoice } from '@/types/journal';
-import type { RecordInput } from '@/types/records';
+import type { PlaceFields, RecordInput } from '@/types/records';
 import type { Spot } from '@/types/venues';
 import { uniqueBy } from '@/utils/collections';
 import { logged } from '@/utils/log';
@@ -17,6 +19,24 @@ import type { Core } from '../core';
 export async function areaAt({ device }: Core, spot: Spot) {
   const town = await device.gazetteer.cityAt(spot).catch(logged('towns.find'));
   return { city: town?.name ?? null, countryCode: town?.countryCode ?? null };
+}
+
+/**
+ * The place that has the venue, or else an id that every device would choose for it. A place
+ * that was moved away from the venue keeps the first such id, so the venue takes the next.
+ */
+async function idForVenue(db: Sql, externalId: string): Promise<string> {
+  const saved = (await placesOfVenues(db, [externalId])).get(externalId);
+  if (saved) {
+    return saved.id;
+  }
+  for (let id = idFromName(externalId); ; id = idFromName(id)) {
+    const [holder] = (await storedVersions(db, [{ type: 'place', id }])).values();
+    const hasLeft = holder && 'lat' in holder && (holder as Partial<PlaceFields>).externalId !== externalId;
+    if (!hasLeft) {
+      return id;
+    }
+  }
 }
 
 /** The place that a choice would make. A pin left blank is named after `dish` and the city. */
@@ -30,7 +50,7 @@ export async function placeFromChoice(
   const { city, countryCode } = saved ?? (await areaAt(core, choice));
   return {
     type: 'place',
-    id: choiceKey(choice) ?? core.device.newId(),
+    id: placeId ?? (externalId ? await idForVenue(core.journal, externalId) : core.device.newId()),
     name: singleLine(choice.name) || [dish, city].filter(Boolean).join(' in '),
     lat,
     lng,

@@ -70,11 +70,11 @@ export async function placesUnderPin(
   return places.map(place => suggestSaved(place, pin));
 }
 
-async function findVenues(core: Core, { near, query }: PlaceQuery) {
+async function findVenues(core: Core, { near, query, quick }: PlaceQuery) {
   const { journal, device } = core;
   const text = query.trim();
   const venues = await (text
-    ? device.placeSearch.text(text, near)
+    ? device.placeSearch.text(text, near, quick)
     : near && device.placeSearch.nearby(near.lat, near.lng));
   if (!venues?.length) {
     return [];
@@ -110,11 +110,10 @@ export function mergeSuggestions(
   saved: readonly PlaceSuggestion[],
   venues: readonly PlaceSuggestion[],
 ): PlaceSuggestion[] {
-  const known = [...saved, ...venues.filter(venue => venue.saved)];
-  return [
-    ...uniqueBy(known, suggestion => suggestion.placeId),
-    ...venues.filter(venue => !venue.saved),
-  ];
+  return uniqueBy(
+    [...saved, ...venues.filter(venue => venue.saved), ...venues],
+    suggestion => suggestion.placeId ?? suggestion.externalId,
+  );
 }
 
 export async function suggestPlaces(

@@ -8,6 +8,7 @@ import type { BundledFiles } from '@/types/files';
 import type { Gazetteer } from '@/types/venues';
 import { openSurroundings } from './surroundings';
 import { tileReader } from './tileSet';
+import { inTurn } from './turns';
 
 const NAME_FILES_KEPT = 8;
 
@@ -25,7 +26,7 @@ export function createGazetteer(bundled: BundledFiles): Gazetteer {
 
     async cityAt(spot) {
       const { country, addresses, cities } = await surroundingsOf(spot);
-      const town = chooseTown(spot, addresses, cities);
+      const town = await inTurn(() => chooseTown(spot, addresses, cities));
       return town && { ...town, countryCode: country ?? town.countryCode };
     },
 
@@ -39,7 +40,7 @@ export function createGazetteer(bundled: BundledFiles): Gazetteer {
         .map(part => part.replace(/\S*\d\S*/g, '').trim())
         .filter(Boolean);
       const tile = await readNames(cityNameFile(key));
-      const keys = tile.lines(CITY_NAME_COLUMNS.key);
+      const keys = await inTurn(() => tile.lines(CITY_NAME_COLUMNS.key));
       return keys
         .rowsContaining(key)
         .filter(row => keys.at(row) === key)

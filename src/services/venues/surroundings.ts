@@ -5,6 +5,7 @@ import { cityIn, venueIdIn } from '@/rules/venues/tile';
 import { countryAt } from '@/rules/whereabouts';
 import type { BundledFiles } from '@/types/files';
 import type { Point } from '@/types/geo';
+import { logged } from '@/utils/log';
 import { openTileSet, WHOLE_WORLD_METRES } from './tileSet';
 import { venueTiles } from './venueTiles';
 
@@ -46,7 +47,7 @@ export function openSurroundings(bundled: BundledFiles) {
   async function surroundingsOf(point: Point) {
     const country = countryAt(point);
     const [addresses, close] = await Promise.all([
-      addressesAround(point, country),
+      addressesAround(point, country).catch(logged('towns.addresses', [])),
       citiesAround(point, AROUND.metres),
     ]);
     const cities = close.length

@@ -13,9 +13,10 @@ import type { BundledFiles } from '@/types/files';
 import type { Point } from '@/types/geo';
 import type { Gazetteer, PlaceSearch } from '@/types/venues';
 import { uniqueBy } from '@/utils/collections';
-import { logged } from '@/utils/log';
 import { type MatchHit, matchesInTile } from './matchTile';
+import { citiesMeant } from './nameInCity';
 import { WHOLE_WORLD_METRES } from './tileSet';
+import { inTurn } from './turns';
 import { MAX_TILES_SEARCHED, venueTiles } from './venueTiles';
 
 const QUICK_TILES = 2;
@@ -25,15 +26,13 @@ type Found = MatchHit & { words: string[] };
 
 const isFull = (hit: Found) => !hit.partial;
 
-const venuesOf = (hits: Found[]) =>
-  uniqueBy(
-    hits.map(({ tile, row, bySound, partial, words }) =>
-      bySound && !partial
-        ? knownAs(venueIn(tile, row), words)
-        : venueIn(tile, row),
-    ),
-    venue => venue.externalId,
-  ).slice(0, MAX_VENUE_RESULTS);
+function venueOf({ tile, row, bySound, partial, words }: Found) {
+  const venue = venueIn(tile, row);
+  return bySound && !partial ? knownAs(venue, words) : venue;
+}
+
+const venuesOf = async (hits: Found[]) =>
+  uniqueBy(await Promise.all(hits.map(hit => inTurn(() => venueOf(hit)))), venue => venue.externalId).slice(0, MAX_VENUE_RESULTS);
 
 /** The built-in place search, over the bundled pack. A missing or damaged tile rejects. */
 export function createVenueSearch(
@@ -74,12 +73,10 @@ export function createVenueSearch(
       : [];
   }
 
-  async function matchesInNamedCity(text: string, minPopulation: number) {
+  async function matchesInNamedCity(text: string, minPopulation: number, near?: Point | null) {
     let partly: Found[] = [];
     for (const { name, city, marked } of cityReadings(text)) {
-      const cities = await gazetteer
-        .citiesNamed(city)
-        .catch(logged('venues.cityNames', []));
+const cities = await citiesMeant(gazetteer, city, near);
       for (const centre of cities.slice(0, MAX_NAMESAKE_CITIES)) {
         const hits =
           marked || centre.population >= minPopulation
@@ -125,7 +122,7 @@ export function createVenueSearch(
       }
       // "Burger King" is no search of King, North Carolina, while there is one here.
       const minPopulation = here.some(isFull) ? LARGE_CITY_POPULATION : 0;
-      const elsewhere = await matchesInNamedCity(text, minPopulation);
+      const elsewhere = await matchesInNamedCity(text, minPopulation, near);
       return venuesOf(
         elsewhere.length ? [...sure, ...elsewhere, ...here] : here,
       );

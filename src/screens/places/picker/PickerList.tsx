@@ -8,6 +8,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import type { PickerState } from '@/hooks/picker/usePicker';
 import { usePreference } from '@/hooks/usePreferences';
 import { regionLabel } from '@/rules/venues/areaNames';
+import { isLatin } from '@/rules/venues/names';
 import { GAP } from '@/theme';
 import type { City, PlaceSuggestion } from '@/types/venues';
 
@@ -49,7 +50,9 @@ export function PickerList({ picker, onChoose, onWish }: PickerListProps) {
   const unit = usePreference('distanceUnit');
   const { suggestions, cities, town, position, searching, failed, retry } =
     picker.results;
-  const isEmpty = !suggestions.length && !cities.length && !position;
+  const { away } = picker;
+  const { near } = picker.map;
+  const isEmpty = !away && !suggestions.length && !cities.length && !position;
   const hasVenues = suggestions.some(place => !place.saved);
 
   const cityRow = (city: City) => (
@@ -90,10 +93,13 @@ export function PickerList({ picker, onChoose, onWish }: PickerListProps) {
           key={place.placeId ?? place.externalId}
           place={place}
           unit={unit}
+          showReading={picker.query.trim() !== '' && isLatin(picker.query)}
           onPress={() => onChoose(place)}
           onWish={onWish && (() => onWish(place))}
         />
       ))}
+      {away && <ListRow icon="map-pin" title={`Pin “${away.name}” in ${away.city.name}`} subtitle={regionLabel(away.city)} onPress={() => picker.goToPin(away.city)} />}
+      {away && near && <ListRow icon="corner-up-left" title={`Pin “${picker.query.trim()}” nearby`} subtitle="If that is its whole name" onPress={() => picker.goToPin(near)} />}
       {town && cityRow(town)}
       {searching && !hasVenues && <Spinner />}
       {isEmpty && !searching && !failed && <NothingFound picker={picker} />}

@@ -8,7 +8,6 @@ import { useHostViews } from '@/hooks/useCore';
 import { usePosition } from '@/hooks/usePosition';
 import { placeMarker } from '@/rules/map/clusters';
 import { isSameSpot } from '@/rules/samePlace';
-import { hasPin } from '@/rules/venues/savedVenues';
 import { cameraAt } from '@/rules/map/viewport';
 import { usePalette } from '@/theme';
 import type { Point } from '@/types/geo';
@@ -31,7 +30,7 @@ const droppedMarker = ({ lat, lng }: Point): MapMarker => ({
 
 const savedMarkers = (suggestions: PlaceSuggestion[]) =>
   suggestions.flatMap(({ saved }) =>
-    saved && hasPin(saved) ? placeMarker(saved) : [],
+    saved?.hasPin ? placeMarker(saved) : [],
   );
 
 export function PickerMap({ picker, onChoose }: PickerMapProps) {

@@ -93,7 +93,7 @@ export function PickerPage({ request, start, onFinish }: PickerPageProps) {
     <ActionButton
       icon="map-pin"
       text="Drop pin here"
-      onPress={() => picker.dropPin(picker.map.camera)}
+      onPress={picker.dropPinHere}
     />
   );
 
