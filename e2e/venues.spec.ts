@@ -105,7 +105,10 @@ test('typing a city moves the map there, and typing on brings it back', async ({
   await expect(app.text('Munich, Germany')).toBeVisible();
 });
 
-test('a name with a city drops its pin there, unless it is the whole name', async ({ app, page }) => {
+test('a name with a city drops its pin there, unless it is the whole name', async ({
+  app,
+  page,
+}) => {
   await openPicker(app);
   await search(app, 'Little Tokyo');
   await expect(app.button(/^Pin “Little” in Tokyo/)).toBeVisible();

@@ -1,4 +1,10 @@
-import { cpSync, mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import {
+  cpSync,
+  mkdirSync,
+  readdirSync,
+  readFileSync,
+  writeFileSync,
+} from 'node:fs';
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { metresBetween } from '@/rules/geo';
@@ -140,11 +146,22 @@ test('an extract gives Latin names, cuisines, websites and phone numbers', async
   const find = text => searchIn(folder).text(text, { lat: 35.66, lng: 139.7 });
   for (const text of ['blue sky', 'aozora', 'sky group', 'ramen']) {
     expect(await find(text)).toMatchObject([
-      { name: '蒼空', latinName: 'Blue Sky', cuisine: 'Ramen, Ice cream', website: 'https://example.com/sky', phone: '+81 3 0000 0000' },
+      {
+        name: '蒼空',
+        latinName: 'Blue Sky',
+        cuisine: 'Ramen, Ice cream',
+        website: 'https://example.com/sky',
+        phone: '+81 3 0000 0000',
+      },
     ]);
   }
-  expect(await find('golden tiger')).toMatchObject([{ name: 'U Zlatého tygra', phone: '+81 3 1111 1111' }]);
-  expect(venues.find(venue => venue.address)).toMatchObject({ town: 'Tokyo', district: 'Shibuya' });
+  expect(await find('golden tiger')).toMatchObject([
+    { name: 'U Zlatého tygra', phone: '+81 3 1111 1111' },
+  ]);
+  expect(venues.find(venue => venue.address)).toMatchObject({
+    town: 'Tokyo',
+    district: 'Shibuya',
+  });
 });
 
 test('a pack that release 1.0 built is remade with all its venues', async () => {
@@ -154,15 +171,21 @@ test('a pack that release 1.0 built is remade with all its venues', async () => 
   await ensureVenues(out, { store: true });
   expect(notice).toHaveBeenCalledWith(expect.stringContaining('venues:build'));
   notice.mockRestore();
-  const rows = (await nearbyIn(out)).map(venue => Object.values(venue).slice(0, 6));
+  const rows = (await nearbyIn(out)).map(venue =>
+    Object.values(venue).slice(0, 6),
+  );
   expect(rows).toEqual((await packed(fixture('street.osm.pbf'))).rows);
-  expect(namesOf(await searchIn(out).text('pan kobo', LISBON))).toEqual(['パン工房']);
+  expect(namesOf(await searchIn(out).text('pan kobo', LISBON))).toEqual([
+    'パン工房',
+  ]);
 });
 
 describe('the starter list', () => {
   test('has a Latin name for each place in another script, and cuisines', async () => {
     const { venues } = await readSources([STARTER_LIST]);
-    expect(venues.filter(({ name, latinName }) => !/[a-z]/i.test(name + latinName))).toEqual([]);
+    expect(
+      venues.filter(({ name, latinName }) => !/[a-z]/i.test(name + latinName)),
+    ).toEqual([]);
     expect(venues.filter(venue => venue.cuisine).length).toBeGreaterThan(400);
   });
 

@@ -41,23 +41,27 @@ test.each([
   ['Paris, USA', { state: 'TX' }],
   ['Portland, ME', { state: 'ME' }],
   ['Portland, Maine, United States', { state: 'ME' }],
-['Portland, ME 04101, USA', { state: 'ME' }],
-['London, Ontario', { state: 'ON' }],
-['Perth, Scotland', { countryCode: 'GB' }],
-['Belém, PA, Brasil', { countryCode: 'BR' }],
-['Shibuya, Tokyo', { partOf: 'Tokyo' }],
+  ['Portland, ME 04101, USA', { state: 'ME' }],
+  ['London, Ontario', { state: 'ON' }],
+  ['Perth, Scotland', { countryCode: 'GB' }],
+  ['Belém, PA, Brasil', { countryCode: 'BR' }],
+  ['Shibuya, Tokyo', { partOf: 'Tokyo' }],
   ['Córdoba, España', { countryCode: 'ES' }],
   ['Washington, D.C.', { state: 'DC' }],
 ])('"%s" names a city', async (text, city) => {
   expect((await gazetteer.citiesNamed(text))[0]).toMatchObject(city);
 });
 
-test.each(['', ',', 'lisb', 'constructor', 'Lisbon, Japan', 'Seattle, ME, USA'])(
-  '"%s" names none',
-  async text => {
-    expect(await gazetteer.citiesNamed(text)).toEqual([]);
-  },
-);
+test.each([
+  '',
+  ',',
+  'lisb',
+  'constructor',
+  'Lisbon, Japan',
+  'Seattle, ME, USA',
+])('"%s" names none', async text => {
+  expect(await gazetteer.citiesNamed(text)).toEqual([]);
+});
 
 test('every local spelling leads to its city', async () => {
   for (const [countryCode, cities] of Object.entries(spellings)) {
@@ -74,7 +78,10 @@ test('every local spelling leads to its city', async () => {
 test('every listed district is in its city', async () => {
   for (const { city, name, lat, lng } of readAssetTable(DISTRICT_LIST)) {
     const [parent] = await gazetteer.citiesNamed(city);
-    expect([name, metresBetween(parent, { lat: +lat, lng: +lng }) < 20_000]).toEqual([name, true]);
+    expect([
+      name,
+      metresBetween(parent, { lat: +lat, lng: +lng }) < 20_000,
+    ]).toEqual([name, true]);
     expect(await gazetteer.citiesNamed(`${name}, ${city}`)).not.toEqual([]);
   }
 });

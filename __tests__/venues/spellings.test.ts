@@ -14,13 +14,33 @@ const BANGKOK = { lat: 13.75, lng: 100.5 };
 
 /** A city, a local name, the Latin name that is shown, and what finds it. */
 const CASES = [
-  [TOKYO, '一蘭', 'Ichiran', ['ichiran', 'Ichi Ran', 'itiran', 'ichiran ramen']],
-  [TOKYO, '一風堂 恵比寿店', 'Ippudo', ['ippudo', 'Ippūdō', 'ippuudou', 'ippudoh ebisu']],
+  [
+    TOKYO,
+    '一蘭',
+    'Ichiran',
+    ['ichiran', 'Ichi Ran', 'itiran', 'ichiran ramen'],
+  ],
+  [
+    TOKYO,
+    '一風堂 恵比寿店',
+    'Ippudo',
+    ['ippudo', 'Ippūdō', 'ippuudou', 'ippudoh ebisu'],
+  ],
   [TOKYO, '新橋食堂', undefined, ['shimbashi shokudo', 'shinbashi']],
-  [SEOUL, '명동교자', 'Myeongdonggyoja', ['myeongdong kyoja', 'myungdong gyoja', 'kyoja']],
+  [
+    SEOUL,
+    '명동교자',
+    'Myeongdonggyoja',
+    ['myeongdong kyoja', 'myungdong gyoja', 'kyoja'],
+  ],
   [SEOUL, '종로빈대떡', 'Jongnobindaetteok', ['chongno', 'jongno bindaeduk']],
   [TAIPEI, '鼎泰豐', undefined, ['ding tai feng', 'Din Tai Fung']],
-  [TAIPEI, '重慶小館', undefined, ['chongqing xiaoguan', 'Chongqing Noodle House']],
+  [
+    TAIPEI,
+    '重慶小館',
+    undefined,
+    ['chongqing xiaoguan', 'Chongqing Noodle House'],
+  ],
   [MOSCOW, 'Теремок', 'Teremok', ['teremok', 'terem']],
   [MOSCOW, 'ПЕЛЬМЕНИ И ЩИ', 'PELMENI I SHCHI', ['pelmeny']],
   [KYIV, 'Гарна Хатинка', 'Harna Khatynka', ['garna hatinka']],
@@ -37,16 +57,25 @@ beforeAll(async () => {
   ]);
 });
 
-test.each(CASES)('in %j, %s shows as %s and is found by %j', async (city, name, latinName, texts) => {
-  for (const text of [name, ...texts]) {
-    const found = await pack.placeSearch.text(text, city);
-    expect([text, found.map(venue => [venue.name, venue.latinName])]).toEqual([text, [[name, latinName]]]);
-  }
-});
+test.each(CASES)(
+  'in %j, %s shows as %s and is found by %j',
+  async (city, name, latinName, texts) => {
+    for (const text of [name, ...texts]) {
+      const found = await pack.placeSearch.text(text, city);
+      expect([text, found.map(venue => [venue.name, venue.latinName])]).toEqual(
+        [text, [[name, latinName]]],
+      );
+    }
+  },
+);
 
 test('a script that cannot be read out gets no made-up spelling', async () => {
   const [venue] = await pack.placeSearch.nearby(BANGKOK.lat, BANGKOK.lng);
-  expect([venue.name, venue.latinName, venue.spellings]).toEqual(['ทิพย์สมัย', undefined, undefined]);
+  expect([venue.name, venue.latinName, venue.spellings]).toEqual([
+    'ทิพย์สมัย',
+    undefined,
+    undefined,
+  ]);
 });
 
 test.each([
@@ -63,11 +92,16 @@ test.each([
   ['myeongdong kyoja', SEOUL, ['명동', 'myeongdong', 'kyoja', 'gyoja']],
   ['新橋', TOKYO, ['食堂', 'shinbashi', 'shinbashishokudo']],
   ['mario', BERLIN, ['italian', 'cream']],
-])('the place saved from "%s" is found in the journal by either name and its cuisine', async (text, city, words) => {
-  const core = await openTestCore(pack);
-  const [venue] = await pack.placeSearch.text(text, city);
-  await logDish(core, { place: venueChoice(venue) });
-  for (const word of words) {
-    expect(await placesWithWords(core.journal, null, [word], 5)).toMatchObject([venue]);
-  }
-});
+])(
+  'the place saved from "%s" is found in the journal by either name and its cuisine',
+  async (text, city, words) => {
+    const core = await openTestCore(pack);
+    const [venue] = await pack.placeSearch.text(text, city);
+    await logDish(core, { place: venueChoice(venue) });
+    for (const word of words) {
+      expect(
+        await placesWithWords(core.journal, null, [word], 5),
+      ).toMatchObject([venue]);
+    }
+  },
+);

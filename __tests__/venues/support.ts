@@ -41,9 +41,14 @@ export function packOf(venues, venuesPerTile = 4) {
 /** A pack as `venues:build` makes it, with the real gazetteer reading that pack's addresses. */
 export async function builtPackOf(venues) {
   const folder = scratchFolder();
-  writeVenues(folder, await describeVenues(rowsOf(venues)), { venuesPerTile: 4 });
+  writeVenues(folder, await describeVenues(rowsOf(venues)), {
+    venuesPerTile: 4,
+  });
   const bundled = {
-    read: path => createNodeBundle(path.startsWith('venues') ? folder : undefined).read(path),
+    read: path =>
+      createNodeBundle(path.startsWith('venues') ? folder : undefined).read(
+        path,
+      ),
   };
   const towns = createGazetteer(bundled);
   return { gazetteer: towns, placeSearch: createVenueSearch(bundled, towns) };

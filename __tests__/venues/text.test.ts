@@ -19,9 +19,9 @@ const { folder, search } = packOf([
   local('Fish & Chips (No. 1) 100%'),
   local('Café Paris'),
   local('Burger King'),
-local('Time Out Market'),
-local('Cervejaria Ramiro', 50),
-local('The Kitchen', 50),
+  local('Time Out Market'),
+  local('Cervejaria Ramiro', 50),
+  local('The Kitchen', 50),
   { name: 'Burger Barn', lat: 36.2807, lng: -80.3592 },
   { name: 'Café de Flore', lat: 48.854, lng: 2.3326 },
   { name: 'Katz’s Delicatessen', lat: 40.7223, lng: -73.9874 },
@@ -52,11 +52,14 @@ test('a good match is found beyond a crowd of nearer, weaker ones', async () => 
 
 test.each([
   ['belem pasteis', 'Pastéis de Belém'],
-['timeout', 'Time Out Market'],
-['Cervejaria Ramiro - the best seafood in town since 1956!', 'Cervejaria Ramiro'],
-['Ramiro seafood and beer hall', 'Cervejaria Ramiro'],
-['The Kitchen, where we had that long lunch', 'The Kitchen'],
-['Restaurante Ramiro', 'Cervejaria Ramiro'],
+  ['timeout', 'Time Out Market'],
+  [
+    'Cervejaria Ramiro - the best seafood in town since 1956!',
+    'Cervejaria Ramiro',
+  ],
+  ['Ramiro seafood and beer hall', 'Cervejaria Ramiro'],
+  ['The Kitchen, where we had that long lunch', 'The Kitchen'],
+  ['Restaurante Ramiro', 'Cervejaria Ramiro'],
   ['joes', 'Joe’s Smørrebrød'],
   ["joe's smorre", 'Joe’s Smørrebrød'],
   ['fish & chips (no. 1)', 'Fish & Chips (No. 1) 100%'],
@@ -86,11 +89,11 @@ test.each([
   ['flore, Paris', 'Café de Flore'],
   ['ラーメン osaka', '豚骨ラーメン'],
   ['大阪　ラーメン', '豚骨ラーメン'],
-['Ramiro, Lisbon, Portugal', 'Cervejaria Ramiro'],
-['ramiro lisbon portugal', 'Cervejaria Ramiro'],
-['Duckfat, 43 Middle St, Portland, ME 04101, United States', 'Duckfat'],
-['Café de Flore, 172 Bd Saint-Germain, 75006 Paris, France', 'Café de Flore'],
-['katz lower east side', 'Katz’s Delicatessen'],
+  ['Ramiro, Lisbon, Portugal', 'Cervejaria Ramiro'],
+  ['ramiro lisbon portugal', 'Cervejaria Ramiro'],
+  ['Duckfat, 43 Middle St, Portland, ME 04101, United States', 'Duckfat'],
+  ['Café de Flore, 172 Bd Saint-Germain, 75006 Paris, France', 'Café de Flore'],
+  ['katz lower east side', 'Katz’s Delicatessen'],
   ['duckfat portland', 'Duckfat'],
 ])(
   '"%s" looks in that city, with or without a position',
@@ -121,13 +124,19 @@ test('a damaged gazetteer does not stop a local search', async () => {
 });
 
 test('a quick search gives the near matches without reading the far tiles', async () => {
-  const pack = packOf(Array.from({ length: 40 }, (_, at) => local(at % 39 ? 'Other' : 'Alma', at * 100)));
+  const pack = packOf(
+    Array.from({ length: 40 }, (_, at) =>
+      local(at % 39 ? 'Other' : 'Alma', at * 100),
+    ),
+  );
   expect(await pack.search.text('alma', LISBON, true)).toHaveLength(1);
   expect(await pack.search.text('alma', LISBON)).toHaveLength(2);
 });
 
 test('a slow search lets timers run before it ends', async () => {
-  const pack = packOf(Array.from({ length: 40 }, (_, at) => local('Other', at * 100)));
+  const pack = packOf(
+    Array.from({ length: 40 }, (_, at) => local('Other', at * 100)),
+  );
   await pack.search.text('nothing', LISBON);
   let time = 0;
   const now = jest.spyOn(Date, 'now').mockImplementation(() => (time += 10));
@@ -148,5 +157,7 @@ test.each([
   ['New York', null],
 ])('"%s" as a name and a city is %j', async (text, expected) => {
   const found = await nameInCity(gazetteer, text, LISBON);
-  expect(found && [found.name, found.city.name, found.isAway]).toEqual(expected);
+  expect(found && [found.name, found.city.name, found.isAway]).toEqual(
+    expected,
+  );
 });

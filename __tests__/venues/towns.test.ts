@@ -19,11 +19,23 @@ let pack;
 beforeAll(async () => {
   pack = await builtPackOf(
     [
-      { id: 'n101', ...CITY_LINE, address: '1 Elm Street, 02144 SOMERVILLE, MA' },
-      { id: 'n102', ...northOf(CITY_LINE, -30), address: '2 Elm Street, 02140 Cambridge' },
+      {
+        id: 'n101',
+        ...CITY_LINE,
+        address: '1 Elm Street, 02144 SOMERVILLE, MA',
+      },
+      {
+        id: 'n102',
+        ...northOf(CITY_LINE, -30),
+        address: '2 Elm Street, 02140 Cambridge',
+      },
       { ...MILAN, address: '20121 Milano' },
       { ...MOOR, address: 'Long Causeway, DL11 6ED Tan Hill' },
-      { lat: 48.5738, lng: 7.799, address: '1 Route du Rhin, 67000 Strasbourg' },
+      {
+        lat: 48.5738,
+        lng: 7.799,
+        address: '1 Route du Rhin, 67000 Strasbourg',
+      },
       { lat: 35.55, lng: 139.705, address: '144-0055 大田区' },
     ].map(venue => ({ name: 'Café', ...venue })),
   );
@@ -45,8 +57,16 @@ test.each([
 
 test.each([
   ['the nearest address', northOf(CITY_LINE, 80), 'Somerville'],
-  ["the venue's own address", { ...CITY_LINE, externalId: 'osm:n102' }, 'Cambridge'],
-  ['its own written address', { ...CITY_LINE, address: '3 Elm St, Cambridge, MA 02140' }, 'Cambridge'],
+  [
+    "the venue's own address",
+    { ...CITY_LINE, externalId: 'osm:n102' },
+    'Cambridge',
+  ],
+  [
+    'its own written address',
+    { ...CITY_LINE, address: '3 Elm St, Cambridge, MA 02140' },
+    'Cambridge',
+  ],
   ["an address, under the gazetteer's name", MILAN, 'Milan'],
   ['an address that the gazetteer lacks', northOf(MOOR, 80), 'Tan Hill'],
   ['its own side of a border', KEHL_BRIDGE, 'Kehl'],
@@ -56,26 +76,53 @@ test.each([
 });
 
 test.each([
-  [HARVARD_SQUARE, ['cambridge', 'boston'], { city: 'Cambridge', metro: 'Boston' }],
-  [WILLIAMSBURG, ['brooklyn', 'williamsburg', 'nyc'], { metro: 'New York City' }],
+  [
+    HARVARD_SQUARE,
+    ['cambridge', 'boston'],
+    { city: 'Cambridge', metro: 'Boston' },
+  ],
+  [
+    WILLIAMSBURG,
+    ['brooklyn', 'williamsburg', 'nyc'],
+    { metro: 'New York City' },
+  ],
   [SHIBUYA, ['shibuya', '東京'], { city: 'Tokyo', district: 'Shibuya' }],
 ])('a place at %j is found by %j', async (point, words, area) => {
   const core = await openTestCore(pack);
   await logDish(core, { place: pinChoice(point, 'Diner') });
   await findTowns(core);
   for (const word of words) {
-    expect(await placesWithWords(core.journal, null, [word], 5)).toMatchObject([area]);
+    expect(await placesWithWords(core.journal, null, [word], 5)).toMatchObject([
+      area,
+    ]);
   }
 });
 
 describe('a place that release 1.0 put in the wrong town and country', () => {
-  const stored = core => Promise.all(['records', 'outbox'].map(table => core.journal.all(`SELECT * FROM ${table}`)));
+  const stored = core =>
+    Promise.all(
+      ['records', 'outbox'].map(table =>
+        core.journal.all(`SELECT * FROM ${table}`),
+      ),
+    );
 
   async function open() {
     const core = await openTestCore(pack);
     await core.journal.write(writer =>
       writer.store([
-        { type: 'place', id: 'old', name: 'Diner', lat: 42.3192, lng: -83.0395, city: 'Detroit', countryCode: 'US', wantToTry: true, createdAt: 5, updatedAt: 5, deleted: false },
+        {
+          type: 'place',
+          id: 'old',
+          name: 'Diner',
+          lat: 42.3192,
+          lng: -83.0395,
+          city: 'Detroit',
+          countryCode: 'US',
+          wantToTry: true,
+          createdAt: 5,
+          updatedAt: 5,
+          deleted: false,
+        },
       ]),
     );
     return core;
@@ -88,8 +135,13 @@ describe('a place that release 1.0 put in the wrong town and country', () => {
       core.journal.subscribe(resolve);
       startFindingTowns(core);
     });
-    expect(await findPlace(core.journal, 'old')).toMatchObject({ city: 'Windsor', countryCode: 'CA' });
-    expect(await placesWithWords(core.journal, null, ['detroit'], 5)).toEqual([]);
+    expect(await findPlace(core.journal, 'old')).toMatchObject({
+      city: 'Windsor',
+      countryCode: 'CA',
+    });
+    expect(await placesWithWords(core.journal, null, ['detroit'], 5)).toEqual(
+      [],
+    );
     expect(await stored(core)).toEqual(before);
   });
 
@@ -102,7 +154,14 @@ describe('a place that release 1.0 put in the wrong town and country', () => {
     await findTowns(core);
     expect(cityAt).not.toHaveBeenCalled();
 
-    const next = await builtPackOf([{ name: 'Diner', lat: 42.3192, lng: -83.0395, address: '1 Quay, Riverside' }]);
+    const next = await builtPackOf([
+      {
+        name: 'Diner',
+        lat: 42.3192,
+        lng: -83.0395,
+        address: '1 Quay, Riverside',
+      },
+    ]);
     core.device.gazetteer = next.gazetteer;
     await findTowns(core);
     expect((await findPlace(core.journal, 'old')).city).toBe('Walkerville');

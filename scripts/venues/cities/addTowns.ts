@@ -33,7 +33,9 @@ function citiesAround(venues: VenueRow[], cities: SourceCity[]) {
     (Math.round(lat) + up) * 1000 + Math.round(lng) + across;
   const cells = new Set(venues.map(venue => cell(pointOf(venue))));
   const steps = [-1, 0, 1];
-  return cities.filter(city => steps.some(up => steps.some(across => cells.has(cell(city, up, across)))));
+  return cities.filter(city =>
+    steps.some(up => steps.some(across => cells.has(cell(city, up, across)))),
+  );
 }
 
 function indexBy(cities: SourceCity[], names: keyof typeof NAMED_WITHIN) {

@@ -34,7 +34,7 @@ const CATEGORY_ICONS = new Map<string | null, GlyphName>([
 export function SuggestionRow({
   place,
   unit,
-showReading,
+  showReading,
   onPress,
   onWish,
 }: SuggestionRowProps) {
@@ -43,15 +43,16 @@ showReading,
   const standing =
     pinned &&
     (pinned.entryCount ? countedEntries(pinned.entryCount) : 'Want to try');
-  const reading = showReading && !isLatin(name) && place.spellings?.split(', ')[0];
+  const reading =
+    showReading && !isLatin(name) && place.spellings?.split(', ')[0];
   return (
     <ListRow
       title={name}
- otherTitle={place.latinName ?? (reading ? `Perhaps “${reading}”` : null)}
+      otherTitle={place.latinName ?? (reading ? `Perhaps “${reading}”` : null)}
       subtitle={dotted(
         saved?.closed && 'Closed',
         standing ?? categoryLabel(category),
-!pinned && place.cuisine !== categoryLabel(category) && place.cuisine,
+        !pinned && place.cuisine !== categoryLabel(category) && place.cuisine,
         metres !== null && distanceLabel(metres, unit),
         address,
         city && !address?.includes(city) && city,

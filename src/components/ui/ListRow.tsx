@@ -31,7 +31,7 @@ const CHOICE_GLYPHS = {
 
 export function ListRow({
   title,
-otherTitle,
+  otherTitle,
   subtitle,
   icon,
   tone,
@@ -51,7 +51,11 @@ otherTitle,
           numberOfLines={3}>
           {title}
         </AppText>
-{otherTitle ? <AppText kind="detail" numberOfLines={2}>{otherTitle}</AppText> : null}
+        {otherTitle ? (
+          <AppText kind="detail" numberOfLines={2}>
+            {otherTitle}
+          </AppText>
+        ) : null}
         {subtitle ? (
           <AppText kind="small" ink="muted">
             {subtitle}

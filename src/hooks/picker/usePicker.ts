@@ -52,7 +52,8 @@ export function usePicker(request: PlaceRequest, start: MapCamera) {
     }
   });
   useEffect(() => {
-    const timer = shownCity && setTimeout(() => glance(shownCity), TYPING_PAUSE);
+    const timer =
+      shownCity && setTimeout(() => glance(shownCity), TYPING_PAUSE);
     return () => clearTimeout(timer);
   }, [shownCity]);
 
@@ -69,11 +70,15 @@ export function usePicker(request: PlaceRequest, start: MapCamera) {
   }
 
   const dropPin = (point: Point) =>
-    dropNamedPin(point, inCity && isAround(point, inCity.city) ? inCity.name : query);
+    dropNamedPin(
+      point,
+      inCity && isAround(point, inCity.city) ? inCity.name : query,
+    );
 
   /** "Here" is the city in the text, even if the map has not got there yet. */
   async function dropPinHere() {
-    const meant = isTyped && used.current.forMap !== query && (await results.awaitInCity());
+    const meant =
+      isTyped && used.current.forMap !== query && (await results.awaitInCity());
     if (!meant) {
       dropPin(map.camera);
     } else if (meant.isAway) {

@@ -19,7 +19,9 @@ import { useCoreQuery } from '../useQuery';
 const MAX_CITIES = 5;
 
 const closeMatches = async (core: Core, request: PlaceQuery) =>
-  request.query.trim() ? venueSuggestions(core, { ...request, quick: true }) : [];
+  request.query.trim()
+    ? venueSuggestions(core, { ...request, quick: true })
+    : [];
 
 /** Saved places as soon as they are read, then the venues close by, and the rest whenever they follow. */
 function useSuggestions(request: PlaceQuery) {
@@ -34,7 +36,10 @@ function useSuggestions(request: PlaceQuery) {
     // Until the new answer comes, the last one keeps only the rows that still match.
     const words = nameWords(request.query);
     const matching = (venues.data ?? []).filter(venue =>
-      matchWeight(foldText([venue.name, venue.cuisine, ...otherNames(venue)].join(' ')), words),
+      matchWeight(
+        foldText([venue.name, venue.cuisine, ...otherNames(venue)].join(' ')),
+        words,
+      ),
     );
     return mergeSuggestions(saved.data ?? [], [...(early ?? []), ...matching]);
   }, [saved.data, early, venues.data, venues.outdated, request.query]);
@@ -53,7 +58,7 @@ const citiesNamed = ({ device }: Core, name: string) =>
   device.gazetteer.citiesNamed(name);
 
 const readNameInCity = ({ device }: Core, { query, near }: PlaceQuery) =>
- nameInCity(device.gazetteer, query, near);
+  nameInCity(device.gazetteer, query, near);
 
 /** Everything that the picker's text may mean: places, cities, or a position. */
 export function usePickerResults(request: PlaceQuery) {
@@ -70,7 +75,15 @@ export function usePickerResults(request: PlaceQuery) {
   );
   // With a "Little Tokyo" in the list, those words are its name.
   const unlessListed = (found: NameInCity) =>
-    found && !places.suggestions.some(({ name, metres }) => metres !== null && metres <= VENUE_SEARCH_METRES && nameKey(name).includes(nameKey(request.query))) ? found : null;
+    found &&
+    !places.suggestions.some(
+      ({ name, metres }) =>
+        metres !== null &&
+        metres <= VENUE_SEARCH_METRES &&
+        nameKey(name).includes(nameKey(request.query)),
+    )
+      ? found
+      : null;
   return {
     ...places,
     /** The text as a name and a city. */

@@ -58,10 +58,16 @@ export function usePlaceActions() {
         current,
         pinOnly: true,
       });
-      return !!pin && attempt(UNSAVED, async () => {
-const before = await movePlace(core, place.id, pin);
-toast({ text: 'Pin moved', action: { text: 'Undo', onPress: () => change(place, before) } });
-});
+      return (
+        !!pin &&
+        attempt(UNSAVED, async () => {
+          const before = await movePlace(core, place.id, pin);
+          toast({
+            text: 'Pin moved',
+            action: { text: 'Undo', onPress: () => change(place, before) },
+          });
+        })
+      );
     },
 
     merge: async (place: Place, into: Place) =>

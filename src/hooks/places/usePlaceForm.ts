@@ -1,6 +1,11 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useForm } from 'react-hook-form';
-import { type AnyObjectSchema, object, type ObjectShape, type StringSchema } from 'yup';
+import {
+  type AnyObjectSchema,
+  object,
+  type ObjectShape,
+  type StringSchema,
+} from 'yup';
 import { NOTES_AND_TAGS, type NotesAndTags } from '@/rules/forms/formFields';
 import { useFeedback } from '../useFeedback';
 
@@ -23,7 +28,11 @@ export function usePlaceForm(
   moreRules: ObjectShape = {},
 ) {
   const { confirm } = useFeedback();
-  const schema: AnyObjectSchema = object({ name, ...moreRules, ...NOTES_AND_TAGS });
+  const schema: AnyObjectSchema = object({
+    name,
+    ...moreRules,
+    ...NOTES_AND_TAGS,
+  });
   const form = useForm<PlaceForm>({
     defaultValues: { ...start, tagText: '' },
     resolver: yupResolver(schema),

@@ -6,7 +6,15 @@ import { tidyCuisine } from '../venues/venueDetails';
 import { namesAgree } from '../venues/venueNames';
 import { optionalName } from './formFields';
 
-const FACTS = ['latinName', 'address', 'town', 'category', 'cuisine', 'website', 'phone'] as const;
+const FACTS = [
+  'latinName',
+  'address',
+  'town',
+  'category',
+  'cuisine',
+  'website',
+  'phone',
+] as const;
 
 /** What the place form holds besides notes and tags. A blank is a fact that is not known. */
 export type PlaceFacts = Record<'name' | (typeof FACTS)[number], string>;
@@ -26,7 +34,11 @@ export const factsOf = (place: Place): PlaceFacts => ({
 });
 
 const shaped = (shape: RegExp, message: string) =>
-  optionalName.test('shape', message, (text = '') => !text.trim() || shape.test(text.trim()));
+  optionalName.test(
+    'shape',
+    message,
+    (text = '') => !text.trim() || shape.test(text.trim()),
+  );
 
 const RULES: Partial<Record<keyof PlaceFacts, StringSchema>> = {
   website: shaped(WEBSITE, 'Enter a web address, such as example.com.'),
@@ -38,20 +50,27 @@ export const factRules = (start: PlaceFacts) =>
   Object.fromEntries(
     FACTS.map(fact => [
       fact,
-      lazy(text => (text === start[fact] ? string() : (RULES[fact] ?? optionalName))),
+      lazy(text =>
+        text === start[fact] ? string() : (RULES[fact] ?? optionalName),
+      ),
     ]),
   );
 
 /** Only the facts that were changed. A town left alone, or cleared, stays the device's to work out. */
 export function changedFacts(start: PlaceFacts, values: PlaceFacts) {
   const changes: Partial<PlaceFields> = {};
-  for (const fact of FACTS.filter(each => singleLine(values[each]) !== singleLine(start[each]))) {
+  for (const fact of FACTS.filter(
+    each => singleLine(values[each]) !== singleLine(start[each]),
+  )) {
     const tidy = fact === 'cuisine' ? tidyCuisine : singleLine;
     changes[fact] = tidy(values[fact]) || null;
   }
   if (values.name !== start.name) {
     changes.name = singleLine(values.name);
-    if (!values.name.includes(start.name) && !namesAgree(values.name, start.name)) {
+    if (
+      !values.name.includes(start.name) &&
+      !namesAgree(values.name, start.name)
+    ) {
       changes.spellings = null;
     }
   }

@@ -32,7 +32,8 @@ export const cityReach = (population: number): number =>
 
 /** Whether someone at this point would count themselves as in that city, or on its edge. */
 export const isAround = (point: Point, city: City): boolean =>
-  metresBetween(point, city) <= Math.max(DISTRICT_METRES, cityReach(city.population)) * SUBURBS;
+  metresBetween(point, city) <=
+  Math.max(DISTRICT_METRES, cityReach(city.population)) * SUBURBS;
 
 /** The distance to a city's centre, discounted for its size. */
 const remoteness = (point: Point, city: Point & { population: number }) =>

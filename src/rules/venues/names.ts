@@ -18,7 +18,8 @@ export const unspaced = (text: string): string => text.replace(/[ -]/g, '');
 
 export const NON_LATIN_LETTERS = /[^\P{L}\p{Script=Latin}\p{Script=Common}]/gu;
 
-export const isLatin = (name: string): boolean => !name.match(NON_LATIN_LETTERS);
+export const isLatin = (name: string): boolean =>
+  !name.match(NON_LATIN_LETTERS);
 
 export const nameWords = (name: string): string[] => wordsOf(foldText(name));
 

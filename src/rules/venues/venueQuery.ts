@@ -53,7 +53,8 @@ export function readVenueQuery(words: string[]) {
   const [first = ''] = telling;
   // A title may start with a name that is all common words, such as "The Kitchen".
   const [opener = '', second = ''] = words;
-  const opening = opener === first || opener.length > 3 ? opener : opener + second;
+  const opening =
+    opener === first || opener.length > 3 ? opener : opener + second;
   const typed = words.join('');
   const languages =
     LATIN_WORDS.test(typed) && /[a-z]/.test(typed) ? LANGUAGES : [];

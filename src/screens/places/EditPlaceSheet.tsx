@@ -25,7 +25,7 @@ const NAME = requiredName('Enter the name of the place.');
 export function EditPlaceSheet({ place, tags, onClose }: EditPlaceSheetProps) {
   const { change } = usePlaceActions();
   const current = {
-...factsOf(place),
+    ...factsOf(place),
     notes: place.notes,
     tagNames: tags.map(tag => tag.name),
   };
@@ -36,7 +36,7 @@ export function EditPlaceSheet({ place, tags, onClose }: EditPlaceSheetProps) {
   const save = form.handleSubmit(async values => {
     const { notes, tagNames } = finishNotesAndTags(values);
     const changes = {
-...changedFacts(start, { ...start, ...values }),
+      ...changedFacts(start, { ...start, ...values }),
       ...(values.notes !== start.notes && { notes }),
       tagNames: rebaseList(start.tagNames, tagNames, current.tagNames, tagKey),
     };
@@ -53,10 +53,17 @@ export function EditPlaceSheet({ place, tags, onClose }: EditPlaceSheetProps) {
     <Sheet title="Edit place" onClose={cancel}>
       <FormProvider {...form}>
         <FormTextField name="name" label="Place name" autoCapitalize="words" />
-{(start.latinName !== '' || !isLatin(start.name)) && <FormTextField name="latinName" label="In Latin letters" placeholder="Optional" autoCapitalize="words" />}
-<NotesField placeholder="Opening days, how to book, where to sit" />
+        {(start.latinName !== '' || !isLatin(start.name)) && (
+          <FormTextField
+            name="latinName"
+            label="In Latin letters"
+            placeholder="Optional"
+            autoCapitalize="words"
+          />
+        )}
+        <NotesField placeholder="Opening days, how to book, where to sit" />
         <TagsField />
-<PlaceFactFields start={start} />
+        <PlaceFactFields start={start} />
         <ActionButton text="Save" onPress={save} />
       </FormProvider>
     </Sheet>

@@ -29,11 +29,37 @@ export function PlaceFactFields({ start }: { start: PlaceFacts }) {
   return (
     <>
       <KindField first={start.category} />
-      <FormTextField name="cuisine" label="Cuisine" placeholder="Such as Georgian, or seafood" />
-      <FormTextField name="address" label="Address" placeholder="Optional" autoCapitalize="words" />
-      <FormTextField name="town" label="Town" placeholder="Worked out from the pin" autoCapitalize="words" />
-      <FormTextField name="website" label="Website" placeholder="Optional" inputMode="url" autoCapitalize="none" autoCorrect={false} />
-      <FormTextField name="phone" label="Phone" placeholder="Optional" inputMode="tel" />
+      <FormTextField
+        name="cuisine"
+        label="Cuisine"
+        placeholder="Such as Georgian, or seafood"
+      />
+      <FormTextField
+        name="address"
+        label="Address"
+        placeholder="Optional"
+        autoCapitalize="words"
+      />
+      <FormTextField
+        name="town"
+        label="Town"
+        placeholder="Worked out from the pin"
+        autoCapitalize="words"
+      />
+      <FormTextField
+        name="website"
+        label="Website"
+        placeholder="Optional"
+        inputMode="url"
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
+      <FormTextField
+        name="phone"
+        label="Phone"
+        placeholder="Optional"
+        inputMode="tel"
+      />
     </>
   );
 }

@@ -21,7 +21,7 @@ export async function requirePlace(db: Sql, id: string) {
   if (!place) {
     throw gone();
   }
-return place;
+  return place;
 }
 
 async function change(
@@ -111,7 +111,7 @@ export const mergePlaces = (
       mergedInto: null,
       isFavorite: kept.isFavorite || merged.isFavorite,
       wantToTry: kept.wantToTry || merged.wantToTry,
-...inheritedFacts(kept, merged),
+      ...inheritedFacts(kept, merged),
       ...joinRemarks(
         await remarksOf(writer, kept.id),
         await remarksOf(writer, merged.id),

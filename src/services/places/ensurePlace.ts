@@ -31,8 +31,13 @@ async function idForVenue(db: Sql, externalId: string): Promise<string> {
     return saved.id;
   }
   for (let id = idFromName(externalId); ; id = idFromName(id)) {
-    const [holder] = (await storedVersions(db, [{ type: 'place', id }])).values();
-    const hasLeft = holder && 'lat' in holder && (holder as Partial<PlaceFields>).externalId !== externalId;
+    const [holder] = (
+      await storedVersions(db, [{ type: 'place', id }])
+    ).values();
+    const hasLeft =
+      holder &&
+      'lat' in holder &&
+      (holder as Partial<PlaceFields>).externalId !== externalId;
     if (!hasLeft) {
       return id;
     }
@@ -50,7 +55,11 @@ export async function placeFromChoice(
   const { city, countryCode } = saved ?? (await areaAt(core, choice));
   return {
     type: 'place',
-    id: placeId ?? (externalId ? await idForVenue(core.journal, externalId) : core.device.newId()),
+    id:
+      placeId ??
+      (externalId
+        ? await idForVenue(core.journal, externalId)
+        : core.device.newId()),
     name: singleLine(choice.name) || [dish, city].filter(Boolean).join(' in '),
     lat,
     lng,

@@ -9,8 +9,14 @@ import { logged } from '@/utils/log';
 import { isAround } from '@/rules/venues/cityChoice';
 
 /** Cities of this name, with any that the user is already in first. */
-export async function citiesMeant(gazetteer: Gazetteer, name: string, near?: Point | null) {
-  const cities = await gazetteer.citiesNamed(name).catch(logged('venues.cityNames', []));
+export async function citiesMeant(
+  gazetteer: Gazetteer,
+  name: string,
+  near?: Point | null,
+) {
+  const cities = await gazetteer
+    .citiesNamed(name)
+    .catch(logged('venues.cityNames', []));
   const here = near ? cities.filter(city => isAround(near, city)) : [];
   return [...new Set([...here, ...cities])];
 }
@@ -19,11 +25,17 @@ export async function citiesMeant(gazetteer: Gazetteer, name: string, near?: Poi
  * The name and the city in "Unlisted Tokyo". Null where the city is more likely part of the name:
  * "Pizzeria Napoli" has no other, and most words are the name of some village.
  */
-export async function nameInCity(gazetteer: Gazetteer, text: string, near: Point | null) {
+export async function nameInCity(
+  gazetteer: Gazetteer,
+  text: string,
+  near: Point | null,
+) {
   if (holdsLink(text) || (await citiesMeant(gazetteer, text)).length) {
     return null;
   }
-  for (const { name, city: cityName, cityFirst, marked } of cityReadings(text)) {
+  for (const { name, city: cityName, cityFirst, marked } of cityReadings(
+    text,
+  )) {
     if (!cityFirst && (marked || !nameWords(name).every(isCommonWord))) {
       const city = (await citiesMeant(gazetteer, cityName, near)).find(
         ({ population }) => marked || population >= LARGE_CITY_POPULATION,

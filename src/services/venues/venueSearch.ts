@@ -32,7 +32,10 @@ function venueOf({ tile, row, bySound, partial, words }: Found) {
 }
 
 const venuesOf = async (hits: Found[]) =>
-  uniqueBy(await Promise.all(hits.map(hit => inTurn(() => venueOf(hit)))), venue => venue.externalId).slice(0, MAX_VENUE_RESULTS);
+  uniqueBy(
+    await Promise.all(hits.map(hit => inTurn(() => venueOf(hit)))),
+    venue => venue.externalId,
+  ).slice(0, MAX_VENUE_RESULTS);
 
 /** The built-in place search, over the bundled pack. A missing or damaged tile rejects. */
 export function createVenueSearch(
@@ -73,10 +76,14 @@ export function createVenueSearch(
       : [];
   }
 
-  async function matchesInNamedCity(text: string, minPopulation: number, near?: Point | null) {
+  async function matchesInNamedCity(
+    text: string,
+    minPopulation: number,
+    near?: Point | null,
+  ) {
     let partly: Found[] = [];
     for (const { name, city, marked } of cityReadings(text)) {
-const cities = await citiesMeant(gazetteer, city, near);
+      const cities = await citiesMeant(gazetteer, city, near);
       for (const centre of cities.slice(0, MAX_NAMESAKE_CITIES)) {
         const hits =
           marked || centre.population >= minPopulation

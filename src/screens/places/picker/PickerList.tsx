@@ -98,8 +98,22 @@ export function PickerList({ picker, onChoose, onWish }: PickerListProps) {
           onWish={onWish && (() => onWish(place))}
         />
       ))}
-      {away && <ListRow icon="map-pin" title={`Pin “${away.name}” in ${away.city.name}`} subtitle={regionLabel(away.city)} onPress={() => picker.goToPin(away.city)} />}
-      {away && near && <ListRow icon="corner-up-left" title={`Pin “${picker.query.trim()}” nearby`} subtitle="If that is its whole name" onPress={() => picker.goToPin(near)} />}
+      {away && (
+        <ListRow
+          icon="map-pin"
+          title={`Pin “${away.name}” in ${away.city.name}`}
+          subtitle={regionLabel(away.city)}
+          onPress={() => picker.goToPin(away.city)}
+        />
+      )}
+      {away && near && (
+        <ListRow
+          icon="corner-up-left"
+          title={`Pin “${picker.query.trim()}” nearby`}
+          subtitle="If that is its whole name"
+          onPress={() => picker.goToPin(near)}
+        />
+      )}
       {town && cityRow(town)}
       {searching && !hasVenues && <Spinner />}
       {isEmpty && !searching && !failed && <NothingFound picker={picker} />}

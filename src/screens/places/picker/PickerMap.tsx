@@ -29,9 +29,7 @@ const droppedMarker = ({ lat, lng }: Point): MapMarker => ({
 });
 
 const savedMarkers = (suggestions: PlaceSuggestion[]) =>
-  suggestions.flatMap(({ saved }) =>
-    saved?.hasPin ? placeMarker(saved) : [],
-  );
+  suggestions.flatMap(({ saved }) => (saved?.hasPin ? placeMarker(saved) : []));
 
 export function PickerMap({ picker, onChoose }: PickerMapProps) {
   const { MapSurface } = useHostViews();
