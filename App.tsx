@@ -11,6 +11,7 @@ import {
   LaunchScreen,
   TroubleScreen,
 } from '@/components/feedback/TroubleScreen';
+import { Inert } from '@/components/layout/Inert';
 import { HostContext } from '@/hooks/useCore';
 import { useAppPalette, useLaunch } from '@/hooks/useLaunch';
 import { RootNavigation } from '@/navigation/RootNavigation';
@@ -22,6 +23,9 @@ import { logged } from '@/utils/log';
 interface AppProps {
   platform: Platform;
 }
+
+// Made once, so that a repair's progress does not draw them all again.
+const SCREENS = <RootNavigation />;
 
 export default function App({ platform }: AppProps) {
   return (
@@ -37,38 +41,33 @@ export default function App({ platform }: AppProps) {
 
 function Spoonmark({ platform: { device, views } }: AppProps) {
   const palette = useAppPalette(device);
-  const { core, problem, retry } = useLaunch(device);
+  const { core, progress, trouble, exportLog } = useLaunch(device);
   const host = useMemo(() => core && { core, views }, [core, views]);
+  const isWaiting = !host || !!progress;
+  const crashed = ({ resetErrorBoundary }: FallbackProps) => (
+    <TroubleScreen
+      title="Something went wrong"
+      message="Your journal and your drafts are safe."
+      onRetry={resetErrorBoundary}
+      onExportLog={exportLog}
+    />
+  );
   return (
     <PaletteContext value={palette}>
       <StatusBar barStyle={palette.dark ? 'light-content' : 'dark-content'} />
       {host && (
         <HostContext value={host}>
-          <ErrorBoundary
-            FallbackComponent={Crashed}
-            onError={logged('screen.render')}>
-            <RootNavigation />
-          </ErrorBoundary>
+          <Inert when={isWaiting}>
+            <ErrorBoundary
+              fallbackRender={crashed}
+              onError={logged('screen.render')}>
+              {SCREENS}
+            </ErrorBoundary>
+          </Inert>
         </HostContext>
       )}
-      {problem && (
-        <TroubleScreen
-          title="Your journal could not be opened"
-          message={problem}
-          onRetry={retry}
-        />
-      )}
-      {!host && !problem && <LaunchScreen />}
+      {trouble && <TroubleScreen {...trouble} onExportLog={exportLog} />}
+      {isWaiting && !trouble && <LaunchScreen progress={progress} />}
     </PaletteContext>
-  );
-}
-
-function Crashed({ resetErrorBoundary }: FallbackProps) {
-  return (
-    <TroubleScreen
-      title="Something went wrong"
-      message="Your journal and your drafts are safe."
-      onRetry={resetErrorBoundary}
-    />
   );
 }

@@ -4,6 +4,8 @@ import { createBrowserDevice } from './browser/device';
 import { dragToScroll } from './browser/dragToScroll';
 import { serveDeviceFiles } from './browser/files';
 import { MapSurface } from './browser/map/MapSurface';
+import { harmDatabase } from './browser/mishaps';
+import { createBrowserDriver } from './browser/sqlite';
 import { claimStorage, wipeStorage } from './browser/storage';
 import { onSettingsChange, readSettings, takeErrand } from './settings';
 
@@ -46,8 +48,11 @@ export async function startPreviewApp() {
   if (errand?.kind === 'reset') {
     await wipeStorage();
   }
-  const device = createBrowserDevice();
-  if (errand && errand.kind !== 'reset') {
+  const driver = createBrowserDriver();
+  const device = createBrowserDevice(driver);
+  if (errand?.kind === 'mishap') {
+    await harmDatabase(driver, errand);
+  } else if (errand && errand.kind !== 'reset') {
     const { fillJournal } = await import('./sample/fillJournal');
     await fillJournal(device, errand);
   }

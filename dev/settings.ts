@@ -31,6 +31,7 @@ export interface PreviewSettings {
 /** Something for a device to do before the app next starts. */
 export type Errand =
   | { kind: 'reset' }
+  | { kind: 'mishap'; harm: 'lose' | 'cut' | 'zero' }
   | { kind: 'sample' }
   | { kind: 'places'; places: SamplePlace[] }
   | { kind: 'generate'; entries: number; seed: number };

@@ -3,7 +3,9 @@ import { DAY } from '@/constants/time';
 import { STAGES } from '@/services/archive/job';
 import { clearArchiveFiles } from '@/services/archive/workspace';
 import { sweepOrphanPhotos } from '@/services/photos/sweep';
+import { claimPhotoFolder } from '@/services/recovery/photoFolder';
 import { explainError } from '@/utils/errors';
+import { storageAt } from '../../dev/node/device';
 import { createNodeFiles } from '../../dev/node/files';
 import { createNodeDriver } from '../../dev/node/sqlite';
 import { logDish, openTestCore } from '../support/core';
@@ -40,7 +42,10 @@ async function phoneAt(root) {
     return driver.execute(sql, params);
   };
   const openDatabase = async () => ({ ...driver, execute });
-  return Object.assign(phone, await openTestCore({ files, openDatabase }));
+  const { settings } = storageAt(root);
+  Object.assign(phone, await openTestCore({ files, openDatabase, settings }));
+  await claimPhotoFolder(phone);
+  return phone;
 }
 
 function copyOf(root) {

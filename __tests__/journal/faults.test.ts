@@ -16,7 +16,9 @@ import {
 import { sweepOrphanPhotos } from '@/services/photos/sweep';
 import { takeInPhoto } from '@/services/photos/takeIn';
 import { purgeExpired } from '@/services/purge';
+import { claimPhotoFolder } from '@/services/recovery/photoFolder';
 import { createFakeClock } from '../../dev/fakes/clock';
+import { storageAt } from '../../dev/node/device';
 import { createNodeFiles } from '../../dev/node/files';
 import { createNodeDriver } from '../../dev/node/sqlite';
 import { makeTestPhoto } from '../../dev/node/testPhoto';
@@ -25,7 +27,7 @@ import { LISBON, logDish, openTestCore } from '../support/core';
 const newFolder = () => mkdtempSync(`${tmpdir()}/spoonmark-`);
 
 /** The app over the data in `folder`, `days` from now. `step` runs before each statement and file change. */
-function launch(folder, days = 0, step = () => {}) {
+async function launch(folder, days = 0, step = () => {}) {
   const stepping = (target, names) => ({
     ...target,
     ...Object.fromEntries(
@@ -38,12 +40,17 @@ function launch(folder, days = 0, step = () => {}) {
       ]),
     ),
   });
-  return openTestCore({
-    clock: createFakeClock(Date.now() + days * DAY),
+  const clock = createFakeClock(Date.now());
+  clock.advance(days * DAY);
+  const core = await openTestCore({
+    clock,
+    settings: storageAt(folder).settings,
     files: stepping(createNodeFiles(folder), ['writeBytes', 'move', 'remove']),
     openDatabase: async () =>
       stepping(createNodeDriver(`${folder}/journal`), ['execute']),
   });
+  await claimPhotoFolder(core);
+  return core;
 }
 
 async function pickPhoto(core) {

@@ -13,6 +13,7 @@ import { clearArchiveFiles } from '@/services/archive/workspace';
 import { keepDraft } from '@/services/entries/drafts';
 import { sweepOrphanPhotos } from '@/services/photos/sweep';
 import { takeInPhoto } from '@/services/photos/takeIn';
+import { claimPhotoFolder } from '@/services/recovery/photoFolder';
 import { cancelPicks, clearStalePicks } from '@/services/roll/picks';
 import { prepareMeals } from '@/services/roll/prepareMeals';
 import { positionAtom } from '@/store/atoms/location';
@@ -64,6 +65,7 @@ test('a meal gets its first photo’s time, and a saved place, a venue or a pin'
 
 test('a meal is in no table of the journal, and the sweep spares its photos', async () => {
   const core = await openTestCore({ clock: createFakeClock(Date.now() + DAY) });
+  await claimPhotoFolder(core);
   await addRoll(core, THREE_MEALS);
   await sweepOrphanPhotos(core);
   expect((await fileCounts(core)).photos).toBe(6);

@@ -10,7 +10,7 @@ import { browserBundle, browserFiles } from './files';
 import { createBrowserFoodIdentifier } from './food/identifier';
 import { browserImages } from './images';
 import { browserDocuments, browserPhotoInput } from './pickers';
-import { createBrowserDriver } from './sqlite';
+import type { BrowserDriver } from './sqlite';
 import { browserSettings } from './storage';
 import {
   browserLinks,
@@ -22,8 +22,7 @@ import {
 } from './surroundings';
 import { browserZip } from './zip';
 
-export function createBrowserDevice(): Device {
-  const driver = createBrowserDriver();
+export function createBrowserDevice(driver: BrowserDriver): Device {
   const gazetteer = createGazetteer(browserBundle);
   const bundledVenues = createVenueSearch(browserBundle, gazetteer);
 

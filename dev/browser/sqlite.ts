@@ -6,10 +6,15 @@ import { failIfDiskFull } from './storage';
 
 type Reply = { result: unknown } | { error: string };
 
-/** Real SQLite in a worker, which answers in order and lives as long as the page. */
-export function createBrowserDriver(): SqlDriver & {
+export interface BrowserDriver extends SqlDriver {
+  readFile(): Promise<Uint8Array>;
+  /** Null removes it. */
+  replaceFile(bytes: Uint8Array | null): Promise<void>;
   moveTo(uri: string): Promise<void>;
-} {
+}
+
+/** Real SQLite in a worker, which answers in order and lives as long as the page. */
+export function createBrowserDriver(): BrowserDriver {
   const worker = new Worker(new URL('./sqlite.worker.ts', import.meta.url), {
     name: `${DEVICE_NAME}/database`,
     type: 'module',
@@ -34,9 +39,11 @@ export function createBrowserDriver(): SqlDriver & {
       return ask<SqlRow[]>({ sql, params });
     },
     async close() {},
+    readFile: () => ask({ file: 'read' }),
+    replaceFile: file => ask({ file }),
     async moveTo(uri) {
       await browserFiles.writeBytes(uri, await ask({ file: 'read' }));
-      await ask({ file: 'remove' });
+      await ask({ file: null });
     },
   };
 }

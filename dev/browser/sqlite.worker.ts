@@ -2,7 +2,8 @@ import init, { type Database, type SAHPoolUtil } from '@sqlite.org/sqlite-wasm';
 import type { SqlValue } from '@/types/sql';
 
 export type DatabaseRequest =
-  { sql: string; params: readonly SqlValue[] } | { file: 'read' | 'remove' };
+  | { sql: string; params: readonly SqlValue[] }
+  | { file: 'read' | Uint8Array | null };
 
 const FILE = '/journal.sqlite';
 
@@ -26,7 +27,11 @@ function answer(pool: SAHPoolUtil, request: DatabaseRequest) {
   }
   database?.close();
   database = null;
-  return request.file === 'read' ? pool.exportFile(FILE) : pool.unlink(FILE);
+  if (request.file === 'read') {
+    return pool.exportFile(FILE);
+  }
+  pool.unlink(FILE);
+  return request.file && pool.importDb(FILE, request.file);
 }
 
 self.onmessage = async ({ data }: MessageEvent<DatabaseRequest>) => {

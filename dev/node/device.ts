@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { mkdirSync } from 'node:fs';
+import { mkdirSync, writeFileSync } from 'node:fs';
 import { tmpdir, uptime } from 'node:os';
 import { join } from 'node:path';
 import type { Device, KeyValueStore } from '@/types/platform';
@@ -23,15 +23,22 @@ function createMemorySettings(): KeyValueStore {
   };
 }
 
-/** The parts of a device that keep its files, and its database beside them, under `root`. */
+/** The parts of a device that keep its files, database and settings under `root`. */
 export function storageAt(root: string) {
   const files = createNodeFiles(root);
   const path = join(root, 'journal.sqlite');
+  const setting = (key: string) => join(root, `${key}.setting`);
   mkdirSync(root, { recursive: true });
   return {
     files,
     openDatabase: async () => createNodeDriver(path),
     moveDatabase: (to: string) => files.move(path, to),
+    settings: {
+      getItem: async (key: string) =>
+        (await files.stat(setting(key))) && files.readText(setting(key)),
+      setItem: async (key: string, value: string) =>
+        writeFileSync(setting(key), value),
+    },
   };
 }
 

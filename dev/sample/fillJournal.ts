@@ -68,7 +68,7 @@ async function addPlace(core: Core, sample: SamplePlace) {
 /** Adds to the journal through the app's own services, before the app opens it. */
 export async function fillJournal(
   device: Device,
-  errand: Exclude<Errand, { kind: 'reset' }>,
+  errand: Exclude<Errand, { kind: 'reset' | 'mishap' }>,
 ) {
   const hide = showHostNotice('Filling the journal…', { stay: true });
   const core = await openCore(device);

@@ -121,6 +121,18 @@ export function ControlPanel({ settings, onErrand }: ControlPanelProps) {
         {toggle('Large text', 'largeText')}
         {toggle('Storage full', 'diskFull')}
         {toggle('Maps app installed', 'mapsApp')}
+        <div className="buttons">
+          <button
+            className="host-control"
+            onClick={() => onErrand({ kind: 'mishap', harm: 'cut' })}>
+            Damage the database
+          </button>
+          <button
+            className="host-control"
+            onClick={() => onErrand({ kind: 'mishap', harm: 'lose' })}>
+            Lose it
+          </button>
+        </div>
       </section>
       <section>
         <h2>Permissions</h2>

@@ -2,6 +2,7 @@ import { Inflate, Zip, ZipPassThrough } from 'fflate';
 import type { FileSystem } from '@/types/files';
 import type { Job } from '@/types/job';
 import type { ZipTools } from '@/types/zip';
+import { stopIfCancelled } from '@/utils/async';
 import { ExplainedError } from '@/utils/errors';
 import { dataOffset, type DirectoryEntry, readDirectory } from './directory';
 
@@ -19,9 +20,7 @@ export type WriteChunks = (uri: string, chunks: Chunks) => Promise<void>;
 
 function* reporting<T>(items: readonly T[], { signal, onProgress }: Job) {
   for (const [index, item] of items.entries()) {
-    if (signal?.aborted) {
-      throw new Error('Operation cancelled');
-    }
+    stopIfCancelled(signal);
     yield item;
     onProgress?.((index + 1) / items.length);
   }
@@ -32,8 +31,14 @@ export function createStreamingZip(
   files: FileSystem,
   writeChunks: WriteChunks,
 ): ZipTools {
-  async function* chunksOf(uri: string, from: number, size: number): Chunks {
+  async function* chunksOf(
+    uri: string,
+    from: number,
+    size: number,
+    job: Job,
+  ): Chunks {
     for (let done = 0; done < size; done += CHUNK_BYTES) {
+      stopIfCancelled(job.signal);
       const length = Math.min(CHUNK_BYTES, size - done);
       yield await files.readBytes(uri, { start: from + done, length });
     }
@@ -61,7 +66,7 @@ export function createStreamingZip(
       }
       const entry = new ZipPassThrough(info.name);
       zip.add(entry);
-      for await (const chunk of chunksOf(uri, 0, info.size)) {
+      for await (const chunk of chunksOf(uri, 0, info.size, job)) {
         entry.push(chunk);
         yield* ready.splice(0);
       }
@@ -71,7 +76,11 @@ export function createStreamingZip(
     yield* ready;
   }
 
-  async function* unpacked(archive: string, entry: DirectoryEntry): Chunks {
+  async function* unpacked(
+    archive: string,
+    entry: DirectoryEntry,
+    job: Job,
+  ): Chunks {
     const ready: Uint8Array[] = [];
     // fflate works out a checksum only for a file on its way into a zip.
     const checked = new ZipPassThrough(entry.path);
@@ -80,7 +89,7 @@ export function createStreamingZip(
       ? new Inflate((chunk, final) => checked.push(chunk, final))
       : checked;
     const start = await dataOffset(files, archive, entry);
-    for await (const chunk of chunksOf(archive, start, entry.packedSize)) {
+    for await (const chunk of chunksOf(archive, start, entry.packedSize, job)) {
       input.push(chunk);
       yield* ready.splice(0);
     }
@@ -101,7 +110,10 @@ export function createStreamingZip(
         if (entry.path.split('/').includes('..')) {
           throw new Error(`${entry.path} leads out of the folder`);
         }
-        await writeChunks(`${folder}/${entry.path}`, unpacked(archive, entry));
+        await writeChunks(
+          `${folder}/${entry.path}`,
+          unpacked(archive, entry, job),
+        );
       }
     },
   };

@@ -3,7 +3,7 @@ import type { Sql } from './sql';
 /** Goes by the schema, so that no table added later is forgotten. */
 export async function emptyEveryTable(db: Sql): Promise<void> {
   const tables = await db.column<string>(
-    "SELECT name FROM sqlite_schema WHERE type = 'table' AND name NOT GLOB 'sqlite_*'",
+    "SELECT name FROM sqlite_schema WHERE type = 'table' AND name NOT GLOB 'sqlite_*' AND name <> 'device_state'",
   );
   for (const table of tables) {
     await db.run(`DELETE FROM ${table}`);

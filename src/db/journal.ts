@@ -1,6 +1,9 @@
 import type { Device, Unsubscribe } from '@/types/platform';
+import type { SqlDriver } from '@/types/sql';
+import { logged } from '@/utils/log';
 import { migrate, MIGRATIONS } from './migrations';
 import { type Sql, sqlOver } from './sql';
+import { startSteadyClock } from './steadyClock';
 import { readTriggers, topicsRead, topicsWritten } from './topics';
 import { createTurns } from './turns';
 import { createWriter, type Writer } from './writer';
@@ -29,6 +32,10 @@ export interface Journal extends Sql {
   /** Tells subscribers of tables that were changed outside `write`. */
   announce(...tables: string[]): void;
   subscribe(listener: (change: JournalChange) => void): Unsubscribe;
+  /** A clock for what expires, which setting the device's date does not move. It is not the date. */
+  steadyNow(): number;
+  /** Closes the file, and opens it again after `change`. All other work waits, and every query runs again. */
+  reopen(change: () => Promise<void>): Promise<void>;
   close(): Promise<void>;
 }
 
@@ -43,25 +50,27 @@ export async function openJournal(
   { migrations = MIGRATIONS, onProgress }: OpenOptions = {},
 ): Promise<Journal> {
   const { clock, newId } = device;
-  const driver = await device.openDatabase();
+  let driver: SqlDriver;
+  let steadyNow: Journal['steadyNow'];
   const { inTurn, readInTurn, letReadsIn } = createTurns();
   const direct = sqlOver((sql, params) => driver.execute(sql, params));
   const listeners = new Set<(change: JournalChange) => void>();
   let followTriggers: Awaited<ReturnType<typeof readTriggers>> | undefined;
 
+  const atomically: Journal['transaction'] = async work => {
+    await direct.run('BEGIN IMMEDIATE');
+    try {
+      const result = await work(direct);
+      await direct.run('COMMIT');
+      return result;
+    } catch (error) {
+      // After some errors, such as a full disk, SQLite has already rolled back.
+      await direct.run('ROLLBACK').catch(() => undefined);
+      throw error;
+    }
+  };
   const transaction: Journal['transaction'] = work =>
-    inTurn(async () => {
-      await direct.run('BEGIN IMMEDIATE');
-      try {
-        const result = await work(direct);
-        await direct.run('COMMIT');
-        return result;
-      } catch (error) {
-        // After some errors, such as a full disk, SQLite has already rolled back.
-        await direct.run('ROLLBACK').catch(() => undefined);
-        throw error;
-      }
-    });
+    inTurn(() => atomically(work));
 
   const tell = (change: JournalChange) =>
     listeners.forEach(listener => listener(change));
@@ -80,6 +89,7 @@ export async function openJournal(
         const { writer, finish } = createWriter(db, {
           clock,
           newId,
+          steadyNow,
           letReadsIn() {
             isVisible = true;
             return letReadsIn();
@@ -98,19 +108,33 @@ export async function openJournal(
     }
   };
 
-  try {
-    await direct.run('PRAGMA cache_size = -32000');
-    await direct.run('PRAGMA temp_store = MEMORY');
-    await direct.run('PRAGMA secure_delete = ON');
-    await migrate(direct, transaction, migrations, {
-      now: clock.now(),
-      onProgress,
-    });
-  } catch (error) {
-    await driver.close().catch(() => undefined);
-    throw error;
+  async function connect() {
+    driver = await device.openDatabase();
+    try {
+      await direct.run('PRAGMA cache_size = -32000');
+      await direct.run('PRAGMA temp_store = MEMORY');
+      await direct.run('PRAGMA secure_delete = ON');
+      steadyNow = await startSteadyClock(direct, clock);
+      await migrate(direct, atomically, migrations, {
+        now: steadyNow(),
+        onProgress,
+      });
+    } catch (error) {
+      await driver.close().catch(logged('journal.close'));
+      throw error;
+    }
   }
 
+  async function reopen(change: () => Promise<void>) {
+    const tables = await inTurn(async () => {
+      await driver.close();
+      await change().finally(connect);
+      return direct.column<string>('SELECT name FROM sqlite_schema');
+    });
+    tell({ queued: false, topics: new Set(topicsRead(tables.join(), [])) });
+  }
+
+  await connect();
   return {
     ...sqlOver((sql, params) => inTurn(() => driver.execute(sql, params))),
     transaction,
@@ -125,6 +149,8 @@ export async function openJournal(
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
+    steadyNow: () => steadyNow(),
+    reopen,
     close: () => inTurn(() => driver.close()),
   };
 }

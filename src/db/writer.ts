@@ -64,6 +64,7 @@ export interface Writer extends Sql {
 }
 
 interface WriterHost extends Pick<Device, 'clock' | 'newId'> {
+  steadyNow(): number;
   letReadsIn(): Promise<void>;
 }
 
@@ -72,6 +73,7 @@ const subjectOf = (subject: Subject, record: AnyRecord) =>
 
 export function createWriter(db: Sql, host: WriterHost) {
   const now = host.clock.now();
+  const steadyNow = host.steadyNow();
   const stampedNow = new Set<string>();
   let stale = createStaleSet();
   let queued = false;
@@ -97,7 +99,7 @@ export function createWriter(db: Sql, host: WriterHost) {
       markStale(stale, record, columns, stored.get(name));
       return { record, columns };
     });
-    await upsertRecords(db, rows, now);
+    await upsertRecords(db, rows, steadyNow);
     return [...versions.values()];
   }
 
@@ -183,7 +185,7 @@ export function createWriter(db: Sql, host: WriterHost) {
   };
 
   async function finish() {
-    await refreshViews(db, stale, now);
+    await refreshViews(db, stale, steadyNow);
     stale = createStaleSet();
     return { queued };
   }

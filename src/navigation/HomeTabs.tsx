@@ -3,6 +3,7 @@ import {
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
 import { BottomTabs } from '@/components/navigation/BottomTabs';
+import { useRecoveryNews } from '@/hooks/recovery/useRecovery';
 import { useInterruptedDraft } from '@/hooks/useDrafts';
 import { JournalScreen } from '@/screens/entries/JournalScreen';
 import { MapScreen } from '@/screens/map/MapScreen';

@@ -25,6 +25,7 @@ import { NeedsPinScreen } from '@/screens/settings/import/NeedsPinScreen';
 import { PeopleScreen } from '@/screens/settings/PeopleScreen';
 import { PrivacyNoticeScreen } from '@/screens/settings/PrivacyNoticeScreen';
 import { RecentlyDeletedScreen } from '@/screens/settings/RecentlyDeletedScreen';
+import { RecoveryScreen } from '@/screens/settings/recovery/RecoveryScreen';
 import { SyncScreen } from '@/screens/settings/sync/SyncScreen';
 import { usePalette } from '@/theme';
 import type { RootRoutes } from '@/types/routes';
@@ -90,6 +91,7 @@ export function RootNavigation() {
               getComponent={() => PrivacyNoticeScreen}
             />
             <Stack.Screen name="People" getComponent={() => PeopleScreen} />
+            <Stack.Screen name="Recovery" getComponent={() => RecoveryScreen} />
             <Stack.Screen name="Credits" getComponent={() => CreditsScreen} />
             <Stack.Screen name="Sync" getComponent={() => SyncScreen} />
             <Stack.Screen name="Import" getComponent={() => ImportScreen} />

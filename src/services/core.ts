@@ -1,6 +1,7 @@
 import { createStore } from 'jotai/vanilla';
 import { type Journal, openJournal } from '@/db/journal';
 import { journalRevisionAtom } from '@/store/atoms/journal';
+import { launchProgressAtom } from '@/store/atoms/launch';
 import { networkAtom } from '@/store/atoms/network';
 import type { Device } from '@/types/platform';
 import { loadPreferences } from './preferences';
@@ -20,7 +21,13 @@ export async function openCore(
     device.network.current(),
     loadPreferences({ device, store }),
   ]);
-  const journal = await openJournal(device);
+  const journal = await openJournal(device, {
+    onProgress: fraction =>
+      store.set(launchProgressAtom, {
+        doing: 'Updating your journal',
+        fraction,
+      }),
+  });
   journal.subscribe(() => store.set(journalRevisionAtom, count => count + 1));
   store.set(networkAtom, network);
   device.network.subscribe(state => store.set(networkAtom, state));

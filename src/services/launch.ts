@@ -4,45 +4,56 @@ import { forgetOldSittings } from '@/db/sittings';
 import type { Device } from '@/types/platform';
 import { logError, logged } from '@/utils/log';
 import { clearArchiveFiles } from './archive/workspace';
-import { type Core, openCore } from './core';
+import type { Core } from './core';
 import { locate } from './location';
 import { sweepOrphanPhotos } from './photos/sweep';
+import { startFindingTowns } from './places/towns';
 import { startProblemLog } from './problemLog';
 import { purgeExpired } from './purge';
+import { claimPhotoFolder } from './recovery/photoFolder';
+import { openRepaired, watchForDamage } from './recovery/repair';
 import { startSync } from './sync/startSync';
 import { clearStalePicks } from './roll/picks';
 import { startWatchFeed } from './watch/feed';
 
 const TIDY_DELAY = 5 * SECOND;
 
-/** Tidies soon after launch, and at most daily after that. A failure waits for the next time. */
+/** Tidies soon after launch, and purges at most daily after that. A failure waits for the next time. */
 function startTidying(core: Core): void {
   const { clock, onForeground } = core.device;
   let due = 0;
-  function tidy() {
-    if (clock.now() >= due) {
-      due = clock.now() + DAY;
+  function purgeIfDue() {
+    if (clock.uptime() >= due) {
+      due = clock.uptime() + DAY;
       setTimeout(() => {
         purgeExpired(core).catch(logged('tidy.purge'));
         forgetOldSittings(core.journal, clock.now()).catch(
           logged('tidy.sittings'),
         );
-        sweepOrphanPhotos(core).catch(logged('tidy.photos'));
       }, TIDY_DELAY);
     }
   }
   clearArchiveFiles(core.device).catch(logged('tidy.archive'));
   clearStalePicks(core).catch(logged('tidy.picks'));
-  tidy();
-  onForeground(tidy);
+  setTimeout(
+    () => sweepOrphanPhotos(core).catch(logged('tidy.photos')),
+    TIDY_DELAY,
+  );
+  purgeIfDue();
+  onForeground(purgeIfDue);
 }
 
 function startBackgroundWork(core: Core): Core {
   const updateLocation = () => locate(core, { ask: false });
   void updateLocation();
   core.device.onForeground(updateLocation);
-  startSync(core);
+  watchForDamage(core);
+  // Sync comes second, or it would fill a missing journal before that was noticed.
+  void claimPhotoFolder(core)
+    .catch(logged('launch.photoFolder'))
+    .then(() => startSync(core));
   startWatchFeed(core);
+  startFindingTowns(core);
   startTidying(core);
   return core;
 }
@@ -52,11 +63,14 @@ function createLauncher(device: Device) {
   startProblemLog({ device, store });
   let opening: Promise<Core> | null = null;
   function open() {
-    opening ??= openCore(device, store).then(startBackgroundWork, error => {
-      opening = null;
-      logError('launch.open', error);
-      throw error;
-    });
+    opening ??= openRepaired({ device, store }).then(
+      startBackgroundWork,
+      error => {
+        opening = null;
+        logError('launch.open', error);
+        throw error;
+      },
+    );
     return opening;
   }
   return { store, open };

@@ -32,6 +32,7 @@ export type RootRoutes = {
   NeedsPin: undefined;
   People: undefined;
   RecentlyDeleted: undefined;
+  Recovery: undefined;
   PrivacyNotice: undefined;
   Credits: undefined;
 };

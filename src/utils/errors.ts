@@ -3,6 +3,7 @@ export type ErrorCode =
   | 'bug'
   | 'cancelled'
   | 'databaseDamaged'
+  | 'diskError'
   | 'diskFull'
   | 'missingFile'
   | 'network'
@@ -35,8 +36,9 @@ const WORDINGS: [ErrorCode, RegExp][] = [
   ],
   [
     'databaseDamaged',
-    /disk image is malformed|malformed database schema|file is not a database|SQLITE_CORRUPT|SQLITE_NOTADB/,
+    /disk image is malformed|malformed (?:database schema|JSON)|file is not a database|SQLITE_CORRUPT|SQLITE_NOTADB/,
   ],
+  ['diskError', /disk I\/O error|SQLITE_IOERR/],
   ['missingFile', /ENOENT|NotFoundError|no such file/i],
   ['network', /Network request failed|Failed to fetch|fetch failed/],
 ];
@@ -57,12 +59,19 @@ export function errorCode(error: unknown): ErrorCode {
 export const isDiskFull = (error: unknown): boolean =>
   errorCode(error) === 'diskFull';
 
+/** A file that ends in the middle of a page gives a disk error. */
+export const isUnreadable = (error: unknown): boolean =>
+  ['databaseDamaged', 'diskError'].includes(errorCode(error));
+
+const EXPLANATIONS: Partial<Record<ErrorCode, string>> = {
+  diskFull: 'This device is out of storage. Free some space and try again.',
+  databaseDamaged: 'The journal’s file needed repairing first. Try again.',
+};
+
 /** What to tell the user about a failure. Raw error text never reaches them. */
 export function explainError(error: unknown, fallback: string): string {
   if (error instanceof ExplainedError) {
     return error.message;
   }
-  return isDiskFull(error)
-    ? 'This device is out of storage. Free some space and try again.'
-    : fallback;
+  return EXPLANATIONS[errorCode(error)] ?? fallback;
 }

@@ -1,7 +1,7 @@
 export const RECORD_TABLES = [
   // The source of truth. `body` is the whole record as JSON, so fields and types
   // from a newer app survive. `deletedAt` is when this device learnt of the deletion,
-  // until the purge. The other columns repeat what look-ups need: see recordColumns.ts.
+  // by its steady clock, until the purge. The other columns repeat what look-ups need: see recordColumns.ts.
   `CREATE TABLE records (
     type TEXT NOT NULL,
     id TEXT NOT NULL,
@@ -73,4 +73,7 @@ export const RECORDS_FORMAT_2 = [
   ) STRICT`,
   "INSERT INTO replaced_texts SELECT entryId, 'entry', 'notes', notes, NULL, 1 FROM replaced_notes",
   'DROP TABLE replaced_notes',
+
+  // See deviceState.ts.
+  'CREATE TABLE device_state (name TEXT PRIMARY KEY, value TEXT NOT NULL) STRICT, WITHOUT ROWID',
 ];

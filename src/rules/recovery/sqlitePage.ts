@@ -1,3 +1,5 @@
+import type { SqlValue } from '@/types/sql';
+
 // One page of a SQLite file, read as https://www.sqlite.org/fileformat2.html lays it out.
 
 export const FILE_HEADER_BYTES = 100;
@@ -8,8 +10,13 @@ const TABLE_BRANCH = 5;
 const INDEX_LEAF = 10;
 const TABLE_LEAF = 13;
 const KINDS = [INDEX_BRANCH, TABLE_BRANCH, INDEX_LEAF, TABLE_LEAF];
+
+// The types of value. The one after ZERO stands for 1.
+const NULL = 0;
+const FLOAT = 7;
+const ZERO = 8;
+const FIRST_TEXT = 13;
 const NUMBER_WIDTHS = [0, 1, 2, 3, 4, 6, 8, 8, 0, 0];
-const FIRST_TEXT_TYPE = 13;
 
 /** A row of a table or an index. A long one goes on in a chain of pages from `overflow`. */
 export interface Cell {
@@ -44,15 +51,17 @@ function varintsFrom(view: DataView, start: number) {
 }
 
 /** Null when the file's header is itself damaged. */
-export function pageSizeOf(header: Uint8Array): number | null {
+export function readFileHeader(header: Uint8Array) {
   if (
     header.length < FILE_HEADER_BYTES ||
     !String.fromCharCode(...header).startsWith(SIGNATURE)
   ) {
     return null;
   }
-  const size = viewOf(header).getUint16(SIGNATURE.length);
-  return size >= 512 && Number.isInteger(Math.log2(size)) ? size : null;
+  const pageSize = viewOf(header).getUint16(SIGNATURE.length);
+  return pageSize >= 512 && Number.isInteger(Math.log2(pageSize))
+    ? { pageSize, fileSize: pageSize * viewOf(header).getUint32(28) }
+    : null;
 }
 
 /** How much of a row stays on its own page. */
@@ -105,36 +114,46 @@ export const readOverflowPage = (page: Uint8Array) => ({
   content: page.subarray(4),
 });
 
-/** Text is decoded only when it is asked for, since most rows are of no use. */
+/** A value is decoded only when it is asked for, since most rows are of no use. */
 export interface FileRow {
   columns: number;
-  /** Empty for a column that holds no text. */
-  text(column: number): string;
-  integer(column: number): number;
+  value(column: number): SqlValue;
 }
 
 const decoder = new TextDecoder();
 
+function valueOf(type: number, bytes: Uint8Array): SqlValue {
+  if (type >= FIRST_TEXT) {
+    return decoder.decode(bytes);
+  }
+  if (type === NULL || bytes.length !== NUMBER_WIDTHS[type]) {
+    return null;
+  }
+  if (type === FLOAT) {
+    return viewOf(bytes).getFloat64(0);
+  }
+  return type >= ZERO
+    ? type - ZERO
+    : bytes
+        .subarray(1)
+        .reduce((sum, byte) => sum * 256 + byte, viewOf(bytes).getInt8(0));
+}
+
 export function readRow(bytes: Uint8Array): FileRow {
   const header = varintsFrom(viewOf(bytes), 0);
   const headerEnd = header.next();
-  const values: { isText: boolean; from: number; to: number }[] = [];
+  const spans: { type: number; from: number; to: number }[] = [];
   for (let from = headerEnd; header.at < headerEnd;) {
     const type = header.next();
     const to = from + (NUMBER_WIDTHS[type] ?? Math.floor((type - 12) / 2));
-    values.push({ isText: type >= FIRST_TEXT_TYPE, from, to });
+    spans.push({ type, from, to });
     from = to;
   }
-  const bytesOf = (column: number, isText: boolean) => {
-    const value = values[column];
-    return value?.isText === isText
-      ? bytes.subarray(value.from, value.to)
-      : new Uint8Array();
-  };
   return {
-    columns: values.length,
-    text: column => decoder.decode(bytesOf(column, true)),
-    integer: column =>
-      bytesOf(column, false).reduce((sum, byte) => sum * 256 + byte, 0),
+    columns: spans.length,
+    value(column) {
+      const { type = NULL, from = 0, to = 0 } = spans[column] ?? {};
+      return valueOf(type, bytes.subarray(from, to));
+    },
   };
 }

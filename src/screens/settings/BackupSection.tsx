@@ -15,7 +15,7 @@ export function BackupSection() {
   );
 }
 
-function ExportRow() {
+export function ExportRow() {
   const { job, start, share } = useExport();
   const title = 'Export journal';
   return (
@@ -42,7 +42,7 @@ function ExportRow() {
   );
 }
 
-function RestoreRow() {
+export function RestoreRow() {
   const restore = useRestore();
   return (
     <>

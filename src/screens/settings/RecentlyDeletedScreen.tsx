@@ -24,12 +24,12 @@ export function RecentlyDeletedScreen({
   const query = useDeletedEntries(limit);
   const entries = query.data;
   const { restore } = useEntryDeletion();
-  const now = useCore().device.clock.now();
+  const now = useCore().journal.steadyNow();
 
   function row({ id, dishName, placeName, deletedAt }: DeletedEntry) {
     const daysLeft = Math.max(
       1,
-      KEEP_DELETED_DAYS - Math.floor((now - deletedAt) / DAY),
+      KEEP_DELETED_DAYS - Math.floor(Math.max(0, now - deletedAt) / DAY),
     );
     return (
       <ListRow

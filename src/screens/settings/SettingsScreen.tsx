@@ -10,6 +10,7 @@ import { ImportSection } from './ImportSection';
 import { LoggingSection } from './LoggingSection';
 import { PreferencesSection } from './PreferencesSection';
 import { ProblemLogRow } from './ProblemLogRow';
+import { RecoveryRow } from './recovery/RecoveryRow';
 import { SyncSection } from './SyncSection';
 
 export function SettingsScreen() {
@@ -26,6 +27,7 @@ export function SettingsScreen() {
           subtitle="Bring an entry back within 30 days"
           onPress={() => navigation.navigate('RecentlyDeleted')}
         />
+        <RecoveryRow />
       </Group>
       <ImportSection />
       <BackupSection />

@@ -2,6 +2,7 @@ import { HOUR } from '@/constants/time';
 import { unusedPhotoIds } from '@/db/photoUse';
 import { photoIdOfFile } from '@/rules/photoFiles';
 import type { Core } from '../core';
+import { knowsPhotoFolder } from '../recovery/photoFolder';
 import { removePhotoFiles } from './photoFiles';
 
 /** A younger file may belong to work that is still under way. */
@@ -16,15 +17,17 @@ export async function removeUnusedPhotos(
   }
 }
 
-/** Removes the files that an interrupted pick, save or restore left behind. */
+/** For launch: removes the files that an interrupted pick, save or restore left behind. */
 export async function sweepOrphanPhotos(core: Core): Promise<void> {
   const { files, clock } = core.device;
   const before = clock.now() - MIN_ORPHAN_AGE;
   const old = (await files.list(files.photoFolder)).filter(
     file => file.modifiedAt < before,
   );
-  await removeUnusedPhotos(
-    core,
-    new Set(old.map(file => photoIdOfFile(file.name))),
-  );
+  if (await knowsPhotoFolder(core)) {
+    await removeUnusedPhotos(
+      core,
+      new Set(old.map(file => photoIdOfFile(file.name))),
+    );
+  }
 }

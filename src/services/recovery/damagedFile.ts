@@ -1,13 +1,15 @@
+import type { Tree } from '@/rules/recovery/rowShapes';
 import {
   type Cell,
   FILE_HEADER_BYTES,
   type FileRow,
-  pageSizeOf,
+  readFileHeader,
   readOverflowPage,
   readRow,
   readTreePage,
 } from '@/rules/recovery/sqlitePage';
 import type { FileSystem } from '@/types/files';
+import type { SqlRow } from '@/types/sql';
 
 /** Reading past the end of a page or row is how scrambled bytes show. */
 function unlessScrambled<T>(read: () => T): T | null {
@@ -33,8 +35,8 @@ export async function openDamagedFile(
   const fileSize = (await files.stat(uri))?.size ?? 0;
   const bytesAt = (start: number, length: number) =>
     files.readBytes(uri, { start, length });
-  const pageSize =
-    pageSizeOf(await bytesAt(0, FILE_HEADER_BYTES)) ?? usualPageSize;
+  const header = readFileHeader(await bytesAt(0, FILE_HEADER_BYTES));
+  const pageSize = header?.pageSize ?? usualPageSize;
   const pageCount = Math.ceil(fileSize / pageSize);
 
   /** What was cut off reads as zeros. */
@@ -73,20 +75,33 @@ export async function openDamagedFile(
     return page && { children: page.children, rows };
   }
 
-  /** Visits the rows of one table or index, and says whether it reached them all. */
-  async function walkTree(root: number, visit: (row: FileRow) => void) {
-    const numbers = new Set([root]);
-    let isWhole = true;
+  /** Whether every page of a table or index can be reached and read. */
+  async function isWhole(tree?: Tree, visit?: (row: FileRow) => void) {
+    const numbers = new Set(tree && [tree.root]);
+    let whole = !!tree;
     for (const number of numbers) {
       const page = await readPage(number);
-      isWhole &&= !!page;
-      page?.rows.forEach(visit);
+      whole &&= !!page;
+      page?.rows.forEach(row => visit?.(row));
       page?.children.forEach(child => numbers.add(child));
     }
-    return isWhole;
+    return whole;
   }
 
-  return { pageCount, readPage, walkTree };
+  async function readTree(tree?: Tree) {
+    const rows: SqlRow[] = [];
+    const named = (row: FileRow) =>
+      (tree?.columns ?? []).map((name, column) => [name, row.value(column)]);
+    return {
+      isWhole: await isWhole(tree, row =>
+        rows.push(Object.fromEntries(named(row))),
+      ),
+      rows,
+    };
+  }
+
+  const isCutShort = fileSize < (header?.fileSize ?? 0);
+  return { pageCount, isCutShort, readPage, isWhole, readTree };
 }
 
 export type DamagedFile = Awaited<ReturnType<typeof openDamagedFile>>;
