@@ -68,9 +68,10 @@ beforeAll(async () => {
     dishName: 'Half-written',
     photos: [await newPhoto(core)],
   };
-  await core.journal.run("INSERT INTO drafts VALUES ('draft', 'kept', 1, ?)", [
-    JSON.stringify(form),
-  ]);
+  await core.journal.run(
+    "INSERT INTO drafts (id, state, savedAt, form) VALUES ('draft', 'kept', 1, ?)",
+    [JSON.stringify(form)],
+  );
   records = await recordsOf(core);
   photoFiles = filesUnder(`${template}/photos`);
   backup = await exportOf(core);

@@ -1,7 +1,8 @@
 import type { Device } from '@/types/platform';
 import type { SqlRow } from '@/types/sql';
-import { isUnreadable } from '@/utils/errors';
-import { runForRows, type Sql, sqlOver } from './sql';
+import { errorCode, isUnreadable } from '@/utils/errors';
+import { logError } from '@/utils/log';
+import { LIST, listOf, runForRows, type Sql, sqlOver } from './sql';
 import { derivedTables } from './views/rebuild';
 
 /** SQLite does not notice when the last page of a long row is zeroed, so this also reads the JSON. */
@@ -39,19 +40,24 @@ export async function copiedTables(db: Sql): Promise<string[]> {
   return tables.filter(table => !derived.includes(table));
 }
 
-/** Leaves out rows that lack a column, as those of an older format may. */
+/** Copies the columns that the table still has. Rows that it will not take, as scrambled ones, must not stop a repair. */
 export async function copyRows(db: Sql, table: string, rows: SqlRow[]) {
   const columns = await db.column<string>(
-    'SELECT name FROM pragma_table_info(?) ORDER BY cid',
-    [table],
+    `SELECT name FROM pragma_table_info(?) WHERE name IN ${LIST}`,
+    [table, listOf(Object.keys(rows[0] ?? {}))],
   );
-  await runForRows(
-    db,
-    `INSERT OR IGNORE INTO ${table} VALUES ?`,
-    rows
-      .filter(row => columns.every(column => column in row))
-      .map(row => columns.map(column => row[column] ?? null)),
-  );
+  try {
+    await runForRows(
+      db,
+      `INSERT OR IGNORE INTO ${table} (${columns}) VALUES ?`,
+      rows.map(row => columns.map(column => row[column] ?? null)),
+    );
+  } catch (error) {
+    if (['diskFull', 'diskError'].includes(errorCode(error))) {
+      throw error;
+    }
+    logError('journal.copyRows', error);
+  }
 }
 
 export const usualPageSize = (db: Sql) => db.count('PRAGMA page_size');

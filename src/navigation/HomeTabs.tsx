@@ -19,6 +19,7 @@ const tabBar = (props: BottomTabBarProps) => <BottomTabs {...props} />;
 
 export function HomeTabs() {
   useInterruptedDraft();
+  useRecoveryNews();
   return (
     <>
       <Tabs.Navigator

@@ -49,7 +49,7 @@ export function recordKeyIn(row: FileRow): RecordKey | null {
 }
 
 export function draftIn(row: FileRow): SqlRow | null {
-  const form = row.columns === 4 ? row.value(3) : null;
+  const form = row.value(3);
   const { id, photos } = objectIn(form);
   if (typeof id !== 'string' || id !== row.value(0) || !photos) {
     return null;

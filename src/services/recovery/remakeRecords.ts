@@ -8,6 +8,7 @@ import { linkId } from '@/rules/tags';
 import { keyOf } from '@/rules/versions';
 import type { RecordInput, RecordType } from '@/types/records';
 import type { SqlRow } from '@/types/sql';
+import { logError } from '@/utils/log';
 
 interface Source {
   table: string;
@@ -15,8 +16,14 @@ interface Source {
   fieldsOf(row: SqlRow, writer: Writer): object | Promise<object>;
 }
 
-const allFields = (type: RecordType) => (row: SqlRow) =>
-  fieldColumns(type).fromRow(row);
+const allFields = (type: RecordType) => (row: SqlRow) => {
+  try {
+    return fieldColumns(type).fromRow(row);
+  } catch (error) {
+    logError('journal.remake', error);
+    return {};
+  }
+};
 
 /** The derived tables that repeat each type's fields. Between them they list every one that shows. */
 const SOURCES: [RecordType, ...Source[]][] = [
