@@ -2,14 +2,10 @@ import {
   type FamilyTable,
   readFamilyTable,
 } from '@/rules/families/familyTable';
+import file from '../../../assets/food/families.json';
 
 let table: FamilyTable | undefined;
 
 /** Read on first use: launch, lists and searches work from the derived tables alone. */
-export async function loadFamilyTable(): Promise<FamilyTable> {
-  if (!table) {
-    const file = await import('../../../assets/food/families.json');
-    table ??= readFamilyTable(file.default);
-  }
-  return table;
-}
+export const loadFamilyTable = async (): Promise<FamilyTable> =>
+  (table ??= readFamilyTable(file));
