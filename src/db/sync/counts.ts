@@ -43,12 +43,5 @@ export const syncCounts = async (db: Sql): Promise<SyncCounts> => ({
   ),
 });
 
-/** The steps that photos have yet to take, up to the cloud and down to this device. */
-export const countBacklog = (db: Sql): Promise<number> =>
-  db.count(
-    `SELECT (SELECT count(*) FROM photo_files WHERE localUri IS NULL) +
-       (SELECT count(*) FROM photo_files WHERE cloudAssetId IS NULL)`,
-  );
-
 export const hasRecords = async (db: Sql): Promise<boolean> =>
   (await db.count('SELECT EXISTS (SELECT 1 FROM records)')) > 0;

@@ -1,5 +1,4 @@
 import { countFailedAttempt } from '@/db/outbox';
-import { countBacklog } from '@/db/sync/counts';
 import { readCursor } from '@/db/sync/cursor';
 import { hasPhotosNotInCloud } from '@/db/sync/photoStates';
 import { readSyncState, updateSyncState } from '@/db/sync/state';
@@ -18,13 +17,13 @@ async function finishedBatches({ journal }: Core) {
     .map(({ name }) => name);
 }
 
-/** Gives a way to ask whether a batch has moved since, or fewer photos are left to move. */
+/** Gives a way to ask whether a batch or a photo has moved since. */
 export async function watchProgress(core: Core) {
   const known = new Set(await finishedBatches(core));
-  const backlog = await countBacklog(core.journal);
+  const { photosMoved } = runnerOf(core);
   return async () =>
     (await finishedBatches(core)).some(name => !known.has(name)) ||
-    (await countBacklog(core.journal)) < backlog;
+    runnerOf(core).photosMoved > photosMoved;
 }
 
 /** The plan is kept in the journal, so that it outlives the app. Progress starts it again. */

@@ -42,6 +42,7 @@ function createRunner() {
     next: null as Promise<void> | null,
     /** When a sync last moved anything, or else the first one ran. */
     progressAt: null as number | null,
+    photosMoved: 0,
     /** Photos that a screen has lately tried to show, the latest first. */
     wantedPhotos: [] as string[],
     sync: <T>(task: () => Promise<T>) => take('sync', task),

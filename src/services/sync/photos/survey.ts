@@ -14,7 +14,7 @@ import { isOlderThan, uploadProblem } from '@/rules/sync/listing';
 import type { CloudFile } from '@/types/cloud';
 import { groupedBy } from '@/utils/collections';
 import type { Core } from '../../core';
-import { cloudFiles } from '../runner';
+import { cloudFiles, runnerOf } from '../runner';
 
 const MAX_NAMES_PER_LISTING = 20;
 
@@ -52,6 +52,11 @@ async function noteListing(
     core.journal,
     known.flatMap(photo => correction(photo, copiesOf(photo))),
   );
+  // With iCloud, this is where an upload is seen to have ended.
+  runnerOf(core).photosMoved += known.filter(
+    photo =>
+      photo.syncState === 'uploading' && copiesOf(photo)[0]?.upload === 'done',
+  ).length;
   await cloudFiles(core).photos.dropMirrors?.(
     known
       .filter(photo => photo.localUri)

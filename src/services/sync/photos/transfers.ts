@@ -59,10 +59,13 @@ export async function runTransfers(
       takeNext(core, transfers).map(transfer => transfer()),
     );
     for (const result of results) {
-      problem =
-        result.status === 'rejected'
-          ? asProblem('sync.photo')(result.reason)
-          : (problem ?? result.value);
+      if (result.status === 'rejected') {
+        problem = asProblem('sync.photo')(result.reason);
+      } else if (result.value) {
+        problem ??= result.value;
+      } else {
+        runnerOf(core).photosMoved += 1;
+      }
     }
     if (results.every(result => result.status === 'rejected')) {
       break;
