@@ -1,4 +1,5 @@
 import { metresBetween } from '@/rules/geo';
+import { readClock, readUtcOffset } from '@/rules/import/clock';
 import { guessFields } from '@/rules/import/columns';
 import { mealTimeOf, readDate } from '@/rules/import/dates';
 import { isPlainlyNotFood } from '@/rules/import/food';
@@ -28,6 +29,18 @@ describe('dates', () => {
     ['2025-04-03T07:30:00+09:00', '2025-04-03T07:30'],
     ['2025-04-03T23:30:00-0330', '2025-04-03T23:30'],
     ['2025-04-03T02:30:44.077676Z', '2025-04-02T19:30'],
+    ['2025-04-03 02:30:00+00', '2025-04-02T19:30'],
+    ['3.5.2025 19.30', '2025-05-03T19:30'],
+    ['3. 5. 25', '2025-05-03T12:00'],
+    ['Sa 3.05.25', '2025-05-03T12:00'],
+    ['3 May 2025, 7.30pm', '2025-05-03T19:30'],
+    ['3 May 2025 - 19:30', '2025-05-03T19:30'],
+    ['3 mai 2025 20h', '2025-05-03T20:00'],
+    ['May 3, 2025 7:30 PM (GMT+1) → 9:00 PM', '2025-05-03T19:30'],
+    ['2025-05-03 to 2025-05-04', '2025-05-03T12:00'],
+    ['3-4 May 2025', '2025-05-03T12:00'],
+    ['May 3–4, 2025', '2025-05-03T12:00'],
+    ['3 - 5 - 2025', '2025-05-03T12:00'],
     ['1743647400', '2025-04-02T19:30'],
   ])('%s is %s', (cell, expected) => {
     const time = mealTimeOf(readDate(cell, 'day-first'), LOS_ANGELES);
@@ -42,6 +55,40 @@ describe('dates', () => {
     'last summer',
     '1/2/3/4',
   ])('%s is no day', cell => expect(readDate(cell, 'day-first')).toBeNull());
+});
+
+describe('times of day', () => {
+  test.each([
+    '19:30',
+    '19.30',
+    '19,30',
+    '19.3',
+    '1930',
+    '7.30 pm',
+    '19h30',
+    '19.30 Uhr',
+    'kl. 19.30',
+    '0.8125',
+    '19時30分',
+  ])('%s is half past seven', cell =>
+    expect(readClock(cell).clock).toBe('19:30:00'),
+  );
+
+  test.each(['lunch', '25:70', '4'])('%s is none', cell =>
+    expect(readClock(cell)).toBeNull(),
+  );
+
+  test.each([
+    ['-5', -300],
+    ['5.75', 345],
+    ['-300', -300],
+    ['+0530', 330],
+    ['UTC-03:30', -210],
+    ['0', 0],
+    ['9000', null],
+  ])('the offset %s is %s minutes', (cell, minutes) =>
+    expect(readUtcOffset(cell)).toBe(minutes),
+  );
 });
 
 describe('ratings', () => {
@@ -147,9 +194,22 @@ describe('guessing columns', () => {
       'name|dish|rating|price|notes',
     ],
     ['Name|Lat|Long|How long', '1884|35|139|30', 'name|lat|lng|'],
-    ['Place|Note|Order|Visited', 'Flore|Good|1|yes', 'name|notes||'],
+    ['Place|Note|Order|Visited', 'Flore|Good|1|yes', 'name|notes||visited'],
     ['店名|料理|評価|メモ', '一蘭|ラーメン|5|うまい', 'name|dish|rating|notes'],
     ['Location|Food|Service|Overall', 'Flore|4|3|4', 'name|||rating'],
+    [
+      'Name|Food rating|Service rating|Overall rating',
+      'Flore|4|3|5',
+      'name|||rating',
+    ],
+    ['Name|Service score|Food score', 'Flore|4|3', 'name||rating'],
+    ['Name|Food stars|Total score', 'Flore|4|3', 'name||rating'],
+    [
+      'Name|Added|Visited|State|Country|Rank',
+      'Flore|2025-01-02|2025-05-03|ME|USA|3',
+      'name|savedDate|date|state|country|rank',
+    ],
+    ['Name|Tried|Drink', 'Flore|yes|Negroni', 'name|visited|dish'],
     ['Name|Location|Google rating', 'Flore|48.85, 2.33|4.1', 'name|position|'],
     [
       'Ravintola|Päivä|Hinta|Arvio',
@@ -157,9 +217,12 @@ describe('guessing columns', () => {
       'name|date|price|rating',
     ],
   ])('%s', (headers, row, fields) =>
-    expect(guessFields(headers.split('|'), [row.split('|')]).join('|')).toBe(
-      fields,
-    ),
+    expect(
+      guessFields(
+        headers.split('|'),
+        row.split('|').map(cell => [cell]),
+      ).join('|'),
+    ).toBe(fields),
   );
 });
 
@@ -169,6 +232,7 @@ describe('what is plainly not food', () => {
     ['Hyde Park', '', []],
     ['新宿駅', '', []],
     ['Patta', 'shopping', []],
+    ['Juniper Hair Salon', '', []],
     ['Smile Studio', '', ['Dentists']],
   ])('%s is not', (...row) => expect(isPlainlyNotFood(...row)).toBe(true));
 

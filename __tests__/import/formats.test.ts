@@ -1,23 +1,12 @@
-import { zipSync } from 'fflate';
 import { MAX_IMPORT_BYTES, MAX_IMPORT_ROWS } from '@/constants/imports';
 import { readImportFile } from '@/services/import/readFile';
 import { openTestCore } from '../support/core';
-import { fixture, picked, preview } from './support';
+import { fixture, picked, preview, zipOf } from './support';
 
 const BELEM = { lat: 38.69748, lng: -9.20332 };
 const RAMIRO = { name: 'Cervejaria Ramiro', lat: 38.7202, lng: -9.13571 };
 const TREVO = { lat: 38.7109, lng: -9.14301 };
 const NOWHERE = { lat: null, lng: null, outcome: 'needs-pin' };
-
-const zipOf = files =>
-  zipSync(
-    Object.fromEntries(
-      Object.entries(files).map(([path, text]) => [
-        path,
-        new Uint8Array(Buffer.from(text)),
-      ]),
-    ),
-  );
 
 const GOOGLE_LIST = `Our best finds
 
@@ -155,6 +144,15 @@ test.each([
   ]);
 });
 
+test('Mapstr’s tags are split at every #, and nowhere else', async () => {
+  const text =
+    'name,address,icon,userComment,tags\nA,,cafe,,Paris#11e#1 étoile#Date\nB,,cafe,,"Bon, pas cher#Midi"\n';
+  expect(await preview(core, 'mapstr.csv', text)).toMatchObject([
+    { tags: ['Paris', '11e', '1 étoile', 'Date'] },
+    { tags: ['Bon, pas cher', 'Midi'] },
+  ]);
+});
+
 test('GeoJSON properties are read like columns, and shapes are reported', async () => {
   const feature = (geometry, properties) => ({
     type: 'Feature',
@@ -214,7 +212,7 @@ test('KML gives its extended data, and no pin for broken coordinates', async () 
   expect(await preview(core, 'a.kml', kml)).toMatchObject([
     { name: 'Fish & Chips', ...TREVO, rating: 4 },
     NOWHERE,
-    NOWHERE,
+    { lat: null, lng: null },
   ]);
 });
 
@@ -231,7 +229,7 @@ test('a whole Takeout zip is read, and names the files that it leaves out', asyn
     core,
     await picked(core, 'takeout.zip', zip),
   );
-  expect(source.rows).toHaveLength(5);
+  expect(source.parts.flatMap(part => part.rows)).toHaveLength(5);
   expect(source.notices).toContain('Files left out: Settings.json.');
   expect(source.notices[0]).toMatch(/Cut.json is left out.*valid JSON/);
   const { files } = core.device;
@@ -268,7 +266,7 @@ test.each([
   ],
   ['quote.csv', 'Name,Notes\nA,"open\nB,fine\n', /Row 2 has a quotation mark/],
   ['comma.csv', 'Name,Price\nA,3\nB,12,50\n', /Row 3 has more cells/],
-  ['book.xlsx', zipOf({ 'xl/workbook.xml': '<a/>' }), /as CSV/],
+  ['book.ods', zipOf({ 'content.xml': '<a/>' }), /as CSV/],
   ['backup.zip', zipOf({ 'journal.json': '{}' }), /Restore/],
   ['journal.json', '{"format": "spoonmark-journal"}', /Restore/],
   ['huge.csv', Buffer.alloc(MAX_IMPORT_BYTES + 1, 'a'), /20 MB/],

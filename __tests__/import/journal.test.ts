@@ -1,239 +1,244 @@
-import {
-  discardWaitingPlace,
-  listImports,
-  listWaitingPlaces,
-} from '@/db/import/imports';
+import { listImports } from '@/db/import/imports';
 import { countPending } from '@/db/outbox';
-import { readRecord, recordsWhere } from '@/db/records';
+import { findPlace } from '@/db/places';
+import { recordsWhere } from '@/db/records';
 import { clause } from '@/db/sql';
-import { isTickedAtFirst } from '@/rules/import/review';
 import { pinChoice } from '@/rules/placeIdentity';
 import { invalidField } from '@/rules/records/validation';
-import { pinWaitingPlace } from '@/services/import/pinWaiting';
-import { undoImport } from '@/services/import/undoImport';
 import { saveWish } from '@/services/places/editPlace';
+import { pinTip } from '@/services/tips/editTip';
 import { LISBON, logDish, openTestCore } from '../support/core';
-import { contents, importFile, NOTHING, plan } from './support';
-
-const HEADER = 'Name,Dish,Rating,Price,Date,Latitude,Longitude,Notes,Tags';
-const AT_TASCA = `${LISBON.lat + 0.0001},${LISBON.lng}`;
-const sheet = (...rows) => [HEADER, ...rows].join('\n');
-
-const MIXED = sheet(
-  'Ramiro,Prawns,5,24.50,2025-05-23 20:15,38.7202,-9.13571,Loud,Seafood',
-  'Ramiro,,4,,,38.7202,-9.13571,,',
-  'O Trevo,Bifana,,3.20,,38.7109,-9.14301,Stand at the bar,cheap;seafood',
-  'Lost,Soup,3,,2025-05-24,,,,',
-  'Lost,Stew,4,,2025-05-25,,,,',
-  'City Museum,,,,,38.75,-9.15,,',
-);
+import { AT_TASCA, MIXED, sheet } from './sheets';
+import { contents, idOf, importFile, outcomes, plan, zipOf } from './support';
 
 let core;
 beforeEach(async () => {
   core = await openTestCore();
 });
 
-async function edit(type, id, changes) {
-  core.device.clock.advance(1000);
-  const record = await readRecord(core.journal, type, id);
-  await core.journal.write(writer =>
-    writer.save(id, [{ ...record, ...changes }]),
+test('rated rows become entries, the others places to try, and those with no position tips', async () => {
+  await importFile(core, 'a.csv', MIXED);
+  expect(await contents(core)).toMatchObject({
+    entries: [
+      { dish: 'Meal', at: 'Ramiro', eatenAt: '2026-01-15T12:00:00.000Z' },
+      {
+        dish: 'Prawns',
+        eatenAt: '2025-05-23T19:15:00.000Z',
+        utcOffset: 60,
+        price: [24.5, 'EUR'],
+        notes: 'Loud',
+        tags: ['Seafood'],
+      },
+    ],
+    places: [
+      {
+        name: 'O Trevo',
+        wantToTry: true,
+        notes: 'Stand at the bar\nDish: Bifana',
+        tags: ['cheap', 'Seafood'],
+      },
+      { name: 'Ramiro', wantToTry: false },
+    ],
+    tips: [{ name: 'Lost', meals: ['Soup', 'Stew'] }],
+  });
+  expect(await listImports(core.journal)).toMatchObject([
+    { fileName: 'a.csv', entries: 2, wishes: 1, waiting: 1 },
+  ]);
+  expect(await countPending(core.journal)).toBe(4);
+  const records = await recordsWhere(core.journal, clause('TRUE'));
+  expect(records.map(invalidField).filter(Boolean)).toEqual([]);
+});
+
+test('a saved place is reused under its own name, also 39 m away', async () => {
+  await logDish(core);
+  const nearby = `${LISBON.lat + 0.00035},${LISBON.lng}`;
+  await importFile(
+    core,
+    'a.csv',
+    sheet(`TASCA,Soup,3,,,${nearby},,`, `Next Door,Tart,3,,,${AT_TASCA},,`),
   );
-}
+  expect((await contents(core)).entries.map(entry => entry.at)).toEqual([
+    'Tasca',
+    'Tasca',
+    'Next Door',
+  ]);
+});
 
-async function pinFirst() {
-  const [waiting] = await listWaitingPlaces(core.journal, 10);
-  await pinWaitingPlace(core, waiting, pinChoice(LISBON));
-}
+describe('a restaurant that Takeout both lists and reviews', () => {
+  const link = number =>
+    `https://www.google.com/maps/place/X/data=!4m2!3m1!1s0xd19340000000001:0x${number}`;
+  const list = name =>
+    `Title,Note,URL,Comment\n${name},Try it,${link('abcdef0123456789')},\n`;
+  const reviews = url =>
+    JSON.stringify({
+      features: [
+        {
+          geometry: { coordinates: [LISBON.lng, LISBON.lat] },
+          properties: {
+            five_star_rating_published: 2,
+            google_maps_url: url,
+            location: { name: 'Tasca Azul' },
+          },
+        },
+      ],
+    });
+  const BY_NUMBER = reviews(
+    `http://maps.google.com/?cid=${0xabcdef0123456789n}`,
+  );
+  const ONE = {
+    places: [
+      { name: 'Tasca Azul', ...LISBON, wantToTry: false, tags: ['Lisbon'] },
+    ],
+    tips: [],
+  };
 
-describe('importing', () => {
-  test('rated rows become entries, and the others places to try', async () => {
-    await importFile(core, 'a.csv', MIXED);
+  test.each([
+    ['by Google’s number', list('Azul – petiscos'), BY_NUMBER],
+    ['by its name', list('Tasca Azul'), reviews('')],
+  ])(
+    'is one place, known %s, with the review’s position',
+    async (_, listed, reviewed) => {
+      await importFile(
+        core,
+        'takeout.zip',
+        zipOf({ 'Saved/Lisbon.csv': listed, 'Reviews.json': reviewed }),
+      );
+      expect(await contents(core)).toMatchObject(ONE);
+      expect(await listImports(core.journal)).toMatchObject([
+        { entries: 1, wishes: 0 },
+      ]);
+    },
+  );
+
+  test.each([
+    ['Lisbon.csv', 'Reviews.json'],
+    ['Reviews.json', 'Lisbon.csv'],
+  ])('is one place after %s and then %s', async (...names) => {
+    for (const name of names) {
+      await importFile(
+        core,
+        name,
+        name.endsWith('csv') ? list('Tasca Azul') : BY_NUMBER,
+      );
+    }
+    expect(await contents(core)).toMatchObject(ONE);
+  });
+});
+
+describe('a visit with no rating', () => {
+  test.each([
+    ['Date', '2025-02-03', 'needs-stars'],
+    ['Price', '12', 'needs-stars'],
+    ['Rank', '#3', 'needs-stars'],
+    ['Status', 'Visited', 'needs-stars'],
+    ['Date added', '2025-02-03', 'want-to-try'],
+    ['Price', '££', 'want-to-try'],
+    ['Price,Been', '12,no', 'want-to-try'],
+    ['Date', '2052-02-15', 'want-to-try'],
+  ])('with %s %s is %s', async (header, cell, outcome) => {
+    expect(
+      await outcomes(
+        core,
+        'a.csv',
+        `Name,Lat,Lng,${header}\nTasca,${AT_TASCA},${cell}\n`,
+      ),
+    ).toEqual([outcome]);
+  });
+
+  const VISIT = sheet(`Tasca,Soup,,3.20,2025-02-03,${AT_TASCA},,`);
+
+  test('takes the stars that the user gives, and is not asked about again', async () => {
+    await importFile(core, 'a.csv', VISIT, { stars: 4 });
     expect(await contents(core)).toMatchObject({
-      entries: [
-        { dish: 'Meal', at: 'Ramiro', eatenAt: '2026-01-15T12:00:00.000Z' },
-        {
-          dish: 'Prawns',
-          eatenAt: '2025-05-23T20:15:00.000Z',
-          price: [24.5, 'EUR'],
-          notes: 'Loud',
-          tags: ['Seafood'],
-        },
-      ],
-      places: [
-        {
-          name: 'O Trevo',
-          wantToTry: true,
-          notes: 'Stand at the bar\nDish: Bifana\nPrice: €3.20',
-          tags: ['cheap', 'Seafood'],
-        },
-        { name: 'Ramiro', wantToTry: false },
-      ],
+      entries: [{ dish: 'Soup', rating: 4 }],
+      places: [{ wantToTry: false }],
     });
-    expect(await listImports(core.journal)).toMatchObject([
-      { fileName: 'a.csv', entries: 2, wishes: 1, waiting: 1 },
-    ]);
-    expect(await countPending(core.journal)).toBe(3);
-    const records = await recordsWhere(core.journal, clause('TRUE'));
-    expect(records.map(invalidField).filter(Boolean)).toEqual([]);
+    expect(await outcomes(core, 'a.csv', VISIT)).toEqual(['duplicate']);
   });
 
-  test('twice adds nothing, even after a pin and in another order', async () => {
-    await importFile(core, 'a.csv', MIXED);
-    await pinFirst();
-    const reversed = sheet(...MIXED.split('\n').slice(1).reverse());
-    const rows = await plan(core, 'b.csv', reversed);
-    expect(rows.filter(isTickedAtFirst)).toEqual([]);
-  });
-
-  test('adds nothing on a device that got the first import by sync', async () => {
-    await importFile(core, 'a.csv', MIXED);
-    await pinFirst();
-    const other = await openTestCore();
-    const records = await recordsWhere(core.journal, clause('TRUE'));
-    await other.journal.write(writer => writer.store(records));
-    const rows = await plan(other, 'a.csv', MIXED);
-    expect(rows.filter(isTickedAtFirst)).toEqual([]);
-  });
-
-  test('identical meals are all kept, and a grown file adds only its new rows', async () => {
-    const coffee = `Tasca,Coffee,4,,2025-05-23,${AT_TASCA},,`;
-    await importFile(core, 'a.csv', sheet(coffee, coffee));
-    await importFile(core, 'a.csv', sheet(coffee, coffee, coffee));
-    expect((await contents(core)).entries).toHaveLength(3);
-  });
-
-  test('a saved place is reused only under its own name', async () => {
-    await logDish(core);
-    await importFile(
-      core,
-      'a.csv',
-      sheet(`TASCA,Soup,3,,,${AT_TASCA},,`, `Next Door,Tart,3,,,${AT_TASCA},,`),
-    );
-    const { entries } = await contents(core);
-    expect(entries.map(entry => entry.at)).toEqual([
-      'Tasca',
-      'Tasca',
-      'Next Door',
-    ]);
-  });
-
-  test('one list in two formats is one set of places', async () => {
-    await importFile(core, 'mapstr.geojson');
-    const rows = await plan(core, 'mapstr.csv');
-    expect(rows.map(row => row.outcome)).toEqual(['duplicate', 'duplicate']);
-  });
-
-  test('notes that are full stay whole, and the place is reported', async () => {
-    const notes = 'x'.repeat(2000);
-    await saveWish(core, pinChoice(LISBON, 'Tasca'), {
-      notes,
-      tagNames: [],
+  test('is a wish only if the user says so, and not one since its date', async () => {
+    await importFile(core, 'a.csv', VISIT, { stars: 'want-to-try' });
+    expect(
+      await findPlace(core.journal, await idOf(core, 'Tasca')),
+    ).toMatchObject({
+      isWish: true,
+      createdAt: core.device.clock.now(),
+      notes: 'Date: 3 February 2025\nDish: Soup\nPrice: €3.20',
     });
-    const result = await importFile(
-      core,
-      'a.csv',
-      sheet(`Tasca,,,,,${AT_TASCA},More,`),
-    );
-    expect(result.cutNotes).toEqual(['Tasca']);
-    expect((await contents(core)).places).toMatchObject([{ notes }]);
   });
 });
 
-describe('a row that needs a pin', () => {
-  beforeEach(() => importFile(core, 'a.csv', MIXED));
-
-  test('is pinned once for all its visits, and for later ones', async () => {
-    expect(await listWaitingPlaces(core.journal, 10)).toMatchObject([
-      { row: { name: 'Lost' }, rowCount: 2 },
-    ]);
-    await pinFirst();
-    await importFile(core, 'b.csv', sheet('Lost,Tart,5,,2025-06-01,,,,'));
-    const { entries } = await contents(core);
-    expect(entries.filter(entry => entry.at === 'Lost')).toHaveLength(3);
-    expect(await listWaitingPlaces(core.journal, 10)).toEqual([]);
+test('long notes are kept whole, on entries and beside a place’s own', async () => {
+  const [own, long] = ['x'.repeat(2000), 'y'.repeat(5000)];
+  await saveWish(core, pinChoice(LISBON, 'Tasca'), {
+    notes: own,
+    tagNames: [],
   });
-
-  test('can be discarded', async () => {
-    const [{ placeKey }] = await listWaitingPlaces(core.journal, 10);
-    await discardWaitingPlace(core.journal, placeKey);
-    expect(await listImports(core.journal)).toMatchObject([
-      { entries: 2, waiting: 0 },
-    ]);
+  await importFile(
+    core,
+    'a.csv',
+    sheet(
+      `Tasca,,,,,${AT_TASCA},${long},`,
+      `Ramiro,Soup,4,,,38.72,-9.13,${long},`,
+    ),
+  );
+  expect(await contents(core)).toMatchObject({
+    entries: [{ notes: long }],
+    places: [{}, { notes: `${own}\n\n${long}` }],
   });
 });
 
-describe('undo', () => {
-  test('takes back everything, pinned rows too, and allows importing again', async () => {
-    const { importId } = await importFile(core, 'a.csv', MIXED);
-    const imported = await contents(core);
-    await pinFirst();
-    await undoImport(core, importId);
-    expect(await contents(core)).toEqual(NOTHING);
-    expect(await listImports(core.journal)).toEqual([]);
+test('a row that would make its place’s notes too long to store is left out, and says so', async () => {
+  const rows = await plan(
+    core,
+    'a.csv',
+    sheet(
+      ...[...'abc'].map(
+        letter => `Tasca,,,,,${AT_TASCA},${letter.repeat(40_000)},`,
+      ),
+    ),
+  );
+  expect(rows.map(({ row }) => row.skipped)).toEqual([
+    null,
+    null,
+    'Its place’s notes would pass 100,000 characters',
+  ]);
+});
 
-    const again = await importFile(core, 'a.csv', MIXED);
-    expect(await contents(core)).toEqual(imported);
-    await undoImport(core, again.importId);
-    expect(await contents(core)).toEqual(NOTHING);
-  });
-
-  test('leaves what was there before as it was', async () => {
-    await saveWish(core, pinChoice(LISBON, 'Tasca'), {
-      notes: 'Mine',
-      tagNames: ['Old'],
-    });
-    await logDish(core, {
-      place: pinChoice({ lat: 38.7202, lng: -9.13571 }, 'Ramiro'),
-    });
-    const before = await contents(core);
-    const { importId } = await importFile(
+describe('meals at a tip', () => {
+  beforeEach(() =>
+    importFile(
       core,
       'a.csv',
       sheet(
-        `Tasca,,,,,${AT_TASCA},"Mine\n\nTheirs",old;new`,
-        'Ramiro,,,,,38.7202,-9.13571,Go back,',
+        'Lost,Soup,3,14,2025-05-24 19:30,,,Thin,winter',
+        'Lost,Stew,4,,2025-05-25,,,,',
       ),
-    );
-    expect((await contents(core)).places).toMatchObject([
-      { notes: 'Go back' },
-      { notes: 'Mine\n\nTheirs', tags: ['new', 'Old'] },
-    ]);
-    await undoImport(core, importId);
-    expect(await contents(core)).toEqual(before);
-  });
+    ),
+  );
 
-  test('spares what the user has changed since', async () => {
-    const rows = await plan(core, 'a.csv', MIXED);
-    const { importId } = await importFile(core, 'a.csv', MIXED);
-    await edit('entry', rows[0].key, { rating: 2 });
-    await edit('place', rows[2].place.id, { notes: 'Friday' });
-    await undoImport(core, importId);
+  test('become entries with the clock and money of its pin, which later imports use too', async () => {
+    await pinTip(
+      core,
+      await idOf(core, 'Lost'),
+      pinChoice({ lat: 35.68, lng: 139.76 }),
+    );
+    await importFile(core, 'b.csv', sheet('Lost,Tart,5,,2025-06-01,,,,'));
     expect(await contents(core)).toMatchObject({
-      entries: [{ dish: 'Prawns', rating: 2, tags: ['Seafood'] }],
-      places: [
-        { name: 'O Trevo', notes: 'Friday', wantToTry: true },
-        { name: 'Ramiro' },
+      entries: [
+        {
+          dish: 'Soup',
+          at: 'Lost',
+          eatenAt: '2025-05-24T10:30:00.000Z',
+          price: [14, 'JPY'],
+          notes: 'Thin',
+          tags: ['winter'],
+        },
+        { dish: 'Stew' },
+        { dish: 'Tart', at: 'Lost' },
       ],
+      places: [{ wantToTry: false }],
+      tips: [],
     });
-  });
-
-  test('of one list keeps what another list shares with it', async () => {
-    const first = await importFile(
-      core,
-      'a.csv',
-      sheet(`Tasca,,,,,${AT_TASCA},"Both\n\nA",both;a`),
-    );
-    const second = await importFile(
-      core,
-      'b.csv',
-      sheet(`Tasca,,,,,${AT_TASCA},"Both\n\nB",both;b`),
-    );
-    await undoImport(core, first.importId);
-    expect((await contents(core)).places).toMatchObject([
-      { wantToTry: true, notes: 'Both\n\nB', tags: ['b', 'both'] },
-    ]);
-    await undoImport(core, second.importId);
-    expect(await contents(core)).toEqual(NOTHING);
   });
 });

@@ -1,92 +1,224 @@
+import { roughLinkPoint } from '@/rules/import/mapLinks';
+import { pinChoice } from '@/rules/placeIdentity';
+import { undoImport } from '@/services/import/undoImport';
 import { createFakePlaceSearch } from '../../dev/fakes/placeSearch';
-import { LISBON, logDish, openTestCore } from '../support/core';
-import { plan } from './support';
+import { LISBON, logDish } from '../support/core';
+import {
+  contents,
+  importFile,
+  openWithVenues,
+  outcomes,
+  PASTED,
+  plan,
+} from './support';
 
-const venue = (name, north, address = null) => ({
-  externalId: `${name} ${north}`,
+const venueAt = (name, lat, lng, address = null) => ({
+  externalId: `${name} ${address ?? lat}`,
   name,
-  lat: LISBON.lat + north,
-  lng: LISBON.lng,
+  lat,
+  lng,
   address,
   category: 'restaurant',
 });
+const venue = (name, north, address) =>
+  venueAt(name, LISBON.lat + north, LISBON.lng, address);
+
+const LINK = 'https://www.google.com/maps/place/R/data=!1s0xd19340000000001:0x1';
+const ROUGH = roughLinkPoint(LINK);
 
 const VENUES = [
+  venueAt('Café Mesmo', ROUGH.lat, ROUGH.lng),
   venue('Cervejaria Ramiro', 0.01, '1 Avenida Almirante Reis'),
   venue('Pizzeria Roma', 0.01),
   venue('Padaria Azul', 0.01, '5 Rua Augusta'),
   venue('Padaria Azul', 0.02, '9 Rua da Prata'),
-  venue('Longe', 0.3),
+  venue('Muito Longe', 0.3),
+  venue('Honest Greens', 0.01),
+  venueAt('Honest Greens', 55.953, -3.19),
+  venueAt('Blue Heron', 42.3736, -71.119),
+  venueAt('Old Mill', 42.3149, -83.0364),
+  venueAt('Green Door', 39.1142, -94.6275),
+  venueAt('Zum Goldenen Hahn', 49.893, 10.888),
+  venueAt('Red Lion', 51.588, -2.997),
 ];
 
-const gazetteer = {
-  cityAt: async () => null,
-  citiesNamed: async name => (name === 'Lisboa' ? [{ ...LISBON, name }] : []),
-};
+let core;
+beforeEach(async () => {
+  core = await openWithVenues(VENUES);
+});
 
-const open = (placeSearch = { text: async () => VENUES }) =>
-  openTestCore({ gazetteer, placeSearch });
-
-async function matchOf(core, cells, answers) {
-  const [row] = await plan(
+async function matchOf(cells, answers) {
+  const [{ place, guesses }] = await plan(
     core,
     'a.csv',
-    `Name;City;Address;Link\n${cells}\n`,
+    `Name;City;Address;Link;State;Country\n${cells}\n`,
     answers,
   );
-  return row.place?.externalId ?? row.outcome;
+  const label = ({ record }) => record.address ?? record.name;
+  return place ? label(place) : guesses.map(label);
 }
 
+const RAMIRO = '1 Avenida Almirante Reis';
+
 test.each([
-  ['ramiro;Lisboa', 'Cervejaria Ramiro 0.01'],
-  ['Ramiro;;Av. Almirante Reis 1 Lisboa Portugal', 'Cervejaria Ramiro 0.01'],
+  ['Ramiro;;Av. Almirante Reis 1 Lisboa Portugal', RAMIRO],
+  [`Mesmo;;;${LINK}`, 'Café Mesmo'],
+  ['Padaria Azul;;Rua da Prata 9, 1100-052 Lisboa', '9 Rua da Prata'],
+  ['Blue Heron;Cambridge;;;Massachusetts', 'Blue Heron'],
+  ['zum goldenen hahn;Bamberg;;;Bayern;Deutschland', 'Zum Goldenen Hahn'],
+])('%s is taken unasked', async (cells, match) => {
+  expect(await matchOf(cells)).toBe(match);
+});
+
+test.each([
+  ['a name in a large city', 'Cervejaria Ramiro;Lisboa', [RAMIRO]],
+  ['a name some way from its link', `Cervejaria Ramiro;;;${LINK}`, [RAMIRO]],
+  ['a name that is not word for word', 'Blue Heron Cafe;Cambridge, MA', ['Blue Heron']],
+  ['a chain', 'Padaria Azul;Lisboa', ['5 Rua Augusta', '9 Rua da Prata']],
+  ['a town with a namesake', 'Blue Heron;Cambridge', ['Blue Heron']],
   [
-    'Ramiro;;;https://www.google.com/maps/place/R/data=!1s0xd19340000000001:0x1',
-    'Cervejaria Ramiro 0.01',
+    'a street that the venue does not confirm',
+    'Pizzeria Roma;;2 Rua Garrett, Lisboa',
+    ['Pizzeria Roma'],
   ],
-  ['Padaria Azul;;Rua da Prata 9, 1100-052 Lisboa', 'Padaria Azul 0.02'],
-])('%s is clear', async (cells, id) => {
-  expect(await matchOf(await open(), cells)).toBe(id);
+])('%s gives only guesses', async (_, cells, guesses) => {
+  expect(await matchOf(cells)).toEqual(guesses);
 });
 
 test.each([
   ['says nowhere', 'Cervejaria Ramiro'],
-  ['is in an unknown town', 'Cervejaria Ramiro;Atlantis'],
+  ['is in an unknown town', 'Cervejaria Ramiro;Xanadoo'],
   ['is on another street', 'Ramiro;;2 Rua Garrett, Lisboa'],
-  ['has two branches', 'Padaria Azul;Lisboa'],
   ['is another kind of venue', 'Café Roma;Lisboa'],
-  ['is far from its town', 'Longe;Lisboa'],
-])('a row that %s waits for a pin', async (_, cells) => {
-  expect(await matchOf(await open(), cells)).toBe('needs-pin');
+  ['is far from its town', 'Muito Longe;Lisboa'],
+  ['is in the next town', 'Blue Heron;Boston;;;MA'],
+  ['is across a border', 'Old Mill;Detroit'],
+  ['is across a state line', 'Green Door;Kansas City;;;MO'],
+  ['is in another country', 'Cervejaria Ramiro;Lisbon;;;;USA'],
+  ['has a link to another country', `Cervejaria Ramiro;;;${LINK};;Spain`],
+  ['has a link to another town', `Cervejaria Ramiro;Porto;;${LINK}`],
+  ['has a link and an unknown town', `Cervejaria Ramiro;Xanadoo;;${LINK}`],
+  [
+    'names a county that cannot be checked',
+    'Red Lion;Newport;;;Isle of Wight;UK',
+  ],
+])('a row that %s has no match and no guess', async (_, cells) => {
+  expect(await matchOf(cells)).toEqual([]);
 });
 
-test('the user can name the town for rows that have none', async () => {
-  const answers = { town: 'Lisboa' };
-  expect(await matchOf(await open(), 'Ramiro', answers)).toBe(
-    'Cervejaria Ramiro 0.01',
-  );
-  expect(await matchOf(await open(), 'Ramiro;Atlantis', answers)).toBe(
-    'needs-pin',
-  );
-});
-
-test('a misspelt town is refused', async () => {
-  await expect(
-    matchOf(await open(), 'Ramiro', { town: 'Lisbn' }),
-  ).rejects.toThrow(/no town called Lisbn/);
-});
-
-test('a failing venue search leaves the row waiting', async () => {
-  const core = await open(createFakePlaceSearch('timeout'));
-  expect(await matchOf(core, 'Ramiro;Lisboa')).toBe('needs-pin');
-});
-
-test('a place in the journal is matched like a venue', async () => {
-  const core = await open();
-  await logDish(core);
-  const [row] = await plan(core, 'a.csv', 'Name,City,Rating\ntasca,Lisboa,5\n');
-  expect(row).toMatchObject({
-    outcome: 'entry',
-    place: { name: 'Tasca', ...LISBON },
+test('a guess is used only once the user takes it', async () => {
+  const [{ spot, guesses }] = await plan(core, PASTED, 'Padaria Azul', {
+    town: 'Lisbon',
   });
+  expect(guesses[1].area).toBe('Lisbon, Portugal');
+  await importFile(core, PASTED, 'Padaria Azul\nRamiro', {
+    town: 'Lisbon',
+    places: new Map([[spot, guesses[1].record.id]]),
+  });
+  expect(await contents(core)).toMatchObject({
+    places: [{ name: 'Padaria Azul', lat: LISBON.lat + 0.02 }],
+    tips: [{ name: 'Ramiro', town: 'Lisbon, Portugal' }],
+  });
+});
+
+describe('the town that the user gives', () => {
+  test('counts for rows that have none', async () => {
+    expect(await matchOf('Cervejaria Ramiro', { town: 'Lisboa' })).toEqual([RAMIRO]);
+    expect(
+      await matchOf('Cervejaria Ramiro;Porto', { town: 'Lisboa' }),
+    ).toEqual([]);
+  });
+
+  test('counts for a Google list', async () => {
+    const list =
+      'Title,Note,URL,Comment\nBlue Heron,,https://maps.google.com/?cid=1,\n';
+    expect(await outcomes(core, 'Food.csv', list)).toEqual(['needs-pin']);
+    expect(await outcomes(core, 'Food.csv', list, { town: 'Cambridge, MA' })).toEqual([
+      'want-to-try',
+    ]);
+  });
+
+  test.each([
+    ['Lisbn', /no town called Lisbn/],
+    ['Cambridge', /Say which one.*United Kingdom/],
+  ])('is refused if it is %s', async (town, reason) => {
+    await expect(matchOf('Ramiro', { town })).rejects.toThrow(reason);
+  });
+
+  const chain = dish =>
+    `Name,Dish,Rating,Price,Date\nHonest Greens,${dish},4,14,2025-05-03\n`;
+  /** Says yes to the first guess. */
+  async function importIn(town, file) {
+    const [{ spot, guesses }] = await plan(core, 'a.csv', file, { town });
+    return importFile(core, 'a.csv', file, { town, places: new Map([[spot, guesses[0].record.id]]) });
+  }
+  const BOTH = {
+    places: [{}, {}],
+    entries: expect.arrayContaining(
+      ['EUR', 'GBP'].map(code =>
+        expect.objectContaining({ price: [14, code] }),
+      ),
+    ),
+  };
+
+  test.each(['Salad', 'Soup'])(
+    'keeps a chain’s branches apart, when the second meal is %s',
+    async dish => {
+      await importIn('Lisbon', chain('Salad'));
+      await importIn('Edinburgh', chain(dish));
+      expect(await contents(core)).toMatchObject(BOTH);
+      for (const town of ['Edinburgh, UK', undefined]) {
+        expect(await outcomes(core, 'b.csv', chain(dish), { town })).toEqual([
+          'duplicate',
+        ]);
+      }
+    },
+  );
+
+  test('can be put right after Undo', async () => {
+    await undoImport(
+      core,
+      await importIn('Lisbon', chain('Salad')),
+    );
+    await importIn('Edinburgh', chain('Salad'));
+    expect(await contents(core)).toMatchObject({
+      entries: [{ price: [14, 'GBP'] }],
+      places: [{ lat: 55.953 }],
+    });
+  });
+
+  test('puts on the map what was imported without it', async () => {
+    await importFile(core, 'a.csv', chain('Salad'));
+    await importIn('Edinburgh', chain('Salad'));
+    expect(await contents(core)).toMatchObject({
+      entries: [{ price: [14, 'GBP'] }],
+      places: [{ wantToTry: false }],
+      tips: [],
+    });
+    expect(
+      await outcomes(core, 'a.csv', chain('Salad'), { town: 'Edinburgh' }),
+    ).toEqual(['duplicate']);
+  });
+});
+
+test('a match that was turned down does not come back', async () => {
+  const file = 'Name,City\nCervejaria Ramiro,Lisboa\n';
+  const [{ spot }] = await plan(core, 'a.csv', file);
+  await importFile(core, 'a.csv', file, { places: new Map([[spot, null]]) });
+  expect(await outcomes(core, 'a.csv', file)).toEqual(['duplicate']);
+  expect(await contents(core)).toMatchObject({
+    places: [],
+    tips: [{ town: 'Lisboa' }],
+  });
+});
+
+test('a failing venue search leaves the row with no pin', async () => {
+  core.device.placeSearch = createFakePlaceSearch('timeout');
+  expect(await matchOf('Cervejaria Ramiro;Lisboa')).toEqual([]);
+});
+
+test('a place in the journal is matched in its town, and offered when no town is given', async () => {
+  await logDish(core, { place: pinChoice(LISBON, 'Trevo') });
+  expect(await matchOf('trevo;Lisboa')).toBe('Trevo');
+  expect(await matchOf('trevo')).toEqual(['Trevo']);
 });

@@ -19,6 +19,7 @@ beforeAll(async () => {
     utcOffset: 345,
     place: pinChoice({ lat: 27.7, lng: 85.3 }, '7-11'),
     tagNames: ['hot, sour', 'late'],
+    companions: ['Ana', 'Mum and Dad'],
   });
   await logDish(core);
   await saveWish(core, pinChoice({ lat: 41.15, lng: -8.61 }, 'Gazela'), {

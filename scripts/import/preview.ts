@@ -1,16 +1,16 @@
-import { basename } from 'node:path';
 import { parseArgs } from 'node:util';
-import { openCore } from '@/services/core';
-import { createGazetteer } from '@/services/venues/gazetteer';
-import { createVenueSearch } from '@/services/venues/venueSearch';
-import type { ImportAnswers } from '@/types/imports';
-import { createNodeDevice } from '../../dev/node/device';
-import { createNodeBundle } from '../../dev/node/files';
-import { packRoot, runCommand, typedPath } from '../venues/command';
-import { previewFile } from './previewFile';
+import { RATINGS } from '@/rules/rating';
+import { readImportText } from '@/services/import/readFile';
+import { runCommand, typedPath } from '../venues/command';
+import { openEmptyJournal, readPath } from './emptyJournal';
+import { type Answers, previewSource } from './previewFile';
 
 const USAGE = `Usage: npm run -s import:preview -- FILE [--date-order day-first|month-first]
-         [--rating-scale N] [--town NAME] [--pack FOLDER]`;
+         [--rating-scale N] [--stars 1-5|by-rank|want-to-try] [--town NAME]
+         [--sheet NAME] [--pasted] [--pack FOLDER]`;
+
+const ORDERS = ['day-first', 'month-first'] as const;
+const STARS = [...RATINGS, 'by-rank', 'want-to-try'] as const;
 
 function readArguments() {
   const { values, positionals } = parseArgs({
@@ -18,52 +18,45 @@ function readArguments() {
     options: {
       'date-order': { type: 'string' },
       'rating-scale': { type: 'string' },
+      stars: { type: 'string' },
       town: { type: 'string' },
+      sheet: { type: 'string' },
+      pasted: { type: 'boolean' },
       pack: { type: 'string' },
     },
   });
-  const { 'date-order': order, 'rating-scale': scale, town, pack } = values;
+  const {
+    'date-order': order,
+    'rating-scale': scale,
+    stars,
+    town,
+    sheet,
+  } = values;
   const [path, ...more] = positionals;
-  const answers: ImportAnswers = { town };
-  if (order === 'day-first' || order === 'month-first') {
-    answers.dateOrder = order;
-  }
-  if (Number(scale) >= 1) {
-    answers.ratingScale = Number(scale);
-  }
+  const answers: Answers = {
+    town,
+    sheet,
+    dateOrder: ORDERS.find(each => each === order),
+    ratingScale: Number(scale) >= 1 ? Number(scale) : undefined,
+    stars: STARS.find(each => String(each) === stars),
+  };
   const isMisspelt =
-    (order && !answers.dateOrder) || (scale && !answers.ratingScale);
+    (order && !answers.dateOrder) ||
+    (scale && !answers.ratingScale) ||
+    (stars && !answers.stars);
   if (!path || more.length || isMisspelt) {
     throw new Error(USAGE);
   }
-  return { path: typedPath(path), answers, pack };
+  return { ...values, path: typedPath(path), answers };
 }
 
 async function main() {
-  const { path, answers, pack } = readArguments();
-  const bundled = createNodeBundle(packRoot(pack));
-  const gazetteer = createGazetteer(bundled);
-  const device = createNodeDevice({
-    bundled,
-    gazetteer,
-    placeSearch: createVenueSearch(bundled, gazetteer),
-    clock: {
-      now: Date.now,
-      uptime: () => performance.now(),
-      utcOffsetAt: instant => 0 - new Date(instant).getTimezoneOffset(),
-    },
-    region: { currency: null, distanceUnit: 'km' },
-  });
-  const info = await device.files.stat(path);
-  if (!info) {
-    throw new Error(`There is no file at ${path}.`);
-  }
-  const file = { uri: path, name: basename(path), size: info.size };
-  const { items, notices } = await previewFile(
-    await openCore(device),
-    file,
-    answers,
-  );
+  const { path, answers, pack, pasted } = readArguments();
+  const core = await openEmptyJournal(pack);
+  const source = pasted
+    ? await readImportText(await core.device.files.readText(path))
+    : await readPath(core, path);
+  const { items, notices } = await previewSource(core, source, answers);
   notices.forEach(notice => console.error(notice));
   console.log(JSON.stringify(items, null, 2));
 }

@@ -1,21 +1,39 @@
-import { columnsProblem, sampleOf } from '@/rules/import/columns';
-import { mealTimeOf } from '@/rules/import/dates';
-import { settlePrice } from '@/rules/import/prices';
-import { surveyRows } from '@/rules/import/questions';
-import { isImportable, isTickedAtFirst } from '@/rules/import/review';
+import { columnsProblem } from '@/rules/import/columns';
+import {
+  hasGuesses,
+  isImportable,
+  isTickedAtFirst,
+  unratedMeals,
+  withChoices,
+} from '@/rules/import/review';
+import { localValues } from '@/rules/import/rowFacts';
+import { likelySheets } from '@/rules/import/sheets';
+import { partTitle } from '@/rules/import/wording';
 import { localDay } from '@/rules/mealTime';
 import type { Core } from '@/services/core';
-import { currencyFor } from '@/services/entries/currency';
-import { planImport, townProblem } from '@/services/import/planImport';
+import { customsOf } from '@/services/import/meals';
+import { planImport } from '@/services/import/planImport';
 import { readImportFile } from '@/services/import/readFile';
-import { leftOutNotice } from '@/services/import/readers/properties';
+import { leftOutNotice } from '@/services/import/readers/source';
+import { surveyParts } from '@/services/import/surveyParts';
+import { townProblem } from '@/services/import/towns';
 import type { PickedDocument } from '@/types/files';
 import type {
   ImportAnswers,
   ImportQuestion,
+  ImportSource,
   PlannedRow,
+  StarsAnswer,
+  SurveyedPart,
 } from '@/types/imports';
 import type { Job } from '@/types/job';
+import { ExplainedError } from '@/utils/errors';
+import { counted, dotted } from '@/utils/text';
+
+export interface Answers extends ImportAnswers {
+  stars?: StarsAnswer;
+  sheet?: string;
+}
 
 const FLAGS = { dateOrder: '--date-order', ratingScale: '--rating-scale' };
 
@@ -24,66 +42,117 @@ function questionText({ about, cause, title, options }: ImportQuestion) {
   return `${cause} ${title} Answer with ${choices.join(' or ')}.`;
 }
 
-/** The Import screen's steps up to its review, with the guessed columns accepted. */
-export async function planFile(
+function chosenSheets({ sheets, parts }: ImportSource, name?: string) {
+  const named = sheets.filter(sheet =>
+    [sheet.name, partTitle(sheet.name)].includes(name ?? ''),
+  );
+  if (name && !named.length) {
+    throw new Error(`This file has no sheet called ${name}.`);
+  }
+  return name ? named : likelySheets(sheets, parts.length > 0);
+}
+
+/** The Import screen's steps up to its review, with the guessed sheets and columns accepted. */
+export async function planSource(
   core: Core,
-  file: PickedDocument,
-  answers: ImportAnswers = {},
+  source: ImportSource,
+  answers: Answers = {},
   job?: Job,
 ) {
-  const { rows, sheet, notices } = await readImportFile(core, file, job);
-  const { settled, questions } = surveyRows(rows);
-  const open = questions.filter(({ about }) => !answers[about]);
+  const sheets = chosenSheets(source, answers.sheet);
+  const parts = await surveyParts(source, sheets, sheet => sheet.fields, job);
+  const open = parts
+    .flatMap(part => part.questions)
+    .filter(({ about }) => !answers[about]);
   const problem =
-    (sheet && columnsProblem(sheet.fields)) ??
+    sheets.map(sheet => columnsProblem(sheet.fields)).find(Boolean) ??
     (await townProblem(core, answers.town)) ??
     open.map(questionText).join('\n');
   if (problem) {
-    throw new Error(problem);
+    throw new ExplainedError(problem);
   }
-  const plan = await planImport(core, rows, { ...settled, ...answers }, job);
-  const unused = sheet?.headers.flatMap((header, column) =>
-    sheet.fields[column] || !sampleOf(sheet.rows, column).length
-      ? []
-      : header || `column ${column + 1}`,
+  const unused = sheets.flatMap(({ headers, fields, samples }) =>
+    headers.flatMap((header, column) =>
+      fields[column] || !samples[column]?.length
+        ? []
+        : header || `column ${column + 1}`,
+    ),
   );
+  // Where some tables ask for the rating scale, the answer is not for the others.
+  const asking = parts.filter(part =>
+    part.questions.some(({ about }) => about === 'ratingScale'),
+  );
+  const answersOf = ({ askedWith }: SurveyedPart) =>
+    asking.length && !asking.some(({ id }) => id === askedWith)
+      ? { ...answers, ratingScale: undefined }
+      : answers;
+  const others = source.sheets.filter(sheet => !sheets.includes(sheet));
   return {
-    plan,
-    notices: [...notices, ...leftOutNotice('Columns', unused ?? [])],
+    plan: await planImport(core, parts, answersOf, job),
+    notices: [
+      ...source.notices,
+      ...leftOutNotice(
+        'Sheets',
+        others.map(sheet => sheet.name),
+      ),
+      ...leftOutNotice('Columns', [...new Set(unused)]),
+    ],
   };
 }
 
+export const planFile = async (
+  core: Core,
+  file: PickedDocument,
+  answers?: Answers,
+  job?: Job,
+) => planSource(core, await readImportFile(core, file, job), answers, job);
+
 function previewItem(core: Core, planned: PlannedRow) {
   const { row, place, outcome } = planned;
+  const { time, ...price } = localValues(planned, customsOf(core));
   const isUnticked = isImportable(planned) && !isTickedAtFirst(planned);
   return {
     name: row.name,
-    lat: (row.point ?? place)?.lat ?? null,
-    lng: (row.point ?? place)?.lng ?? null,
+    lat: (row.point ?? place?.record)?.lat ?? null,
+    lng: (row.point ?? place?.record)?.lng ?? null,
     dish: row.dish,
     rating: row.rating,
-    ...settlePrice(row.price, place && currencyFor(core, place.countryCode)),
-    date:
-      row.time && localDay(mealTimeOf(row.time, core.device.clock.utcOffsetAt)),
+    ...price,
+    date: time && localDay(time),
     notes: row.notes || null,
     tags: row.tags,
     outcome: isUnticked ? 'not-food' : outcome,
   };
 }
 
-export async function previewFile(
-  core: Core,
-  file: PickedDocument,
-  answers?: ImportAnswers,
-) {
-  const { plan, notices } = await planFile(core, file, answers);
-  const remarks = plan.flatMap(({ row }, index) =>
-    [row.skipped ?? [], row.remarks]
-      .flat()
-      .map(remark => `Row ${index + 1}: ${remark}.`),
+function remarksOn(planned: PlannedRow, index: number) {
+  const { row, guesses } = planned;
+  const offered = (hasGuesses(planned) ? guesses : []).map(
+    ({ record, area }) =>
+      `It may be ${dotted(record.name, record.address, area)}, at ${record.lat},${record.lng}`,
   );
+  return [row.skipped ?? [], row.remarks, offered]
+    .flat()
+    .map(remark => `Row ${index + 1}: ${remark}.`);
+}
+
+export async function previewSource(
+  core: Core,
+  source: ImportSource,
+  answers: Answers = {},
+) {
+  const { plan, notices } = await planSource(core, source, answers);
+  const rows = plan.map(planned =>
+    withChoices(planned, { stars: answers.stars, places: new Map() }),
+  );
+  const unrated = answers.stars ? 0 : unratedMeals(rows).length;
+  const question = `${counted(unrated, 'visit has', 'visits have')} no rating. How many stars? Answer with --stars 1 to 5, by-rank or want-to-try.`;
   return {
-    items: plan.map(row => previewItem(core, row)),
-    notices: [...notices, ...remarks],
+    items: rows.map(row => previewItem(core, row)),
+    notices: [
+      ...notices,
+      ...rows.flatMap(remarksOn),
+      ...(unrated ? [question] : []),
+    ],
   };
 }

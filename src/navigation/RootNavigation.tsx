@@ -21,7 +21,6 @@ import { PlaceScreen } from '@/screens/places/PlaceScreen';
 import { TonightScreen } from '@/screens/places/TonightScreen';
 import { CreditsScreen } from '@/screens/settings/CreditsScreen';
 import { ImportScreen } from '@/screens/settings/import/ImportScreen';
-import { NeedsPinScreen } from '@/screens/settings/import/NeedsPinScreen';
 import { PeopleScreen } from '@/screens/settings/PeopleScreen';
 import { PrivacyNoticeScreen } from '@/screens/settings/PrivacyNoticeScreen';
 import { RecentlyDeletedScreen } from '@/screens/settings/RecentlyDeletedScreen';
@@ -95,7 +94,6 @@ export function RootNavigation() {
             <Stack.Screen name="Credits" getComponent={() => CreditsScreen} />
             <Stack.Screen name="Sync" getComponent={() => SyncScreen} />
             <Stack.Screen name="Import" getComponent={() => ImportScreen} />
-            <Stack.Screen name="NeedsPin" getComponent={() => NeedsPinScreen} />
           </Stack.Navigator>
           <OpenQuestion />
         </SheetHost>

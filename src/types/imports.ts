@@ -1,5 +1,6 @@
-import type { NewPlace } from './journal';
 import type { Point } from './geo';
+import type { RowReceipt } from './importHistory';
+import type { NewPlace } from './journal';
 import type { Rating } from './records';
 
 /** What a column or property can hold. */
@@ -7,7 +8,10 @@ export type ImportField =
   | 'name'
   | 'dish'
   | 'rating'
+  | 'rank'
+  | 'visited'
   | 'date'
+  | 'savedDate'
   | 'time'
   | 'utcOffset'
   | 'price'
@@ -15,9 +19,13 @@ export type ImportField =
   | 'calories'
   | 'notes'
   | 'tags'
+  | 'people'
   | 'category'
+  | 'cuisine'
   | 'address'
   | 'city'
+  | 'state'
+  | 'country'
   | 'lat'
   | 'lng'
   | 'position'
@@ -35,30 +43,55 @@ export interface SourceRow {
   skipped?: string;
 }
 
+/** The rows of one file, sheet or list, which share a town and a way of writing things. */
+export interface SourcePart {
+  name: string;
+  rows: SourceRow[];
+  /** A tag for all its rows that comes from the file's name, and not from what it says. */
+  list?: string;
+  /** A person wrote it as a food log, so it is no export with all sorts of places. */
+  isOwn?: boolean;
+}
+
 /** A table, with what each of its columns holds. */
 export interface Spreadsheet {
+  name: string;
   headers: string[];
-  rows: string[][];
+  /** A row's cells are packed into one string, which takes a fraction of the memory. */
+  lines: string[];
+  /** The first values of each column. */
+  samples: string[][];
   fields: (ImportField | null)[];
 }
 
 export interface ImportSource {
-  /** The kind of file, as the user knows it. */
-  format: string;
-  rows: SourceRow[];
+  /** The kinds of file, as the user knows them. */
+  formats: string[];
+  parts: SourcePart[];
+  /** A person's own tables. Each becomes a part once they have confirmed its columns. */
+  sheets: Spreadsheet[];
   /** What the file holds besides its rows, and is left out. */
   notices: string[];
-  /** A person's own table, whose columns they confirm. */
-  sheet?: Spreadsheet;
 }
 
 export type DateOrder = 'day-first' | 'month-first';
 
+/** What is known about one part, from its rows or from the user. */
 export interface ImportAnswers {
   dateOrder?: DateOrder;
+  /** What a bare number is out of. */
   ratingScale?: number;
-  /** Where to look for rows that do not say where they are. */
+  /** Where the rows are that do not say. */
   town?: string;
+}
+
+/** All that a row needs, besides its cells, to be understood. */
+export interface RowContext extends ImportAnswers {
+  now: number;
+  isOwn?: boolean;
+  /** Drawn stars run past five, so they are on `ratingScale` too. */
+  hasLongStars?: boolean;
+  lastRank?: number;
 }
 
 export interface ImportQuestion {
@@ -70,7 +103,8 @@ export interface ImportQuestion {
 
 /** An instant, or a wall-clock reading (`YYYY-MM-DDTHH:mm:ss`) whose zone may be unknown. */
 export type RowTime =
-  { instant: number } | { reading: string; utcOffset: number | null };
+  | { instant: number; utcOffset?: number }
+  | { reading: string; utcOffset: number | null };
 
 /** Settled only once the row has a place, since "$" depends on the country. */
 export interface RowPrice {
@@ -85,15 +119,24 @@ export interface ImportRow {
   point: Point | null;
   address: string | null;
   city: string | null;
+  state: string | null;
+  country: string | null;
   category: string | null;
+  cuisine: string | null;
   link: string | null;
   dish: string | null;
   rating: Rating | null;
+  /** It has a rating, or shows in another way that the person has been. */
+  isEaten: boolean;
+  /** The share of its ranking that is above it. */
+  standing: number | null;
   time: RowTime | null;
   price: RowPrice | null;
   calories: number | null;
   notes: string;
   tags: string[];
+  /** Who the meal was with. */
+  people?: string[];
   isFood: boolean;
   skipped: string | null;
   /** What could not be carried over as it stood. */
@@ -101,24 +144,76 @@ export interface ImportRow {
 }
 
 export interface KeyedRow {
-  /** The same for the same row in any file on any device. It is also its entry's id. */
+  /** The same for the same row in any file on any device. */
   key: string;
   /** Shared by the rows that describe one place. */
   placeKey: string;
   row: ImportRow;
 }
 
-export interface PlacedRow extends KeyedRow {
-  place: NewPlace;
+/** A part, with what its rows settle and what they leave to ask. */
+export interface SurveyedPart extends SourcePart {
+  id: number;
+  /** The first of the sheets with its headings, which holds the questions for them all. */
+  askedWith: number;
+  settled: Omit<RowContext, 'now'>;
+  questions: ImportQuestion[];
+  /** How many of its rows give neither a position nor a town. */
+  townless: number;
+}
+
+/** A saved place or one to make, with its town and country as the review shows them. */
+export interface ImportPlace {
+  record: NewPlace;
+  area: string;
+  countryCode: string | null;
+  /** The journal or the file has a meal there, so it is no place to try. */
+  isVisited: boolean;
 }
 
 export type RowOutcome =
-  'entry' | 'want-to-try' | 'needs-pin' | 'duplicate' | 'skipped';
+  | 'entry'
+  | 'want-to-try'
+  | 'needs-pin'
+  | 'needs-stars'
+  | 'changed'
+  | 'duplicate'
+  | 'skipped';
+
+/** How a row differs from the meal that an earlier import made of it. */
+export interface RowChange {
+  /** What the review says of each difference. */
+  labels: string[];
+  /** The fields that differ too, but that the user has edited. */
+  kept: string[];
+}
 
 export interface PlannedRow extends KeyedRow {
-  place: PlacedRow['place'] | null;
+  /** Its position in the file, which no answer changes. */
+  id: string;
+  /** The id of its entry, if it is a meal. */
+  entryId: string;
+  /** Shared by the rows of one place in one town. It is their tip's id, until they have a pin. */
+  spot: string;
+  place: ImportPlace | null;
+  /** The places that its name may mean. One that is sure is also its `place`. */
+  guesses: readonly ImportPlace[];
+  /** Roughly where it is, from its town or its link. */
+  near: (Point & { countryCode: string | null }) | null;
   outcome: RowOutcome;
+  /** The town that the user gave for it, as the gazetteer spells it. */
+  town?: string;
+  list?: string;
+  earlier?: RowReceipt;
+  change?: RowChange;
+  /** An earlier import brought its meal, and the user deleted that. */
+  wasDeleted?: boolean;
+  /** Its place is not on the map yet, and this import may put it there. */
+  tipId?: string;
 }
+
+/** What becomes of meals with no rating: stars for all or by rank, places to try, or nothing. */
+export type StarsAnswer = Rating | 'by-rank' | 'want-to-try' | 'leave-out';
 
 /** What entries get where their row has no dish or no date (`YYYY-MM-DD`). */
 export interface StandIns {
@@ -126,31 +221,11 @@ export interface StandIns {
   day: string;
 }
 
-export interface ImportCounts {
-  entries: number;
-  wishes: number;
-  waiting: number;
-}
-
-export interface ImportResult {
-  importId: string;
-  /** The places whose notes had no room for all that was added. */
-  cutNotes: string[];
-}
-
-export interface PastImport extends ImportCounts {
-  id: string;
-  fileName: string;
-  importedAt: number;
-}
-
-export interface WaitingRow extends KeyedRow {
-  importId: string;
-}
-
-/** A place that needs a pin, shown by the first of its rows. */
-export interface WaitingPlace {
-  placeKey: string;
-  row: ImportRow;
-  rowCount: number;
+/** What the user has changed in a plan. It outlasts the plan, so going back loses none of it. */
+export interface ReviewChoices extends StandIns {
+  stars?: StarsAnswer;
+  /** By a row's `id`. */
+  ticks: ReadonlyMap<string, boolean>;
+  /** The id of the guess that was taken for a `spot`, or null for none. */
+  places: ReadonlyMap<string, string | null>;
 }

@@ -28,8 +28,7 @@ export type RootRoutes = {
   Insights: undefined;
   Tonight: undefined;
   Sync: undefined;
-  Import: undefined;
-  NeedsPin: undefined;
+  Import: { paste?: boolean } | undefined;
   People: undefined;
   RecentlyDeleted: undefined;
   Recovery: undefined;

@@ -1,4 +1,4 @@
-import type { ImportCounts } from '@/types/imports';
+import type { ImportCounts } from '@/types/importHistory';
 import { countStat, StatTiles } from '../ui/StatTiles';
 
 export function ImportTiles({ counts }: { counts: ImportCounts }) {
@@ -8,7 +8,10 @@ export function ImportTiles({ counts }: { counts: ImportCounts }) {
       stats={[
         countStat(counts.entries, 'Entry', 'Entries'),
         countStat(counts.wishes, 'Place to try', 'Places to try'),
-        countStat(counts.waiting, 'Needs a pin', 'Need a pin'),
+        countStat(counts.waiting, 'Not on the map', 'Not on the map'),
+        ...(counts.changed
+          ? [countStat(counts.changed, 'Changed', 'Changed')]
+          : []),
       ]}
     />
   );

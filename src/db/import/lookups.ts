@@ -1,16 +1,11 @@
-import { selectPlaces } from '../places';
+import type { JournalRecord } from '@/types/records';
+import { IS_KEPT, selectPlaces } from '../places';
 import { fieldSql } from '../recordColumns';
+import { forReading, recordsWhere } from '../records';
 import { clause, LIST, listOf, type Sql } from '../sql';
 
-/** Places by their folded names, which open their search text. */
-export const placesNamed = (db: Sql, foldedNames: Iterable<string>) =>
-  selectPlaces(
-    db,
-    clause(
-      `substr(searchText, 1, instr(searchText || char(10), char(10)) - 1) IN ${LIST}`,
-      listOf(foldedNames),
-    ),
-  );
+export const allPlaceIds = (db: Sql) =>
+  db.column<string>('SELECT id FROM places');
 
 export const placesWithIds = (db: Sql, ids: Iterable<string>) =>
   selectPlaces(db, clause(`id IN ${LIST}`, listOf(ids)));
@@ -23,18 +18,83 @@ export const tagKeysAt = (db: Sql, placeIds: Iterable<string>) =>
     [listOf(placeIds)],
   );
 
-export interface Meal {
+export interface LoggedMeal {
   placeId: string;
   dishKey: string;
   day: string;
   rating: number;
+  priceAmount: number | null;
   notes: string;
 }
 
-export const mealsAt = (db: Sql, placeIds: Iterable<string>) =>
-  db.all<Meal & { id: string }>(
-    `SELECT entries.id, placeId, dishKey, day, rating, ${fieldSql('entry', 'notes')} AS notes
+export const entryIdsAt = (db: Sql, placeIds: Iterable<string>) =>
+  db.column<string>(`SELECT id FROM entries WHERE placeId IN ${LIST}`, [
+    listOf(placeIds),
+  ]);
+
+export const loggedMeals = (db: Sql, ids: Iterable<string>) =>
+  db.all<LoggedMeal & { id: string }>(
+    `SELECT entries.id, placeId, dishKey, day, rating, ${fieldSql('entry', 'notes')} AS notes,
+       ${fieldSql('entry', 'priceAmount')} AS priceAmount
      FROM entries CROSS JOIN records ON records.id = entries.id AND type = 'entry'
-     WHERE placeId IN ${LIST}`,
-    [listOf(placeIds)],
+     WHERE entries.id IN ${LIST}`,
+    [listOf(ids)],
+  );
+
+/** The entries with these ids, or else the meals that wait under them on a tip. */
+export async function mealsWithIds(db: Sql, ids: Iterable<string>) {
+  const records = await recordsWhere(
+    db,
+    clause(
+      `id IN ${LIST} AND NOT deleted AND (type = 'entry'
+         OR type = 'waitingMeal' AND EXISTS (SELECT 1 FROM tips WHERE tips.id = ownerId))
+       ORDER BY type DESC`,
+      listOf(ids),
+    ),
+  );
+  return new Map<string, JournalRecord<'entry' | 'waitingMeal'>>(
+    records.map(record => [
+      record.id,
+      forReading<'entry' | 'waitingMeal'>(record),
+    ]),
+  );
+}
+
+export interface Piece {
+  type: string;
+  id: string;
+  ownerId: string;
+  tagId: string | null;
+  updatedAt: number;
+  deleted: number;
+}
+
+/** The tag links and photos of these entries, places or tips, removed ones included. */
+export const piecesOf = (db: Sql, ownerIds: Iterable<string>) =>
+  db.all<Piece>(
+    `SELECT records.type, records.id, ownerId, targetId AS tagId, updatedAt, deleted
+     FROM json_each(?) owner CROSS JOIN records
+       ON records.id > value || ':' AND records.id < value || ';' AND ownerId = value
+     UNION ALL
+     SELECT type, records.id, ownerId, NULL, updatedAt, deleted
+     FROM entries CROSS JOIN records INDEXED BY records_by_owner
+       ON ownerId = entries.id AND type = 'photo'
+     WHERE entries.id IN ${LIST}`,
+    [listOf(ownerIds), listOf(ownerIds)],
+  );
+
+/** Nothing is left at them, and they are no end of a merge. */
+export const emptyPlaces = (db: Sql, ids: Iterable<string>) =>
+  db.column<string>(
+    `SELECT id FROM places WHERE id IN ${LIST} AND NOT (${IS_KEPT.sql})
+       AND id NOT IN (SELECT targetId FROM place_redirects)`,
+    [listOf(ids)],
+  );
+
+export const unusedTags = (db: Sql, ids: Iterable<string>) =>
+  db.column<string>(
+    `SELECT id FROM tag_aliases WHERE id IN ${LIST}
+       AND NOT EXISTS (SELECT 1 FROM place_tags WHERE tagKey = tag_aliases.tagKey)
+       AND NOT EXISTS (SELECT 1 FROM tip_tags WHERE tagId = tag_aliases.id)`,
+    [listOf(ids)],
   );

@@ -1,4 +1,4 @@
-/** What this device has imported. None of it syncs. */
+/** Where format 1 kept its imports. services/import/format1.ts empties them into records. */
 export const IMPORT_TABLES = [
   `CREATE TABLE imports (
     id TEXT PRIMARY KEY,
@@ -19,7 +19,6 @@ export const IMPORT_TABLES = [
   'CREATE INDEX import_rows_by_place ON import_rows (placeKey)',
   'CREATE INDEX import_rows_waiting ON import_rows (placeKey) WHERE placeId IS NULL',
 
-  // What Undo takes back: see importClaims.ts.
   `CREATE TABLE import_claims (
     id TEXT NOT NULL,
     kind TEXT NOT NULL,

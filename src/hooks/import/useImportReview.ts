@@ -1,83 +1,99 @@
 import { useMemo, useState } from 'react';
-import { STAND_IN_DISH } from '@/constants/imports';
 import {
   countOutcomes,
+  hasGuesses,
   isImportable,
-  isTickedAtFirst,
+  isNew,
+  isTicked,
   ROW_FILTERS,
   type RowFilter,
+  withChoices,
 } from '@/rules/import/review';
-import { localDay, mealTimeAt } from '@/rules/mealTime';
-import type { PlannedRow } from '@/types/imports';
-import { singleLine } from '@/utils/text';
+import { rowFacts } from '@/rules/import/rowFacts';
+import { customsOf } from '@/services/import/meals';
+import type { ImportPlace, PlannedRow, ReviewChoices } from '@/types/imports';
 import { useCore } from '../useCore';
 
-/** What the user changes in a plan before importing it. */
-export function useImportReview(plan: PlannedRow[]) {
-  const { clock } = useCore().device;
-  const [rows, setRows] = useState(plan);
-  const [ticked, setTicked] = useState(
-    () => new Set(plan.filter(isTickedAtFirst).map(row => row.key)),
+/** A plan as the user's choices leave it, and the ways to change those. */
+export function useImportReview(
+  plan: PlannedRow[],
+  { stars, places, ticks }: ReviewChoices,
+  choose: (changes: Partial<ReviewChoices>) => void,
+) {
+  const customs = customsOf(useCore());
+  const rows = useMemo(
+    () => plan.map(planned => withChoices(planned, { stars, places })),
+    [plan, stars, places],
   );
-  const [wanted, setFilter] = useState<RowFilter>('All');
-  const [dish, setDish] = useState('');
-  const [day, setDay] = useState(() =>
-    localDay(mealTimeAt(clock.now(), clock.utcOffsetAt)),
+  // A row stays in view when a tap takes it out of the filter, so that the tap can be taken back.
+  const [filter, setFilter] = useState<{ name: RowFilter; ids: Set<string> }>();
+  const shown = useMemo(
+    () => (filter ? rows.filter(({ id }) => filter.ids.has(id)) : rows),
+    [rows, filter],
   );
-
   const groups = useMemo(
     () =>
-      Object.entries(ROW_FILTERS)
-        .map(([name, test]) => ({
-          name: name as RowFilter,
-          rows: rows.filter(test),
-        }))
-        .filter(group => group.rows.length),
+      Object.entries(ROW_FILTERS).map(([name, test]) => ({
+        name: name as RowFilter,
+        count: rows.filter(test).length,
+      })),
     [rows],
   );
-  const group = groups.find(({ name }) => name === wanted);
 
-  const choice = useMemo(() => {
-    const chosen = rows.filter(row => ticked.has(row.key));
-    const rated = chosen.filter(({ row }) => row.rating);
+  const summary = useMemo(() => {
+    const chosen = rows.filter(planned => isTicked(planned, ticks));
+    const meals = chosen.filter(
+      planned => planned.row.rating && isNew(planned),
+    );
     return {
-      chosen,
+      chosenCount: chosen.length,
       counts: countOutcomes(chosen),
-      withoutDish: rated.filter(({ row }) => !row.dish).length,
-      withoutDate: rated.filter(({ row }) => !row.time).length,
+      withoutDish: meals.filter(({ row }) => !row.dish).length,
+      withoutDate: meals.filter(({ row }) => !row.time).length,
     };
-  }, [rows, ticked]);
+  }, [rows, ticks]);
 
   function tick(some: PlannedRow[], on: boolean) {
-    const next = new Set(ticked);
-    some
-      .filter(isImportable)
-      .forEach(({ key }) => (on ? next.add(key) : next.delete(key)));
-    setTicked(next);
+    const next = new Map(ticks);
+    some.filter(isImportable).forEach(({ id }) => next.set(id, on));
+    choose({ ticks: next });
   }
 
-  const rejectMatch = ({ placeKey }: PlannedRow) =>
-    setRows(
-      rows.map(row =>
-        row.placeKey === placeKey && isImportable(row)
-          ? { ...row, place: null, outcome: 'needs-pin' }
-          : row,
-      ),
+  function place(
+    some: PlannedRow[],
+    at: (planned: PlannedRow) => ImportPlace | null | undefined,
+  ) {
+    const next = new Map(places);
+    some.forEach(planned =>
+      next.set(planned.spot, at(planned)?.record.id ?? null),
     );
+    choose({ places: next });
+  }
+
+  const loneGuesses =
+    filter?.name === 'Guesses'
+      ? shown.filter(
+          planned => hasGuesses(planned) && planned.guesses.length === 1,
+        )
+      : [];
 
   return {
-    ...choice,
-    groups,
-    filter: group?.name ?? 'All',
-    shown: group?.rows ?? rows,
-    setFilter,
-    isTicked: (row: PlannedRow) => ticked.has(row.key),
+    ...summary,
+    shown,
+    groups: groups.filter(({ name, count }) => count || name === filter?.name),
+    filter: filter?.name ?? 'All',
+    setFilter: (name: RowFilter) =>
+      setFilter({
+        name,
+        ids: new Set(rows.filter(ROW_FILTERS[name]).map(({ id }) => id)),
+      }),
+    isTicked: (planned: PlannedRow) => isTicked(planned, ticks),
+    factsOf: (planned: PlannedRow) => rowFacts(planned, customs),
     tick,
-    rejectMatch,
-    dish,
-    setDish,
-    setDay,
-    standIns: { dish: singleLine(dish) || STAND_IN_DISH, day },
+    setPlace: (planned: PlannedRow, to: ImportPlace | null) =>
+      place([planned], () => to),
+    loneGuessCount: loneGuesses.length,
+    takeLoneGuesses: () => place(loneGuesses, ({ guesses }) => guesses[0]),
   };
 }
 

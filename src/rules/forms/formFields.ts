@@ -11,6 +11,8 @@ export interface NotesAndTags {
   tagNames: string[];
   /** A tag that is typed but not yet added. Saving adds it. */
   tagText: string;
+  /** What the form was opened on. */
+  original?: { notes: string } | null;
 }
 
 const upTo = (limit: number) =>
@@ -37,8 +39,14 @@ export const typedTagsProblem = (text: string, kind?: TagKind): string | null =>
     .map(name => tagNameProblem(name, kind))
     .find(Boolean) ?? null;
 
+/** Notes that an import or a merge has already made too long stay editable as they are. */
+export const hasNotesLimit = (original: NotesAndTags['original']): boolean =>
+  fitsLength(original?.notes ?? '', MAX_NOTES_LENGTH);
+
 export const NOTES_AND_TAGS = {
-  notes: upTo(MAX_NOTES_LENGTH),
+  notes: string().when('original', ([original], anyLength) =>
+    hasNotesLimit(original) ? upTo(MAX_NOTES_LENGTH) : anyLength,
+  ),
   tagNames: array(string()),
   tagText: string().test('tag', (text = '', { createError }) => {
     const message = typedTagsProblem(text);

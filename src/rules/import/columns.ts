@@ -1,35 +1,29 @@
 import type { ImportField } from '@/types/imports';
-import { holdsNoValue, isLink, plainWords, wordSet } from './cellText';
-import { hasClock, readDate } from './dates';
-import { HEADER_WORDS } from './headerWords';
+import { isLink } from './cellText';
+import { readClock } from './clock';
+import { readDate } from './dates';
+import { fieldsNamedBy } from './headings';
 import { isMapLink } from './mapLinks';
 import { readNumber } from './numbers';
 import { readPoint, readPosition } from './positions';
 import { readPrice } from './prices';
-import { readScore } from './ratings';
+import { readRank, readScore } from './ratings';
+import { readVisited } from './visits';
 
 type CellTest = (cell: string) => boolean;
 
-const SAMPLE_SIZE = 30;
-const FILLER = wordSet(
-  'my our your the of i we what du de del do name nom nombre',
-);
-const ABOUT_SOMETHING_ELSE = wordSet(
-  'id ids code count number no total photo photos image phone email google yelp',
-);
-
-const ONLY_ALONE = wordSet('x y long');
-
-const HEADINGS = Object.entries(HEADER_WORDS).map(([field, list]) => ({
-  field: field as ImportField,
-  phrases: list.split(',').map(phrase => plainWords(phrase).join(' ')),
-}));
+/** These bound the work on a table with hundreds of columns. */
+const COLUMNS_TASTED = 30;
+const RIVALS_TASTED = 6;
 
 const isNumber: CellTest = cell => !Number.isNaN(readNumber(cell));
 const isDate: CellTest = cell =>
   !!(readDate(cell, 'day-first') ?? readDate(cell, 'month-first'));
 const isWords: CellTest = cell =>
-  /\p{L}/u.test(cell) && !isLink(cell) && !readScore(cell);
+  /\p{L}/u.test(cell) &&
+  !isLink(cell) &&
+  !readScore(cell) &&
+  readVisited(cell) === null;
 const isSentence: CellTest = cell =>
   /^\D/.test(cell) && cell.split(' ').length > 3;
 const isDegrees: CellTest = cell => !!readPoint('1', cell);
@@ -41,7 +35,12 @@ const EXPECTED: Partial<Record<ImportField, CellTest>> = {
   lat: isDegrees,
   lng: isDegrees,
   date: isDate,
-  time: hasClock,
+  savedDate: isDate,
+  time: cell => !!readClock(cell),
+  rank: cell => !!readRank(cell),
+  visited: cell => readVisited(cell) !== null,
+  state: isWords,
+  people: isWords,
   rating: cell => !!readScore(cell),
   dish: isWords,
   name: isWords,
@@ -60,46 +59,12 @@ const TELLTALE: [ImportField, CellTest][] = [
 export const looksLikeData: CellTest = cell =>
   isNumber(cell) || isLink(cell) || TELLTALE.some(([, test]) => test(cell));
 
-/** The fields that a heading may name. The lower the rank, the likelier. */
-export function fieldsNamedBy(header: string) {
-  const words = plainWords(
-    header.replace(/\(.*\)/, '').replace(/([a-z]{2})([A-Z][a-z])/g, '$1 $2'),
-  );
-  const telling = words.filter(word => !FILLER.has(word));
-  const phrase = (telling.length ? telling : words).join(' ');
-  const isAside = words.some(word => ABOUT_SOMETHING_ELSE.has(word));
-  return HEADINGS.flatMap(({ field, phrases }, order) => {
-    if (phrases.includes(phrase)) {
-      const rank = order + 100 * phrases.indexOf(phrase);
-      return [{ field, rank, isWhole: true }];
-    }
-    const part = phrases.findIndex(
-      word => words.includes(word) && !ONLY_ALONE.has(word),
-    );
-    return part < 0 || isAside
-      ? []
-      : [{ field, rank: 1e4 * (order + 1) + part, isWhole: false }];
-  });
-}
-
-export function sampleOf(rows: readonly string[][], column: number): string[] {
-  const sample: string[] = [];
-  for (const row of rows) {
-    const cell = row[column] ?? '';
-    if (!holdsNoValue(cell) && sample.push(cell) === SAMPLE_SIZE) {
-      break;
-    }
-  }
-  return sample;
-}
-
 /** Several columns can feed these; every other field takes one. */
 const takesSeveralColumns = (field: ImportField): boolean =>
   field === 'notes' || field === 'tags' || field === 'address';
 
-export function guessFields(headers: string[], rows: readonly string[][]) {
+export function guessFields(headers: string[], samples: readonly string[][]) {
   const fields = headers.map((): ImportField | null => null);
-  const samples = headers.map((_, column) => sampleOf(rows, column));
   const share = (column: number, test: CellTest) => {
     const sample = samples[column] ?? [];
     return sample.filter(test).length / sample.length;
@@ -111,16 +76,26 @@ export function guessFields(headers: string[], rows: readonly string[][]) {
     }
   };
   const firstOpen = (test: CellTest, least: number) =>
-    fields.findIndex((field, column) => !field && share(column, test) >= least);
+    fields.findIndex(
+      (field, column) =>
+        !field && column < COLUMNS_TASTED && share(column, test) >= least,
+    );
 
-  const named = headers
+  const matches = headers
     .flatMap((header, column) =>
-      fieldsNamedBy(header).map(match => {
-        const test = EXPECTED[match.field];
-        return { ...match, column, fit: test ? share(column, test) : NaN };
-      }),
+      fieldsNamedBy(header).map(match => ({ ...match, column })),
     )
     .sort((a, b) => a.rank - b.rank);
+  const tasted = new Map<ImportField, number>();
+  const named = matches.flatMap(match => {
+    const test = EXPECTED[match.field];
+    const rivals = tasted.get(match.field) ?? 0;
+    tasted.set(match.field, rivals + 1);
+    if (test && rivals >= RIVALS_TASTED) {
+      return [];
+    }
+    return { ...match, fit: test ? share(match.column, test) : NaN };
+  });
   const isProof = ({ field, fit }: (typeof named)[number]) =>
     fit >= 0.5 && EXPECTED[field] !== isWords;
   [
@@ -128,7 +103,7 @@ export function guessFields(headers: string[], rows: readonly string[][]) {
     ...named.filter(({ fit }) => !(fit < 0.5)),
     // A plain "Rating", "Date" or "Name" is kept however odd its cells.
     ...named.filter(
-      ({ field, rank, isWhole }) => rank < 100 || (isWhole && field === 'name'),
+      ({ field, isPlain, isWhole }) => isPlain || (isWhole && field === 'name'),
     ),
   ].forEach(({ column, field }) => assign(column, field));
 

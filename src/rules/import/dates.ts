@@ -3,37 +3,40 @@ import type { DateOrder, RowTime } from '@/types/imports';
 import type { MealTime } from '@/types/records';
 import { foldText } from '@/utils/fold';
 import { fromWallClock, mealTimeAt } from '../mealTime';
+import { LONGEST_VALUE } from './cellText';
+import { splitClock, twoDigits } from './clock';
 import { readNumber } from './numbers';
 
 const MONTH_LANGUAGES = ['en', 'de', 'es', 'fr', 'it', 'nl', 'pt', 'sv'];
-const CLOCK =
-  /(?<!\d)(\d{1,2})(?:[:h](\d\d)(?::(\d\d)(?:[.,]\d+)?)?|(?=\s*[ap]\.?m\b))\s*(?:([ap])\.?m\.?)?\s*(z\b|utc|gmt)?(?:([+-])(\d\d?):?(\d\d)?)?/;
-const SPREADSHEET_DAY_ZERO = Date.UTC(1899, 11, 30);
-const LONGEST_DATE = 80;
-const WIDEST_OFFSET = 14 * 60;
+export const SPREADSHEET_DAY_ZERO = Date.UTC(1899, 11, 30);
+const RANGE = /→|->|\s(?:[-–—]|to|until|bis|au)\s/;
+/** The "-15" of "14-15 May 2025" or "May 14-15, 2025". */
+const LAST_DAY_OF_RANGE =
+  /(?<=(?:^|\s)\d\d?\.?) ?[-–] ?\d\d?\.?(?=,? (?:\d{4}|\p{L}{3}))/u;
 
 /** A date with no time is put at noon, well clear of both its neighbours. */
 const NOON = '12:00:00';
 
-let monthNames: string[][] | undefined;
+let months: Map<string, number> | undefined;
 
-/** From 1 to 12, or 0 when the word starts the name of no month or of several. */
-function monthOf(word: string): number {
-  monthNames ??= MONTH_LANGUAGES.map(language => {
+function monthsByOpening() {
+  const table = new Map<string, number>();
+  for (const language of MONTH_LANGUAGES) {
     const names = new Intl.DateTimeFormat(language, { month: 'long' });
-    return Array.from({ length: 12 }, (_, month) =>
-      foldText(names.format(new Date(2000, month, 15))),
-    );
-  });
-  const months = new Set(
-    monthNames.flatMap(names =>
-      names.flatMap((name, index) => (name.startsWith(word) ? index + 1 : [])),
-    ),
-  );
-  return months.size === 1 ? Math.max(...months) : 0;
+    for (let month = 1; month <= 12; month++) {
+      const name = foldText(names.format(new Date(2000, month - 1, 15)));
+      for (let length = 3; length <= name.length; length++) {
+        const opening = name.slice(0, length);
+        table.set(opening, (table.get(opening) ?? month) === month ? month : 0);
+      }
+    }
+  }
+  return table;
 }
 
-const twoDigits = (value: number | string) => String(value).padStart(2, '0');
+/** From 1 to 12, or 0 when the word starts the name of no month or of several. */
+const monthOf = (word: string): number =>
+  (months ??= monthsByOpening()).get(word) ?? 0;
 
 function calendarDay(year = '', month: string | number = '', day = '') {
   const century = year.length === 2 ? (year < '70' ? '20' : '19') : '';
@@ -85,19 +88,27 @@ function readCount(count: number): RowTime | null {
   return packed ? timeOnDay(packed) : null;
 }
 
-export const timeOnDay = (day: string): RowTime => ({
+export const timeOnDay = (day: string) => ({
   reading: `${day}T${NOON}`,
   utcOffset: null,
 });
 
-export const hasClock = (text: string): boolean => CLOCK.test(foldText(text));
+function readWritten(text: string, order: DateOrder): RowTime | null {
+  const { rest, clock, utcOffset } = splitClock(text);
+  const day = readDay(rest.replace(LAST_DAY_OF_RANGE, ''), order);
+  if (!day || !clock) {
+    return day ? timeOnDay(day) : null;
+  }
+  const reading = `${day}T${clock}`;
+  // Programs write UTC as "+00:00" too, wherever the meal was.
+  return utcOffset === 0
+    ? { instant: Date.parse(`${reading}Z`) }
+    : { reading, utcOffset };
+}
 
-export const isUtcOffset = (minutes: number): boolean =>
-  Number.isInteger(minutes) && Math.abs(minutes) <= WIDEST_OFFSET;
-
-/** A date in any common spelling, with or without a time. */
+/** A date in any common spelling, with or without a time. Of a range, it is the start. */
 export function readDate(cell: string, order: DateOrder): RowTime | null {
-  if (cell.length > LONGEST_DATE) {
+  if (cell.length > LONGEST_VALUE || !/\p{N}/u.test(cell)) {
     return null;
   }
   const count = readNumber(cell);
@@ -105,28 +116,27 @@ export function readDate(cell: string, order: DateOrder): RowTime | null {
     return readCount(count);
   }
   const text = foldText(cell);
-  const day = readDay(text.replace(CLOCK, ' '), order);
-  const [, hour, minute = '00', second = '00', half, utc, sign, ...zone] =
-    CLOCK.exec(text) ?? [];
-  const hours = half ? (Number(hour) % 12) + (half === 'p' ? 12 : 0) : hour;
-  if (!day || !(Number(hours) < 24) || minute > '59' || second > '59') {
-    return day ? timeOnDay(day) : null;
-  }
-  const reading = `${day}T${twoDigits(Number(hours))}:${minute}:${second}`;
-  if (utc && !sign) {
-    return { instant: Date.parse(`${reading}Z`) };
-  }
-  const size = Number(zone[0]) * 60 + Number(zone[1] ?? 0);
-  const offset = sign === '-' ? 0 - size : size;
-  return { reading, utcOffset: isUtcOffset(offset) ? offset : null };
+  const [start = '', end] = text.split(RANGE);
+  // "3 May 2025 - 19:30" is no range.
+  const isRange =
+    end && (splitClock(start).clock ?? /\d/.test(splitClock(end).rest));
+  return (isRange && readWritten(start, order)) || readWritten(text, order);
 }
 
-/** A file that names no zone, or gives only UTC, is shown in the device's. */
+/** The day as the file writes it, which for an instant is the day in UTC. */
+export const statedDay = (time: RowTime): string =>
+  ('instant' in time
+    ? new Date(time.instant).toISOString()
+    : time.reading
+  ).slice(0, 10);
+
+/** A time that names no zone, or only UTC, is shown in the zone of `offsetAt`. */
 export function mealTimeOf(
   time: RowTime,
   offsetAt: (instant: number) => number,
 ): MealTime {
+  const zone = (at: number) => time.utcOffset ?? offsetAt(at);
   return 'instant' in time
-    ? mealTimeAt(time.instant, offsetAt)
-    : fromWallClock(time.reading, at => time.utcOffset ?? offsetAt(at));
+    ? mealTimeAt(time.instant, zone)
+    : fromWallClock(time.reading, zone);
 }

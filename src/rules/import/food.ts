@@ -1,11 +1,5 @@
+import { VENUE_KINDS } from '../venues/venueNames';
 import { plainWords, wordSet } from './cellText';
-
-/** Kinds of venue, which one source puts in a name and another leaves out. */
-export const VENUE_KINDS = wordSet(`
-  restaurant restaurante ristorante restoran cafe caffe cafeteria coffee bar pub bistro bistrot
-  brasserie trattoria osteria pizzeria taverna taberna tavern tasca cervejaria cerveceria cantina
-  taqueria izakaya diner bakery boulangerie patisserie pastelaria pasteleria pasticceria panaderia
-  gelateria steakhouse`);
 
 const FOOD = wordSet(`
   food fastfood eat eats eatery dining kitchen grill deli canteen buffet brewery brewing beer wine
@@ -18,13 +12,14 @@ const NOT_FOOD = wordSet(`
   pharmacie farmacia apotheke dentist dental clinic cathedral cathédrale catedral basilica mosque
   synagogue cemetery aquarium zoo stadium university université universidad embassy consulate
   parking estacionamiento laundry laundromat gym fitness hairdresser barbershop bookstore bookshop
-  librería biblioteca courthouse cinema hostel motel ikea`);
+  librería biblioteca courthouse cinema hostel motel ikea hair nails barbering coiffure friseur
+  peluquería massage tattoo optician chiropractic physiotherapy veterinary automotive tyres plumbing`);
 
 // "Hyde Park" is a park and "Park Chinois" is not, so these count only at one end of a name.
 const NOT_FOOD_AT_END = wordSet(`
   park station hotel resort church chapel temple shrine abbey castle bridge beach library gallery
   theatre theater school college bank mall monument memorial viewpoint trail trailhead falls
-  barber barbers spa`);
+  barber barbers spa salon`);
 const NOT_FOOD_AT_START = wordSet(`
   hotel parque parc parco gare bahnhof estación estação stazione iglesia église igreja chiesa
   templo parroquia castelo mosteiro`);
@@ -45,11 +40,15 @@ const isFoodWord = (word: string) =>
 const isOtherKind = (word: string) =>
   [NOT_FOOD, NOT_FOOD_AT_END, NOT_FOOD_KINDS].some(set => holds(set)(word));
 
-/** Any sign of food outweighs the rest, and a place with no sign either way may be food. */
+/**
+ * Any sign of food outweighs the rest, and a place with no sign either way may be food.
+ * Where a row `isLikelyFood`, as a rated one is in a food log, a word such as "Park" is too weak.
+ */
 export function isPlainlyNotFood(
   name: string,
   category: string,
   tags: readonly string[],
+  isLikelyFood = false,
 ): boolean {
   const named = plainWords(name);
   const kind = plainWords(category);
@@ -63,7 +62,8 @@ export function isPlainlyNotFood(
     named.some(holds(NOT_FOOD)) ||
     NOT_FOOD_ENDING.test(name) ||
     // "The Castle" is a pub.
-    (named.filter(word => word !== 'the').length > 1 &&
+    (!isLikelyFood &&
+      named.filter(word => word !== 'the').length > 1 &&
       (NOT_FOOD_AT_START.has(named[0] ?? '') ||
         NOT_FOOD_AT_END.has(named[named.length - 1] ?? '')))
   );

@@ -8,6 +8,9 @@ const MAP_LINK =
 const QUERY = /(?:[?&](?:q|query)=|\/maps\/(?:search|place)\/)([^&/?#]+)/;
 const MIDDLE_OF_VIEW = /\/@[^/]*|\b(?:ll|center|cp)=[^&]*|#map=.*/g;
 const FEATURE_ID = /(?:!1s|ftid=)0x([0-9a-f]{13,16}):/i;
+const PLACE_NUMBER =
+  /(?:!1s|ftid=)0x[0-9a-f]{1,16}:(0x[0-9a-f]{8,16})|[?&]cid=(\d{9,20})/i;
+const LONGEST_LINK = 2000;
 
 export const isMapLink = (link: string): boolean => MAP_LINK.test(link);
 
@@ -23,7 +26,16 @@ export function linkQuery(link: string): string {
 
 /** The position that a link marks. Where its map happened to be looking does not count. */
 export const linkPoint = (link: string): Point | null =>
-  link ? pastedPosition(link.replace(MIDDLE_OF_VIEW, '')) : null;
+  link
+    ? pastedPosition(link.slice(0, LONGEST_LINK).replace(MIDDLE_OF_VIEW, ''))
+    : null;
+
+/** Google's number for a place, which its lists write in hexadecimal and its other files in decimal. */
+export function googlePlaceNumber(link: string): string | null {
+  const [, hex, decimal] = PLACE_NUMBER.exec(link) ?? [];
+  const digits = hex ?? decimal;
+  return digits ? String(BigInt(digits)) : null;
+}
 
 // The S2 library's Hilbert curve: for each orientation, the quadrant at each step.
 const QUADRANTS = ['0132', '0231', '3201', '3102'];

@@ -1,6 +1,7 @@
 import type { Point } from '@/types/geo';
 import { isRealPosition } from '../geo';
 import { pastedPosition } from '../venues/pastedPosition';
+import { LONGEST_VALUE } from './cellText';
 import { readNumber } from './numbers';
 
 const WELL_KNOWN_TEXT = /^point\s*z?\s*\(\s*(\S+)\s+([^\s)]+)/i;
@@ -12,11 +13,17 @@ export function readPoint(lat = '', lng = ''): Point | null {
   if (isRealPosition(point)) {
     return point;
   }
-  return /[°ºns]/i.test(lat) ? pastedPosition(`${lat}; ${lng}`) : null;
+  const both = `${lat}; ${lng}`;
+  return both.length <= LONGEST_VALUE && /[°ºns]/i.test(lat)
+    ? pastedPosition(both)
+    : null;
 }
 
 /** Both numbers in one cell: latitude first, except in `POINT (lng lat)`. */
 export function readPosition(text: string): Point | null {
+  if (text.length > LONGEST_VALUE) {
+    return null;
+  }
   const [, lng, lat] = WELL_KNOWN_TEXT.exec(text) ?? [];
   if (lat) {
     return readPoint(lat, lng);

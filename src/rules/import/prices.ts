@@ -2,6 +2,7 @@ import currencyByCountry from 'country-to-currency';
 import { MAX_PRICE } from '@/constants/limits';
 import type { RowPrice } from '@/types/imports';
 import { currencyDecimals, parsePrice } from '../price';
+import { LONGEST_VALUE } from './cellText';
 import { readNumber } from './numbers';
 
 const CODES = new Set<string>(Object.values(currencyByCountry));
@@ -60,6 +61,9 @@ function amountOf(text: string, currency: string | null): number {
 
 /** One amount, with or without a currency. Null for "££", "10–20" and the like. */
 export function readPrice(cell: string, currency = ''): RowPrice | null {
+  if (cell.length > LONGEST_VALUE || !/\p{N}|^free$/iu.test(cell)) {
+    return null;
+  }
   const text = cell
     .normalize('NFKC')
     .replace(/^free$/i, '0')

@@ -1,32 +1,38 @@
 import type {
   DateOrder,
-  ImportAnswers,
   ImportQuestion,
+  RowContext,
   SourceRow,
 } from '@/types/imports';
 import { dayLabel } from '@/utils/format';
-import { localDay } from '../mealTime';
-import { mealTimeOf, readDate } from './dates';
-import { readScore, STAR_SCALE } from './ratings';
+import { shortened } from './cellText';
+import { readDate, statedDay } from './dates';
+import { readRank, readScore, STAR_SCALE } from './ratings';
 
 const ORDERS: DateOrder[] = ['day-first', 'month-first'];
 const USUAL_SCALES = [6, 7, 10, 20, 100];
 
+/** What the rows of a part settle by themselves, and what only their owner can say. */
+export interface Survey {
+  settled: Omit<RowContext, 'now'>;
+  questions: ImportQuestion[];
+}
+
 const rowLabel = ({ cells }: SourceRow, index: number) =>
-  `Row ${index + 1}${cells.name ? ` (${cells.name})` : ''}`;
+  `Row ${index + 1}${cells.name ? ` (${shortened(cells.name, 60)})` : ''}`;
 
 function dayIn(cell: string, order: DateOrder): string | null {
   const time = readDate(cell, order);
-  return time && localDay(mealTimeOf(time, () => 0));
+  return time && statedDay(time);
 }
 
-/** One date such as 23/04/2025 settles its whole column, unless another contradicts it. */
-function surveyDates(rows: readonly SourceRow[]) {
+/** One date such as 23/04/2025 settles its whole table, unless another contradicts it. */
+function surveyDates() {
   const shown = new Set<DateOrder>();
-  let question: ImportQuestion | undefined;
   const seen = new Set<string>();
-  rows.forEach((row, index) => {
-    const cell = row.cells.date;
+  let question: ImportQuestion | undefined;
+
+  function addCell(cell = '', row: SourceRow, index: number) {
     if (!cell || /^\d{4}/.test(cell) || seen.has(cell)) {
       return;
     }
@@ -48,46 +54,112 @@ function surveyDates(rows: readonly SourceRow[]) {
         ],
       };
     }
-  });
-  return shown.size === 1 ? { order: [...shown][0] } : { question };
+  }
+
+  return {
+    add(row: SourceRow, index: number) {
+      addCell(row.cells.date, row, index);
+      addCell(row.cells.savedDate, row, index);
+    },
+    result: (): Survey =>
+      shown.size === 1
+        ? { settled: { dateOrder: [...shown][0] }, questions: [] }
+        : { settled: {}, questions: question ? [question] : [] },
+  };
 }
 
-function ratingQuestion(rows: readonly SourceRow[]): ImportQuestion | null {
-  let highest = STAR_SCALE;
-  let cause = '';
-  rows.forEach((row, index) => {
-    const score =
-      row.cells.rating && !row.skipped ? readScore(row.cells.rating) : null;
-    if (score && !score.outOf && score.value > highest) {
-      highest = score.value;
-      cause = `${rowLabel(row, index)} has a rating of ${highest}, so the scale is ambiguous. Ratings become 1 to 5 stars.`;
-    }
-  });
-  if (!cause) {
-    return null;
-  }
-  const scales = USUAL_SCALES.filter(
-    scale => scale === highest || (scale > highest && scale >= 10),
-  );
+function scaleQuestion(
+  cause: string,
+  scales: number[],
+  highest: number,
+): ImportQuestion {
+  const five =
+    highest > STAR_SCALE ? 'Out of 5, and higher counts as 5' : 'Out of 5';
   return {
     about: 'ratingScale',
     title: 'What are the ratings out of?',
-    cause,
+    cause: `${cause} has a rating of ${highest}, so the scale is ambiguous. Ratings become 1 to 5 stars.`,
     options: [
-      ...scales.slice(0, 2).map(value => ({ label: `Out of ${value}`, value })),
-      { label: 'Out of 5, and higher counts as 5', value: STAR_SCALE },
+      ...scales.map(value => ({ label: `Out of ${value}`, value })),
+      { label: five, value: STAR_SCALE },
     ],
   };
 }
 
-/** What the rows settle by themselves, and what only their owner can say. */
-export function surveyRows(rows: readonly SourceRow[]): {
-  settled: ImportAnswers;
-  questions: ImportQuestion[];
-} {
-  const dates = surveyDates(rows);
+/** A bare 4 among ratings such as 8/10 is out of ten as well. */
+function surveyRatings() {
+  const stated = new Map<number, number>();
+  const bare = { count: 0, highest: 0, row: '' };
+  let hasLongStars = false;
   return {
-    settled: { dateOrder: dates.order },
-    questions: [dates.question, ratingQuestion(rows)].filter(part => !!part),
+    add(row: SourceRow, index: number) {
+      const score = row.cells.rating ? readScore(row.cells.rating) : null;
+      const isLong = !!score?.isInStars && score.value > STAR_SCALE;
+      if (!score?.value || (score.isInStars && !isLong)) {
+        return;
+      }
+      if (score.outOf) {
+        stated.set(score.outOf, (stated.get(score.outOf) ?? 0) + 1);
+        return;
+      }
+      hasLongStars ||= isLong;
+      bare.count++;
+      if (score.value > bare.highest) {
+        Object.assign(bare, {
+          highest: score.value,
+          row: rowLabel(row, index),
+        });
+      }
+    },
+
+    result(): Survey {
+      const { count, highest } = bare;
+      const fitting = [...stated.keys()].filter(scale => scale >= highest);
+      const [only = 0] = stated.size === 1 ? fitting : [];
+      const isRule = (stated.get(only) ?? 0) >= count || highest > STAR_SCALE;
+      // A 4 among percentages is hardly 4%.
+      if (only && isRule && (only <= 20 || highest > 20)) {
+        return { settled: { hasLongStars, ratingScale: only }, questions: [] };
+      }
+      const usual = USUAL_SCALES.filter(
+        scale =>
+          highest > STAR_SCALE &&
+          (scale === highest || (scale > highest && scale >= 10)),
+      );
+      const scales = [...new Set([...fitting, ...usual])]
+        .filter(scale => scale !== STAR_SCALE)
+        .slice(0, 2);
+      const isOpen = count > 0 && scales.length > 0;
+      return {
+        settled: { hasLongStars },
+        questions: isOpen ? [scaleQuestion(bare.row, scales, highest)] : [],
+      };
+    },
+  };
+}
+
+export function createSurvey() {
+  const surveys = [surveyDates(), surveyRatings()];
+  let lastRank = 0;
+  return {
+    add(row: SourceRow, index: number) {
+      if (!row.skipped) {
+        surveys.forEach(survey => survey.add(row, index));
+        lastRank = Math.max(
+          lastRank,
+          readRank(row.cells.rank ?? '')?.rank ?? 0,
+        );
+      }
+    },
+    result(): Survey {
+      const results = surveys.map(survey => survey.result());
+      return {
+        settled: Object.assign(
+          { lastRank },
+          ...results.map(each => each.settled),
+        ),
+        questions: results.flatMap(each => each.questions),
+      };
+    },
   };
 }

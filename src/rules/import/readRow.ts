@@ -1,138 +1,240 @@
+import { MAX_ROW_TAGS } from '@/constants/imports';
 import {
   MAX_CALORIES,
   MAX_NAME_LENGTH,
-  MAX_NOTES_LENGTH,
   MAX_TAG_LENGTH,
 } from '@/constants/limits';
 import type {
   Cells,
   DateOrder,
-  ImportAnswers,
   ImportRow,
+  RowContext,
   RowTime,
   SourceRow,
 } from '@/types/imports';
 import { uniqueBy } from '@/utils/collections';
 import { counted, singleLine } from '@/utils/text';
+import { isFutureMeal } from '../mealTime';
 import { tagKey } from '../tags';
-import { cleanText, holdsNoValue, shortened } from './cellText';
-import { hasClock, isUtcOffset, readDate } from './dates';
+import { cleanText, holdsNoValue, shortened, splitTags } from './cellText';
+import { readClock, readUtcOffset } from './clock';
+import { mealTimeOf, readDate, statedDay, timeOnDay } from './dates';
 import { isPlainlyNotFood } from './food';
 import { linkPoint } from './mapLinks';
 import { readNumber } from './numbers';
 import { readPoint, readPosition } from './positions';
 import { readPrice } from './prices';
-import { readScore, STAR_SCALE, starsOf } from './ratings';
+import { readRank, readScore, STAR_SCALE, starsOf } from './ratings';
+import { readVisited } from './visits';
 
-function readTime(
-  date: string,
-  cells: Cells,
-  order?: DateOrder,
-): RowTime | null {
-  const { time = '', utcOffset = '' } = cells;
-  const text = hasClock(time) && !hasClock(date) ? `${date} ${time}` : date;
+/** A time that has passed here has passed wherever its place turns out to be. */
+const LATEST_ZONE = -10 * 60;
+
+type Cell = (field: keyof Cells) => string;
+
+/** Keeps in a row's notes, with a remark, whatever cannot be carried over as it stands. */
+function createKeeper(written: string) {
+  const notes = [written];
+  const remarks: string[] = [];
+
+  function keep(label: string, text: string, why = '') {
+    notes.push(`${label}: ${text}`);
+    remarks.push(`${label} “${shortened(text, 40)}” ${why}kept in the notes`);
+    return null;
+  }
+
+  return {
+    keep,
+    remarks,
+    notes: () => notes.filter(Boolean).join('\n'),
+
+    fitted(label: string, text: string, limit = MAX_NAME_LENGTH) {
+      const whole = text && singleLine(text);
+      const kept = shortened(whole, limit);
+      if (kept !== whole) {
+        notes.push(`${label}: ${whole}`);
+        remarks.push(`${label} shortened, and kept whole in the notes`);
+      }
+      return kept || null;
+    },
+
+    value: <T>(label: string, text: string, read: (text: string) => T) =>
+      holdsNoValue(text) ? null : (read(text) ?? keep(label, text)),
+  };
+}
+
+type Keeper = ReturnType<typeof createKeeper>;
+
+/** Joins a date to the columns for its time of day and its zone. */
+function readTime(date: string, cell: Cell, order?: DateOrder): RowTime | null {
   // In a column of mixed spellings, a date that reads only one way is read that way.
-  const inEitherOrder = (cell: string) =>
-    (order && readDate(cell, order)) ??
-    readDate(cell, 'day-first') ??
-    readDate(cell, 'month-first');
-  const read = inEitherOrder(text) ?? inEitherOrder(date);
-  const minutes = Math.round(readNumber(utcOffset) * 60);
-  return read && 'reading' in read && isUtcOffset(minutes)
-    ? { ...read, utcOffset: minutes }
-    : read;
+  const read =
+    (order && readDate(date, order)) ??
+    readDate(date, 'day-first') ??
+    readDate(date, 'month-first');
+  if (!read) {
+    return null;
+  }
+  const given = readUtcOffset(cell('utcOffset'));
+  if ('instant' in read) {
+    return given === null ? read : { ...read, utcOffset: given };
+  }
+  const day = statedDay(read);
+  // Spreadsheets write a bare date with the time 00:00.
+  const isBare = [timeOnDay(day).reading, `${day}T00:00:00`].includes(
+    read.reading,
+  );
+  const time = isBare ? readClock(cell('time')) : null;
+  const reading = time ? `${day}T${time.clock}` : read.reading;
+  return given === null && time?.utcOffset === 0
+    ? { instant: Date.parse(`${reading}Z`) }
+    : { reading, utcOffset: given ?? time?.utcOffset ?? read.utcOffset };
+}
+
+function pastTime(
+  date: string,
+  cell: Cell,
+  context: RowContext,
+  keeper: Keeper,
+) {
+  const time = keeper.value('Date', date, text =>
+    readTime(text, cell, context.dateOrder),
+  );
+  keeper.value('Time', cell('time'), text => time && readClock(text));
+  return time &&
+    isFutureMeal(
+      mealTimeOf(time, () => LATEST_ZONE),
+      context.now,
+    )
+    ? keeper.keep('Date', date, 'is in the future, so it is ')
+    : time;
+}
+
+function readStars(text: string, context: RowContext, { remarks }: Keeper) {
+  const score = readScore(text);
+  // A bare 0 is how many apps and people write "not rated".
+  if (!score || (!score.value && !score.outOf)) {
+    return null;
+  }
+  const isOutOfFive = score.isInStars && !context.hasLongStars;
+  const scale = (!isOutOfFive && context.ratingScale) || STAR_SCALE;
+  const stars = starsOf(score, scale);
+  if (scale === STAR_SCALE && !score.outOf && stars !== score.value) {
+    remarks.push(`Rating ${text} becomes ${counted(stars, 'star')}`);
+  }
+  return stars;
 }
 
 function readCalories(text: string): number | null {
-  const digits = text.replace(/\s*k?cal$/i, '').replace(/[.,\s](?=\d{3}$)/, '');
+  const digits = text.replace(/ ?k?cal$/i, '').replace(/[.,\s](?=\d{3}$)/, '');
   const calories = Math.round(readNumber(digits));
   return calories >= 0 && calories <= MAX_CALORIES ? calories : null;
 }
 
+export const rowPoint = ({
+  lat,
+  lng,
+  position = '',
+  link = '',
+  name = '',
+}: Cells) =>
+  readPoint(lat, lng) ??
+  readPosition(position) ??
+  linkPoint(link) ??
+  readPosition(name);
+
+function readNames(
+  label: string,
+  tags: string[],
+  { fitted, keep }: Keeper,
+): string[] {
+  const names = tags.map(cleanText).filter(Boolean);
+  const rest = names.splice(MAX_ROW_TAGS).join(', ');
+  const kept = names.flatMap(tag => fitted(label, tag, MAX_TAG_LENGTH) ?? []);
+  if (rest) {
+    keep(`More ${label.toLowerCase()}s`, rest);
+  }
+  return kept.length > 1 ? uniqueBy(kept, tagKey) : kept;
+}
+
 /** Understands one row. What cannot be read goes into its notes, with a remark. */
-export function readRow(source: SourceRow, answers: ImportAnswers): ImportRow {
-  const cell = (field: keyof Cells) => cleanText(source.cells[field] ?? '');
-  const notes = [cell('notes')];
-  const remarks: string[] = [];
+export function readRow(source: SourceRow, context: RowContext): ImportRow {
+  const cell: Cell = field => {
+    const text = source.cells[field];
+    return text ? cleanText(text) : '';
+  };
+  const known = (field: keyof Cells) =>
+    holdsNoValue(cell(field)) ? '' : cell(field);
+  const keeper = createKeeper(cell('notes'));
+  const { fitted, value, remarks } = keeper;
 
-  function fitted(label: string, text: string, limit = MAX_NAME_LENGTH) {
-    const whole = singleLine(text);
-    const kept = shortened(whole, limit);
-    if (kept !== whole) {
-      notes.push(`${label}: ${whole}`);
-      remarks.push(`${label} shortened, and kept whole in the notes`);
-    }
-    return kept;
-  }
-
-  function value<T>(label: string, text: string, read: (text: string) => T) {
-    const isEmpty = holdsNoValue(text);
-    const result = isEmpty ? null : read(text);
-    if (result === null && !isEmpty) {
-      notes.push(`${label}: ${text}`);
-      remarks.push(`${label} “${shortened(text, 40)}” kept in the notes`);
-    }
-    return result;
-  }
-
-  function readStars(text: string) {
-    const score = readScore(text);
-    // A bare 0 is how many apps and people write "not rated".
-    if (!score || (!score.value && !score.outOf)) {
-      return null;
-    }
-    const scale = answers.ratingScale ?? STAR_SCALE;
-    const stars = starsOf(score, scale);
-    if (scale === STAR_SCALE && !score.outOf && stars !== score.value) {
-      remarks.push(`Rating ${text} becomes ${counted(stars, 'star')}`);
-    }
-    return stars;
-  }
-
-  const [lat, lng, link] = [cell('lat'), cell('lng'), cell('link')];
-  const pointInName = readPosition(cell('name'));
-  const point =
-    readPoint(lat, lng) ??
-    readPosition(cell('position')) ??
-    linkPoint(link) ??
-    pointInName;
-  const written = cell('position') || `${lat}, ${lng}`;
+  const point = rowPoint(source.cells);
+  const written = cell('position') || `${cell('lat')}, ${cell('lng')}`;
   if (!point && /[^-0\s.,]/.test(written)) {
     remarks.push(`“${shortened(written, 40)}” is not a position`);
   }
 
-  const name = pointInName ? '' : fitted('Name', cell('name'));
+  const name = readPosition(cell('name')) ? null : fitted('Name', cell('name'));
   const dish = fitted('Dish', cell('dish'));
   const category = fitted('Category', cell('category'));
-  const tags = source.tags
-    .map(tag => fitted('Tag', cleanText(tag), MAX_TAG_LENGTH))
-    .filter(Boolean);
-  const row = {
-    name: name || null,
-    point,
-    address: fitted('Address', cell('address')) || null,
-    city: fitted('City', cell('city')) || null,
-    category: category || null,
-    link: link || null,
-    dish: dish || null,
-    rating: value('Rating', cell('rating'), readStars),
-    time: value('Date', cell('date'), date =>
-      readTime(date, source.cells, answers.dateOrder),
-    ),
-    price: value('Price', cell('price'), price =>
-      readPrice(price, cell('currency')),
-    ),
-    calories: value('Calories', cell('calories'), readCalories),
-    tags: uniqueBy(tags, tagKey),
-    isFood:
-      source.isFood ?? (!!dish || !isPlainlyNotFood(name, category, tags)),
-    skipped: source.skipped ?? null,
+  const cuisine = fitted('Cuisine', known('cuisine'));
+  const tags = readNames('Tag', source.tags, keeper);
+  const company = known('people').replace(
+    / (?:and|&) /g,
+    known('people').includes(';') ? '$&' : ',',
+  );
+  const people = company
+    ? readNames('Companion', splitTags(company), keeper)
+    : undefined;
+  const whereabouts = {
+    address: fitted('Address', cell('address')),
+    city: fitted('City', cell('city')),
+    state: fitted('State', known('state')),
+    country: fitted('Country', known('country')),
+    link: cell('link') || null,
   };
+  const rating = value('Rating', cell('rating'), text =>
+    readStars(text, context, keeper),
+  );
+  // In a table with both, the day that a row was added does not date its meal.
+  const isUndatedMeal = rating && source.cells.date !== undefined;
+  const date = known('date') || (isUndatedMeal ? '' : cell('savedDate'));
+  const time = pastTime(date, cell, context, keeper);
+  const price = value('Price', cell('price'), text =>
+    readPrice(text, cell('currency')),
+  );
+  const calories = value('Calories', cell('calories'), readCalories);
+  const ranked = readRank(cell('rank'));
+  const isEaten =
+    !!rating ||
+    (readVisited(cell('visited')) ??
+      readVisited(cell('rating')) ??
+      !!(price || ranked || (time && known('date'))));
+  const isLikelyFood = context.isOwn && (isEaten || !point);
 
-  const whole = notes.filter(Boolean).join('\n');
-  const kept = shortened(whole, MAX_NOTES_LENGTH);
-  if (kept !== whole) {
-    remarks.push(`Notes cut to ${counted(MAX_NOTES_LENGTH, 'character')}`);
-  }
-  return { ...row, notes: kept, remarks };
+  return {
+    name,
+    point,
+    ...whereabouts,
+    category,
+    cuisine,
+    dish,
+    rating,
+    isEaten,
+    standing:
+      ranked &&
+      (ranked.rank - 1) / (ranked.last || context.lastRank || ranked.rank),
+    time,
+    price,
+    calories,
+    notes: keeper.notes(),
+    tags,
+    people,
+    isFood:
+      source.isFood ??
+      (!!(dish || cuisine) ||
+        !isPlainlyNotFood(name ?? '', category ?? '', tags, isLikelyFood)),
+    skipped: source.skipped ?? null,
+    remarks,
+  };
 }

@@ -1,17 +1,40 @@
-import type { ImportRow } from '@/types/imports';
+import type { PlannedRow } from '@/types/imports';
 import type { Clock } from '@/types/platform';
-import { mealDateLabel, starsLabel } from '@/utils/format';
+import { mealDateLabel, priceLabel, starsLabel } from '@/utils/format';
 import { dotted } from '@/utils/text';
+import { offsetAtPlace } from '../whereabouts';
 import { mealTimeOf } from './dates';
+import { settlePrice } from './prices';
+
+export interface Customs {
+  clock: Pick<Clock, 'utcOffsetAt'>;
+  currencyFor(countryCode: string | null): string | null;
+}
+
+/** A row's time and price, by the clock and the money of its place or, failing that, its town. */
+export function localValues(
+  { row, place, near }: Pick<PlannedRow, 'row' | 'place' | 'near'>,
+  { clock, currencyFor }: Customs,
+) {
+  const where = place ?? near;
+  const usual = row.price && where ? currencyFor(where.countryCode) : null;
+  return {
+    time:
+      row.time &&
+      mealTimeOf(row.time, offsetAtPlace(clock, place?.record ?? near)),
+    ...settlePrice(row.price, usual),
+  };
+}
 
 /** One line by which a person knows a row again. */
-export const rowFacts = (
-  { dish, rating, time, tags }: ImportRow,
-  offsetAt: Clock['utcOffsetAt'],
-): string =>
-  dotted(
+export function rowFacts(planned: PlannedRow, customs: Customs): string {
+  const { dish, rating, isEaten, tags } = planned.row;
+  const { time, priceAmount, currency } = localValues(planned, customs);
+  return dotted(
     dish,
     rating && starsLabel(rating),
-    rating && time && mealDateLabel(mealTimeOf(time, offsetAt)),
+    isEaten && time && mealDateLabel(time),
+    priceAmount !== null && priceLabel(priceAmount, currency),
     tags.join(', '),
   );
+}

@@ -1,13 +1,15 @@
+import { MAX_ROW_TAGS } from '@/constants/imports';
 import type { SourceRow, Spreadsheet } from '@/types/imports';
 import { splitTags } from './cellText';
-import { fieldsNamedBy } from './columns';
+import { fieldsNamedBy } from './headings';
 import { currenciesOf } from './prices';
 import { scaleInHeader } from './ratings';
+import { cellsOf } from './sheets';
 
 const SUMMARY = /^(?:(?:grand |sub)?totals?|sum|summe|average|gesamt|合計):?$/i;
 
 /** What a heading adds to each cell below it. */
-const headerHints = (header: string) => ({
+const headerHints = (header = '') => ({
   scale: scaleInHeader(header),
   currency: header.split(/[\s()[\]_]+/).find(word => currenciesOf(word).length),
   label: fieldsNamedBy(header).some(({ field }) => field === 'notes')
@@ -18,18 +20,29 @@ const headerHints = (header: string) => ({
 const joined = (before: string | undefined, joint: string, text: string) =>
   before ? `${before}${joint}${text}` : text;
 
-export function sheetRows({ headers, rows, fields }: Spreadsheet): SourceRow[] {
-  const hints = headers.map(headerHints);
-  return rows.map((values, index) => {
-    const row: SourceRow = { cells: {}, tags: [] };
+/** Gives each cell of a line to the field of its column. */
+export function createRowReader(
+  { headers, lines, fields }: Spreadsheet,
+  tagsIn = splitTags,
+) {
+  const columns = fields.flatMap((field, column) =>
+    field ? { ...headerHints(headers[column]), field, column } : [],
+  );
+  const hasDates = fields.includes('date');
+  return (line: string, index: number): SourceRow => {
+    const values = cellsOf(line);
+    const row: SourceRow = { cells: hasDates ? { date: '' } : {}, tags: [] };
     const { cells } = row;
-    hints.forEach(({ scale, currency, label }, column) => {
-      const [field, text] = [fields[column], values[column]];
-      if (!field || !text) {
-        return;
+    for (const { field, column, scale, currency, label } of columns) {
+      const text = values[column];
+      if (!text) {
+        continue;
       }
       if (field === 'tags') {
-        row.tags.push(...splitTags(text));
+        const tags = row.tags.concat(tagsIn(text).filter(Boolean));
+        // Those past the limit go to the notes, and take less room until then as one.
+        const rest = tags.splice(MAX_ROW_TAGS).join(', ');
+        row.tags = rest ? [...tags, rest] : tags;
       } else if (field === 'notes') {
         cells.notes = joined(cells.notes, '\n', label + text);
       } else if (field === 'address') {
@@ -39,14 +52,14 @@ export function sheetRows({ headers, rows, fields }: Spreadsheet): SourceRow[] {
       } else {
         cells[field] = text;
       }
-      if (field === 'price') {
+      if (field === 'price' && currency) {
         cells.currency ??= currency;
       }
-    });
-    const isAtFoot = index > 0 && index >= rows.length - 2;
-    if (isAtFoot && !cells.date && SUMMARY.test(values.find(Boolean) ?? '')) {
+    }
+    const isAtFoot = index > 0 && index >= lines.length - 2;
+    if (isAtFoot && SUMMARY.test(cells.date || (values.find(Boolean) ?? ''))) {
       row.skipped = 'A row of totals';
     }
     return row;
-  });
+  };
 }

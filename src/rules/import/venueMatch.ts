@@ -1,13 +1,11 @@
 import type { Point } from '@/types/geo';
 import { metresBetween } from '../geo';
+import { NAMESAKE_METRES } from '../samePlace';
+import { nameParts, namesAgree, signedName } from '../venues/venueNames';
 import { plainWords, wordSet } from './cellText';
-import { VENUE_KINDS } from './food';
 
-/** One venue is often mapped twice, as a point and as its building. */
-const SAME_VENUE_METRES = 60;
 const HOUSES_APART = 4;
 
-const SMALL_WORDS = wordSet('the and la le les il el o a da de e et y');
 const STREET_WORDS = wordSet(`
   street road avenue lane boulevard drive square place north south east west northeast northwest
   southeast southwest rue rua avenida
@@ -18,42 +16,21 @@ export interface SearchArea extends Point {
   metres: number;
   /** The town's name, which says nothing about the street. */
   town?: string;
-  /** The area is itself a guess, which only the street can confirm. */
-  needsStreet?: boolean;
+  /** Few chains have two branches in a small town, so a full name can be enough there. */
+  isSmall?: boolean;
+  /** `spot`: a namesake there is the place. `street`: the area is itself a guess, which only the street can confirm. */
+  proof: 'spot' | 'name' | 'street';
 }
 
 interface Described {
   name: string;
+  latinName?: string | null;
   address: string | null;
 }
 
-const nameWords = (name: string) =>
-  plainWords(name).filter(word => !SMALL_WORDS.has(word));
-
-function ownWords(name: string): string[] {
-  const own = nameWords(name).filter(word => !VENUE_KINDS.has(word));
-  return own.length ? own : plainWords(name);
-}
-
-/** The name without a branch or a slogan: "Obicà - Duomo" is signed "Obicà". */
-const signedName = (name: string) => name.split(/\s[-–|]\s|\s?\(/)[0] || name;
-
 /** The words that any venue of this name has. */
 export const venueQuery = (name: string): string =>
-  ownWords(signedName(name)).join(' ');
-
-/** "Ramiro" may be "Cervejaria Ramiro", but "Café Roma" is not "Pizzeria Roma". */
-function namesAgree(a: string, b: string): boolean {
-  const [mine, theirs] = [a, b].map(name =>
-    nameWords(name).filter(word => VENUE_KINDS.has(word)),
-  );
-  return (
-    ownWords(a).join('') === ownWords(b).join('') &&
-    (!mine?.length ||
-      !theirs?.length ||
-      mine.some(kind => theirs.includes(kind)))
-  );
-}
+  nameParts(signedName(name)).own.join(' ');
 
 /** The part before the first comma, with the house number that some countries put after it. */
 const streetLine = (address: string | null) =>
@@ -85,48 +62,82 @@ function addressesAgree(row: Described, venue: Described, town?: string) {
   );
 }
 
+const namesOf = ({ name, latinName }: Described) =>
+  latinName ? [name, latinName] : [name];
+
+/** Word for word, and of several words. docs/figures.md has how often that alone is right. */
+function isTellingName(name: string, venue: Described): boolean {
+  const words = plainWords(name);
+  return (
+    words.length > 1 &&
+    namesOf(venue).some(other => plainWords(other).join('') === words.join(''))
+  );
+}
+
 /**
- * The one candidate that a row can mean: the only one at its address or, for a row with no
- * street, the only one of its name around. Of two at one spot the earlier is given.
+ * The candidates that a row may mean, nearest first, and whether the first is sure: the only one at
+ * its address or, for a row with no street, the only one around of a telling name. Saved places
+ * must come first among the `candidates`, so that they stand for their venues.
  */
-export function clearMatch<Candidate extends Described & Point>(
+export function venueMatches<
+  Candidate extends Described & Point & { placeId: string | null },
+>(
   row: Described,
   area: SearchArea,
   candidates: readonly Candidate[],
-): Candidate | null {
-  const needsStreet =
-    area.needsStreet || streetWords(row.address, area.town).length > 0;
+): { likely: Candidate[]; isSure: boolean } {
   // A namesake just outside the area hints at a chain, whose right branch may be unmapped.
-  const rivals = candidates.filter(
+  const namesakes = candidates.filter(
     venue =>
-      (namesAgree(row.name, venue.name) ||
-        namesAgree(signedName(row.name), venue.name)) &&
-      (!needsStreet || addressesAgree(row, venue, area.town)) &&
-      metresBetween(area, venue) <= 3 * area.metres,
+      metresBetween(area, venue) <= 3 * area.metres &&
+      namesOf(venue).some(name => namesAgree(row.name, name)),
   );
-  const [first] = rivals;
-  const isClear =
-    first &&
-    metresBetween(area, first) <= area.metres &&
-    rivals.every(rival => metresBetween(first, rival) <= SAME_VENUE_METRES);
-  return isClear ? first : null;
+  const hasStreet = (place: Described) =>
+    /\d/.test(place.address ?? '') &&
+    streetWords(place.address, area.town).length > 0;
+  const onStreet = row.address
+    ? namesakes.filter(venue => addressesAgree(row, venue, area.town))
+    : [];
+  // One venue is often mapped twice, as a point and as its building.
+  const rivals = (onStreet.length ? onStreet : namesakes).filter(
+    (venue, at, all) =>
+      !all
+        .slice(0, at)
+        .some(other => metresBetween(venue, other) <= NAMESAKE_METRES),
+  );
+  const likely = rivals
+    .filter(venue => metresBetween(area, venue) <= area.metres)
+    .filter(venue => onStreet.length || !hasStreet(row) || !hasStreet(venue));
+  const [only] = rivals.length === 1 ? likely : [];
+  const isProved =
+    only &&
+    (onStreet.length > 0 ||
+      area.proof === 'spot' ||
+      (area.proof === 'name' &&
+        !hasStreet(row) &&
+        (!!only.placeId || (!!area.isSmall && isTellingName(row.name, only)))));
+  return { likely, isSure: !!isProved };
 }
 
-/** The parts of an address that may be its town, likeliest first. */
-export function townNames(address: string) {
+/** The ways to read a town out of an address, each with all that follows it. */
+export function townReadings(address: string): {
+  whole: string[];
+  loose: string[];
+} {
   const parts = address
-    .split(/,|\S*\d\S*/)
+    .replace(/[^\s,]+/g, word => (/\d/.test(word) ? ',' : word))
+    .split(',')
     .map(part => part.trim())
-    .filter(part => part.length > 1)
-    .reverse();
+    .filter(part => part.length > 1);
+  const isStreetFirst = parts.length > 2 && /^[^,]*\d/.test(address);
+  const named = parts.slice(Number(isStreetFirst)).slice(-4);
   // Some apps write "3 Rue de Turbigo Paris France", with nothing between the parts.
-  const words = parts[0]?.split(' ').slice(-4) ?? [];
+  const words = parts.at(-1)?.split(' ').slice(-4) ?? [];
   const runs = [3, 2, 1].flatMap(length =>
     words.map((_, start) => words.slice(start, start + length).join(' ')),
   );
-  return [...new Set([...parts, ...runs])].map(name => ({
-    name,
-    region: parts[parts.indexOf(name) - 1],
-    isWholePart: parts.includes(name),
-  }));
+  return {
+    whole: named.map((_, start) => named.slice(start).join(', ')),
+    loose: words.length > 1 ? [...new Set(runs)] : [],
+  };
 }

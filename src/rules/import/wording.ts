@@ -1,36 +1,56 @@
-import { MAX_NOTES_LENGTH } from '@/constants/limits';
-import type { ImportCounts, ImportField, ImportRow } from '@/types/imports';
+import type { ImportCounts } from '@/types/importHistory';
+import type { ImportField, ImportRow } from '@/types/imports';
 import { counted, countedEntries, dotted } from '@/utils/text';
 
 export const FIELD_LABELS: Record<ImportField, string> = {
   name: 'Place name',
   dish: 'Dish',
   rating: 'Rating',
-  date: 'Date',
+  date: 'Date of the visit',
   notes: 'Notes',
   tags: 'Tags',
+  people: 'Who you were with',
   price: 'Price',
   currency: 'Currency',
   address: 'Address',
   city: 'Town or city',
+  state: 'State or province',
+  country: 'Country',
   lat: 'Latitude',
   lng: 'Longitude',
   position: 'Latitude and longitude',
   link: 'Map link',
   category: 'Kind of place',
+  cuisine: 'Cuisine',
+  visited: 'Been there or not',
+  rank: 'Rank',
+  savedDate: 'Date saved',
   calories: 'Calories',
   time: 'Time',
   utcOffset: 'Hours from UTC',
 };
 
-export const rowTitle = (row: ImportRow): string => row.name ?? 'Saved pin';
+export const PASTED_LIST = 'Pasted list';
 
-export const countsLabel = ({ entries, wishes, waiting }: ImportCounts) =>
+export const rowTitle = ({ name, point, address }: ImportRow): string =>
+  name ?? (point ? 'Saved pin' : (address ?? 'Unnamed place'));
+
+/** Without its file's ending, or the id that Notion puts after a database's name. */
+export const partTitle = (name: string): string =>
+  name.replace(
+    /(?: [\da-f]{32}(?:_all)?)?\.(?:[ct]sv|(?:geo)?json|kml|gpx)$/i,
+    '',
+  );
+
+export const countsLabel = ({
+  entries,
+  wishes,
+  waiting,
+  changed,
+}: ImportCounts) =>
   dotted(
     entries > 0 && countedEntries(entries),
     wishes > 0 && `${counted(wishes, 'place')} to try`,
-    waiting > 0 && counted(waiting, 'needs a pin', 'need a pin'),
+    waiting > 0 && `${counted(waiting, 'place')} with no pin`,
+    changed > 0 && counted(changed, 'change'),
   );
-
-export const cutNotesWarning = (placeNames: readonly string[]): string =>
-  `Notes hold ${counted(MAX_NOTES_LENGTH, 'character')}, so not all of the file’s fitted at ${placeNames.join(', ')}.`;

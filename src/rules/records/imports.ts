@@ -98,7 +98,8 @@ const WAITING_MEAL_FIELDS = {
       shaped({ amount: text.check, currencies: everyOne(isCurrencyCode) }),
     ),
   ),
-  tagNames: texts,
+  tags: texts,
+  people: texts,
   correction,
 };
 

@@ -1,4 +1,5 @@
-import { useController } from 'react-hook-form';
+import { useMemo } from 'react';
+import { useController, useFormContext } from 'react-hook-form';
 import { FieldFrame } from '@/components/forms/FieldFrame';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { ChipStrip, ChipWrap } from '@/components/layout/Stack';
@@ -6,7 +7,7 @@ import { NameChips } from '@/components/tag/NameChips';
 import { IconButton } from '@/components/ui/IconButton';
 import { MAX_NOTES_LENGTH } from '@/constants/limits';
 import { useTagsField } from '@/hooks/useTagsField';
-import type { NotesAndTags } from '@/rules/forms/formFields';
+import { hasNotesLimit, type NotesAndTags } from '@/rules/forms/formFields';
 import { counted, visibleLength } from '@/utils/text';
 
 const COUNT_DOWN_FROM = 200;
@@ -15,7 +16,10 @@ export function NotesField({ placeholder }: { placeholder: string }) {
   const { value } = useController<NotesAndTags, 'notes'>({
     name: 'notes',
   }).field;
-  const nearLimit = value.length > MAX_NOTES_LENGTH - COUNT_DOWN_FROM;
+  const original = useFormContext<NotesAndTags>().getValues('original');
+  const isLimited = useMemo(() => hasNotesLimit(original), [original]);
+  const nearLimit =
+    isLimited && value.length > MAX_NOTES_LENGTH - COUNT_DOWN_FROM;
   const left = nearLimit ? MAX_NOTES_LENGTH - visibleLength(value) : null;
   return (
     <FormTextField

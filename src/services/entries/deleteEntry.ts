@@ -5,6 +5,7 @@ import type { Job } from '@/types/job';
 import { ExplainedError } from '@/utils/errors';
 import { itself, type Step, writeInBulk } from '../bulk';
 import type { Core } from '../core';
+import { reviveUndoneTags } from '../import/tags';
 import { ensurePlaces } from '../places/ensurePlace';
 
 /** Photos and tags come back too, since deleting only hid them. Gives how many entries did. */
@@ -18,6 +19,7 @@ async function bringBack(writer: Writer, ids: string[]): Promise<number> {
   );
   const whole = entries.filter(entry => places.has(entry.placeId));
   await writer.save(itself, whole);
+  await reviveUndoneTags(writer, whole.map(itself));
   return whole.length;
 }
 

@@ -1,105 +1,182 @@
-import { placesNamed, placesWithIds } from '@/db/import/lookups';
-import { earlierPlaceIds } from '@/db/import/imports';
-import type { Sql } from '@/db/sql';
-import { mealTimeOf } from '@/rules/import/dates';
-import { createPlaceIndex } from '@/rules/import/placeIndex';
-import { pinChoice, savedChoice } from '@/rules/placeIdentity';
-import { hasPin } from '@/rules/venues/savedVenues';
-import type { ImportRow, KeyedRow, PlacedRow } from '@/types/imports';
+import { mealsWithIds } from '@/db/import/lookups';
+import { storedVersions } from '@/db/records';
+import { newOutcome } from '@/rules/import/review';
+import { mapKeyOf } from '@/rules/import/rowKeys';
+import { pinChoice } from '@/rules/placeIdentity';
+import { namesAgree } from '@/rules/venues/venueNames';
+import type { PlannedRow } from '@/types/imports';
 import type { PlaceChoice } from '@/types/journal';
-import { groupedBy, uniqueBy } from '@/utils/collections';
-import { foldText } from '@/utils/fold';
-import { mapPaced, type Pace, stretch } from '@/utils/pace';
-import type { Core } from '../core';
-import { placeFromChoice } from '../places/ensurePlace';
-import { createVenueMatcher } from './matchVenue';
+import type { JournalRecord } from '@/types/records';
+import { inSteps, mapPaced, type Pace, stretch } from '@/utils/pace';
+import { createVenueMatcher, MOST_GUESSES } from './matchVenue';
+import type { Planning } from './planning';
 
-const UNNAMED = 'Saved pin';
+type Location = Partial<
+  Pick<PlannedRow, 'place' | 'guesses' | 'near' | 'tipId'>
+>;
 
-/** The place that a choice makes, filled out with what the row knows. */
-export async function placeForRow(
-  core: Core,
-  row: ImportRow,
-  choice: PlaceChoice,
-): Promise<PlacedRow['place']> {
-  const named = { ...choice, name: choice.name.trim() || (row.name ?? '') };
-  const place = await placeFromChoice(core, named, UNNAMED);
-  const saved = row.time && mealTimeOf(row.time, core.device.clock.utcOffsetAt);
-  return {
-    ...place,
-    address: place.address ?? row.address,
-    category: place.category ?? row.category,
-    city: place.city ?? row.city,
-    createdAt: saved?.eatenAt ?? place.createdAt,
-  };
+/** Finds out which of the earlier imports' tips still wait, and where the others were pinned. */
+export async function followTips(
+  { core, history, places, currentId, openTips, pinnedTips }: Planning,
+  pace: Pace,
+) {
+  const receipts = [...history.byPlace.values()];
+  await inSteps(receipts, pace, async step => {
+    const unplaced = step
+      .flat()
+      .filter(receipt => !places.withId(currentId(receipt)));
+    const tips = await storedVersions(
+      core.journal,
+      unplaced.map(({ placeId }) => ({ type: 'tip', id: placeId })),
+    );
+    for (const tip of tips.values()) {
+      const { placeId } = tip as Partial<JournalRecord<'tip'>>;
+      if (!tip.deleted) {
+        openTips.add(tip.id);
+      } else if (placeId) {
+        pinnedTips.set(tip.id, placeId);
+      }
+    }
+    // A removed tip does not say for long where it went, but its meals do.
+    const meals = await mealsWithIds(
+      core.journal,
+      unplaced.flatMap(({ entryId }) => entryId ?? []),
+    );
+    for (const { placeId, entryId = '' } of unplaced) {
+      const meal = meals.get(entryId);
+      if (
+        meal?.type === 'entry' &&
+        !openTips.has(placeId) &&
+        !pinnedTips.has(placeId)
+      ) {
+        pinnedTips.set(placeId, meal.placeId);
+      }
+    }
+  });
 }
-
-async function earlierChoices(db: Sql, rows: readonly KeyedRow[]) {
-  const earlier = await earlierPlaceIds(
-    db,
-    rows.map(row => row.placeKey),
-  );
-  const places = await placesWithIds(
-    db,
-    earlier.map(row => row.placeId),
-  );
-  const byId = new Map(places.map(place => [place.id, savedChoice(place)]));
-  return new Map(earlier.map(row => [row.placeKey, byId.get(row.placeId)]));
-}
-
-const districtOf = ({ row: { point, city } }: KeyedRow) =>
-  point ? `${Math.round(point.lat)} ${Math.round(point.lng)}` : city;
 
 /**
  * Rows with a position go first, since the others may be the same places.
  * Both go district by district, so that each one's cities and venues are read once.
  */
-function inSearchOrder(rows: readonly KeyedRow[]): KeyedRow[] {
-  const grouped = [...groupedBy(rows, districtOf).values()].flat();
-  return [
-    ...grouped.filter(({ row }) => row.point),
-    ...grouped.filter(({ row }) => !row.point),
-  ];
-}
-
-/** The place for each `placeKey` that has one: saved already, in the file, or a clear match. */
-export async function locateRows(
-  core: Core,
-  rows: readonly KeyedRow[],
-  town: string | undefined,
-  pace: Pace,
-) {
-  const nameOf = ({ row }: KeyedRow) => foldText(row.name ?? '');
-  const distinct = inSearchOrder(uniqueBy(rows, row => row.placeKey));
-  const earlier = await earlierChoices(core.journal, distinct);
-  const saved = await placesNamed(core.journal, new Set(distinct.map(nameOf)));
-  const pinned = groupedBy(saved.filter(hasPin).map(savedChoice), choice =>
-    foldText(choice.name),
-  );
-  const index = createPlaceIndex();
-  await mapPaced(saved, stretch(pace, 0, 0.05), place =>
-    index.add(savedChoice(place)),
-  );
-
-  const matchVenue = createVenueMatcher(core, town);
-  const located = new Map<string, PlacedRow['place']>();
-  await mapPaced(distinct, stretch(pace, 0.05, 1), async keyed => {
-    const { placeKey, row } = keyed;
-    const known = earlier.get(placeKey) ?? index.find(row);
-    const choice =
-      known ??
-      (row.point
-        ? pinChoice(row.point)
-        : await matchVenue(row, pinned.get(nameOf(keyed))));
-    if (choice) {
-      const place = await placeForRow(core, row, choice);
-      // Two devices that import one file make the same places.
-      const id = choice.placeId || choice.externalId ? place.id : placeKey;
-      located.set(placeKey, { ...place, id });
-      if (!known && row.name) {
-        index.add({ ...place, placeId: id });
+async function inSearchOrder(rows: readonly PlannedRow[], pace: Pace) {
+  const spots = new Map<string, PlannedRow[]>();
+  const districts = [
+    new Map<string, PlannedRow[][]>(),
+    new Map<string, PlannedRow[][]>(),
+  ] as const;
+  await mapPaced(rows, pace, planned => {
+    const { spot, town, row } = planned;
+    if (!spots.get(spot)?.push(planned)) {
+      const { point, city, address } = row;
+      const same = [planned];
+      const name = point
+        ? `${Math.round(point.lat * 4)} ${Math.round(point.lng * 4)}`
+        : (city ??
+          town ??
+          address?.split(',').slice(-3, -2).join().replace(/\d/g, '') ??
+          '');
+      const among = districts[point ? 0 : 1];
+      spots.set(spot, same);
+      if (!among.get(name)?.push(same)) {
+        among.set(name, [same]);
       }
     }
   });
-  return located;
+  return districts.flatMap(among => [...among.values()].flat());
+}
+
+/** Gives each row its place: an earlier import's, a saved one, its own position, or a sure match. */
+export async function locateRows(
+  planning: Planning,
+  rows: readonly PlannedRow[],
+  pace: Pace,
+) {
+  const { core, history, places, towns, givenTowns, format1Keys } = planning;
+  const matchVenue = createVenueMatcher(core, towns);
+  const byMapKey = new Map<string | undefined, Location>();
+
+  async function locate(
+    planned: PlannedRow,
+    same: PlannedRow[],
+  ): Promise<Location> {
+    const { row, placeKey, town } = planned;
+    const placeFor = (choice: PlaceChoice) =>
+      places.placeFor(choice, row, placeKey);
+    const mapKey = mapKeyOf(row);
+    const repeated = same.find(({ earlier }) => earlier)?.earlier;
+    const receipts = [
+      placeKey,
+      format1Keys.get(planned)?.placeKey,
+      mapKey,
+    ].flatMap(key => history.byPlace.get(key ?? '') ?? []);
+    const earlier = repeated ?? (await planning.firstInTown(receipts, planned));
+    const before = earlier && places.withId(planning.currentId(earlier));
+    // A name that had a town last time and has none now may be another branch.
+    const isSameName = repeated || town || !earlier?.town || row.link;
+    const tipId =
+      isSameName && earlier && planning.openTips.has(earlier.placeId)
+        ? earlier.placeId
+        : undefined;
+
+    const twin = mapKey && byMapKey.get(mapKey)?.place;
+    const choice =
+      (isSameName && before) ||
+      places.find(row) ||
+      (row.point && pinChoice(row.point));
+    if (twin || choice) {
+      const place =
+        (!before && twin) || (await placeFor(choice as PlaceChoice));
+      byMapKey.set(mapKey, { place });
+      if (row.name) {
+        places.keep(place);
+      }
+      return { place, tipId };
+    }
+    // Only a town that is new to them is a reason to look again for rows that were imported before.
+    const isLookedFor = repeated && !(tipId && town && town !== repeated.town);
+    if (isLookedFor && same.every(each => each.earlier && !each.wasDeleted)) {
+      return { tipId };
+    }
+    const name = row.name ?? '';
+    const { choices, isSure, near } = await matchVenue(
+      row,
+      givenTowns.get(town),
+      area => places.named(name, area),
+    );
+    const saysNowhere =
+      !near && !row.city && !row.state && !row.country && !town;
+    const offered =
+      saysNowhere && !choices.length
+        ? places
+            .named(name)
+            .filter(known => namesAgree(name, known.name))
+            .slice(0, MOST_GUESSES)
+        : choices;
+    const guesses = [];
+    for (const guess of offered) {
+      guesses.push(await placeFor(guess));
+    }
+    // The user may have turned this match down the last time.
+    const isNews = !tipId || (town && town !== earlier?.town);
+    return {
+      near,
+      tipId,
+      place: (isSure && isNews && guesses[0]) || null,
+      ...(guesses.length > 0 && { guesses: [...new Set(guesses)] }),
+    };
+  }
+
+  const spots = await inSearchOrder(rows, stretch(pace, 0, 0.02));
+  await mapPaced(spots, stretch(pace, 0.02, 1), async (same, index) => {
+    const location = same[0] ? await locate(same[0], same) : {};
+    const fraction = 0.02 + (0.98 * index) / spots.length;
+    await mapPaced(same, stretch(pace, fraction, fraction), planned => {
+      Object.assign(planned, location);
+      planned.outcome = newOutcome(planned.row, planned.place);
+      if (planned.place && planned.row.rating) {
+        planned.place.isVisited = true;
+      }
+    });
+  });
 }

@@ -1,96 +1,173 @@
+import { metresBetween } from '@/rules/geo';
 import { roughLinkPoint } from '@/rules/import/mapLinks';
 import {
-  clearMatch,
   type SearchArea,
-  townNames,
+  townReadings,
+  venueMatches,
   venueQuery,
 } from '@/rules/import/venueMatch';
 import { venueChoice } from '@/rules/placeIdentity';
-import type { ImportRow } from '@/types/imports';
+import { countryNamed } from '@/rules/venues/areaNames';
+import { namesRegion, stateNamed } from '@/rules/venues/regions';
+import { countryAt } from '@/rules/whereabouts';
+import type { ImportRow, PlannedRow } from '@/types/imports';
 import type { PlaceChoice } from '@/types/journal';
-import type { City, Gazetteer } from '@/types/venues';
-import { logError } from '@/utils/log';
+import { uniqueBy } from '@/utils/collections';
+import { logged } from '@/utils/log';
 import type { Core } from '../core';
+import type { StatedTown, Towns } from './towns';
 
-type Towns = Pick<Gazetteer, 'citiesNamed'>;
-
-const LINK_REACHES = [300, 8000];
-const TOWN_REACH = 12_000;
+const REACH = { spot: 300, link: 8000, town: 15_000 };
+const SMALL_TOWN = 250_000;
 const MOST_AREAS = 4;
+export const MOST_GUESSES = 3;
+const MOST_CHECKED = 6;
 
-async function townAreas(gazetteer: Towns, text: string) {
-  const areas: SearchArea[] = [];
-  for (const { name, region, isWholePart } of townNames(text)) {
-    const narrowed = region
-      ? await gazetteer.citiesNamed(`${name}, ${region}`)
-      : [];
-    const cities = narrowed.length
-      ? narrowed
-      : await gazetteer.citiesNamed(name);
-    cities.slice(0, 2).forEach(({ lat, lng }, rank) =>
-      areas.push({
-        lat,
-        lng,
-        metres: TOWN_REACH,
-        town: name,
-        needsStreet: rank > 0 || !isWholePart,
-      }),
-    );
-  }
-  return areas.slice(0, MOST_AREAS);
+interface Area extends SearchArea {
+  within?: StatedTown;
+  /** Too unsure even to guess in. */
+  isFarFetched?: boolean;
 }
 
-export async function searchAreas(
-  gazetteer: Towns,
-  row: ImportRow,
-  town = '',
-): Promise<SearchArea[]> {
-  const rough = roughLinkPoint(row.link ?? '');
-  if (rough) {
-    return LINK_REACHES.map(metres => ({ ...rough, metres }));
-  }
-  const own = await townAreas(gazetteer, row.city ?? row.address ?? '');
-  return own.length || row.city ? own : townAreas(gazetteer, town);
-}
+const townArea = (town: StatedTown, isFarFetched = false): Area => ({
+  lat: town.lat,
+  lng: town.lng,
+  metres: REACH.town,
+  town: town.name,
+  within: town,
+  isSmall: town.population < SMALL_TOWN,
+  proof: town.isCertain && !isFarFetched ? 'name' : 'street',
+  isFarFetched,
+});
 
-/** A file names the same few towns over and over, and each look-up reads a file. */
-function remembering(gazetteer: Towns): Towns {
-  const answers = new Map<string, Promise<City[]>>();
-  return {
-    citiesNamed(name) {
-      const answer = answers.get(name) ?? gazetteer.citiesNamed(name);
-      answers.set(name, answer);
-      return answer;
-    },
+async function addressAreas(towns: Towns, address: string, regions: string) {
+  const read = async (texts: string[]) => {
+    const found: StatedTown[] = [];
+    for (const text of texts) {
+      // The "USA" that ends an address is not Usa in Japan, though "Singapore" is a town too.
+      if (!found.length || !namesRegion(text.split(',')[0] ?? '')) {
+        found.push(...(await towns.named(text + regions)));
+      }
+    }
+    return found;
   };
+  const { whole, loose } = townReadings(address);
+  const named = await read(whole);
+  const certain = named.filter(town => town.isCertain).slice(-1);
+  return certain.length
+    ? certain.map(town => townArea(town))
+    : [...named.reverse(), ...(await read(loose))].map(town =>
+        townArea(town, true),
+      );
+}
+
+async function searchAreas(towns: Towns, row: ImportRow, given?: StatedTown) {
+  const regions = [row.state, row.country]
+    .map(part => (part ? `, ${part}` : ''))
+    .join('');
+  const areasOf = async (text: string) =>
+    (await towns.named(text + regions)).map(town => townArea(town));
+  let areas = row.city
+    ? await areasOf(row.city)
+    : await addressAreas(towns, row.address ?? '', regions);
+  // A bare "Mission" or "Soho" is a part of the given town, whatever else goes by that name.
+  const hasOwnTown =
+    row.city || (row.address?.includes(',') && areas[0]?.proof === 'name');
+  if (given && !hasOwnTown) {
+    const fits =
+      !regions ||
+      (await areasOf(given.name)).some(
+        area => area.within?.label === given.label,
+      );
+    areas = fits ? [townArea({ ...given, isCertain: true })] : [];
+  }
+  const rough = roughLinkPoint(row.link ?? '');
+  const stated = areas.flatMap(area =>
+    area.isFarFetched ? [] : (area.within ?? []),
+  );
+  if (!rough || ((row.city || given) && !stated.length)) {
+    return areas.slice(0, MOST_AREAS);
+  }
+  const [within] = stated.sort(
+    (a, b) => metresBetween(a, rough) - metresBetween(b, rough),
+  );
+  const isAstray = within && metresBetween(within, rough) > REACH.town;
+  return [
+    { ...rough, within, metres: REACH.spot, proof: 'spot' },
+    within
+      ? { ...townArea(within), proof: isAstray ? 'street' : 'name' }
+      : { ...rough, metres: REACH.link, proof: 'name' },
+  ] satisfies Area[];
+}
+
+export interface VenueMatch {
+  /** Likeliest first. */
+  choices: PlaceChoice[];
+  isSure: boolean;
+  near: PlannedRow['near'];
 }
 
 /**
- * Finds the saved place or venue that a row with no position clearly means. A name alone
- * is never clear: the row, or the user's `town`, has to say where to look.
+ * Finds the saved places and venues that a row with no position may mean. None lies outside
+ * the town, state or country that the row names, or the town that was `given` for it.
  */
-export function createVenueMatcher({ device }: Core, town?: string) {
-  const gazetteer = remembering(device.gazetteer);
-  return async (row: ImportRow, saved: readonly PlaceChoice[] = []) => {
-    const { name, address } = row;
-    const query = venueQuery(name ?? '');
-    if (!name || !query) {
-      return null;
+export function createVenueMatcher({ device }: Core, towns: Towns) {
+  async function isInside(
+    choice: PlaceChoice,
+    { within }: Area,
+    { state, country }: ImportRow,
+  ) {
+    if (within) {
+      return towns.holds(within, choice);
     }
-    try {
-      const areas = await searchAreas(gazetteer, row, town);
-      for (const area of areas.filter(each => address || !each.needsStreet)) {
-        const venues = await device.placeSearch.text(query, area);
-        const candidates = [...saved, ...venues.map(venueChoice)];
-        const match = clearMatch({ name, address }, area, candidates);
-        if (match) {
-          return match;
+    const code = countryAt(choice) ?? '';
+    const stateCode = state && stateNamed(state, code);
+    return (
+      (!country || countryNamed(country) === code) &&
+      (!stateCode ||
+        (await device.gazetteer.cityAt(choice))?.state === stateCode)
+    );
+  }
+
+  return async (
+    row: ImportRow,
+    given: StatedTown | undefined,
+    savedNear: (area: SearchArea) => PlaceChoice[],
+  ): Promise<VenueMatch> => {
+    const areas: Area[] = await searchAreas(towns, row, given);
+    const centre = areas.find(area => !area.isFarFetched);
+    const near = centre
+      ? {
+          lat: centre.lat,
+          lng: centre.lng,
+          countryCode: centre.within?.countryCode ?? countryAt(centre),
+        }
+      : null;
+    const { name, address } = row;
+    const query = areas.length ? venueQuery(name ?? '') : '';
+    const guesses: PlaceChoice[] = [];
+    for (const area of name && query ? areas : []) {
+      // Without the venue list, the row is like any other that has no match.
+      const venues = await device.placeSearch
+        .text(query, area)
+        .catch(logged('import.match', []));
+      const { likely, isSure } = venueMatches(
+        { name: name ?? '', address },
+        area,
+        [...savedNear(area), ...venues.map(venueChoice)],
+      );
+      for (const choice of isSure || !area.isFarFetched
+        ? likely.slice(0, MOST_CHECKED)
+        : []) {
+        if (await isInside(choice, area, row)) {
+          if (isSure) {
+            return { choices: [choice], isSure, near };
+          }
+          guesses.push(choice);
         }
       }
-    } catch (error) {
-      // Without the venue list the row waits for a pin, like any other that has no match.
-      logError('import.matchVenue', error);
     }
-    return null;
+    const choices = uniqueBy(guesses, ({ lat, lng }) => `${lat} ${lng}`);
+    return { choices: choices.slice(0, MOST_GUESSES), isSure: false, near };
   };
 }

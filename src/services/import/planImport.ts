@@ -1,64 +1,113 @@
-import { importedKeys } from '@/db/import/imports';
+import { listName } from '@/rules/import/lists';
 import { readRow } from '@/rules/import/readRow';
-import { createRowKeys } from '@/rules/import/rowKeys';
-import type { ImportAnswers, PlannedRow, SourceRow } from '@/types/imports';
+import { newOutcome } from '@/rules/import/review';
+import { createRowKeys, format1Row, importedId } from '@/rules/import/rowKeys';
+import type { ImportAnswers, PlannedRow, SurveyedPart } from '@/types/imports';
 import type { Job } from '@/types/job';
-import { createPace, inSteps, mapPaced, stretch } from '@/utils/pace';
+import {
+  createPace,
+  mapPaced,
+  nthStretch,
+  type Pace,
+  stretch,
+} from '@/utils/pace';
 import type { Core } from '../core';
-import { createDuplicateTest } from './duplicates';
-import { locateRows } from './locateRows';
+import { markDuplicates } from './duplicates';
+import { findCorrectedRows, findEarlierRows, markChanges } from './earlierRows';
+import { followTips, locateRows } from './locateRows';
+import { type Planning, startPlanning } from './planning';
 
-export const townProblem = async ({ device }: Core, town?: string) =>
-  town && !(await device.gazetteer.citiesNamed(town)).length
-    ? `Spoonmark knows no town called ${town}. Check the spelling, or leave it blank.`
-    : null;
+const NO_GUESSES: PlannedRow['guesses'] = [];
 
-/**
- * What importing would do with each row, in the file's order. It changes nothing.
- * `answers` holds what `surveyRows` settled, and the answers to its questions.
- */
+function createPartReader({
+  core,
+  history,
+  towns,
+  givenTowns,
+  format1Keys,
+}: Planning) {
+  const [withKeys, withFormat1Keys] = [createRowKeys(), createRowKeys()];
+  return async (part: SurveyedPart, answers: ImportAnswers, pace: Pace) => {
+    const { settled, isOwn } = part;
+    const context = {
+      ...settled,
+      dateOrder: answers.dateOrder ?? settled.dateOrder,
+      ratingScale: answers.ratingScale ?? settled.ratingScale,
+      isOwn,
+      now: core.device.clock.now(),
+    };
+    const [given] = answers.town ? await towns.named(answers.town) : [];
+    if (given) {
+      givenTowns.set(given.label, given);
+    }
+    let { list } = part;
+    if (list && history.lists.size && !history.lists.has(list)) {
+      const keysOf = createRowKeys();
+      const placeKeys = await mapPaced(
+        part.rows,
+        stretch(pace, 0, 0),
+        source => keysOf(readRow(source, context)).placeKey,
+      );
+      list = listName(list, new Set(placeKeys), history.lists);
+    }
+    return mapPaced(part.rows, pace, (source, index) => {
+      const row = readRow(
+        list ? { ...source, tags: [list, ...source.tags] } : source,
+        context,
+      );
+      const { key, placeKey } = withKeys(row);
+      const town = row.point || row.city ? undefined : given?.label;
+      // A link or a street says which branch it is, whatever town is given.
+      const isOnlyNamed = town && !row.link && !/\d/.test(row.address ?? '');
+      const planned: PlannedRow = {
+        id: `${part.id} ${index}`,
+        key,
+        placeKey,
+        row,
+        entryId: key,
+        spot: isOnlyNamed ? importedId(placeKey, town) : placeKey,
+        place: null,
+        guesses: NO_GUESSES,
+        near: null,
+        outcome: row.skipped ? 'skipped' : newOutcome(row, null),
+        town,
+        list,
+      };
+      const older = format1Row(row);
+      if (older) {
+        const keyed = withFormat1Keys(older);
+        format1Keys.set(planned, { key: keyed.key, placeKey: keyed.placeKey });
+      }
+      return planned;
+    });
+  };
+}
+
+/** What importing would do with each row, in the file's order. It changes nothing in the journal. */
 export async function planImport(
   core: Core,
-  source: readonly SourceRow[],
-  answers: ImportAnswers,
+  parts: readonly SurveyedPart[],
+  answersOf: (part: SurveyedPart) => ImportAnswers,
   job: Job = {},
 ): Promise<PlannedRow[]> {
-  const pace = createPace(job);
-  const withKeys = createRowKeys();
-  const rows = await mapPaced(source, stretch(pace, 0, 0.3), row =>
-    withKeys(readRow(row, answers)),
-  );
-  const found = await inSteps(rows, stretch(pace, 0.3, 0.35), step =>
-    importedKeys(
-      core.journal,
-      step.map(row => row.key),
-    ),
-  );
-  const imported = new Set(found.flat());
-  const places = await locateRows(
-    core,
-    rows.filter(({ key, row }) => !row.skipped && !imported.has(key)),
-    answers.town,
-    stretch(pace, 0.35, 0.95),
-  );
-  const placeIds = [...places.values()].map(place => place.id);
-  const isDuplicate = await createDuplicateTest(core, placeIds, imported);
+  const whole = createPace(job);
+  const pace = (from: number, to: number) => stretch(whole, from, to);
+  const planning = await startPlanning(core, pace(0, 0.05));
+  const readPart = createPartReader(planning);
+  const read: PlannedRow[][] = [];
+  for (const part of parts) {
+    const share = nthStretch(pace(0.05, 0.3), read.length, parts.length);
+    read.push(await readPart(part, answersOf(part), share));
+  }
+  const plan = read.flat();
 
-  return mapPaced(rows, stretch(pace, 0.95, 1), (keyed): PlannedRow => {
-    const { key, placeKey, row } = keyed;
-    if (row.skipped || imported.has(key)) {
-      return {
-        ...keyed,
-        place: null,
-        outcome: row.skipped ? 'skipped' : 'duplicate',
-      };
-    }
-    const place = places.get(placeKey);
-    if (!place) {
-      return { ...keyed, place: null, outcome: 'needs-pin' };
-    }
-    const kind = row.rating ? 'entry' : 'want-to-try';
-    const placed = { ...keyed, place };
-    return { ...placed, outcome: isDuplicate(placed) ? 'duplicate' : kind };
-  });
+  // Each stage fills in more of the rows.
+  const rows = plan.filter(({ row }) => !row.skipped);
+  await followTips(planning, pace(0.3, 0.32));
+  await findEarlierRows(planning, rows, pace(0.32, 0.35));
+  await locateRows(planning, rows, pace(0.35, 0.9));
+  await findCorrectedRows(planning, rows, pace(0.9, 0.92));
+  await markChanges(planning, rows, pace(0.92, 0.96));
+  await markDuplicates(planning, rows, pace(0.96, 1));
+  return plan;
 }

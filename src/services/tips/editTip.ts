@@ -7,10 +7,12 @@ import { isDroppedPin } from '@/rules/placeIdentity';
 import { tagKey } from '@/rules/tags';
 import { notesWithLink, tipKey } from '@/rules/tips';
 import type { PlaceChoice } from '@/types/journal';
+import type { JournalRecord } from '@/types/records';
 import type { Tip } from '@/types/tips';
 import { ExplainedError } from '@/utils/errors';
 import { foldText } from '@/utils/fold';
 import type { Core } from '../core';
+import { addWaitingMeals } from '../import/meals';
 import { addRemarks, joinRemarks } from '../places/editPlace';
 import { ensurePlace, placeFromChoice } from '../places/ensurePlace';
 import { setTags } from '../tags/tagging';
@@ -88,7 +90,24 @@ export const declineVenue = (
     ]);
   });
 
-/** Turns a tip into the chosen place, which takes over its link, notes and tags. Gives that place. */
+/** Hands a tip's link, notes, tags and waiting meals over to a place, and removes it. */
+export async function settleTip(
+  core: Core,
+  writer: Writer,
+  tip: JournalRecord<'tip'>,
+  placeId: string,
+) {
+  await addWaitingMeals(core, writer, tip.id, placeId);
+  await addRemarks(writer, placeId, {
+    notes: notesWithLink(tip),
+    tagNames: await tagNamesOf(writer, tip.id),
+    ...(!(await findPlace(writer, placeId))?.entryCount && { wantToTry: true }),
+  });
+  await writer.save(tip.id, [{ ...tip, placeId }]);
+  await writer.remove(tip.id, [tip]);
+}
+
+/** Turns a tip into the chosen place, and gives that place. */
 export async function pinTip(core: Core, id: string, choice: PlaceChoice) {
   const chosen = await placeFromChoice(core, choice, '');
   const placeId = await core.journal.write(async writer => {
@@ -103,15 +122,7 @@ export async function pinTip(core: Core, id: string, choice: PlaceChoice) {
       }),
       createdAt,
     });
-    await addRemarks(writer, target, {
-      notes: notesWithLink(tip),
-      tagNames: await tagNamesOf(writer, id),
-      ...(!(await findPlace(writer, target))?.entryCount && {
-        wantToTry: true,
-      }),
-    });
-    await writer.save(id, [{ ...tip, placeId: target }]);
-    await writer.remove(id, [tip]);
+    await settleTip(core, writer, tip, target);
     return target;
   });
   return findPlace(core.journal, placeId);

@@ -21,8 +21,8 @@ const SOURCES: ListRowProps[] = [
   },
   {
     icon: 'bookmark',
-    title: 'Mapstr',
-    subtitle: 'The GeoJSON or CSV file from its export',
+    title: 'Beli, Mapstr, Untappd and Swarm',
+    subtitle: 'The zip or file from the app’s export',
   },
   {
     icon: 'map',
@@ -32,7 +32,7 @@ const SOURCES: ListRowProps[] = [
   {
     icon: 'grid',
     title: 'Your own spreadsheet',
-    subtitle: 'Saved as CSV, with any columns',
+    subtitle: 'Excel, CSV, JSON or a Notion export, with any columns',
   },
 ];
 
@@ -49,9 +49,15 @@ export function ChooseStep({ flow }: { flow: ImportFlow }) {
         onPress: flow.chooseFile,
       }}>
       <AppText>
-        Rated places become entries, and the rest become places to try. You see
-        what will happen before anything is added.
+        Meals become entries, and the rest become places to try. You see what
+        will happen before anything is added.
       </AppText>
+      <ListRow
+        icon="clipboard"
+        title="Paste a list"
+        subtitle="Places from a note or a message"
+        onPress={flow.job.progress ? undefined : flow.startPasting}
+      />
       {imports.length > 0 && (
         <Group title="Earlier imports">
           {imports.map(past => (

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
-import { Notice } from '@/components/feedback/Notice';
 import { ActionButton } from '@/components/forms/ActionButton';
 import { ImportTiles } from '@/components/import/ImportTiles';
 import { Column } from '@/components/layout/Stack';
@@ -8,22 +7,19 @@ import { AppText } from '@/components/ui/AppText';
 import { GlyphCircle } from '@/components/ui/GlyphCircle';
 import type { ImportFlow } from '@/hooks/import/useImport';
 import { usePastImports } from '@/hooks/import/usePastImports';
-import { cutNotesWarning } from '@/rules/import/wording';
 import { GAP } from '@/theme';
-import type { ImportResult } from '@/types/imports';
-import { counted } from '@/utils/text';
 import { StepPage } from './StepPage';
 
 export function DoneStep({
   flow,
-  result,
+  importId,
 }: {
   flow: ImportFlow;
-  result: ImportResult;
+  importId: string;
 }) {
   const navigation = useNavigation();
   const { imports, undo } = usePastImports(flow);
-  const done = imports.find(past => past.id === result.importId);
+  const done = imports.find(past => past.id === importId);
   return (
     <StepPage
       flow={flow}
@@ -38,20 +34,9 @@ export function DoneStep({
           {done?.fileName}
         </AppText>
       </Column>
-      {result.cutNotes.length > 0 && (
-        <Notice tone="warning" text={cutNotesWarning(result.cutNotes)} />
-      )}
       {done && (
         <Column gap="md">
           <ImportTiles counts={done} />
-          {done.waiting > 0 && (
-            <ActionButton
-              kind="outlined"
-              icon="map-pin"
-              text={`Pin ${counted(done.waiting, 'place')}`}
-              onPress={() => navigation.navigate('NeedsPin')}
-            />
-          )}
           <ActionButton kind="text" text="Undo" onPress={() => undo(done)} />
         </Column>
       )}

@@ -1,25 +1,64 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useImport } from '@/hooks/import/useImport';
+import { useFeedback } from '@/hooks/useFeedback';
+import type { ScreenProps } from '@/types/routes';
 import { ChooseStep } from './ChooseStep';
 import { ColumnsStep } from './ColumnsStep';
 import { DoneStep } from './DoneStep';
+import { PasteStep } from './PasteStep';
 import { QuestionsStep } from './QuestionsStep';
 import { ReviewStep } from './ReviewStep';
+import { SheetsStep } from './SheetsStep';
+import { StarsStep } from './StarsStep';
 
-export function ImportScreen() {
-  const flow = useImport();
-  const { step, job, stepBack } = flow;
-  usePreventRemove(!!(stepBack ?? job.progress), stepBack ?? job.cancel);
+const DISCARD = {
+  title: 'Discard this list?',
+  message: 'Nothing in it has been saved.',
+  verb: 'Discard',
+  danger: true,
+};
+
+export function ImportScreen({ navigation, route }: ScreenProps<'Import'>) {
+  const flow = useImport(route.params?.paste ? 'paste' : 'choose');
+  const { step, file, job, stepBack } = flow;
+  const { confirm } = useFeedback();
+  const hasText = step.at === 'paste' && /\S/.test(flow.text);
+  usePreventRemove(!!(stepBack ?? job.progress) || hasText, ({ data }) => {
+    if (stepBack || job.progress) {
+      (stepBack ?? job.cancel)();
+    } else {
+      void confirm(DISCARD).then(
+        agreed => agreed && navigation.dispatch(data.action),
+      );
+    }
+  });
   switch (step.at) {
     case 'choose':
       return <ChooseStep flow={flow} />;
+    case 'paste':
+      return <PasteStep flow={flow} />;
+    case 'sheets':
+      return file && <SheetsStep flow={flow} file={file} />;
     case 'columns':
-      return <ColumnsStep flow={flow} {...step} />;
+      return (
+        file && (
+          <ColumnsStep
+            key={step.index}
+            flow={flow}
+            file={file}
+            alike={step.alike}
+          />
+        )
+      );
     case 'questions':
-      return <QuestionsStep flow={flow} {...step} />;
+      return (
+        file && <QuestionsStep flow={flow} file={file} parts={step.parts} />
+      );
+    case 'stars':
+      return file && <StarsStep flow={flow} file={file} plan={step.plan} />;
     case 'review':
-      return <ReviewStep flow={flow} {...step} />;
+      return file && <ReviewStep flow={flow} file={file} plan={step.plan} />;
     case 'done':
-      return <DoneStep flow={flow} {...step} />;
+      return <DoneStep flow={flow} importId={step.importId} />;
   }
 }

@@ -1,30 +1,26 @@
 import { PlannedRowItem } from '@/components/import/PlannedRowItem';
 import { RowList } from '@/components/layout/RowList';
-import { useCore } from '@/hooks/useCore';
-import type { ImportFlow, OpenFile } from '@/hooks/import/useImport';
+import type { FileStepProps } from '@/hooks/import/useImport';
 import { useImportReview } from '@/hooks/import/useImportReview';
 import type { PlannedRow } from '@/types/imports';
 import { counted } from '@/utils/text';
 import { ReviewSummary } from './ReviewSummary';
 import { StepPage } from './StepPage';
 
-interface ReviewStepProps {
-  flow: ImportFlow;
-  file: OpenFile;
-  plan: PlannedRow[];
-}
-
-export function ReviewStep({ flow, file, plan }: ReviewStepProps) {
-  const review = useImportReview(plan);
-  const { chosen, standIns } = review;
-  const { clock } = useCore().device;
+export function ReviewStep({
+  flow,
+  file,
+  plan,
+}: FileStepProps & { plan: PlannedRow[] }) {
+  const review = useImportReview(plan, file.choices, flow.choose);
+  const { chosenCount } = review;
   const row = (planned: PlannedRow) => (
     <PlannedRowItem
       planned={planned}
+      facts={review.factsOf(planned)}
       ticked={review.isTicked(planned)}
-      offsetAt={clock.utcOffsetAt}
       onTick={on => review.tick([planned], on)}
-      onRejectMatch={() => review.rejectMatch(planned)}
+      onPlace={place => review.setPlace(planned, place)}
     />
   );
   return (
@@ -33,16 +29,23 @@ export function ReviewStep({ flow, file, plan }: ReviewStepProps) {
       title="Review"
       scroll={false}
       action={{
-        text: chosen.length
-          ? `Import ${counted(chosen.length, 'row')}`
+        text: chosenCount
+          ? `Import ${counted(chosenCount, 'row')}`
           : 'Nothing to import',
-        disabled: !chosen.length,
-        onPress: () => flow.importRows(file, chosen, standIns),
+        disabled: !chosenCount,
+        onPress: flow.proceed,
       }}>
       <RowList
         items={review.shown}
-        keyOf={planned => planned.key}
-        header={<ReviewSummary file={file} review={review} />}
+        keyOf={planned => planned.id}
+        header={
+          <ReviewSummary
+            flow={flow}
+            file={file}
+            rowCount={plan.length}
+            review={review}
+          />
+        }
         row={row}
       />
     </StepPage>

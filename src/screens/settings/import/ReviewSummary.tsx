@@ -8,19 +8,18 @@ import { Chip } from '@/components/ui/Chip';
 import { ListRow } from '@/components/ui/ListRow';
 import { STAND_IN_DISH } from '@/constants/imports';
 import { MAX_NAME_LENGTH } from '@/constants/limits';
-import type { OpenFile } from '@/hooks/import/useImport';
+import type { FileStepProps } from '@/hooks/import/useImport';
 import type { ImportReview } from '@/hooks/import/useImportReview';
 import { isImportable } from '@/rules/import/review';
 import { counted, countedEntries, dotted, grouped } from '@/utils/text';
 import { DayField } from '../../entries/DateFields';
 
 export function ReviewSummary({
-  file,
+  flow,
+  file: { name, source, choices },
+  rowCount,
   review,
-}: {
-  file: OpenFile;
-  review: ImportReview;
-}) {
+}: FileStepProps & { rowCount: number; review: ImportReview }) {
   const { groups, shown, withoutDish, withoutDate } = review;
   const allTicked = shown.every(
     row => !isImportable(row) || review.isTicked(row),
@@ -29,27 +28,30 @@ export function ReviewSummary({
     <Column gap="md">
       <ListRow
         icon="file-text"
-        title={file.name}
-        subtitle={dotted(file.format, counted(file.rows.length, 'row'))}
+        title={name}
+        subtitle={dotted(
+          source.formats.filter(format => format !== name).join(', '),
+          counted(rowCount, 'row'),
+        )}
       />
       <ImportTiles counts={review.counts} />
-      {file.notices.length > 0 && (
-        <Notice tone="warning" text={file.notices.join('\n')} />
+      {source.notices.length > 0 && (
+        <Notice tone="warning" text={source.notices.join('\n')} />
       )}
       {withoutDish > 0 && (
         <TextField
           label={`Dish name for ${countedEntries(withoutDish)} without one`}
           placeholder={STAND_IN_DISH}
           maxLength={MAX_NAME_LENGTH}
-          value={review.dish}
-          onChangeText={review.setDish}
+          value={choices.dish}
+          onChangeText={dish => flow.choose({ dish })}
         />
       )}
       {withoutDate > 0 && (
         <DayField
           label={`Date for ${countedEntries(withoutDate)} without one`}
-          value={review.standIns.day}
-          onChange={review.setDay}
+          value={choices.day}
+          onChange={day => flow.choose({ day })}
         />
       )}
       <Column>
@@ -69,17 +71,25 @@ export function ReviewSummary({
         </Row>
         {groups.length > 1 && (
           <ChipWrap>
-            {groups.map(({ name, rows }) => (
+            {groups.map(group => (
               <Chip
-                key={name}
-                text={`${name} ${grouped(rows.length)}`}
-                selected={name === review.filter}
-                onPress={() => review.setFilter(name)}
+                key={group.name}
+                text={`${group.name} ${grouped(group.count)}`}
+                selected={group.name === review.filter}
+                onPress={() => review.setFilter(group.name)}
               />
             ))}
           </ChipWrap>
         )}
       </Column>
+      {review.loneGuessCount > 1 && (
+        <ActionButton
+          kind="outlined"
+          icon="map-pin"
+          text={`Yes to all ${grouped(review.loneGuessCount)} with one guess`}
+          onPress={review.takeLoneGuesses}
+        />
+      )}
     </Column>
   );
 }

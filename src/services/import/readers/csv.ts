@@ -1,74 +1,126 @@
-import { isLink, shortened } from '@/rules/import/cellText';
-import { guessFields } from '@/rules/import/columns';
-import { isMapLink, linkQuery } from '@/rules/import/mapLinks';
-import { sheetRows } from '@/rules/import/sheetRows';
-import type {
-  ImportField,
-  ImportSource,
-  SourceRow,
-  Spreadsheet,
-} from '@/types/imports';
-import type { Pace } from '@/utils/pace';
-import { leftOutNotice } from './properties';
-import { readTable } from './table';
+import Papa from 'papaparse';
+import {
+  MAX_CELL_LENGTH,
+  MAX_IMPORT_COLUMNS,
+  MAX_ROW_LENGTH,
+} from '@/constants/imports';
+import { cleanText } from '@/rules/import/cellText';
+import { findStart, OPENING_ROWS } from '@/rules/import/tableStart';
+import type { ImportSource } from '@/types/imports';
+import { ExplainedError } from '@/utils/errors';
+import { counted } from '@/utils/text';
+import { mapPaced, stretch } from '@/utils/pace';
+import { checkRowLength, UnknownFileError } from '../refusals';
+import { sourceOf } from './source';
+import { createTable } from './table';
+import type { TextFile } from './text';
 
-const GOOGLE_LIST: ImportField[] = ['name', 'notes', 'link', 'tags', 'notes'];
-const OLD_GOOGLE_LIST: ImportField[] = ['name', 'notes', 'link', 'notes'];
+const SEPARATORS = [',', ';', '\t', '|'];
+const SEPARATOR_LINE = /^sep=.(?=\n)/;
 
-const hasHeaders = ({ headers }: Spreadsheet, ...wanted: string[]) =>
-  wanted.every(name => headers.some(header => header.toLowerCase() === name));
-
-/** Google translates a list's headings, all but "URL", and keeps their order. */
-function googleListFields(sheet: Spreadsheet): Spreadsheet['fields'] | null {
-  if (hasHeaders(sheet, 'title', 'note', 'url')) {
-    return sheet.fields.map((field, column) =>
-      /^note$/i.test(sheet.headers[column] ?? '') ? 'notes' : field,
+/** With one kind of line end. papaparse takes a quote for text when a space comes before it. */
+const tidied = (text: string, separator: string) =>
+  text
+    .replace(/\r\n?/g, '\n')
+    .replace(
+      new RegExp(
+        `(^|[${separator}]) *("[^"]*(?:""[^"]*)*") *(?=[${separator}]|$)`,
+        'gm',
+      ),
+      '$1$2',
     );
-  }
-  const width = sheet.headers.filter(Boolean).length;
-  const isTranslated =
-    /url/i.test(sheet.headers[2] ?? '') &&
-    width <= GOOGLE_LIST.length &&
-    sheet.fields.every(field => !field || GOOGLE_LIST.includes(field)) &&
-    sheet.rows.some(row => isMapLink(row[2] ?? ''));
-  if (!isTranslated) {
-    return null;
-  }
-  return width === GOOGLE_LIST.length ? GOOGLE_LIST : OLD_GOOGLE_LIST;
+
+const parse = (text: string, delimiter: string, preview = 0) =>
+  Papa.parse<string[]>(text, {
+    delimiter,
+    newline: '\n',
+    preview,
+    fastMode: preview ? false : undefined,
+  });
+
+async function findSeparator({ opening, pace }: TextFile) {
+  const layouts = await mapPaced(SEPARATORS, stretch(pace, 0, 0), separator => {
+    const text = tidied(opening, separator)
+      .replace(SEPARATOR_LINE, '')
+      .replace(/^[\s,;|]*\n/, '');
+    const rows = parse(text, separator, OPENING_ROWS).data.map(row =>
+      row.slice(0, MAX_IMPORT_COLUMNS).map(cleanText),
+    );
+    const { start, hasHeadings, score } = findStart(rows);
+    const isSplit =
+      hasHeadings && (rows[start] ?? []).filter(Boolean).length > 1;
+    return { separator, score, rank: score + Number(isSplit) };
+  });
+  return layouts.reduce((best, next) => (next.rank > best.rank ? next : best));
 }
 
-/** Takeout names each file after its list, and also exports lists of web pages. */
-function googleListRow(row: SourceRow, fileName: string): SourceRow {
-  const { name, link = '' } = row.cells;
-  return {
-    cells: { ...row.cells, name: name || linkQuery(link) },
-    tags: [fileName.replace(/ ?(?:\(\d+\))?\.\w+$/, ''), ...row.tags],
-    isFood: isLink(link) && !isMapLink(link) ? false : undefined,
-  };
-}
-
-export async function readCsv(
-  text: string,
-  fileName: string,
-  pace: Pace,
-): Promise<ImportSource> {
-  const { headers, rows, titles } = await readTable(text, fileName, pace);
-  const sheet = { headers, rows, fields: guessFields(headers, rows) };
-  const notices = leftOutNotice(
-    'Text above the table',
-    titles.map(title => `“${shortened(title, 60)}”`),
+const strayQuote = (row: number, otherwise = '') =>
+  new ExplainedError(
+    `Row ${row} has a quotation mark (") out of place, so its cells can’t be told apart${otherwise}. Mend it and try again.`,
   );
-  const fields = googleListFields(sheet);
-  if (fields) {
-    const listed = sheetRows({ headers: headers.map(() => ''), rows, fields });
-    return {
-      format: 'Google Maps list',
-      rows: listed.map(row => googleListRow(row, fileName)),
-      notices,
-    };
+
+async function eachRow(
+  file: TextFile,
+  separator: string,
+  take: (cells: string[], number: number) => void,
+) {
+  let count = 0;
+
+  /** Gives back the start of a row whose quoted cell goes on in the next chunk. */
+  function takeLines(lines: string): string {
+    const tidy = tidied(lines, separator);
+    const text = count ? tidy : tidy.replace(SEPARATOR_LINE, '');
+    if (!/[^\s,;|]/.test(text)) {
+      count += text.split('\n').length - 1;
+      return '';
+    }
+    const { data, errors } = parse(text, separator);
+    const [error] = errors;
+    if (error && error.code !== 'MissingQuotes') {
+      throw strayQuote(count + (error.row ?? 0) + 1);
+    }
+    data.pop();
+    data.forEach(cells => take(cells, ++count));
+    if (!error) {
+      return '';
+    }
+    return data.length
+      ? text.slice(parse(text, separator, data.length).meta.cursor)
+      : text;
   }
-  const source = { rows: sheetRows(sheet), notices };
-  return hasHeaders(sheet, 'icon', 'usercomment')
-    ? { ...source, format: 'Mapstr' }
-    : { ...source, format: 'Spreadsheet', sheet };
+
+  let rest = '';
+  await file.each(chunk => {
+    // A last "\r" may be half of a line end.
+    const end =
+      1 +
+      Math.max(chunk.lastIndexOf('\n'), chunk.slice(0, -1).lastIndexOf('\r'));
+    const open = end ? takeLines(rest + chunk.slice(0, end)) : '';
+    if (open.length > 2 * MAX_ROW_LENGTH) {
+      const limit = counted(MAX_CELL_LENGTH, 'character');
+      throw strayQuote(count + 1, `, or has a cell of over ${limit}`);
+    }
+    rest = (end ? open : rest) + chunk.slice(end);
+    // A quotation mark is written as two.
+    checkRowLength((rest.length - chunk.length) / 2, count + 1);
+  });
+  if (takeLines(`${rest}\n`)) {
+    throw strayQuote(count + 1);
+  }
+}
+
+/** Finds the table in delimited text, however it was saved. */
+export async function readCsv(file: TextFile): Promise<ImportSource> {
+  const { separator, score } = await findSeparator(file);
+  // Any text parses as a table, so it takes known headings or the file's name to be one.
+  if (score < 2 && !/\.[ct]sv$/i.test(file.name)) {
+    throw new UnknownFileError();
+  }
+  const table = createTable(file.name, file.tally, row => {
+    throw new ExplainedError(
+      `Row ${row} has more cells than the table has columns. Put quotation marks round any cell that contains “${separator}”.`,
+    );
+  });
+  await eachRow(file, separator, table.add);
+  return sourceOf('Spreadsheet', table.finish());
 }

@@ -1,12 +1,21 @@
 import { linkQuery } from '@/rules/import/mapLinks';
 import type { SourceRow } from '@/types/imports';
-import { arrayOf, type JsonObject, objectOf, textOf } from './json';
+import { arrayOf, type JsonObject, objectOf, textOf } from './jsonValues';
 
 const GOOGLES_OWN = [
   'google_maps_url',
   'five_star_rating_published',
   'Google Maps URL',
   'Star Rating',
+];
+
+/** What Google asks of a review tells what kind of place it is about. */
+const ASKED_ABOUT_FOOD = ['Food', 'Meal type'];
+const ASKED_ABOUT_HOTELS = [
+  'Rooms',
+  'Trip type',
+  'Travel group',
+  'Hotel highlights',
 ];
 
 export const isGooglePlace = (properties: JsonObject): boolean =>
@@ -26,6 +35,10 @@ export function googleRow(properties: JsonObject): SourceRow {
     answers.find(answer => answer.question === question);
   const rating =
     properties.five_star_rating_published ?? properties['Star Rating'];
+  const review = textOf(
+    properties.review_text_published ?? properties['Review Comment'],
+  );
+  const isHotel = ASKED_ABOUT_HOTELS.some(answerTo);
   return {
     cells: {
       name:
@@ -33,17 +46,17 @@ export function googleRow(properties: JsonObject): SourceRow {
         textOf(properties.Title) ||
         linkQuery(link),
       address: textOf(location.address ?? location.Address),
+      country: textOf(location.country_code ?? location['Country Code']),
       lat: textOf(position.Latitude),
       lng: textOf(position.Longitude),
       link,
-      date: textOf(properties.date ?? properties.Published),
+      savedDate: textOf(properties.date ?? properties.Published),
       rating: rating ? textOf(rating) : '',
-      notes: textOf(
-        properties.review_text_published ?? properties['Review Comment'],
-      ),
+      notes: review,
+      visited: review || answers.length ? 'yes' : '',
       price: textOf(answerTo('Price per person')?.selected_option),
     },
     tags: [],
-    isFood: answerTo('Food') || answerTo('Meal type') ? true : undefined,
+    isFood: ASKED_ABOUT_FOOD.some(answerTo) || (isHotel ? false : undefined),
   };
 }

@@ -1,15 +1,12 @@
 import type { ImportSource, SourceRow } from '@/types/imports';
-import { mapPaced, type Pace, stretch } from '@/utils/pace';
-import { checkRowCount } from '../refusals';
-import {
-  descendants,
-  htmlToText,
-  parseXml,
-  textAt,
-  type XmlElement,
-} from './markup';
+import { htmlToText } from './html';
+import { sourceOf } from './source';
+import type { TextFile } from './text';
+import { eachElement, textAt, type XmlElement } from './xml';
 
 const PLAIN_MARKER = /^(?:waypoint|wpt|user|dot|flag|pin)\b/i;
+const ROUTES_NOTICE =
+  'Its tracks and routes are left out, since only waypoints are places.';
 
 function waypointRow(waypoint: XmlElement): SourceRow {
   const telling = (...path: string[]) => {
@@ -22,7 +19,7 @@ function waypointRow(waypoint: XmlElement): SourceRow {
       name: textAt(waypoint, 'name'),
       lat: waypoint.attributes.lat,
       lng: waypoint.attributes.lon,
-      date: textAt(waypoint, 'time'),
+      savedDate: textAt(waypoint, 'time'),
       notes: [...new Set(notes)].filter(Boolean).join('\n'),
       address: textAt(waypoint, 'extensions', 'address'),
       category: telling('sym'),
@@ -32,16 +29,15 @@ function waypointRow(waypoint: XmlElement): SourceRow {
   };
 }
 
-export async function readGpx(text: string, pace: Pace): Promise<ImportSource> {
-  const root = await parseXml(text, stretch(pace, 0, 0.7));
-  const waypoints = descendants(root, 'wpt');
-  checkRowCount(waypoints.length);
-  const hasRoutes = descendants(root, 'trk', 'rte').length > 0;
-  return {
-    format: 'GPX',
-    rows: await mapPaced(waypoints, stretch(pace, 0.7, 1), waypointRow),
-    notices: hasRoutes
-      ? ['Its tracks and routes are left out, since only waypoints are places.']
-      : [],
+export async function readGpx(file: TextFile): Promise<ImportSource> {
+  const rows: SourceRow[] = [];
+  const notices = new Set<string>();
+  const route = () => notices.add(ROUTES_NOTICE);
+  const wpt = (waypoint: XmlElement) => {
+    file.tally(0);
+    rows.push(waypointRow(waypoint));
   };
+  await eachElement(file, { wpt, trk: route, rte: route }, ['trk', 'rte']);
+  const parts = [{ name: file.name, rows }];
+  return sourceOf('GPX', { parts, notices: [...notices] });
 }

@@ -1,46 +1,56 @@
-import type { PickedDocument } from '@/types/files';
-import type { ImportSource } from '@/types/imports';
-import type { Device } from '@/types/platform';
 import { ExplainedError } from '@/utils/errors';
-import type { Pace } from '@/utils/pace';
 import { checkSize, UnknownFileError } from '../refusals';
-import { readCsv } from './csv';
-import { readGeoJson } from './geojson';
-import { readGpx } from './gpx';
-import { readKml } from './kml';
+import type { Reading, SourceFile } from './source';
 
-const CODE_FENCE = /^```\w*|```\s*$/g;
+const BLOCK_BYTES = 256 * 1024;
+const CHUNK_LENGTH = 8 * 1024;
 const TEXT_FILE = /\.(?:[ct]sv|txt|kml|gpx|(?:geo)?json)$/i;
 
-function decode(bytes: Uint8Array, name: string): string {
-  try {
-    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
-  } catch {
-    throw TEXT_FILE.test(name)
-      ? new ExplainedError(
-          'This file isn’t UTF-8 text. Save it again as UTF-8: in Excel, choose “CSV UTF-8”.',
-        )
-      : new UnknownFileError();
-  }
+export interface TextFile extends Reading {
+  name: string;
+  /** Enough of its start to tell how it is written. */
+  opening: string;
+  /** Hands over all of it in short chunks, and rests between them. */
+  each(take: (chunk: string) => void): Promise<void>;
 }
 
-/** Formats are told apart by content, because Google translates its file names. */
-export async function readText(
-  { files }: Device,
-  { uri, name }: Omit<PickedDocument, 'size'>,
-  pace: Pace,
-): Promise<ImportSource> {
-  checkSize((await files.stat(uri))?.size ?? 0);
-  const text = decode(await files.readBytes(uri), name).replace(CODE_FENCE, '');
-  if (/^\s*(?:\/\/.*\s*)*(?:\{|\[\s*[[\]{"\d])/.test(text)) {
-    return readGeoJson(text, pace);
+function createDecoder(name: string) {
+  const decoder = new TextDecoder('utf-8', { fatal: true });
+  return (bytes: Uint8Array, stream: boolean) => {
+    try {
+      return decoder.decode(bytes, { stream });
+    } catch {
+      throw TEXT_FILE.test(name)
+        ? new ExplainedError(
+            'This file isn’t UTF-8 text. Save it again as UTF-8: in Excel, choose “CSV UTF-8”.',
+          )
+        : new UnknownFileError();
+    }
+  };
+}
+
+export async function openText(file: SourceFile): Promise<TextFile> {
+  const { device, uri, name, pace, tally } = file;
+  const size = (await device.files.stat(uri))?.size ?? 0;
+  checkSize(size);
+
+  async function each(take: (chunk: string) => void, end = size) {
+    const decode = createDecoder(name);
+    for (let start = 0; start < end; start += BLOCK_BYTES) {
+      const range = { start, length: Math.min(BLOCK_BYTES, end - start) };
+      const block = await device.files.readBytes(uri, range);
+      for (let at = 0; at < block.length; at += CHUNK_LENGTH) {
+        const isLast = start + at + CHUNK_LENGTH >= size;
+        const text = decode(block.subarray(at, at + CHUNK_LENGTH), !isLast);
+        // Text saved from a chat comes in a code fence.
+        const opened = start + at ? text : text.replace(/^```\w*/, '');
+        take(isLast ? opened.replace(/```\s*$/, '') : opened);
+        await pace((start + at) / size);
+      }
+    }
   }
-  if (!/^\s*</.test(text)) {
-    return readCsv(text, name, pace);
-  }
-  const root = /<(?:\w+:)?(kml|gpx|Placemark)[\s>]/.exec(text)?.[1];
-  if (!root) {
-    throw new UnknownFileError();
-  }
-  return root === 'gpx' ? readGpx(text, pace) : readKml(text, pace);
+
+  let opening = '';
+  await each(chunk => (opening += chunk), Math.min(size, 8 * CHUNK_LENGTH));
+  return { name, opening: opening.trimStart(), each, pace, tally };
 }

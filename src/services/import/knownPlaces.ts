@@ -1,0 +1,122 @@
+import { allPlaceIds, placesWithIds } from '@/db/import/lookups';
+import { metresBetween } from '@/rules/geo';
+import { mealTimeOf } from '@/rules/import/dates';
+import type { SearchArea } from '@/rules/import/venueMatch';
+import { rowTitle } from '@/rules/import/wording';
+import { choiceKey, savedChoice } from '@/rules/placeIdentity';
+import { createSamePlaceIndex } from '@/rules/samePlace';
+import { tipKey } from '@/rules/tips';
+import { countryName } from '@/rules/venues/areaNames';
+import type { ImportPlace, ImportRow } from '@/types/imports';
+import type { PlaceChoice } from '@/types/journal';
+import { foldText } from '@/utils/fold';
+import { inSteps, type Pace } from '@/utils/pace';
+import type { Core } from '../core';
+import { placeFromChoice } from '../places/ensurePlace';
+
+/** More namesakes than this are a chain, and which of them are listed no longer matters. */
+const MOST_NAMESAKES = 200;
+
+type Known = PlaceChoice & { placeId: string };
+
+/** A bare name may be a whole town, which can hold two branches. */
+const addressKey = (name: string, address: string | null) =>
+  address && /[\d,]/.test(address) ? foldText(`${name}\n${address}`) : '';
+
+/** The journal's places, and those that the import has made so far. */
+export async function openKnownPlaces(core: Core, pace: Pace) {
+  const byId = new Map<string, Known>();
+  const byAddress = new Map<string, Known>();
+  const byName = new Map<string, Known[]>();
+  const index = createSamePlaceIndex<Known>();
+  const visited = new Set<string>();
+  const made = new Map<string, ImportPlace>();
+
+  function add(known: Known, isOffered: boolean) {
+    byId.set(known.placeId, known);
+    index.add(known);
+    byAddress.set(addressKey(known.name, known.address), known);
+    const key = tipKey(known.name);
+    const namesakes = byName.get(key) ?? [];
+    if (isOffered && namesakes.length < MOST_NAMESAKES) {
+      byName.set(key, namesakes.concat(known));
+    }
+  }
+
+  await inSteps(await allPlaceIds(core.journal), pace, async ids => {
+    for (const place of await placesWithIds(core.journal, ids)) {
+      add({ ...savedChoice(place), placeId: place.id }, place.hasPin);
+      if (place.entryCount) {
+        visited.add(place.id);
+      }
+    }
+  });
+
+  return {
+    withId: (id: string) => byId.get(id),
+
+    /** The place that a row repeats: by its name and position, or its name and address. */
+    find({ name, point, address }: ImportRow): Known | undefined {
+      const key = name && !point && addressKey(name, address);
+      return name && point
+        ? index.find({ ...point, name })
+        : key
+          ? byAddress.get(key)
+          : undefined;
+    },
+
+    /** With no area, they may be anywhere. */
+    named: (name: string, area?: SearchArea): Known[] =>
+      (byName.get(tipKey(name)) ?? []).filter(
+        known => !area || metresBetween(area, known) <= 3 * area.metres,
+      ),
+
+    /** The place that a choice is or would make, filled out with what the row knows. */
+    async placeFor(
+      given: PlaceChoice,
+      row: ImportRow,
+      idForPin: string,
+    ): Promise<ImportPlace> {
+      const choice =
+        (!given.placeId && given.externalId && index.find(given)) || given;
+      // Two devices that import one file make the same places.
+      const id = choiceKey(choice) ?? idForPin;
+      const ready = made.get(id);
+      if (ready) {
+        return ready;
+      }
+      const named = { ...choice, name: choice.name || (row.name ?? '') };
+      const record = await placeFromChoice(core, named, rowTitle(row));
+      record.id = id;
+      // A venue that may be another branch must not show with the row's address.
+      record.address ??= choice.externalId ? null : row.address;
+      record.city ??= row.city;
+      record.category ??= row.category;
+      record.cuisine ??= row.cuisine;
+      if (row.time && !row.isEaten) {
+        record.createdAt = mealTimeOf(
+          row.time,
+          core.device.clock.utcOffsetAt,
+        ).eatenAt;
+      }
+      const { city, countryCode } = record;
+      const area = [city, countryName(countryCode)].filter(Boolean).join(', ');
+      const place = { record, area, countryCode, isVisited: visited.has(id) };
+      made.set(id, place);
+      return place;
+    },
+
+    /** Lets later rows find a place that this import will make. */
+    keep({ record }: ImportPlace) {
+      const { id, name, lat, lng, address, externalId, category } = record;
+      if (!byId.has(id)) {
+        add(
+          { placeId: id, name, lat, lng, address, externalId, category },
+          true,
+        );
+      }
+    },
+  };
+}
+
+export type KnownPlaces = Awaited<ReturnType<typeof openKnownPlaces>>;
