@@ -47,7 +47,11 @@ const WORK = [
 
 const stateOf = async core => ({
   ...(await contents(core)),
-  imports: (await listImports(core.journal)).map(past => ({ ...past, id: '', importedAt: 0 })),
+  imports: (await listImports(core.journal)).map(past => ({
+    ...past,
+    id: '',
+    importedAt: 0,
+  })),
   pending: await countPending(core.journal),
 });
 

@@ -23,7 +23,8 @@ const venueAt = (name, lat, lng, address = null) => ({
 const venue = (name, north, address) =>
   venueAt(name, LISBON.lat + north, LISBON.lng, address);
 
-const LINK = 'https://www.google.com/maps/place/R/data=!1s0xd19340000000001:0x1';
+const LINK =
+  'https://www.google.com/maps/place/R/data=!1s0xd19340000000001:0x1';
 const ROUGH = roughLinkPoint(LINK);
 
 const VENUES = [
@@ -73,7 +74,11 @@ test.each([
 test.each([
   ['a name in a large city', 'Cervejaria Ramiro;Lisboa', [RAMIRO]],
   ['a name some way from its link', `Cervejaria Ramiro;;;${LINK}`, [RAMIRO]],
-  ['a name that is not word for word', 'Blue Heron Cafe;Cambridge, MA', ['Blue Heron']],
+  [
+    'a name that is not word for word',
+    'Blue Heron Cafe;Cambridge, MA',
+    ['Blue Heron'],
+  ],
   ['a chain', 'Padaria Azul;Lisboa', ['5 Rua Augusta', '9 Rua da Prata']],
   ['a town with a namesake', 'Blue Heron;Cambridge', ['Blue Heron']],
   [
@@ -123,7 +128,9 @@ test('a guess is used only once the user takes it', async () => {
 
 describe('the town that the user gives', () => {
   test('counts for rows that have none', async () => {
-    expect(await matchOf('Cervejaria Ramiro', { town: 'Lisboa' })).toEqual([RAMIRO]);
+    expect(await matchOf('Cervejaria Ramiro', { town: 'Lisboa' })).toEqual([
+      RAMIRO,
+    ]);
     expect(
       await matchOf('Cervejaria Ramiro;Porto', { town: 'Lisboa' }),
     ).toEqual([]);
@@ -133,9 +140,9 @@ describe('the town that the user gives', () => {
     const list =
       'Title,Note,URL,Comment\nBlue Heron,,https://maps.google.com/?cid=1,\n';
     expect(await outcomes(core, 'Food.csv', list)).toEqual(['needs-pin']);
-    expect(await outcomes(core, 'Food.csv', list, { town: 'Cambridge, MA' })).toEqual([
-      'want-to-try',
-    ]);
+    expect(
+      await outcomes(core, 'Food.csv', list, { town: 'Cambridge, MA' }),
+    ).toEqual(['want-to-try']);
   });
 
   test.each([
@@ -150,7 +157,10 @@ describe('the town that the user gives', () => {
   /** Says yes to the first guess. */
   async function importIn(town, file) {
     const [{ spot, guesses }] = await plan(core, 'a.csv', file, { town });
-    return importFile(core, 'a.csv', file, { town, places: new Map([[spot, guesses[0].record.id]]) });
+    return importFile(core, 'a.csv', file, {
+      town,
+      places: new Map([[spot, guesses[0].record.id]]),
+    });
   }
   const BOTH = {
     places: [{}, {}],
@@ -176,10 +186,7 @@ describe('the town that the user gives', () => {
   );
 
   test('can be put right after Undo', async () => {
-    await undoImport(
-      core,
-      await importIn('Lisbon', chain('Salad')),
-    );
+    await undoImport(core, await importIn('Lisbon', chain('Salad')));
     await importIn('Edinburgh', chain('Salad'));
     expect(await contents(core)).toMatchObject({
       entries: [{ price: [14, 'GBP'] }],
