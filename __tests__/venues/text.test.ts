@@ -46,7 +46,7 @@ test('a good match is found beyond a crowd of nearer, weaker ones', async () => 
   const crowd = Array.from({ length: 80 }, (_, at) => local('Calmaria', at));
   const pack = packOf([...crowd, local('Alma', 4000)]);
   const found = await pack.search.text('alma', LISBON);
-  expect(found).toHaveLength(25);
+  expect(found).toHaveLength(40);
   expect(found[0].name).toBe('Alma');
 });
 

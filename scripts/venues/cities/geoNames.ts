@@ -30,8 +30,8 @@ const NUMBERED_STATES: Partial<Record<string, string[]>> = {
   AU: 'ACT NSW NT QLD SA TAS VIC WA'.split(' '),
 };
 
-/** The district list has no populations. These give a ward a reach of 3 km, and a quarter half that. */
-const NOMINAL_POPULATION = { ward: 90_000, quarter: 20_000 };
+/** The district list has no populations. These are typical. */
+const NOMINAL_POPULATION = { ward: 250_000, quarter: 20_000 };
 export const WARD = /[区區구]$/;
 
 const stateOf = (country: string, code = '') =>

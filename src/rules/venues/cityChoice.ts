@@ -15,7 +15,8 @@ export const ADDRESSES = { count: 6, metres: 2500 };
 const LEAST_POPULATION = 500;
 /** Suburbs lie a little beyond a city's own reach. */
 export const SUBURBS = 1.5;
-const DISTRICT_METRES = 1500;
+const VILLAGE_METRES = 1500;
+const DISTRICT_METRES = { least: 900, most: 3000 };
 const SAME_STREET_METRES = 500;
 
 /** A venue close by whose address names a town. */
@@ -33,7 +34,7 @@ export const cityReach = (population: number): number =>
 /** Whether someone at this point would count themselves as in that city, or on its edge. */
 export const isAround = (point: Point, city: City): boolean =>
   metresBetween(point, city) <=
-  Math.max(DISTRICT_METRES, cityReach(city.population)) * SUBURBS;
+  Math.max(VILLAGE_METRES, cityReach(city.population)) * SUBURBS;
 
 /** The distance to a city's centre, discounted for its size. */
 const remoteness = (point: Point, city: Point & { population: number }) =>
@@ -73,6 +74,29 @@ function townInAddress(address: string, towns: string[], countryCode: string) {
   return parts.flatMap(part => known.get(part) ?? []).at(-1);
 }
 
+/** A district is denser than a whole city, so it reaches half as far. */
+const districtReach = ({ population }: City) =>
+  Math.min(
+    DISTRICT_METRES.most,
+    Math.max(DISTRICT_METRES.least, cityReach(population) / 2),
+  );
+
+/** The nearest district that reaches the point, within the `ward` that an address gave. */
+function chooseDistrict(point: Point, districts: City[], ward: string | null) {
+  const nearestFirst = districts
+    .filter(({ name, borough }) => !ward || ward === name || ward === borough)
+    .map(city => ({ city, metres: metresBetween(point, city) }))
+    .filter(({ metres }) => metres <= DISTRICT_METRES.most)
+    .sort((a, b) => a.metres - b.metres);
+  const reaching = nearestFirst.find(
+    ({ city, metres }) => metres <= districtReach(city),
+  );
+  return {
+    district: reaching?.city.name ?? ward,
+    borough: (reaching ?? nearestFirst[0])?.city.borough ?? null,
+  };
+}
+
 const townOf = (city: City) => city.partOf ?? city.name;
 
 /**
@@ -107,33 +131,24 @@ export function chooseTown(
       spot,
       cities.filter(city => city.name === name),
     ) ?? listed;
-  const reaches = (city: City) =>
-    metresBetween(spot, city) <=
-    Math.max(DISTRICT_METRES, cityReach(city.population));
-  const isLarge = row.population >= LARGE_CITY_POPULATION;
-  const metro =
-    row.metro ?? row.partOf ?? (isLarge && reaches(row) ? row.name : null);
-
-  const [nearest] = around;
-  const ward = (
-    own ?? (nearest && nearest.metres <= SAME_STREET_METRES ? nearest : null)
-  )?.district;
+  const holdsIt =
+    row.population >= LARGE_CITY_POPULATION &&
+    metresBetween(spot, row) <= cityReach(row.population);
+  const metro = row.metro ?? row.partOf ?? (holdsIt ? row.name : null);
+  const beside =
+    own ?? addresses.find(({ metres }) => metres <= SAME_STREET_METRES);
   const districts = cities.filter(
-    city =>
-      (city.partOf === name || (city.partOf && city.partOf === row.partOf)) &&
-      city.name !== name &&
-      reaches(city) &&
-      (!ward || ward === city.name || ward === city.borough),
+    city => city.partOf === name || city.borough === name,
   );
-  const district = districts.sort(
-    (a, b) => metresBetween(spot, a) - metresBetween(spot, b),
-  )[0];
   return {
     name,
     countryCode,
     state: row.state,
     metro: metro === name ? null : metro,
-    district: district?.name ?? (ward || null),
-    borough: district?.borough ?? null,
+    ...chooseDistrict(
+      spot,
+      districts,
+      (beside?.town === name && beside.district) || null,
+    ),
   };
 }

@@ -10,11 +10,24 @@ export const WEIGHTS = {
   exact: 1,
   sameSound: 1.5,
   wholeWords: 3,
+  /** The text starts with the name, and goes on. */
   startOfTitle: 5,
   wordStarts: 6,
+  /** The same, once words such as "café" are left out of both. */
+  looseStartOfTitle: 12,
   inside: 15,
+  /** The name has only those of the words that say something. */
   ownWords: 20,
 };
+
+export interface Match {
+  weight: number;
+  /** Some of the typed words are not in the venue. */
+  partial: boolean;
+  /** It says too little to be offered from beyond `BESIDE_METRES`. */
+  onlyBeside?: boolean;
+  bySound?: boolean;
+}
 
 function partWeight(name: string, part: string): number {
   let weight = Infinity;

@@ -21,14 +21,17 @@ export function tableChecksum(bytes: Uint8Array): number {
 
 /** A column of text as one string, which is small to hold and quick to search. */
 export class Lines {
-  private readonly starts: Uint32Array;
+  private readonly starts: Uint16Array | Uint32Array;
 
   constructor(
     readonly text: string,
     rows: number,
   ) {
-    const starts = new Uint32Array(rows + 1);
-    for (let row = 1, start = 0; row <= rows; row++) {
+    // Most tiles have several columns in which every line is empty.
+    const count = text.length > rows ? rows + 1 : 0;
+    const starts =
+      text.length < 2 ** 16 ? new Uint16Array(count) : new Uint32Array(count);
+    for (let row = 1, start = 0; row < count; row++) {
       start = text.indexOf('\n', start) + 1;
       starts[row] = start;
     }
@@ -36,7 +39,7 @@ export class Lines {
   }
 
   at(row: number): string {
-    return this.text.slice(this.starts[row], (this.starts[row + 1] ?? 0) - 1);
+    return this.text.slice(this.starts[row], (this.starts[row + 1] ?? 1) - 1);
   }
 
   /** Whether the row has any text. */

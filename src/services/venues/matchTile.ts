@@ -1,8 +1,8 @@
 import { metresBetween } from '@/rules/geo';
 import { VENUE_COLUMNS } from '@/rules/venues/layout';
-import { BESIDE_METRES, matchCost } from '@/rules/venues/ranking';
+import { BESIDE_METRES, type Match, matchCost } from '@/rules/venues/ranking';
 import type { Tile } from '@/rules/venues/tile';
-import type { Match, VenueQuery } from '@/rules/venues/venueQuery';
+import type { VenueQuery } from '@/rules/venues/venueQuery';
 import type { Point } from '@/types/geo';
 import type { Hit } from './tileSet';
 
@@ -21,7 +21,7 @@ export function matchesInTile(
     ...clues.name.flatMap(clue => tile.unspacedNames().rowsContaining(clue)),
     ...clues.cuisine.flatMap(clue => cuisines.rowsContaining(clue)),
     ...clues.sounds.flatMap(({ language, clue }) =>
-      clue && sounds.text.includes(language)
+      sounds.text.includes(language)
         ? sounds
             .rowsContaining(clue)
             .filter(row => sounds.at(row).startsWith(language))

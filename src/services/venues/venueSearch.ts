@@ -1,11 +1,12 @@
 import {
   LARGE_CITY_POPULATION,
+  MAX_NEARBY_VENUES,
   MAX_VENUE_RESULTS,
   VENUE_SEARCH_METRES,
 } from '@/constants/venues';
 import { cityReadings } from '@/rules/venues/cityReadings';
 import { nameWords } from '@/rules/venues/names';
-import { BESIDE_METRES, matchCost } from '@/rules/venues/ranking';
+import { BESIDE_METRES, matchCost, WEIGHTS } from '@/rules/venues/ranking';
 import { venueIn } from '@/rules/venues/tile';
 import { knownAs } from '@/rules/venues/venueDetails';
 import { readVenueQuery } from '@/rules/venues/venueQuery';
@@ -24,7 +25,7 @@ const MAX_NAMESAKE_CITIES = 3;
 
 type Found = MatchHit & { words: string[] };
 
-const isFull = (hit: Found) => !hit.partial;
+const isFull = (hit: MatchHit) => !hit.partial;
 
 function venueOf({ tile, row, bySound, partial, words }: Found) {
   const venue = venueIn(tile, row);
@@ -63,7 +64,10 @@ export function createVenueSearch(
       hitsIn: (tile, toBeat) =>
         matchesInTile(tile, query, { centre, reach, toBeat }),
     });
-    return hits.map(hit => ({ ...hit, words }));
+    const loosest = hits.some(isFull) ? WEIGHTS.inside : Infinity;
+    return hits
+      .filter(hit => hit.weight <= loosest)
+      .map(hit => ({ ...hit, words }));
   }
 
   async function matchesHere(text: string, near?: Point | null) {
@@ -108,7 +112,7 @@ export function createVenueSearch(
       const hits = await pack.nearest(
         { lat, lng },
         VENUE_SEARCH_METRES,
-        MAX_VENUE_RESULTS,
+        MAX_NEARBY_VENUES,
       );
       return hits.map(({ tile, row }) => venueIn(tile, row));
     },
