@@ -16,7 +16,7 @@ const LEAST_POPULATION = 500;
 /** Suburbs lie a little beyond a city's own reach. */
 export const SUBURBS = 1.5;
 const VILLAGE_METRES = 1500;
-const DISTRICT_METRES = { least: 900, most: 3000 };
+const DISTRICT_METRES = { least: 1000, most: 3000 };
 const SAME_STREET_METRES = 500;
 
 /** A venue close by whose address names a town. */
