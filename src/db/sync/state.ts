@@ -1,4 +1,5 @@
 import type { Backoff } from '@/rules/sync/retry';
+import type { SqlRow } from '@/types/sql';
 import { queueAgain } from '../outbox';
 import { clause, type Sql } from '../sql';
 import type { Writer } from '../writer';
@@ -8,7 +9,7 @@ interface SyncState extends Backoff {
   account: string | null;
   /** Set while the cloud is found to be erased, or to list little of the journal. */
   missingSince: number | null;
-  /** How many records the cloud held when files began to be missed. */
+  /** How many records the cloud held when files began to be missed, or the cursor was lost. */
   expectedRecords: number | null;
   failingSince: number | null;
   photosCheckedAt: number | null;
@@ -36,4 +37,20 @@ export async function forgetSyncState(writer: Writer): Promise<void> {
     "UPDATE photo_files SET cloudAssetId = NULL, syncState = 'local'",
   );
   await queueAgain(writer, clause('TRUE'), { now: writer.now, lost: true });
+}
+
+/** After a repair, from the old file's rows: enough to still ask about another account or an erased cloud. */
+export function recallCloud(
+  db: Sql,
+  [state]: readonly SqlRow[],
+  cursor: readonly SqlRow[],
+) {
+  const counts = cursor
+    .map(batch => batch.homeCount)
+    .filter(Number.isSafeInteger);
+  return updateSyncState(db, {
+    account: typeof state?.account === 'string' ? state.account : null,
+    expectedRecords:
+      counts.reduce<number>((sum, count) => sum + Number(count), 0) || null,
+  });
 }

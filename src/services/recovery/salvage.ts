@@ -5,7 +5,7 @@ import {
   countEntries,
   countPlacelessEntries,
 } from '@/db/recovery';
-import { forgetSyncState } from '@/db/sync/state';
+import { forgetSyncState, recallCloud } from '@/db/sync/state';
 import type { Writer } from '@/db/writer';
 import {
   draftIn,
@@ -90,6 +90,12 @@ export async function salvage(writer: Writer, file: DamagedFile, pace: Pace) {
   }
   // The next sync reads the whole cloud again, which brings back whatever it has.
   await forgetSyncState(writer);
+  await copyRows(writer, 'sync_signs', (await rowsOf('sync_signs')).rows);
+  await recallCloud(
+    writer,
+    (await rowsOf('sync_state')).rows,
+    (await rowsOf('sync_batches')).rows,
+  );
 
   const draftList = await rowsOf('sqlite_autoindex_drafts_1');
   const lost: Loss = {

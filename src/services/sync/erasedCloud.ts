@@ -22,11 +22,13 @@ export async function stopAtSigns(
   since: SyncCursor,
 ): Promise<void> {
   const listed = files.map(file => file.name).filter(signKindOf);
+  const hasSynced =
+    since.length > 0 || (await readSyncState(journal)).expectedRecords !== null;
   await rememberSigns(
     journal,
     listed.map(name => ({
       name,
-      answered: signKindOf(name) === 'erased' && !since.length,
+      answered: signKindOf(name) === 'erased' && !hasSynced,
     })),
   );
   const open = await unansweredSigns(journal);
@@ -63,9 +65,12 @@ export async function stopIfMostlyGone(
     await updateSyncState(journal, { expectedRecords: expected });
   }
   const allRead = await read();
+  // A repaired journal knows no homes, and so can tell only that a cloud is empty.
   const gone =
-    unlisted.length &&
-    (await countRecordsGone(journal, unlisted, listing.keys()));
+    since.length || listing.size
+      ? unlisted.length &&
+        (await countRecordsGone(journal, unlisted, listing.keys()))
+      : (expectedRecords ?? 0);
   if (gone <= (expectedRecords ?? expected) / 2) {
     if (unlisted.length || expectedRecords !== null) {
       await updateSyncState(journal, {
