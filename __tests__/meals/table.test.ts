@@ -7,6 +7,7 @@ import { pinChoice } from '@/rules/placeIdentity';
 import { keepDraft } from '@/services/entries/drafts';
 import { guessSetting, takeFix } from '@/services/entries/guessSetting';
 import { tableOf } from '@/services/entries/table';
+import { changePlace } from '@/services/places/editPlace';
 import { LISBON, logDish, openTestCore } from '../support/core';
 import { openEditor, placeNames, plus, stepped, venueAt } from './support';
 
@@ -158,6 +159,16 @@ test('a draft resumed elsewhere keeps its pin, and does not claim to be here', a
   expect(placeSource({ ...form, table: null, stillThere: false })).toBe(
     'Where you began this entry',
   );
+});
+
+test('a draft names its saved place as it is called now', async () => {
+  await (await plus(core)).save();
+  const draft = (await plus(core)).read();
+  await keepDraft(core, draft);
+  await changePlace(core, draft.place.placeId, { name: 'Gyoza House' });
+  expect(
+    (await openEditor(core, { entryId: draft.id })).read().place.name,
+  ).toBe('Gyoza House');
 });
 
 test('dishes logged at one table, by any paths and with wandering fixes, end at one place', async () => {

@@ -83,3 +83,16 @@ export async function mealAt(
   );
   return meal && meal.dishes[0].eatenAt < instant + MEAL_GAP ? meal : null;
 }
+
+/** The ids of a place's dishes within a meal's gap of that instant, latest first. */
+export const dishesAround = (
+  db: Sql,
+  placeId: string,
+  instant: number,
+  limit: number,
+) =>
+  db.column<string>(
+    `SELECT id FROM entries INDEXED BY entries_by_place
+     WHERE placeId = ? AND eatenAt > ? AND eatenAt < ? ORDER BY eatenAt DESC LIMIT ?`,
+    [placeId, instant - MEAL_GAP, instant + MEAL_GAP, limit],
+  );

@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { useCallback, useEffect, useState } from 'react';
+import { BackHandler, Keyboard, Platform } from 'react-native';
 
 /** The ids ticked in a list. `chosen` is null until selecting starts. */
 export function useSelection() {
@@ -25,6 +25,11 @@ export function useSelection() {
   );
   const end = useCallback(() => setChosen(null), []);
 
+  useEffect(() => {
+    if (active) {
+      Keyboard.dismiss();
+    }
+  }, [active]);
   useFocusEffect(
     useCallback(() => {
       if (active && Platform.OS === 'android') {

@@ -1,5 +1,10 @@
 import { type ReactNode, useState } from 'react';
-import { ActivityIndicator, ScrollView, View } from 'react-native';
+import {
+  ActivityIndicator,
+  type LayoutChangeEvent,
+  ScrollView,
+  View,
+} from 'react-native';
 import { CORNER, GAP, themedStyles, useIsShort, usePalette } from '@/theme';
 import type { PhotoSource } from '@/types/photos';
 import { AppText } from '../ui/AppText';
@@ -35,8 +40,10 @@ export function PhotoStage(props: PhotoStageProps) {
   const { photos, sources, busy, alternative, onAdd, onOpen } = props;
   const styles = useStyles();
   const palette = usePalette();
-  const height = useIsShort() ? 140 : 188;
   const [width, setWidth] = useState(0);
+  const measure = (event: LayoutChangeEvent) =>
+    setWidth(event.nativeEvent.layout.width);
+  const height = useIsShort() ? 140 : Math.max(188, width * 0.4);
   const buttons = sources.map(source => ({
     ...SOURCES[source],
     onPress: () => onAdd(source),
@@ -47,7 +54,7 @@ export function PhotoStage(props: PhotoStageProps) {
 
   if (!photos.length) {
     return (
-      <View style={styles.blank}>
+      <View onLayout={measure} style={styles.blank}>
         {busy
           ? spinner(palette.coral)
           : [...buttons, ...(alternative ? [alternative] : [])].map(way => (
@@ -67,9 +74,7 @@ export function PhotoStage(props: PhotoStageProps) {
 
   const coverWidth = photos.length > 1 ? width - PEEK - GAP.xs : width;
   return (
-    <View
-      onLayout={event => setWidth(event.nativeEvent.layout.width)}
-      style={[styles.stage, { height }]}>
+    <View onLayout={measure} style={[styles.stage, { height }]}>
       <ScrollView
         key={photos[0]?.id}
         horizontal
@@ -127,7 +132,7 @@ const useStyles = themedStyles(palette => ({
     flex: 1,
     alignItems: 'center',
     gap: 6,
-    paddingHorizontal: 2,
+    paddingHorizontal: GAP.sm,
     paddingTop: 20,
     paddingBottom: 12,
   },

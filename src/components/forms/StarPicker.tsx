@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { RATINGS } from '@/rules/rating';
 import { CORNER, GAP, themedStyles, TOUCH_SIZE } from '@/theme';
 import type { Rating } from '@/types/records';
@@ -23,6 +23,8 @@ const VERDICTS: Record<Rating, string> = {
   5: 'Superb',
 };
 
+const ROOM_FOR_VERDICT = 370;
+
 export function StarPicker({
   value,
   invalid,
@@ -31,6 +33,8 @@ export function StarPicker({
 }: StarPickerProps) {
   const styles = useStyles();
   const field = useFieldBox();
+  const { width, fontScale } = useWindowDimensions();
+  const cramped = centred && width < ROOM_FOR_VERDICT * fontScale;
   return (
     <View style={[styles.row, invalid && field.invalid]}>
       {centred && <View style={styles.side} />}
@@ -55,8 +59,12 @@ export function StarPicker({
           </Tappable>
         ))}
       </View>
-      <AppText kind="label" ink="muted" style={centred && styles.verdict}>
-        {value && VERDICTS[value]}
+      <AppText
+        kind="label"
+        numberOfLines={1}
+        ink="muted"
+        style={centred && styles.side}>
+        {value && !cramped && VERDICTS[value]}
       </AppText>
     </View>
   );
@@ -73,7 +81,6 @@ const useStyles = themedStyles(() => ({
     borderRadius: CORNER.control,
   },
   side: { flex: 1 },
-  verdict: { flex: 1, minWidth: 50 },
   stars: { flexDirection: 'row' },
   star: {
     width: TOUCH_SIZE,

@@ -54,6 +54,7 @@ export function useEntryForm(start: EditorStart) {
   const navigation = useNavigation();
   const { ask, attempt, toast } = useFeedback();
   const [failure, setFailure] = useState<string | null>(null);
+  const [saving, setSaving] = useState(false);
   const phase = useRef<'editing' | 'saving' | 'over'>('editing');
 
   const form = useForm<EntryForm>({
@@ -129,10 +130,11 @@ export function useEntryForm(start: EditorStart) {
 
   /** Says whether the entry was saved. A second tap during a save does nothing. */
   async function save(values: EntryForm): Promise<boolean> {
-    if (phase.current !== 'editing') {
+    if (phase.current !== 'editing' || form.getValues('arriving')) {
       return false;
     }
     phase.current = 'saving';
+    setSaving(true);
     try {
       const answered = await askFirst(values);
       if (answered) {
@@ -147,8 +149,10 @@ export function useEntryForm(start: EditorStart) {
         `${explainError(error, 'The entry could not be saved.')} Your work is still here.`,
       );
       return false;
+    } finally {
+      setSaving(phase.current === 'over');
     }
   }
 
-  return { form, photos, save, failure };
+  return { form, photos, save, saving, failure };
 }

@@ -26,12 +26,6 @@ export function LoggingSection() {
             : chooseHome()
         }
       />
-      <ListRow
-        icon="users"
-        title="People"
-        subtitle="Those you have eaten with"
-        onPress={() => navigation.navigate('People')}
-      />
       <SwitchRow
         icon="eye-off"
         title="Hide calories"

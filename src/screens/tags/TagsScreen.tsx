@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
@@ -16,6 +17,7 @@ import { TagForm } from './TagForm';
 const CARD_WIDTH = 200;
 
 export function TagsScreen() {
+  const navigation = useNavigation();
   const query = useTagCards();
   const tags = query.data;
   const showEntries = useShowEntries();
@@ -33,6 +35,13 @@ export function TagsScreen() {
     <Page
       title="Tags"
       scroll={false}
+      left={
+        <IconButton
+          icon="users"
+          label="People"
+          onPress={() => navigation.navigate('People')}
+        />
+      }
       right={
         <IconButton
           icon="plus"

@@ -13,7 +13,7 @@ import {
 import { mealTimeAt } from '@/rules/mealTime';
 import { savedChoice } from '@/rules/placeIdentity';
 import { newPinAtom } from '@/store/atoms/map';
-import type { EntryForm, OpenForm, Table } from '@/types/drafts';
+import type { EntryForm, EntryValues, OpenForm, Table } from '@/types/drafts';
 import type { MealTime } from '@/types/records';
 import type { EditorTarget } from '@/types/routes';
 import { ExplainedError } from '@/utils/errors';
@@ -34,12 +34,27 @@ export interface EditorStart {
   table?: Table | null;
   /** The time of the entry that a new one was asked for beside. */
   earlierVisit?: MealTime;
+  /** The name of the dish that this one follows. */
+  justSaved?: string;
 }
 
 const newForm = ({ device: { newId, clock } }: Core): EntryForm => ({
   ...blankForm(newId(), mealTimeAt(clock.now(), clock.utcOffsetAt)),
   keepsCompany: true,
 });
+
+/** A draft's place may have been renamed or merged since. */
+async function withCurrentPlace({ journal }: Core, draft: EntryForm) {
+  async function refreshed<Values extends EntryValues>(values: Values) {
+    const id = values.place?.placeId;
+    const place = id && (await findPlace(journal, id));
+    return place ? { ...values, place: savedChoice(place) } : values;
+  }
+  return {
+    ...(await refreshed(draft)),
+    original: draft.original && (await refreshed(draft.original)),
+  };
+}
 
 /** Null when the entry or draft is gone. */
 export async function startEditing(
@@ -49,7 +64,9 @@ export async function startEditing(
   if (entryId) {
     const draft = await findDraft(core.journal, entryId);
     const entry = await findEntry(core.journal, entryId);
-    const form = draft ?? (entry && formOfEntry(entry));
+    const form = draft
+      ? await withCurrentPlace(core, draft)
+      : entry && formOfEntry(entry);
     return form && { form, resumed: !!draft };
   }
   const beside = besideId ? await findEntry(core.journal, besideId) : null;
@@ -74,7 +91,7 @@ async function startNew(
 /** A blank form for another dish of the meal that was just saved. */
 export async function startNextDish(core: Core, { id, currency }: EntryForm) {
   const saved = await findEntry(core.journal, id);
-  return startNew(
+  const start = await startNew(
     core,
     saved && {
       place: savedChoice(saved.place),
@@ -85,6 +102,7 @@ export async function startNextDish(core: Core, { id, currency }: EntryForm) {
       currency: saved.currency ? null : currency,
     },
   );
+  return { ...start, justSaved: saved?.dishName };
 }
 
 /** No screen shows an open draft, so none is told. Save reports a full disk; until then the form holds the work. */

@@ -1,4 +1,5 @@
-import { mealAt } from '@/db/meals';
+import { entrySummaries } from '@/db/entries';
+import { dishesAround } from '@/db/meals';
 import { findPlace } from '@/db/places';
 import { sittingsAround } from '@/db/sittings';
 import type { Sql } from '@/db/sql';
@@ -6,17 +7,19 @@ import { savedChoice } from '@/rules/placeIdentity';
 import type { EntryValues, Sitting, Table } from '@/types/drafts';
 import type { PlaceChoice } from '@/types/journal';
 
+const DISHES_READ = 40;
+
 /** What a dish at this place and time takes from the meal that it joins. Null if it starts one. */
 export async function tableOf(
   db: Sql,
   { place, time }: Pick<EntryValues, 'place' | 'time'>,
 ): Promise<Table | null> {
-  const meal = place?.placeId
-    ? await mealAt(db, place.placeId, time.eatenAt)
-    : null;
-  const lastLoggedFirst = [...(meal?.dishes ?? [])]
-    .reverse()
-    .sort((a, b) => b.createdAt - a.createdAt);
+  const ids = place?.placeId
+    ? await dishesAround(db, place.placeId, time.eatenAt, DISHES_READ)
+    : [];
+  const lastLoggedFirst = (await entrySummaries(db, ids)).sort(
+    (a, b) => b.createdAt - a.createdAt,
+  );
   const [last] = lastLoggedFirst;
   return last
     ? {

@@ -1,12 +1,14 @@
 import { useFormState } from 'react-hook-form';
 import { FieldFrame } from '@/components/forms/FieldFrame';
 import { ChipField } from '@/components/forms/ChipField';
-import { ChipStrip, ChipWrap, Column } from '@/components/layout/Stack';
+import { ChipWrap } from '@/components/layout/Stack';
 import { NameChips } from '@/components/tag/NameChips';
 import { useTagsField } from '@/hooks/useTagsField';
 import type { EntryForm, Table } from '@/types/drafts';
 import { CompanyChip } from './CompanyChip';
 import { PriceField } from './PriceField';
+
+const SUGGESTED_TAGS = 4;
 
 /** Price, company and tags, as one run of chips. */
 export function DetailChips({ table }: { table: Table | null }) {
@@ -14,25 +16,22 @@ export function DetailChips({ table }: { table: Table | null }) {
   const tags = useTagsField(table?.tagNames);
   return (
     <FieldFrame error={errors.price?.message ?? errors.tagText?.message}>
-      <Column>
-        <ChipWrap>
-          <PriceField />
-          <CompanyChip table={table} />
-          <NameChips names={tags.atHand} onToggle={tags.toggle} />
-          <ChipField
-            name="tagText"
-            label="Add a tag"
-            icon="plus"
-            autoCapitalize="none"
-            {...tags.input}
-          />
-        </ChipWrap>
-        {tags.suggested.length > 0 && (
-          <ChipStrip>
-            <NameChips names={tags.suggested} onToggle={tags.toggle} />
-          </ChipStrip>
-        )}
-      </Column>
+      <ChipWrap>
+        <PriceField />
+        <CompanyChip table={table} />
+        <NameChips names={tags.atHand} onToggle={tags.toggle} />
+        <ChipField
+          name="tagText"
+          label="Add a tag"
+          icon="plus"
+          autoCapitalize="none"
+          {...tags.input}
+        />
+        <NameChips
+          names={tags.suggested.slice(0, SUGGESTED_TAGS)}
+          onToggle={tags.toggle}
+        />
+      </ChipWrap>
     </FieldFrame>
   );
 }

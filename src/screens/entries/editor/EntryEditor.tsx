@@ -1,12 +1,14 @@
-import { useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { type FieldErrors, FormProvider } from 'react-hook-form';
-import { Keyboard, type ScrollView } from 'react-native';
+import { Keyboard, type ScrollView, StyleSheet } from 'react-native';
 import { PastDishes } from '@/components/entry/PastDishes';
 import { Notice } from '@/components/feedback/Notice';
+import { useAnnouncement } from '@/components/feedback/useAnnouncement';
 import { ActionButton } from '@/components/forms/ActionButton';
 import { Page } from '@/components/layout/Page';
 import { ButtonRow, Column } from '@/components/layout/Stack';
 import { IconButton } from '@/components/ui/IconButton';
+import { SECOND } from '@/constants/time';
 import { useDishesHadHere, useTable } from '@/hooks/editor/useEditorHints';
 import { useEntryForm } from '@/hooks/editor/useEntryForm';
 import { usePreference } from '@/hooks/usePreferences';
@@ -29,25 +31,22 @@ interface EntryEditorProps {
 }
 
 export function EntryEditor({ start, ...on }: EntryEditorProps) {
-  const { form, photos, save, failure } = useEntryForm(start);
+  const { form, photos, save, saving, failure } = useEntryForm(start);
   const hideCalories = usePreference('hideCalories');
+  const savedNote = useSavedNote(start.justSaved);
   const scroller = useRef<ScrollView>(null);
   const placeTop = useRef(0);
   const isEdit = start.form.original !== null;
 
-  // A wrong text field takes the focus, which shows it. These cannot.
-  function showErrors({
-    rating,
-    dishName,
-    place,
-    time,
-  }: FieldErrors<EntryForm>) {
+  function showErrors(errors: FieldErrors<EntryForm>) {
+    const { rating, dishName, place, time, price, tagText } = errors;
     if (rating || place || time) {
       Keyboard.dismiss();
-      scroller.current?.scrollTo({
-        y: rating || dishName ? 0 : placeTop.current,
-        animated: false,
-      });
+    }
+    if (rating || dishName) {
+      scroller.current?.scrollTo({ y: 0, animated: false });
+    } else if (place || time || price || tagText) {
+      scroller.current?.scrollTo({ y: placeTop.current, animated: false });
     }
   }
 
@@ -85,16 +84,16 @@ export function EntryEditor({ start, ...on }: EntryEditorProps) {
   return (
     <FormProvider {...form}>
       <Page
-        title={isEdit ? 'Edit entry' : 'New entry'}
+        title={isEdit ? 'Edit entry' : (savedNote ?? 'New entry')}
         left={<IconButton icon="x" label="Cancel" onPress={on.onCancel} />}
         scrollRef={scroller}
         footer={footer}>
-        <Column gap="sm">
+        <Column gap="sm" inert={saving} style={saving && styles.untouchable}>
           <PhotosField
             {...photos}
             onAddFromPhotos={isEdit ? undefined : on.onAddFromPhotos}
           />
-          <Column>
+          <Column gap="xs">
             <RatingField />
             <DishField autoFocus={!isEdit && !start.resumed} />
           </Column>
@@ -119,7 +118,7 @@ function MealFields({ start, onFollowPhoto }: TimeFieldProps) {
   const table = useTable(start.table);
   return (
     <>
-      <PlaceField resumed={start.resumed} table={table} />
+      <PlaceField start={start} table={table} />
       <TimeField start={start} onFollowPhoto={onFollowPhoto} />
       <DetailChips table={table} />
     </>
@@ -130,3 +129,16 @@ function HadHere() {
   const dishes = useDishesHadHere();
   return dishes.length > 0 && <PastDishes dishes={dishes} />;
 }
+
+/** Stands in the title for a moment, where a toast would cover the fields. */
+function useSavedNote(dishName?: string) {
+  const [note, setNote] = useState(dishName && `Saved: ${dishName}`);
+  useAnnouncement(note);
+  useEffect(() => {
+    const timer = setTimeout(() => setNote(undefined), 3 * SECOND);
+    return () => clearTimeout(timer);
+  }, []);
+  return note;
+}
+
+const styles = StyleSheet.create({ untouchable: { pointerEvents: 'none' } });

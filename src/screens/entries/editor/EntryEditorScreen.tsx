@@ -2,10 +2,8 @@ import { BlankState } from '@/components/feedback/BlankState';
 import { Pending } from '@/components/feedback/Pending';
 import { Page } from '@/components/layout/Page';
 import { useEditorStart } from '@/hooks/editor/useEditorStart';
-import { useFeedback } from '@/hooks/useFeedback';
 import type { EntryForm } from '@/types/drafts';
 import type { ScreenProps } from '@/types/routes';
-import { singleLine } from '@/utils/text';
 import { EntryEditor } from './EntryEditor';
 
 export function EntryEditorScreen({
@@ -13,7 +11,6 @@ export function EntryEditorScreen({
   route,
 }: ScreenProps<'EntryEditor'>) {
   const { start, startNext, ...query } = useEditorStart(route.params);
-  const { toast } = useFeedback();
 
   function showSaved(form: EntryForm) {
     if (form.original) {
@@ -23,11 +20,6 @@ export function EntryEditorScreen({
     }
   }
 
-  function addAnother(form: EntryForm) {
-    toast({ text: `${singleLine(form.dishName)} saved` });
-    startNext(form);
-  }
-
   if (start) {
     return (
       <EntryEditor
@@ -35,7 +27,7 @@ export function EntryEditorScreen({
         start={start}
         onCancel={navigation.goBack}
         onSaved={showSaved}
-        onAddAnother={addAnother}
+        onAddAnother={startNext}
         onAddFromPhotos={() => navigation.replace('RollReview')}
       />
     );

@@ -10,17 +10,18 @@ import { usePosition } from '@/hooks/usePosition';
 import { NEAR_METRES } from '@/rules/forms/preselect';
 import { placeSource } from '@/rules/forms/sources';
 import { metresBetween } from '@/rules/geo';
+import type { EditorStart } from '@/services/entries/drafts';
 import type { EntryForm, Table } from '@/types/drafts';
 import type { Point } from '@/types/geo';
 import type { PlaceChoice } from '@/types/journal';
 import { PlaceChips } from './PlaceChips';
 
 interface PlaceFieldProps {
-  resumed: boolean;
+  start: EditorStart;
   table: Table | null;
 }
 
-export function PlaceField({ resumed, table }: PlaceFieldProps) {
+export function PlaceField({ start, table }: PlaceFieldProps) {
   const form = useOpenForm();
   const { field, fieldState } = useController<EntryForm, 'place'>({
     name: 'place',
@@ -28,7 +29,7 @@ export function PlaceField({ resumed, table }: PlaceFieldProps) {
   const place = field.value;
   const placeSetBy = useFormValue('placeSetBy');
   const fix = useFormValue('fix');
-  const looking = useEditorFix(resumed) && placeSetBy === 'default';
+  const looking = useEditorFix(start.resumed) && placeSetBy === 'default';
   const { position } = usePosition();
   const pickPlace = usePlacePicker();
   const city = usePinCity();
@@ -54,6 +55,7 @@ export function PlaceField({ resumed, table }: PlaceFieldProps) {
     }
   }
 
+  const seated = !!start.table && place?.placeId === start.form.place?.placeId;
   const unplaced = looking ? 'Finding where you are…' : 'Choose a place';
   const unnamed = city ? `New place in ${city}` : 'New place';
   const stillThere =
@@ -71,11 +73,13 @@ export function PlaceField({ resumed, table }: PlaceFieldProps) {
         error={fieldState.error?.message}
         onPress={openPicker}
       />
-      <PlaceChips
-        near={near}
-        chosen={place}
-        onChoose={choice => choose(choice, false)}
-      />
+      {!seated && (
+        <PlaceChips
+          near={near}
+          chosen={place}
+          onChoose={choice => choose(choice, false)}
+        />
+      )}
     </Column>
   );
 }
