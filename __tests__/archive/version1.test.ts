@@ -2,7 +2,6 @@ import { readFileSync } from 'node:fs';
 import { unzipSync } from 'fflate';
 import { keptDrafts } from '@/db/drafts';
 import { findEntry } from '@/db/entries';
-import { countWaitingPlaces } from '@/db/import/imports';
 import { IS_WISH, selectPlaces } from '@/db/places';
 import { syncCounts } from '@/db/sync/counts';
 import { tagsOfPlace } from '@/db/tags';
@@ -76,8 +75,9 @@ test('a version 1 database opens whole, with what only the device holds', async 
   expect(await keptDrafts(journal)).toMatchObject([
     { dishName: 'Half-written' },
   ]);
-  expect(await countWaitingPlaces(journal)).toBe(1);
-  expect(await syncCounts(journal)).toMatchObject({ changes: 1, photos: 0 });
+  expect(await journal.count('SELECT count(*) FROM tips')).toBe(1);
+  // The row that waited for a pin is a tip now, and tips sync.
+  expect(await syncCounts(journal)).toMatchObject({ changes: 2, photos: 0 });
   const [deleted] = await journal.column(
     "SELECT id FROM records WHERE type = 'entry' AND deleted",
   );

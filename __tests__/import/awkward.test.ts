@@ -5,7 +5,7 @@ const venue = (name, lat, lng) => ({
   name,
   lat,
   lng,
-  address: null,
+  address: '1 Main Street',
   category: 'restaurant',
 });
 const VENUES = [

@@ -1,11 +1,15 @@
+import { findEntry } from '@/db/entries';
 import { listImports } from '@/db/import/imports';
 import { countPending } from '@/db/outbox';
 import { findPlace } from '@/db/places';
 import { recordsWhere } from '@/db/records';
 import { clause } from '@/db/sql';
+import { DAY } from '@/constants/time';
+import { ENTRY_SCHEMA, formOfEntry } from '@/rules/forms/entryForm';
 import { pinChoice } from '@/rules/placeIdentity';
 import { invalidField } from '@/rules/records/validation';
 import { saveWish } from '@/services/places/editPlace';
+import { purgeExpired } from '@/services/purge';
 import { pinTip } from '@/services/tips/editTip';
 import { LISBON, logDish, openTestCore } from '../support/core';
 import { AT_TASCA, MIXED, sheet } from './sheets';
@@ -188,6 +192,22 @@ test('long notes are kept whole, on entries and beside a place’s own', async (
   });
 });
 
+test('an entry with long notes can still be edited, while new notes keep their limit', async () => {
+  await importFile(
+    core,
+    'a.csv',
+    sheet(`Ramiro,Soup,4,,,38.72,-9.13,${'y'.repeat(5000)},`),
+  );
+  const form = formOfEntry(
+    await findEntry(core.journal, await idOf(core, 'Soup')),
+  );
+  const context = { now: core.device.clock.now(), currency: 'EUR' };
+  const isValid = changes =>
+    ENTRY_SCHEMA.isValid({ ...form, ...changes }, { context });
+  expect(await isValid({ notes: `${form.notes} And more.` })).toBe(true);
+  expect(await isValid({ original: null })).toBe(false);
+});
+
 test('a row that would make its place’s notes too long to store is left out, and says so', async () => {
   const rows = await plan(
     core,
@@ -240,5 +260,18 @@ describe('meals at a tip', () => {
       places: [{ wantToTry: false }],
       tips: [],
     });
+  });
+
+  test('are erased with it', async () => {
+    const id = await idOf(core, 'Lost');
+    await core.journal.write(writer =>
+      writer.remove(id, [{ type: 'tip', id }]),
+    );
+    await purgeExpired(core);
+    core.device.clock.advance(31 * DAY);
+    await purgeExpired(core);
+    expect(
+      (await core.journal.column('SELECT body FROM records')).join(),
+    ).not.toMatch(/Lost|Soup|Thin/);
   });
 });

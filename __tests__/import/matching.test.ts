@@ -36,10 +36,11 @@ const VENUES = [
   venue('Muito Longe', 0.3),
   venue('Honest Greens', 0.01),
   venueAt('Honest Greens', 55.953, -3.19),
-  venueAt('Blue Heron', 42.3736, -71.119),
+  venueAt('Blue Heron', 42.3736, -71.119, '1 Quay Street'),
+  venueAt('Grey Heron', 42.3736, -71.12),
   venueAt('Old Mill', 42.3149, -83.0364),
   venueAt('Green Door', 39.1142, -94.6275),
-  venueAt('Zum Goldenen Hahn', 49.893, 10.888),
+  venueAt('Zum Goldenen Hahn', 49.893, 10.888, 'Markt 1'),
   venueAt('Red Lion', 51.588, -2.997),
 ];
 
@@ -65,8 +66,8 @@ test.each([
   ['Ramiro;;Av. Almirante Reis 1 Lisboa Portugal', RAMIRO],
   [`Mesmo;;;${LINK}`, 'Café Mesmo'],
   ['Padaria Azul;;Rua da Prata 9, 1100-052 Lisboa', '9 Rua da Prata'],
-  ['Blue Heron;Cambridge;;;Massachusetts', 'Blue Heron'],
-  ['zum goldenen hahn;Bamberg;;;Bayern;Deutschland', 'Zum Goldenen Hahn'],
+  ['Blue Heron;Cambridge;;;Massachusetts', '1 Quay Street'],
+  ['zum goldenen hahn;Bamberg;;;Bayern;Deutschland', 'Markt 1'],
 ])('%s is taken unasked', async (cells, match) => {
   expect(await matchOf(cells)).toBe(match);
 });
@@ -77,10 +78,11 @@ test.each([
   [
     'a name that is not word for word',
     'Blue Heron Cafe;Cambridge, MA',
-    ['Blue Heron'],
+    ['1 Quay Street'],
   ],
+  ['a venue with no address', 'Grey Heron;Cambridge, MA', ['Grey Heron']],
   ['a chain', 'Padaria Azul;Lisboa', ['5 Rua Augusta', '9 Rua da Prata']],
-  ['a town with a namesake', 'Blue Heron;Cambridge', ['Blue Heron']],
+  ['a town with a namesake', 'Blue Heron;Cambridge', ['1 Quay Street']],
   [
     'a street that the venue does not confirm',
     'Pizzeria Roma;;2 Rua Garrett, Lisboa',

@@ -4,6 +4,8 @@ import { journalRevisionAtom } from '@/store/atoms/journal';
 import { launchProgressAtom } from '@/store/atoms/launch';
 import { networkAtom } from '@/store/atoms/network';
 import type { Device } from '@/types/platform';
+import { logged } from '@/utils/log';
+import { upgradeFormat1Imports } from './import/format1';
 import { loadPreferences } from './preferences';
 
 /** The running app without its screens. Services take it as their first argument. */
@@ -31,5 +33,8 @@ export async function openCore(
   journal.subscribe(() => store.set(journalRevisionAtom, count => count + 1));
   store.set(networkAtom, network);
   device.network.subscribe(state => store.set(networkAtom, state));
-  return { device, journal, store };
+  const core = { device, journal, store };
+  // A failure changes nothing, and the next launch tries again.
+  await upgradeFormat1Imports(core).catch(logged('import.upgrade'));
+  return core;
 }

@@ -1,5 +1,6 @@
 import { KEEP_DELETED_DAYS } from '@/constants/limits';
 import { DAY } from '@/constants/time';
+import { strandedMeals } from '@/db/import/waitingMeals';
 import { eraseDeleted, unusedPlaces } from '@/db/purge';
 import { markSteadyClock } from '@/db/steadyClock';
 import { readSyncState } from '@/db/sync/state';
@@ -25,8 +26,11 @@ export async function purgeExpired(core: Core): Promise<void> {
       (await readSyncState(writer)).account !== null;
     const unused = await unusedPlaces(writer, cutoff, syncing);
     // The lowest stamp that wins, so that a heart set elsewhere meanwhile beats it.
-    const markers = unused.map(({ id, updatedAt }) => ({
-      type: 'place',
+    const markers = [
+      ...unused.map(place => ({ ...place, type: 'place' })),
+      ...(await strandedMeals(writer)),
+    ].map(({ type, id, updatedAt }) => ({
+      type,
       id,
       updatedAt: updatedAt + 1,
       deleted: true,

@@ -32,5 +32,6 @@ export const strandedMeals = (db: Sql) =>
   db.all<Pick<AnyRecord, 'type' | 'id' | 'updatedAt'>>(
     `SELECT meal.type, meal.id, meal.updatedAt FROM records meal
      CROSS JOIN records tip ON tip.id = meal.ownerId AND tip.type = 'tip'
-     WHERE meal.type = 'waitingMeal' AND NOT meal.deleted AND tip.deleted AND tip.deletedAt IS NULL`,
+     WHERE meal.type = 'waitingMeal' AND meal.targetId IS NOT NULL AND NOT meal.deleted
+       AND tip.deleted AND tip.deletedAt IS NULL`,
   );

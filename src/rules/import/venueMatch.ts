@@ -65,7 +65,7 @@ function addressesAgree(row: Described, venue: Described, town?: string) {
 const namesOf = ({ name, latinName }: Described) =>
   latinName ? [name, latinName] : [name];
 
-/** Word for word, and of several words. docs/figures.md has how often that alone is right. */
+/** Word for word, and of several words. */
 function isTellingName(name: string, venue: Described): boolean {
   const words = plainWords(name);
   return (
@@ -76,7 +76,7 @@ function isTellingName(name: string, venue: Described): boolean {
 
 /**
  * The candidates that a row may mean, nearest first, and whether the first is sure: the only one at
- * its address or, for a row with no street, the only one around of a telling name. Saved places
+ * its address or, for a row with no street, the only one around (docs/figures.md). Saved places
  * must come first among the `candidates`, so that they stand for their venues.
  */
 export function venueMatches<
@@ -115,7 +115,10 @@ export function venueMatches<
       area.proof === 'spot' ||
       (area.proof === 'name' &&
         !hasStreet(row) &&
-        (!!only.placeId || (!!area.isSmall && isTellingName(row.name, only)))));
+        (!!only.placeId ||
+          (!!area.isSmall &&
+            !!only.address &&
+            isTellingName(row.name, only)))));
   return { likely, isSure: !!isProved };
 }
 

@@ -25,6 +25,9 @@ const counts = json<ImportCounts>(
   shaped({ entries: count, wishes: count, waiting: count, changed: count }),
 );
 
+/** Any target puts a record in the index by type, so that all of them can be found. */
+const LISTED = () => '';
+
 const IMPORT_FIELDS = {
   fileName: text,
   importedAt: time,
@@ -36,7 +39,7 @@ const IMPORT_FIELDS = {
 /** Imports sync, so that each device knows what the others have brought. */
 export const IMPORT: Definition<typeof IMPORT_FIELDS> = {
   fields: IMPORT_FIELDS,
-  target: () => '',
+  target: LISTED,
 };
 
 const PART_FIELDS = {
@@ -108,4 +111,5 @@ export const WAITING_MEAL: Definition<typeof WAITING_MEAL_FIELDS> = {
   fields: WAITING_MEAL_FIELDS,
   owner: 'tipId',
   isPart: true,
+  target: LISTED,
 };

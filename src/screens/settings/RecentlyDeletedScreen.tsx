@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { BlankState } from '@/components/feedback/BlankState';
+import { JobSheet } from '@/components/feedback/JobSheet';
 import { Pending } from '@/components/feedback/Pending';
 import { ActionButton } from '@/components/forms/ActionButton';
 import { Page } from '@/components/layout/Page';
@@ -8,14 +9,23 @@ import { AppText } from '@/components/ui/AppText';
 import { ListRow } from '@/components/ui/ListRow';
 import { KEEP_DELETED_DAYS } from '@/constants/limits';
 import { DAY } from '@/constants/time';
+import { useUndoneImports } from '@/hooks/import/usePastImports';
 import { useCore } from '@/hooks/useCore';
 import { useDeletedEntries, useEntryDeletion } from '@/hooks/useEntry';
-import type { DeletedEntry } from '@/types/journal';
+import { countsLabel } from '@/rules/import/wording';
 import type { ScreenProps } from '@/types/routes';
 import { counted, dotted } from '@/utils/text';
 
 const PAGE = 50;
-const POLICY = `Deleted entries wait here for ${KEEP_DELETED_DAYS} days. Then they and their photos are erased.`;
+const POLICY = `Deleted entries and undone imports wait here for ${KEEP_DELETED_DAYS} days. Then they and their photos are erased.`;
+
+interface Deleted {
+  id: string;
+  title: string;
+  about: string | null;
+  deletedAt: number;
+  restore(id: string): void;
+}
 
 export function RecentlyDeletedScreen({
   navigation,
@@ -23,23 +33,38 @@ export function RecentlyDeletedScreen({
   const [limit, setLimit] = useState(PAGE);
   const query = useDeletedEntries(limit);
   const entries = query.data;
-  const { restore } = useEntryDeletion();
+  const deletion = useEntryDeletion();
+  const undone = useUndoneImports();
+  const items: Deleted[] = [
+    ...(undone.imports ?? []).map(past => ({
+      ...past,
+      title: past.fileName,
+      about: dotted('Undone import', countsLabel(past.undone)),
+      restore: undone.restore,
+    })),
+    ...(entries ?? []).map(entry => ({
+      ...entry,
+      title: entry.dishName,
+      about: entry.placeName,
+      restore: deletion.restore,
+    })),
+  ];
   const now = useCore().journal.steadyNow();
 
-  function row({ id, dishName, placeName, deletedAt }: DeletedEntry) {
+  function row({ id, title, about, deletedAt, restore }: Deleted) {
     const daysLeft = Math.max(
       1,
       KEEP_DELETED_DAYS - Math.floor(Math.max(0, now - deletedAt) / DAY),
     );
     return (
       <ListRow
-        title={dishName}
-        subtitle={dotted(placeName, `${counted(daysLeft, 'day')} left`)}
+        title={title}
+        subtitle={dotted(about, `${counted(daysLeft, 'day')} left`)}
         control={
           <ActionButton
             kind="text"
             text="Restore"
-            label={`Restore ${dishName}`}
+            label={`Restore ${title}`}
             onPress={() => restore(id)}
           />
         }
@@ -50,13 +75,13 @@ export function RecentlyDeletedScreen({
   return (
     <Page title="Recently deleted" scroll={false} onBack={navigation.goBack}>
       {!entries && <Pending query={query} />}
-      {entries?.length === 0 && (
+      {entries && undone.imports && !items.length && (
         <BlankState icon="trash-2" title="Nothing deleted" message={POLICY} />
       )}
-      {!!entries?.length && (
+      {entries && items.length > 0 && (
         <RowList
-          items={entries}
-          keyOf={entry => entry.id}
+          items={items}
+          keyOf={item => item.id}
           row={row}
           header={
             <AppText kind="detail" ink="muted">
@@ -66,6 +91,7 @@ export function RecentlyDeletedScreen({
           onEndReached={() => setLimit(entries.length + PAGE)}
         />
       )}
+      <JobSheet title="Restore" job={undone.job} />
     </Page>
   );
 }

@@ -1,14 +1,44 @@
 import { mealsWithIds } from '@/db/import/lookups';
+import { storedVersions } from '@/db/records';
 import { importedId, mealKeyOf } from '@/rules/import/rowKeys';
+import { isTouchedByPerson } from '@/rules/records/stamps';
 import type { RowReceipt } from '@/types/importHistory';
 import type { PlannedRow } from '@/types/imports';
 import { inSteps, mapPaced, nthStretch, type Pace } from '@/utils/pace';
+import { idOf } from './amend';
 import { findCorrections } from './corrections';
 import type { Planning } from './planning';
 
 function repeat(planned: PlannedRow, earlier: RowReceipt) {
   planned.earlier = earlier;
   planned.entryId = earlier.entryId ?? planned.entryId;
+}
+
+/** A removed entry's id is free only if the app alone has written it, as nothing else can be written over. */
+async function giveFreeIds(
+  planning: Planning,
+  rows: PlannedRow[],
+): Promise<void> {
+  const { core, history } = planning;
+  const ids = rows.map(({ entryId }) => entryId);
+  const stored = await storedVersions(
+    core.journal,
+    ids.map(id => ({ type: 'entry', id })),
+  );
+  const used = new Set(
+    [...stored.values()]
+      .filter(entry => !entry.deleted || isTouchedByPerson(entry))
+      .map(idOf),
+  );
+  const clashing = rows.filter(
+    ({ entryId }) => used.has(entryId) || history.byEntry.has(entryId),
+  );
+  if (clashing.length) {
+    clashing.forEach(
+      planned => (planned.entryId = importedId(planned.entryId, planned.spot)),
+    );
+    await giveFreeIds(planning, clashing);
+  }
 }
 
 /** Finds the rows that say just what an imported one said, and gives every other meal a free id. */
@@ -77,13 +107,11 @@ export async function findEarlierRows(
       if (planned.earlier?.entryId && !meals.has(planned.entryId)) {
         planned.wasDeleted = true;
       }
-      while (
-        !planned.earlier &&
-        (history.byEntry.has(planned.entryId) || meals.has(planned.entryId))
-      ) {
-        planned.entryId = importedId(planned.entryId, planned.spot);
-      }
     }
+    await giveFreeIds(
+      planning,
+      eaten.filter(({ earlier }) => !earlier),
+    );
   });
 }
 

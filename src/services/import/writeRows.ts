@@ -85,7 +85,7 @@ async function makeOwners(
     ({ owner }) => stored.get(keyOf(owner))?.deleted !== false,
   );
   [...stored.values()]
-    .filter(owner => !owner.deleted && isTouchedByPerson(owner))
+    .filter(isTouchedByPerson)
     .forEach(({ id }) => added.add(CLAIMS.guest(id)));
   const subjects = new Map(
     missing.map(({ owner, row, entryId }) => [
