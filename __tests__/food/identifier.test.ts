@@ -29,12 +29,12 @@ async function setUp(label) {
   };
 }
 
-test('a photo gets a dish, its calories and two runners-up, and leaves no working files', async () => {
+test('a photo gets a dish, its calories and three runners-up, and leaves no working files', async () => {
   const { identifier, device, uri } = await setUp('Lasagna');
   const guess = await identifier.identify(uri);
   expect(guess).toMatchObject({ dish: 'Lasagne', kcal: 700 });
   expect(guess.confidence).toBeGreaterThan(0.5);
-  expect(guess.runnersUp).toHaveLength(2);
+  expect(guess.runnersUp).toHaveLength(3);
   expect(await device.files.list(device.files.cacheFolder)).toEqual([]);
   expect(await device.files.stat(uri)).not.toBeNull();
 });

@@ -48,6 +48,7 @@ test('iOS opens the model where it is bundled, and frees it in the background', 
   expect((await identify()).dish).toBe('Paella');
   expect(InferenceSession.create).toHaveBeenCalledWith(
     `${root}/Spoonmark.app/bundled/${FOOD_MODEL.path}`,
+    {},
   );
 
   const [, onChange] = AppState.addEventListener.mock.lastCall;

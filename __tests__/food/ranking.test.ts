@@ -16,7 +16,7 @@ function rank(shares, notFood = []) {
     dish,
     similarity: similarity(shares[at]),
   }));
-  return rankDishes(matches, notFood.map(similarity)).map(
+  return rankDishes(matches, notFood.map(similarity)).guesses.map(
     ({ dish, confidence, kcal }) => [dish, Number(confidence.toFixed(2)), kcal],
   );
 }

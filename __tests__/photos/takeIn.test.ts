@@ -23,6 +23,13 @@ const takeIn = async photo =>
 const stored = ({ photo }, uriOf = photoUri) =>
   sharp(uriOf(core.device, photo.id));
 
+test('only a copy in the cache is removed once it is stored', async () => {
+  const own = `${dirname(core.device.files.cacheFolder)}/holiday.jpg`;
+  await core.device.files.writeBytes(own, await makeTestPhoto());
+  expect(await takeInPhoto(core.device, own)).not.toBeNull();
+  expect(await core.device.files.stat(own)).not.toBeNull();
+});
+
 describe('the stored picture', () => {
   // For each orientation, where the sensor holds the upright picture's top left corner.
   test.each([

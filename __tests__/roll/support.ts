@@ -1,8 +1,10 @@
-import { readRoll } from '@/db/roll';
-import { pickedFolder, queuePicks } from '@/services/roll/picks';
+import { readRoll } from '@/db/roll/dishes';
+import { queuePicks } from '@/services/roll/lifecycle';
+import { pickedFolder } from '@/services/roll/picks';
 import { prepareMeals } from '@/services/roll/prepareMeals';
 import { makeTestPhoto } from '../../dev/node/testPhoto';
 import { LISBON } from '../support/core';
+import { pictureOf } from '../support/model';
 
 export const north = metres => ({
   ...LISBON,
@@ -10,7 +12,8 @@ export const north = metres => ({
 });
 
 /** A photo from 1 March 2026, a month before the test clock's day. */
-export const shot = (clock, position) => ({
+export const shot = (clock, position, shows) => ({
+  ...(shows && pictureOf(shows)),
   taken: `2026:03:01 ${clock}:00`,
   position,
 });
@@ -36,7 +39,7 @@ export async function addRoll(core, photos) {
   return readRoll(core.journal);
 }
 
-export const sizes = meals => meals.map(meal => meal.photos.length);
+export const sizes = dishes => dishes.map(dish => dish.photos.length);
 
 export const fileCounts = async ({ device: { files } }) => ({
   photos: (await files.list(files.photoFolder)).length / 2,

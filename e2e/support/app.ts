@@ -29,7 +29,8 @@ export function appOn(page, device = 'first') {
       errand = places && { kind: 'places', places },
     } = {}) {
       await page.goto('/device-files.js');
-      await app.change(settings);
+      // The real model would start on every photo.
+      await app.change({ food: 'fixed', ...settings });
       if (errand) {
         const item = [`errand/${device}`, JSON.stringify(errand)];
         await page.evaluate(

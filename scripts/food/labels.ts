@@ -1,6 +1,9 @@
 import { existsSync } from 'node:fs';
 import fs from 'node:fs/promises';
+import { loadDishes } from '@/services/food/dishTable';
+import { unpackVector } from '@/services/food/labelVectors';
 import { labelPrompts } from './labelPrompts';
+import { lookSpaceOf } from './lookSpace';
 import { packVector } from './packVector';
 import {
   PUBLISHED_TOKENIZER,
@@ -11,6 +14,7 @@ import {
 import { openTextEncoder } from './siglip/textEncoder';
 
 const VECTORS_FILE = 'assets/food/label-vectors.json';
+const LOOK_SPACE_FILE = 'assets/food/look-space.json';
 
 async function downloadTextEncoder() {
   console.log(
@@ -46,6 +50,13 @@ async function main() {
   }
   await fs.writeFile(VECTORS_FILE, `${JSON.stringify(vectors, null, 2)}\n`);
   console.log(`${VECTORS_FILE} has ${Object.keys(vectors).length} vectors.`);
+
+  // Devices store looks along these axes, so an edit to the table leaves them alone.
+  if (!existsSync(LOOK_SPACE_FILE)) {
+    const names = (await loadDishes()).map(({ name }) => vectors[name] ?? '');
+    const space = lookSpaceOf(names.map(unpackVector));
+    await fs.writeFile(LOOK_SPACE_FILE, `${JSON.stringify(space, null, 2)}\n`);
+  }
 }
 
 main().catch((error: Error) => {

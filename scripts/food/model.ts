@@ -1,3 +1,4 @@
+import { rmSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 import { FOOD_MODEL_FILE } from '../../dev/node/food';
 import {
@@ -49,6 +50,8 @@ async function main() {
   await install(file, optional).catch((error: Error) => {
     console.error(`The food model was not installed: ${error.message}.`);
     if (optional) {
+      // An earlier release's model would fail where no model gives canned answers.
+      rmSync(FOOD_MODEL_FILE, { force: true });
       console.error(
         'Identify gives canned answers until `npm run food:model` succeeds.',
       );

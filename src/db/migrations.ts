@@ -2,7 +2,9 @@ import { ExplainedError } from '@/utils/errors';
 import { DRAFT_TABLES } from './schema/drafts';
 import { EDITOR_FORMAT_2 } from './schema/editor';
 import { IMPORT_TABLES } from './schema/imports';
+import { LOOK_TABLES } from './schema/looks';
 import { RECORD_TABLES, RECORDS_FORMAT_2 } from './schema/records';
+import { ROLL_FORMAT_2 } from './schema/roll';
 import { SYNC_TABLES, SYNC_FORMAT_2 } from './schema/sync';
 import type { Sql } from './sql';
 import { areViewsCurrent, type Rebuild, rebuildViews } from './views/rebuild';
@@ -18,6 +20,8 @@ export const MIGRATIONS: readonly (readonly string[])[] = [
     ...RECORDS_FORMAT_2,
     ...EDITOR_FORMAT_2,
     ...SYNC_FORMAT_2,
+    ...ROLL_FORMAT_2,
+    ...LOOK_TABLES,
   ],
 ];
 

@@ -1,23 +1,29 @@
 import type { ExpandedTags } from 'exifreader';
 import type { PhotoOrigin } from '@/types/drafts';
 import type { Clock } from '@/types/platform';
+import type { MealTime } from '@/types/records';
 import { isRealPosition } from './geo';
-import { fromWallClock } from './mealTime';
+import { fromWallClock, mealTimeAt } from './mealTime';
+import { offsetAtPlace } from './whereabouts';
 
-const EXIF_TIME = /^((?:19|20)\d\d)[:-](\d\d)[:-](\d\d)[ T](\d\d:\d\d:\d\d)/;
-const EXIF_OFFSET = /^([+-])(0\d|1[0-4]):([0-5]\d)$/;
+type OffsetAt = (instant: number) => number;
 
-/** With no offset of its own, the camera's clock is read in the device's zone. */
-function timeTaken({ exif }: ExpandedTags, offsetAt: Clock['utcOffsetAt']) {
-  const taken = exif?.DateTimeOriginal ?? exif?.DateTimeDigitized;
-  const [, year, month, day, clock] =
-    EXIF_TIME.exec(taken?.description ?? '') ?? [];
+const TIME = /^((?:19|20)\d\d)[:-](\d\d)[:-](\d\d)[ T](\d\d:\d\d(?::\d\d)?)/;
+const OFFSET = /([+-])(0\d|1[0-4]):([0-5]\d)$/;
+/** `33,27.0S`, `33,27,0S` or `-33.45`. */
+const XMP_DEGREES = /^([+-]?)([\d.]+)(?:,([\d.]+))?(?:,([\d.]+))? ?([NSEW]?)$/;
+
+/** With no offset of its own, the camera's clock is read in the zone given. */
+function timeIn(text: string, offsetAt: OffsetAt): MealTime | null {
+  const [, year, month, day, clock] = TIME.exec(text) ?? [];
   const reading = `${year}-${month}-${day}T${clock}`;
   if (!year || new Date(`${reading}Z`).getUTCDate() !== Number(day)) {
     return null;
   }
-  const [, sign, hours, minutes] =
-    EXIF_OFFSET.exec(exif?.OffsetTimeOriginal?.description ?? '') ?? [];
+  if (text.endsWith('Z')) {
+    return mealTimeAt(Date.parse(`${reading}Z`), offsetAt);
+  }
+  const [, sign, hours, minutes] = OFFSET.exec(text) ?? [];
   const east = Number(hours) * 60 + Number(minutes);
   return fromWallClock(
     reading,
@@ -25,15 +31,39 @@ function timeTaken({ exif }: ExpandedTags, offsetAt: Clock['utcOffsetAt']) {
   );
 }
 
-function positionTaken({ gps }: ExpandedTags) {
-  const position = { lat: gps?.Latitude ?? NaN, lng: gps?.Longitude ?? NaN };
-  return isRealPosition(position) ? position : null;
+function timeTaken({ exif, xmp }: ExpandedTags, offsetAt: OffsetAt) {
+  const taken = exif?.DateTimeOriginal ?? exif?.DateTimeDigitized;
+  // Not XMP's CreateDate, which editors set to when a file was made.
+  const texts = [
+    `${taken?.description}${exif?.OffsetTimeOriginal?.description ?? ''}`,
+    xmp?.DateTimeOriginal?.description,
+    xmp?.DateCreated?.description,
+  ];
+  return texts.map(text => timeIn(text ?? '', offsetAt)).find(Boolean) ?? null;
 }
 
-export const originInTags = (
+function xmpDegrees({ xmp }: ExpandedTags, name: string): number {
+  const [, sign, degrees, minutes = 0, seconds = 0, side] =
+    XMP_DEGREES.exec(xmp?.[name]?.value.toString().trim() ?? '') ?? [];
+  const size = Number(degrees) + Number(minutes) / 60 + Number(seconds) / 3600;
+  const direction = sign || side || xmp?.[`${name}Ref`]?.value;
+  return /^[-SW]/.test(String(direction)) ? -size : size;
+}
+
+/** Cameras write EXIF. Photo editors and geotagging tools may write XMP alone. */
+const positionTaken = (tags: ExpandedTags) =>
+  [
+    { lat: tags.gps?.Latitude ?? NaN, lng: tags.gps?.Longitude ?? NaN },
+    {
+      lat: xmpDegrees(tags, 'GPSLatitude'),
+      lng: xmpDegrees(tags, 'GPSLongitude'),
+    },
+  ].find(isRealPosition) ?? null;
+
+export function originInTags(
   tags: ExpandedTags,
-  offsetAt: Clock['utcOffsetAt'],
-): Omit<PhotoOrigin, 'fingerprint'> => ({
-  time: timeTaken(tags, offsetAt),
-  position: positionTaken(tags),
-});
+  clock: Pick<Clock, 'utcOffsetAt'>,
+): Omit<PhotoOrigin, 'fingerprint'> {
+  const position = positionTaken(tags);
+  return { time: timeTaken(tags, offsetAtPlace(clock, position)), position };
+}

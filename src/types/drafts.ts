@@ -79,9 +79,9 @@ export interface Sitting {
 
 /**
  * `open` is in the editor now, so one found at launch was interrupted.
- * `kept` waits in the Journal, and `trip` in "Add from photos".
+ * `kept` waits in the Journal, and `roll` in "Add from photos".
  */
-export type DraftState = 'open' | 'kept' | 'trip';
+export type DraftState = 'open' | 'kept' | 'roll';
 
 /** What a picked original says about itself. */
 export interface PhotoOrigin {

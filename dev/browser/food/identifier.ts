@@ -44,22 +44,23 @@ export function createBrowserFoodIdentifier(
 ): FoodIdentifier {
   const real = createFoodIdentifier(host, openWorkerEncoder);
   let installed = false;
-
-  function canned(mode: FakeFoodMode, reason: string, photoUri: string) {
-    showHostNotice(`This answer is canned: ${reason}`);
-    return createFakeFoodIdentifier(mode).identify(photoUri);
-  }
+  const isReal = async () =>
+    currentMode() === 'model' && (installed ||= await isModelServed());
 
   return {
+    study: async photoUri => ((await isReal()) ? real.study(photoUri) : null),
+    glance: async photoUri => ((await isReal()) ? real.glance(photoUri) : null),
     async identify(photoUri) {
-      const mode = currentMode();
-      if (mode !== 'model') {
-        return canned(mode, 'the preview is set to a fake.', photoUri);
+      if (await isReal()) {
+        return real.identify(photoUri);
       }
-      installed ||= await isModelServed();
-      return installed
-        ? real.identify(photoUri)
-        : canned('fixed', 'run “npm run food:model” for real ones.', photoUri);
+      const mode = currentMode();
+      const [fake, reason] =
+        mode === 'model'
+          ? ['fixed' as const, 'run “npm run food:model” for real ones.']
+          : [mode, 'the preview is set to a fake.'];
+      showHostNotice(`This answer is canned: ${reason}`);
+      return createFakeFoodIdentifier(fake).identify(photoUri);
     },
   };
 }

@@ -1,34 +1,26 @@
 import type { Weights } from './checkpoint';
 import { type OnnxGraph, RUNTIME_DOMAIN } from './onnxGraph';
-import { quantise } from './quantise';
+import { blockProduct, type Product } from './products';
 
 export const WIDTH = 768;
 const DEPTH = 12;
 const HEADS = 12;
 const HEAD_WIDTH = WIDTH / HEADS;
-const BLOCK = 128;
-/** Lets the runtime multiply in 8-bit integers where the processor can. */
-const INTEGER_ACCURACY = 4;
+
+/** How the encoder multiplies: its wide feed-forward values, and all the others. */
+interface Products {
+  wide: Product;
+  narrow: Product;
+}
+
+const EXACT: Products = { wide: blockProduct, narrow: blockProduct };
 
 /** The transformer parts that SigLIP's two halves share. A value is a matrix with one row for each token. */
 export function createLayers(graph: OnnxGraph, weights: Weights) {
   const add = (...terms: [string, string]) => graph.apply('Add', terms);
 
-  function affine(x: string, weight: Float32Array, bias: Float32Array) {
-    const [N, K] = [bias.length, weight.length / bias.length];
-    const { bytes, scales } = quantise(weight, BLOCK);
-    const packed = graph.constant(bytes, [N, K / BLOCK, BLOCK]);
-    const product = graph.apply(
-      'MatMulNBits',
-      [x, packed, graph.constant(scales)],
-      { K, N, bits: 8, block_size: BLOCK, accuracy_level: INTEGER_ACCURACY },
-      RUNTIME_DOMAIN,
-    );
-    return add(product, graph.constant(bias));
-  }
-
-  const linear = (x: string, name: string) =>
-    affine(x, weights(`${name}.weight`), weights(`${name}.bias`));
+  const linear = (x: string, name: string, product = blockProduct) =>
+    product(graph, x, weights(`${name}.weight`), weights(`${name}.bias`));
 
   function normalise(x: string, name: string) {
     const gain = graph.constant(weights(`${name}.weight`));
@@ -38,10 +30,10 @@ export function createLayers(graph: OnnxGraph, weights: Weights) {
     });
   }
 
-  function feedForward(x: string, name: string) {
-    const wide = linear(x, `${name}.fc1`);
-    const active = graph.apply('Gelu', [wide], { approximate: 'tanh' });
-    return linear(active, `${name}.fc2`);
+  function feedForward(x: string, name: string, products = EXACT) {
+    const wide = linear(x, `${name}.fc1`, products.narrow);
+    const active = graph.apply('FastGelu', [wide], {}, RUNTIME_DOMAIN);
+    return linear(active, `${name}.fc2`, products.wide);
   }
 
   function attend(queries: string, keys: string, values: string) {
@@ -59,25 +51,32 @@ export function createLayers(graph: OnnxGraph, weights: Weights) {
     return graph.reshape(byToken, [-1, WIDTH]);
   }
 
-  function encoderLayer(x: string, name: string) {
+  function encoderLayer(x: string, name: string, products: Products) {
     const normal = normalise(x, `${name}.layer_norm1`);
     const project = (part: string) =>
-      linear(normal, `${name}.self_attn.${part}_proj`);
+      linear(normal, `${name}.self_attn.${part}_proj`, products.narrow);
     const attention = attend(project('q'), project('k'), project('v'));
-    const attended = add(x, linear(attention, `${name}.self_attn.out_proj`));
+    const attended = add(
+      x,
+      linear(attention, `${name}.self_attn.out_proj`, products.narrow),
+    );
     const next = normalise(attended, `${name}.layer_norm2`);
-    return add(attended, feedForward(next, `${name}.mlp`));
+    return add(attended, feedForward(next, `${name}.mlp`, products));
   }
 
-  function encode(tokens: string) {
-    const positions = weights('embeddings.position_embedding.weight');
-    const shape = [positions.length / WIDTH, WIDTH];
-    let x = add(tokens, graph.constant(positions, shape));
+  const positions = (...shape: number[]) =>
+    graph.constant(weights('embeddings.position_embedding.weight'), [
+      ...shape,
+      WIDTH,
+    ]);
+
+  function encode(tokens: string, products = EXACT) {
+    let x = tokens;
     for (let layer = 0; layer < DEPTH; layer++) {
-      x = encoderLayer(x, `encoder.layers.${layer}`);
+      x = encoderLayer(x, `encoder.layers.${layer}`, products);
     }
     return x;
   }
 
-  return { add, affine, linear, normalise, feedForward, attend, encode };
+  return { add, positions, linear, normalise, feedForward, attend, encode };
 }

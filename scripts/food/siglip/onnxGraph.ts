@@ -21,9 +21,9 @@ const OPSETS = [
   { domain: '', version: 20 },
   { domain: RUNTIME_DOMAIN, version: 1 },
 ];
-export const ELEMENT = { float32: 1, uint8: 2, int64: 7 };
+export const ELEMENT = { float32: 1, uint8: 2, int8: 3, int64: 7 };
 
-type Values = Float32Array | Uint8Array | BigInt64Array;
+type Values = Float32Array | Uint8Array | Int8Array | BigInt64Array;
 type AttributeValue = number | number[] | string;
 
 function attribute([name, value]: [string, AttributeValue]) {
@@ -42,10 +42,16 @@ function elementOf(values: Values): number {
   if (values instanceof Float32Array) {
     return ELEMENT.float32;
   }
+  if (values instanceof Int8Array) {
+    return ELEMENT.int8;
+  }
   return values instanceof Uint8Array ? ELEMENT.uint8 : ELEMENT.int64;
 }
 
-const port = (name: string, element: number, shape: number[]) => ({
+/** An axis with no size takes any. */
+type Shape = (number | undefined)[];
+
+const port = (name: string, element: number, shape: Shape) => ({
   name,
   type: { tensor: { element, shape: { axes: shape.map(size => ({ size })) } } },
 });
@@ -56,8 +62,9 @@ export class OnnxGraph {
   private readonly inputPort: object;
   private readonly nodes: object[] = [];
   private readonly constants: object[] = [];
+  private readonly shared = new Map<string, string>();
 
-  constructor(inputElement: number, inputShape: number[]) {
+  constructor(inputElement: number, inputShape: Shape) {
     this.inputPort = port(this.input, inputElement, inputShape);
   }
 
@@ -85,14 +92,23 @@ export class OnnxGraph {
     return name;
   }
 
+  wholes(values: number[]): string {
+    return this.constant(BigInt64Array.from(values, BigInt));
+  }
+
+  /** Adds a value only the first time that `key` asks for it. */
+  once(key: string, add: () => string): string {
+    const name = this.shared.get(key) ?? add();
+    this.shared.set(key, name);
+    return name;
+  }
+
   reshape(value: string, shape: number[]): string {
-    const target = this.constant(BigInt64Array.from(shape, BigInt));
-    return this.apply('Reshape', [value, target]);
+    return this.apply('Reshape', [value, this.wholes(shape)]);
   }
 
   row(matrix: string, index: number): string {
-    const indices = this.constant(BigInt64Array.of(BigInt(index)));
-    return this.apply('Gather', [matrix, indices]);
+    return this.apply('Gather', [matrix, this.wholes([index])]);
   }
 
   toFile(result: string, shape: number[]): Uint8Array {

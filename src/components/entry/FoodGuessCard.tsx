@@ -86,7 +86,7 @@ export function FoodGuessCard({
           {others.map(other => (
             <Tappable
               key={other.dish}
-              aria-label={`Use ${other.dish}`}
+              aria-label={`Use ${other.dish} ${noteOn(other)}`.trim()}
               onPress={() => onAccept(other)}
               style={styles.other}>
               <Column fill>

@@ -12,6 +12,9 @@ interface StarPickerProps {
   value: Rating | null;
   invalid?: boolean;
   centred?: boolean;
+  /** Smaller stars with no word beside them, for a list. */
+  compact?: boolean;
+  label?: string;
   onChange(rating: Rating): void;
 }
 
@@ -29,6 +32,8 @@ export function StarPicker({
   value,
   invalid,
   centred,
+  compact,
+  label = 'Rating',
   onChange,
 }: StarPickerProps) {
   const styles = useStyles();
@@ -40,7 +45,7 @@ export function StarPicker({
       {centred && <View style={styles.side} />}
       <View
         role="radiogroup"
-        aria-label="Rating"
+        aria-label={label}
         aria-invalid={!!invalid}
         style={styles.stars}>
         {RATINGS.map(rating => (
@@ -54,18 +59,20 @@ export function StarPicker({
             <StarShapes
               filled={Number(rating <= (value ?? 0))}
               total={1}
-              size={36}
+              size={compact ? 30 : 36}
             />
           </Tappable>
         ))}
       </View>
-      <AppText
-        kind="label"
-        numberOfLines={1}
-        ink="muted"
-        style={centred && styles.side}>
-        {value && !cramped && VERDICTS[value]}
-      </AppText>
+      {!compact && (
+        <AppText
+          kind="label"
+          numberOfLines={1}
+          ink="muted"
+          style={centred && styles.side}>
+          {value && !cramped && VERDICTS[value]}
+        </AppText>
+      )}
     </View>
   );
 }

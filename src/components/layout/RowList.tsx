@@ -15,7 +15,11 @@ interface RowListProps<Item> {
   kindOf?(item: Item): string;
   row(item: Item): ReactElement;
   onEndReached?(): void;
+  /** Hears the positions of the rows that are mostly on screen. */
+  onShown?(indexes: number[]): void;
 }
+
+const MOSTLY_SHOWN = { itemVisiblePercentThreshold: 60, minimumViewTime: 100 };
 
 /** Any number of rows, filling a page that does not scroll itself. */
 export function RowList<Item>({
@@ -27,6 +31,7 @@ export function RowList<Item>({
   kindOf,
   row,
   onEndReached,
+  onShown,
 }: RowListProps<Item>) {
   const list = useRef<FlashListRef<Item>>(null);
   useEffect(() => {
@@ -44,6 +49,12 @@ export function RowList<Item>({
         ListHeaderComponent={header}
         ListHeaderComponentStyle={styles.header}
         onEndReached={onEndReached}
+        viewabilityConfig={MOSTLY_SHOWN}
+        onViewableItemsChanged={
+          onShown &&
+          (({ viewableItems }) =>
+            onShown(viewableItems.flatMap(({ index }) => index ?? [])))
+        }
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}

@@ -1,56 +1,38 @@
-import { View } from 'react-native';
-import { CORNER, GAP, themedStyles } from '@/theme';
-import { Glyph } from '../ui/Glyph';
+import { StyleSheet, View } from 'react-native';
+import { CORNER, GAP } from '@/theme';
+import { selectable, SelectMark } from '../selection/SelectMark';
 import { PhotoTile } from '../ui/PhotoTile';
 import { Tappable } from '../ui/Tappable';
 
+export const PHOTOS_ACROSS = 3;
+
 interface PhotoChoicesProps {
-  photos: { id: string; uri: string | null }[];
+  photos: { id: string; label: string; uri: string | null }[];
   chosen: string[];
   onToggle(id: string): void;
 }
 
 export function PhotoChoices({ photos, chosen, onToggle }: PhotoChoicesProps) {
-  const styles = useStyles();
   return (
     <View style={styles.grid}>
-      {photos.map(({ id, uri }, index) => {
-        const checked = chosen.includes(id);
-        return (
-          <Tappable
-            key={id}
-            role="checkbox"
-            aria-checked={checked}
-            aria-label={`Photo ${index + 1}`}
-            onPress={() => onToggle(id)}
-            style={styles.cell}>
-            <PhotoTile uri={uri} style={styles.photo} />
-            <View style={[styles.tick, checked && styles.ticked]}>
-              {checked && <Glyph name="check" size={16} ink="onAccent" />}
-            </View>
-          </Tappable>
-        );
-      })}
+      {photos.map(({ id, label, uri }) => (
+        <Tappable
+          key={id}
+          {...selectable(chosen.includes(id))}
+          aria-label={label}
+          onPress={() => onToggle(id)}
+          style={styles.cell}>
+          <PhotoTile uri={uri} style={styles.photo} />
+          <SelectMark ticked={chosen.includes(id)} style={styles.mark} />
+        </Tappable>
+      ))}
     </View>
   );
 }
 
-const useStyles = themedStyles(palette => ({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -GAP.xs },
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -GAP.xs },
   cell: { width: '33.3%', padding: GAP.xs },
   photo: { aspectRatio: 1, borderRadius: CORNER.tile },
-  tick: {
-    position: 'absolute',
-    top: 10,
-    right: 10,
-    width: 26,
-    height: 26,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderWidth: 2,
-    borderColor: palette.onPhoto,
-    borderRadius: CORNER.round,
-    backgroundColor: palette.scrim,
-  },
-  ticked: { backgroundColor: palette.accent },
-}));
+  mark: { position: 'absolute', top: 10, right: 10 },
+});

@@ -1,5 +1,5 @@
 import type { PickTally } from '@/types/roll';
-import { counted } from '@/utils/text';
+import { counted, grouped } from '@/utils/text';
 import { Notice } from '../feedback/Notice';
 import { ActionButton } from '../forms/ActionButton';
 import { Column, Row } from '../layout/Stack';
@@ -10,14 +10,14 @@ interface RollProgressProps {
   tally: PickTally;
   failure: string | null;
   onRetry(): void;
-  onCancel(): void;
+  onStop(): void;
 }
 
 export function RollProgress({
   tally,
   failure,
   onRetry,
-  onCancel,
+  onStop,
 }: RollProgressProps) {
   const total = Object.values(tally).reduce((sum, count) => sum + count, 0);
   const done = total - (tally.waiting ?? 0);
@@ -33,11 +33,11 @@ export function RollProgress({
       <Row gap="md">
         <Column fill gap="xs">
           <AppText kind="label">
-            {done} of {counted(total, 'photo')}
+            {grouped(done)} of {counted(total, 'photo')}
           </AppText>
           <Meter label="Preparing photos" fraction={done / total} />
         </Column>
-        <ActionButton kind="text" text="Cancel" onPress={onCancel} />
+        <ActionButton kind="text" text="Stop" onPress={onStop} />
       </Row>
     </>
   );

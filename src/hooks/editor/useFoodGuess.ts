@@ -1,5 +1,5 @@
-import { useState } from 'react';
-import { photoUri } from '@/services/photos/photoFiles';
+import { useEffect, useRef, useState } from 'react';
+import { guessDish, studyPhoto } from '@/services/food/guessDish';
 import type { FoodGuess } from '@/types/food';
 import { logged } from '@/utils/log';
 import { useCore } from '../useCore';
@@ -11,12 +11,21 @@ type Attempt =
 const IDLE: Attempt = { status: 'idle' };
 
 /** Works out the answer as soon as there is a photo, so that Identify has only to show it. */
-export function useFoodGuess(photoId: string | null, _placeId: string | null) {
+export function useFoodGuess(photoId: string | null, placeId: string | null) {
   const core = useCore();
   const [shown, setShown] = useState({ photoId, attempt: IDLE });
+  const ahead = useRef<Promise<FoodGuess | null> | null>(null);
   if (shown.photoId !== photoId) {
     setShown({ photoId, attempt: IDLE });
   }
+
+  useEffect(() => {
+    ahead.current = photoId
+      ? studyPhoto(core, photoId)
+          .then(study => study && guessDish(core, photoId, placeId))
+          .catch(logged('food.ahead', null))
+      : null;
+  }, [core, photoId, placeId]);
 
   /** An answer for a photo that is no longer first is dropped. */
   const show = (attempt: Attempt) =>
@@ -25,9 +34,11 @@ export function useFoodGuess(photoId: string | null, _placeId: string | null) {
   async function identify() {
     if (photoId && shown.attempt.status !== 'busy') {
       show({ status: 'busy' });
-      const guess = await core.device.foodIdentifier
-        .identify(photoUri(core.device, photoId))
-        .catch(logged('food.identify'));
+      const guess =
+        (await ahead.current) ??
+        (await guessDish(core, photoId, placeId).catch(
+          logged('food.identify'),
+        ));
       show(guess ? { status: 'answered', guess } : { status: 'failed' });
     }
   }

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { discardMeals, saveReadyMeals } from '@/services/roll/finish';
-import { cancelPicks } from '@/services/roll/picks';
+import { discardRoll, saveReadyDishes } from '@/services/roll/lifecycle';
 import { countedEntries } from '@/utils/text';
 import { useCore } from '../useCore';
 import { useFeedback } from '../useFeedback';
@@ -20,14 +19,15 @@ export function useFinishRoll() {
   const navigation = useNavigation();
   const showEntries = useShowEntries();
   const { attempt, confirm, toast } = useFeedback();
-  const [saving, setSaving] = useState(false);
+  const [saving, setSaving] = useState<{ count: number; fraction: number }>();
 
-  async function save() {
-    setSaving(true);
+  async function save(count: number) {
+    const onProgress = (fraction: number) => setSaving({ count, fraction });
+    onProgress(0);
     await attempt(
-      'Some meals could not be saved. They are still here.',
+      'Some dishes could not be saved. They are still here.',
       async () => {
-        const { saved, finished } = await saveReadyMeals(core);
+        const { saved, finished } = await saveReadyDishes(core, { onProgress });
         if (saved) {
           toast({ text: `${countedEntries(saved)} saved` });
         }
@@ -36,14 +36,13 @@ export function useFinishRoll() {
         }
       },
     );
-    setSaving(false);
+    setSaving(undefined);
   }
 
   const discard = () =>
     attempt('The meals could not be discarded.', async () => {
       if (await confirm(DISCARDING)) {
-        await cancelPicks(core);
-        await discardMeals(core, () => true);
+        await discardRoll(core);
       }
     });
 

@@ -1,4 +1,4 @@
-import type { Dish, DishGuess } from '@/types/food';
+import type { Dish, TableGuess } from '@/types/food';
 import { groupedBy } from '@/utils/collections';
 import { isConfident, servingCalories } from './foodGuess';
 
@@ -18,8 +18,9 @@ interface Share {
 
 const sum = (values: number[]) => values.reduce((a, b) => a + b, 0);
 
-const guessOf = (dish: Dish, confidence: number): DishGuess => ({
+const guessOf = (dish: Dish, confidence: number): TableGuess => ({
   dish: dish.name,
+  general: dish.kindOf ?? dish.name,
   confidence: Math.min(1, confidence),
   kcal: servingCalories(dish),
 });
@@ -28,7 +29,7 @@ const guessOf = (dish: Dish, confidence: number): DishGuess => ({
  * One guess for a dish and its kinds, which would otherwise split their vote. A
  * kind also counts the general dish's share, since a cheeseburger is a burger.
  */
-function guessForFamily(family: Share[]): DishGuess {
+function guessForFamily(family: Share[]): TableGuess {
   const best = family.reduce((a, b) => (b.share > a.share ? b : a));
   const general = family.find(({ dish }) => !dish.kindOf) ?? best;
   const whole = guessOf(general.dish, sum(family.map(({ share }) => share)));
@@ -40,10 +41,7 @@ function guessForFamily(family: Share[]): DishGuess {
 }
 
 /** Best first. Likeness to things that are not food takes confidence from every dish. */
-export function rankDishes(
-  matches: DishMatch[],
-  notFood: number[],
-): DishGuess[] {
+export function rankDishes(matches: DishMatch[], notFood: number[]) {
   const odds = (similarity: number) => Math.exp(similarity * SHARPNESS);
   const total = sum(
     [...matches.map(match => match.similarity), ...notFood].map(odds),
@@ -52,7 +50,10 @@ export function rankDishes(
     dish,
     share: odds(similarity) / total,
   }));
-  return [...groupedBy(shares, ({ dish }) => dish.kindOf ?? dish.name).values()]
+  const guesses = [
+    ...groupedBy(shares, ({ dish }) => dish.kindOf ?? dish.name).values(),
+  ]
     .map(guessForFamily)
     .sort((a, b) => b.confidence - a.confidence);
+  return { guesses, foodShare: sum(shares.map(({ share }) => share)) };
 }

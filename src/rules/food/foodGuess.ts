@@ -1,13 +1,29 @@
 import type { Dish, DishGuess, FoodGuess } from '@/types/food';
 
 const CONFIDENT_FROM = 0.5;
-const WORTH_OFFERING_FROM = 0.03;
-export const MAX_GUESSES = 3;
+export const WORTH_OFFERING_FROM = 0.03;
+export const MAX_GUESSES = 4;
 
 export const isConfident = ({ confidence }: DishGuess): boolean =>
   confidence >= CONFIDENT_FROM;
 
-/** What to offer under "Not sure". A photo with no food in it gets nothing. */
+/** From guesses that are best first. */
+export function asFoodGuess(ranked: DishGuess[]): FoodGuess {
+  const [best, ...runnersUp] = ranked
+    .slice(0, MAX_GUESSES)
+    .map(({ dish, confidence, kcal, eaten }) => ({
+      dish,
+      confidence,
+      kcal,
+      ...(eaten && { eaten }),
+    }));
+  if (!best) {
+    throw new Error('There is no dish to guess');
+  }
+  return { ...best, runnersUp };
+}
+
+/** What is worth offering. A photo with no food in it gets nothing. */
 export const plausibleGuesses = ({
   runnersUp = [],
   ...best

@@ -1,17 +1,15 @@
-import { FOOD_MODEL } from '@/constants/foodModel';
 import type { Size } from '@/types/geo';
 
-const { edge } = FOOD_MODEL;
 const CHANNELS = 3;
 
-export const fitsModel = ({ width, height }: Size): boolean =>
+export const fitsModel = ({ width, height }: Size, edge: number): boolean =>
   Math.min(width, height) === edge;
 
 /**
  * The next size on the way to the model's. It never shrinks by more than half,
  * because Android and browsers skip pixels beyond that and turn rice into noise.
  */
-export function stepTowardsModel({ width, height }: Size): Size {
+export function stepTowardsModel({ width, height }: Size, edge: number): Size {
   const scale = Math.max(0.5, edge / Math.min(width, height));
   // A sliver of a picture is squeezed, or enlarging it would make it enormous.
   const longest = scale > 1 ? edge * 4 : Infinity;
@@ -20,7 +18,10 @@ export function stepTowardsModel({ width, height }: Size): Size {
 }
 
 /** The model's square from the middle of an RGB picture. */
-export function centreSquare(image: Size & { data: Uint8Array }): Uint8Array {
+export function centreSquare(
+  image: Size & { data: Uint8Array },
+  edge: number,
+): Uint8Array {
   const left = (image.width - edge) >> 1;
   const top = (image.height - edge) >> 1;
   const rowBytes = edge * CHANNELS;

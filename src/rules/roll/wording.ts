@@ -1,53 +1,71 @@
 import { MAX_ROLL_PHOTOS } from '@/constants/roll';
-import type { PickTally, RollMeal } from '@/types/roll';
+import type { PickTally, RollDish } from '@/types/roll';
 import { kcalLabel, mealClockLabel, mealDateLabel } from '@/utils/format';
-import { counted, dotted } from '@/utils/text';
-import { isDated, stillNeeded } from './meals';
+import { counted, countedEntries, dotted, grouped } from '@/utils/text';
+import { isDated, stillNeeded } from './dishes';
 
 const photosWere = (count: number) =>
   counted(count, 'photo was', 'photos were');
 
-/** Accounts for every picked photo that is in no meal. Blank when there is none. */
+/** "a, b and c", without the blanks. */
+export function inWords(items: readonly (string | null | false)[]): string {
+  const words = items.filter(Boolean);
+  return [words.slice(0, -1).join(', '), words.at(-1)]
+    .filter(Boolean)
+    .join(' and ');
+}
+
+/** Accounts for every picked photo that is neither in a dish nor set aside. Blank when there is none. */
 export function leftOutReport(tally: PickTally): string {
   const { known, unreadable, surplus, cancelled } = tally;
   return [
-    known && `${photosWere(known)} already in your journal or drafts.`,
+    known && `${photosWere(known)} already here or in your journal.`,
     unreadable && `${counted(unreadable, 'photo')} could not be read.`,
     surplus &&
-      `You can add up to ${MAX_ROLL_PHOTOS} at once, so ${photosWere(surplus)} left out.`,
-    cancelled && `You cancelled, so ${photosWere(cancelled)} not added.`,
+      `You can review up to ${grouped(MAX_ROLL_PHOTOS)} at once, so ${photosWere(surplus)} left out. Save these, then pick the rest.`,
+    cancelled && `You stopped, so ${photosWere(cancelled)} not added.`,
   ]
     .filter(Boolean)
     .join(' ');
 }
 
-export const mealTitle = (meal: RollMeal): string =>
-  meal.dishName.trim() || 'Unnamed dish';
+export function saveLabel(ready: number, wanted: number): string {
+  if (ready < wanted) {
+    return `Save ${grouped(ready)} of ${grouped(wanted)}`;
+  }
+  return ready ? `Save ${countedEntries(ready)}` : 'Finish';
+}
 
-export const mealWhen = (meal: RollMeal): string | null =>
-  isDated(meal)
-    ? `${mealDateLabel(meal.time)}, ${mealClockLabel(meal.time)}`
+export const dishTitle = (dish: RollDish): string =>
+  dish.dishName.trim() || 'Unnamed dish';
+
+export const dishWhen = (dish: RollDish): string | null =>
+  isDated(dish)
+    ? `${mealDateLabel(dish.time)}, ${mealClockLabel(dish.time)}`
     : null;
 
-export const mealWhere = ({ place, placeSetBy }: RollMeal): string | null =>
+export const dishWhere = ({ place, placeSetBy }: RollDish): string | null =>
   place &&
   (place.name ||
     (placeSetBy === 'user' ? 'Dropped pin' : 'Pin from the photo'));
 
-/** Says where the dish's name came from, unless the user typed it. */
-export function dishNote({ dishSetBy, dishName, calories }: RollMeal) {
-  if (dishSetBy === 'photo') {
-    return dishName
-      ? dotted('Suggested', calories && `about ${kcalLabel(Number(calories))}`)
-      : 'Not sure what this is';
+export const estimateLabel = ({ calories }: RollDish): string =>
+  calories && `${kcalLabel(Number(calories))} (estimate)`;
+
+/** Says where the dish's name came from, unless the user chose it, and gives its estimate. */
+export function dishNote(dish: RollDish, hideCalories: boolean): string {
+  if (dish.dishSetBy === 'default') {
+    return 'Looking for a suggestion…';
   }
-  return dishSetBy === 'default' ? 'Looking for a suggestion…' : null;
+  return dotted(
+    dish.dishSetBy === 'photo' &&
+      (dish.dishName ? 'Suggested' : 'Not sure what this is'),
+    !hideCalories && estimateLabel(dish),
+  );
 }
 
-/** Why a rated meal would not be saved. Empty stars speak for themselves. */
-export function needsNote(meal: RollMeal): string | null {
-  const needs = stillNeeded(meal).join(', ');
-  return meal.rating && needs
-    ? `Still needs ${needs.replace(/, (?!.*,)/, ' and ')}.`
-    : null;
+/** Why a rated dish would not be saved. Empty stars speak for themselves. */
+export function needsNote(dish: RollDish, now: number): string | null {
+  const needs = inWords(stillNeeded(dish, now));
+  return dish.rating && needs ? `Still needs ${needs}.` : null;
 }

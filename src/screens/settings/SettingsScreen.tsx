@@ -8,6 +8,7 @@ import { BackupSection } from './BackupSection';
 import { EraseSection } from './EraseSection';
 import { ImportSection } from './ImportSection';
 import { LoggingSection } from './LoggingSection';
+import { OlderPhotosRow } from './OlderPhotosRow';
 import { PreferencesSection } from './PreferencesSection';
 import { ProblemLogRow } from './ProblemLogRow';
 import { RecoveryRow } from './recovery/RecoveryRow';
@@ -27,6 +28,7 @@ export function SettingsScreen() {
           subtitle="Bring an entry back within 30 days"
           onPress={() => navigation.navigate('RecentlyDeleted')}
         />
+        <OlderPhotosRow />
         <RecoveryRow />
       </Group>
       <ImportSection />

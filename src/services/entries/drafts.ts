@@ -19,6 +19,7 @@ import type { EditorTarget } from '@/types/routes';
 import { ExplainedError } from '@/utils/errors';
 import { logged } from '@/utils/log';
 import type { Core } from '../core';
+import { learnFromEntry } from '../food/learning';
 import { removeUnusedPhotos } from '../photos/sweep';
 import { updatePreferences } from '../preferences';
 import { currencyOfForm } from './currency';
@@ -173,6 +174,7 @@ export async function saveForm(
       }
     },
   });
+  learnFromEntry(core, form.id).catch(logged('food.learn'));
   if (!form.original) {
     core.store.set(newPinAtom, entry.place);
   }

@@ -1,36 +1,100 @@
-import { rankDishes } from '@/rules/food/dishRanking';
-import { dishNames, MAX_GUESSES } from '@/rules/food/foodGuess';
-import type { FoodGuess } from '@/types/food';
-import notFood from '../../../assets/food/not-food.json';
-import { loadDishes } from './dishTable';
-import { labelVector } from './labelVectors';
+import { MINUTE } from '@/constants/time';
+import {
+  type AlikeEntry,
+  entriesLookingLike,
+  latestLooksOfDish,
+  looksOfPhotos,
+} from '@/db/food/looks';
+import type { Sql } from '@/db/sql';
+import { type OwnDish, withOwnDishes } from '@/rules/food/ownDishes';
+import { recentStudiesAtom } from '@/store/atoms/food';
+import type { FoodGuess, PhotoStudy } from '@/types/food';
+import { withTimeout } from '@/utils/async';
+import { uniqueBy } from '@/utils/collections';
+import type { Core } from '../core';
+import { thumbnailUri } from '../photos/photoFiles';
+import { findDish } from './dishTable';
 
-function similarityTo(embedding: Float32Array) {
-  const length = Math.hypot(...embedding);
-  return (label: string): number => {
-    const vector = labelVector(label);
-    let product = 0;
-    let squares = 0;
-    for (let index = 0; index < vector.length; index++) {
-      const value = vector[index] ?? 0;
-      product += value * (embedding[index] ?? NaN);
-      squares += value * value;
-    }
-    return product / (length * Math.sqrt(squares));
-  };
+export const MODEL_PATIENCE = 2 * MINUTE;
+const KEPT_STUDIES = 20;
+const CANDIDATES = { from: 0.3, limit: 5, byDish: true };
+const PHOTOS_OF_A_DISH = 5;
+
+/** What the model sees in a stored photo, or null with no model. A recent photo is not studied twice. */
+export function studyPhoto({ device, store }: Core, photoId: string) {
+  const recent = store.get(recentStudiesAtom);
+  let study = recent.get(photoId);
+  if (!study) {
+    const started = device.foodIdentifier.study?.(
+      thumbnailUri(device, photoId),
+    );
+    study = withTimeout(started ?? Promise.resolve(null), MODEL_PATIENCE);
+    const forget = () => recent.delete(photoId);
+    study.then(seen => seen ?? forget(), forget);
+    recent.set(photoId, study);
+    [...recent.keys()].slice(0, -KEPT_STUDIES).forEach(id => recent.delete(id));
+  }
+  return study;
 }
 
-/** Scores a photo's embedding against every name in the table. */
-export async function guessDish(embedding: Float32Array): Promise<FoodGuess> {
-  const similarity = similarityTo(embedding);
-  const matches = (await loadDishes()).map(dish => ({
-    dish,
-    similarity: Math.max(...dishNames(dish).map(similarity)),
-  }));
-  const ranked = rankDishes(matches, notFood.map(similarity));
-  const [best, ...runnersUp] = ranked.slice(0, MAX_GUESSES);
-  if (!best || Number.isNaN(best.confidence)) {
-    throw new Error('The model gave no usable embedding');
+async function ownDish(
+  db: Sql,
+  { dishKey, photoId }: AlikeEntry,
+  placeId: string | null,
+): Promise<OwnDish[]> {
+  const latestAt = (place: string | null) =>
+    latestLooksOfDish(db, dishKey, place, PHOTOS_OF_A_DISH);
+  const latest = await latestAt(null);
+  const here = placeId ? await latestAt(placeId) : [];
+  const nearest = (await looksOfPhotos(db, [photoId])).get(photoId);
+  if (!latest[0] || !nearest) {
+    return [];
   }
-  return { ...best, runnersUp };
+  const name = (here[0] ?? latest[0]).dishName;
+  return [
+    {
+      name,
+      kcal: [...here, ...latest].find(row => row.kcal !== null)?.kcal ?? null,
+      listed: await findDish(name),
+      nearest,
+      latest: latest.map(row => row.look),
+      here: here.map(row => row.look),
+    },
+  ];
+}
+
+/** Weighs the table's guesses against the dishes that the journal has now. */
+export async function guessFromStudy(
+  db: Sql,
+  study: PhotoStudy,
+  placeId: string | null,
+): Promise<FoodGuess> {
+  const alike = [
+    ...(await entriesLookingLike(db, study.look, CANDIDATES)),
+    ...(placeId
+      ? await entriesLookingLike(db, study.look, { ...CANDIDATES, placeId })
+      : []),
+  ];
+  const dishes = await Promise.all(
+    uniqueBy(alike, entry => entry.dishKey).map(entry =>
+      ownDish(db, entry, placeId),
+    ),
+  );
+  return withOwnDishes(study, dishes.flat());
+}
+
+/** Identify's answer for a stored photo that was taken at `placeId`. */
+export async function guessDish(
+  core: Core,
+  photoId: string,
+  placeId: string | null,
+): Promise<FoodGuess> {
+  const { device, journal } = core;
+  const study = await studyPhoto(core, photoId);
+  return study
+    ? guessFromStudy(journal, study, placeId)
+    : withTimeout(
+        device.foodIdentifier.identify(thumbnailUri(device, photoId)),
+        MODEL_PATIENCE,
+      );
 }

@@ -1,8 +1,12 @@
-import type { FoodIdentifier, ImageEncoder } from '@/types/food';
+import { FOOD_MODEL } from '@/constants/foodModel';
+import { asFoodGuess } from '@/rules/food/foodGuess';
+import type { FoodIdentifier, ImageEncoder, PhotoStudy } from '@/types/food';
 import { createQueue } from '@/utils/async';
 import type { PhotoHost } from './photoPixels';
 
 export interface ModelIdentifier extends FoodIdentifier {
+  study(photoUri: string): Promise<PhotoStudy>;
+  glance(photoUri: string): Promise<number>;
   /** Frees the model's memory. The next photo loads it again. */
   unload(): Promise<void>;
 }
@@ -15,15 +19,21 @@ export function createFoodIdentifier(
   const inTurn = createQueue();
   let encoder: ImageEncoder | null = null;
 
+  const studyAt = (edge: number, photoUri: string) =>
+    inTurn(async () => {
+      const { readModelPixels } = await import('./photoPixels');
+      const { readEmbedding } = await import('./readEmbedding');
+      const pixels = await readModelPixels(host, photoUri, edge);
+      encoder ??= await openEncoder();
+      return readEmbedding(await encoder.encode(pixels));
+    });
+  const study = (photoUri: string) => studyAt(FOOD_MODEL.edge, photoUri);
+
   return {
-    identify: photoUri =>
-      inTurn(async () => {
-        const { readModelPixels } = await import('./photoPixels');
-        const { guessDish } = await import('./guessDish');
-        const pixels = await readModelPixels(host, photoUri);
-        encoder ??= await openEncoder();
-        return guessDish(await encoder.encode(pixels));
-      }),
+    study,
+    identify: async photoUri => asFoodGuess((await study(photoUri)).guesses),
+    glance: async photoUri =>
+      (await studyAt(FOOD_MODEL.glanceEdge, photoUri)).foodShare,
     unload: () =>
       inTurn(async () => {
         const loaded = encoder;

@@ -9,7 +9,10 @@ interface OnnxRuntime<Tensor> {
     shape: number[],
   ) => NoInfer<Tensor>;
   InferenceSession: {
-    create(location: string): Promise<{
+    create(
+      location: string,
+      options: object,
+    ): Promise<{
       run(inputs: Record<string, Tensor>): Promise<Record<string, Tensor>>;
       release(): Promise<void>;
     }>;
@@ -19,12 +22,15 @@ interface OnnxRuntime<Tensor> {
 export async function openImageEncoder<Tensor extends { data: unknown }>(
   runtime: OnnxRuntime<Tensor>,
   location: string,
+  options: { intraOpNumThreads?: number } = {},
 ): Promise<ImageEncoder> {
-  const { edge, input, output } = FOOD_MODEL;
-  const session = await runtime.InferenceSession.create(location);
+  const { patch, input, output } = FOOD_MODEL;
+  const session = await runtime.InferenceSession.create(location, options);
   return {
     async encode(pixels) {
-      const square = new runtime.Tensor('uint8', pixels, [edge, edge, 3]);
+      const across = Math.sqrt(pixels.length / 3) / patch;
+      const shape = [across, patch, across, patch, 3];
+      const square = new runtime.Tensor('uint8', pixels, shape);
       const results = await session.run({ [input]: square });
       return results[output]?.data as Float32Array;
     },

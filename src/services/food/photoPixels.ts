@@ -1,4 +1,5 @@
 import { decode } from 'jpeg-js';
+import { FOOD_MODEL } from '@/constants/foodModel';
 import {
   centreSquare,
   fitsModel,
@@ -14,14 +15,22 @@ export type PhotoHost = Pick<Device, 'files' | 'images'>;
 export async function readModelPixels(
   host: PhotoHost,
   uri: string,
+  edge: number = FOOD_MODEL.edge,
 ): Promise<Uint8Array> {
-  const copy = await host.images.toJpeg(uri, stepTowardsModel, WORKING_QUALITY);
+  const copy = await host.images.toJpeg(
+    uri,
+    size => stepTowardsModel(size, edge),
+    WORKING_QUALITY,
+  );
   try {
-    if (!fitsModel(copy)) {
-      return await readModelPixels(host, copy.uri);
+    if (!fitsModel(copy, edge)) {
+      return await readModelPixels(host, copy.uri, edge);
     }
     const jpeg = await host.files.readBytes(copy.uri);
-    return centreSquare(decode(jpeg, { useTArray: true, formatAsRGBA: false }));
+    return centreSquare(
+      decode(jpeg, { useTArray: true, formatAsRGBA: false }),
+      edge,
+    );
   } finally {
     await host.files.remove(copy.uri);
   }

@@ -27,9 +27,15 @@ async function shrinkInto(
   return { width, height };
 }
 
+export const shrinkToThumbnail = (device: Host, from: string, to: string) =>
+  shrinkInto(device, from, to, THUMBNAIL_LONG_EDGE);
+
 export async function makeThumbnail(device: Host, id: string): Promise<void> {
-  const to = thumbnailUri(device, id);
-  await shrinkInto(device, photoUri(device, id), to, THUMBNAIL_LONG_EDGE);
+  await shrinkToThumbnail(
+    device,
+    photoUri(device, id),
+    thumbnailUri(device, id),
+  );
 }
 
 export async function removePhotoFiles(device: Host, id: string) {
@@ -37,12 +43,19 @@ export async function removePhotoFiles(device: Host, id: string) {
   await device.files.remove(photoUri(device, id));
 }
 
-/** Puts a picture into the photo folder as an upright JPEG with a thumbnail. */
-export async function storePhoto(device: Host, id: string, from: string) {
+/** Puts a picture into the photo folder as an upright JPEG with a thumbnail, which may be ready made. */
+export async function storePhoto(
+  device: Host,
+  id: string,
+  from: string,
+  thumbnail?: string,
+) {
   try {
     const to = photoUri(device, id);
     const size = await shrinkInto(device, from, to, PHOTO_LONG_EDGE);
-    await makeThumbnail(device, id);
+    await (thumbnail
+      ? device.files.move(thumbnail, thumbnailUri(device, id))
+      : makeThumbnail(device, id));
     return size;
   } catch (error) {
     await removePhotoFiles(device, id);

@@ -1,3 +1,4 @@
+import { DOMParser, onErrorStopParsing } from '@xmldom/xmldom';
 import ExifReader, { type ExpandedTags } from 'exifreader';
 import { photoFileName } from '@/rules/photoFiles';
 import { originInTags } from '@/rules/photoOrigin';
@@ -17,7 +18,9 @@ function readTags(bytes: Uint8Array): ExpandedTags {
   try {
     return ExifReader.load(bytes.slice().buffer, {
       expanded: true,
-      includeTags: { exif: true, gps: true },
+      includeTags: { exif: true, gps: true, xmp: true },
+      // Phones have no parser of their own.
+      domParser: new DOMParser({ onError: onErrorStopParsing }),
     });
   } catch {
     // Many good pictures have no EXIF, or EXIF that cannot be read.
@@ -49,7 +52,7 @@ export async function readOrigin(
     tags = readTags(await files.readBytes(uri));
   }
   return {
-    ...originInTags(tags, clock.utcOffsetAt),
+    ...originInTags(tags, clock),
     fingerprint: `${size}-${idFromName(sample)}`,
   };
 }
@@ -58,9 +61,10 @@ export async function storeOriginal(
   device: Device,
   uri: string,
   origin: PhotoOrigin,
+  thumbnail?: string,
 ): Promise<Photo> {
   const id = device.newId();
-  const size = await storePhoto(device, id, uri);
+  const size = await storePhoto(device, id, uri, thumbnail);
   return {
     id,
     ...size,
@@ -98,6 +102,9 @@ export async function takeInPhoto(
     }
     return taken;
   } finally {
-    await device.files.remove(uri).catch(logged('photo.removeOriginal'));
+    // Anything else is somebody's own file, not a picker's copy.
+    if (uri.startsWith(`${device.files.cacheFolder}/`)) {
+      await device.files.remove(uri).catch(logged('photo.removeOriginal'));
+    }
   }
 }

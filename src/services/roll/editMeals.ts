@@ -1,95 +1,84 @@
-import { MINUTE } from '@/constants/time';
-import { removeDraft } from '@/db/drafts';
-import { findMeal, putMeal } from '@/db/roll';
-import { isConfident } from '@/rules/food/foodGuess';
 import {
-  asPartOf,
-  joined,
-  TOO_MANY_TO_JOIN,
-  withDish,
-} from '@/rules/roll/meals';
+  dishesOfMeal,
+  placesOfOtherMeals,
+  putDishes,
+  rollDishes,
+} from '@/db/roll/dishes';
+import { movedTo } from '@/rules/mealTime';
+import { isDroppedPin } from '@/rules/placeIdentity';
+import { mealsOf } from '@/rules/roll/grouping';
+import { mayHaveBeenAt } from '@/rules/roll/places';
+import { findSamePlace } from '@/rules/samePlace';
+import { offsetAtPlace } from '@/rules/whereabouts';
 import { reviewQueueAtom } from '@/store/atoms/roll';
-import type { RollMeal } from '@/types/roll';
-import { withTimeout } from '@/utils/async';
-import { ExplainedError } from '@/utils/errors';
+import type { PlaceChoice } from '@/types/journal';
+import type { RollDish, RollMeal } from '@/types/roll';
 import type { Core } from '../core';
-import { photoUri } from '../photos/photoFiles';
-import { draftMeal } from './draftMeal';
+import { changeDish } from './editDishes';
 
-/** Works on the meal as it is now stored. One that has gone is left alone. */
-const withMeal = (
+/** Changes every dish of these meals, as they are now stored. */
+const changeMeals = (
   core: Core,
-  id: string,
-  work: (meal: RollMeal) => Promise<void>,
+  mealIds: readonly string[],
+  change: (dish: RollDish, meal: RollMeal) => RollDish,
 ) =>
-  core.store.get(reviewQueueAtom)(async () => {
-    const meal = await findMeal(core.journal, id);
-    if (meal) {
-      await work(meal);
-    }
-  });
-
-export const changeMeal = (
-  core: Core,
-  id: string,
-  change: (meal: RollMeal) => RollMeal,
-) =>
-  withMeal(core, id, meal =>
-    core.journal.write(writer => putMeal(writer, change(meal))),
-  );
-
-/** Names the dish from its cover, unless the name or the cover has changed in the meantime. */
-export async function suggestDish(core: Core, id: string, coverId: string) {
-  const guess = await withTimeout(
-    core.device.foodIdentifier.identify(photoUri(core.device, coverId)),
-    MINUTE,
-  ).catch(() => null);
-  const suggestion = guess && isConfident(guess) ? guess : undefined;
-  await changeMeal(core, id, meal =>
-    meal.dishSetBy === 'default' && meal.photos[0]?.id === coverId
-      ? withDish(meal, 'photo', suggestion)
-      : meal,
-  );
-}
-
-/** Moves each list of photos into a meal of its own. */
-export const splitMeal = (
-  core: Core,
-  id: string,
-  photoIds: string[][],
-  { skipped = false } = {},
-) =>
-  withMeal(core, id, async whole => {
-    const staying = whole.photos.filter(
-      photo => !photoIds.flat().includes(photo.id),
-    );
-    const leaving = photoIds.map(ids =>
-      whole.photos.filter(photo => ids.includes(photo.id)),
-    );
-    const parts: RollMeal[] = [];
-    for (const photos of [staying, ...leaving].filter(part => part.length)) {
-      const fresh = await draftMeal(core, photos, parts);
-      parts.push({
-        ...asPartOf(whole, parts.length ? fresh : { ...fresh, id }),
-        skipped: skipped && photos !== staying,
-      });
-    }
-    await core.journal.write(async writer => {
-      for (const part of parts) {
-        await putMeal(writer, part);
-      }
-    });
-  });
-
-export const joinMeals = (core: Core, firstId: string, secondId: string) =>
-  withMeal(core, firstId, first =>
+  core.store.get(reviewQueueAtom)(() =>
     core.journal.write(async writer => {
-      const second = await findMeal(writer, secondId);
-      const meal = second ? joined(first, second) : first;
-      if (!meal) {
-        throw new ExplainedError(TOO_MANY_TO_JOIN);
+      for (const id of mealIds) {
+        for (const meal of mealsOf(await dishesOfMeal(writer, id))) {
+          await putDishes(
+            writer,
+            meal.dishes.map(dish => change(dish, meal)),
+          );
+        }
       }
-      await removeDraft(writer, secondId);
-      await putMeal(writer, meal);
     }),
   );
+
+/** The meal starts at `reading`, and its dishes keep the pauses between them. */
+export const retimeMeal = (core: Core, mealId: string, reading: string) =>
+  changeMeals(core, [mealId], (dish, { lead }) => {
+    const zone = offsetAtPlace(core.device.clock, lead.place);
+    const { eatenAt, utcOffset } = movedTo(lead.time, reading, zone);
+    const pause = dish.time.eatenAt - lead.time.eatenAt;
+    const time = { eatenAt: eatenAt + pause, utcOffset };
+    return { ...dish, time, timeSetBy: 'user' };
+  });
+
+export const moveMeals = (
+  core: Core,
+  mealIds: readonly string[],
+  place: PlaceChoice,
+) =>
+  changeMeals(core, mealIds, dish => ({ ...dish, place, placeSetBy: 'user' }));
+
+/**
+ * Gives a meal the place that the user chose. A pin named as another meal's place is that place.
+ * Gives it back with the meals that may have been there too.
+ */
+export async function placeMeal(
+  core: Core,
+  mealId: string,
+  choice: PlaceChoice,
+) {
+  const others = await placesOfOtherMeals(core.journal, mealId);
+  const named = others.filter(other => other.name);
+  const place =
+    (choice.name && isDroppedPin(choice) && findSamePlace(choice, named)) ||
+    choice;
+  await moveMeals(core, [mealId], place);
+  const meals = mealsOf(await rollDishes(core.journal));
+  return {
+    place,
+    alsoThere: meals.filter(
+      meal => !meal.lead.skipped && mayHaveBeenAt(meal, place),
+    ),
+  };
+}
+
+/** Takes a dish out of its meal, and gives the id of its new one. */
+export async function giveOwnMeal(core: Core, dishId: string) {
+  const mealId = core.device.newId();
+  await changeDish(core, dishId, dish => ({ ...dish, mealId }));
+  return mealId;
+}

@@ -1,9 +1,9 @@
 import { arrivingFiles } from '@/db/drafts';
-import { addPicks, settlePicks, waitingPicks } from '@/db/roll';
+import { forgetPicks, picksWith, settlePicks } from '@/db/roll/picks';
 import type { FileSystem } from '@/types/files';
 import type { PickFate } from '@/types/roll';
+import { logged } from '@/utils/log';
 import type { Core } from '../core';
-import { discardSkipped } from './finish';
 
 export const pickedFolder = (files: FileSystem): string =>
   `${files.cacheFolder}/picked`;
@@ -11,10 +11,18 @@ export const pickedFolder = (files: FileSystem): string =>
 export const pickUri = ({ device }: Core, file: string): string =>
   `${pickedFolder(device.files)}/${file}`;
 
+const withPreview = (file: string) => [file, `${file}.small.jpg`] as const;
+
+/** The small copy that the model looks at, and that shows a photo while it is set aside. */
+export const previewUri = (core: Core, file: string): string =>
+  pickUri(core, withPreview(file)[1]);
+
 /** Removes the picker's copies. The next launch clears any that are missed. */
 export async function removePicked(core: Core, files: readonly string[]) {
-  for (const file of files) {
-    await core.device.files.remove(pickUri(core, file)).catch(() => undefined);
+  for (const file of files.flatMap(withPreview)) {
+    await core.device.files
+      .remove(pickUri(core, file))
+      .catch(logged('roll.removePicked'));
   }
 }
 
@@ -24,7 +32,8 @@ export async function clearStalePicks(core: Core): Promise<void> {
   const names = (await files.list(pickedFolder(files))).map(file => file.name);
   if (names.length) {
     const waiting = new Set([
-      ...(await waitingPicks(core.journal)),
+      ...(await picksWith(core.journal, 'waiting')),
+      ...(await picksWith(core.journal, 'aside')).flatMap(withPreview),
       ...(await arrivingFiles(core.journal)),
     ]);
     await removePicked(
@@ -34,32 +43,27 @@ export async function clearStalePicks(core: Core): Promise<void> {
   }
 }
 
-/** Notes what was picked before any of it is read, so that the work outlives the app. */
-export async function queuePicks(core: Core, uris: readonly string[]) {
-  const files = uris.map(uri => uri.replace(pickUri(core, ''), ''));
-  try {
-    // Otherwise a skipped photo that is picked again would count as known.
-    await discardSkipped(core);
-    await core.journal.write(writer => addPicks(writer, files));
-  } catch (error) {
-    await removePicked(core, files);
-    throw error;
-  }
-}
-
 /** The copies go even when the write fails, since they may be what has filled the disk. */
 export async function leaveOut(
   core: Core,
   files: readonly string[],
   fate: PickFate,
+  from?: PickFate,
 ): Promise<void> {
   if (files.length) {
     await core.journal
-      .write(writer => settlePicks(writer, files, fate))
+      .write(writer => settlePicks(writer, files, fate, from))
       .finally(() => removePicked(core, files));
   }
 }
 
-/** The meals that are already made stay. */
-export const cancelPicks = async (core: Core) =>
-  leaveOut(core, await waitingPicks(core.journal), 'cancelled');
+/** The dishes that are already made stay. */
+export const stopPicks = async (core: Core) =>
+  leaveOut(core, await picksWith(core.journal, 'waiting'), 'cancelled');
+
+/** Makes photos that were set aside wait again, this time to be taken as food. */
+export const bringBackPicks = (core: Core, files: readonly string[]) =>
+  core.journal.write(async writer => {
+    await forgetPicks(writer);
+    await settlePicks(writer, files, 'waiting', 'aside');
+  });

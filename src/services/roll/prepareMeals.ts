@@ -1,35 +1,45 @@
 import { MAX_ROLL_PHOTOS } from '@/constants/roll';
+import { countRollPhotos } from '@/db/roll/dishes';
 import {
-  draftFingerprints,
+  findWaitingPick,
   journalHasPhoto,
-  putMeal,
-  settlePicks,
-  rollMeals,
-  waitingPicks,
-} from '@/db/roll';
-import { groupIntoMeals } from '@/rules/roll/grouping';
+  notePickTimes,
+  picksWith,
+  pickTally,
+  setPickAside,
+  unsavedFingerprints,
+} from '@/db/roll/picks';
+import { FOOD_FROM } from '@/rules/food/likeness';
+import { oldestFirst } from '@/rules/roll/grouping';
 import { preparingQueueAtom } from '@/store/atoms/roll';
 import type { PhotoOrigin } from '@/types/drafts';
-import type { RollMeal, RollPhoto } from '@/types/roll';
-import { letScreenUpdate } from '@/utils/async';
+import { letScreenUpdate, withTimeout } from '@/utils/async';
+import { logged } from '@/utils/log';
+import { createPace } from '@/utils/pace';
 import type { Core } from '../core';
+import { MODEL_PATIENCE } from '../food/guessDish';
+import { shrinkToThumbnail } from '../photos/photoFiles';
 import { removeUnusedPhotos } from '../photos/sweep';
 import { nullIfUnreadable, readOrigin, storeOriginal } from '../photos/takeIn';
-import { draftMeal } from './draftMeal';
-import { leaveOut, pickUri, removePicked } from './picks';
+import { leaveOut, pickUri, previewUri, removePicked } from './picks';
+import { seatPhoto } from './seatPhoto';
 
 type Original = PhotoOrigin & { file: string };
 
-/** The waiting photos that are new. It reads their EXIF and decodes none. */
+/** The waiting photos that are new, and that the roll has room for. It reads their tags and decodes none. */
 async function surveyPicks(core: Core): Promise<Original[]> {
   const { journal, device } = core;
-  const seen = new Set(await draftFingerprints(journal));
+  const waiting = await picksWith(journal, 'waiting');
+  const seen = new Set(await unsavedFingerprints(journal));
+  const { aside = 0 } = await pickTally(journal);
+  const room = MAX_ROLL_PHOTOS - aside - (await countRollPhotos(journal));
+  const pace = createPace({});
   const originals: Original[] = [];
   const known: string[] = [];
   const unreadable: string[] = [];
   const surplus: string[] = [];
-  for (const file of await waitingPicks(journal)) {
-    if (originals.length === MAX_ROLL_PHOTOS) {
+  for (const file of waiting) {
+    if (originals.length >= room) {
       surplus.push(file);
       continue;
     }
@@ -47,69 +57,80 @@ async function surveyPicks(core: Core): Promise<Original[]> {
       seen.add(origin.fingerprint);
       originals.push({ ...origin, file });
     }
-    await letScreenUpdate();
+    await pace(originals.length / waiting.length);
   }
+  await notePickTimes(journal, originals);
   await leaveOut(core, surplus, 'surplus');
   await leaveOut(core, known, 'known');
   await leaveOut(core, unreadable, 'unreadable');
   return originals;
 }
 
-/** False when the picks are no longer waiting, because the user cancelled or erased the device. */
-const commitMeal = ({ journal }: Core, meal: RollMeal, files: string[]) =>
-  journal.write(async writer => {
-    const wanted = (await settlePicks(writer, files, 'added')).length > 0;
-    if (wanted) {
-      await putMeal(writer, meal);
-    }
-    return wanted;
-  });
+const answerOf = async <T>(asked: Promise<T> | undefined) =>
+  asked
+    ? withTimeout(asked, MODEL_PATIENCE).catch(logged('roll.study', null))
+    : null;
 
-/** The originals stay until their meal is stored, so an interrupted one is simply made again. */
-async function addMeal(core: Core, originals: Original[], meals: RollMeal[]) {
-  const stored = new Map<string, RollPhoto>();
-  let added = false;
+/** A glance turns away most views cheaply. A picture that the model cannot judge is kept. */
+async function sift({ device }: Core, uri: string, isFood: boolean) {
+  const model = device.foodIdentifier;
+  const glance = isFood ? null : await answerOf(model.glance?.(uri));
+  if (glance !== null && glance < FOOD_FROM.glance) {
+    return null;
+  }
+  const study = await answerOf(model.study?.(uri));
+  return isFood || !study || study.foodShare >= FOOD_FROM.closeLook
+    ? { study }
+    : null;
+}
+
+/** The original stays until its dish is stored, so an interrupted photo is simply done again. */
+async function preparePick(core: Core, { file, ...origin }: Original) {
+  const { device, journal } = core;
+  const pick = await findWaitingPick(journal, file);
+  if (!pick) {
+    return;
+  }
+  const [original, preview] = [pickUri(core, file), previewUri(core, file)];
+  if (
+    !(await shrinkToThumbnail(device, original, preview).catch(
+      nullIfUnreadable,
+    ))
+  ) {
+    return leaveOut(core, [file], 'unreadable');
+  }
+  const food = await sift(core, preview, !!pick.broughtBack);
+  if (!food) {
+    const held = await journal.write(db =>
+      setPickAside(db, file, origin.fingerprint),
+    );
+    return removePicked(core, held ? [] : [file]);
+  }
+  const photo = await storeOriginal(device, original, origin, preview).catch(
+    nullIfUnreadable,
+  );
+  if (!photo) {
+    return leaveOut(core, [file], 'unreadable');
+  }
+  let seated = false;
   try {
-    for (const { file, ...origin } of originals) {
-      const photo = await storeOriginal(
-        core.device,
-        pickUri(core, file),
-        origin,
-      ).catch(nullIfUnreadable);
-      if (photo) {
-        stored.set(file, { ...origin, ...photo });
-      } else {
-        await leaveOut(core, [file], 'unreadable');
-      }
-    }
-    const meal = await draftMeal(core, [...stored.values()], meals);
-    added = await commitMeal(core, meal, [...stored.keys()]);
-    return added ? meal : null;
+    seated = await seatPhoto(core, file, { ...origin, ...photo }, food.study);
+    await removePicked(core, [file]);
   } finally {
-    await (added
-      ? removePicked(core, [...stored.keys()])
-      : removeUnusedPhotos(
-          core,
-          [...stored.values()].map(photo => photo.id),
-        ));
+    if (!seated) {
+      await removeUnusedPhotos(core, [photo.id]);
+    }
   }
 }
 
 /**
- * Turns the waiting photos into meals, each ready to review as soon as it is made. One photo
- * is decoded at a time. After a failure, such as a full disk, another call carries on.
+ * Sorts the waiting photos, oldest first and one at a time, so that the first meals can be reviewed
+ * while the rest are read. After a failure, such as a full disk, another call carries on.
  */
 export const prepareMeals = (core: Core): Promise<void> =>
   core.store.get(preparingQueueAtom)(async () => {
-    const groups = groupIntoMeals(await surveyPicks(core));
-    const lastFile = groups.at(-1)?.at(-1)?.file ?? '';
-    const meals = await rollMeals(core.journal);
-    for (const originals of groups) {
-      const meal = await addMeal(core, originals, meals);
-      if (meal) {
-        meals.push(meal);
-      } else if (!(await waitingPicks(core.journal)).includes(lastFile)) {
-        return;
-      }
+    for (const original of oldestFirst(await surveyPicks(core))) {
+      await preparePick(core, original);
+      await letScreenUpdate();
     }
   });

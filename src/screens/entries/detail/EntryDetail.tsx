@@ -11,6 +11,7 @@ import { usePhotoUris } from '@/hooks/usePhotoUris';
 import type { ScreenProps } from '@/types/routes';
 import { DirectionsButton } from '../../places/DirectionsButton';
 import { EntryFacts } from './EntryFacts';
+import { MoreLikeThis } from './MoreLikeThis';
 
 interface EntryDetailProps {
   entryId: string;
@@ -94,6 +95,7 @@ export function EntryDetail({ entryId, onBack, onDeleted }: EntryDetailProps) {
         </ButtonRow>
       }>
       <EntryFacts entry={entry} />
+      {photos.length > 0 && <MoreLikeThis entryId={entryId} />}
     </HeroPage>
   );
 }

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { DraftRow } from '@/components/entry/DraftRow';
 import { ActionButton } from '@/components/forms/ActionButton';
-import { useRoll } from '@/hooks/roll/useRoll';
+import { useRollSummary } from '@/hooks/roll/useRoll';
 import { useKeptDrafts } from '@/hooks/useDrafts';
 import { usePhotoUris } from '@/hooks/usePhotoUris';
 import { mealDateLabel } from '@/utils/format';
@@ -48,17 +48,17 @@ export function DraftShelf() {
 function UnfinishedRoll() {
   const navigation = useNavigation();
   const { thumbnail } = usePhotoUris();
-  const { meals = [], tally = {} } = useRoll().data ?? {};
-  const wanted = meals.filter(meal => !meal.skipped);
+  const { tally = {}, dishes, wanted, cover } = useRollSummary() ?? {};
   const subtitle = dotted(
-    wanted.length > 0 && `${counted(wanted.length, 'meal')} to review`,
+    !!wanted && `${counted(wanted, 'dish', 'dishes')} to review`,
+    !wanted && !!tally.aside && `${counted(tally.aside, 'photo')} set aside`,
     !!tally.waiting && `${counted(tally.waiting, 'photo')} to prepare`,
   );
-  return subtitle || meals.length ? (
+  return subtitle || dishes ? (
     <DraftRow
       title="Meals from your photos"
       subtitle={subtitle || 'All skipped'}
-      thumbnailUri={thumbnail(wanted[0]?.photos[0])}
+      thumbnailUri={thumbnail(cover)}
       onPress={() => navigation.navigate('RollReview')}
     />
   ) : null;

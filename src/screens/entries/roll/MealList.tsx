@@ -1,115 +1,103 @@
-import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { type ReactElement, useState } from 'react';
 import { RowList } from '@/components/layout/RowList';
-import { MealCard, type MealPart } from '@/components/roll/MealCard';
-import { AppText } from '@/components/ui/AppText';
-import { IconButton } from '@/components/ui/IconButton';
-import { ListRow } from '@/components/ui/ListRow';
-import { PhotoTile } from '@/components/ui/PhotoTile';
-import { useMealActions } from '@/hooks/roll/useMealActions';
-import { useDishSuggestions } from '@/hooks/roll/useRoll';
-import { usePhotoUris } from '@/hooks/usePhotoUris';
-import { usePosition } from '@/hooks/usePosition';
-import { placeAroundThen } from '@/rules/roll/meals';
-import { mealWhen } from '@/rules/roll/wording';
-import { CORNER } from '@/theme';
+import type { DishPart } from '@/components/roll/DishRow';
+import { useDishSuggestions, useSeenCalories } from '@/hooks/roll/useRoll';
+import { mealsOf } from '@/rules/roll/grouping';
+import { placeOffers } from '@/rules/roll/places';
 import type { Rating } from '@/types/records';
-import type { RollMeal } from '@/types/roll';
-import { counted, dotted } from '@/utils/text';
-import { MealSheets } from './MealSheets';
+import type { RollDish, RollMeal } from '@/types/roll';
+import { DishMenu } from './DishMenu';
+import { DishSheet } from './DishSheet';
+import { DishItem, MealItem, MealTimePicker } from './MealItems';
+import { PhotosSheet } from './PhotosSheet';
 
 interface MealListProps {
-  meals: RollMeal[];
-  onRate(id: string, rating: Rating): void;
+  dishes: RollDish[];
+  growingIds: string[];
+  header: ReactElement;
+  onRate(dishes: RollDish[], rating: Rating): void;
 }
 
-export function MealList({ meals, onRate }: MealListProps) {
+interface Line {
+  meal: RollMeal;
+  /** Missing for the head of the meal. */
+  dish?: RollDish;
+}
+
+const keyOf = ({ meal, dish }: Line) => dish?.id ?? `meal ${meal.id}`;
+
+export function MealList({
+  dishes,
+  growingIds,
+  header,
+  onRate,
+}: MealListProps) {
   // Held here and not in a row, because the list recycles its rows.
-  const [open, setOpen] = useState<{ id: string; part: MealPart | null }>();
-  const wanted = meals.filter(meal => !meal.skipped);
-  const opened = wanted.find(meal => meal.id === open?.id);
-  useDishSuggestions(wanted);
+  const [open, setOpen] = useState<{ id: string; part: DishPart | null }>();
+  const [timing, setTiming] = useState<{ id: string; visible: boolean }>();
+  const [shown, setShown] = useState<number[]>([]);
+  useDishSuggestions(dishes);
 
-  const header = (
-    <AppText kind="detail" ink="muted">
-      Rate each meal. Tap anything to correct it.
-    </AppText>
-  );
+  const meals = mealsOf(dishes);
+  const offers = placeOffers(meals);
+  const lines = meals.flatMap((meal): Line[] => [
+    { meal },
+    ...meal.dishes.map(dish => ({ meal, dish })),
+  ]);
+  useSeenCalories(shown.flatMap(index => lines[index]?.dish ?? []));
+  const opened = lines.find(({ dish }) => dish && dish.id === open?.id);
+  const timed = meals.find(meal => meal.id === timing?.id);
+  const close = () => setOpen(now => now && { ...now, part: null });
 
-  const renderMeal = (meal: RollMeal) => (
-    <MealRow
-      meal={meal}
-      meals={meals}
-      onRate={rating => onRate(meal.id, rating)}
-      onOpen={part => setOpen({ id: meal.id, part })}
-    />
-  );
+  const renderLine = ({ meal, dish }: Line) =>
+    dish ? (
+      <DishItem
+        dish={dish}
+        onRate={rating => onRate([dish], rating)}
+        onOpen={part => setOpen({ id: dish.id, part })}
+      />
+    ) : (
+      <MealItem
+        meal={meal}
+        growing={growingIds.includes(meal.id)}
+        offer={offers.get(meal.id)}
+        onRate={onRate}
+        onChooseTime={() => setTiming({ id: meal.id, visible: true })}
+      />
+    );
 
   return (
     <>
       <RowList
-        items={meals}
+        items={lines}
         header={header}
-        keyOf={meal => meal.id}
-        row={renderMeal}
+        keyOf={keyOf}
+        kindOf={({ dish }) => (dish ? 'dish' : 'meal')}
+        row={renderLine}
+        onShown={setShown}
       />
-      {open && opened && (
-        <MealSheets
-          key={open.id}
-          meal={opened}
-          meals={wanted}
-          part={open.part}
+      {opened?.dish && open?.part === 'name' && (
+        <DishSheet dish={opened.dish} onClose={close} />
+      )}
+      {opened?.dish && open?.part === 'photos' && (
+        <PhotosSheet dish={opened.dish} onClose={close} />
+      )}
+      {opened?.dish && open?.part === 'menu' && (
+        <DishMenu
+          dish={opened.dish}
+          meal={opened.meal}
+          listed={meals.flatMap(meal => meal.dishes)}
           onOpen={part => setOpen({ id: open.id, part })}
+          onClose={close}
+        />
+      )}
+      {timed && (
+        <MealTimePicker
+          meal={timed}
+          visible={!!timing?.visible}
+          onClose={() => setTiming({ id: timed.id, visible: false })}
         />
       )}
     </>
   );
 }
-
-interface MealRowProps {
-  meal: RollMeal;
-  meals: RollMeal[];
-  onOpen(part: MealPart): void;
-  onRate(rating: Rating): void;
-}
-
-function MealRow({ meal, meals, onOpen, onRate }: MealRowProps) {
-  const { skip, choosePlace } = useMealActions(meal);
-  const { thumbnail } = usePhotoUris();
-  const { position } = usePosition();
-  return meal.skipped ? (
-    <ListRow
-      title="Skipped"
-      subtitle={dotted(counted(meal.photos.length, 'photo'), mealWhen(meal))}
-      leading={
-        <PhotoTile uri={thumbnail(meal.photos[0])} style={styles.skipped} />
-      }
-      control={
-        <IconButton
-          icon="rotate-ccw"
-          label="Bring back"
-          onPress={() => skip(false)}
-        />
-      }
-    />
-  ) : (
-    <MealCard
-      meal={meal}
-      thumbnailUris={meal.photos.map(thumbnail)}
-      onOpen={onOpen}
-      onChoosePlace={() =>
-        choosePlace(placeAroundThen(meal, meals) ?? position)
-      }
-      onRate={onRate}
-    />
-  );
-}
-
-const styles = StyleSheet.create({
-  skipped: {
-    width: 48,
-    height: 48,
-    borderRadius: CORNER.control,
-    opacity: 0.5,
-  },
-});

@@ -6,18 +6,18 @@ import { Sheet } from '@/components/modals/Sheet';
 import { PhotoChoices } from '@/components/roll/PhotoChoices';
 import { AppText } from '@/components/ui/AppText';
 import { PhotoTile } from '@/components/ui/PhotoTile';
-import { useMealActions } from '@/hooks/roll/useMealActions';
+import { useDishActions } from '@/hooks/roll/useDishActions';
 import { usePhotoUris } from '@/hooks/usePhotoUris';
-import { mealTitle } from '@/rules/roll/wording';
+import { dishTitle } from '@/rules/roll/wording';
 import { CORNER } from '@/theme';
 import { toggled } from '@/utils/collections';
-import type { MealSheetProps } from './DishSheet';
+import type { DishSheetProps } from './DishSheet';
 
-export function PhotosSheet({ meal, onClose }: MealSheetProps) {
+export function PhotosSheet({ dish, onClose }: DishSheetProps) {
   const { full, thumbnail } = usePhotoUris();
-  const [cover, another] = meal.photos;
+  const [cover, another] = dish.photos;
   return (
-    <Sheet title={mealTitle(meal)} onClose={onClose}>
+    <Sheet title={dishTitle(dish)} onClose={onClose}>
       {cover && !another ? (
         <PhotoTile
           uri={full(cover)}
@@ -25,17 +25,17 @@ export function PhotosSheet({ meal, onClose }: MealSheetProps) {
           style={[styles.photo, { aspectRatio: cover.width / cover.height }]}
         />
       ) : (
-        <SplitChoices meal={meal} onClose={onClose} />
+        <SplitChoices dish={dish} onClose={onClose} />
       )}
     </Sheet>
   );
 }
 
-function SplitChoices({ meal, onClose }: MealSheetProps) {
-  const { split, makeCover } = useMealActions(meal);
+function SplitChoices({ dish, onClose }: DishSheetProps) {
+  const { split, makeCover } = useDishActions(dish);
   const { thumbnail } = usePhotoUris();
   const [chosen, setChosen] = useState<string[]>([]);
-  const others = meal.photos.slice(1);
+  const others = dish.photos.slice(1);
   const newCover =
     chosen.length === 1 && others.find(photo => chosen.includes(photo.id));
 
@@ -50,8 +50,9 @@ function SplitChoices({ meal, onClose }: MealSheetProps) {
         Choose the photos that show another dish, or that you do not want.
       </AppText>
       <PhotoChoices
-        photos={meal.photos.map(photo => ({
+        photos={dish.photos.map((photo, index) => ({
           id: photo.id,
+          label: `Photo ${index + 1}`,
           uri: thumbnail(photo),
         }))}
         chosen={chosen}
@@ -81,7 +82,7 @@ function SplitChoices({ meal, onClose }: MealSheetProps) {
         <ActionButton
           text="Split off"
           grow={2}
-          disabled={!chosen.length || chosen.length === meal.photos.length}
+          disabled={!chosen.length || chosen.length === dish.photos.length}
           onPress={closeAnd(() => split([chosen]))}
         />
       </ButtonRow>

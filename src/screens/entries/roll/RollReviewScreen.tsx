@@ -1,96 +1,122 @@
 import { useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { BlankState } from '@/components/feedback/BlankState';
-import { Notice } from '@/components/feedback/Notice';
 import { Pending } from '@/components/feedback/Pending';
+import { ProgressPanel } from '@/components/feedback/ProgressPanel';
 import { ActionButton } from '@/components/forms/ActionButton';
+import { Segments } from '@/components/forms/Segments';
 import { Page } from '@/components/layout/Page';
+import { Column, Row } from '@/components/layout/Stack';
 import { MenuSheet } from '@/components/modals/MenuSheet';
-import { RollProgress } from '@/components/roll/RollProgress';
+import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { MAX_ROLL_PHOTOS } from '@/constants/roll';
+import { useDishRatings } from '@/hooks/roll/useDishRatings';
 import { useFinishRoll } from '@/hooks/roll/useFinishRoll';
-import { useMealRatings } from '@/hooks/roll/useMealActions';
 import { useRoll, useRollIntake } from '@/hooks/roll/useRoll';
-import { isReady } from '@/rules/roll/meals';
-import { leftOutReport } from '@/rules/roll/wording';
+import { useCore } from '@/hooks/useCore';
+import { dishesToSave } from '@/rules/roll/dishes';
+import { leftOutReport, saveLabel } from '@/rules/roll/wording';
+import { GAP, READING_COLUMN } from '@/theme';
 import type { ScreenProps } from '@/types/routes';
-import { countedEntries } from '@/utils/text';
+import { toggled } from '@/utils/collections';
+import { counted, countedEntries, dotted, grouped } from '@/utils/text';
+import { AsideGrid } from './AsideGrid';
 import { MealList } from './MealList';
+import { RollStatus } from './RollStatus';
+import { RollTags } from './RollTags';
 
-function saveText(ready: number, wanted: number): string {
-  if (ready < wanted) {
-    return `Save ${ready} of ${wanted}`;
-  }
-  return ready ? `Save ${countedEntries(ready)}` : 'Finish';
-}
+const TITLE = 'Add from photos';
+/** With more to save, the list makes way, or it would be read again after each entry. */
+const SAVED_IN_VIEW = 20;
 
 export function RollReviewScreen({ navigation }: ScreenProps<'RollReview'>) {
+  const finish = useFinishRoll();
+  const { count = 0, fraction = 0 } = finish.saving ?? {};
+  return count > SAVED_IN_VIEW ? (
+    <Page title={TITLE} onBack={navigation.goBack}>
+      <ProgressPanel
+        progress={{ doing: `Saving ${countedEntries(count)}`, fraction }}
+      />
+    </Page>
+  ) : (
+    <Review {...finish} onBack={navigation.goBack} />
+  );
+}
+
+function Review({
+  saving,
+  save,
+  discard,
+  onBack,
+}: ReturnType<typeof useFinishRoll> & { onBack(): void }) {
   const query = useRoll();
-  const { picking, pick, ...intake } = useRollIntake();
-  const { saving, save, discard } = useFinishRoll();
+  const intake = useRollIntake();
+  const now = useCore().device.clock.now();
   const [menuOpen, setMenuOpen] = useState(false);
-  const { meals, rate } = useMealRatings(query.data?.meals ?? []);
-  const tally = query.data?.tally ?? {};
-  const hasMeals = meals.length > 0;
-  const preparing = !!tally.waiting;
-  const wanted = meals.filter(meal => !meal.skipped).length;
-  const ready = meals.filter(isReady).length;
+  const [tab, setTab] = useState<'dishes' | 'aside'>('dishes');
+  const [chosen, setChosen] = useState<string[]>([]);
+  const { tally = {}, tagNames = [], growingIds = [] } = query.data ?? {};
+  const { dishes, rate } = useDishRatings(query.data?.dishes ?? []);
+  const { aside = 0, waiting = 0 } = tally;
+  const showsAside = tab === 'aside' && aside > 0;
+  const showsMeals = !showsAside && dishes.length > 0;
+  const wanted = dishes.filter(dish => !dish.skipped).length;
+  const ready = dishesToSave({ dishes, growingIds }, now).length;
+  const begun = dishes.length + aside > 0;
 
-  const report = preparing ? '' : leftOutReport(tally);
+  function bringBack() {
+    setTab('dishes');
+    setChosen([]);
+    return intake.bringBack(chosen);
+  }
 
-  const footer = (preparing || hasMeals || !!report) && (
+  const action = showsAside ? (
+    <ActionButton
+      text={
+        chosen.length
+          ? `Bring back ${counted(chosen.length, 'photo')}`
+          : 'Bring back'
+      }
+      disabled={!chosen.length}
+      onPress={bringBack}
+    />
+  ) : (
+    (showsMeals || (begun && !waiting)) && (
+      <ActionButton
+        text={saveLabel(ready, wanted)}
+        kind={showsMeals ? 'filled' : 'quiet'}
+        busy={!!saving || (showsMeals && intake.picking)}
+        disabled={wanted > 0 && !ready}
+        onPress={() => save(ready)}
+      />
+    )
+  );
+  const footer = (begun || waiting > 0 || !!leftOutReport(tally)) && (
     <>
-      {preparing && (
-        <RollProgress
-          tally={tally}
-          failure={intake.failure}
-          onRetry={intake.retry}
-          onCancel={intake.cancel}
-        />
-      )}
-      {report ? (
-        <ScrollView style={styles.report}>
-          <Notice
-            tone={tally.unreadable || tally.surplus ? 'warning' : 'accent'}
-            text={report}
-            action={{ text: 'Dismiss', onPress: intake.dismissReport }}
-          />
-        </ScrollView>
-      ) : null}
-      {hasMeals && (
-        <ActionButton
-          text={saveText(ready, wanted)}
-          busy={saving || picking}
-          disabled={wanted > 0 && !ready}
-          onPress={save}
-        />
-      )}
+      <RollStatus tally={tally} intake={intake} />
+      {action}
     </>
   );
 
-  const blank = preparing ? (
-    <BlankState
-      icon="layers"
-      title="Sorting your photos into meals"
-      message="You can rate each one as soon as it appears."
-    />
-  ) : (
-    <BlankState
-      icon="image"
-      title="Log a whole holiday at once"
-      message={`Choose up to ${MAX_ROLL_PHOTOS} food photos. Spoonmark sorts them into meals and suggests each place and dish, all on this device.`}
-      action={{ text: 'Choose photos', busy: picking, onPress: pick }}
-    />
+  const header = (
+    <Row gap="sm">
+      <Column fill style={styles.hint}>
+        <AppText kind="detail" ink="muted">
+          Tap anything to correct it.
+        </AppText>
+      </Column>
+      <RollTags tagNames={tagNames} />
+    </Row>
   );
 
   return (
     <Page
-      title="Add from photos"
-      scroll={!hasMeals}
-      onBack={navigation.goBack}
+      title={TITLE}
+      scroll={!begun}
+      onBack={onBack}
       right={
-        hasMeals && (
+        begun && (
           <IconButton
             icon="more-vertical"
             label="Photos menu"
@@ -99,18 +125,43 @@ export function RollReviewScreen({ navigation }: ScreenProps<'RollReview'>) {
         )
       }
       footer={footer}>
-      {hasMeals && <MealList meals={meals} onRate={rate} />}
-      {!hasMeals && (query.data ? blank : <Pending query={query} />)}
+      {aside > 0 && (
+        <View style={styles.tabs}>
+          <Segments<typeof tab>
+            label="Show"
+            options={[
+              { value: 'dishes', text: dotted('Dishes', grouped(wanted)) },
+              { value: 'aside', text: dotted('Set aside', grouped(aside)) },
+            ]}
+            value={tab}
+            onChange={setTab}
+          />
+        </View>
+      )}
+      {showsAside && (
+        <AsideGrid
+          chosen={chosen}
+          onToggle={id => setChosen(toggled(chosen, id))}
+        />
+      )}
+      {showsMeals && (
+        <MealList
+          dishes={dishes}
+          growingIds={growingIds}
+          header={header}
+          onRate={rate}
+        />
+      )}
+      {!query.data && <Pending query={query} />}
+      {query.data && !showsAside && !showsMeals && (
+        <NoDishes {...intake} reading={waiting > 0} aside={aside} />
+      )}
       {menuOpen && (
         <MenuSheet
           title="These meals"
           onClose={() => setMenuOpen(false)}
           items={[
-            !preparing && {
-              icon: 'image',
-              title: 'Add more photos',
-              onPress: pick,
-            },
+            { icon: 'image', title: 'Add more photos', onPress: intake.pick },
             {
               icon: 'trash-2',
               tone: 'danger',
@@ -124,4 +175,44 @@ export function RollReviewScreen({ navigation }: ScreenProps<'RollReview'>) {
   );
 }
 
-const styles = StyleSheet.create({ report: { maxHeight: 200 } });
+function NoDishes(props: {
+  reading: boolean;
+  aside: number;
+  picking: boolean;
+  pick(): void;
+}) {
+  const action = {
+    text: 'Choose photos',
+    busy: props.picking,
+    onPress: props.pick,
+  };
+  if (props.reading) {
+    return (
+      <BlankState
+        icon="layers"
+        title="Sorting your photos into meals"
+        message="You can rate each one as soon as it appears."
+      />
+    );
+  }
+  return props.aside ? (
+    <BlankState
+      icon="image"
+      title="No food in these photos"
+      message="If a dish was missed, you can bring it back from Set aside."
+      action={action}
+    />
+  ) : (
+    <BlankState
+      icon="image"
+      title="Log a whole holiday at once"
+      message={`Choose up to ${grouped(MAX_ROLL_PHOTOS)} photos, views and all. Spoonmark finds the food, sorts it into meals and suggests each place and dish, all on this device.`}
+      action={action}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  tabs: { ...READING_COLUMN, paddingHorizontal: GAP.md, paddingBottom: GAP.sm },
+  hint: { minWidth: 110 },
+});

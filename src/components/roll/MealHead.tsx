@@ -1,0 +1,128 @@
+import { View } from 'react-native';
+import { FUTURE_MEAL, isFutureMeal } from '@/rules/mealTime';
+import { ratedTogether } from '@/rules/roll/dishes';
+import { dishWhen, dishWhere } from '@/rules/roll/wording';
+import { CORNER, GAP, themedStyles, TOUCH_SIZE } from '@/theme';
+import type { Rating } from '@/types/records';
+import type { RollDish, RollMeal } from '@/types/roll';
+import { dotted } from '@/utils/text';
+import { Notice } from '../feedback/Notice';
+import { StarPicker } from '../forms/StarPicker';
+import { ChipWrap } from '../layout/Stack';
+import { AppText } from '../ui/AppText';
+import { Chip } from '../ui/Chip';
+import { Glyph } from '../ui/Glyph';
+import { Tappable } from '../ui/Tappable';
+
+interface MealHeadProps {
+  meal: RollMeal;
+  now: number;
+  /** Whether more of its photos may be on their way. */
+  growing: boolean;
+  /** The name of a place that was chosen for another meal at this spot. */
+  offer?: string;
+  onChoosePlace(): void;
+  onTakeOffer(): void;
+  onChooseTime(): void;
+  onRate(dishes: RollDish[], rating: Rating): void;
+}
+
+/** What the dishes of a meal share: a place, a time and, in one tap, a rating. */
+export function MealHead({ meal, now, growing, offer, ...on }: MealHeadProps) {
+  const styles = useStyles();
+  const where = dishWhere(meal.lead);
+  const when = dishWhen(meal.lead);
+  const together = ratedTogether(meal);
+  return (
+    <View role="group" aria-label={dotted('Meal', when)} style={styles.head}>
+      <View style={styles.line}>
+        <Tappable
+          aria-label={where ? `Place: ${where}` : undefined}
+          onPress={on.onChoosePlace}
+          style={styles.fact}>
+          <Glyph name="map-pin" size={18} ink="accent" />
+          <AppText
+            kind="heading"
+            ink={where ? 'text' : 'accent'}
+            numberOfLines={2}
+            style={styles.words}>
+            {where ?? 'Choose a place'}
+          </AppText>
+        </Tappable>
+        <Tappable
+          aria-label={when ? `Date and time: ${when}` : undefined}
+          onPress={on.onChooseTime}
+          style={styles.fact}>
+          <AppText kind="label" ink={when ? 'muted' : 'accent'}>
+            {when ?? 'Set the date'}
+          </AppText>
+        </Tappable>
+      </View>
+      {growing && (
+        <AppText kind="small" ink="muted">
+          Looking for more of this meal…
+        </AppText>
+      )}
+      {isFutureMeal(meal.lead.time, now) && (
+        <Notice
+          tone="warning"
+          text={FUTURE_MEAL}
+          action={{ text: 'Change it', onPress: on.onChooseTime }}
+        />
+      )}
+      {offer ? (
+        <ChipWrap>
+          <Chip
+            look="tinted"
+            icon="check"
+            text={`Also at ${offer}?`}
+            onPress={on.onTakeOffer}
+          />
+        </ChipWrap>
+      ) : null}
+      {together && (
+        <View style={[styles.line, styles.together]}>
+          <AppText kind="label">{together.label}</AppText>
+          <StarPicker
+            compact
+            label={together.label}
+            value={together.rating}
+            onChange={rating => on.onRate(together.dishes, rating)}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(palette => ({
+  head: {
+    marginTop: 12,
+    paddingTop: GAP.sm,
+    gap: GAP.xs,
+    borderTopWidth: 1,
+    borderTopColor: palette.line,
+  },
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: GAP.sm,
+  },
+  fact: {
+    minHeight: TOUCH_SIZE,
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+  },
+  words: { flexShrink: 1 },
+  together: {
+    marginBottom: 6,
+    paddingLeft: 12,
+    paddingRight: GAP.xs,
+    borderRadius: CORNER.tile,
+    backgroundColor: palette.tile,
+  },
+}));

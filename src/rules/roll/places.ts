@@ -1,0 +1,46 @@
+import { NEXT_DOOR_METRES } from '@/constants/roll';
+import type { PlaceChoice } from '@/types/journal';
+import type { RollDish, RollMeal } from '@/types/roll';
+import { metresBetween } from '../geo';
+import { choiceKey, idFromName, isDroppedPin } from '../placeIdentity';
+
+const pinName = ({ lat, lng, name }: PlaceChoice) =>
+  `pin:${lat},${lng}:${JSON.stringify(name)}`;
+
+export const isOnePlace = (a: PlaceChoice, b: PlaceChoice): boolean =>
+  (choiceKey(a) ?? pinName(a)) === (choiceKey(b) ?? pinName(b));
+
+/** Gives a dropped pin an id from its spot and name, so that the dishes that share it become one place. */
+export const withPinId = (place: PlaceChoice): PlaceChoice =>
+  isDroppedPin(place)
+    ? { ...place, placeId: idFromName(pinName(place)) }
+    : place;
+
+/** Whether a meal has only its photos' pin, close enough to `place` to have been there. */
+export const mayHaveBeenAt = ({ lead }: RollMeal, place: PlaceChoice) =>
+  !!place.name &&
+  lead.placeSetBy === 'photo' &&
+  !!lead.place &&
+  !lead.place.name &&
+  metresBetween(lead.place, place) <= NEXT_DOOR_METRES;
+
+/** By meal id: a place that the user chose for another meal at the same spot. */
+export function placeOffers(meals: readonly RollMeal[]) {
+  const chosen = meals.flatMap(({ lead }) =>
+    lead.placeSetBy === 'user' && lead.place ? [lead.place] : [],
+  );
+  return new Map(
+    meals.map(meal => [
+      meal.id,
+      chosen.find(place => mayHaveBeenAt(meal, place)),
+    ]),
+  );
+}
+
+/** Where the roll was at the nearest time: a start for looking, never the dish's place. */
+export function placeAroundThen(dish: RollDish, dishes: readonly RollDish[]) {
+  const apart = ({ time }: RollDish) =>
+    Math.abs(time.eatenAt - dish.time.eatenAt);
+  const placed = dishes.filter(other => other.place);
+  return placed.sort((a, b) => apart(a) - apart(b))[0]?.place ?? null;
+}
