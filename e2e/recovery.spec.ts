@@ -38,7 +38,7 @@ test('a missing database keeps its photos, and sync brings the journal back', as
   await expect(app.button(/^Restore from a backup/)).toBeVisible();
   await expectAccessible(page);
   await app.change({ airplane: false });
-  await expect(app.text('It has 1 entry now.')).toBeVisible();
+  await expect(app.text('Your journal has 1 entry now')).toBeVisible();
   await expect(app.text('without an entry')).toBeHidden();
   await app.button('Continue').click();
   await app.tab('Journal');
@@ -53,12 +53,13 @@ test('a zeroed page is repaired when it is met, the loss is counted, and the log
   await relaunchAfter(page, 'zero');
   await app.tab('Settings');
   await app.button(/^Export journal/).click();
-  await app.button('Close').click();
 
   await expect(app.text('Your journal has been repaired')).toBeVisible();
   await expect(app.text('1 entry lost any notes')).toBeVisible();
   await expectAccessible(page);
+  await expect(app.button(/^Phở/)).toBeVisible();
   await app.change({ airplane: false });
+  await expect(app.text('Entries to check')).toBeHidden();
   await app.button('Continue').click();
 
   await app.tab('Settings');

@@ -132,6 +132,7 @@ test.each([
     seen: false,
     whole: ENTRIES,
     partial: 0,
+    partialIds: [],
     lost: NOTHING,
     mayBeMore: false,
   });
@@ -160,6 +161,9 @@ test('whichever page of records is zeroed, every entry still shows and the loss 
       lost: { entries: 0, places: 0, photos: 0 },
       mayBeMore: false,
     });
+    expect((await recoveryStanding(core)).toCheck).toHaveLength(
+      ENTRIES - whole,
+    );
     expect(await findEntry(core.journal, ramen.id)).toMatchObject({
       dishName: 'Tonkotsu special',
       eatenAt: ramen.eatenAt,
@@ -186,6 +190,7 @@ test.each(['backup', 'sync'])(
       '1 entry lost any notes, price and calories that it had.',
     );
     await (space ? syncNow(core) : restore(core, backup.uri));
+    expect((await recoveryStanding(core)).toCheck).toEqual([]);
     expect((await exportOf(core)).text('entries.csv')).toBe(
       backup.text('entries.csv'),
     );

@@ -1,7 +1,9 @@
 import type { Device } from '@/types/platform';
+import type { RecoveryStanding } from '@/types/recovery';
 import type { SqlRow } from '@/types/sql';
 import { errorCode, isUnreadable } from '@/utils/errors';
 import { logError } from '@/utils/log';
+import { fieldSql } from './recordColumns';
 import { LIST, listOf, runForRows, type Sql, sqlOver } from './sql';
 import { derivedTables } from './views/rebuild';
 
@@ -69,4 +71,14 @@ export const countEntries = (db: Sql) =>
 export const countPlacelessEntries = (db: Sql) =>
   db.count(
     "SELECT count(*) FROM records WHERE type = 'entry' AND NOT deleted AND id NOT IN (SELECT id FROM entries)",
+  );
+
+/** Those of these remade entries that are still as they were made, latest first. */
+export const unmendedEntries = (db: Sql, ids: readonly string[], limit = -1) =>
+  db.all<RecoveryStanding['toCheck'][number]>(
+    `SELECT entries.id, dishName, eatenAt, utcOffset FROM entries
+     CROSS JOIN records ON records.id = entries.id AND type = 'entry'
+     WHERE entries.id IN ${LIST} AND updatedAt = 0 AND ${fieldSql('entry', 'notes')} = ''
+     ORDER BY eatenAt DESC LIMIT ?`,
+    [listOf(ids), limit],
   );

@@ -1,6 +1,7 @@
-import { useSetAtom } from 'jotai';
+import { useSetAtom, useStore } from 'jotai';
 import { useEffect, useRef, useState } from 'react';
 import { currentToastAtom } from '@/store/atoms/feedback';
+import { launchProgressAtom } from '@/store/atoms/launch';
 import type { Job, JobState, JobWording } from '@/types/job';
 import { explainError } from '@/utils/errors';
 import { logError } from '@/utils/log';
@@ -16,6 +17,15 @@ export function useJob<Result = never>() {
   const setToast = useSetAtom(currentToastAtom);
   const running = useRef<AbortController | null>(null);
   useEffect(() => () => running.current?.abort(), []);
+  // A repair has its own screen, which the failure that led to it must not cover.
+  const store = useStore();
+  useEffect(
+    () =>
+      store.sub(launchProgressAtom, () =>
+        setState(now => (now.problem ? IDLE : now)),
+      ),
+    [store],
+  );
 
   async function run(
     { failure, aftermath, ...start }: JobWording,

@@ -1,3 +1,5 @@
+import type { MealTime } from './records';
+
 /** What a damaged file held that could not be read. */
 export interface Loss {
   entries: number;
@@ -13,6 +15,7 @@ export interface Salvage {
   whole: number;
   /** Entries of which only the dish, stars, time and place were left. */
   partial: number;
+  partialIds: string[];
   lost: Loss;
   /** The file's list of its records was damaged as well as the records. */
   mayBeMore: boolean;
@@ -25,6 +28,8 @@ export type RecoveryReport = { seen: boolean } & (
 export interface RecoveryStanding {
   report: RecoveryReport;
   entries: number;
+  /** Of the partial entries, the latest that no backup, sync or edit has made good. */
+  toCheck: (MealTime & { id: string; dishName: string })[];
   /** Photo files that no entry or draft has. */
   strayPhotos: number;
   damagedBytes: number;

@@ -31,3 +31,7 @@ export const dotted = (...parts: (string | null | undefined | false)[]) =>
 /** Drops halves of surrogate pairs, which URL and JSON readers refuse. */
 export const wholeCharacters = (text: string): string =>
   [...text].filter(character => !/^[\ud800-\udfff]$/.test(character)).join('');
+
+/** "a", "a and b", "a, b and c". */
+export const listed = (parts: readonly string[]): string =>
+  [parts.slice(0, -1).join(', '), parts.at(-1)].filter(Boolean).join(' and ');

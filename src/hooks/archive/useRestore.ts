@@ -50,7 +50,7 @@ function outcomeToast({
 export function useRestore() {
   const core = useCore();
   const { device } = core;
-  const { attempt, toast } = useFeedback();
+  const { toast } = useFeedback();
   const job = useJob<ReviewedBackup>();
   // The picker copies the file before it answers, which takes a while for a large one.
   const [picking, setPicking] = useState(false);
@@ -73,17 +73,18 @@ export function useRestore() {
       }
     });
 
-  const choose = () =>
-    !picking &&
-    attempt(CHECKING.failure, async () => {
+  async function choose() {
+    if (!picking) {
       setPicking(true);
-      const picked = await device.documents
+      await device.documents
         .pick()
-        .finally(() => setPicking(false));
-      if (picked) {
-        await check(picked.uri);
-      }
-    });
+        .finally(() => setPicking(false))
+        .then(
+          picked => picked && check(picked.uri),
+          error => job.run(CHECKING, () => Promise.reject(error)),
+        );
+    }
+  }
 
   const restore = ({ uri, backup }: ReviewedBackup, bringBack: DeletedKind[]) =>
     job.run(RESTORING, async work => {

@@ -81,14 +81,16 @@ export function createJournalReader() {
   const splitter = createListSplitter(LIST_NAME);
   let count = 0;
 
-  const unreadable = () =>
-    splitter.rest().includes(BACKUP_FORMAT) ? damagedFile() : foreignFile();
+  const unreadable = (cause?: unknown) =>
+    splitter.rest().includes(BACKUP_FORMAT)
+      ? damagedFile(cause)
+      : foreignFile();
 
   function parsed<T>(parse: () => T): T {
     try {
       return parse();
-    } catch {
-      throw unreadable();
+    } catch (error) {
+      throw unreadable(error);
     }
   }
 

@@ -1,12 +1,5 @@
 import type { RecoveryStanding, Salvage } from '@/types/recovery';
-import { counted, countedEntries } from '@/utils/text';
-
-function listed(parts: string[]): string {
-  const last = parts[parts.length - 1] ?? '';
-  return parts.length > 1
-    ? `${parts.slice(0, -1).join(', ')} and ${last}`
-    : last;
-}
+import { counted, countedEntries, listed } from '@/utils/text';
 
 /** Empty when nothing was lost. */
 export function lossText({ lost, partial, mayBeMore }: Salvage): string {
@@ -48,14 +41,16 @@ export function recoveryWords({
         }`,
       };
     case 'missing':
-      return {
-        title: 'Your journal went missing from this device',
-        message: entries
-          ? `It has ${countedEntries(entries)} now.`
-          : `Its file was gone or empty when Spoonmark opened. ${
-              strayPhotos ? 'Your photos are safe. ' : ''
-            }A backup or sync can bring your entries back.`,
-      };
+      return entries
+        ? {
+            title: `Your journal has ${countedEntries(entries)} now`,
+            message:
+              'Its file had gone missing from this device. If some entries are still missing, a backup or sync may have them.',
+          }
+        : {
+            title: 'Your journal is missing from this device',
+            message: `Its file was gone or empty when Spoonmark opened. ${strayPhotos ? 'Your photos are safe. ' : ''}A backup or sync can bring your entries back.`,
+          };
     case 'strayPhotos':
       return strayPhotos
         ? {

@@ -11,6 +11,7 @@ import { withinOneMeal } from '@/rules/meals/grouping';
 import { isDroppedPin, pinChoice, savedChoice } from '@/rules/placeIdentity';
 import type { EntryForm, OpenForm } from '@/types/drafts';
 import type { PositionFix } from '@/types/platform';
+import { logged } from '@/utils/log';
 import type { Core } from '../core';
 import { guessPlaceOfPhoto } from '../places/guessPlace';
 import { placesUnderPin } from '../places/suggestPlaces';
@@ -94,7 +95,7 @@ export async function guessSetting(core: Core, form: OpenForm): Promise<void> {
   if (after.placeSetBy !== 'user' && evidenceIn(after) === evidenceIn(before)) {
     form.change(placing);
     if (placing.placeSetBy === 'photo') {
-      nameVenue(core, form).catch(() => undefined);
+      nameVenue(core, form).catch(logged('place.nameVenue'));
     }
   }
 }

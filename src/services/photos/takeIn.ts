@@ -22,8 +22,9 @@ function readTags(bytes: Uint8Array): ExpandedTags {
       // Phones have no parser of their own.
       domParser: new DOMParser({ onError: onErrorStopParsing }),
     });
-  } catch {
+  } catch (error) {
     // Many good pictures have no EXIF, or EXIF that cannot be read.
+    logError('photo.exif', error);
     return {};
   }
 }

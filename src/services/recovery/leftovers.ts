@@ -1,6 +1,6 @@
 import { readDeviceState, saveDeviceState } from '@/db/deviceState';
 import { forgetPhotoFiles, strayPhotoIds } from '@/db/photoUse';
-import { countEntries } from '@/db/recovery';
+import { countEntries, unmendedEntries } from '@/db/recovery';
 import { totalSize } from '@/rules/archive/zipContents';
 import type { Job } from '@/types/job';
 import type { RecoveryStanding } from '@/types/recovery';
@@ -9,6 +9,7 @@ import { exportFolder } from '../archive/workspace';
 import type { Core } from '../core';
 import { removeUnusedPhotos } from '../photos/sweep';
 
+const MOST_TO_CHECK = 20;
 const ABOUT_THE_PHOTOS =
   'Spoonmark kept these photos when it lost the entries that they belonged to.\n';
 
@@ -22,6 +23,10 @@ export async function recoveryStanding({
     report && {
       report,
       entries: await countEntries(journal),
+      toCheck:
+        report.cause === 'damaged'
+          ? await unmendedEntries(journal, report.partialIds, MOST_TO_CHECK)
+          : [],
       strayPhotos: (await strayPhotoIds(journal)).length,
       damagedBytes: totalSize(await files.list(files.damagedFolder)),
     }

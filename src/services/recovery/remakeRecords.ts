@@ -1,6 +1,5 @@
 import { fieldColumns } from '@/db/recordColumns';
 import { readRecord } from '@/db/records';
-import { countEntries } from '@/db/recovery';
 import type { Writer } from '@/db/writer';
 import { isLink } from '@/rules/archive/references';
 import { invalidField } from '@/rules/records/validation';
@@ -82,16 +81,17 @@ const ENTRIES: Source = {
 /**
  * Makes unread records again from the damaged file's derived tables, with the lowest stamps, so
  * that the real one wins when a backup or sync brings it. Takes them out of `unread`, with those
- * that turn out to have been deleted. Gives how many are entries, which are not whole.
+ * that turn out to have been deleted. Gives the ids of the entries, which are not whole.
  */
 export async function remakeRecords(
   writer: Writer,
   rowsOf: (table: string) => Promise<{ rows: SqlRow[]; isWhole: boolean }>,
   { read, unread }: { read: ReadonlySet<string>; unread: Set<string> },
-): Promise<number> {
+): Promise<string[]> {
   async function remake(type: RecordType, ...sources: Source[]) {
     // A tag's row is under a key that need not be any record's id.
     const mustBeListed = type === 'tag' || isLink({ type, id: '' });
+    const remade: string[] = [];
     let isSettled = true;
     for (const { table, idOf, fieldsOf } of sources) {
       const { rows, isWhole } = await rowsOf(table);
@@ -107,6 +107,7 @@ export async function remakeRecords(
         } else {
           await writer.make(null, [input as RecordInput]);
           unread.delete(keyOf(key));
+          remade.push(key.id);
         }
       }
     }
@@ -116,12 +117,11 @@ export async function remakeRecords(
       }
     }
     await writer.refreshViews();
+    return remade;
   }
 
   for (const [type, ...sources] of SOURCES) {
     await remake(type, ...sources);
   }
-  const whole = await countEntries(writer);
-  await remake('entry', ENTRIES);
-  return (await countEntries(writer)) - whole;
+  return remake('entry', ENTRIES);
 }

@@ -4,6 +4,7 @@ import {
   copyRows,
   countEntries,
   countPlacelessEntries,
+  unmendedEntries,
 } from '@/db/recovery';
 import { forgetSyncState, recallCloud } from '@/db/sync/state';
 import type { Writer } from '@/db/writer';
@@ -79,10 +80,13 @@ export async function salvage(writer: Writer, file: DamagedFile, pace: Pace) {
     !(read.size && isListWhole && !file.isCutShort) &&
     !(await file.isWhole(trees.get('records'))) &&
     !(await file.isWhole(trees.get('sqlite_autoindex_records_1')));
-  const partial =
+  const remade =
     unread.size || mayBeMore
       ? await remakeRecords(writer, rowsOf, { read, unread })
-      : 0;
+      : [];
+  const partialIds = (await unmendedEntries(writer, remade)).map(
+    ({ id }) => id,
+  );
 
   await copyRows(writer, 'drafts', drafts);
   for (const table of await copiedTables(writer)) {
@@ -111,8 +115,9 @@ export async function salvage(writer: Writer, file: DamagedFile, pace: Pace) {
   await saveDeviceState(writer, 'recovery', {
     cause: 'damaged',
     seen: false,
-    whole: (await countEntries(writer)) - partial,
-    partial,
+    whole: (await countEntries(writer)) - partialIds.length,
+    partial: partialIds.length,
+    partialIds,
     lost,
     mayBeMore,
   });

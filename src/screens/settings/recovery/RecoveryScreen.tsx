@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { JobSheet } from '@/components/feedback/JobSheet';
 import { Notice } from '@/components/feedback/Notice';
 import { Pending } from '@/components/feedback/Pending';
@@ -13,6 +14,7 @@ import { sizeLabel } from '@/rules/archive/refusals';
 import { lossText, recoveryWords } from '@/rules/recovery/wording';
 import type { RecoveryStanding } from '@/types/recovery';
 import type { ScreenProps } from '@/types/routes';
+import { mealDateLabel } from '@/utils/format';
 import { counted } from '@/utils/text';
 import { ExportRow, RestoreRow } from '../BackupSection';
 import { SyncSection } from '../SyncSection';
@@ -37,15 +39,16 @@ export function RecoveryScreen({ navigation }: ScreenProps<'Recovery'>) {
 }
 
 function Standing(standing: RecoveryStanding) {
-  const { report, strayPhotos, damagedBytes } = standing;
+  const { report, toCheck, strayPhotos, damagedBytes } = standing;
   const { job, savePhotos, deletePhotos, deleteFile } = useRecovery();
+  const navigation = useNavigation();
   const { title, message } = recoveryWords(standing);
   const loss = report.cause === 'damaged' && lossText(report);
   return (
     <>
       <Column gap="sm">
         <GlyphCircle name="life-buoy" size={56} />
-        <AppText kind="strong" role="heading">
+        <AppText kind="title" role="heading">
           {title}
         </AppText>
         <AppText ink="muted" aria-live="polite">
@@ -61,9 +64,25 @@ function Standing(standing: RecoveryStanding) {
         <>
           <Group title="Backup">
             <RestoreRow />
+            {standing.entries > 0 && <ExportRow />}
           </Group>
           <SyncSection />
         </>
+      )}
+      {toCheck.length > 0 && (
+        <Group title="Entries to check">
+          {toCheck.map(entry => (
+            <ListRow
+              key={entry.id}
+              icon="edit-3"
+              title={entry.dishName}
+              subtitle={mealDateLabel(entry)}
+              onPress={() =>
+                navigation.navigate('EntryDetail', { entryId: entry.id })
+              }
+            />
+          ))}
+        </Group>
       )}
       {strayPhotos > 0 && (
         <Group title={`${counted(strayPhotos, 'photo')} without an entry`}>
