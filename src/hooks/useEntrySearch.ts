@@ -24,7 +24,7 @@ export function useEntrySearch(search: EntrySearch) {
       latest.current?.version === version ? latest.current.results : undefined;
     const results = await searchEntries(journal, wanted, count, earlier);
     latest.current = { version, results };
-    return { ...results, key, query: results.correction ?? wanted.text };
+    return { ...results, key };
   }
 
   const query = useCoreQuery(load, search, reach.count);

@@ -1,30 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useAtomValue, useStore } from 'jotai';
-import { IS_WISH, ownTagged, searchPlaces } from '@/db/places';
-import type { Sql } from '@/db/sql';
 import { countFilters, NO_FILTER } from '@/rules/entryFilter';
+import { findPlaces } from '@/services/search/findPlaces';
 import { positionAtom } from '@/store/atoms/location';
-import { entryFilterAtom, searchTextAtom } from '@/store/atoms/search';
+import {
+  entryFilterAtom,
+  journalViewAtom,
+  searchTextAtom,
+} from '@/store/atoms/search';
 import type { EntryFilter } from '@/types/search';
 import { useEntrySearch } from './useEntrySearch';
 import { useJournalQuery } from './useQuery';
-
-const MAX_PLACES = 50;
-
-/** The places that no entry would show: those to try, and those tagged themselves. */
-async function matchingPlaces(db: Sql, text: string, filter: EntryFilter) {
-  const { tagKeys } = filter;
-  const applies =
-    (text.trim() || tagKeys.length) && countFilters(filter) === tagKeys.length;
-  return applies
-    ? searchPlaces(db, {
-        text,
-        tagKeys,
-        among: tagKeys.length ? ownTagged(tagKeys) : IS_WISH,
-        limit: MAX_PLACES,
-      })
-    : [];
-}
 
 export function useJournalSearch() {
   const text = useAtomValue(searchTextAtom);
@@ -34,9 +20,16 @@ export function useJournalSearch() {
     filter.order === 'distance' && position
       ? { lat: position.lat, lng: position.lng }
       : null;
+  const results = useEntrySearch({ ...filter, text, origin });
+  const { reading, entries = [] } = results.data ?? {};
+  const places =
+    useJournalQuery(findPlaces, reading?.text ?? '', filter).data ?? [];
+  const found = entries.length + places.length > 0;
   return {
-    results: useEntrySearch({ ...filter, text, origin }),
-    places: useJournalQuery(matchingPlaces, text, filter).data ?? [],
+    results,
+    places,
+    /** What was searched for instead, when the text as typed matched nothing. */
+    correction: reading?.corrected && found ? reading.text : null,
     narrowed: text.trim() !== '' || countFilters(filter) > 0,
     byDistance: !!origin,
   };
@@ -47,6 +40,7 @@ export function useShowEntries() {
   const store = useStore();
   const navigation = useNavigation();
   return (filter: Partial<EntryFilter> = {}) => {
+    store.set(journalViewAtom, 'entries');
     store.set(searchTextAtom, '');
     store.set(entryFilterAtom, { ...NO_FILTER, ...filter });
     navigation.navigate('Tabs', { screen: 'Journal' }, { pop: true });

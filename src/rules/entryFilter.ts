@@ -6,6 +6,9 @@ export const NO_FILTER: EntryFilter = {
   maxRating: 5,
   fromDay: null,
   toDay: null,
+  family: null,
+  cuisine: null,
+  city: null,
   order: 'date',
 };
 
@@ -15,4 +18,9 @@ export const limitsRating = ({ minRating, maxRating }: EntryFilter): boolean =>
 export const countFilters = (filter: EntryFilter): number =>
   filter.tagKeys.length +
   Number(limitsRating(filter)) +
-  Number(!!(filter.fromDay ?? filter.toDay));
+  [
+    filter.fromDay ?? filter.toDay,
+    filter.family,
+    filter.cuisine,
+    filter.city,
+  ].filter(Boolean).length;

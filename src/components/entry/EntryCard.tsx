@@ -2,7 +2,6 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { companyAt } from '@/rules/meals/wording';
 import { localDay } from '@/rules/mealTime';
-import { notesSnippet } from '@/rules/snippet';
 import { GAP } from '@/theme';
 import type { EntrySummary } from '@/types/journal';
 import { recentDayLabel } from '@/utils/format';
@@ -13,12 +12,11 @@ import { AppText } from '../ui/AppText';
 import { PhotoTile } from '../ui/PhotoTile';
 import { Stars } from '../ui/Stars';
 import { Tappable } from '../ui/Tappable';
+import { MatchReasons } from './MatchReasons';
 
 export interface EntryCardProps {
   entry: EntrySummary;
   thumbnailUri: string | null;
-  /** The search text, to show where it matched the notes. */
-  query?: string;
   distance?: string | null;
   /** On a place's own screen, the notes stand where its name would. */
   hidePlace?: boolean;
@@ -45,9 +43,8 @@ export const entryGestures = ({
 });
 
 export const EntryCard = memo(function SplitCard(props: EntryCardProps) {
-  const { entry, thumbnailUri, query, distance, hidePlace, ticked } = props;
+  const { entry, thumbnailUri, distance, hidePlace, ticked } = props;
   const card = useCardStyles();
-  const snippet = query ? notesSnippet(entry, query) : null;
   const { name, city } = entry.place;
   const subtitle = hidePlace
     ? entry.notes
@@ -66,15 +63,7 @@ export const EntryCard = memo(function SplitCard(props: EntryCardProps) {
             {subtitle}
           </AppText>
         ) : null}
-        {snippet && (
-          <AppText kind="detail" ink="muted" numberOfLines={1}>
-            {snippet.before}
-            <AppText kind="label" ink="accent">
-              {snippet.match}
-            </AppText>
-            {snippet.after}
-          </AppText>
-        )}
+        <MatchReasons entry={entry} />
         <Stars rating={entry.rating} size={18} />
         <AppText kind="small" ink="muted" numberOfLines={1} style={styles.foot}>
           {dotted(

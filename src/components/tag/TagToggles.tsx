@@ -7,6 +7,7 @@ interface TagTogglesProps {
   tags: Tag[];
   /** How many show, beside the selected ones, until the user asks for more. */
   firstFew: number;
+  more?: string;
   selected: string[];
   look?: 'floating';
   onChange(keys: string[]): void;
@@ -15,6 +16,7 @@ interface TagTogglesProps {
 export function TagToggles({
   tags,
   firstFew,
+  more = 'More tags',
   selected,
   look,
   onChange,
@@ -37,7 +39,7 @@ export function TagToggles({
       ))}
       {shown.length < tags.length && (
         <Chip
-          text="More tags"
+          text={more}
           look={look ?? 'tinted'}
           onPress={() => setLimit(limit * 4)}
         />

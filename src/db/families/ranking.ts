@@ -2,10 +2,11 @@ import { boundsAround } from '@/rules/geo';
 import type { Answer, RankingArea } from '@/types/families';
 import type { Rating } from '@/types/records';
 import { inBounds } from '../places';
+import { inCity } from '../search/clues';
 import { allOf, type Clause, clause, LIST, listOf, type Sql } from '../sql';
 import { inClass } from './classes';
 
-export const NEAR_METRES = 5000;
+const NEAR_METRES = 5000;
 
 export interface RatedId {
   id: string;
@@ -38,7 +39,7 @@ function inArea(area: RankingArea): Clause | null {
   const place =
     area &&
     ('city' in area
-      ? clause('city = ?', area.city)
+      ? inCity(area.city)
       : inBounds(boundsAround(area.near, NEAR_METRES)));
   return (
     place &&
@@ -101,8 +102,8 @@ export async function countMembers(db: Sql, family: string, area: RankingArea) {
 export function citiesOf(db: Sql, family: string) {
   const { sql, params } = inClass('family', family);
   return db.column<string>(
-    `SELECT city FROM entries INDEXED BY entries_by_family CROSS JOIN places ON places.id = placeId
-     WHERE ${sql} AND city IS NOT NULL GROUP BY city ORDER BY count(*) DESC, city`,
+    `SELECT metro FROM entries INDEXED BY entries_by_family CROSS JOIN places ON places.id = placeId
+     WHERE ${sql} AND metro IS NOT NULL GROUP BY metro ORDER BY count(*) DESC, metro`,
     params,
   );
 }
@@ -118,4 +119,11 @@ export const familyOfEntry = (db: Sql, entryId: string) =>
        family = dishKey AND NOT EXISTS (SELECT 1 FROM classes WHERE kind = 'family' AND key = family) AS byNameOnly
      FROM entries WHERE id = ?`,
     [entryId],
+  );
+
+/** Those of the places that nobody needs directions to. */
+export const closedOrHome = (db: Sql, placeIds: string[]) =>
+  db.all<{ id: string; closed: number }>(
+    `SELECT id, closed FROM places WHERE id IN ${LIST} AND (closed OR isHome)`,
+    [listOf(placeIds)],
   );

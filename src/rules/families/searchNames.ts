@@ -1,4 +1,5 @@
 import type { DishClass } from '@/types/families';
+import { singular } from '../search/runs';
 import { isUnspaced, phraseKeys } from './nameWords';
 
 /** How many letters of a name find it. A foreign one needs more, as there are so many of them. */
@@ -10,7 +11,7 @@ export const searchNamesOf = ({ key, name, localNames }: DishClass) =>
     phrase,
     spelling: index ? null : key,
     shortest: Math.min(
-      phrase.replace(/(...)s$/, '$1').length,
+      (index ? phrase : singular(phrase)).length,
       ENOUGH[isUnspaced(phrase) ? 'unspaced' : index ? 'local' : 'english'],
     ),
   }));

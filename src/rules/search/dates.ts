@@ -22,3 +22,7 @@ export function daysNamed(words: readonly string[], index: number) {
   );
   return month < 0 ? null : `____-${String(month + 1).padStart(2, '0')}%`;
 }
+
+export const isAmongDays = (day: string, days: string | null): boolean =>
+  !!days &&
+  [...days].every((mark, index) => '_%'.includes(mark) || mark === day[index]);

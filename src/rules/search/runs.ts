@@ -1,9 +1,8 @@
+import type { WordSpan } from '@/types/search';
 import { phraseKey } from '../families/nameWords';
 
 /** Neighbouring words of a search, which together may name something: "ice cream". */
-export interface Run {
-  start: number;
-  end: number;
+export interface Run extends WordSpan {
   phrase: string;
 }
 
@@ -24,7 +23,5 @@ export function runsOf(words: readonly string[]): Run[] {
 export const singular = (phrase: string): string =>
   phrase.replace(/(...)s$/, '$1');
 
-export const isInRun = (
-  { start, end }: Pick<Run, 'start' | 'end'>,
-  index: number,
-) => index >= start && index < end;
+export const isInRun = ({ start, end }: WordSpan, index: number) =>
+  index >= start && index < end;

@@ -12,3 +12,6 @@ export const plainWord = (text: string): SearchWord => ({
 /** The keys of the families, or of the cuisines, whose entries a word finds. */
 export const membersFound = (word: SearchWord, kind: ClassKind): string[] =>
   word.classes.flatMap(found => (found.kind === kind ? found.members : []));
+
+export const findsOnlyText = ({ classes, tags, days }: SearchWord): boolean =>
+  !classes.length && !tags.length && !days;

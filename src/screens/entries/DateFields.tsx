@@ -14,12 +14,14 @@ interface PickedFieldProps extends Pick<
   text: string | null;
   hint?: string | null;
   error?: string;
+  onClear?(): void;
 }
 
 function PickedField({
   text,
   hint,
   error,
+  onClear,
   onConfirm,
   ...picker
 }: PickedFieldProps) {
@@ -35,6 +37,7 @@ function PickedField({
         placeholder="Any date"
         icon={picker.mode === 'datetime' ? 'calendar' : undefined}
         onPress={() => setVisible(true)}
+        onClear={onClear}
       />
       <DatePicker
         {...picker}
@@ -54,9 +57,10 @@ interface DayFieldProps {
   label: string;
   value: string | null;
   onChange(day: string): void;
+  onClear?(): void;
 }
 
-export function DayField({ label, value, onChange }: DayFieldProps) {
+export function DayField({ label, value, onChange, onClear }: DayFieldProps) {
   const { clock } = useCore().device;
   const today = localDay(mealTimeAt(clock.now(), clock.utcOffsetAt));
   return (
@@ -65,6 +69,7 @@ export function DayField({ label, value, onChange }: DayFieldProps) {
       mode="date"
       text={value && shortDayLabel(value)}
       value={`${value ?? today}T12:00`}
+      onClear={onClear}
       onConfirm={reading => onChange(reading.slice(0, today.length))}
     />
   );

@@ -17,7 +17,6 @@ export interface EntryListProps {
   /** The list goes back to its top when this changes. */
   subject?: string;
   /** The search text, to show where it matched. */
-  query?: string;
   grid?: boolean;
   columns?: number;
   showDistance?: boolean;
@@ -64,7 +63,6 @@ export function EntryList(props: EntryListProps) {
             entry={row.entry}
             today={today}
             thumbnailUri={thumbnail(row.entry.cover)}
-            query={props.query}
             distance={props.showDistance ? distanceTo(row.entry.place) : null}
             hidePlace={props.hidePlace}
             open={row.id === openId}

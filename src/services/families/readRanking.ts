@@ -1,5 +1,7 @@
 import { entrySummaries } from '@/db/entries';
 import {
+  citiesOf,
+  closedOrHome,
   countByRating,
   countMembers,
   familyOfEntry,
@@ -77,16 +79,39 @@ export async function readRanking(
   area: RankingArea,
   count: number,
 ) {
-  const [family, counts, tiers] = await Promise.all([
+  const [family, counts, tiers, cities, choice] = await Promise.all([
     findFamily(db, key),
     countMembers(db, key, area),
     readTiers(db, { family: key, area }, count),
+    citiesOf(db, key),
+    nextChoice(db, key),
   ]);
   const entries = await entrySummaries(
     db,
     tiers.flatMap(inOrder).slice(0, count),
   );
-  return family && { ...family, ...counts, entries };
+  const places = entries.map(({ place }, index) => ({
+    ...place,
+    rank: index + 1,
+  }));
+  const skipped = await closedOrHome(
+    db,
+    places.map(place => place.id),
+  );
+  return (
+    family && {
+      ...family,
+      ...counts,
+      entries,
+      cities,
+      choice,
+      closedIds: skipped.flatMap(place => (place.closed ? place.id : [])),
+      /** The best place that one can go to. */
+      destination: places.find(place =>
+        skipped.every(({ id }) => id !== place.id),
+      ),
+    }
+  );
 }
 
 /** With five possible ratings, this many entries always hold a tie. */

@@ -3,3 +3,6 @@ import { NO_FILTER } from '@/rules/entryFilter';
 
 export const searchTextAtom = atom('');
 export const entryFilterAtom = atom(NO_FILTER);
+
+export type JournalView = 'entries' | 'dishes';
+export const journalViewAtom = atom<JournalView>('entries');

@@ -12,6 +12,8 @@ import {
 } from '@/components/layout/Stack';
 import { Sheet } from '@/components/modals/Sheet';
 import { TagToggles } from '@/components/tag/TagToggles';
+import { Chip } from '@/components/ui/Chip';
+import { usePeople } from '@/hooks/usePeople';
 import { usePosition } from '@/hooks/usePosition';
 import { useTags } from '@/hooks/useTags';
 import { NO_FILTER } from '@/rules/entryFilter';
@@ -20,6 +22,7 @@ import { useIsShort } from '@/theme';
 import type { Rating } from '@/types/records';
 import type { EntryFilter } from '@/types/search';
 import { starsLabel } from '@/utils/format';
+import { capitalised } from '@/utils/text';
 import { DayField } from '../DateFields';
 
 const ORDERS = [
@@ -41,15 +44,25 @@ export function FilterSheet({ onClose }: { onClose(): void }) {
   const [draft, setDraft] = useState(applied);
   const { position } = usePosition();
   const tags = useTags().data;
+  const people = usePeople().data?.filter(person => person.entryCount > 0);
   const change = (changes: Partial<EntryFilter>) =>
     setDraft({ ...draft, ...changes });
   const orders = ORDERS.filter(order => position || order.value !== 'distance');
   const { fromDay, toDay } = draft;
   const exact = draft.maxRating < NO_FILTER.maxRating;
+  // These three are set from a search's chips, and can only be taken off here.
+  const narrowings = (
+    [
+      ['family', applied.family?.name],
+      ['cuisine', applied.cuisine?.name],
+      ['city', applied.city],
+    ] as const
+  ).flatMap(([part, name]) => (name ? { part, name } : []));
   const Chips = useIsShort() ? ChipStrip : ChipWrap;
 
   return (
-    tags && (
+    tags &&
+    people && (
       <Sheet title="Filter and sort" onClose={onClose}>
         <FieldFrame label="Sort by">
           <Segments
@@ -78,6 +91,7 @@ export function FilterSheet({ onClose }: { onClose(): void }) {
             <DayField
               label="From"
               value={fromDay}
+              onClear={() => change({ fromDay: null })}
               onChange={day =>
                 change({
                   fromDay: day,
@@ -90,6 +104,7 @@ export function FilterSheet({ onClose }: { onClose(): void }) {
             <DayField
               label="To"
               value={toDay}
+              onClear={() => change({ toDay: null })}
               onChange={day =>
                 change({
                   toDay: day,
@@ -99,6 +114,35 @@ export function FilterSheet({ onClose }: { onClose(): void }) {
             />
           </Column>
         </Row>
+        {narrowings.length > 0 && (
+          <FieldFrame label="Only">
+            <Chips>
+              {narrowings.map(({ part, name }) => (
+                <Chip
+                  key={part}
+                  text={capitalised(name)}
+                  selected={!!draft[part]}
+                  onPress={() =>
+                    change({ [part]: draft[part] ? null : applied[part] })
+                  }
+                />
+              ))}
+            </Chips>
+          </FieldFrame>
+        )}
+        {people.length > 0 && (
+          <FieldFrame label="Eaten with">
+            <ChipStrip>
+              <TagToggles
+                tags={people}
+                firstFew={6}
+                more="More people"
+                selected={draft.tagKeys}
+                onChange={tagKeys => change({ tagKeys })}
+              />
+            </ChipStrip>
+          </FieldFrame>
+        )}
         {tags.length > 0 && (
           <FieldFrame label="With all these tags">
             <Chips>

@@ -5,8 +5,7 @@ import { BlankState } from '@/components/feedback/BlankState';
 import { Notice } from '@/components/feedback/Notice';
 import { Pending } from '@/components/feedback/Pending';
 import { ActionButton } from '@/components/forms/ActionButton';
-import { ChipWrap, Column } from '@/components/layout/Stack';
-import { Chip } from '@/components/ui/Chip';
+import { Column } from '@/components/layout/Stack';
 import { useJournalSearch, useShowEntries } from '@/hooks/useJournalSearch';
 import { useMeals } from '@/hooks/useMeals';
 import { dishRow, mealRow } from '@/rules/meals/journalRows';
@@ -16,6 +15,7 @@ import { PlaceRows } from '../../places/PlaceRows';
 import { EntryList, type EntryListProps } from '../EntryList';
 import { DraftShelf } from './DraftShelf';
 import { EmptyJournal } from './EmptyJournal';
+import { SearchSummary } from './SearchSummary';
 import { SyncNotice } from './SyncNotice';
 
 interface JournalResultsProps extends Pick<
@@ -28,8 +28,8 @@ interface JournalResultsProps extends Pick<
 const FIRST_PLACES = 3;
 
 export function JournalResults(props: JournalResultsProps) {
-  const { results, places, narrowed, byDistance } = useJournalSearch();
-  const correction = results.data?.correction;
+  const { results, places, correction, narrowed, byDistance } =
+    useJournalSearch();
   const meals = useMeals();
   const { order } = useAtomValue(entryFilterAtom);
   const byMeal = !narrowed && !props.grid && !byDistance && order !== 'rating';
@@ -45,6 +45,9 @@ export function JournalResults(props: JournalResultsProps) {
 
   const header = (
     <Column>
+      {correction ? (
+        <Notice icon="search" text={`Showing results for “${correction}”`} />
+      ) : null}
       {narrowed ? (
         <FoundPlaces
           places={places}
@@ -56,17 +59,11 @@ export function JournalResults(props: JournalResultsProps) {
           <DraftShelf />
         </>
       )}
-      {correction ? (
-        <Notice icon="search" text={`Showing results for “${correction}”`} />
-      ) : null}
-      {narrowed && rows.length > 1 && !props.selection?.chosen && (
-        <ChipWrap>
-          <Chip
-            icon="check-square"
-            text="Select all"
-            onPress={props.onSelectAll}
-          />
-        </ChipWrap>
+      {narrowed && results.data && rows.length > 0 && (
+        <SearchSummary
+          results={results.data}
+          onSelectAll={props.selection?.chosen ? undefined : props.onSelectAll}
+        />
       )}
     </Column>
   );
@@ -77,7 +74,6 @@ export function JournalResults(props: JournalResultsProps) {
       {...props}
       rows={rows}
       subject={byMeal ? 'meals' : results.data?.key}
-      query={byMeal ? undefined : results.data?.query}
       onEndReached={source.loadMore}
       showDistance={byDistance}
       header={header}

@@ -1,24 +1,32 @@
-import { useAtom } from 'jotai';
+import { useAtom, useAtomValue, useSetAtom } from 'jotai';
 import { StyleSheet, View } from 'react-native';
 import { SearchField } from '@/components/forms/SearchField';
 import { Row } from '@/components/layout/Stack';
 import { AppText } from '@/components/ui/AppText';
 import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
+import { usePeople } from '@/hooks/usePeople';
 import { usePosition } from '@/hooks/usePosition';
+import { useTags } from '@/hooks/useTags';
 import { countFilters, limitsRating, NO_FILTER } from '@/rules/entryFilter';
 import { entryFilterAtom, searchTextAtom } from '@/store/atoms/search';
 import { GAP } from '@/theme';
+import type { Tag } from '@/types/journal';
 import type { EntryFilter } from '@/types/search';
 import { shortDayLabel, starsLabel } from '@/utils/format';
 import { counted, dotted } from '@/utils/text';
 
 const ORDERS = { date: null, rating: 'best first', distance: 'nearest first' };
 
-function describe(filter: EntryFilter): string {
+function describe(filter: EntryFilter, tags: Tag[], people: Tag[]): string {
+  const isChosen = ({ key }: Tag) => filter.tagKeys.includes(key);
   const { minRating, maxRating, fromDay, toDay } = filter;
   return dotted(
-    ...filter.tagKeys,
+    filter.family?.name,
+    filter.cuisine?.name,
+    filter.city,
+    ...tags.filter(isChosen).map(tag => tag.name),
+    ...people.filter(isChosen).map(person => `with ${person.name}`),
     limitsRating(filter) &&
       starsLabel(minRating) + (minRating < maxRating ? ' or more' : ''),
     fromDay && `from ${shortDayLabel(fromDay)}`,
@@ -27,50 +35,75 @@ function describe(filter: EntryFilter): string {
   );
 }
 
-export function SearchBar({ onOpenFilters }: { onOpenFilters(): void }) {
+interface SearchBarProps {
+  onOpenFilters(): void;
+}
+
+export function SearchBar({ onOpenFilters }: SearchBarProps) {
   const [text, setText] = useAtom(searchTextAtom);
-  const [filter, setFilter] = useAtom(entryFilterAtom);
-  const count = countFilters(filter);
+  const filter = useAtomValue(entryFilterAtom);
   const unplaced = !usePosition().position && filter.order === 'distance';
-  const summary = describe(unplaced ? { ...filter, order: 'date' } : filter);
+  const order = unplaced ? 'date' : filter.order;
   return (
     <View style={styles.bar}>
       <SearchField
         label="Search"
-        placeholder="Dish, place, city, note or tag"
+        placeholder="Dish, place, person, tag or month"
         value={text}
         onChangeText={setText}
       />
-      {summary !== '' && (
-        <Row gap="sm">
-          <Chip
-            look="tinted"
-            icon="sliders"
-            text={count ? counted(count, 'filter') : 'Sorted'}
-            onPress={onOpenFilters}
-          />
-          <AppText
-            kind="detail"
-            ink="muted"
-            numberOfLines={1}
-            style={styles.summary}>
-            {summary}
-          </AppText>
-          <IconButton
-            icon="x"
-            look="quiet"
-            label="Clear filters"
-            onPress={() => setFilter(NO_FILTER)}
-          />
-        </Row>
+      {(countFilters(filter) > 0 || order !== 'date') && (
+        <FilterLine
+          filter={{ ...filter, order }}
+          onOpenFilters={onOpenFilters}
+        />
       )}
     </View>
   );
 }
 
+function FilterLine({
+  filter,
+  onOpenFilters,
+}: {
+  filter: EntryFilter;
+  onOpenFilters(): void;
+}) {
+  const setFilter = useSetAtom(entryFilterAtom);
+  const count = countFilters(filter);
+  const summary = describe(
+    filter,
+    useTags().data ?? [],
+    usePeople().data ?? [],
+  );
+  return (
+    <Row gap="sm">
+      <Chip
+        look="tinted"
+        icon="sliders"
+        text={count ? counted(count, 'filter') : 'Sorted'}
+        onPress={onOpenFilters}
+      />
+      <AppText
+        kind="detail"
+        ink="muted"
+        numberOfLines={1}
+        style={styles.summary}>
+        {summary}
+      </AppText>
+      <IconButton
+        icon="x"
+        look="quiet"
+        label="Clear filters"
+        onPress={() => setFilter(NO_FILTER)}
+      />
+    </Row>
+  );
+}
+
 const styles = StyleSheet.create({
   bar: {
-    gap: GAP.xs,
+    gap: GAP.sm,
     paddingHorizontal: GAP.md,
     paddingTop: 2,
     paddingBottom: 6,

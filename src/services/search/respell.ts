@@ -1,0 +1,63 @@
+import { loadFamilyTable } from '@/db/families/loadFamilyTable';
+import {
+  dishNamesWith,
+  dishWordsAmong,
+  isInVocabulary,
+  wordsResembling,
+} from '@/db/search/spelling';
+import type { Sql } from '@/db/sql';
+import {
+  likeliestPair,
+  likeliestWord,
+  mayHaveMeant,
+} from '@/rules/search/spelling';
+import { findsOnlyText } from '@/rules/search/words';
+import { vocabularyOf } from '@/rules/searchText';
+import type { SearchWord } from '@/types/search';
+
+/** Whether the word is sure to find nothing. The vocabulary cannot tell for a short one. */
+export const isUnknown = async (db: Sql, word: SearchWord) =>
+  findsOnlyText(word) &&
+  vocabularyOf(word.text).has(word.text) &&
+  !(await isInVocabulary(db, word.text));
+
+/** "Wine" is spelt rightly, and is no slip for "wings". "Lasagna" may still mean "lasagne". */
+async function isAnotherDish(typed: string, meant: string) {
+  const { meanings } = await loadFamilyTable();
+  const [one, other] = [meanings.get(typed), meanings.get(meant)];
+  return one?.is === 'family'
+    ? other?.is !== 'family' || other.family !== one.family
+    : one?.is === 'cuisine';
+}
+
+/** The word of the journal that was most likely meant, or null. */
+export async function respellWord(db: Sql, typed: string) {
+  const near = (await wordsResembling(db, typed)).filter(word =>
+    mayHaveMeant(typed, word),
+  );
+  const ofDishes = near.length ? await dishWordsAmong(db, near) : [];
+  const meant = likeliestWord(
+    typed,
+    near.map(word => ({ word, ofDish: ofDishes.includes(word) })),
+  );
+  return meant && !(await isAnotherDish(typed, meant)) ? meant : null;
+}
+
+/** Mends a slip that only the neighbouring word shows up, as in "pad tai". */
+export async function respellPair(db: Sql, words: string[]) {
+  for (let second = 1; second < words.length; second++) {
+    const [one = '', other = ''] = words.slice(second - 1);
+    const meant = likeliestPair(
+      `${one} ${other}`,
+      await dishNamesWith(db, one, other),
+    );
+    if (meant) {
+      return [
+        ...words.slice(0, second - 1),
+        meant,
+        ...words.slice(second + 1),
+      ].join(' ');
+    }
+  }
+  return null;
+}
