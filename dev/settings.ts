@@ -34,7 +34,7 @@ export type Errand =
   | { kind: 'mishap'; harm: 'lose' | 'cut' | 'zero' }
   | { kind: 'sample' }
   | { kind: 'places'; places: SamplePlace[] }
-  | { kind: 'generate'; entries: number; seed: number };
+  | { kind: 'generate'; entries: number; seed: number; toTry?: number };
 
 export const CENTRAL_LISBON = { lat: 38.7107, lng: -9.1395 };
 

@@ -41,7 +41,7 @@ test('the map and what it leads to', async ({ app, page }) => {
   await app.open({ places: PLACES });
   await visit(
     app,
-    () => app.fromMapMenu('Tonight'),
+    () => app.button('Tonight').click(),
     'Back',
     () => app.fromMapMenu('Insights'),
     'Back',

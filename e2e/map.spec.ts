@@ -46,7 +46,7 @@ test('check 7: deleting both of a place’s entries removes its pin and rows', a
   await expect(app.sheet()).toContainText('2 entries');
   await app.button('Open place').click();
   for (const dish of [/^Octopus/, /^Flan/]) {
-    await app.button(dish).click();
+    await app.button(dish).first().click();
     await app.button('Delete').click();
     await app.sheet().getByRole('button', { name: 'Delete' }).click();
     await app.heading('Adega').waitFor();
@@ -116,9 +116,9 @@ test('Tonight picks from your own places, with a reason and directions', async (
   app,
 }) => {
   await app.open({ places: THREE_PLACES });
-  await app.fromMapMenu('Tonight');
+  await app.button('Tonight').click();
   await expect(app.button(/You gave/)).toHaveText([
-    /Adega.*octopus 5 stars, and haven’t been since/,
+    /Adega.*“Octopus” 5 stars, and haven’t been since/,
     /Cantina/,
   ]);
   await app.checkbox('cheap').click();
@@ -158,6 +158,8 @@ test('a place can be hearted, renamed, closed and merged', async ({ app }) => {
   await app.button(/^Cantina/).click();
   await app.button('Merge').click();
   await expect(app.heading('Cantina')).toBeVisible();
-  await expect(app.button(/ stars /)).toHaveCount(2);
+  await expect(
+    app.heading('Visits').locator('..').getByRole('button'),
+  ).toHaveText(['Tiramisu', 'Octopus']);
   await expect(app.checkbox('Favourite')).toBeChecked();
 });

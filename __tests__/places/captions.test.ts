@@ -4,6 +4,7 @@ import { cameraAt, cameraFitting, onScreen } from '@/rules/map/viewport';
 import { pinFrame } from '@/theme/pinArt';
 
 const LISBON = { lat: 38.7107, lng: -9.1395 };
+const DROP_WIDTH = 34;
 const PHONE = { width: 390, height: 790 };
 const TABLET = { width: 1366, height: 1024 };
 const view = (size, zoom = 16) => ({ camera: cameraAt(LISBON, zoom), size });
@@ -41,7 +42,8 @@ test('no name touches another name or another pin', () => {
       const captions = [];
       const pins = markers.map(({ look, caption, ...point }) => {
         const { x, y } = onScreen(view(PHONE), point);
-        const { width, height, anchor } = pinFrame(look);
+        const { height, anchor } = pinFrame(look);
+        const width = DROP_WIDTH;
         if (caption) {
           captions.push({
             ...caption,

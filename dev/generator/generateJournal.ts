@@ -5,6 +5,7 @@ import { tagLink } from '@/services/tags/tagging';
 import type { AnyRecord, Rating, RecordInput } from '@/types/records';
 import { chunked } from '@/utils/collections';
 import { createRandom } from '../random';
+import { generatePlacesToTry } from './placesToTry';
 import * as words from './vocabulary';
 
 export interface JournalRecipe {
@@ -12,6 +13,8 @@ export interface JournalRecipe {
   seed: number;
   /** The share of entries with a photo record. No photo files are made. */
   withPhoto?: number;
+  /** How many places to try it has. */
+  toTry?: number;
 }
 
 const LAST_MEAL = Date.UTC(2026, 11, 1);
@@ -26,6 +29,7 @@ export function generateRecords({
   entries,
   seed,
   withPhoto = 0,
+  toTry = 0,
 }: JournalRecipe): (AnyRecord & RecordInput)[] {
   const random = createRandom(seed);
   const many = <T>(count: number, make: (index: number) => T) =>
@@ -113,7 +117,16 @@ export function generateRecords({
     ];
   }
 
-  return [...tags, ...places, ...many(entries, meal).flat()].map(record => ({
+  return [
+    ...tags,
+    ...places,
+    ...many(entries, meal).flat(),
+    ...generatePlacesToTry(
+      toTry,
+      seed + 7919,
+      tags.map(tag => tag.id),
+    ),
+  ].map(record => ({
     ...record,
     updatedAt: createdAt,
     deleted: false,

@@ -18,12 +18,3 @@ export const registerPhotoFiles = (db: Sql, ids: readonly string[]) =>
      ON CONFLICT DO UPDATE SET localUri = excluded.localUri`,
     ids.map(id => [id, photoFileName(id), 'local']),
   );
-
-export const latestPhotoAt = (db: Sql, placeId: string) =>
-  db.get<Photo>(
-    `SELECT photos.id, width, height, fingerprint, localUri
-     FROM entries CROSS JOIN photos ON entryId = entries.id
-     LEFT JOIN photo_files ON photo_files.id = photos.id
-     WHERE placeId = ? ORDER BY eatenAt DESC, position LIMIT 1`,
-    [placeId],
-  );

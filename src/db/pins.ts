@@ -1,20 +1,21 @@
+import { cornersOf } from '@/rules/geo';
 import type { Bounds, Point } from '@/types/geo';
 import type { PinFilter, PinGroup } from '@/types/pins';
+import { citiesMatching, placesMatching } from './placeLists';
 import {
   HAS_PIN,
   inBounds,
   IS_WISH,
   nearestPlaces,
-  placeTagged,
   selectPlaces,
 } from './places';
 import { allOf, clause, type Sql } from './sql';
 
-const pinned = ({ tagKeys, wishesOnly }: PinFilter, bounds?: Bounds) =>
+const pinned = (filter: PinFilter, bounds?: Bounds) =>
   allOf([
     bounds && inBounds(bounds),
-    wishesOnly ? IS_WISH : HAS_PIN,
-    placeTagged(tagKeys),
+    filter.shelf === 'favourite' && HAS_PIN,
+    placesMatching(filter),
   ]);
 
 /** The pins in `bounds`, grouped by squares that are `cell` grid steps wide. */
@@ -40,6 +41,33 @@ export async function pinGroups(
     isFavorite: !!group.isFavorite,
     closed: !!group.closed,
   }));
+}
+
+/** Two corners that hold all the pins of a filter with a city, or none if it has no pins. */
+export async function pinCorners(db: Sql, filter: PinFilter): Promise<Point[]> {
+  const where = pinned(filter);
+  const bounds = await db.get<Bounds & { count: number }>(
+    `SELECT count(*) AS count, min(lat) AS south, max(lat) AS north, min(lng) AS west, max(lng) AS east
+     FROM places WHERE ${where.sql}`,
+    where.params,
+  );
+  return bounds?.count ? cornersOf(bounds) : [];
+}
+
+export function countPins(db: Sql, filter: PinFilter, bounds: Bounds) {
+  const where = pinned(filter, bounds);
+  return db.count(
+    `SELECT count(*) FROM places WHERE ${where.sql}`,
+    where.params,
+  );
+}
+
+export function citiesOutside(db: Sql, filter: PinFilter, bounds: Bounds) {
+  const inside = inBounds(bounds);
+  return citiesMatching(
+    db,
+    allOf([pinned(filter), clause(`NOT (${inside.sql})`, ...inside.params)]),
+  );
 }
 
 export const bestPinsIn = (

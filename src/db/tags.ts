@@ -100,10 +100,13 @@ export const tagsAmong = (db: Sql, type: string, ids: readonly string[]) =>
     `SELECT key, name, color, count(DISTINCT link.ownerId) AS count
      FROM records link INDEXED BY records_by_owner
      CROSS JOIN tag_aliases ON tag_aliases.id = link.targetId CROSS JOIN tags ON key = tagKey
-     WHERE link.ownerId IN ${LIST} AND link.ownerId IS NOT NULL AND link.type = ?
+     WHERE link.ownerId IN ${LIST} AND link.ownerId IS NOT NULL AND link.type IN ${LIST}
        AND NOT link.deleted AND kind = 'tag'
      GROUP BY key ORDER BY count DESC, searchText`,
-    [listOf(ids), `${type}Tag`],
+    [
+      listOf(ids),
+      listOf(type === 'place' ? ['placeTag', 'tipTag'] : [`${type}Tag`]),
+    ],
   );
 
 /** The key of the tag that each live tag record shows as. */

@@ -5,7 +5,7 @@ import { useFeedback } from './useFeedback';
 import type { Selection } from './useSelection';
 
 /** Gives a function that ticks every entry that the Journal's search finds, loaded or not. */
-export function useSelectResults({ select }: Selection) {
+export function useSelectResults({ select }: Pick<Selection, 'select'>) {
   const { journal, store } = useCore();
   const { attempt } = useFeedback();
   return () =>

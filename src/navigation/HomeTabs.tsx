@@ -7,6 +7,7 @@ import { useRecoveryNews } from '@/hooks/recovery/useRecovery';
 import { useInterruptedDraft } from '@/hooks/useDrafts';
 import { JournalScreen } from '@/screens/entries/JournalScreen';
 import { MapScreen } from '@/screens/map/MapScreen';
+import { PlacesScreen } from '@/screens/places/PlacesScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { SyncSheets } from '@/screens/settings/sync/SyncSheets';
 import { TagsScreen } from '@/screens/tags/TagsScreen';
@@ -28,6 +29,7 @@ export function HomeTabs() {
         screenOptions={{ headerShown: false }}>
         <Tabs.Screen name="Map" component={MapScreen} />
         <Tabs.Screen name="Journal" getComponent={() => JournalScreen} />
+        <Tabs.Screen name="Places" getComponent={() => PlacesScreen} />
         <Tabs.Screen name="Tags" getComponent={() => TagsScreen} />
         <Tabs.Screen name="Settings" getComponent={() => SettingsScreen} />
       </Tabs.Navigator>

@@ -16,9 +16,11 @@ import { PhotoViewerScreen } from '@/screens/entries/detail/PhotoViewerScreen';
 import { EntryEditorScreen } from '@/screens/entries/editor/EntryEditorScreen';
 import { RollReviewScreen } from '@/screens/entries/roll/RollReviewScreen';
 import { InsightsScreen } from '@/screens/insights/InsightsScreen';
+import { ExportListScreen } from '@/screens/lists/ExportListScreen';
+import { CityScreen } from '@/screens/places/CityScreen';
+import { PlaceScreen } from '@/screens/places/detail/PlaceDetail';
 import { PlacePickerScreen } from '@/screens/places/PlacePickerScreen';
-import { PlaceScreen } from '@/screens/places/PlaceScreen';
-import { TonightScreen } from '@/screens/places/TonightScreen';
+import { TonightScreen } from '@/screens/places/tonight/TonightScreen';
 import { CreditsScreen } from '@/screens/settings/CreditsScreen';
 import { ImportScreen } from '@/screens/settings/import/ImportScreen';
 import { PeopleScreen } from '@/screens/settings/PeopleScreen';
@@ -26,6 +28,8 @@ import { PrivacyNoticeScreen } from '@/screens/settings/PrivacyNoticeScreen';
 import { RecentlyDeletedScreen } from '@/screens/settings/RecentlyDeletedScreen';
 import { RecoveryScreen } from '@/screens/settings/recovery/RecoveryScreen';
 import { SyncScreen } from '@/screens/settings/sync/SyncScreen';
+import { TipEditorScreen } from '@/screens/tips/TipEditorScreen';
+import { TipScreen } from '@/screens/tips/TipScreen';
 import { usePalette } from '@/theme';
 import type { RootRoutes } from '@/types/routes';
 import { focusedOnly } from './FocusedOnly';
@@ -80,6 +84,16 @@ export function RootNavigation() {
             />
             <Stack.Screen name="Place" getComponent={() => PlaceScreen} />
             <Stack.Screen name="Insights" getComponent={() => InsightsScreen} />
+            <Stack.Screen name="City" getComponent={() => CityScreen} />
+            <Stack.Screen name="Tip" getComponent={() => TipScreen} />
+            <Stack.Screen
+              name="TipEditor"
+              getComponent={() => TipEditorScreen}
+            />
+            <Stack.Screen
+              name="ExportList"
+              getComponent={() => ExportListScreen}
+            />
             <Stack.Screen name="Tonight" getComponent={() => TonightScreen} />
             <Stack.Screen
               name="RecentlyDeleted"

@@ -9,6 +9,15 @@ export interface Step {
   undo(writer: Writer): Promise<unknown>;
 }
 
+export const asOneStep = (steps: Step[]): Step => ({
+  changed: steps.reduce((sum, step) => sum + step.changed, 0),
+  async undo(writer) {
+    for (const step of [...steps].reverse()) {
+      await step.undo(writer);
+    }
+  },
+});
+
 export interface BulkOutcome {
   changed: number;
   undo(job: Job): Promise<void>;

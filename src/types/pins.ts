@@ -1,5 +1,6 @@
 import type { Bounds, Point, Size } from './geo';
 import type { MapCamera } from './map';
+import type { CityArea, PlaceFilter, PlaceShelf } from './places';
 import type { Rating } from './records';
 
 export interface Viewport {
@@ -15,10 +16,15 @@ export interface Margins {
   left: number;
 }
 
-export interface PinFilter {
-  /** A place must have all of them, on itself or across its entries. */
-  tagKeys: string[];
-  wishesOnly: boolean;
+export interface PinFilter extends PlaceFilter {
+  shelf: PlaceShelf | null;
+  text?: string;
+  city?: CityArea;
+}
+
+export interface Pin extends Point {
+  id: string;
+  name: string;
 }
 
 /** Places that share a marker. The id, name and rating are those of one of them. */

@@ -80,3 +80,9 @@ export type PlaceListRow =
 
 /** The part of a listing that the user chooses. */
 export type PlaceChoices = Omit<PlaceListing, 'origin'>;
+
+/** Where Tonight measures from: the user, the middle of the map, or a city's centre. */
+export interface TonightOrigin extends Point {
+  kind: 'user' | 'map' | 'city';
+  name?: string | null;
+}

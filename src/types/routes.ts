@@ -1,10 +1,13 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
 import type { PlaceChoice } from './journal';
+import type { ListToExport } from './lists';
+import type { PlaceChoices, TonightOrigin } from './places';
 
 export type TabRoutes = {
   Map: undefined;
   Journal: undefined;
+  Places: undefined;
   Tags: undefined;
   Settings: undefined;
 };
@@ -26,7 +29,11 @@ export type RootRoutes = {
   PlacePicker: undefined;
   Place: { placeId: string };
   Insights: undefined;
-  Tonight: undefined;
+  Tonight: { from?: TonightOrigin } | undefined;
+  City: PlaceChoices;
+  Tip: { tipId: string };
+  TipEditor: { tipId: string } | undefined;
+  ExportList: ListToExport;
   Sync: undefined;
   Import: { paste?: boolean } | undefined;
   People: undefined;

@@ -34,6 +34,10 @@ export const recentDayLabel = (day: string, today: string): string =>
     ? dayLabel(day, 'EEE d MMM')
     : shortDayLabel(day));
 
+/** "May", or "May 2025" once that could be taken for a later May. */
+export const monthLabel = (day: string, today: string): string =>
+  dayLabel(day, daysBetween(day, today) < 330 ? 'MMMM' : 'MMMM yyyy');
+
 /** "Today, 20:15". */
 export const mealTimeLabel = (time: MealTime, today: string): string =>
   `${recentDayLabel(localDay(time), today)}, ${mealClockLabel(time)}`;

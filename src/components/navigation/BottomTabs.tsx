@@ -9,6 +9,7 @@ import { Tappable } from '../ui/Tappable';
 const ICONS: Record<keyof TabRoutes, GlyphName> = {
   Map: 'map',
   Journal: 'book-open',
+  Places: 'map-pin',
   Tags: 'tag',
   Settings: 'settings',
 };
@@ -63,7 +64,7 @@ const useStyles = themedStyles(palette => ({
   tab: {
     flexGrow: 1,
     minWidth: 56,
-    maxWidth: READING_WIDTH / 4,
+    maxWidth: READING_WIDTH / 5,
     alignItems: 'center',
     gap: 2,
     paddingTop: 8,

@@ -1,7 +1,5 @@
 import { StyleSheet, View } from 'react-native';
 import { CORNER, GAP } from '@/theme';
-import type { Place } from '@/types/journal';
-import { dotted } from '@/utils/text';
 import { ActionButton } from '../forms/ActionButton';
 import { useCardStyles } from '../layout/Card';
 import { Column, Row } from '../layout/Stack';
@@ -11,17 +9,20 @@ import { MeanStars } from '../ui/Stars';
 import { Tappable } from '../ui/Tappable';
 
 interface PickCardProps {
-  place: Place;
+  name: string;
   reason: string;
-  distance: string | null;
+  /** Its mean rating, or words for why it has none. */
+  standing: number | string;
+  distance: string;
   thumbnailUri: string | null;
   onOpen(): void;
   onDirections(): void;
 }
 
 export function PickCard({
-  place,
+  name,
   reason,
+  standing,
   distance,
   thumbnailUri,
   onOpen,
@@ -32,7 +33,7 @@ export function PickCard({
       <Tappable onPress={onOpen} style={styles.main}>
         <Column fill gap="xs">
           <AppText kind="heading" numberOfLines={2}>
-            {place.name}
+            {name}
           </AppText>
           <AppText kind="detail" ink="muted" numberOfLines={5}>
             {reason}
@@ -42,9 +43,13 @@ export function PickCard({
       </Tappable>
       <Row style={styles.foot}>
         <Row gap="sm">
-          {place.meanRating !== null && <MeanStars mean={place.meanRating} />}
+          {typeof standing === 'number' ? (
+            <MeanStars mean={standing} />
+          ) : (
+            <AppText kind="label">{standing}</AppText>
+          )}
           <AppText kind="detail" ink="muted">
-            {dotted(!place.entryCount && 'Want to try', distance ?? place.city)}
+            {distance}
           </AppText>
         </Row>
         <ActionButton

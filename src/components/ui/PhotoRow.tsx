@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CORNER, GAP } from '@/theme';
+import { selectable, SelectMark } from '../selection/SelectMark';
 import { AppText } from './AppText';
-import { Glyph } from './Glyph';
 import { PhotoTile } from './PhotoTile';
 import { Tappable } from './Tappable';
 
@@ -39,8 +39,7 @@ export function PhotoRow({
 }: PhotoRowProps) {
   return (
     <Tappable
-      role={checked === undefined ? 'button' : 'checkbox'}
-      aria-checked={checked}
+      {...selectable(checked)}
       onPress={onPress}
       onLongPress={onLongPress}
       style={styles.row}>
@@ -65,13 +64,7 @@ export function PhotoRow({
         ) : null}
       </View>
       {detail}
-      {checked !== undefined && (
-        <Glyph
-          name={checked ? 'check-circle' : 'circle'}
-          ink={checked ? 'accent' : 'fieldLine'}
-          size={22}
-        />
-      )}
+      {checked !== undefined && <SelectMark ticked={checked} />}
     </Tappable>
   );
 }

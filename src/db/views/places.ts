@@ -102,6 +102,11 @@ export const PLACES: View = {
     // Holds all that clustering and the heat map read.
     `CREATE INDEX places_by_position
       ON places (lat, lng, mapX, mapY, entryCount, ratingSum, wantToTry)`,
+    // Holds all that the lists count and sort by.
+    `CREATE INDEX places_by_city ON places (metro, countryCode, round(lat), round(lng), lat, lng,
+      entryCount, visitCount, wantToTry, isFavorite, closed, ratingSum, lastEatenAt, createdAt)`,
+    `CREATE INDEX places_by_cuisine ON places (cuisine, entryCount, ratingSum, wantToTry)
+      WHERE cuisine IS NOT NULL`,
     'CREATE INDEX places_by_venue ON places (externalId) WHERE externalId IS NOT NULL',
     'CREATE INDEX places_by_town_edition ON places (townEdition)',
     'CREATE INDEX places_by_visits ON places (visitCount, lastEatenAt)',

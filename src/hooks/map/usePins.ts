@@ -1,15 +1,43 @@
-import { useAtomValue } from 'jotai';
-import { bestPinsIn, pinKinds } from '@/db/pins';
-import { pinsInView } from '@/services/places/mapView';
-import { pinFilterAtom } from '@/store/atoms/map';
+import { latestPhotosAt } from '@/db/covers';
+import { bestEntryAt } from '@/db/entries';
+import { bestPinsIn, pinCorners, pinKinds } from '@/db/pins';
+import { withGlances } from '@/db/placeHistory';
+import { findPlace } from '@/db/places';
+import type { Sql } from '@/db/sql';
+import { countMatches, pinsInView } from '@/services/places/mapView';
 import type { Bounds } from '@/types/geo';
-import type { Viewport } from '@/types/pins';
+import type { PinFilter, Viewport } from '@/types/pins';
 import { useJournalQuery } from '../useQuery';
 
-export const usePinGroups = (viewport: Viewport) =>
-  useJournalQuery(pinsInView, useAtomValue(pinFilterAtom), viewport);
+const PHOTOS_SHOWN = 3;
 
-export const usePlacesIn = (bounds: Bounds, limit: number) =>
-  useJournalQuery(bestPinsIn, useAtomValue(pinFilterAtom), bounds, limit);
+async function summarise(db: Sql, placeId: string) {
+  const found = await findPlace(db, placeId);
+  const [place = null] = await withGlances(db, found ? [found] : []);
+  return (
+    place && {
+      place,
+      photos: await latestPhotosAt(db, place.id, PHOTOS_SHOWN),
+      onlyEntry:
+        place.entryCount === 1 ? await bestEntryAt(db, place.id) : null,
+    }
+  );
+}
+
+/** Its data is null when there is no such place. */
+export const usePinSummary = (placeId: string) =>
+  useJournalQuery(summarise, placeId);
 
 export const usePinKinds = () => useJournalQuery(pinKinds).data;
+
+export const usePinGroups = (filter: PinFilter, viewport: Viewport) =>
+  useJournalQuery(pinsInView, filter, viewport);
+
+export const useMatches = (filter: PinFilter, viewport: Viewport) =>
+  useJournalQuery(countMatches, filter, viewport);
+
+export const usePinCorners = (filter: PinFilter) =>
+  useJournalQuery(pinCorners, filter);
+
+export const usePlacesIn = (filter: PinFilter, bounds: Bounds, limit: number) =>
+  useJournalQuery(bestPinsIn, filter, bounds, limit);

@@ -48,9 +48,10 @@ function captionWidth(text: string): number {
 function pinBox({ look, selected }: MapMarker, x: number, y: number): Box {
   const scale = selected ? 1.3 : 1;
   const [up, down] = look.kind === 'cluster' ? [22, 22] : [49, 0];
+  const side = look.kind === 'cluster' ? 22 : 17;
   return {
-    left: x - 22 * scale,
-    right: x + 22 * scale,
+    left: x - side * scale,
+    right: x + ('badge' in look && look.badge ? 22 : side) * scale,
     top: y - up * scale,
     bottom: y + down,
   };

@@ -1,4 +1,4 @@
-import type { EntrySummary, Meal } from '@/types/journal';
+import type { EntrySummary } from '@/types/journal';
 import type { MealTime } from '@/types/records';
 import { groupedBy, uniqueBy } from '@/utils/collections';
 import { priceLabel } from '@/utils/format';
@@ -37,7 +37,11 @@ export const companyAt = (dishes: readonly EntrySummary[]): string =>
   );
 
 /** "€41.50", or "€12.00 + US$5.00": different currencies are never added up. `note` says if prices are missing. */
-export function mealTotal({ dishes }: Pick<Meal, 'dishes'>) {
+export function mealTotal({
+  dishes,
+}: {
+  dishes: readonly Pick<EntrySummary, 'priceAmount' | 'currency'>[];
+}) {
   const priced = dishes.filter(dish => dish.priceAmount !== null);
   const paid = priced.filter(dish => dish.priceAmount);
   const sums = [...groupedBy(paid, dish => dish.currency)].map(

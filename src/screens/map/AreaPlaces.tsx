@@ -6,20 +6,22 @@ import { Column } from '@/components/layout/Stack';
 import { usePlacesIn } from '@/hooks/map/usePins';
 import { useIsWide } from '@/theme';
 import type { Bounds } from '@/types/geo';
+import type { Pin, PinFilter } from '@/types/pins';
 import { PlaceRows } from '../places/PlaceRows';
 
 interface AreaPlacesProps {
   bounds: Bounds;
-  onOpen(placeId: string): void;
+  filter: PinFilter;
+  onOpen(place: Pin): void;
 }
 
 const FIRST_FEW = { sheet: 6, side: 12 };
 const MORE = 24;
 
 /** The pins in an area, best first. */
-export function AreaPlaces({ bounds, onOpen }: AreaPlacesProps) {
+export function AreaPlaces({ bounds, filter, onOpen }: AreaPlacesProps) {
   const [limit, setLimit] = useState(FIRST_FEW[useIsWide() ? 'side' : 'sheet']);
-  const query = usePlacesIn(bounds, limit + 1);
+  const query = usePlacesIn(filter, bounds, limit + 1);
   if (!query.data) {
     return <Pending query={query} />;
   }
@@ -34,10 +36,7 @@ export function AreaPlaces({ bounds, onOpen }: AreaPlacesProps) {
   }
   return (
     <Column>
-      <PlaceRows
-        places={query.data.slice(0, limit)}
-        onPress={place => onOpen(place.id)}
-      />
+      <PlaceRows places={query.data.slice(0, limit)} onPress={onOpen} />
       {query.data.length > limit && (
         <ActionButton
           kind="text"

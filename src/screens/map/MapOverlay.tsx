@@ -3,25 +3,26 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Notice } from '@/components/feedback/Notice';
 import { useCardStyles } from '@/components/layout/Card';
-import { TagToggles } from '@/components/tag/TagToggles';
-import { Chip } from '@/components/ui/Chip';
+import type { HomeMap } from '@/hooks/map/useHomeMap';
 import { useLinks } from '@/hooks/useLinks';
 import { usePinKinds } from '@/hooks/map/usePins';
 import { usePosition } from '@/hooks/usePosition';
-import { useTags } from '@/hooks/useTags';
+import { filtersPins } from '@/rules/places/listing';
 import { pinFilterAtom } from '@/store/atoms/map';
-import { GAP, LIFT, TOUCH_SIZE } from '@/theme';
-import type { PinFilter } from '@/types/pins';
+import { CONTROL_HEIGHT, GAP, LIFT } from '@/theme';
 import { EmptyJournal } from '../entries/journal/EmptyJournal';
-import { MapMenu } from './MapMenu';
+import { TipOfferCard } from '../tips/TipOfferCard';
+import { MapChips } from './MapChips';
+import { MatchCount } from './MatchCount';
 
 interface MapOverlayProps {
-  onFilter(filter: PinFilter): void;
-  onListPlaces?(): void;
+  map: HomeMap;
+  /** Leaves the map clear for a selected pin. */
+  quiet: boolean;
 }
 
-/** What floats over the map: its chips, menu, location banner and empty state. */
-export function MapOverlay({ onFilter, onListPlaces }: MapOverlayProps) {
+/** What floats under the map's search field: its chips, notices and empty state. */
+export function MapOverlay({ map, quiet }: MapOverlayProps) {
   const { top, right } = useSafeAreaInsets();
   const { card } = useCardStyles();
   const filter = useAtomValue(pinFilterAtom);
@@ -29,36 +30,18 @@ export function MapOverlay({ onFilter, onListPlaces }: MapOverlayProps) {
   const { access } = usePosition();
   const { openSettings } = useLinks();
 
+  const isEmpty = kinds && !kinds.hasRated && !kinds.hasWishes;
+
   return (
-    <View style={[styles.overlay, { top: top + GAP.sm, right }]}>
-      <View style={styles.bar}>
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          style={styles.strip}
-          contentContainerStyle={styles.chips}>
-          {(kinds?.hasWishes || filter.wishesOnly) && (
-            <Chip
-              look="floating"
-              icon="bookmark"
-              text="Want to try"
-              selected={filter.wishesOnly}
-              onPress={() =>
-                onFilter({ ...filter, wishesOnly: !filter.wishesOnly })
-              }
-            />
-          )}
-          <TagToggles
-            look="floating"
-            tags={useTags().data ?? []}
-            firstFew={8}
-            selected={filter.tagKeys}
-            onChange={tagKeys => onFilter({ ...filter, tagKeys })}
-          />
-        </ScrollView>
-        <MapMenu onListPlaces={onListPlaces} />
-      </View>
-      {(access === 'denied' || access === 'off') && (
+    <View
+      style={[styles.overlay, { top: top + GAP.sm + CONTROL_HEIGHT, right }]}>
+      {kinds && !isEmpty && (
+        <MapChips map={map} filter={filter} hasWishes={kinds.hasWishes} />
+      )}
+      {!quiet && !isEmpty && map.viewport && filtersPins(filter) && (
+        <MatchCount map={map} viewport={map.viewport} filter={filter} />
+      )}
+      {!quiet && (access === 'denied' || access === 'off') && (
         <View style={styles.banner}>
           <Notice
             tone="warning"
@@ -72,7 +55,8 @@ export function MapOverlay({ onFilter, onListPlaces }: MapOverlayProps) {
           />
         </View>
       )}
-      {kinds && !kinds.hasRated && !kinds.hasWishes && (
+      {!quiet && <TipOfferCard style={[styles.banner, styles.empty]} />}
+      {!quiet && isEmpty && (
         <ScrollView style={[card, styles.banner, styles.empty]}>
           <EmptyJournal title="No food pinned yet" />
         </ScrollView>
@@ -88,24 +72,13 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: 0,
     bottom: CORNER_BUTTONS_HEIGHT,
-    gap: GAP.xs,
     pointerEvents: 'box-none',
   },
-  bar: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    paddingRight: GAP.md,
-    pointerEvents: 'box-none',
+  banner: {
+    width: '92%',
+    maxWidth: 420,
+    alignSelf: 'center',
+    marginTop: GAP.sm,
   },
-  // The chips slide under the menu button.
-  strip: { flexGrow: 0, marginRight: -TOUCH_SIZE / 2 },
-  chips: {
-    gap: GAP.sm,
-    paddingLeft: GAP.md,
-    paddingRight: GAP.xl,
-    paddingVertical: 6,
-  },
-  banner: { width: '92%', maxWidth: 420, alignSelf: 'center' },
   empty: { flexGrow: 0, boxShadow: LIFT.floating },
 });

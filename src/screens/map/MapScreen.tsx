@@ -1,34 +1,52 @@
-import { useState } from 'react';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useAtomValue } from 'jotai';
+import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Corner } from '@/components/layout/Corner';
+import { Inert } from '@/components/layout/Inert';
 import { Page } from '@/components/layout/Page';
 import { SplitView } from '@/components/layout/SplitView';
 import { Sheet } from '@/components/modals/Sheet';
 import { IconButton } from '@/components/ui/IconButton';
-import { useMapCamera } from '@/hooks/map/useMapCamera';
+import { useHomeMap } from '@/hooks/map/useHomeMap';
 import { usePosition } from '@/hooks/usePosition';
-import { pinChoice } from '@/rules/placeIdentity';
 import { cameraAt, viewBounds } from '@/rules/map/viewport';
+import { pinChoice } from '@/rules/placeIdentity';
+import { NO_PIN_FILTER, pinFilterAtom } from '@/store/atoms/map';
 import { useIsWide } from '@/theme';
-import type { Bounds, Point } from '@/types/geo';
+import type { PlaceChoice } from '@/types/journal';
+import type { Pin } from '@/types/pins';
+import type { PlaceSuggestion } from '@/types/venues';
 import { AddEntryButton } from '../entries/AddEntryButton';
 import { WishSheet } from '../places/WishSheet';
 import { AreaPlaces } from './AreaPlaces';
+import { MapMenu } from './MapMenu';
 import { MapOverlay } from './MapOverlay';
+import { MapSearch } from './MapSearch';
 import { PinMap } from './PinMap';
 import { PinSheet } from './PinSheet';
+import { VenueSheet } from './VenueSheet';
 
-/** What the map has a sheet open for. */
-type Focus = { placeId?: string; area?: Bounds; wishAt?: Point };
+const FOUND_ZOOM = 17;
 
 export function MapScreen() {
-  const map = useMapCamera();
+  const { navigate } = useNavigation();
+  const map = useHomeMap();
+  const filter = useAtomValue(pinFilterAtom);
   const { findUser } = usePosition();
   const wide = useIsWide();
-  const [{ placeId, area, wishAt }, setFocus] = useState<Focus>({});
-  const close = () => setFocus({});
-  const openPlace = (id: string) => setFocus({ placeId: id });
-  const inView = map.viewport && viewBounds(map.viewport);
+  const [selected, setSelected] = useState<Pin & { venue?: PlaceSuggestion }>();
+  const [wish, setWish] = useState<PlaceChoice | null>(null);
+  const [listing, setListing] = useState(false);
+  const [searching, setSearching] = useState(false);
+  const deselect = useCallback(() => setSelected(undefined), []);
+  useFocusEffect(useCallback(() => deselect, [deselect]));
+
+  function open(pin: NonNullable<typeof selected>, zoom?: number) {
+    setListing(false);
+    setSelected(pin);
+    map.showAboveSheet(pin, zoom);
+  }
 
   async function goToUser() {
     const fix = await findUser();
@@ -37,48 +55,91 @@ export function MapScreen() {
     }
   }
 
-  const side = wide && (
-    <Page title="In this area">
-      {inView && <AreaPlaces bounds={inView} onOpen={openPlace} />}
-    </Page>
+  const inView = map.viewport && (
+    <AreaPlaces
+      bounds={viewBounds(map.viewport)}
+      filter={filter}
+      onOpen={open}
+    />
   );
 
   const main = (
     <View style={StyleSheet.absoluteFill} onLayout={map.onLayout}>
-      {map.viewport && (
-        <PinMap
-          map={map}
-          viewport={map.viewport}
-          selectedId={placeId}
-          onOpenPlace={openPlace}
-          onOpenSpot={spot => setFocus({ area: spot })}
-          onLongPress={point => setFocus({ wishAt: point })}
+      <Inert when={searching}>
+        {map.viewport && (
+          <PinMap
+            map={map}
+            viewport={map.viewport}
+            filter={filter}
+            selected={selected}
+            onOpen={open}
+            onPress={deselect}
+            onLongPress={point => setWish(pinChoice(point))}
+          />
+        )}
+        <MapOverlay map={map} quiet={!!selected} />
+        {!selected && (
+          <Corner>
+            <IconButton
+              icon="navigation"
+              look="floating"
+              label="My location"
+              onPress={goToUser}
+            />
+            <IconButton
+              icon="image"
+              look="floating"
+              label="Add from photos"
+              onPress={() => navigate('RollReview')}
+            />
+            <AddEntryButton />
+          </Corner>
+        )}
+        {selected?.venue && (
+          <VenueSheet
+            venue={selected.venue}
+            onWish={setWish}
+            onClose={deselect}
+          />
+        )}
+        {selected && !selected.venue && (
+          <PinSheet placeId={selected.id} onClose={deselect} />
+        )}
+      </Inert>
+      <MapSearch
+        map={map}
+        active={searching}
+        onActive={setSearching}
+        menu={
+          <MapMenu onListPlaces={wide ? undefined : () => setListing(true)} />
+        }
+        onLeave={deselect}
+        onPlace={pin => {
+          map.applyFilter(NO_PIN_FILTER);
+          open(pin, FOUND_ZOOM);
+        }}
+      />
+      {wish && (
+        <WishSheet
+          place={wish}
+          onClose={() => {
+            setWish(null);
+            deselect();
+          }}
         />
       )}
-      <MapOverlay
-        onFilter={map.applyFilter}
-        onListPlaces={
-          inView && !wide ? () => setFocus({ area: inView }) : undefined
-        }
-      />
-      <Corner>
-        <IconButton
-          icon="navigation"
-          look="floating"
-          label="My location"
-          onPress={goToUser}
-        />
-        <AddEntryButton />
-      </Corner>
-      {placeId && <PinSheet key={placeId} placeId={placeId} onClose={close} />}
-      {wishAt && <WishSheet place={pinChoice(wishAt)} onClose={close} />}
-      {area && (
-        <Sheet title="In this area" onClose={close}>
-          <AreaPlaces bounds={area} onOpen={openPlace} />
+      {listing && (
+        <Sheet title="In this area" onClose={() => setListing(false)}>
+          {inView}
         </Sheet>
       )}
     </View>
   );
 
-  return <SplitView side={side} main={main} />;
+  return (
+    <SplitView
+      side={wide && <Page title="In this area">{inView}</Page>}
+      main={main}
+    />
+  );
 }

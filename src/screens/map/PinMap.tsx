@@ -1,23 +1,27 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
+import { Sheet } from '@/components/modals/Sheet';
+import type { MapCameraState } from '@/hooks/map/useMapCamera';
 import { useHostViews } from '@/hooks/useCore';
-import type { useMapCamera } from '@/hooks/map/useMapCamera';
-import { usePinGroups } from '@/hooks/map/usePins';
 import { usePosition } from '@/hooks/usePosition';
-import { namedMarkers } from '@/rules/map/captions';
+import { usePinGroups } from '@/hooks/map/usePins';
 import { cornersOf, metresBetween } from '@/rules/geo';
-import { cameraFitting, MAX_ZOOM } from '@/rules/map/viewport';
+import { namedMarkers } from '@/rules/map/captions';
+import { MAX_ZOOM } from '@/rules/map/viewport';
 import { usePalette } from '@/theme';
 import type { Bounds, Point } from '@/types/geo';
-import type { Viewport } from '@/types/pins';
+import type { MapMarker } from '@/types/map';
+import type { Pin, PinFilter, Viewport } from '@/types/pins';
+import { AreaPlaces } from './AreaPlaces';
 
 interface PinMapProps {
-  map: ReturnType<typeof useMapCamera>;
+  map: MapCameraState;
   viewport: Viewport;
-  selectedId?: string;
-  onOpenPlace(placeId: string): void;
-  /** For places too close together for any zoom to part. */
-  onOpenSpot(bounds: Bounds): void;
-  onLongPress(point: Point): void;
+  filter: PinFilter;
+  /** It gets a marker even if it has no pin of its own. */
+  selected?: Pin;
+  onOpen(place: Pin): void;
+  onPress?(): void;
+  onLongPress?(point: Point): void;
 }
 
 const ONE_SPOT_METRES = 25;
@@ -25,43 +29,75 @@ const ONE_SPOT_METRES = 25;
 export function PinMap({
   map,
   viewport,
-  selectedId,
-  onOpenPlace,
-  onOpenSpot,
+  filter,
+  selected,
+  onOpen,
+  onPress,
   onLongPress,
 }: PinMapProps) {
   const { MapSurface } = useHostViews();
-  const groups = usePinGroups(viewport).data;
+  const groups = usePinGroups(filter, viewport).data;
+  /** Places too close together for any zoom to part. */
+  const [spot, setSpot] = useState<Bounds | null>(null);
 
-  const markers = useMemo(
-    () => namedMarkers(groups ?? [], viewport, selectedId),
-    [groups, viewport, selectedId],
-  );
+  const markers = useMemo((): MapMarker[] => {
+    const pins = namedMarkers(groups ?? [], viewport, selected?.id);
+    if (!selected || pins.some(pin => pin.selected)) {
+      return pins;
+    }
+    const { lat, lng, name: label } = selected;
+    return [
+      ...pins,
+      {
+        id: 'selected',
+        lat,
+        lng,
+        label,
+        look: { kind: 'chosen' },
+        selected: true,
+      },
+    ];
+  }, [groups, viewport, selected]);
 
   function press(id: string) {
     const group = groups?.find(({ placeId }) => placeId === id);
     if (!group || group.count === 1) {
-      return onOpenPlace(id);
+      return group && onOpen({ ...group, id });
     }
     const corners = cornersOf(group);
     return metresBetween(...corners) < ONE_SPOT_METRES ||
       viewport.camera.zoom > MAX_ZOOM - 0.5
-      ? onOpenSpot(group)
-      : map.moveTo(cameraFitting(corners, viewport.size, MAX_ZOOM));
+      ? setSpot(group)
+      : map.fit(corners, { maxZoom: MAX_ZOOM });
   }
 
   return (
-    <MapSurface
-      ref={map.handle}
-      label="Map of your places"
-      interactive
-      dark={usePalette().dark}
-      initialCamera={viewport.camera}
-      markers={markers}
-      userPosition={usePosition().position}
-      onCameraChange={map.onCameraChange}
-      onMarkerPress={press}
-      onLongPress={onLongPress}
-    />
+    <>
+      <MapSurface
+        ref={map.handle}
+        label="Map of your places"
+        interactive
+        dark={usePalette().dark}
+        initialCamera={viewport.camera}
+        markers={markers}
+        userPosition={usePosition().position}
+        onCameraChange={map.onCameraChange}
+        onMarkerPress={press}
+        onPress={onPress}
+        onLongPress={onLongPress}
+      />
+      {spot && (
+        <Sheet title="In this area" onClose={() => setSpot(null)}>
+          <AreaPlaces
+            bounds={spot}
+            filter={filter}
+            onOpen={place => {
+              setSpot(null);
+              onOpen(place);
+            }}
+          />
+        </Sheet>
+      )}
+    </>
   );
 }

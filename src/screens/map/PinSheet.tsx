@@ -1,87 +1,121 @@
 import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
-import { ActionButton } from '@/components/forms/ActionButton';
-import { ButtonRow, Column, Row } from '@/components/layout/Stack';
-import { Sheet } from '@/components/modals/Sheet';
+import { Column, Row } from '@/components/layout/Stack';
+import { SheetFrame } from '@/components/modals/SheetFrame';
+import { HeartButton } from '@/components/place/HeartButton';
 import { AppText } from '@/components/ui/AppText';
+import { Glyph } from '@/components/ui/Glyph';
 import { PhotoTile } from '@/components/ui/PhotoTile';
 import { MeanStars } from '@/components/ui/Stars';
 import { Tappable } from '@/components/ui/Tappable';
+import { usePinSummary } from '@/hooks/map/usePins';
+import { usePlaceActions } from '@/hooks/places/usePlaceActions';
 import { usePhotoUris } from '@/hooks/usePhotoUris';
-import { usePlace } from '@/hooks/places/usePlace';
 import { useDistanceLabel } from '@/hooks/usePosition';
-import { CORNER } from '@/theme';
-import { countedEntries, dotted } from '@/utils/text';
-import { DirectionsButton } from '../places/DirectionsButton';
+import { useToday } from '@/hooks/useToday';
+import { placeRemark, placeStanding } from '@/rules/places/listing';
+import { CORNER, GAP, TOUCH_SIZE, useIsShort } from '@/theme';
+import { dotted } from '@/utils/text';
+import { PlaceButtons } from '../places/PlaceButtons';
 
-interface PinSheetProps {
+export function PinSheet({
+  placeId,
+  onClose,
+}: {
   placeId: string;
   onClose(): void;
-}
-
-export function PinSheet({ placeId, onClose }: PinSheetProps) {
-  const navigation = useNavigation();
+}) {
+  const { navigate } = useNavigation();
   const { thumbnail } = usePhotoUris();
+  const { change } = usePlaceActions();
   const distanceTo = useDistanceLabel();
-  const { data } = usePlace(placeId);
+  const [today, short] = [useToday(), useIsShort()];
+  const { data } = usePinSummary(placeId);
+  useEffect(() => (data === null ? onClose() : undefined), [data, onClose]);
   if (!data) {
     return null;
   }
-  const { place, bestEntry, latestPhoto } = data;
-  const onlyEntry = place.entryCount === 1 && bestEntry;
-
-  function open() {
-    onClose();
-    if (onlyEntry) {
-      navigation.navigate('EntryDetail', { entryId: onlyEntry.id });
-    } else {
-      navigation.navigate('Place', { placeId });
-    }
-  }
+  const { place, photos, onlyEntry } = data;
+  const openEntry = (entryId: string) => navigate('EntryDetail', { entryId });
 
   return (
-    <Sheet title={place.name} onClose={onClose}>
-      <Tappable onPress={open}>
-        <Row gap="md">
-          <Column fill gap="xs">
-            <Row gap="sm" style={styles.wrapping}>
-              {place.meanRating !== null && (
-                <MeanStars mean={place.meanRating} />
-              )}
-              <AppText kind="label" ink="muted">
-                {dotted(
-                  bestEntry ? countedEntries(place.entryCount) : 'Want to try',
-                  place.closed && 'Closed',
-                )}
-              </AppText>
-            </Row>
-            <AppText kind="item" numberOfLines={3}>
-              {bestEntry?.dishName ??
-                (place.notes || 'Nothing logged here yet')}
-            </AppText>
-            <AppText kind="detail" ink="muted" numberOfLines={2}>
-              {dotted(place.address ?? place.city, distanceTo(place))}
-            </AppText>
-          </Column>
-          {bestEntry && (
-            <PhotoTile uri={thumbnail(latestPhoto)} style={styles.photo} />
-          )}
-        </Row>
-      </Tappable>
-      <ButtonRow>
-        <ActionButton
-          kind="outlined"
-          text={onlyEntry ? 'Open entry' : 'Open place'}
-          grow={1}
-          onPress={open}
+    <SheetFrame
+      docked
+      closing={false}
+      title={place.name}
+      control={
+        <HeartButton
+          filled={place.isFavorite}
+          onPress={() => change(place, { isFavorite: !place.isFavorite })}
         />
-        <DirectionsButton place={place} />
-      </ButtonRow>
-    </Sheet>
+      }
+      onClose={onClose}
+      onGone={onClose}>
+      <Column style={styles.body}>
+        <Row gap="sm">
+          {place.meanRating !== null && <MeanStars mean={place.meanRating} />}
+          <AppText
+            kind="detail"
+            ink="muted"
+            numberOfLines={2}
+            style={styles.words}>
+            {dotted(
+              placeStanding(place),
+              place.cuisine,
+              distanceTo(place) ?? place.city,
+            )}
+          </AppText>
+        </Row>
+        {photos.length > 0 && (
+          <Row gap="sm" style={styles.photos}>
+            {photos.map(photo => (
+              <Tappable
+                key={photo.id}
+                aria-label={photo.dishName}
+                style={styles.words}
+                onPress={() => openEntry(photo.entryId)}>
+                <PhotoTile
+                  uri={thumbnail(photo)}
+                  style={[styles.photo, short && styles.low]}
+                />
+              </Tappable>
+            ))}
+          </Row>
+        )}
+        <Row gap="sm">
+          <AppText kind="detail" numberOfLines={2} style={styles.words}>
+            {onlyEntry?.dishName ?? placeRemark(place, today, true)}
+          </AppText>
+          <Tappable
+            style={styles.open}
+            onPress={() =>
+              onlyEntry
+                ? openEntry(onlyEntry.id)
+                : navigate('Place', { placeId })
+            }>
+            <AppText kind="label" ink="accent">
+              {onlyEntry ? 'Open entry' : 'Open place'}
+            </AppText>
+            <Glyph name="chevron-right" size={18} ink="accent" />
+          </Tappable>
+        </Row>
+        <PlaceButtons place={place} />
+      </Column>
+    </SheetFrame>
   );
 }
 
 const styles = StyleSheet.create({
-  wrapping: { flexWrap: 'wrap' },
-  photo: { width: 104, height: 104, borderRadius: CORNER.tile },
+  body: { marginTop: -14, gap: 2 },
+  words: { flex: 1 },
+  photos: { paddingTop: 10 },
+  photo: { height: 96, borderRadius: CORNER.tile },
+  low: { height: 64 },
+  open: {
+    minHeight: TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginRight: -GAP.xs,
+  },
 });

@@ -2,7 +2,11 @@ import { ActionButton } from '@/components/forms/ActionButton';
 import { useLinks } from '@/hooks/useLinks';
 import type { Place } from '@/types/journal';
 
-export function DirectionsButton({ place }: { place: Place }) {
+export function DirectionsButton({
+  place,
+}: {
+  place: Pick<Place, 'name' | 'lat' | 'lng'>;
+}) {
   const { openDirections } = useLinks();
   return (
     <ActionButton

@@ -1,22 +1,21 @@
 import { useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { useHostViews } from '@/hooks/useCore';
 import { placeMarker } from '@/rules/map/clusters';
-import { hasPin } from '@/rules/venues/savedVenues';
 import { cameraAt } from '@/rules/map/viewport';
 import { CORNER, usePalette } from '@/theme';
 import type { Place } from '@/types/journal';
 import type { MapMarker } from '@/types/map';
 
 const markerOf = (place: Place): MapMarker =>
-  hasPin(place)
+  place.hasPin
     ? placeMarker(place)
     : { ...placeMarker(place), look: { kind: 'chosen' } };
 
-export function MiniMap({ place }: { place: Place }) {
+export function MiniMap({ place, style }: { place: Place; style?: ViewStyle }) {
   const { MapSurface } = useHostViews();
   return (
-    <View style={styles.frame}>
+    <View style={style ?? styles.frame}>
       <MapSurface
         key={`${place.lat} ${place.lng}`}
         label={`Map showing ${place.name}`}

@@ -3,33 +3,36 @@ import { SearchField } from '@/components/forms/SearchField';
 import { MenuSheet } from '@/components/modals/MenuSheet';
 import { Sheet } from '@/components/modals/Sheet';
 import { AppText } from '@/components/ui/AppText';
-import { IconButton } from '@/components/ui/IconButton';
 import { usePlacesNamed } from '@/hooks/places/usePlace';
 import { usePlaceActions } from '@/hooks/places/usePlaceActions';
 import type { Place, Tag } from '@/types/journal';
 import { EditPlaceSheet } from './EditPlaceSheet';
 import { PlaceRows } from './PlaceRows';
 
+export type PlaceSheet = 'menu' | 'edit' | 'merge';
+
 interface PlaceMenuProps {
   place: Place;
   tags: Tag[];
+  sheet: PlaceSheet | null;
+  onSheet(sheet: PlaceSheet | null): void;
   /** Called when the place has lost its pin. */
-  onGone(): void;
+  onGone?(): void;
 }
 
 const MERGE_CANDIDATES = 7;
 
-export function PlaceMenu({ place, tags, onGone }: PlaceMenuProps) {
+export function PlaceMenu({
+  place,
+  tags,
+  sheet,
+  onSheet: setSheet,
+  onGone,
+}: PlaceMenuProps) {
   const actions = usePlaceActions();
-  const [sheet, setSheet] = useState<'menu' | 'edit' | 'merge' | null>(null);
   const close = () => setSheet(null);
   return (
     <>
-      <IconButton
-        icon="more-horizontal"
-        label="Place menu"
-        onPress={() => setSheet('menu')}
-      />
       {sheet === 'menu' && (
         <MenuSheet
           title={place.name}
@@ -51,17 +54,23 @@ export function PlaceMenu({ place, tags, onGone }: PlaceMenuProps) {
               onPress: () => actions.change(place, { closed: !place.closed }),
             },
             {
+              icon: 'home',
+              title: place.isHome ? 'This is not my home' : 'This is my home',
+              subtitle:
+                'Home stays out of Tonight, your watch and exported lists',
+              onPress: () => actions.change(place, { isHome: !place.isHome }),
+            },
+            {
               icon: 'git-merge',
               title: 'Merge with another place',
               onPress: () => setSheet('merge'),
             },
-            place.wantToTry &&
-              !place.entryCount && {
-                icon: 'trash-2',
-                tone: 'danger',
-                title: 'Remove from Want to try',
-                onPress: async () => (await actions.unwish(place)) && onGone(),
-              },
+            place.isWish && {
+              icon: 'trash-2',
+              tone: 'danger',
+              title: 'Remove from Want to try',
+              onPress: async () => (await actions.unwish(place)) && onGone?.(),
+            },
           ]}
         />
       )}

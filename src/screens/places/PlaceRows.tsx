@@ -3,8 +3,9 @@ import { PlaceBadge } from '@/components/place/PlaceBadge';
 import { ListRow } from '@/components/ui/ListRow';
 import { MeanStars } from '@/components/ui/Stars';
 import { useDistanceLabel } from '@/hooks/usePosition';
+import { placeStanding } from '@/rules/places/listing';
 import type { Place } from '@/types/journal';
-import { countedEntries, dotted } from '@/utils/text';
+import { dotted } from '@/utils/text';
 
 interface PlaceRowsProps {
   places: Place[];
@@ -19,12 +20,7 @@ export function PlaceRows({ places, onPress }: PlaceRowsProps) {
         <ListRow
           key={place.id}
           title={place.name}
-          subtitle={dotted(
-            place.closed && 'Closed',
-            place.entryCount ? countedEntries(place.entryCount) : 'Want to try',
-            place.city,
-            distanceTo(place),
-          )}
+          subtitle={dotted(placeStanding(place), place.city, distanceTo(place))}
           leading={<PlaceBadge rating={place.bestRating} />}
           detail={
             place.meanRating ? <MeanStars mean={place.meanRating} /> : undefined

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { FormProvider } from 'react-hook-form';
+import { Notice } from '@/components/feedback/Notice';
 import { ActionButton } from '@/components/forms/ActionButton';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { Sheet } from '@/components/modals/Sheet';
@@ -7,6 +8,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { usePlace } from '@/hooks/places/usePlace';
 import { usePlaceActions } from '@/hooks/places/usePlaceActions';
 import { usePlaceForm } from '@/hooks/places/usePlaceForm';
+import { useSameSpotQuestion } from '@/hooks/places/useSameSpotQuestion';
 import { finishNotesAndTags, optionalName } from '@/rules/forms/formFields';
 import { isDroppedPin } from '@/rules/placeIdentity';
 import type { PlaceChoice } from '@/types/journal';
@@ -21,6 +23,7 @@ interface WishSheetProps {
 /** Saves a place as one to try. A dropped pin is offered the places around it. */
 export function WishSheet({ place: offered, onClose }: WishSheetProps) {
   const { wish } = usePlaceActions();
+  const confirmPin = useSameSpotQuestion();
   const [place, setPlace] = useState(offered);
   const saved = usePlace(place.placeId).data;
   const { form, cancel } = usePlaceForm(
@@ -31,9 +34,9 @@ export function WishSheet({ place: offered, onClose }: WishSheetProps) {
 
   const save = form.handleSubmit(async values => {
     const choice = isDroppedPin(place)
-      ? { ...place, name: values.name }
+      ? await confirmPin({ ...place, name: values.name })
       : place;
-    if (await wish(choice, finishNotesAndTags(values))) {
+    if (choice && (await wish(choice, finishNotesAndTags(values)))) {
       onClose();
     }
   });
@@ -52,7 +55,7 @@ export function WishSheet({ place: offered, onClose }: WishSheetProps) {
           <ListRow
             icon="bookmark"
             title={place.name}
-            subtitle={saved?.place.notes || place.address}
+            subtitle={saved?.notes || place.address}
           />
         )}
         {isDroppedPin(offered) && (
@@ -61,6 +64,9 @@ export function WishSheet({ place: offered, onClose }: WishSheetProps) {
             chosen={place}
             onChoose={choice => setPlace(choice ?? offered)}
           />
+        )}
+        {!!saved?.entryCount && (
+          <Notice text="You have been here, so it stays in Been. A note or tag is still saved." />
         )}
         <NotesField placeholder="Who told you about it, and what to order" />
         <TagsField />

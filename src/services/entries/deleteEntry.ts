@@ -23,7 +23,10 @@ async function bringBack(writer: Writer, ids: string[]): Promise<number> {
   return whole.length;
 }
 
-async function removeWithDrafts(writer: Writer, ids: string[]): Promise<Step> {
+export async function removeWithDrafts(
+  writer: Writer,
+  ids: string[],
+): Promise<Step> {
   const entries = await liveRecords(writer, 'entry', 'id', ids);
   const gone = entries.map(itself);
   await writer.remove(itself, entries);

@@ -1,4 +1,10 @@
-import { latestPin, pinGroups, pinsNearest } from '@/db/pins';
+import {
+  citiesOutside,
+  countPins,
+  latestPin,
+  pinGroups,
+  pinsNearest,
+} from '@/db/pins';
 import type { Sql } from '@/db/sql';
 import { CLUSTER_CELL, joinOverlapping } from '@/rules/map/clusters';
 import { metresBetween } from '@/rules/geo';
@@ -6,11 +12,13 @@ import {
   cameraAt,
   cameraFitting,
   gridSteps,
+  STREET_ZOOM,
   viewBounds,
   WORLD_VIEW,
 } from '@/rules/map/viewport';
+import { orderCities } from '@/rules/places/cities';
 import type { Point, Size } from '@/types/geo';
-import type { PinFilter, Viewport } from '@/types/pins';
+import type { Margins, PinFilter, Viewport } from '@/types/pins';
 
 const NEIGHBOURHOOD = { places: 12, metres: 3000, zoom: 14 };
 /** Farther pins do not fit beside the user at a phone map's widest zoom. */
@@ -44,6 +52,7 @@ export async function openingCamera(
   filter: PinFilter,
   user: Point | null,
   size: Size,
+  margins?: Margins,
 ) {
   if (!user) {
     const latest = await latestPin(db);
@@ -51,5 +60,21 @@ export async function openingCamera(
   }
   const pins = await nearestPins(db, filter, user);
   const close = pins.filter(pin => metresBetween(user, pin) <= IN_REACH_METRES);
-  return cameraFitting([user, ...close], size);
+  return cameraFitting([user, ...close], size, STREET_ZOOM, margins);
+}
+
+/** How many pins a filter has, and the cities of those out of view, nearest first. */
+export async function countMatches(
+  db: Sql,
+  filter: PinFilter,
+  viewport: Viewport,
+) {
+  const bounds = viewBounds(viewport);
+  const cities = await citiesOutside(db, filter, bounds);
+  const unseen = cities.reduce((sum, city) => sum + city.count, 0);
+  return {
+    unseen,
+    total: unseen + (await countPins(db, filter, bounds)),
+    cities: orderCities(cities, { order: 'distance', origin: viewport.camera }),
+  };
 }

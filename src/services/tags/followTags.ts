@@ -1,6 +1,7 @@
 import type { PrimitiveAtom } from 'jotai/vanilla';
 import { currentTagKeys } from '@/db/tags';
 import { pinFilterAtom } from '@/store/atoms/map';
+import { placeChoicesAtom } from '@/store/atoms/places';
 import { entryFilterAtom } from '@/store/atoms/search';
 import type { Core } from '../core';
 
@@ -24,6 +25,7 @@ export const keepFiltersOnTags = (core: Core) =>
       void Promise.allSettled([
         follow(core, entryFilterAtom),
         follow(core, pinFilterAtom),
+        follow(core, placeChoicesAtom),
       ]);
     }
   });

@@ -4,7 +4,7 @@ import type { Writer } from '@/db/writer';
 import { parentOf } from '@/rules/records/registry';
 import type { Job } from '@/types/job';
 import type { AnyRecord } from '@/types/records';
-import { type Step, writeInBulk } from '../bulk';
+import { asOneStep, type Step, writeInBulk } from '../bulk';
 import type { Core } from '../core';
 import { ensureTags, type Owner, tagLink } from './tagging';
 
@@ -74,7 +74,7 @@ async function removeIfUnused(writer: Writer, tagIds: string[]) {
   );
 }
 
-/** Adds tags to many entries, places or tips, and takes others off them. */
+/** Adds tags to many entries or places, and takes others off them. Tips may be among the places. */
 export const retag = (
   core: Core,
   type: Owner['type'],
@@ -82,6 +82,11 @@ export const retag = (
   change: Retagging,
   job: Job,
 ) =>
-  writeInBulk(core, ids, job, (writer, batch) =>
-    retagBatch(writer, type, batch, change),
+  writeInBulk(core, ids, job, async (writer, batch) =>
+    asOneStep([
+      await retagBatch(writer, type, batch, change),
+      ...(type === 'place'
+        ? [await retagBatch(writer, 'tip', batch, change)]
+        : []),
+    ]),
   );

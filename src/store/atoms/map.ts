@@ -2,7 +2,11 @@ import { atom } from 'jotai/vanilla';
 import type { Point } from '@/types/geo';
 import type { PinFilter } from '@/types/pins';
 
-export const NO_PIN_FILTER: PinFilter = { tagKeys: [], wishesOnly: false };
+export const NO_PIN_FILTER: PinFilter = {
+  tagKeys: [],
+  shelf: null,
+  cuisine: null,
+};
 
 export const pinFilterAtom = atom(NO_PIN_FILTER);
 
@@ -10,3 +14,6 @@ export const mapCentreAtom = atom<Point | null>(null);
 
 /** Set when a pin has been added, for the map to bring it into view. */
 export const newPinAtom = atom<Point | null>(null);
+
+/** Set for the map to take this filter, and go to its city. */
+export const wantedPinsAtom = atom<PinFilter | null>(null);

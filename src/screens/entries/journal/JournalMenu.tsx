@@ -2,9 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { MenuSheet } from '@/components/modals/MenuSheet';
 import { IconButton } from '@/components/ui/IconButton';
+import { useExportEntries } from '@/hooks/lists/useExportEntries';
+import { useSelectResults } from '@/hooks/useSelectResults';
 
 export function JournalMenu({ onSelect }: { onSelect(): void }) {
   const navigation = useNavigation();
+  const exportResults = useSelectResults({ select: useExportEntries() });
   const [open, setOpen] = useState(false);
   return (
     <>
@@ -23,6 +26,12 @@ export function JournalMenu({ onSelect }: { onSelect(): void }) {
               title: 'Select entries',
               subtitle: 'Tag, move, redate or delete several at once',
               onPress: onSelect,
+            },
+            {
+              icon: 'share',
+              title: 'Export this list',
+              subtitle: 'As text, a map file or a spreadsheet',
+              onPress: exportResults,
             },
             {
               icon: 'layers',

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { SelectionBar } from '@/components/selection/SelectionBar';
+import { useExportEntries } from '@/hooks/lists/useExportEntries';
 import type { BulkEdit } from '@/hooks/useBulkEdit';
 import { useHostViews } from '@/hooks/useCore';
 import { useEntryBulkActions } from '@/hooks/useEntryBulkActions';
@@ -16,6 +17,7 @@ interface SelectedEntriesProps {
 export function SelectedEntries({ ids, edit }: SelectedEntriesProps) {
   const { DatePicker } = useHostViews();
   const { firstDay, move, redate, remove } = useEntryBulkActions(ids, edit);
+  const exportEntries = useExportEntries();
   const today = useToday();
   const [asking, setAsking] = useState<'tags' | 'date' | null>(null);
 
@@ -27,6 +29,7 @@ export function SelectedEntries({ ids, edit }: SelectedEntriesProps) {
           { icon: 'tag', text: 'Tag', onPress: () => setAsking('tags') },
           { icon: 'map-pin', text: 'Move', onPress: move },
           { icon: 'calendar', text: 'Date', onPress: () => setAsking('date') },
+          { icon: 'share', text: 'Export', onPress: () => exportEntries(ids) },
           { icon: 'trash-2', text: 'Delete', danger: true, onPress: remove },
         ]}
       />

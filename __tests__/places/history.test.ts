@@ -1,0 +1,83 @@
+import { DAY } from '@/constants/time';
+import { gatherDishes, usualBillAt, visitsTo } from '@/db/placeHistory';
+import { splitAtLinks } from '@/rules/webLinks';
+import { logDish } from '../support/core';
+import { idOf, openWorld, venue } from './support';
+
+async function regular() {
+  const core = await openWorld();
+  const dishes = [
+    [1, 'rigatoni', 5, 14, 'EUR'],
+    [1, 'Caesar salad', 1, 6.004, 'EUR'],
+    [2, 'Rigatoni', 4, 15, 'EUR'],
+    [2, 'Soup', 3, 15, 'EUR'],
+    [3, 'Cake', 5, 5, 'EUR'],
+    [3, 'Coffee', 2, null, null],
+    [4, 'Cake', 5, 900, 'JPY'],
+  ];
+  for (const [
+    index,
+    [day, dishName, rating, priceAmount, currency],
+  ] of dishes.entries()) {
+    const eatenAt = Date.UTC(2026, 4, 0, 23, index) + day * DAY;
+    await logDish(core, {
+      place: venue('Cais'),
+      dishName,
+      rating,
+      priceAmount,
+      currency,
+      eatenAt,
+      utcOffset: 120,
+    });
+  }
+  return [core.journal, idOf('Cais')];
+}
+
+test('repeats are gathered, and what to order again is apart from what to skip', async () => {
+  expect(
+    await gatherDishes(...(await regular()), { again: 9, fine: 9, skip: 1 }),
+  ).toMatchObject({
+    again: {
+      dishes: [
+        { dishName: 'Cake', timesHad: 2, mean: 5 },
+        { dishName: 'Rigatoni', timesHad: 2, mean: 4.5 },
+      ],
+    },
+    fine: { dishes: [{ dishName: 'Soup' }] },
+    skip: { count: 2, dishes: [{ dishName: 'Caesar salad' }] },
+  });
+});
+
+test('visits go by their own local day, latest first, each with all its dishes', async () => {
+  expect(await visitsTo(...(await regular()), 2)).toMatchObject([
+    { day: '2026-05-05', dishes: [{ dishName: 'Cake' }] },
+    {
+      day: '2026-05-04',
+      dishes: [{ dishName: 'Cake' }, { dishName: 'Coffee' }],
+    },
+  ]);
+});
+
+test('the usual bill leaves out part-priced visits and other currencies', async () => {
+  expect(await usualBillAt(...(await regular()))).toEqual({
+    amount: 25,
+    currency: 'EUR',
+  });
+});
+
+test.each([
+  [
+    'Book at https://cais.example/book?x=1. Go early',
+    ['https://cais.example/book?x=1'],
+  ],
+  [
+    '(see www.cais.example), or HTTP://a.example/Pho_(soup)',
+    ['https://www.cais.example', 'http://a.example/Pho_(soup)'],
+  ],
+  ['予約はhttps://a.example/。', ['https://a.example/']],
+  ['file:///etc tel:1 intent://x www. https://', []],
+])('the web links in %j', (note, urls) => {
+  const parts = splitAtLinks(note);
+  expect(parts.flatMap(part => part.url ?? [])).toEqual(urls);
+  expect(parts.map(part => part.text).join('')).toBe(note);
+});

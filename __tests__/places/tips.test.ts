@@ -1,0 +1,126 @@
+import { findPlace, selectPlaces } from '@/db/places';
+import { clause } from '@/db/sql';
+import { tagsOfPlace } from '@/db/tags';
+import { findTip, tagsOfTips } from '@/db/tips';
+import { pinChoice } from '@/rules/placeIdentity';
+import { readTip, wishNews } from '@/rules/tips';
+import { declineVenue, pinTip } from '@/services/tips/editTip';
+import { choiceAtLink, offerNear } from '@/services/tips/findTip';
+import { LISBON, logDish } from '../support/core';
+import { expectViewsToEqualRebuild } from '../support/views';
+import {
+  addTip,
+  idOf,
+  north,
+  openWorld,
+  PORTO,
+  rowsOf,
+  venue,
+  wishFor,
+} from './support';
+
+const SHORT = 'https://maps.app.goo.gl/Ab12';
+const VIEW = 'https://www.google.com/maps/place/Le+Caf%C3%A9/@48.85,2.38,17z';
+const MARKED = `${VIEW}/data=!3d48.8536!4d2.3809`;
+
+test.each([
+  ['  Septime ', { name: 'Septime', link: null, point: null }],
+  [`Septime: ${SHORT}.`, { name: 'Septime', link: SHORT, point: null }],
+  [`Septime (${SHORT})`, { name: 'Septime', link: SHORT, point: null }],
+  [
+    'www.example.com/best',
+    {
+      name: 'A tip from example.com',
+      link: 'https://www.example.com/best',
+      point: null,
+    },
+  ],
+  [VIEW, { name: 'Le Café', link: VIEW, point: null }],
+  [
+    MARKED,
+    { name: 'Le Café', link: MARKED, point: { lat: 48.8536, lng: 2.3809 } },
+  ],
+])('the tip %j', (text, tip) => {
+  expect(readTip(text)).toEqual(tip);
+});
+
+test('a tip makes no place, even beside a venue of its name, and saving it twice makes one', async () => {
+  const core = await openWorld([venue('Ramiro')]);
+  const id = await addTip(core, 'Ramiro', {
+    notes: 'Prawns',
+    tagNames: ['fish'],
+  });
+  await addTip(core, 'ramiro', { notes: 'Go early', tagNames: ['treat'] });
+  expect(await selectPlaces(core.journal, clause('TRUE'))).toEqual([]);
+  expect(await rowsOf(core, { shelf: 'wish' })).toEqual(['# Tips 1', 'Ramiro']);
+  expect((await findTip(core.journal, id)).notes).toBe('Prawns\n\nGo early');
+  expect(await tagsOfTips(core.journal, [id])).toHaveLength(2);
+  await expectViewsToEqualRebuild(core);
+});
+
+test('a venue of that name is offered when it is near, unless the tip is for another town or it was turned down', async () => {
+  const ramiro = venue('Cervejaria Ramiro', north(200));
+  const core = await openWorld([venue('Ramiro Shoes'), ramiro]);
+  await addTip(core, 'Ramiro', { town: 'Paris' });
+  expect(await offerNear(core, LISBON)).toBeNull();
+
+  const id = await addTip(core, 'Ramiro');
+  expect(await offerNear(core, PORTO)).toBeNull();
+  expect(await offerNear(core, LISBON)).toMatchObject({
+    tip: { id },
+    venue: { name: ramiro.name },
+  });
+  await declineVenue(core, id, ramiro.externalId);
+  expect(await offerNear(core, LISBON)).toBeNull();
+});
+
+test('a pinned tip becomes a place to try, with its name, link, notes and tags', async () => {
+  const core = await openWorld();
+  const id = await addTip(core, 'Brasa', {
+    link: SHORT,
+    notes: 'Sardines',
+    tagNames: ['fish'],
+  });
+  const place = await pinTip(core, id, pinChoice(LISBON));
+  expect(place).toMatchObject({
+    name: 'Brasa',
+    isWish: true,
+    notes: `Sardines\n${SHORT}`,
+  });
+  expect(await tagsOfPlace(core.journal, place.id)).toMatchObject([
+    { name: 'fish' },
+  ]);
+  expect(await rowsOf(core, { shelf: 'wish' })).toEqual([
+    '# Lisbon 1',
+    'Brasa',
+  ]);
+});
+
+test('a link that marks a venue of that name saves the venue, and any other a pin', async () => {
+  const core = await openWorld([venue('Ramiro', north(40))]);
+  expect((await choiceAtLink(core, 'Ramiro', LISBON)).externalId).toBe(
+    'test:Ramiro',
+  );
+  expect(await choiceAtLink(core, 'Brasa', LISBON)).toEqual(
+    pinChoice(LISBON, 'Brasa'),
+  );
+});
+
+test('saving a place to try says what really happened', async () => {
+  const core = await openWorld();
+  const save = async (name, notes = '') =>
+    wishNews(await wishFor(core, venue(name), { notes }), {
+      notes,
+      tagNames: [],
+    });
+  await logDish(core, { place: venue('Tasca') });
+  expect(await save('Brasa')).toBe('Saved to Want to try');
+  expect(await save('Brasa')).toBe('Brasa is already in Want to try');
+  expect(await save('Tasca', 'The soup')).toBe(
+    'You have been to Tasca, so it stays in Been. What you added is saved with it.',
+  );
+  expect(await findPlace(core.journal, idOf('Tasca'))).toMatchObject({
+    notes: 'The soup',
+    wantToTry: false,
+  });
+});

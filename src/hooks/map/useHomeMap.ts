@@ -1,0 +1,145 @@
+import { useAtom, useAtomValue } from 'jotai';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { pinCorners } from '@/db/pins';
+import { metresBetween } from '@/rules/geo';
+import {
+  cameraAt,
+  cameraClearing,
+  isWellInView,
+  PIN_ROOM,
+  STREET_ZOOM,
+} from '@/rules/map/viewport';
+import { filtersPins } from '@/rules/places/listing';
+import { nearestPins, openingCamera } from '@/services/places/mapView';
+import { positionAtom } from '@/store/atoms/location';
+import {
+  mapCentreAtom,
+  newPinAtom,
+  NO_PIN_FILTER,
+  pinFilterAtom,
+  wantedPinsAtom,
+} from '@/store/atoms/map';
+import type { Point } from '@/types/geo';
+import type { MapCamera } from '@/types/map';
+import type { PinFilter } from '@/types/pins';
+import { useCore } from '../useCore';
+import { useFeedback } from '../useFeedback';
+import { useMapCamera } from './useMapCamera';
+
+const UNMOVED_METRES = 10;
+const UNREADABLE = 'Your pins could not be read.';
+
+/** The search field, the chips and a filter's count; the corner buttons; a pin's sheet. */
+const COVERED = { top: 156, right: 44, sheet: 300 };
+
+/** Where the home map looks, and every reason that it moves by itself. */
+export function useHomeMap() {
+  const { journal, store } = useCore();
+  const { attempt } = useFeedback();
+  const insets = useSafeAreaInsets();
+  const growth = (1 + useWindowDimensions().fontScale) / 2;
+  const margins = {
+    ...PIN_ROOM,
+    top: PIN_ROOM.top + insets.top + COVERED.top * growth,
+    right: PIN_ROOM.right + insets.right + COVERED.right,
+  };
+  const map = useMapCamera(margins);
+  const { size, viewport, moveTo, fit } = map;
+  const camera = viewport?.camera ?? null;
+  const opened = useRef<MapCamera>(null);
+  const [newPin, setNewPin] = useAtom(newPinAtom);
+  const [wanted, setWanted] = useAtom(wantedPinsAtom);
+  const position = useAtomValue(positionAtom);
+
+  // A first fix that comes late moves the map only if the user has not.
+  const open = useEffectEvent(() => {
+    const unmoved =
+      !camera ||
+      !opened.current ||
+      metresBetween(camera, opened.current) < UNMOVED_METRES;
+    if (size && unmoved) {
+      void attempt(UNREADABLE, async () => {
+        opened.current = await openingCamera(
+          journal,
+          NO_PIN_FILTER,
+          position,
+          size,
+          margins,
+        );
+        moveTo(opened.current, false);
+      });
+    }
+  });
+  const [measured, located] = [!!size, !!position];
+  useEffect(() => open(), [measured, located]);
+
+  const reveal = useEffectEvent((pin: Point) => {
+    setNewPin(null);
+    store.set(pinFilterAtom, NO_PIN_FILTER);
+    if (
+      viewport &&
+      !(
+        isWellInView(viewport, pin, margins) &&
+        viewport.camera.zoom > STREET_ZOOM - 3
+      )
+    ) {
+      fit([pin], { animated: false });
+    }
+  });
+  useEffect(() => (newPin ? reveal(newPin) : undefined), [newPin]);
+
+  const showPins = (filter: PinFilter) =>
+    attempt(UNREADABLE, async () =>
+      fit(await pinCorners(journal, filter), { animated: false }),
+    );
+
+  const obey = useEffectEvent(({ city, ...filter }: PinFilter) => {
+    setWanted(null);
+    store.set(pinFilterAtom, filter);
+    void showPins({ ...filter, city });
+  });
+  useEffect(() => (wanted ? obey(wanted) : undefined), [wanted]);
+
+  useEffect(() => store.set(mapCentreAtom, camera), [store, camera]);
+
+  return {
+    ...map,
+    showPins,
+
+    /** Filters the pins, and goes to the nearest matches if none is in view. */
+    applyFilter(filter: PinFilter) {
+      store.set(pinFilterAtom, filter);
+      if (viewport && filtersPins(filter)) {
+        void attempt(UNREADABLE, async () => {
+          const pins = await nearestPins(journal, filter, viewport.camera);
+          if (!pins.some(pin => isWellInView(viewport, pin, margins))) {
+            fit(pins);
+          }
+        });
+      }
+    },
+
+    /** Brings a pin between the controls and its sheet: by the smallest pan, or afresh at `zoom`. */
+    showAboveSheet(pin: Point, zoom?: number) {
+      if (viewport) {
+        const from = zoom
+          ? { ...viewport, camera: cameraAt(pin, zoom) }
+          : viewport;
+        const bottom = PIN_ROOM.bottom + COVERED.sheet * growth;
+        const top = Math.min(margins.top, viewport.size.height - bottom);
+        const target = cameraClearing(from, [pin], {
+          ...PIN_ROOM,
+          top,
+          bottom,
+        });
+        if (target !== viewport.camera) {
+          moveTo(target, zoom ? false : undefined);
+        }
+      }
+    },
+  };
+}
+
+export type HomeMap = ReturnType<typeof useHomeMap>;

@@ -1,0 +1,40 @@
+import { useState } from 'react';
+import {
+  gatherDishes,
+  usualBillAt,
+  visitsTo,
+  withGlances,
+} from '@/db/placeHistory';
+import { findPlace } from '@/db/places';
+import type { Sql } from '@/db/sql';
+import { tagsOfPlace } from '@/db/tags';
+import { useJournalQuery } from '../useQuery';
+
+const FIRST_FEW = { again: 5, fine: 2, skip: 3, visits: 3 };
+
+async function readHistory(db: Sql, placeId: string, limits: typeof FIRST_FEW) {
+  const found = await findPlace(db, placeId);
+  if (!found) {
+    return null;
+  }
+  const [[place], tags, dishes, visits, usualBill] = await Promise.all([
+    withGlances(db, [found]),
+    tagsOfPlace(db, found.id),
+    gatherDishes(db, found.id, limits),
+    visitsTo(db, found.id, limits.visits),
+    usualBillAt(db, found.id),
+  ]);
+  return place ? { place, tags, dishes, visits, usualBill } : null;
+}
+
+export type PlaceHistory = NonNullable<Awaited<ReturnType<typeof readHistory>>>;
+
+/** All that a place's screen shows. Its data is null when there is no such place. */
+export function usePlaceHistory(placeId: string) {
+  const [limits, setLimits] = useState(FIRST_FEW);
+  return {
+    query: useJournalQuery(readHistory, placeId, limits),
+    showMore: (part: keyof typeof limits) =>
+      setLimits({ ...limits, [part]: limits[part] + 12 }),
+  };
+}

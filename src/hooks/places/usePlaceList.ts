@@ -1,0 +1,45 @@
+import { useNavigation } from '@react-navigation/native';
+import { useAtomValue } from 'jotai';
+import { listCuisines } from '@/db/placeLists';
+import { listTitle } from '@/rules/places/listing';
+import { idsInList, readPlaceList } from '@/services/places/placeList';
+import { roughPositionAtom } from '@/store/atoms/location';
+import type { PlaceChoices } from '@/types/places';
+import { useCore } from '../useCore';
+import { useFeedback } from '../useFeedback';
+import { usePaging } from '../usePaging';
+import { useJournalQuery } from '../useQuery';
+
+export const useCuisines = () => useJournalQuery(listCuisines);
+
+/** A list of places, a page at a time, with what can be done to the whole of it. */
+export function usePlaceList(choices: PlaceChoices) {
+  const { journal } = useCore();
+  const navigation = useNavigation();
+  const { attempt } = useFeedback();
+  const listing = { ...choices, origin: useAtomValue(roughPositionAtom) };
+  const { limit, showMore } = usePaging(JSON.stringify(choices));
+  const query = useJournalQuery(readPlaceList, listing, limit);
+
+  const withAllIds = (act: (ids: string[]) => void) =>
+    attempt('The list could not be read.', async () =>
+      act(await idsInList(journal, listing)),
+    );
+
+  return {
+    query,
+    withAllIds,
+    loadMore: () => query.data?.hasMore && !query.outdated && showMore(),
+    /** The whole list, or those of it that are chosen. */
+    exportList: (chosen?: ReadonlySet<string>) =>
+      withAllIds(ids =>
+        navigation.navigate('ExportList', {
+          title: listTitle(choices),
+          of: 'places',
+          ids: chosen ? ids.filter(id => chosen.has(id)) : ids,
+        }),
+      ),
+  };
+}
+
+export type PlaceListState = ReturnType<typeof usePlaceList>;

@@ -1,0 +1,98 @@
+import { useNavigation } from '@react-navigation/native';
+import { useStore } from 'jotai';
+import { ScrollView, StyleSheet } from 'react-native';
+import { TagToggles } from '@/components/tag/TagToggles';
+import { Chip } from '@/components/ui/Chip';
+import type { HomeMap } from '@/hooks/map/useHomeMap';
+import { useTags } from '@/hooks/useTags';
+import { SHELF_NAMES } from '@/rules/places/listing';
+import { originOfView } from '@/rules/tonight';
+import { positionAtom } from '@/store/atoms/location';
+import { GAP } from '@/theme';
+import type { PinFilter } from '@/types/pins';
+
+interface MapChipsProps {
+  map: HomeMap;
+  filter: PinFilter;
+  hasWishes: boolean;
+}
+
+export function MapChips({ map, filter, hasWishes }: MapChipsProps) {
+  const { navigate } = useNavigation();
+  const store = useStore();
+  const change = (changes: Partial<PinFilter>) =>
+    map.applyFilter({ ...filter, ...changes });
+  const wishesOnly = filter.shelf === 'wish';
+
+  const applied = (
+    text: string | null | undefined | false,
+    without: Partial<PinFilter>,
+  ) =>
+    text ? (
+      <Chip
+        look="floating"
+        selected
+        text={text}
+        endIcon="x"
+        onPress={() => change(without)}
+      />
+    ) : null;
+
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.strip}
+      contentContainerStyle={styles.chips}>
+      {applied(filter.text?.trim(), { text: '' })}
+      {applied(filter.cuisine, { cuisine: null })}
+      {applied(filter.shelf === 'favourite' && SHELF_NAMES.favourite, {
+        shelf: null,
+      })}
+      <Chip
+        look="floating"
+        icon="moon"
+        text="Tonight"
+        onPress={() =>
+          navigate(
+            'Tonight',
+            map.viewport
+              ? { from: originOfView(map.viewport, store.get(positionAtom)) }
+              : undefined,
+          )
+        }
+      />
+      {(hasWishes || wishesOnly) && (
+        <Chip
+          look="floating"
+          icon="bookmark"
+          text={SHELF_NAMES.wish}
+          selected={wishesOnly}
+          onPress={() => change({ shelf: wishesOnly ? null : 'wish' })}
+        />
+      )}
+      <TagToggles
+        look="floating"
+        tags={useTags().data ?? []}
+        firstFew={8}
+        selected={filter.tagKeys}
+        onChange={tagKeys => change({ tagKeys })}
+      />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: {
+    flexGrow: 0,
+    flexShrink: 0,
+    alignSelf: 'flex-start',
+    maxWidth: '100%',
+  },
+  chips: {
+    gap: GAP.sm,
+    paddingHorizontal: GAP.md,
+    paddingTop: GAP.xs,
+    paddingBottom: 6,
+  },
+});

@@ -1,0 +1,113 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { type ReactNode, useCallback, useRef, useState } from 'react';
+import {
+  BackHandler,
+  KeyboardAvoidingView,
+  Platform,
+  type TextInput,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SearchField } from '@/components/forms/SearchField';
+import { Column } from '@/components/layout/Stack';
+import { IconButton } from '@/components/ui/IconButton';
+import { GAP, themedStyles } from '@/theme';
+import { MapResults, type MapResultsProps } from './MapResults';
+
+interface MapSearchProps extends Omit<MapResultsProps, 'text' | 'onDone'> {
+  active: boolean;
+  /** Beside the field while it rests. */
+  menu: ReactNode;
+  onActive(active: boolean): void;
+  /** Called before a result takes the map elsewhere. */
+  onLeave(): void;
+}
+
+/** The field that floats over the map. While it is in use, its results cover the map. */
+export function MapSearch({
+  active,
+  menu,
+  onActive,
+  onLeave,
+  ...results
+}: MapSearchProps) {
+  const styles = useStyles();
+  const { top, right } = useSafeAreaInsets();
+  const field = useRef<TextInput>(null);
+  const [text, setText] = useState('');
+
+  const close = useCallback(() => {
+    field.current?.blur();
+    setText('');
+    onActive(false);
+    return true;
+  }, [onActive]);
+
+  useFocusEffect(
+    useCallback(
+      () =>
+        active && Platform.OS === 'android'
+          ? BackHandler.addEventListener('hardwareBackPress', close).remove
+          : undefined,
+      [active, close],
+    ),
+  );
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      enabled={active}
+      style={[
+        styles.layer,
+        active && styles.cover,
+        { paddingTop: top + GAP.sm, paddingRight: right },
+      ]}>
+      <View style={[styles.bar, active && styles.withBack]}>
+        {active && (
+          <IconButton icon="arrow-left" label="Close search" onPress={close} />
+        )}
+        <Column fill>
+          <SearchField
+            ref={field}
+            floating
+            label="Search the map"
+            placeholder="Search places, food or a city"
+            value={text}
+            onFocus={() => onActive(true)}
+            onChangeText={setText}
+          />
+        </Column>
+        {!active && menu}
+      </View>
+      {active && (
+        <MapResults
+          {...results}
+          text={text.trim()}
+          onDone={() => {
+            close();
+            onLeave();
+          }}
+        />
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = themedStyles(palette => ({
+  layer: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    pointerEvents: 'box-none',
+  },
+  cover: { bottom: 0, backgroundColor: palette.page },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: GAP.sm,
+    paddingHorizontal: GAP.md,
+    pointerEvents: 'box-none',
+  },
+  withBack: { paddingLeft: 6, gap: 2 },
+}));

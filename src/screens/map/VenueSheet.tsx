@@ -1,0 +1,57 @@
+import { useNavigation } from '@react-navigation/native';
+import { ActionButton } from '@/components/forms/ActionButton';
+import { ButtonRow, Column } from '@/components/layout/Stack';
+import { SheetFrame } from '@/components/modals/SheetFrame';
+import { AppText } from '@/components/ui/AppText';
+import { useDistanceLabel } from '@/hooks/usePosition';
+import { categoryLabel } from '@/rules/venues/venueCategory';
+import type { PlaceSuggestion } from '@/types/venues';
+import { dotted } from '@/utils/text';
+import { DirectionsButton } from '../places/DirectionsButton';
+
+interface VenueSheetProps {
+  venue: PlaceSuggestion;
+  onWish(venue: PlaceSuggestion): void;
+  onClose(): void;
+}
+
+/** A venue that was found on the map and is not in the journal. */
+export function VenueSheet({ venue, onWish, onClose }: VenueSheetProps) {
+  const { navigate } = useNavigation();
+  const distanceTo = useDistanceLabel();
+  return (
+    <SheetFrame
+      docked
+      closing={false}
+      title={venue.name}
+      onClose={onClose}
+      onGone={onClose}>
+      <AppText kind="detail" ink="muted">
+        {dotted(
+          venue.latinName,
+          venue.cuisine ?? categoryLabel(venue.category),
+          venue.address,
+          venue.city,
+          distanceTo(venue),
+        )}
+      </AppText>
+      <Column gap="sm">
+        <ActionButton
+          kind="quiet"
+          icon="bookmark"
+          text="Save to try"
+          onPress={() => onWish(venue)}
+        />
+        <ButtonRow>
+          <ActionButton
+            kind="outlined"
+            text="Add a dish"
+            grow={1}
+            onPress={() => navigate('EntryEditor', { place: venue })}
+          />
+          <DirectionsButton place={venue} />
+        </ButtonRow>
+      </Column>
+    </SheetFrame>
+  );
+}

@@ -1,0 +1,98 @@
+import { ActionButton } from '@/components/forms/ActionButton';
+import { Group } from '@/components/layout/Group';
+import { ChipStrip } from '@/components/layout/Stack';
+import { PhotoCard } from '@/components/ui/PhotoCard';
+import { PhotoRow } from '@/components/ui/PhotoRow';
+import { MeanStars, Stars } from '@/components/ui/Stars';
+import type { PlaceHistory } from '@/hooks/places/usePlaceHistory';
+import { usePhotoUris } from '@/hooks/usePhotoUris';
+import { briefNote } from '@/rules/places/listing';
+import type { GatheredDish, Verdict } from '@/types/places';
+import { dotted, grouped } from '@/utils/text';
+
+interface PlaceDishesProps {
+  dishes: PlaceHistory['dishes'];
+  atHome: boolean;
+  onOpen(entryId: string): void;
+  onMore(verdict: Verdict): void;
+}
+
+const repeats = ({ timesHad }: GatheredDish) =>
+  timesHad > 1 &&
+  (timesHad === 2 ? 'had twice' : `had ${grouped(timesHad)} times`);
+
+/** What to order again, what was just fine, and what to skip. A dish opens as it was the last time. */
+export function PlaceDishes({
+  dishes,
+  atHome,
+  onOpen,
+  onMore,
+}: PlaceDishesProps) {
+  const { thumbnail } = usePhotoUris();
+
+  const card = (dish: GatheredDish) => (
+    <PhotoCard
+      key={dish.id}
+      uri={thumbnail(dish.cover)}
+      title={dish.dishName}
+      caption={dotted(`★ ${dish.mean}`, repeats(dish))}
+      label={dotted(dish.dishName, `${dish.mean} stars`, repeats(dish))}
+      onPress={() => onOpen(dish.id)}
+    />
+  );
+
+  const row = (dish: GatheredDish) => (
+    <PhotoRow
+      key={dish.id}
+      uri={thumbnail(dish.cover)}
+      title={dish.dishName}
+      subtitle={dotted(briefNote(dish.notes), repeats(dish))}
+      detail={
+        dish.timesHad > 1 ? (
+          <MeanStars mean={dish.mean} />
+        ) : (
+          <Stars rating={dish.mean} size={14} />
+        )
+      }
+      onPress={() => onOpen(dish.id)}
+    />
+  );
+
+  function section(verdict: Verdict, title: string) {
+    const { count, dishes: shown } = dishes[verdict];
+    const more = count > shown.length && (
+      <ActionButton
+        kind="text"
+        text={`${grouped(count - shown.length)} more`}
+        onPress={() => onMore(verdict)}
+      />
+    );
+    const asCards =
+      verdict === 'again' && count > 1 && shown.some(dish => dish.cover);
+    return (
+      count > 0 && (
+        <Group title={title}>
+          {asCards ? (
+            <ChipStrip>
+              {shown.map(card)}
+              {more}
+            </ChipStrip>
+          ) : (
+            <>
+              {shown.map(row)}
+              {more}
+            </>
+          )}
+        </Group>
+      )
+    );
+  }
+
+  return (
+    <>
+      {section('again', atHome ? 'Have again' : 'Order again')}
+      {section('fine', 'Just fine')}
+      {section('skip', 'Skip')}
+    </>
+  );
+}

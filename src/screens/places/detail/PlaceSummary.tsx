@@ -1,0 +1,70 @@
+import { Notice } from '@/components/feedback/Notice';
+import { Column } from '@/components/layout/Stack';
+import { AppText } from '@/components/ui/AppText';
+import { FigureStrip } from '@/components/ui/FigureStrip';
+import { countStat } from '@/components/ui/StatTiles';
+import type { PlaceHistory } from '@/hooks/places/usePlaceHistory';
+import { useDistanceLabel } from '@/hooks/usePosition';
+import { categoryLabel } from '@/rules/venues/venueCategory';
+import { priceLabel } from '@/utils/format';
+import { dotted } from '@/utils/text';
+import { ReplacedTexts } from '../../settings/sync/ReplacedTexts';
+import { TagLinks } from '../../tags/TagLinks';
+import { PlaceNote } from './PlaceNote';
+
+export function PlaceSummary({ place, tags, usualBill }: PlaceHistory) {
+  const distanceTo = useDistanceLabel();
+  return (
+    <Column gap="md">
+      <Column gap="xs">
+        <AppText role="heading" aria-level={2} kind="title">
+          {place.name}
+        </AppText>
+        <AppText kind="detail" ink="muted">
+          {dotted(
+            place.latinName,
+            place.isHome
+              ? 'Your home'
+              : (place.cuisine ?? categoryLabel(place.category)),
+            place.city,
+            distanceTo(place),
+          )}
+        </AppText>
+      </Column>
+      {place.closed && (
+        <Notice
+          tone="warning"
+          icon="slash"
+          text="Closed for good. It is left out of suggestions and your watch."
+        />
+      )}
+      {place.isWish && (
+        <Notice icon="bookmark" text="You want to try this place." />
+      )}
+      {!place.hasPin && (
+        <Notice text="It has no entries, so it is off the map." />
+      )}
+      {place.meanRating !== null && (
+        <FigureStrip
+          figures={[
+            {
+              value: place.meanRating.toFixed(1),
+              caption: 'average',
+              starred: true,
+            },
+            countStat(place.visitCount, 'visit', 'visits'),
+            usualBill
+              ? {
+                  value: priceLabel(usualBill.amount, usualBill.currency),
+                  caption: 'a visit',
+                }
+              : countStat(place.entryCount, 'dish', 'dishes'),
+          ]}
+        />
+      )}
+      <PlaceNote place={place} />
+      <ReplacedTexts recordId={place.id} />
+      <TagLinks tags={tags} />
+    </Column>
+  );
+}

@@ -1,0 +1,114 @@
+import { useState } from 'react';
+import { ActionButton } from '@/components/forms/ActionButton';
+import { FieldFrame } from '@/components/forms/FieldFrame';
+import { Segments } from '@/components/forms/Segments';
+import { ButtonRow, ChipWrap } from '@/components/layout/Stack';
+import { Sheet } from '@/components/modals/Sheet';
+import { TagToggles } from '@/components/tag/TagToggles';
+import { Chip } from '@/components/ui/Chip';
+import { useCuisines } from '@/hooks/places/usePlaceList';
+import { usePosition } from '@/hooks/usePosition';
+import { useTags } from '@/hooks/useTags';
+import { EVERY_PLACE, orderInUse } from '@/rules/places/listing';
+import type { PlaceChoices } from '@/types/places';
+
+interface PlaceFilterSheetProps {
+  applied: PlaceChoices;
+  onApply(choices: PlaceChoices): void;
+  onClose(): void;
+}
+
+const ORDERS = [
+  { value: 'rating', text: 'Rating' },
+  { value: 'distance', text: 'Distance' },
+  { value: 'date', text: 'Date' },
+] as const;
+
+const FIRST_FEW = 8;
+
+export function PlaceFilterSheet({
+  applied,
+  onApply,
+  onClose,
+}: PlaceFilterSheetProps) {
+  const [draft, setDraft] = useState(applied);
+  const [allCuisines, setAllCuisines] = useState(false);
+  const { position: origin } = usePosition();
+  const tags = useTags().data ?? [];
+  const cuisines = useCuisines().data ?? [];
+  const change = (changes: Partial<PlaceChoices>) =>
+    setDraft({ ...draft, ...changes });
+  const shown = cuisines.filter(
+    ({ name }, index) =>
+      allCuisines || index < FIRST_FEW || name === applied.cuisine,
+  );
+
+  return (
+    <Sheet title="Filter and sort" onClose={onClose}>
+      <FieldFrame label="Sort by">
+        <Segments
+          label="Sort by"
+          options={ORDERS.filter(
+            ({ value }) =>
+              orderInUse({ ...draft, origin, order: value }) === value,
+          )}
+          value={orderInUse({ ...draft, origin })}
+          onChange={order => change({ order })}
+        />
+      </FieldFrame>
+      {cuisines.length > 0 && (
+        <FieldFrame label="Cuisine">
+          <ChipWrap>
+            {shown.map(({ name }) => (
+              <Chip
+                key={name}
+                text={name}
+                selected={name === draft.cuisine}
+                onPress={() =>
+                  change({ cuisine: name === draft.cuisine ? null : name })
+                }
+              />
+            ))}
+            {shown.length < cuisines.length && (
+              <Chip
+                text="More cuisines"
+                look="tinted"
+                onPress={() => setAllCuisines(true)}
+              />
+            )}
+          </ChipWrap>
+        </FieldFrame>
+      )}
+      {tags.length > 0 && (
+        <FieldFrame label="With all these tags">
+          <ChipWrap>
+            <TagToggles
+              tags={tags}
+              firstFew={FIRST_FEW}
+              selected={draft.tagKeys}
+              onChange={tagKeys => change({ tagKeys })}
+            />
+          </ChipWrap>
+        </FieldFrame>
+      )}
+      <ButtonRow>
+        <ActionButton
+          kind="quiet"
+          text="Reset"
+          grow={1}
+          onPress={() =>
+            change({ ...EVERY_PLACE, shelf: draft.shelf, text: draft.text })
+          }
+        />
+        <ActionButton
+          text="Apply"
+          grow={3}
+          onPress={() => {
+            onApply(draft);
+            onClose();
+          }}
+        />
+      </ButtonRow>
+    </Sheet>
+  );
+}

@@ -1,0 +1,74 @@
+import { useWatch } from 'react-hook-form';
+import { Notice } from '@/components/feedback/Notice';
+import { FieldFrame } from '@/components/forms/FieldFrame';
+import { Column } from '@/components/layout/Stack';
+import { ListRow } from '@/components/ui/ListRow';
+import { useDistanceLabel } from '@/hooks/usePosition';
+import { useTipVenues } from '@/hooks/tips/useTips';
+import type { TipForm } from '@/rules/forms/tipForm';
+import { choiceKey } from '@/rules/placeIdentity';
+import { NOT_ON_THE_MAP, readTip } from '@/rules/tips';
+import { categoryLabel } from '@/rules/venues/venueCategory';
+import type { PlaceSuggestion } from '@/types/venues';
+import { dotted } from '@/utils/text';
+
+interface TipVenuesProps {
+  chosen: PlaceSuggestion | null;
+  onChoose(venue: PlaceSuggestion | null): void;
+}
+
+/** The venues that a typed tip may mean. None is taken for it unless the user says so. */
+export function TipVenues({ chosen, onChoose }: TipVenuesProps) {
+  const [text, town] = useWatch<TipForm, ['name', 'town']>({
+    name: ['name', 'town'],
+  });
+  const { name, point } = readTip(text);
+  const distanceTo = useDistanceLabel();
+  const found = useTipVenues(point ? '' : name, town).data ?? [];
+  const isChosen = (venue: PlaceSuggestion) =>
+    !!chosen && choiceKey(chosen) === choiceKey(venue);
+  const venues = chosen && !found.some(isChosen) ? [chosen] : found;
+
+  if (point) {
+    return (
+      <Notice
+        tone="success"
+        icon="map-pin"
+        text={`The link marks a spot, so “${name}” goes on your map.`}
+      />
+    );
+  }
+  if (!name || !venues.length) {
+    return name ? (
+      <Notice icon="map" text={`It will be saved under “${NOT_ON_THE_MAP}”.`} />
+    ) : null;
+  }
+  return (
+    <FieldFrame
+      label={venues.length > 1 ? 'Is it one of these?' : 'Is it this one?'}
+      hint={
+        chosen
+          ? 'It goes on your map.'
+          : `If not, it is saved under “${NOT_ON_THE_MAP}”.`
+      }>
+      <Column>
+        {venues.map(venue => (
+          <ListRow
+            key={choiceKey(venue)}
+            icon="map-pin"
+            title={venue.name}
+            subtitle={dotted(
+              !!venue.saved?.entryCount && 'You have been',
+              venue.latinName,
+              venue.cuisine ?? categoryLabel(venue.category),
+              venue.address,
+              venue.city ?? distanceTo(venue),
+            )}
+            choice={{ role: 'checkbox', checked: isChosen(venue) }}
+            onPress={() => onChoose(isChosen(venue) ? null : venue)}
+          />
+        ))}
+      </Column>
+    </FieldFrame>
+  );
+}

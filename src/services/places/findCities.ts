@@ -1,0 +1,22 @@
+import { citiesMatching } from '@/db/placeLists';
+import { HAS_PIN } from '@/db/places';
+import type { CityCount } from '@/types/places';
+import { foldText } from '@/utils/fold';
+import { logged } from '@/utils/log';
+import type { Core } from '../core';
+
+/** The cities where the user has places, the fullest first. */
+export const ownCities = async ({ journal }: Core) =>
+  (await citiesMatching(journal, HAS_PIN))
+    .filter(city => city.name)
+    .sort((a, b) => b.count - a.count);
+
+export const citiesStarting = (cities: readonly CityCount[], text: string) =>
+  cities.filter(city =>
+    ` ${foldText(city.name ?? '')}`.includes(` ${foldText(text.trim())}`),
+  );
+
+export const citiesNamed = async ({ device }: Core, text: string) =>
+  text.trim()
+    ? device.gazetteer.citiesNamed(text).catch(logged('places.cities', []))
+    : [];
