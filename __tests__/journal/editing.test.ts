@@ -8,7 +8,7 @@ import {
 } from '@/db/places';
 import { listTags, tagsOfPlace } from '@/db/tags';
 import { fromWallClock } from '@/rules/mealTime';
-import { choiceKey, venueChoice } from '@/rules/placeIdentity';
+import { idFromName, venueChoice } from '@/rules/placeIdentity';
 import { resolveRedirects } from '@/rules/redirects';
 import { deleteEntry, restoreEntry } from '@/services/entries/deleteEntry';
 import { suggestDishNames } from '@/services/entries/dishNames';
@@ -99,7 +99,7 @@ describe('entries', () => {
     });
     await deleteEntry(core, id);
     expect(await selectPlaces(core.journal, HAS_PIN)).toEqual([]);
-    expect(await findPlace(core.journal, choiceKey(tasca))).toMatchObject({
+    expect(await findPlace(core.journal, idFromName(tasca.externalId))).toMatchObject({
       entryCount: 0,
     });
     expect(await tagCounts(core)).toEqual([['hot', 0]]);
@@ -179,12 +179,12 @@ describe('places', () => {
   test('a merge keeps every entry, note, tag and heart, and the old venue leads to the kept place', async () => {
     await logDish(core, { place: tasca, rating: 5 });
     await logDish(core, { place: cafe, rating: 2 });
-    await changePlace(core, choiceKey(tasca), {
+    await changePlace(core, idFromName(tasca.externalId), {
       isFavorite: true,
       notes: 'Cash only',
       tagNames: ['late'],
     });
-    await mergePlaces(core, choiceKey(tasca), choiceKey(cafe));
+    await mergePlaces(core, idFromName(tasca.externalId), idFromName(cafe.externalId));
     await logDish(core, { place: tasca, rating: 2 });
 
     expect(await selectPlaces(core.journal, HAS_PIN)).toMatchObject([
@@ -196,7 +196,7 @@ describe('places', () => {
         notes: 'Cash only',
       },
     ]);
-    expect(await tagsOfPlace(core.journal, choiceKey(cafe))).toMatchObject([
+    expect(await tagsOfPlace(core.journal, idFromName(cafe.externalId))).toMatchObject([
       { name: 'late' },
     ]);
   });
@@ -233,7 +233,7 @@ test('dish names complete from this place, then elsewhere, then the dish table',
   await logDish(core, { place: cafe, dishName: 'Pad see elsewhere' });
   await logDish(core, { place: tasca, dishName: 'House pad' });
 
-  const names = await suggestDishNames(core.journal, 'PAD', choiceKey(tasca));
+  const names = await suggestDishNames(core.journal, 'PAD', idFromName(tasca.externalId));
   expect(names.slice(0, 2)).toEqual(['House pad', 'Pad see elsewhere']);
   expect(names.slice(2).join()).toMatch(/pad thai/i);
 });

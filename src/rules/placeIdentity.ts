@@ -36,9 +36,5 @@ export const savedChoice = (place: Place): PlaceChoice => ({
 export const isDroppedPin = (choice: PlaceChoice): boolean =>
   !choice.placeId && !choice.externalId;
 
-/** The same for two choices of one saved place or venue. */
-export const choiceKey = ({
-  placeId,
-  externalId,
-}: PlaceChoice): string | null =>
-  placeId ?? (externalId && idFromName(externalId));
+/** The same for two choices of one saved place or venue. It is not a place's id: see `placeIdFor`. */
+export const choiceKey = ({ placeId, externalId }: PlaceChoice): string | null => externalId ?? placeId;

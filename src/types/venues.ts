@@ -67,7 +67,7 @@ export interface Spot extends Point {
 
 export interface Gazetteer {
   /** Changes with the files that its answers come from. */
-  edition?(): Promise<string>;
+  edition(): Promise<string>;
   cityAt(spot: Spot): Promise<Town | null>;
   /** Cities that go by this name, likeliest first. "Portland, ME, USA" narrows them. */
   citiesNamed(name: string): Promise<City[]>;

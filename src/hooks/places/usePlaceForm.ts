@@ -34,7 +34,7 @@ export function usePlaceForm(
     ...NOTES_AND_TAGS,
   });
   const form = useForm<PlaceForm>({
-    defaultValues: { ...start, tagText: '' },
+    defaultValues: { ...start, tagText: '', original: start },
     resolver: yupResolver(schema),
   });
   const { isDirty } = form.formState;

@@ -14,8 +14,7 @@ export const VENUE_DETAILS = [
 
 /** Only the details that it has. */
 export const knownDetails = (
-  venue: Omit<Venue, 'externalId'>,
-): Partial<VenueDetails> =>
+venue: Partial<VenueDetails>): Partial<VenueDetails> =>
   Object.fromEntries(
     VENUE_DETAILS.filter(detail => venue[detail]).map(detail => [
       detail,

@@ -3,7 +3,7 @@ import { metresBetween } from '@/rules/geo';
 import { mealTimeOf } from '@/rules/import/dates';
 import type { SearchArea } from '@/rules/import/venueMatch';
 import { rowTitle } from '@/rules/import/wording';
-import { choiceKey, savedChoice } from '@/rules/placeIdentity';
+import { savedChoice } from '@/rules/placeIdentity';
 import { createSamePlaceIndex } from '@/rules/samePlace';
 import { tipKey } from '@/rules/tips';
 import { countryName } from '@/rules/venues/areaNames';
@@ -12,7 +12,7 @@ import type { PlaceChoice } from '@/types/journal';
 import { foldText } from '@/utils/fold';
 import { inSteps, type Pace } from '@/utils/pace';
 import type { Core } from '../core';
-import { placeFromChoice } from '../places/ensurePlace';
+import { placeFromChoice, placeIdFor } from '../places/ensurePlace';
 
 /** More namesakes than this are a chain, and which of them are listed no longer matters. */
 const MOST_NAMESAKES = 200;
@@ -80,7 +80,7 @@ export async function openKnownPlaces(core: Core, pace: Pace) {
       const choice =
         (!given.placeId && given.externalId && index.find(given)) || given;
       // Two devices that import one file make the same places.
-      const id = choiceKey(choice) ?? idForPin;
+      const id = (await placeIdFor(core.journal, choice)) ?? idForPin;
       const ready = made.get(id);
       if (ready) {
         return ready;

@@ -22,10 +22,11 @@ export async function areaAt({ device }: Core, spot: Spot) {
 }
 
 /**
- * The place that has the venue, or else an id that every device would choose for it. A place
+ * Null for a dropped pin. A venue that is not yet saved gets the same id on every device. A place
  * that was moved away from the venue keeps the first such id, so the venue takes the next.
  */
-async function idForVenue(db: Sql, externalId: string): Promise<string> {
+export async function placeIdFor(db: Sql, { placeId, externalId }: PlaceChoice): Promise<string | null> {
+if (placeId || !externalId) { return placeId; }
   const saved = (await placesOfVenues(db, [externalId])).get(externalId);
   if (saved) {
     return saved.id;
@@ -55,11 +56,7 @@ export async function placeFromChoice(
   const { city, countryCode } = saved ?? (await areaAt(core, choice));
   return {
     type: 'place',
-    id:
-      placeId ??
-      (externalId
-        ? await idForVenue(core.journal, externalId)
-        : core.device.newId()),
+    id: (await placeIdFor(core.journal, choice)) ?? core.device.newId(),
     name: singleLine(choice.name) || [dish, city].filter(Boolean).join(' in '),
     lat,
     lng,

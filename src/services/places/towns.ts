@@ -8,7 +8,7 @@ const PLACES_PER_WRITE = 200;
 
 /** Works out the town of each place that is new, has moved, or was placed by another venue pack. */
 export async function findTowns({ device, journal }: Core): Promise<void> {
-  const edition = (await device.gazetteer.edition?.()) ?? 'none';
+  const edition = await device.gazetteer.edition();
   const places = await placesWithoutTown(journal, edition);
   for (const step of chunked(places, PLACES_PER_WRITE)) {
     const found: Parameters<typeof keepTowns>[2] = [];
