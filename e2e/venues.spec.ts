@@ -231,12 +231,23 @@ test('a saved place keeps its name when its pin is moved', async ({ app }) => {
   await expect(app.text(/Porto/)).toBeVisible();
 });
 
-test('every fact can be edited, also after a merge has made the notes too long', async ({ app, page }) => {
+test('every fact can be edited, also after a merge has made the notes too long', async ({
+  app,
+  page,
+}) => {
   const [tasca, adega] = [savedAt('Tasca', 0), savedAt('Adega', 300)];
   tasca.dishes.push({ dish: 'Prego', rating: 3 });
-  await app.open({ places: [{ ...tasca, notes: 'a '.repeat(750) }, { ...adega, notes: 'b '.repeat(750) }] });
+  await app.open({
+    places: [
+      { ...tasca, notes: 'a '.repeat(750) },
+      { ...adega, notes: 'b '.repeat(750) },
+    ],
+  });
   await app.button(/^Tasca, best rating/).click();
-  await app.sheet().getByRole('button', { name: /2 entries/ }).click();
+  await app
+    .sheet()
+    .getByRole('button', { name: /2 entries/ })
+    .click();
   await app.button('Place menu').click();
   await app.button(/^Merge/).click();
   await app.button(/^Adega/).click();
@@ -253,7 +264,10 @@ test('every fact can be edited, also after a merge has made the notes too long',
   await expectAccessible(page);
   await app.button('Save').click();
   await expect(app.heading('Adega Nova').first()).toBeVisible();
-  for (const fact of [/Bar · /, /Georgian/, /3 Rua Nova/, /Almada/]) {
+  for (const fact of [/\bBar\b/, /3 Rua Nova/, /Almada/]) {
     await expect(app.text(fact).first()).toBeVisible();
   }
+  await app.button('Place menu').click();
+  await app.button(/^(Rename|Edit)/).click();
+  await expect(app.field('Cuisine')).toHaveValue('Georgian');
 });

@@ -99,7 +99,9 @@ describe('entries', () => {
     });
     await deleteEntry(core, id);
     expect(await selectPlaces(core.journal, HAS_PIN)).toEqual([]);
-    expect(await findPlace(core.journal, idFromName(tasca.externalId))).toMatchObject({
+    expect(
+      await findPlace(core.journal, idFromName(tasca.externalId)),
+    ).toMatchObject({
       entryCount: 0,
     });
     expect(await tagCounts(core)).toEqual([['hot', 0]]);
@@ -184,7 +186,11 @@ describe('places', () => {
       notes: 'Cash only',
       tagNames: ['late'],
     });
-    await mergePlaces(core, idFromName(tasca.externalId), idFromName(cafe.externalId));
+    await mergePlaces(
+      core,
+      idFromName(tasca.externalId),
+      idFromName(cafe.externalId),
+    );
     await logDish(core, { place: tasca, rating: 2 });
 
     expect(await selectPlaces(core.journal, HAS_PIN)).toMatchObject([
@@ -196,9 +202,9 @@ describe('places', () => {
         notes: 'Cash only',
       },
     ]);
-    expect(await tagsOfPlace(core.journal, idFromName(cafe.externalId))).toMatchObject([
-      { name: 'late' },
-    ]);
+    expect(
+      await tagsOfPlace(core.journal, idFromName(cafe.externalId)),
+    ).toMatchObject([{ name: 'late' }]);
   });
 
   test('merges in opposite directions leave one place', () => {
@@ -233,7 +239,11 @@ test('dish names complete from this place, then elsewhere, then the dish table',
   await logDish(core, { place: cafe, dishName: 'Pad see elsewhere' });
   await logDish(core, { place: tasca, dishName: 'House pad' });
 
-  const names = await suggestDishNames(core.journal, 'PAD', idFromName(tasca.externalId));
+  const names = await suggestDishNames(
+    core.journal,
+    'PAD',
+    idFromName(tasca.externalId),
+  );
   expect(names.slice(0, 2)).toEqual(['House pad', 'Pad see elsewhere']);
   expect(names.slice(2).join()).toMatch(/pad thai/i);
 });

@@ -4,7 +4,7 @@ import { findEntry } from '@/db/entries';
 import { mealAt, mealPage } from '@/db/meals';
 import { mealsOf } from '@/rules/meals/grouping';
 import { companyLabel, mealTotal } from '@/rules/meals/wording';
-import { choiceKey } from '@/rules/placeIdentity';
+import { idFromName } from '@/rules/placeIdentity';
 import { deleteEntry } from '@/services/entries/deleteEntry';
 import { saveForm } from '@/services/entries/drafts';
 import { mealCorrectionOf } from '@/services/entries/mealCorrection';
@@ -81,7 +81,13 @@ test('pages of any size give every meal once, whole and latest first', async () 
         for (const { id, place, eatenAt } of logged) {
           expect(
             idsOf(
-              (await mealAt(phone.journal, choiceKey(place), eatenAt)).dishes,
+              (
+                await mealAt(
+                  phone.journal,
+                  idFromName(place.externalId),
+                  eatenAt,
+                )
+              ).dishes,
             ),
           ).toContain(id);
         }

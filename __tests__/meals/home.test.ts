@@ -2,7 +2,7 @@ import { DAY } from '@/constants/time';
 import { currentHome } from '@/db/home';
 import { mostVisitedPlaces } from '@/db/insights';
 import { nearestFavouriteIds } from '@/db/watchPlaces';
-import { choiceKey, pinChoice, savedChoice } from '@/rules/placeIdentity';
+import { idFromName, pinChoice, savedChoice } from '@/rules/placeIdentity';
 import { setHome } from '@/services/places/home';
 import { LISBON, logDish, openTestCore } from '../support/core';
 import { plus, stepped, venueAt } from './support';
@@ -23,7 +23,7 @@ test('home stays off the watch and out of the most visited, however good the coo
   await logDish(core, { place: tasca });
   await logDish(core, { place: savedChoice(home), rating: 5 });
   expect(await nearestFavouriteIds(core.journal, LISBON, 9)).toEqual([
-    choiceKey(tasca),
+    idFromName(tasca.externalId),
   ]);
   expect(await mostVisitedPlaces(core.journal, 9)).toMatchObject([
     { name: 'Tasca' },

@@ -83,7 +83,11 @@ export function createNodeDevice(overrides: Partial<Device> = {}): Device {
     network: createFakeNetwork(),
     links: { mapsScheme: 'geo', async open() {}, async openSettings() {} },
     placeSearch: createFakePlaceSearch('empty'),
-    gazetteer: { edition: async () => 'none', cityAt: async () => null, citiesNamed: async () => [] },
+    gazetteer: {
+      edition: async () => 'none',
+      cityAt: async () => null,
+      citiesNamed: async () => [],
+    },
     foodIdentifier: createFakeFoodIdentifier('failing'),
     cloud: createFakeCloud(files),
     zip: createNodeZip(files),

@@ -37,4 +37,7 @@ export const isDroppedPin = (choice: PlaceChoice): boolean =>
   !choice.placeId && !choice.externalId;
 
 /** The same for two choices of one saved place or venue. It is not a place's id: see `placeIdFor`. */
-export const choiceKey = ({ placeId, externalId }: PlaceChoice): string | null => externalId ?? placeId;
+export const choiceKey = ({
+  placeId,
+  externalId,
+}: PlaceChoice): string | null => externalId ?? placeId;

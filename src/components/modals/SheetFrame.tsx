@@ -33,6 +33,8 @@ export interface SheetContent {
   onClose?(): void;
   /** Called once it has slid in, which is when a field in it can take the focus. */
   onShown?(): void;
+  /** Stays in view below content that scrolls. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
@@ -55,6 +57,7 @@ export function SheetFrame({
   control,
   closing,
   onGone,
+  footer,
   children,
 }: SheetFrameProps) {
   const styles = useStyles();
@@ -155,7 +158,10 @@ export function SheetFrame({
               <View
                 style={[
                   styles.content,
-                  { paddingBottom: (docked ? 0 : insets.bottom) + GAP.md },
+                  {
+                    paddingBottom:
+                      (docked || footer ? 0 : insets.bottom) + GAP.md,
+                  },
                 ]}>
                 <View style={styles.heading}>
                   <AppText
@@ -177,6 +183,16 @@ export function SheetFrame({
             </BottomSheetScrollView>
           </GorhomSheet>
         </View>
+        {footer && (
+          <Animated.View
+            style={[
+              styles.footer,
+              { paddingBottom: insets.bottom + GAP.md },
+              fade,
+            ]}>
+            {footer}
+          </Animated.View>
+        )}
       </KeyboardAvoidingView>
     </View>
   );
@@ -223,6 +239,11 @@ const useStyles = themedStyles(palette => ({
     backgroundColor: palette.track,
   },
   content: { gap: GAP.md, paddingHorizontal: GAP.md },
+  footer: {
+    paddingTop: GAP.sm,
+    paddingHorizontal: GAP.md,
+    backgroundColor: palette.card,
+  },
   heading: {
     minHeight: TOUCH_SIZE,
     flexDirection: 'row',

@@ -14,7 +14,8 @@ export const VENUE_DETAILS = [
 
 /** Only the details that it has. */
 export const knownDetails = (
-venue: Partial<VenueDetails>): Partial<VenueDetails> =>
+  venue: Partial<VenueDetails>,
+): Partial<VenueDetails> =>
   Object.fromEntries(
     VENUE_DETAILS.filter(detail => venue[detail]).map(detail => [
       detail,

@@ -50,7 +50,10 @@ export function EditPlaceSheet({ place, tags, onClose }: EditPlaceSheetProps) {
   });
 
   return (
-    <Sheet title="Edit place" onClose={cancel}>
+    <Sheet
+      title="Edit place"
+      onClose={cancel}
+      footer={<ActionButton text="Save" onPress={save} />}>
       <FormProvider {...form}>
         <FormTextField name="name" label="Place name" autoCapitalize="words" />
         {(start.latinName !== '' || !isLatin(start.name)) && (
@@ -64,7 +67,6 @@ export function EditPlaceSheet({ place, tags, onClose }: EditPlaceSheetProps) {
         <NotesField placeholder="Opening days, how to book, where to sit" />
         <TagsField />
         <PlaceFactFields start={start} />
-        <ActionButton text="Save" onPress={save} />
       </FormProvider>
     </Sheet>
   );

@@ -25,8 +25,13 @@ export async function areaAt({ device }: Core, spot: Spot) {
  * Null for a dropped pin. A venue that is not yet saved gets the same id on every device. A place
  * that was moved away from the venue keeps the first such id, so the venue takes the next.
  */
-export async function placeIdFor(db: Sql, { placeId, externalId }: PlaceChoice): Promise<string | null> {
-if (placeId || !externalId) { return placeId; }
+export async function placeIdFor(
+  db: Sql,
+  { placeId, externalId }: PlaceChoice,
+): Promise<string | null> {
+  if (placeId || !externalId) {
+    return placeId;
+  }
   const saved = (await placesOfVenues(db, [externalId])).get(externalId);
   if (saved) {
     return saved.id;

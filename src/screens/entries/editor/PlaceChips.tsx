@@ -7,6 +7,7 @@ import { useNearbyPlaces } from '@/hooks/places/useNearbyPlaces';
 import { choiceKey, pinChoice, savedChoice } from '@/rules/placeIdentity';
 import type { Point } from '@/types/geo';
 import type { Place, PlaceChoice } from '@/types/journal';
+import { dotted } from '@/utils/text';
 import { uniqueBy } from '@/utils/collections';
 
 interface PlaceChipsProps {
@@ -56,7 +57,7 @@ export function PlaceChips({ near, chosen, onChoose }: PlaceChipsProps) {
           return (
             <Chip
               key={key}
-              text={text ?? choice.name}
+              text={text ?? dotted(choice.name, choice.latinName)}
               icon={icon}
               selected={selected}
               onPress={() =>

@@ -14,6 +14,7 @@ import type { EditorStart } from '@/services/entries/drafts';
 import type { EntryForm, Table } from '@/types/drafts';
 import type { Point } from '@/types/geo';
 import type { PlaceChoice } from '@/types/journal';
+import { dotted } from '@/utils/text';
 import { PlaceChips } from './PlaceChips';
 
 interface PlaceFieldProps {
@@ -68,7 +69,9 @@ export function PlaceField({ start, table }: PlaceFieldProps) {
       <RowField
         label="Place"
         icon="map-pin"
-        value={place ? place.name || unnamed : unplaced}
+        value={
+          place ? dotted(place.name, place.latinName) || unnamed : unplaced
+        }
         detail={placeSource({ place, placeSetBy, table, stillThere })}
         error={fieldState.error?.message}
         onPress={openPicker}
