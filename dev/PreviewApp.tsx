@@ -7,6 +7,7 @@ import { MapSurface } from './browser/map/MapSurface';
 import { harmDatabase } from './browser/mishaps';
 import { createBrowserDriver } from './browser/sqlite';
 import { claimStorage, wipeStorage } from './browser/storage';
+import { offerSample } from './sample/offerSample';
 import { onSettingsChange, readSettings, takeErrand } from './settings';
 
 function applyTextSize() {
@@ -55,6 +56,15 @@ export async function startPreviewApp() {
   } else if (errand && errand.kind !== 'reset') {
     const { fillJournal } = await import('./sample/fillJournal');
     await fillJournal(device, errand);
+  }
+  if (!new URLSearchParams(location.search).has('device')) {
+    // Before the first launch there is no table to ask.
+    const rows = await driver
+      .execute('SELECT 1 FROM records LIMIT 1', [])
+      .catch(() => []);
+    if (!rows.length) {
+      offerSample();
+    }
   }
   return <App platform={{ device, views: { MapSurface, DatePicker } }} />;
 }

@@ -77,6 +77,19 @@ body {
   pointer-events: none;
 }
 
+.host-offer {
+  display: flex;
+  justify-content: center;
+  gap: 8px;
+  height: 44px;
+  padding: 6px 8px;
+  background: var(--tile);
+}
+
+body:has(> .host-offer) > #root {
+  height: calc(100% - 56px);
+}
+
 .host-dialog {
   padding: 20px;
   border: 0;

@@ -6,6 +6,11 @@ export interface SampleDish {
   dish: string;
   rating: Rating;
   daysAgo?: number;
+  /** `HH:mm` at the place. Left out, it was lunch. */
+  clock?: string;
+  /** How many dishes of its meal came before it. */
+  course?: number;
+  companions?: string[];
   notes?: string;
   tags?: string[];
   price?: number;
@@ -15,6 +20,11 @@ export interface SampleDish {
 
 export interface SamplePlace extends Point {
   name: string;
+  latinName?: string;
+  category?: string;
+  cuisine?: string;
+  home?: boolean;
+  favourite?: boolean;
   currency?: string;
   notes?: string;
   tags?: string[];
