@@ -75,6 +75,10 @@ function timeOf(
 async function addPlaces(core: Core, samples: SamplePlace[]) {
   const photograph = createPhotographer(core);
   for (const sample of samples) {
+    const hide = showHostNotice(
+      `Filling the journal: place ${samples.indexOf(sample) + 1} of ${samples.length}`,
+      { stay: true },
+    );
     const { notes = '', tags: tagNames = [], cuisine, latinName } = sample;
     const place = {
       ...pinChoice(sample, sample.name),
@@ -112,6 +116,7 @@ async function addPlaces(core: Core, samples: SamplePlace[]) {
         isFavorite: !!sample.favourite,
       });
     }
+    hide();
   }
 }
 
@@ -124,6 +129,9 @@ export async function fillJournal(
   const core = await openCore(device);
   // As a first launch would, or the app takes the journal for one from a phone's backup.
   await updatePreferences(core, {});
+  // Waiting for the disk after every entry is slow, and nothing here is precious.
+  await core.journal.run('PRAGMA synchronous = OFF');
+  await core.journal.run('PRAGMA journal_mode = MEMORY');
   if (errand.kind === 'generate') {
     await generateJournal(core.journal, errand);
   } else if (errand.kind === 'places') {
@@ -134,6 +142,8 @@ export async function fillJournal(
       await saveTip(core, tip);
     }
   }
+  await core.journal.run('PRAGMA synchronous = FULL');
+  await core.journal.run('PRAGMA journal_mode = DELETE');
   await core.journal.close();
   hide();
 }

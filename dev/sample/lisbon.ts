@@ -7,7 +7,7 @@ export const LISBON: SamplePlace[] = [
   { name: 'Home', lat: 38.7204, lng: -9.1352, home: true, dishes: [
     ...meal(2, '20:10', ['Ana'], ['Spaghetti carbonara', 4, null, 'pasta', { notes: 'Two yolks each, and the pan off the heat.' }]),
     ...meal(26, '10:15', [], ['Pancakes', 3, null, 'pancakes', tagged('breakfast')]),
-    ...meal(97, '20:30', ['Ana', 'Rui'], ['Roast chicken', 5, null, 'chicken'], ['Greek salad', 3, null, 'salad', tagged('vegetarian')]),
+    ...meal(97, '20:30', ['Ana', 'Rui'], ['Roast chicken', 4, null, 'chicken'], ['Greek salad', 3, null, 'salad', tagged('vegetarian')]),
     ...meal(225, '19:45', [], ['Miso ramen', 2, null, 'noodles', { notes: 'The broth needs a day, not an hour.' }]),
     ...meal(470, '20:00', ['Ana'], ['Pizza margherita', 3, null, 'pizza']),
     ...meal(705, '13:20', ['Mum'], ['Bacalhau à Brás', 4, null, 'fish']),
@@ -39,7 +39,7 @@ export const LISBON: SamplePlace[] = [
   { name: 'O Balcão', lat: 38.7142, lng: -9.1372, category: 'bar', cuisine: 'Portuguese', dishes: [
     ...meal(5, '13:05', [], ['Bifana', 4, 3.5, 'sandwich', { kcal: 430, tags: ['cheap eats', 'spicy'], notes: 'Mustard and piri-piri, standing at the counter.' }]),
     ...meal(88, '12:50', ['Rui'], ['Caldo verde', 3, 2.5, null, tagged('cheap eats')], ['Bifana', 4, 3.5, null, tagged('cheap eats')]),
-    ...meal(305, '23:20', ['Rui'], ['Bifana', 5, 3.2, 'sandwich', tagged('cheap eats')]),
+    ...meal(305, '23:20', ['Rui'], ['Bifana', 4, 3.2, 'sandwich', tagged('cheap eats')]),
     ...meal(560, '13:00', [], ['Caldo verde', 3, 2.3, 'soup', tagged('cheap eats')]),
     ...meal(980, '13:15', [], ['Bifana', 3, 3, 'sandwich', tagged('cheap eats')]),
   ] },
