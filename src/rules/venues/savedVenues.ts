@@ -3,9 +3,6 @@ import type { Venue } from '@/types/venues';
 import { metresBetween } from '../geo';
 import { isSamePlace } from '../samePlace';
 
-/** A place whose entries are all deleted is kept for a while, but has no pin. */
-export const hasPin = (place: Place): boolean => place.hasPin;
-
 /**
  * The saved place that each venue stands for, by `externalId`: those in `linked`,
  * and namesakes close by. A place stands for one venue at most, so that the next
