@@ -1,7 +1,9 @@
-import { DeviceEventEmitter, NativeModules } from 'react-native';
+import { requireNativeModule } from 'expo';
+import { DeviceEventEmitter, NativeModules, Platform } from 'react-native';
 import { zip } from '@/native/zip';
 
 jest.mock('@dr.pogodin/react-native-fs', () => ({}));
+jest.mock('expo', () => ({ requireNativeModule: jest.fn() }));
 
 // The library's own JavaScript runs, over a stand-in for its native half.
 const native = (NativeModules.RNZipArchive = {
@@ -67,4 +69,29 @@ test('a listing leaves out folders', async () => {
   ]);
 
   expect(await zip.list('file:///a.zip')).toEqual([file]);
+});
+
+test('Android packs with the app’s own module, which hears Cancel for that job', async () => {
+  jest.replaceProperty(Platform, 'OS', 'android');
+  const stop = new AbortController();
+  const [onProgress, remove] = [jest.fn(), jest.fn()];
+  const writer = {
+    addListener: jest.fn(() => ({ remove })),
+    cancel: jest.fn(),
+    pack: jest.fn(async () => {
+      writer.addListener.mock.lastCall[1]({ progress: 0.25 });
+      stop.abort();
+      throw new Error('Operation cancelled');
+    }),
+  };
+  requireNativeModule.mockReturnValue(writer);
+
+  const job = { signal: stop.signal, onProgress };
+  await expect(
+    zip.pack('file:///a.zip', ['file:///b%20c.jpg'], job),
+  ).rejects.toThrow('cancelled');
+  const [[id]] = writer.cancel.mock.calls;
+  expect(writer.pack).toHaveBeenCalledWith(id, '/a.zip', ['/b c.jpg']);
+  expect(onProgress.mock.calls).toEqual([[0.25]]);
+  expect(remove).toHaveBeenCalled();
 });
