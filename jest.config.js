@@ -7,7 +7,7 @@ module.exports = {
   modulePathIgnorePatterns: ['<rootDir>/(dist|\\.cache)/'],
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
-    '/node_modules/(?!(@?react-native|@?expo|uuid|pbf|country-to-currency|@rapideditor|any-ascii))',
+    '/node_modules/(?!(@?react-native|@react-navigation|standard-navigation|@?expo|uuid|pbf|country-to-currency|@rapideditor|any-ascii))',
     '/node_modules/(react-native-worklets/plugin|@react-native/babel-preset)/',
   ],
   testTimeout: 120_000,

@@ -1,8 +1,17 @@
 import NetInfo from '@react-native-community/netinfo';
-import { act, renderAsync, screen } from '@testing-library/react-native';
+import { NavigationContext } from '@react-navigation/native';
+import {
+  act,
+  fireEvent,
+  renderAsync,
+  screen,
+} from '@testing-library/react-native';
 import { createRef } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import { AccessibilityInfo, Platform, ScrollView } from 'react-native';
 import MapView from 'react-native-maps';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
+import { Page } from '@/components/layout/Page';
+import { EarlyPins } from '@/native/map/EarlyPins';
 import { MapSurface } from '@/native/map/MapSurface';
 import { ALL_PIN_LOOKS, pinName } from '@/theme/pinArt';
 import { PIN_IMAGES } from '../../assets/pins';
@@ -37,7 +46,7 @@ const PIN = {
   look: { kind: 'rated', rating: 4 },
 };
 
-async function show(props = {}) {
+async function show(props = {}, wrapper) {
   const ref = createRef();
   await renderAsync(
     <MapSurface
@@ -49,6 +58,7 @@ async function show(props = {}) {
       interactive
       {...props}
     />,
+    { wrapper },
   );
   return ref.current;
 }
@@ -66,21 +76,101 @@ test('every pin that the app can ask for has an image', () => {
   expect(Object.keys(PIN_IMAGES)).toEqual(names);
 });
 
-test('a move made before the map is ready waits for it', async () => {
-  const handle = await show();
-  handle.moveTo(OSAKA);
-  expect(map().animateCamera).not.toHaveBeenCalled();
-  map().props.onMapReady();
-  expect(map().setCamera.mock.calls).toEqual([[NATIVE_OSAKA]]);
-  handle.moveTo(OSAKA);
-  expect(map().animateCamera.mock.calls).toEqual([[NATIVE_OSAKA]]);
+describe('on Android', () => {
+  let system;
+  beforeEach(() => {
+    system = jest.replaceProperty(Platform, 'OS', 'android');
+  });
+  afterEach(() => system.restore());
+
+  test('a move made before the map is ready waits for it', async () => {
+    const handle = await show();
+    act(() => handle.moveTo(OSAKA));
+    expect(map().setCamera).not.toHaveBeenCalled();
+    act(map().props.onMapReady);
+    expect(map().setCamera.mock.calls).toEqual([[NATIVE_OSAKA]]);
+    handle.moveTo(OSAKA);
+    expect(map().animateCamera.mock.calls).toEqual([[NATIVE_OSAKA]]);
+  });
+
+  test('a map that was left before it was ready is made again, and one out of sight uses no location', async () => {
+    const listeners = {};
+    let focused = true;
+    const navigation = {
+      isFocused: () => focused,
+      addListener(event, listener) {
+        listeners[event] = listener;
+      },
+    };
+    function turn(event) {
+      focused = event === 'focus';
+      act(listeners[event]);
+    }
+    await show({ userPosition: LISBON }, ({ children }) => (
+      <NavigationContext value={navigation}>{children}</NavigationContext>
+    ));
+    const first = map();
+    turn('blur');
+    expect(map().props.showsUserLocation).toBe(false);
+    turn('focus');
+    const second = map();
+    expect(second).not.toBe(first);
+
+    act(second.props.onMapReady);
+    turn('blur');
+    turn('focus');
+    expect(map()).toBe(second);
+    expect(map().props.showsUserLocation).toBe(true);
+  });
+});
+
+describe('on iOS', () => {
+  test('a map that never gets ready still moves, says where it is, and has pins to tap', async () => {
+    const listeners = { onCameraChange: jest.fn(), onMarkerPress: jest.fn() };
+    const handle = await show(listeners);
+    const layout = { width: 400, height: 600 };
+    fireEvent(screen.UNSAFE_getByType(EarlyPins).children[0], 'layout', {
+      nativeEvent: { layout },
+    });
+    fireEvent.press(screen.getByRole('button', { name: PIN.label }));
+    expect(listeners.onMarkerPress).toHaveBeenCalledWith('tasca');
+    expect(JSON.stringify(screen.toJSON())).toContain('"left":178,"top":251');
+
+    act(() => handle.moveTo(OSAKA));
+    expect(map().setCamera.mock.calls).toEqual([[NATIVE_OSAKA]]);
+    map().getCamera.mockResolvedValue(NATIVE_OSAKA);
+    await act(map().props.onRegionChangeComplete);
+    expect(listeners.onCameraChange.mock.calls).toEqual([[OSAKA]]);
+    act(map().props.onMapReady);
+    expect(screen.queryByRole('button')).toBeNull();
+  });
+
+  test('a tap on a pin leaves the map where it was', async () => {
+    await show({ initialCamera: OSAKA });
+    pin().onPress();
+    expect(map().setCamera.mock.calls).toEqual([[NATIVE_OSAKA]]);
+  });
+
+  test('a touch on the map holds its page still', async () => {
+    await show({}, ({ children }) => (
+      <SafeAreaInsetsContext value={{ top: 0, left: 0, right: 0, bottom: 0 }}>
+        <Page title="Insights">{children}</Page>
+      </SafeAreaInsetsContext>
+    ));
+    const scrolls = () =>
+      screen.UNSAFE_getByType(ScrollView).props.scrollEnabled;
+    fireEvent(screen.getByLabelText('Map'), 'touchStart');
+    expect(scrolls()).toBe(false);
+    fireEvent(screen.getByLabelText('Map'), 'touchCancel');
+    expect(scrolls()).toBe(true);
+  });
 });
 
 test('reconnecting makes a new map where the user left the old one', async () => {
   const onCameraChange = jest.fn();
   await show({ onCameraChange });
   const first = map();
-  first.props.onMapReady();
+  act(first.props.onMapReady);
   first.getCamera.mockResolvedValue(NATIVE_OSAKA);
   await first.props.onRegionChangeComplete();
   expect(onCameraChange.mock.calls).toEqual([[OSAKA]]);

@@ -1,9 +1,10 @@
-import type { ReactNode, Ref } from 'react';
+import { type ReactNode, type Ref, useState } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GAP, READING_COLUMN, themedStyles } from '@/theme';
 import { TopBar, type TopBarProps } from '../navigation/TopBar';
 import { Footer } from './Footer';
+import { ScrollHoldContext } from './scrollHold';
 
 interface PageProps extends TopBarProps {
   /** False when the content scrolls itself, as a list or map does. */
@@ -22,6 +23,7 @@ export function Page({
 }: PageProps) {
   const styles = useStyles();
   const { left, right, bottom } = useSafeAreaInsets();
+  const [isHeld, setHeld] = useState(false);
   const paddingBottom = GAP.lg + (footer ? 0 : bottom);
   return (
     <KeyboardAvoidingView
@@ -31,9 +33,10 @@ export function Page({
       {scroll ? (
         <ScrollView
           ref={scrollRef}
+          scrollEnabled={!isHeld}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, { paddingBottom }]}>
-          {children}
+          <ScrollHoldContext value={setHeld}>{children}</ScrollHoldContext>
         </ScrollView>
       ) : (
         <View style={styles.page}>{children}</View>

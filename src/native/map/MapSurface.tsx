@@ -1,13 +1,17 @@
-import { StyleSheet, View } from 'react-native';
+import { useContext } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 import MapView, { type LatLng, Polygon } from 'react-native-maps';
+import { ScrollHoldContext } from '@/components/layout/scrollHold';
 import { DARK, LIGHT } from '@/theme/palettes';
 import type { Point } from '@/types/geo';
 import type { MapSurfaceProps } from '@/types/map';
 import { toCorners, toPoint } from './coordinates';
+import { EarlyPins } from './EarlyPins';
 import { MapCaption } from './MapCaption';
 import { MapPin } from './MapPin';
 import { DARK_MAP, LIGHT_MAP } from './mapStyles';
 import { useNativeCamera } from './useNativeCamera';
+import { useScreenFocus } from './useScreenFocus';
 import { useScreenReader } from './useScreenReader';
 
 const withPoint =
@@ -17,9 +21,22 @@ const withPoint =
 
 export function MapSurface(props: MapSurfaceProps) {
   const { label, markers, areas, userPosition, dark, interactive } = props;
-  const { key, cameraProps } = useNativeCamera(props);
+  const focused = useScreenFocus();
+  const { key, earlyCamera, holdStill, cameraProps } = useNativeCamera(
+    props,
+    focused,
+  );
+  const holdScroll = useContext(ScrollHoldContext);
   const spoken = useScreenReader() && interactive;
   const { tile } = dark ? DARK : LIGHT;
+
+  function pressMarker(id: string) {
+    // iOS ignores `moveOnMarkerPress`, and starts to centre the pin.
+    if (Platform.OS === 'ios') {
+      holdStill();
+    }
+    props.onMarkerPress?.(id);
+  }
 
   return (
     <View
@@ -27,11 +44,15 @@ export function MapSurface(props: MapSurfaceProps) {
       pointerEvents={interactive ? 'auto' : 'none'}
       accessible={!interactive}
       role={interactive ? undefined : 'img'}
-      aria-label={label}>
+      aria-label={label}
+      onTouchStart={() => holdScroll?.(true)}
+      onTouchEnd={() => holdScroll?.(false)}
+      onTouchCancel={() => holdScroll?.(false)}>
       <MapView
         key={key}
         {...cameraProps}
-        style={StyleSheet.absoluteFill}
+        // iOS takes the loading colour from here.
+        style={[StyleSheet.absoluteFill, { backgroundColor: tile }]}
         provider="google"
         // Android reads this only once, so the dark look comes from the style, which stays live.
         userInterfaceStyle="light"
@@ -45,7 +66,7 @@ export function MapSurface(props: MapSurfaceProps) {
         toolbarEnabled={false}
         showsIndoors={false}
         showsMyLocationButton={false}
-        showsUserLocation={!!userPosition}
+        showsUserLocation={!!userPosition && focused}
         onPress={withPoint(props.onPress)}
         // A tap on one of Google's place names is not reported as a press.
         onPoiClick={withPoint(props.onPress)}
@@ -64,7 +85,7 @@ export function MapSurface(props: MapSurfaceProps) {
             key={marker.id}
             marker={marker}
             spoken={spoken}
-            onMarkerPress={props.onMarkerPress}
+            onMarkerPress={pressMarker}
             onMarkerDragEnd={props.onMarkerDragEnd}
           />
         ))}
@@ -77,11 +98,18 @@ export function MapSurface(props: MapSurfaceProps) {
                 {...caption}
                 point={point}
                 dark={dark}
-                onPress={() => props.onMarkerPress?.(id)}
+                onPress={() => pressMarker(id)}
               />
             ),
         )}
       </MapView>
+      {earlyCamera && (
+        <EarlyPins
+          markers={markers}
+          camera={earlyCamera}
+          onMarkerPress={props.onMarkerPress}
+        />
+      )}
     </View>
   );
 }

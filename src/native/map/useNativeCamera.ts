@@ -1,72 +1,102 @@
 import { useEffect, useImperativeHandle, useRef, useState } from 'react';
+import { Platform } from 'react-native';
 import type MapView from 'react-native-maps';
-import type { MapSurfaceProps } from '@/types/map';
+import type { MapCamera, MapSurfaceProps } from '@/types/map';
 import { logged } from '@/utils/log';
 import { network } from '../network';
 import { toCamera, toPoint } from './coordinates';
 
-/**
- * Gives the map view's key and camera props. Google's map cannot be told to retry its tiles, so
- * each reconnection changes the key, and the new map starts where the old one was.
- */
-export function useNativeCamera({
-  ref,
-  initialCamera,
-  onCameraChange,
-}: MapSurfaceProps) {
+/** Gives the map view's key and camera props. A new key makes a new map, which starts where the old one was. */
+export function useNativeCamera(
+  { ref, initialCamera, onCameraChange }: MapSurfaceProps,
+  focused: boolean,
+) {
   const map = useRef<MapView>(null);
   const ready = useRef(false);
+  const leftUnready = useRef(false);
   const latest = useRef(initialCamera);
   const [start, setStart] = useState({ key: 0, camera: initialCamera });
+  const [earlyCamera, setEarlyCamera] = useState<MapCamera | null>(
+    initialCamera,
+  );
 
+  // Android drops a move made before the map is ready. On iOS the camera works from the start.
+  const hasCamera = () => ready.current || Platform.OS === 'ios';
+
+  function note(camera: MapCamera) {
+    latest.current = camera;
+    if (!ready.current) {
+      setEarlyCamera(camera);
+    }
+  }
+
+  function renew() {
+    ready.current = false;
+    setEarlyCamera(latest.current);
+    setStart(({ key }) => ({ key: key + 1, camera: latest.current }));
+  }
+
+  // Google's map cannot be told to retry its tiles.
   useEffect(() => {
     let wasOffline = false;
     return network.subscribe(({ online }) => {
       if (online && wasOffline) {
-        ready.current = false;
-        setStart(({ key }) => ({ key: key + 1, camera: latest.current }));
+        renew();
       }
       wasOffline = !online;
     });
   }, []);
 
+  // On Android, a map that left the screen before it was ready never draws a pin again.
+  useEffect(() => {
+    if (focused && leftUnready.current) {
+      renew();
+    }
+    leftUnready.current = !focused && !hasCamera();
+  }, [focused]);
+
   useImperativeHandle(
     ref,
     () => ({
       moveTo(camera, { animated } = { animated: true }) {
-        latest.current = camera;
-        // Android drops a move made before the map is ready, so that one waits.
-        if (ready.current) {
-          map.current?.[animated ? 'animateCamera' : 'setCamera'](
-            toCamera(camera),
-          );
+        note(camera);
+        if (hasCamera()) {
+          map.current?.[
+            animated && ready.current ? 'animateCamera' : 'setCamera'
+          ](toCamera(camera));
         }
       },
     }),
     [],
   );
 
+  const holdStill = () => map.current?.setCamera(toCamera(latest.current));
+
   function onMapReady() {
     ready.current = true;
+    setEarlyCamera(null);
     if (latest.current !== start.camera) {
-      map.current?.setCamera(toCamera(latest.current));
+      holdStill();
     }
   }
 
   async function onRegionChangeComplete() {
-    if (!ready.current) {
+    if (!hasCamera()) {
       return;
     }
     // The event has no zoom in it. Asking fails when the map has just left the screen.
     const camera = await map.current?.getCamera().catch(logged('map.camera'));
     if (camera?.zoom !== undefined) {
-      latest.current = { ...toPoint(camera.center), zoom: camera.zoom };
+      note({ ...toPoint(camera.center), zoom: camera.zoom });
       onCameraChange?.(latest.current);
     }
   }
 
   return {
     key: start.key,
+    /** Where the map is, for as long as it is not ready. */
+    earlyCamera,
+    holdStill,
     cameraProps: {
       ref: map,
       initialCamera: toCamera(start.camera),
