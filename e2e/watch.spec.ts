@@ -63,6 +63,8 @@ test('the watch takes the unit and radius from Settings, and works without the p
   await phone.radio('mi').click();
   const inMiles = [/0\.2 mi/, /0\.9 mi/, /1\.6 mi/];
   await expect(rows).toHaveText(inMiles);
+  await phone.button(/^Watch radius/).click();
+  await expect(phone.radio('2 mi')).toBeChecked();
 
   await page.route(/device=first/, route => route.fulfill({ body: '' }));
   await page.reload();
@@ -81,4 +83,25 @@ test('an empty watch says why', async ({ app, page }) => {
   await expect(watch).toContainText('No favourites nearby');
   await app.change({ location: 'denied' });
   await expect(watch).toContainText('Enable location on watch');
+});
+
+test('an open place follows its stars, and closes when it is no favourite', async ({
+  app,
+}) => {
+  const { phone, watch, rows } = await openStudio(app);
+  await phone.logDish({ dish: 'Bifana', stars: 5 });
+  await rows.getByRole('button').click();
+  async function rate(stars) {
+    await phone.button('Edit').click();
+    await phone.radio(`${stars} stars`).click();
+    await phone.button('Save').click();
+  }
+
+  await rate(4);
+  await expect(
+    watch.getByRole('img', { name: /^4(\.0)? stars/ }),
+  ).toBeVisible();
+  await expect(watch.getByRole('button', { name: 'Directions' })).toBeVisible();
+  await rate(2);
+  await expect(watch).toContainText('No favourites yet');
 });

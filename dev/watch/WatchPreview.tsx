@@ -23,14 +23,21 @@ export function WatchPreview({ position }: { position: Point | null }) {
     storedPayload(localStorage),
   );
   const list = useMemo(() => decodeList(payload), [payload]);
-  const [place, setPlace] = useState<WatchPlace | null>(null);
+  const [opened, setOpened] = useState<WatchPlace | null>(null);
+  const place = list?.places.find(
+    ({ name, lat, lng }) =>
+      name === opened?.name && lat === opened.lat && lng === opened.lng,
+  );
+  if (opened && !place) {
+    setOpened(null);
+  }
 
   return (
     <section className="watch" aria-label="Watch">
       <div className="watch-case">
         <header>
           {place ? (
-            <button aria-label="Back to Nearby" onClick={() => setPlace(null)}>
+            <button aria-label="Back to Nearby" onClick={() => setOpened(null)}>
               <Mark name="back" />
               Nearby
             </button>
@@ -45,7 +52,7 @@ export function WatchPreview({ position }: { position: Point | null }) {
               onDirections={() => startDirections(place)}
             />
           ) : (
-            <NearbyFace nearby={nearby(list, position)} onOpen={setPlace} />
+            <NearbyFace nearby={nearby(list, position)} onOpen={setOpened} />
           )}
         </div>
       </div>

@@ -15,3 +15,10 @@ export const watchRadiusChoices = (unit: DistanceUnit): number[] =>
 
 export const watchRadiusLabel = (km: number, unit: DistanceUnit): string =>
   `${Number((km / kmPer(unit)).toFixed(1))} ${unit}`;
+
+export const nearestWatchRadius = (km: number, unit: DistanceUnit): number =>
+  watchRadiusChoices(unit).reduce((best, choice) =>
+    Math.abs(Math.log(choice / km)) < Math.abs(Math.log(best / km))
+      ? choice
+      : best,
+  );

@@ -4,7 +4,11 @@ import { Group } from '@/components/layout/Group';
 import { MenuSheet } from '@/components/modals/MenuSheet';
 import { ListRow } from '@/components/ui/ListRow';
 import { usePreference, useUpdatePreferences } from '@/hooks/usePreferences';
-import { watchRadiusChoices, watchRadiusLabel } from '@/rules/watchRadius';
+import {
+  nearestWatchRadius,
+  watchRadiusChoices,
+  watchRadiusLabel,
+} from '@/rules/watchRadius';
 
 const APPEARANCES = [
   { value: 'system', text: 'System' },
@@ -41,7 +45,12 @@ export function PreferencesSection() {
               label="Units"
               options={UNITS}
               value={unit}
-              onChange={distanceUnit => update({ distanceUnit })}
+              onChange={distanceUnit =>
+                update({
+                  distanceUnit,
+                  watchRadiusKm: nearestWatchRadius(radiusKm, distanceUnit),
+                })
+              }
             />
           }
         />
@@ -58,7 +67,10 @@ export function PreferencesSection() {
           onClose={() => setChoosingRadius(false)}
           items={watchRadiusChoices(unit).map(km => ({
             title: watchRadiusLabel(km, unit),
-            choice: { role: 'radio', checked: km === radiusKm },
+            choice: {
+              role: 'radio',
+              checked: km === nearestWatchRadius(radiusKm, unit),
+            },
             onPress: () => update({ watchRadiusKm: km }),
           }))}
         />

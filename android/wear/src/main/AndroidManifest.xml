@@ -18,7 +18,8 @@
     <activity
       android:name=".MainActivity"
       android:exported="true"
-      android:taskAffinity="">
+      android:taskAffinity=""
+      android:theme="@style/Theme.Starting">
       <intent-filter>
         <action android:name="android.intent.action.MAIN" />
         <category android:name="android.intent.category.LAUNCHER" />
