@@ -8,6 +8,7 @@ import {
   resumePhotos,
 } from '@/services/entries/formPhotos';
 import { clearStalePicks } from '@/services/roll/picks';
+import { makeTestPhoto } from '../../dev/node/testPhoto';
 import { LISBON, openTestCore } from '../support/core';
 import { openEditor, placeNames, plus, stepped, venueAt } from './support';
 
@@ -166,6 +167,30 @@ describe('an app that is killed', () => {
       photos: [{ width: 10 }],
       message: 'Spoonmark was closed while adding photos, and 2 are missing.',
     });
+  });
+
+  test('takes in the shot that the camera saved meanwhile', async () => {
+    const { files, photoInput } = core.device;
+    const editor = await plus(core);
+    await new Promise(killed => {
+      photoInput.takePhoto = () => never(killed());
+      void addPhotos(core, editor, 'camera', () => {});
+    });
+    photoInput.abandonedShot = jest.fn().mockImplementationOnce(async () => {
+      const uri = `${files.cacheFolder}/picked/shot.jpg`;
+      await files.writeBytes(
+        uri,
+        await makeTestPhoto({ width: 40, height: 8 }),
+      );
+      return uri;
+    });
+    expect(await relaunch(editor.read().id)).toMatchObject({
+      photos: [{ width: 40 }],
+      message: null,
+    });
+
+    await clearStalePicks(core);
+    expect(photoInput.abandonedShot).toHaveBeenCalledTimes(2);
   });
 
   test('says so when the camera was open, and keeps the earlier photos', async () => {

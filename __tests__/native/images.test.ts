@@ -1,3 +1,4 @@
+import { Image } from 'expo-image';
 import { ImageManipulator } from 'expo-image-manipulator';
 import { Platform } from 'react-native';
 import { files } from '@/native/files';
@@ -15,6 +16,10 @@ jest.mock('expo-crypto', () => require('node:crypto'));
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
   SaveFormat: { JPEG: 'jpeg' },
+}));
+
+jest.mock('expo-image', () => ({
+  Image: { loadAsync: jest.fn(), clearDiskCache: jest.fn(async () => true) },
 }));
 
 afterAll(removeRoot);
@@ -73,4 +78,19 @@ test('Android never shrinks by more than half at once', async () => {
   const seen = openPhoto();
   await shrink();
   expect(seen.heights).toEqual([2048, 1024, 512]);
+});
+
+test('an original is decoded no larger than it is stored, and no copy stays in the loader’s cache', async () => {
+  const uri = `${files.cacheFolder}/picked/a.jpg`;
+  const loaded = { release: jest.fn() };
+  Image.loadAsync.mockResolvedValueOnce(loaded);
+  openPhoto();
+  await images.toJpeg(uri, size => shrinkTo(2048, size), 0.8);
+
+  expect(Image.loadAsync.mock.calls).toEqual([
+    [uri, { maxWidth: 2048, maxHeight: 2048 }],
+  ]);
+  expect(ImageManipulator.manipulate).toHaveBeenLastCalledWith(loaded);
+  expect(loaded.release).toHaveBeenCalledTimes(1);
+  expect(Image.clearDiskCache).toHaveBeenCalledTimes(1);
 });

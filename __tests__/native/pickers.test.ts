@@ -1,9 +1,10 @@
 import { pick } from '@react-native-documents/picker';
+import { utimesSync } from 'node:fs';
 import { Platform } from 'react-native';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import { check, request } from 'react-native-permissions';
 import { documents } from '@/native/documents';
-import { files } from '@/native/files';
+import { files, uriOf } from '@/native/files';
 import { photoInput } from '@/native/photoInput';
 import { clearArchiveFiles } from '@/services/archive/workspace';
 import { outsideFile, reactNativeFs, removeRoot } from './phoneFiles';
@@ -110,7 +111,7 @@ describe('photos on Android', () => {
     outsideFile('lunch', 'lunch');
     pick.mockResolvedValueOnce([{ uri: 'content://lunch' }]);
     const outcome = await photoInput.pickPhotos(200);
-    await clearArchiveFiles({ files });
+    await clearArchiveFiles({ files, uriOf });
     expect(await contentsOf(outcome)).toEqual(['lunch']);
   });
 
@@ -155,3 +156,21 @@ describe('documents', () => {
     await expect(documents.pick()).rejects.toEqual({ code: 'NULL_PRESENTER' });
   });
 });
+
+test.each([
+  ['Ramen', 'Ramen'],
+  ['', null],
+])(
+  'of the files left behind the camera only the latest counts (%j), and none stays',
+  async (latest, adopted) => {
+    const cache = reactNativeFs.CachesDirectoryPath;
+    const leftover = name => `${cache}/rn_image_picker_lib_temp_${name}.jpg`;
+    await files.writeText(uriOf(leftover('old')), 'Last week');
+    utimesSync(leftover('old'), 1, 1);
+    await files.writeText(uriOf(leftover('new')), latest);
+
+    const uri = await photoInput.abandonedShot();
+    expect(uri && (await files.readText(uri))).toBe(adopted);
+    expect(await files.list(uriOf(cache))).toEqual([]);
+  },
+);

@@ -67,6 +67,12 @@ export const arrivingFiles = (db: Sql) =>
     "SELECT file.value FROM drafts, json_each(form, '$.arriving.files') file",
   );
 
+export const isCameraAwaited = async (db: Sql): Promise<boolean> =>
+  (await db.count(
+    `SELECT count(*) FROM drafts
+     WHERE form ->> '$.arriving.source' = 'camera' AND form ->> '$.arriving.files' IS NULL`,
+  )) > 0;
+
 /** Moves interrupted drafts to the Journal, and gives their ids. */
 export const keepOpenDrafts = (db: Sql) =>
   db.column<string>(

@@ -46,6 +46,13 @@ export function DatePicker({
       isDarkModeEnabled={dark}
       accentColor={(dark ? DARK : LIGHT).accent}
       buttonTextColorIOS={(dark ? DARK : LIGHT).accent}
+      modalPropsIOS={{
+        supportedOrientations: [
+          'portrait',
+          'portrait-upside-down',
+          'landscape',
+        ],
+      }}
       onConfirm={confirm}
       onCancel={cancel}
     />

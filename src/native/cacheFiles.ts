@@ -1,6 +1,9 @@
 import { randomUUID } from 'expo-crypto';
 import { files } from './files';
 
+/** Where originals from the camera and the library arrive. */
+export const PICKED_FOLDER = `${files.cacheFolder}/picked`;
+
 /** The next launch clears whatever lies loose in the cache folder. */
 export const newCacheUri = (
   extension: string,

@@ -1,5 +1,6 @@
 import * as fs from '@dr.pogodin/react-native-fs';
 import { File, type FileHandle, FileMode } from 'expo-file-system';
+import { getFreeDiskStorageAsync } from 'expo-file-system/legacy';
 import type { FileSystem } from '@/types/files';
 
 const SCHEME = 'file://';
@@ -115,5 +116,6 @@ export const files: FileSystem = {
         }
       : null;
   },
-  freeBytes: async () => (await fs.getFSInfo()).freeSpace,
+  // Only this one counts the storage that iOS would clear to make room.
+  freeBytes: () => getFreeDiskStorageAsync(),
 };

@@ -1,8 +1,11 @@
+import { Image } from 'expo-image';
 import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { Platform } from 'react-native';
+import { PHOTO_LONG_EDGE } from '@/constants/limits';
 import type { Size } from '@/types/geo';
 import type { ImageTools } from '@/types/photos';
-import { bringIn, newCacheUri } from './cacheFiles';
+import { logged } from '@/utils/log';
+import { bringIn, newCacheUri, PICKED_FOLDER } from './cacheFiles';
 import { files } from './files';
 
 /** Android's scaling skips pixels when it shrinks by more than half, so it goes by halves. */
@@ -22,11 +25,33 @@ async function hasEndMarker(uri: string): Promise<boolean> {
   return first === 0xff && second === 0xd9;
 }
 
+/**
+ * The manipulator decodes a file at full size, which is 200 MB for 50 megapixels. This decodes
+ * no more than is ever stored. Null for what needs no such care, and for a GIF, which it gives as no bitmap.
+ */
+async function loadOriginal(uri: string) {
+  if (!uri.startsWith(`${PICKED_FOLDER}/`)) {
+    return null;
+  }
+  const image = await Image.loadAsync(uri, {
+    maxWidth: PHOTO_LONG_EDGE,
+    maxHeight: PHOTO_LONG_EDGE,
+  });
+  if (image.isAnimated) {
+    image.release();
+    return null;
+  }
+  return image;
+}
+
 export const images: ImageTools = {
   async toJpeg(from, sizeFor, quality) {
-    const context = ImageManipulator.manipulate(from);
+    const original = await loadOriginal(from);
+    const context = ImageManipulator.manipulate(original ?? from);
     // Each holds a whole bitmap, of which the garbage collector sees only the handle.
-    const held: { release(): void }[] = [context];
+    const held: { release(): void }[] = original
+      ? [original, context]
+      : [context];
     const render = async () => {
       const image = await context.renderAsync();
       held.push(image);
@@ -50,6 +75,10 @@ export const images: ImageTools = {
       return { uri, ...size };
     } finally {
       held.forEach(bitmap => bitmap.release());
+      if (original) {
+        // Loading leaves a copy there, which deleting the photo would miss. Screens cache in memory only.
+        await Image.clearDiskCache().catch(logged('photo.clearCache'));
+      }
     }
   },
 };

@@ -1,3 +1,4 @@
+import { CachesDirectoryPath } from '@dr.pogodin/react-native-fs';
 import { Platform } from 'react-native';
 import {
   type ImagePickerResponse,
@@ -7,16 +8,16 @@ import {
 import { check, PERMISSIONS, request } from 'react-native-permissions';
 import type { PhotoInput, PickOutcome } from '@/types/photos';
 import { isDiskFull } from '@/utils/errors';
-import { bringIn, newCacheUri } from './cacheFiles';
+import { bringIn, newCacheUri, PICKED_FOLDER } from './cacheFiles';
 import { pickFiles } from './documents';
-import { files } from './files';
+import { files, uriOf } from './files';
 
 /** A photo that cannot be fetched keeps its place in the list, to be reported as unreadable. */
 async function collect(sources: string[]): Promise<PickOutcome> {
   const uris: string[] = [];
   for (const source of sources) {
     // A roll's photos must still be there after the app is killed.
-    const uri = newCacheUri('jpg', `${files.cacheFolder}/picked`);
+    const uri = newCacheUri('jpg', PICKED_FOLDER);
     uris.push(uri);
     try {
       await bringIn(source, uri);
@@ -60,6 +61,21 @@ const pickOnIos = (limit: number) =>
     assetRepresentationMode: 'current',
   }).then(outcomeOf);
 
+/** The library makes an empty file for each visit to the camera, and forgets it when the app is killed. */
+async function abandonedShot() {
+  const folder = uriOf(CachesDirectoryPath);
+  const shots = (await files.list(folder))
+    .filter(({ name }) => name.startsWith('rn_image_picker_lib_temp_'))
+    .sort((a, b) => b.modifiedAt - a.modifiedAt);
+  const [latest] = shots;
+  const uri = latest?.size ? newCacheUri('jpg', PICKED_FOLDER) : null;
+  for (const shot of shots) {
+    const from = `${folder}/${shot.name}`;
+    await (uri && shot === latest ? bringIn(from, uri) : files.remove(from));
+  }
+  return uri;
+}
+
 /** Only the camera on iOS can be refused: every other picker is the system's own. */
 export const photoInput: PhotoInput = {
   isDenied: async source =>
@@ -81,6 +97,7 @@ export const photoInput: PhotoInput = {
       }),
     );
   },
+  abandonedShot,
   pickPhotos: limit =>
     Platform.OS === 'android' ? pickOnAndroid(limit) : pickOnIos(limit),
 };

@@ -11,6 +11,8 @@ export interface PhotoInput {
   /** Whether the user has refused this source. It never prompts. */
   isDenied(source: PhotoSource): Promise<boolean>;
   takePhoto(): Promise<PickOutcome>;
+  /** Android only: takes the photo that the camera saved while the app was killed, as `takePhoto` would have. */
+  abandonedShot?(): Promise<string | null>;
   /** `limit` is at least 1. Not every picker enforces it. */
   pickPhotos(limit: number): Promise<PickOutcome>;
 }
@@ -18,7 +20,8 @@ export interface PhotoInput {
 export interface ImageTools {
   /**
    * Writes an upright JPEG with no EXIF into the cache, at the size that
-   * `sizeFor` gives for the upright original. Rejects an unreadable image.
+   * `sizeFor` gives for the upright original, which a host may first have
+   * shrunk to the size that photos are stored at. Rejects an unreadable image.
    */
   toJpeg(
     uri: string,

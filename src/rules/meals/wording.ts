@@ -2,6 +2,7 @@ import type { EntrySummary } from '@/types/journal';
 import type { MealTime } from '@/types/records';
 import { groupedBy, uniqueBy } from '@/utils/collections';
 import { priceLabel } from '@/utils/format';
+import { listed } from '@/utils/text';
 import { wallClock } from '../mealTime';
 
 /** Each lasts from its hour until the one before it in the list. */
@@ -23,9 +24,7 @@ export function companyLabel(names: readonly string[]): string {
     names.length > 3
       ? [...names.slice(0, 2), `${names.length - 2} others`]
       : names;
-  return [shown.slice(0, -1).join(', '), shown.at(-1)]
-    .filter(Boolean)
-    .join(' and ');
+  return listed(shown);
 }
 
 export const companyAt = (dishes: readonly EntrySummary[]): string =>

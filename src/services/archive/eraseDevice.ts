@@ -33,6 +33,7 @@ async function emptyJournal(core: Core) {
 export async function eraseDevice(core: Core): Promise<void> {
   const { files } = core.device;
   await turnSyncOff(core);
+  await core.device.photoInput.abandonedShot?.();
   // First, because a full disk has no room for the transaction.
   await files.remove(files.cacheFolder);
   await emptyJournal(core);

@@ -120,8 +120,13 @@ export async function addPhotos(
 export async function resumePhotos(
   core: Core,
   form: OpenForm,
-  { source, files }: Arrivals,
+  { source, files: noted }: Arrivals,
 ): Promise<string | null> {
+  const shot =
+    !noted &&
+    source === 'camera' &&
+    (await core.device.photoInput.abandonedShot?.());
+  const files = shot ? [shot.replace(pickUri(core, ''), '')] : noted;
   const { unreadable, surplus } = await takeInFiles(
     core,
     form,

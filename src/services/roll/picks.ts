@@ -1,4 +1,4 @@
-import { arrivingFiles } from '@/db/drafts';
+import { arrivingFiles, isCameraAwaited } from '@/db/drafts';
 import { forgetPicks, picksWith, settlePicks } from '@/db/roll/picks';
 import type { FileSystem } from '@/types/files';
 import type { PickFate } from '@/types/roll';
@@ -28,7 +28,10 @@ export async function removePicked(core: Core, files: readonly string[]) {
 
 /** For launch: removes the originals, positions and all, that a killed app left and no roll needs. */
 export async function clearStalePicks(core: Core): Promise<void> {
-  const { files } = core.device;
+  const { files, photoInput } = core.device;
+  if (photoInput.abandonedShot && !(await isCameraAwaited(core.journal))) {
+    await photoInput.abandonedShot();
+  }
   const names = (await files.list(pickedFolder(files))).map(file => file.name);
   if (names.length) {
     const waiting = new Set([

@@ -3,6 +3,7 @@ import { currentTagKeys } from '@/db/tags';
 import { pinFilterAtom } from '@/store/atoms/map';
 import { placeChoicesAtom } from '@/store/atoms/places';
 import { entryFilterAtom } from '@/store/atoms/search';
+import { logged } from '@/utils/log';
 import type { Core } from '../core';
 
 async function follow<Filter extends { tagKeys: string[] }>(
@@ -22,10 +23,10 @@ async function follow<Filter extends { tagKeys: string[] }>(
 export const keepFiltersOnTags = (core: Core) =>
   core.journal.subscribe(({ topics }) => {
     if (topics.has('tag_aliases')) {
-      void Promise.allSettled([
+      Promise.all([
         follow(core, entryFilterAtom),
         follow(core, pinFilterAtom),
         follow(core, placeChoicesAtom),
-      ]);
+      ]).catch(logged('tags.follow'));
     }
   });
