@@ -15,6 +15,7 @@ import { EntryDetailScreen } from '@/screens/entries/detail/EntryDetail';
 import { PhotoViewerScreen } from '@/screens/entries/detail/PhotoViewerScreen';
 import { EntryEditorScreen } from '@/screens/entries/editor/EntryEditorScreen';
 import { RollReviewScreen } from '@/screens/entries/roll/RollReviewScreen';
+import { FamilyScreen } from '@/screens/families/FamilyPage';
 import { InsightsScreen } from '@/screens/insights/InsightsScreen';
 import { ExportListScreen } from '@/screens/lists/ExportListScreen';
 import { CityScreen } from '@/screens/places/CityScreen';
@@ -82,6 +83,7 @@ export function RootNavigation() {
               name="RollReview"
               getComponent={() => RollReviewScreen}
             />
+            <Stack.Screen name="Family" getComponent={() => FamilyScreen} />
             <Stack.Screen name="Place" getComponent={() => PlaceScreen} />
             <Stack.Screen name="Insights" getComponent={() => InsightsScreen} />
             <Stack.Screen name="City" getComponent={() => CityScreen} />

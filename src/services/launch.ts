@@ -14,6 +14,7 @@ import { claimPhotoFolder } from './recovery/photoFolder';
 import { openRepaired, watchForDamage } from './recovery/repair';
 import { startSync } from './sync/startSync';
 import { clearStalePicks } from './roll/picks';
+import { keepFiltersOnTags } from './tags/followTags';
 import { startWatchFeed } from './watch/feed';
 
 const TIDY_DELAY = 5 * SECOND;
@@ -54,6 +55,7 @@ function startBackgroundWork(core: Core): Core {
     .then(() => startSync(core));
   startWatchFeed(core);
   startFindingTowns(core);
+  keepFiltersOnTags(core);
   startTidying(core);
   return core;
 }

@@ -28,6 +28,7 @@ export type RootRoutes = {
   RollReview: undefined;
   PlacePicker: undefined;
   Place: { placeId: string };
+  Family: { familyKey: string };
   Insights: undefined;
   Tonight: { from?: TonightOrigin } | undefined;
   City: PlaceChoices;

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { GAP, TOUCH_SIZE } from '@/theme';
+import { GAP } from '@/theme';
 import { dotted } from '@/utils/text';
 import { AppText } from '../ui/AppText';
 import { Glyph, type GlyphName } from '../ui/Glyph';
@@ -76,7 +76,7 @@ export function SelectField({
 
 const styles = StyleSheet.create({
   box: { paddingRight: 12, paddingVertical: GAP.sm },
-  clearable: { paddingRight: TOUCH_SIZE - GAP.sm },
+  clearable: { paddingRight: GAP.xl },
   cross: {
     position: 'absolute',
     top: 0,

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useAtomValue } from 'jotai';
 import { useCallback, useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { BlankState } from '@/components/feedback/BlankState';
@@ -13,7 +14,10 @@ import { useBulkEdit } from '@/hooks/useBulkEdit';
 import { usePreference, useUpdatePreferences } from '@/hooks/usePreferences';
 import { useSelection } from '@/hooks/useSelection';
 import { useSelectResults } from '@/hooks/useSelectResults';
+import { journalViewAtom } from '@/store/atoms/search';
 import { TOUCH_SIZE, useIsWide } from '@/theme';
+import { FamilyList } from '../families/FamilyList';
+import { FamilyBeside } from '../families/FamilyPage';
 import { AddEntryButton } from './AddEntryButton';
 import { EntryDetail } from './detail/EntryDetail';
 import { FilterSheet } from './journal/FilterSheet';
@@ -39,12 +43,22 @@ export function JournalScreen() {
   const { chosen } = selection;
   const { job, edit } = useBulkEdit(selection.end);
   const selectAll = useSelectResults(selection);
+  const dishes = useAtomValue(journalViewAtom) === 'dishes' && !chosen;
+  const [besideKey, setBesideKey] = useState<string>();
 
   const open = useCallback(
     (entryId: string) =>
       wide
         ? setBesideId(entryId)
         : navigation.navigate('EntryDetail', { entryId }),
+    [wide, navigation],
+  );
+
+  const openFamily = useCallback(
+    (familyKey: string) =>
+      wide
+        ? setBesideKey(familyKey)
+        : navigation.navigate('Family', { familyKey }),
     [wide, navigation],
   );
 
@@ -60,7 +74,9 @@ export function JournalScreen() {
             <JournalMenu onSelect={() => selection.select()} />
           </Row>
         ),
-        right: (
+        right: dishes ? (
+          <Row style={styles.corner} />
+        ) : (
           <Row style={styles.corner}>
             <IconButton
               icon={grid ? 'list' : 'grid'}
@@ -78,18 +94,29 @@ export function JournalScreen() {
 
   const list = (
     <Page {...topBar} scroll={false}>
-      <SearchBar onOpenFilters={() => setFiltering(true)} />
-      <JournalResults
-        grid={grid}
-        columns={Math.max(
-          grid ? 3 : 1,
-          Math.floor(width / (grid ? TILE_WIDTH : CARD_WIDTH)),
-        )}
-        selection={selection}
-        onSelectAll={selectAll}
-        openId={wide ? besideId : undefined}
-        onOpen={open}
+      <SearchBar
+        selecting={!!chosen}
+        onOpenFilters={() => setFiltering(true)}
       />
+      {dishes ? (
+        <FamilyList
+          width={width}
+          selectedKey={wide ? besideKey : undefined}
+          onOpen={openFamily}
+        />
+      ) : (
+        <JournalResults
+          grid={grid}
+          columns={Math.max(
+            grid ? 3 : 1,
+            Math.floor(width / (grid ? TILE_WIDTH : CARD_WIDTH)),
+          )}
+          selection={selection}
+          onSelectAll={selectAll}
+          openId={wide ? besideId : undefined}
+          onOpen={open}
+        />
+      )}
       {chosen ? (
         <SelectedEntries ids={[...chosen]} edit={edit} />
       ) : (
@@ -116,7 +143,12 @@ export function JournalScreen() {
     />
   );
 
-  return <SplitView side={list} main={wide && beside} />;
+  return (
+    <SplitView
+      side={list}
+      main={wide && (dishes ? <FamilyBeside familyKey={besideKey} /> : beside)}
+    />
+  );
 }
 
 const styles = StyleSheet.create({ corner: { width: 2 * TOUCH_SIZE } });

@@ -17,6 +17,7 @@ import {
   priceLabel,
 } from '@/utils/format';
 import { dotted } from '@/utils/text';
+import { EntryStanding } from '../../families/EntryStanding';
 import { MiniMap } from '../../places/MiniMap';
 import { NoteText } from '../../places/NoteText';
 import { TagLinks } from '../../tags/TagLinks';
@@ -60,6 +61,7 @@ export function EntryFacts({ entry }: { entry: Entry }) {
         </AppText>
         <Stars rating={entry.rating} size={24} />
       </Column>
+      <EntryStanding entryId={entry.id} />
       <StatTiles stats={statsOf(entry, hideCalories)} />
       {entry.notes ? (
         <Group title="Notes">

@@ -1,6 +1,7 @@
 import { useAtom, useAtomValue, useSetAtom } from 'jotai';
 import { StyleSheet, View } from 'react-native';
 import { SearchField } from '@/components/forms/SearchField';
+import { Segments } from '@/components/forms/Segments';
 import { Row } from '@/components/layout/Stack';
 import { AppText } from '@/components/ui/AppText';
 import { Chip } from '@/components/ui/Chip';
@@ -9,7 +10,11 @@ import { usePeople } from '@/hooks/usePeople';
 import { usePosition } from '@/hooks/usePosition';
 import { useTags } from '@/hooks/useTags';
 import { countFilters, limitsRating, NO_FILTER } from '@/rules/entryFilter';
-import { entryFilterAtom, searchTextAtom } from '@/store/atoms/search';
+import {
+  entryFilterAtom,
+  journalViewAtom,
+  searchTextAtom,
+} from '@/store/atoms/search';
 import { GAP } from '@/theme';
 import type { Tag } from '@/types/journal';
 import type { EntryFilter } from '@/types/search';
@@ -17,6 +22,11 @@ import { shortDayLabel, starsLabel } from '@/utils/format';
 import { counted, dotted } from '@/utils/text';
 
 const ORDERS = { date: null, rating: 'best first', distance: 'nearest first' };
+
+const VIEWS = [
+  { value: 'entries', text: 'Entries' },
+  { value: 'dishes', text: 'Dishes' },
+] as const;
 
 function describe(filter: EntryFilter, tags: Tag[], people: Tag[]): string {
   const isChosen = ({ key }: Tag) => filter.tagKeys.includes(key);
@@ -36,23 +46,36 @@ function describe(filter: EntryFilter, tags: Tag[], people: Tag[]): string {
 }
 
 interface SearchBarProps {
+  selecting: boolean;
   onOpenFilters(): void;
 }
 
-export function SearchBar({ onOpenFilters }: SearchBarProps) {
+export function SearchBar({ selecting, onOpenFilters }: SearchBarProps) {
   const [text, setText] = useAtom(searchTextAtom);
+  const [view, setView] = useAtom(journalViewAtom);
   const filter = useAtomValue(entryFilterAtom);
   const unplaced = !usePosition().position && filter.order === 'distance';
   const order = unplaced ? 'date' : filter.order;
+  const ofEntries = selecting || view === 'entries';
   return (
     <View style={styles.bar}>
       <SearchField
         label="Search"
-        placeholder="Dish, place, person, tag or month"
+        placeholder={
+          ofEntries ? 'Dish, place, person, tag or month' : 'Dish or cuisine'
+        }
         value={text}
         onChangeText={setText}
       />
-      {(countFilters(filter) > 0 || order !== 'date') && (
+      {!selecting && (
+        <Segments
+          label="Show"
+          options={VIEWS}
+          value={view}
+          onChange={setView}
+        />
+      )}
+      {ofEntries && (countFilters(filter) > 0 || order !== 'date') && (
         <FilterLine
           filter={{ ...filter, order }}
           onOpenFilters={onOpenFilters}

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useAtom, useSetAtom } from 'jotai';
 import { StyleSheet } from 'react-native';
 import { useAnnouncement } from '@/components/feedback/useAnnouncement';
@@ -28,18 +29,32 @@ const ICONS: Record<Narrowing['kind'], GlyphName> = {
 
 /** Above a search's results: the ways to narrow them, and how many there are. */
 export function SearchSummary({ results, onSelectAll }: SearchSummaryProps) {
+  const navigation = useNavigation();
   const [filter, setFilter] = useAtom(entryFilterAtom);
   const setText = useSetAtom(searchTextAtom);
   const { reading, entries } = results;
   const count = useMatchCount(results, filter);
   const matches = count !== null && counted(count, 'match', 'matches');
   const narrowings = narrowingsOf(reading, entries, filter);
+  const family =
+    reading.named.find(({ kind }) => kind === 'family') ?? filter.family;
   useAnnouncement(matches);
 
   return (
     <Column>
-      {narrowings.length > 0 && (
+      {(!!family || narrowings.length > 0) && (
         <ChipStrip>
+          {family && (
+            <Chip
+              look="tinted"
+              icon="award"
+              endIcon="chevron-right"
+              text={`Your best ${family.name}`}
+              onPress={() =>
+                navigation.navigate('Family', { familyKey: family.key })
+              }
+            />
+          )}
           {narrowings.map(narrowing => (
             <Chip
               key={narrowing.label}

@@ -1,0 +1,77 @@
+import { StyleSheet } from 'react-native';
+import { useAnnouncement } from '@/components/feedback/useAnnouncement';
+import { ActionButton } from '@/components/forms/ActionButton';
+import { ButtonRow, Row } from '@/components/layout/Stack';
+import { Sheet } from '@/components/modals/Sheet';
+import { AppText } from '@/components/ui/AppText';
+import { PhotoCard } from '@/components/ui/PhotoCard';
+import { usePhotoUris } from '@/hooks/usePhotoUris';
+import { useIsShort } from '@/theme';
+import type { Choice } from '@/types/families';
+import { mealDateLabel, starsLabel } from '@/utils/format';
+
+interface ChoiceSheetProps {
+  choice: Choice;
+  /** Null is a tie. */
+  onAnswer(betterId: string | null): void;
+  onUndo?(): void;
+  onClose(): void;
+}
+
+export function ChoiceSheet({
+  choice,
+  onAnswer,
+  onUndo,
+  onClose,
+}: ChoiceSheetProps) {
+  const { entry, rival, atMost } = choice;
+  const { thumbnail } = usePhotoUris();
+  const short = useIsShort();
+  useAnnouncement(`${entry.dishName}, or ${rival.dishName}?`);
+
+  return (
+    <Sheet title="Which was better?" onClose={onClose}>
+      <AppText kind="detail" ink="muted">
+        {`Both got ${starsLabel(entry.rating)}. `}
+        {atMost > 1
+          ? `At most ${atMost} questions for this dish.`
+          : 'Tap the one you preferred.'}
+      </AppText>
+      <Row gap="sm" style={styles.pair}>
+        {[entry, rival].map(one => (
+          <PhotoCard
+            key={one.id}
+            uri={thumbnail(one.cover)}
+            title={one.dishName}
+            caption={`${mealDateLabel(one)}\n${one.place.name}`}
+            style={[styles.card, short && styles.low]}
+            onPress={() => onAnswer(one.id)}
+          />
+        ))}
+      </Row>
+      <ButtonRow>
+        {onUndo && (
+          <ActionButton
+            kind="text"
+            icon="rotate-ccw"
+            text="Undo"
+            grow={1}
+            onPress={onUndo}
+          />
+        )}
+        <ActionButton
+          kind="text"
+          text="Too close to call"
+          grow={1}
+          onPress={() => onAnswer(null)}
+        />
+      </ButtonRow>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  pair: { alignItems: 'stretch' },
+  card: { flex: 1, minHeight: 200 },
+  low: { minHeight: 140 },
+});

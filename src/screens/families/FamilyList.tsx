@@ -1,0 +1,116 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useLayoutEffect, useRef } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { FamilyCard } from '@/components/families/FamilyCard';
+import { BlankState } from '@/components/feedback/BlankState';
+import { Pending } from '@/components/feedback/Pending';
+import { ChipStrip } from '@/components/layout/Stack';
+import { AppText } from '@/components/ui/AppText';
+import { Chip } from '@/components/ui/Chip';
+import { useFamilyList } from '@/hooks/families/useFamilyList';
+import { usePhotoUris } from '@/hooks/usePhotoUris';
+import { GAP } from '@/theme';
+import type { FamilySummary } from '@/types/families';
+import { capitalised } from '@/utils/text';
+
+interface FamilyListProps {
+  width: number;
+  selectedKey?: string;
+  onOpen(familyKey: string): void;
+}
+
+const CARD_WIDTH = 170;
+const CARD_MARGIN = 6;
+const keyOf = (family: FamilySummary) => family.key;
+const STAY_AT_TOP = { disabled: true };
+
+export function FamilyList({ width, selectedKey, onOpen }: FamilyListProps) {
+  const list = useRef<FlashListRef<FamilySummary>>(null);
+  const { query, text, loadMore, searchEntries } = useFamilyList();
+  const { thumbnail } = usePhotoUris();
+  const columns = Math.max(2, Math.floor(width / CARD_WIDTH));
+  useScrollToTop(list);
+  useLayoutEffect(
+    () => list.current?.scrollToOffset({ offset: 0, animated: false }),
+    [text],
+  );
+
+  if (!query.data) {
+    return <Pending query={query} />;
+  }
+  const { families, groups, correction, searched } = query.data;
+  if (!families.length) {
+    return searched ? (
+      <BlankState
+        icon="search"
+        title="No such dish"
+        message="Places, notes and tags are searched under Entries."
+        action={{
+          text: 'Search entries',
+          kind: 'outlined',
+          onPress: searchEntries,
+        }}
+      />
+    ) : (
+      <BlankState
+        icon="award"
+        title="No dishes yet"
+        message="What you log is gathered here by kind, with the best of each on top."
+      />
+    );
+  }
+  return (
+    <FlashList
+      ref={list}
+      key={columns}
+      data={families}
+      numColumns={columns}
+      keyExtractor={keyOf}
+      renderItem={({ item }) => (
+        <View style={styles.cell}>
+          <FamilyCard
+            family={item}
+            thumbnailUri={thumbnail(item.cover)}
+            selected={item.key === selectedKey}
+            onPress={onOpen}
+          />
+        </View>
+      )}
+      ListHeaderComponent={
+        <>
+          {correction ? (
+            <AppText
+              kind="detail"
+              ink="muted">{`Showing results for “${correction}”`}</AppText>
+          ) : null}
+          <ChipStrip>
+            {groups.map(({ key, name }) => (
+              <Chip
+                key={key}
+                text={capitalised(name)}
+                label={`Your best ${name}`}
+                endIcon="chevron-right"
+                onPress={() => onOpen(key)}
+              />
+            ))}
+          </ChipStrip>
+        </>
+      }
+      ListHeaderComponentStyle={styles.header}
+      onEndReached={loadMore}
+      onEndReachedThreshold={1}
+      drawDistance={120}
+      maintainVisibleContentPosition={STAY_AT_TOP}
+      keyboardShouldPersistTaps="handled"
+      onScrollBeginDrag={Keyboard.dismiss}
+      contentContainerStyle={styles.cards}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  cards: { paddingHorizontal: GAP.md - CARD_MARGIN, paddingBottom: 88 },
+  cell: { flexGrow: 1, padding: CARD_MARGIN },
+  header: { paddingHorizontal: CARD_MARGIN },
+});
