@@ -106,6 +106,11 @@ module.exports = [
   {
     rules: {
       'no-bitwise': 'off',
+      // These props are functions that their component calls, not components.
+      'react/no-unstable-nested-components': [
+        'warn',
+        { propNamePattern: '{render*,hero,control,row}' },
+      ],
       'no-void': ['error', { allowAsStatement: true }],
     },
   },

@@ -132,8 +132,7 @@ test('each row of Insights leads to its entries', async ({ app }) => {
   await app.fromMapMenu('Insights');
   await app.button('cheap 2 entries 3.5 stars on average').click();
   await expect(app.button(/ stars /)).toHaveText([/Lunch/, /Tiramisu/]);
-  await app.tab('Map');
-  await app.fromMapMenu('Insights');
+  await app.button('Back').click();
   await app.button('4 stars 1 entry').click();
   await expect(app.button(/ stars /)).toHaveText([/Tiramisu/]);
 });

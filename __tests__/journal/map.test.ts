@@ -1,8 +1,10 @@
 import { bestPinsIn } from '@/db/pins';
-import { metresBetween } from '@/rules/geo';
+import { boundsAround, metresBetween } from '@/rules/geo';
 import { pinChoice } from '@/rules/placeIdentity';
 import { cameraAt, cameraFitting, viewBounds } from '@/rules/map/viewport';
-import { ratedAreas, readInsights } from '@/services/insights';
+import { ratedCells } from '@/db/insights/visits';
+import { areaOfCell } from '@/rules/insights/ratedAreas';
+import { readInsights } from '@/services/insights/readInsights';
 import { openingCamera, pinsInView } from '@/services/places/mapView';
 import { NO_PIN_FILTER } from '@/store/atoms/map';
 import { generateJournal } from '../../dev/generator/generateJournal';
@@ -84,12 +86,20 @@ test('the heat map shows mean rating, never density', async () => {
     place: pinChoice({ ...LISBON, lat: 38.73 }, 'Gem'),
   });
 
-  const areas = await ratedAreas(core.journal, view(LISBON, 13));
+  const cells = await ratedCells(
+    core.journal,
+    null,
+    boundsAround(LISBON, 9000),
+    2 ** 15,
+  );
   expect(
-    areas.map(({ mean, south }) => [mean, south > LISBON.lat]).sort(),
+    cells
+      .map(areaOfCell)
+      .map(({ text, tone }) => [text, tone])
+      .sort(),
   ).toEqual([
-    [2, false],
-    [5, true],
+    ['2.0', 'red'],
+    ['5.0', 'gold'],
   ]);
 });
 
@@ -111,16 +121,16 @@ test('insights count a visit once however many dishes it had', async () => {
     });
   }
 
-  expect(await readInsights(core.journal)).toMatchObject({
+  expect(await readInsights(core.journal, null)).toMatchObject({
     entryCount: 5,
-    mean: 4,
+    ratingSum: 20,
     mostVisited: [
       { name: 'Regular', visitCount: 2 },
       { name: 'Feast', visitCount: 1 },
     ],
     topTags: [
-      { name: 'treat', mean: 4.7, entryCount: 3 },
-      { name: 'lunch', mean: 3 },
+      { name: 'treat', ratingSum: 14, entryCount: 3 },
+      { name: 'lunch', ratingSum: 6 },
     ],
     distribution: [2, 1, 2, 0, 0].map(count => ({ count })),
   });

@@ -1,6 +1,6 @@
 import { DAY } from '@/constants/time';
 import { currentHome } from '@/db/home';
-import { mostVisitedPlaces } from '@/db/insights';
+import { mostVisitedPlaces } from '@/db/insights/visits';
 import { nearestFavouriteIds } from '@/db/watchPlaces';
 import { idFromName, pinChoice, savedChoice } from '@/rules/placeIdentity';
 import { setHome } from '@/services/places/home';
@@ -25,7 +25,7 @@ test('home stays off the watch and out of the most visited, however good the coo
   expect(await nearestFavouriteIds(core.journal, LISBON, 9)).toEqual([
     idFromName(tasca.externalId),
   ]);
-  expect(await mostVisitedPlaces(core.journal, 9)).toMatchObject([
+  expect(await mostVisitedPlaces(core.journal, null, 9)).toMatchObject([
     { name: 'Tasca' },
   ]);
 });

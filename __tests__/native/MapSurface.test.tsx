@@ -22,7 +22,7 @@ jest.mock('@react-native-community/netinfo', () =>
 jest.mock('react-native-maps', () => ({
   __esModule: true,
   Marker: 'Marker',
-  Polygon: 'Polygon',
+  Circle: 'Circle',
   default: class extends require('react').Component {
     setCamera = jest.fn();
     animateCamera = jest.fn();

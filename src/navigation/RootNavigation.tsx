@@ -16,7 +16,10 @@ import { PhotoViewerScreen } from '@/screens/entries/detail/PhotoViewerScreen';
 import { EntryEditorScreen } from '@/screens/entries/editor/EntryEditorScreen';
 import { RollReviewScreen } from '@/screens/entries/roll/RollReviewScreen';
 import { FamilyScreen } from '@/screens/families/FamilyPage';
+import { FigureEntriesScreen } from '@/screens/insights/FigureEntriesScreen';
 import { InsightsScreen } from '@/screens/insights/InsightsScreen';
+import { YearScreen } from '@/screens/insights/YearScreen';
+import { TripScreen } from '@/screens/trips/TripScreen';
 import { ExportListScreen } from '@/screens/lists/ExportListScreen';
 import { CityScreen } from '@/screens/places/CityScreen';
 import { PlaceScreen } from '@/screens/places/detail/PlaceDetail';
@@ -86,6 +89,13 @@ export function RootNavigation() {
             <Stack.Screen name="Family" getComponent={() => FamilyScreen} />
             <Stack.Screen name="Place" getComponent={() => PlaceScreen} />
             <Stack.Screen name="Insights" getComponent={() => InsightsScreen} />
+            <Stack.Screen
+              name="FigureEntries"
+              getComponent={() => FigureEntriesScreen}
+            />
+            <Stack.Screen name="Year" getComponent={() => YearScreen} />
+            <Stack.Screen name="Trip" getComponent={() => TripScreen} />
+
             <Stack.Screen name="City" getComponent={() => CityScreen} />
             <Stack.Screen name="Tip" getComponent={() => TipScreen} />
             <Stack.Screen

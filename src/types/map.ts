@@ -1,5 +1,6 @@
 import type { Ref } from 'react';
-import type { Bounds, Point } from './geo';
+import type { PinTone } from '@/rules/rating';
+import type { Point } from './geo';
 import type { Rating } from './records';
 
 /** At `zoom` z the world is 256 × 2^z points wide. North is always up. */
@@ -27,10 +28,15 @@ export interface MapMarker extends Point {
   draggable?: boolean;
 }
 
-export interface MapArea extends Bounds {
+/** A soft circle with a figure at its centre. */
+export interface MapArea extends Point {
   id: string;
-  /** With its opacity, as `#RRGGBBAA`. */
-  color: string;
+  /** In metres. */
+  radius: number;
+  tone: PinTone;
+  text: string;
+  /** What a screen reader says. */
+  label: string;
 }
 
 export interface MapHandle {
@@ -53,5 +59,6 @@ export interface MapSurfaceProps {
   onPress?(point: Point): void;
   onLongPress?(point: Point): void;
   onMarkerPress?(id: string): void;
+  onAreaPress?(id: string): void;
   onMarkerDragEnd?(id: string, point: Point): void;
 }

@@ -36,11 +36,3 @@ export interface PinGroup extends Point, Bounds {
   isFavorite: boolean;
   closed: boolean;
 }
-
-/** A square of the heat map, by its column and row on the world map. */
-export interface HeatCell {
-  across: number;
-  down: number;
-  ratingSum: number;
-  entryCount: number;
-}

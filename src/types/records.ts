@@ -11,6 +11,7 @@ export type RecordType =
   | 'entry'
   | 'entryTag'
   | 'photo'
+  | 'tripChoice'
   | 'verdict'
   | 'tip'
   | 'tipTag'

@@ -1,8 +1,10 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
+import type { EntryScope } from './insights';
 import type { PlaceChoice } from './journal';
 import type { ListToExport } from './lists';
 import type { PlaceChoices, TonightOrigin } from './places';
+import type { TripDays } from './trips';
 
 export type TabRoutes = {
   Map: undefined;
@@ -30,6 +32,9 @@ export type RootRoutes = {
   Place: { placeId: string };
   Family: { familyKey: string };
   Insights: undefined;
+  FigureEntries: { title: string; scope: EntryScope };
+  Year: { year: string };
+  Trip: TripDays;
   Tonight: { from?: TonightOrigin } | undefined;
   City: PlaceChoices;
   Tip: { tipId: string };

@@ -7,6 +7,7 @@ import {
   useState,
 } from 'react';
 import type { MapSurfaceProps } from '@/types/map';
+import { areaLayer } from './areaLayer';
 import { GroundLayer } from './groundLayer';
 import { createPinLayer, inView, pointOf } from './pinLayer';
 import { showPlaceLabels } from './placeLabels';
@@ -118,21 +119,8 @@ export function MapSurface(props: MapSurfaceProps) {
 
   useEffect(() => {
     if (map && areas) {
-      const cells = areas.map(({ south, west, north, east, color }) =>
-        L.rectangle(
-          L.latLngBounds(
-            inView(map, { lat: south, lng: west }),
-            inView(map, { lat: north, lng: east }),
-          ),
-          {
-            stroke: false,
-            fillColor: color,
-            fillOpacity: 1,
-            interactive: false,
-          },
-        ),
-      );
-      return show(map, L.layerGroup(cells));
+      const press = (id: string) => latestProps().onAreaPress?.(id);
+      return show(map, areaLayer(map, areas, press));
     }
   }, [map, areas]);
 

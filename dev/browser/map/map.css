@@ -35,6 +35,17 @@
     paint-order: stroke;
     -webkit-text-stroke: 4px light-dark(#f4f2ee, #1f2022);
   }
+  .area-mean {
+    width: 100%;
+    height: 100%;
+    padding: 0;
+    border: 0;
+    background: none;
+    color: light-dark(#171717, #ededed);
+    font: 600 14px system-ui;
+    cursor: pointer;
+  }
+
   .user-position {
     box-sizing: border-box;
     border: 2px solid #fff;

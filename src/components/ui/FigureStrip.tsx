@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { CORNER, GAP, themedStyles } from '@/theme';
+import { grouped } from '@/utils/text';
 import { AppText } from './AppText';
 import { StarShapes } from './Stars';
 import { Tappable } from './Tappable';
@@ -11,6 +12,15 @@ export interface Figure {
   starred?: boolean;
   onPress?(): void;
 }
+
+export const countFigure = (
+  count: number,
+  one: string,
+  many = `${one}s`,
+): Figure => ({
+  value: grouped(count),
+  caption: count === 1 ? one : many,
+});
 
 /** A few figures side by side on one grey strip. */
 export function FigureStrip({

@@ -1,6 +1,7 @@
 import type { Sql } from '../sql';
 import { ENTRIES } from './entries';
 import { FAMILIES } from './families';
+import { FIGURES } from './figures';
 import { PLACE_SUMMARIES } from './placeSummaries';
 import { PLACES } from './places';
 import { REDIRECTS } from './redirects';
@@ -26,6 +27,7 @@ export const VIEWS: readonly View[] = [
   TIPS,
   FAMILIES,
   VERDICTS,
+  FIGURES,
   VOCABULARY,
 ];
 

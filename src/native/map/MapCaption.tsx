@@ -11,10 +11,13 @@ interface MapCaptionProps {
   text: string;
   width: number;
   dark: boolean;
+  /** On the point itself, rather than under a pin there. */
+  centred?: boolean;
   onPress(): void;
 }
 
 const UNDER_THE_PIN = { x: 0.5, y: 0 };
+const ON_THE_POINT = { x: 0.5, y: 0.5 };
 
 /** A pin's name. The map keeps a picture of the view, taken again once it has been laid out. */
 export function MapCaption({
@@ -22,6 +25,7 @@ export function MapCaption({
   text,
   width,
   dark,
+  centred,
   onPress,
 }: MapCaptionProps) {
   const marker = useRef<MapMarker>(null);
@@ -31,7 +35,7 @@ export function MapCaption({
       ref={marker}
       tracksViewChanges={false}
       coordinate={toLatLng(point)}
-      anchor={UNDER_THE_PIN}
+      anchor={centred ? ON_THE_POINT : UNDER_THE_PIN}
       stopPropagation
       onPress={onPress}>
       <View

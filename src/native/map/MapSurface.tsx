@@ -1,15 +1,16 @@
 import { useContext } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import MapView, { type LatLng, Polygon } from 'react-native-maps';
+import MapView, { type LatLng } from 'react-native-maps';
 import { ScrollHoldContext } from '@/components/layout/scrollHold';
 import { DARK, LIGHT } from '@/theme/palettes';
 import type { Point } from '@/types/geo';
 import type { MapSurfaceProps } from '@/types/map';
-import { toCorners, toPoint } from './coordinates';
+import { toPoint } from './coordinates';
 import { EarlyPins } from './EarlyPins';
 import { MapCaption } from './MapCaption';
 import { MapPin } from './MapPin';
 import { DARK_MAP, LIGHT_MAP } from './mapStyles';
+import { RatedArea } from './RatedArea';
 import { useNativeCamera } from './useNativeCamera';
 import { useScreenFocus } from './useScreenFocus';
 import { useScreenReader } from './useScreenReader';
@@ -72,12 +73,11 @@ export function MapSurface(props: MapSurfaceProps) {
         onPoiClick={withPoint(props.onPress)}
         onLongPress={withPoint(props.onLongPress)}>
         {areas?.map(area => (
-          <Polygon
+          <RatedArea
             key={area.id}
-            coordinates={toCorners(area)}
-            fillColor={area.color}
-            strokeColor={area.color}
-            tappable={false}
+            area={area}
+            dark={dark}
+            onPress={() => props.onAreaPress?.(area.id)}
           />
         ))}
         {markers.map(marker => (

@@ -1,5 +1,5 @@
 import type { Camera, LatLng } from 'react-native-maps';
-import type { Bounds, Point } from '@/types/geo';
+import type { Point } from '@/types/geo';
 import type { MapCamera } from '@/types/map';
 
 export const toLatLng = ({ lat, lng }: Point): LatLng => ({
@@ -19,10 +19,3 @@ export const toCamera = (camera: MapCamera): Camera => ({
   pitch: 0,
   heading: 0,
 });
-
-export const toCorners = ({ south, west, north, east }: Bounds): LatLng[] => [
-  { latitude: south, longitude: west },
-  { latitude: south, longitude: east },
-  { latitude: north, longitude: east },
-  { latitude: north, longitude: west },
-];

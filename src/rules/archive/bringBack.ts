@@ -26,6 +26,7 @@ const KIND_OF_TYPE: Record<RecordType, DeletedKind | null> = {
   tip: 'tips',
   tipTag: 'tagLinks',
   verdict: null,
+  tripChoice: null,
   waitingMeal: 'entries',
   import: null,
   importPart: null,

@@ -12,6 +12,7 @@ import { PHOTO } from './photo';
 import { PLACE } from './place';
 import { ENTRY_TAG, PLACE_TAG, TAG } from './tag';
 import { TIP, TIP_TAG } from './tip';
+import { TRIP_CHOICE } from './tripChoice';
 import { VERDICT } from './verdict';
 
 /** Every synced type, each after those that it refers to. */
@@ -28,6 +29,7 @@ export const RECORDS = {
   waitingMeal: WAITING_MEAL,
   import: IMPORT,
   importPart: IMPORT_PART,
+  tripChoice: TRIP_CHOICE,
 } satisfies Record<RecordType, unknown>;
 
 export const RECORD_TYPES = Object.keys(RECORDS) as RecordType[];

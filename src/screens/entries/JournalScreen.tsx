@@ -16,8 +16,11 @@ import { useSelection } from '@/hooks/useSelection';
 import { useSelectResults } from '@/hooks/useSelectResults';
 import { journalViewAtom } from '@/store/atoms/search';
 import { TOUCH_SIZE, useIsWide } from '@/theme';
+import type { TripDays } from '@/types/trips';
 import { FamilyList } from '../families/FamilyList';
 import { FamilyBeside } from '../families/FamilyPage';
+import { TripList } from '../trips/TripList';
+import { TripBeside } from '../trips/TripScreen';
 import { AddEntryButton } from './AddEntryButton';
 import { EntryDetail } from './detail/EntryDetail';
 import { FilterSheet } from './journal/FilterSheet';
@@ -43,7 +46,9 @@ export function JournalScreen() {
   const { chosen } = selection;
   const { job, edit } = useBulkEdit(selection.end);
   const selectAll = useSelectResults(selection);
-  const dishes = useAtomValue(journalViewAtom) === 'dishes' && !chosen;
+  const wantedView = useAtomValue(journalViewAtom);
+  const view = chosen ? 'entries' : wantedView;
+  const [besideTrip, setBesideTrip] = useState<TripDays>();
   const [besideKey, setBesideKey] = useState<string>();
 
   const open = useCallback(
@@ -72,24 +77,32 @@ export function JournalScreen() {
         left: (
           <Row style={styles.corner}>
             <JournalMenu onSelect={() => selection.select()} />
-          </Row>
-        ),
-        right: dishes ? (
-          <Row style={styles.corner} />
-        ) : (
-          <Row style={styles.corner}>
             <IconButton
-              icon={grid ? 'list' : 'grid'}
-              label={grid ? 'Show as a list' : 'Show as a photo grid'}
-              onPress={() => update({ journalLayout: grid ? 'list' : 'grid' })}
-            />
-            <IconButton
-              icon="sliders"
-              label="Filter and sort"
-              onPress={() => setFiltering(true)}
+              icon="bar-chart-2"
+              label="Insights"
+              onPress={() => navigation.navigate('Insights')}
             />
           </Row>
         ),
+        right:
+          view !== 'entries' ? (
+            <Row style={styles.corner} />
+          ) : (
+            <Row style={styles.corner}>
+              <IconButton
+                icon={grid ? 'list' : 'grid'}
+                label={grid ? 'Show as a list' : 'Show as a photo grid'}
+                onPress={() =>
+                  update({ journalLayout: grid ? 'list' : 'grid' })
+                }
+              />
+              <IconButton
+                icon="sliders"
+                label="Filter and sort"
+                onPress={() => setFiltering(true)}
+              />
+            </Row>
+          ),
       };
 
   const list = (
@@ -98,13 +111,21 @@ export function JournalScreen() {
         selecting={!!chosen}
         onOpenFilters={() => setFiltering(true)}
       />
-      {dishes ? (
+      {view === 'trips' && (
+        <TripList
+          onOpen={trip =>
+            wide ? setBesideTrip(trip) : navigation.navigate('Trip', trip)
+          }
+        />
+      )}
+      {view === 'dishes' && (
         <FamilyList
           width={width}
           selectedKey={wide ? besideKey : undefined}
           onOpen={openFamily}
         />
-      ) : (
+      )}
+      {view === 'entries' && (
         <JournalResults
           grid={grid}
           columns={Math.max(
@@ -129,7 +150,7 @@ export function JournalScreen() {
     </Page>
   );
 
-  const beside = besideId ? (
+  const entryBeside = besideId ? (
     <EntryDetail
       key={besideId}
       entryId={besideId}
@@ -143,12 +164,18 @@ export function JournalScreen() {
     />
   );
 
-  return (
-    <SplitView
-      side={list}
-      main={wide && (dishes ? <FamilyBeside familyKey={besideKey} /> : beside)}
-    />
-  );
+  const beside = {
+    entries: entryBeside,
+    dishes: <FamilyBeside familyKey={besideKey} />,
+    trips: (
+      <TripBeside
+        days={besideTrip}
+        onDismissed={() => setBesideTrip(undefined)}
+      />
+    ),
+  };
+
+  return <SplitView side={list} main={wide && beside[view]} />;
 }
 
 const styles = StyleSheet.create({ corner: { width: 2 * TOUCH_SIZE } });

@@ -3,43 +3,60 @@ import { Group } from '@/components/layout/Group';
 import { Column } from '@/components/layout/Stack';
 import { AppText } from '@/components/ui/AppText';
 import { MeanStars, Stars } from '@/components/ui/Stars';
-import { useShowEntries } from '@/hooks/useJournalSearch';
+import { useOpenFigure } from '@/hooks/insights/useInsights';
+import { meanOf } from '@/rules/insights/figures';
 import { RATINGS } from '@/rules/rating';
-import type { Insights } from '@/services/insights';
+import type { Insights } from '@/services/insights/readInsights';
+import type { EntryScope, Totals, Year } from '@/types/insights';
+import { starsLabel } from '@/utils/format';
 import { countedEntries } from '@/utils/text';
 
-export function TagBars({ tags }: { tags: Insights['topTags'] }) {
-  const showEntries = useShowEntries();
+interface TotalBarsProps {
+  title: string;
+  aside?: string;
+  year: Year;
+  rows: (Totals & { name: string; color?: string; scope: EntryScope })[];
+  /** What a bar's length shows. */
+  by: 'mean' | 'count';
+}
+
+export function TotalBars({ title, aside, year, rows, by }: TotalBarsProps) {
+  const open = useOpenFigure(year);
+  const most = Math.max(...rows.map(row => row.entryCount));
   return (
-    <Group title="Top tags">
-      {!tags.length && (
-        <AppText kind="detail" ink="muted">
-          Tag your entries to see which kinds you rate highest.
-        </AppText>
-      )}
-      {tags.map(({ key, name, color, mean, entryCount }) => (
-        <BarRow
-          key={key}
-          fraction={mean / RATINGS.length}
-          color={color}
-          onPress={() => showEntries({ tagKeys: [key] })}>
-          <Column fill>
-            <AppText kind="item" numberOfLines={2}>
-              {name}
-              <AppText kind="small" ink="muted">
-                {`  ${countedEntries(entryCount)}`}
+    rows.length > 0 && (
+      <Group title={title} aside={aside}>
+        {rows.map(row => (
+          <BarRow
+            key={JSON.stringify(row.scope)}
+            fraction={
+              by === 'mean'
+                ? meanOf(row) / RATINGS.length
+                : row.entryCount / most
+            }
+            color={row.color}
+            onPress={() => open(row.name, row.scope)}>
+            <Column fill>
+              <AppText kind="item" numberOfLines={2}>
+                {row.name}
+                <AppText kind="small" ink="muted">
+                  {`  ${countedEntries(row.entryCount)}`}
+                </AppText>
               </AppText>
-            </AppText>
-          </Column>
-          <MeanStars mean={mean} />
-        </BarRow>
-      ))}
-    </Group>
+            </Column>
+            <MeanStars mean={meanOf(row)} />
+          </BarRow>
+        ))}
+      </Group>
+    )
   );
 }
 
-export function RatingBars({ distribution }: Pick<Insights, 'distribution'>) {
-  const showEntries = useShowEntries();
+export function RatingBars({
+  year,
+  distribution,
+}: Pick<Insights, 'year' | 'distribution'>) {
+  const open = useOpenFigure(year);
   const most = Math.max(...distribution.map(({ count }) => count));
   return (
     <Group title="Your ratings">
@@ -47,7 +64,7 @@ export function RatingBars({ distribution }: Pick<Insights, 'distribution'>) {
         <BarRow
           key={rating}
           fraction={count / most}
-          onPress={() => showEntries({ minRating: rating, maxRating: rating })}>
+          onPress={() => open(starsLabel(rating), { rating })}>
           <Stars rating={rating} />
           <AppText kind="detail" ink="muted">
             {countedEntries(count)}

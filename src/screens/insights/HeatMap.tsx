@@ -1,95 +1,92 @@
-import { useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useState } from 'react';
 import { Group } from '@/components/layout/Group';
-import { Row } from '@/components/layout/Stack';
-import { AppText } from '@/components/ui/AppText';
-import { ColorDot } from '@/components/ui/ColorDot';
+import { ChipStrip } from '@/components/layout/Stack';
+import { MAP_FRAME, MapFrame } from '@/components/place/MapFrame';
+import { Chip } from '@/components/ui/Chip';
+import { useCityPoints, useRatedAreas } from '@/hooks/insights/useRatedAreas';
 import { useHostViews } from '@/hooks/useCore';
-import { useRatedAreas } from '@/hooks/useInsights';
-import { cornersOf } from '@/rules/geo';
 import { cameraFitting } from '@/rules/map/viewport';
-import { CORNER, GAP, READING_WIDTH, usePalette } from '@/theme';
-import { PIN_COLORS } from '@/theme/pinArt';
-import type { Bounds } from '@/types/geo';
-import { counted } from '@/utils/text';
+import { countryName } from '@/rules/venues/areaNames';
+import type { JournalTotals } from '@/services/insights/readInsights';
+import { READING_WIDTH, usePalette } from '@/theme';
+import type { Point } from '@/types/geo';
+import type { Year } from '@/types/insights';
+
+type Area = JournalTotals['areas'][number];
 
 const MAX_OPENING_ZOOM = 14;
-const FITTED_SIZE = { width: 320, height: 400 };
-const LARGEST_SIZE = { width: READING_WIDTH, height: 260 };
-const OPACITY = 'B8';
+const CITIES_OFFERED = 12;
+const MARGINS = { top: 44, right: 44, bottom: 44, left: 44 };
+const WIDEST = { ...MAP_FRAME, width: READING_WIDTH };
 
-const LOWEST_BAND = { from: 0, text: 'Under 2.5', color: PIN_COLORS.red.fill };
-const BANDS = [
-  { from: 4.5, text: '4.5+', color: PIN_COLORS.gold.fill },
-  { from: 3.5, text: '3.5+', color: PIN_COLORS.green.fill },
-  { from: 2.5, text: '2.5+', color: PIN_COLORS.grey.fill },
-  LOWEST_BAND,
-];
-const bandOf = (mean: number) =>
-  BANDS.find(band => mean >= band.from) ?? LOWEST_BAND;
+const nameOf = ({ metro, countryCode }: Area) =>
+  metro || countryName(countryCode) || 'Elsewhere';
+const keyOf = ({ metro, countryCode }: Area) => `${countryCode} ${metro}`;
 
-export function HeatMap({
-  area: home,
-  city,
+function AreaMap({
+  year,
+  points,
+  name,
 }: {
-  area: Bounds;
-  city?: string | null;
+  year: Year;
+  points: Point[];
+  name: string;
 }) {
   const { MapSurface } = useHostViews();
   const [camera, setCamera] = useState(() =>
-    cameraFitting(cornersOf(home), FITTED_SIZE, MAX_OPENING_ZOOM),
+    cameraFitting(points, MAP_FRAME, MAX_OPENING_ZOOM, MARGINS),
   );
-  const rated = useRatedAreas({ camera, size: LARGEST_SIZE });
-  const areas = useMemo(
-    () =>
-      rated?.map(area => ({
-        ...area,
-        color: bandOf(area.mean).color + OPACITY,
-      })),
-    [rated],
-  );
-  const spoken = BANDS.map(band => {
-    const count = rated?.filter(area => bandOf(area.mean) === band).length ?? 0;
-    return `${band.text} stars: ${counted(count, 'area')}`;
-  });
-
   return (
-    <Group title="Rating by area" gap="sm">
-      <AppText kind="detail" ink="muted">
-        Starting around {city ?? 'your most visited place'}. Move the map to see
-        more.
-      </AppText>
-      <View style={styles.frame}>
-        <MapSurface
-          interactive
-          label={`Map of your average rating by area. ${spoken.join('. ')}`}
-          dark={usePalette().dark}
-          initialCamera={camera}
-          markers={[]}
-          areas={areas}
-          onCameraChange={setCamera}
-        />
-      </View>
-      <Row style={styles.legend}>
-        <AppText kind="small" ink="muted">
-          Average stars
-        </AppText>
-        {BANDS.map(({ text, color }) => (
-          <Row key={text} gap="xs">
-            <ColorDot color={color} size={10} />
-            <AppText kind="small">{text}</AppText>
-          </Row>
-        ))}
-      </Row>
-    </Group>
+    <MapSurface
+      interactive
+      label={`Map of your average rating by area, starting in ${name}`}
+      dark={usePalette().dark}
+      initialCamera={camera}
+      markers={[]}
+      {...useRatedAreas({ camera, size: WIDEST }, year)}
+      onCameraChange={setCamera}
+    />
   );
 }
 
-const styles = StyleSheet.create({
-  frame: {
-    height: LARGEST_SIZE.height,
-    borderRadius: CORNER.tile,
-    overflow: 'hidden',
-  },
-  legend: { flexWrap: 'wrap', columnGap: 12, rowGap: GAP.xs },
-});
+function CityAreas({ year, city }: { year: Year; city: Area }) {
+  const points = useCityPoints(year, {
+    metro: city.metro,
+    countryCode: city.countryCode,
+  });
+  return (
+    <MapFrame>
+      {points && <AreaMap year={year} points={points} name={nameOf(city)} />}
+    </MapFrame>
+  );
+}
+
+export function HeatMap({
+  year,
+  areas,
+}: Pick<JournalTotals, 'year' | 'areas'>) {
+  const [chosenKey, setChosenKey] = useState<string>();
+  const city = areas.find(area => keyOf(area) === chosenKey) ?? areas[0];
+  return (
+    city && (
+      <Group
+        title="Rating by area"
+        aside={areas.length > 1 ? null : nameOf(city)}
+        gap="sm">
+        {areas.length > 1 && (
+          <ChipStrip>
+            {areas.slice(0, CITIES_OFFERED).map(area => (
+              <Chip
+                key={keyOf(area)}
+                text={nameOf(area)}
+                selected={area === city}
+                onPress={() => setChosenKey(keyOf(area))}
+              />
+            ))}
+          </ChipStrip>
+        )}
+        <CityAreas key={keyOf(city) + year} year={year} city={city} />
+      </Group>
+    )
+  );
+}

@@ -1,27 +1,36 @@
+import { useDeferredValue, useState } from 'react';
 import { BlankState } from '@/components/feedback/BlankState';
 import { Pending } from '@/components/feedback/Pending';
-import { Group } from '@/components/layout/Group';
 import { Page } from '@/components/layout/Page';
-import { PlaceBadge } from '@/components/place/PlaceBadge';
-import { ListRow } from '@/components/ui/ListRow';
-import { countStat, StatTiles } from '@/components/ui/StatTiles';
+import { ChipStrip, Column } from '@/components/layout/Stack';
+import { Chip } from '@/components/ui/Chip';
 import { MIN_ENTRIES_FOR_INSIGHTS } from '@/constants/limits';
-import { useInsights } from '@/hooks/useInsights';
+import { useInsights } from '@/hooks/insights/useInsights';
+import type { Year } from '@/types/insights';
 import type { ScreenProps } from '@/types/routes';
-import { counted, countedEntries, dotted } from '@/utils/text';
-import { RatingBars, TagBars } from './Bars';
+import { counted, countedEntries } from '@/utils/text';
+import { Breakdowns } from './Breakdowns';
 import { HeatMap } from './HeatMap';
+import { Tastes, TotalsStrip } from './Overview';
 
 export function InsightsScreen({ navigation }: ScreenProps<'Insights'>) {
-  const query = useInsights();
+  const [year, setYear] = useState<Year>(null);
+  const query = useInsights(year);
   const insights = query.data;
-  const missing = MIN_ENTRIES_FOR_INSIGHTS - (insights?.entryCount ?? 0);
-  const home = missing <= 0 && insights?.homeArea;
+  // What lies below the first screenful follows a moment later.
+  const below = useDeferredValue(insights);
+  if (year && insights && !insights.years.includes(year)) {
+    setYear(null);
+  }
+  const missing =
+    insights && !insights.year
+      ? MIN_ENTRIES_FOR_INSIGHTS - insights.entryCount
+      : 0;
 
   return (
     <Page title="Insights" onBack={navigation.goBack}>
       {!insights && <Pending query={query} />}
-      {insights && !home && (
+      {missing > 0 && (
         <BlankState
           icon="bar-chart-2"
           title={`Insights needs ${countedEntries(MIN_ENTRIES_FOR_INSIGHTS)}`}
@@ -32,36 +41,24 @@ export function InsightsScreen({ navigation }: ScreenProps<'Insights'>) {
           }}
         />
       )}
-      {insights && home && (
+      {insights && missing <= 0 && (
         <>
-          <StatTiles
-            tinted
-            stats={[
-              countStat(insights.entryCount, 'Entry', 'Entries'),
-              countStat(insights.placeCount, 'Place', 'Places'),
-              { value: insights.mean.toFixed(1), caption: 'Average' },
-            ]}
-          />
-          <HeatMap area={home} city={insights.mostVisited[0]?.city} />
-          <TagBars tags={insights.topTags} />
-          <Group title="Most visited">
-            {insights.mostVisited.map(place => (
-              <ListRow
-                key={place.id}
-                title={place.name}
-                subtitle={dotted(
-                  counted(place.visitCount, 'visit'),
-                  countedEntries(place.entryCount),
-                  place.city,
-                )}
-                leading={<PlaceBadge rating={place.bestRating} />}
-                onPress={() =>
-                  navigation.navigate('Place', { placeId: place.id })
-                }
-              />
-            ))}
-          </Group>
-          <RatingBars distribution={insights.distribution} />
+          <Column gap="sm">
+            <ChipStrip>
+              {[null, ...insights.years].map(option => (
+                <Chip
+                  key={option}
+                  text={option ?? 'All time'}
+                  selected={option === year}
+                  onPress={() => setYear(option)}
+                />
+              ))}
+            </ChipStrip>
+            <TotalsStrip totals={insights} />
+          </Column>
+          <Tastes insights={insights} />
+          {below && <HeatMap year={below.year} areas={below.areas} />}
+          {below && <Breakdowns insights={below} />}
         </>
       )}
     </Page>

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useStore } from 'jotai';
+import { useAtom, useStore } from 'jotai';
 import { ScrollView, StyleSheet } from 'react-native';
 import { TagToggles } from '@/components/tag/TagToggles';
 import { Chip } from '@/components/ui/Chip';
@@ -8,6 +8,7 @@ import { useTags } from '@/hooks/useTags';
 import { SHELF_NAMES } from '@/rules/places/listing';
 import { originOfView } from '@/rules/tonight';
 import { positionAtom } from '@/store/atoms/location';
+import { mapByAreaAtom } from '@/store/atoms/map';
 import { GAP } from '@/theme';
 import type { PinFilter } from '@/types/pins';
 
@@ -20,6 +21,7 @@ interface MapChipsProps {
 export function MapChips({ map, filter, hasWishes }: MapChipsProps) {
   const { navigate } = useNavigation();
   const store = useStore();
+  const [byArea, setByArea] = useAtom(mapByAreaAtom);
   const change = (changes: Partial<PinFilter>) =>
     map.applyFilter({ ...filter, ...changes });
   const wishesOnly = filter.shelf === 'wish';
@@ -44,6 +46,15 @@ export function MapChips({ map, filter, hasWishes }: MapChipsProps) {
       showsHorizontalScrollIndicator={false}
       style={styles.strip}
       contentContainerStyle={styles.chips}>
+      {byArea && (
+        <Chip
+          look="floating"
+          selected
+          text="Rating by area"
+          endIcon="x"
+          onPress={() => setByArea(false)}
+        />
+      )}
       {applied(filter.text?.trim(), { text: '' })}
       {applied(filter.cuisine, { cuisine: null })}
       {applied(filter.shelf === 'favourite' && SHELF_NAMES.favourite, {

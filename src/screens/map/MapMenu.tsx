@@ -1,10 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
+import { useSetAtom } from 'jotai';
 import { useState } from 'react';
 import { MenuSheet } from '@/components/modals/MenuSheet';
 import { IconButton } from '@/components/ui/IconButton';
+import { mapByAreaAtom } from '@/store/atoms/map';
 
 export function MapMenu({ onListPlaces }: { onListPlaces?(): void }) {
   const navigation = useNavigation();
+  const setByArea = useSetAtom(mapByAreaAtom);
   const [open, setOpen] = useState(false);
   return (
     <>
@@ -24,6 +27,12 @@ export function MapMenu({ onListPlaces }: { onListPlaces?(): void }) {
               title: 'Insights',
               subtitle: 'What you like, and where',
               onPress: () => navigation.navigate('Insights'),
+            },
+            {
+              icon: 'target',
+              title: 'Rating by area',
+              subtitle: 'Your average stars, in place of the pins',
+              onPress: () => setByArea(true),
             },
             !!onListPlaces && {
               icon: 'list',

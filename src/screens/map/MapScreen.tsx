@@ -12,7 +12,7 @@ import { useHomeMap } from '@/hooks/map/useHomeMap';
 import { usePosition } from '@/hooks/usePosition';
 import { cameraAt, viewBounds } from '@/rules/map/viewport';
 import { pinChoice } from '@/rules/placeIdentity';
-import { NO_PIN_FILTER, pinFilterAtom } from '@/store/atoms/map';
+import { mapByAreaAtom, NO_PIN_FILTER, pinFilterAtom } from '@/store/atoms/map';
 import { useIsWide } from '@/theme';
 import type { PlaceChoice } from '@/types/journal';
 import type { Pin } from '@/types/pins';
@@ -33,6 +33,7 @@ export function MapScreen() {
   const { navigate } = useNavigation();
   const map = useHomeMap();
   const filter = useAtomValue(pinFilterAtom);
+  const byArea = useAtomValue(mapByAreaAtom);
   const { findUser } = usePosition();
   const wide = useIsWide();
   const [selected, setSelected] = useState<Pin & { venue?: PlaceSuggestion }>();
@@ -72,6 +73,7 @@ export function MapScreen() {
             viewport={map.viewport}
             filter={filter}
             selected={selected}
+            byArea={byArea && !selected}
             onOpen={open}
             onPress={deselect}
             onLongPress={point => setWish(pinChoice(point))}

@@ -1,6 +1,7 @@
 import { useMemo, useState } from 'react';
 import { Sheet } from '@/components/modals/Sheet';
 import type { MapCameraState } from '@/hooks/map/useMapCamera';
+import { useRatedAreas } from '@/hooks/insights/useRatedAreas';
 import { useHostViews } from '@/hooks/useCore';
 import { usePosition } from '@/hooks/usePosition';
 import { usePinGroups } from '@/hooks/map/usePins';
@@ -19,6 +20,8 @@ interface PinMapProps {
   filter: PinFilter;
   /** It gets a marker even if it has no pin of its own. */
   selected?: Pin;
+  /** Shows the mean rating of each area in place of the pins. */
+  byArea?: boolean;
   onOpen(place: Pin): void;
   onPress?(): void;
   onLongPress?(point: Point): void;
@@ -31,6 +34,7 @@ export function PinMap({
   viewport,
   filter,
   selected,
+  byArea,
   onOpen,
   onPress,
   onLongPress,
@@ -79,7 +83,8 @@ export function PinMap({
         interactive
         dark={usePalette().dark}
         initialCamera={viewport.camera}
-        markers={markers}
+        markers={byArea ? [] : markers}
+        {...useRatedAreas(byArea ? viewport : null)}
         userPosition={usePosition().position}
         onCameraChange={map.onCameraChange}
         onMarkerPress={press}

@@ -4,5 +4,5 @@ import { NO_FILTER } from '@/rules/entryFilter';
 export const searchTextAtom = atom('');
 export const entryFilterAtom = atom(NO_FILTER);
 
-export type JournalView = 'entries' | 'dishes';
+export type JournalView = 'entries' | 'dishes' | 'trips';
 export const journalViewAtom = atom<JournalView>('entries');

@@ -26,7 +26,14 @@ const ORDERS = { date: null, rating: 'best first', distance: 'nearest first' };
 const VIEWS = [
   { value: 'entries', text: 'Entries' },
   { value: 'dishes', text: 'Dishes' },
+  { value: 'trips', text: 'Trips' },
 ] as const;
+
+const HINTS = {
+  entries: 'Dish, place, person, tag or month',
+  dishes: 'Dish or cuisine',
+  trips: 'City, country or year',
+};
 
 function describe(filter: EntryFilter, tags: Tag[], people: Tag[]): string {
   const isChosen = ({ key }: Tag) => filter.tagKeys.includes(key);
@@ -61,9 +68,7 @@ export function SearchBar({ selecting, onOpenFilters }: SearchBarProps) {
     <View style={styles.bar}>
       <SearchField
         label="Search"
-        placeholder={
-          ofEntries ? 'Dish, place, person, tag or month' : 'Dish or cuisine'
-        }
+        placeholder={HINTS[ofEntries ? 'entries' : view]}
         value={text}
         onChangeText={setText}
       />

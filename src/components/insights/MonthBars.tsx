@@ -1,0 +1,73 @@
+import { View } from 'react-native';
+import { CORNER, GAP, themedStyles } from '@/theme';
+import { dayLabel } from '@/utils/format';
+import { counted, grouped } from '@/utils/text';
+import { AppText } from '../ui/AppText';
+import { Tappable } from '../ui/Tappable';
+
+interface MonthBarsProps {
+  /** Each month as `YYYY-MM`. */
+  months: { month: string; count: number }[];
+  onOpen(month: string, name: string): void;
+}
+
+const TALLEST = 88;
+
+export function MonthBars({ months, onOpen }: MonthBarsProps) {
+  const styles = useStyles();
+  const most = Math.max(1, ...months.map(({ count }) => count));
+  return (
+    <View style={styles.chart}>
+      {months.map(({ month, count }) => {
+        const name = dayLabel(`${month}-01`, 'MMMM yyyy');
+        return (
+          <Tappable
+            key={month}
+            aria-label={`${name}, ${counted(count, 'dish', 'dishes')}`}
+            onPress={() => onOpen(month, name)}
+            style={styles.month}>
+            {count > 0 && most < 1000 && (
+              <AppText
+                kind="small"
+                ink="muted"
+                numberOfLines={1}
+                maxFontSizeMultiplier={1}>
+                {grouped(count)}
+              </AppText>
+            )}
+            <View
+              style={[
+                styles.bar,
+                count < most && styles.lesser,
+                !count && styles.empty,
+                { height: 3 + (TALLEST * count) / most },
+              ]}
+            />
+            <AppText kind="small" ink="muted">
+              {name.charAt(0)}
+            </AppText>
+          </Tappable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(palette => ({
+  chart: { flexDirection: 'row' },
+  month: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: GAP.xs,
+  },
+  bar: {
+    alignSelf: 'stretch',
+    marginHorizontal: 3,
+    borderTopLeftRadius: CORNER.badge,
+    borderTopRightRadius: CORNER.badge,
+    backgroundColor: palette.coral,
+  },
+  lesser: { opacity: 0.4 },
+  empty: { opacity: 1, backgroundColor: palette.track },
+}));

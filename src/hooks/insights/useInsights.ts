@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+import { entrySummaries } from '@/db/entries';
+import { latestIn } from '@/db/insights/scope';
+import type { Sql } from '@/db/sql';
+import { readInsights } from '@/services/insights/readInsights';
+import { readYear } from '@/services/insights/readYear';
+import type { EntryScope, Year } from '@/types/insights';
+import { scopeOfYear } from '@/rules/insights/figures';
+import { dotted } from '@/utils/text';
+import { usePaging } from '../usePaging';
+import { useJournalQuery } from '../useQuery';
+
+export const useInsights = (year: Year) => useJournalQuery(readInsights, year);
+
+export const useYearInFood = (year: string) => useJournalQuery(readYear, year);
+
+/** Gives a function that opens the entries behind one of a year's figures. */
+export function useOpenFigure(year: Year) {
+  const { navigate } = useNavigation();
+  return (title: string, scope: EntryScope = {}) =>
+    navigate('FigureEntries', {
+      title: dotted(title, year),
+      scope: { ...scopeOfYear(year), ...scope },
+    });
+}
+
+const entriesIn = async (db: Sql, scope: EntryScope, limit: number) =>
+  entrySummaries(db, await latestIn(db, scope, limit));
+
+export function useFigureEntries(scope: EntryScope) {
+  const { limit, showMore } = usePaging(JSON.stringify(scope));
+  const query = useJournalQuery(entriesIn, scope, limit);
+  return {
+    ...query,
+    loadMore: () => query.data?.length === limit && showMore(),
+  };
+}

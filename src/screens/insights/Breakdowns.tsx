@@ -1,0 +1,136 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
+import { MonthBars } from '@/components/insights/MonthBars';
+import { Group } from '@/components/layout/Group';
+import { AppText } from '@/components/ui/AppText';
+import { PhotoCard } from '@/components/ui/PhotoCard';
+import { useOpenFigure } from '@/hooks/insights/useInsights';
+import { usePhotoUris } from '@/hooks/usePhotoUris';
+import { scopeOfMonth } from '@/rules/insights/figures';
+import { countryName } from '@/rules/venues/areaNames';
+import type { Insights } from '@/services/insights/readInsights';
+import { dayLabel, priceLabel } from '@/utils/format';
+import { dotted, grouped } from '@/utils/text';
+import { RatingBars, TotalBars } from './Bars';
+import { DishRow, SpendingRows, VisitedRow } from './Rows';
+
+const TOP = 5;
+
+const topOf = (all: unknown[]) =>
+  all.length > TOP ? `${TOP} of ${grouped(all.length)}` : undefined;
+
+export function Breakdowns({ insights }: { insights: Insights }) {
+  const {
+    year,
+    years,
+    months,
+    cities,
+    countries,
+    bestValue,
+    mostVisited,
+    topTags,
+  } = insights;
+  const { navigate } = useNavigation();
+  const open = useOpenFigure(year);
+  const openAnyYear = useOpenFigure(null);
+  const { full } = usePhotoUris();
+  const pageYear = year ?? years[0];
+  const span = [months[0], months.at(-1)].map(
+    end => end && dayLabel(`${end.month}-01`, 'MMM yyyy'),
+  );
+  return (
+    <>
+      <TotalBars
+        title="Cities"
+        aside={topOf(cities)}
+        year={year}
+        by="count"
+        rows={cities
+          .slice(0, TOP)
+          .map(({ metro, countryCode, ...totals }) => ({
+            ...totals,
+            name: metro,
+            scope: { metro, countryCode },
+          }))}
+      />
+      {countries.length > 1 && (
+        <TotalBars
+          title="Countries"
+          aside={topOf(countries)}
+          year={year}
+          by="count"
+          rows={countries
+            .slice(0, TOP)
+            .map(({ countryCode, ...totals }) => ({
+              ...totals,
+              name: countryName(countryCode) ?? countryCode,
+              scope: { countryCode },
+            }))}
+        />
+      )}
+      <Group title="Month by month" aside={year ?? span.join(' to ')}>
+        <MonthBars
+          months={months}
+          onOpen={(month, name) => openAnyYear(name, scopeOfMonth(month))}
+        />
+      </Group>
+      {pageYear && (
+        <PhotoCard
+          uri={full(insights.yearCover)}
+          title={`Your ${pageYear} in food`}
+          caption="The dishes, places and figures of the year"
+          style={styles.year}
+          onPress={() => navigate('Year', { year: pageYear })}
+        />
+      )}
+      <SpendingRows spending={insights.spending} onOpen={open} />
+      {bestValue.length > 0 && (
+        <Group title="Best value" aside="Most stars, then lowest price">
+          {bestValue.map(entry => (
+            <DishRow
+              key={entry.id}
+              entry={entry}
+              subtitle={dotted(
+                priceLabel(entry.priceAmount ?? 0, entry.currency),
+                entry.place.name,
+              )}
+            />
+          ))}
+        </Group>
+      )}
+      <TotalBars
+        title="Company"
+        year={year}
+        by="count"
+        rows={insights.company.map(person => ({
+          ...person,
+          color: undefined,
+          scope: { tagKey: person.key },
+        }))}
+      />
+      <TotalBars
+        title="Top tags"
+        year={year}
+        by="mean"
+        rows={topTags.map(tag => ({ ...tag, scope: { tagKey: tag.key } }))}
+      />
+      {!topTags.length && (
+        <Group title="Top tags">
+          <AppText kind="detail" ink="muted">
+            Tag your entries to see which kinds you rate highest.
+          </AppText>
+        </Group>
+      )}
+      {mostVisited.length > 0 && (
+        <Group title="Most visited">
+          {mostVisited.map(place => (
+            <VisitedRow key={place.id} place={place} />
+          ))}
+        </Group>
+      )}
+      <RatingBars year={year} distribution={insights.distribution} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ year: { minHeight: 148 } });
