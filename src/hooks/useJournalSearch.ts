@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useAtomValue, useStore } from 'jotai';
 import { countFilters, NO_FILTER } from '@/rules/entryFilter';
-import { findPlaces } from '@/services/search/findPlaces';
+import { findPlaces, findTips } from '@/services/search/findPlaces';
 import { positionAtom } from '@/store/atoms/location';
 import {
   entryFilterAtom,
@@ -22,8 +22,11 @@ export function useJournalSearch() {
       : null;
   const results = useEntrySearch({ ...filter, text, origin });
   const { reading, entries = [] } = results.data ?? {};
-  const places =
-    useJournalQuery(findPlaces, reading?.text ?? '', filter).data ?? [];
+  const words = reading?.text ?? '';
+  const places = [
+    ...(useJournalQuery(findPlaces, words, filter).data ?? []),
+    ...(useJournalQuery(findTips, words, filter).data ?? []),
+  ];
   const found = entries.length + places.length > 0;
   return {
     results,

@@ -54,7 +54,7 @@ function TipEditor({
             autoFocus={isNew}
             autoCapitalize="words"
             autoCorrect={false}
-            enterKeyHint="next"
+            enterKeyHint="next" submitBehavior="submit" blurOnSubmit={false}
             onSubmitEditing={() => form.setFocus('town')}
             onChangeText={forgetVenue}
           />

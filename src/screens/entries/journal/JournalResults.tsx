@@ -1,20 +1,17 @@
-import { useNavigation } from '@react-navigation/native';
 import { useAtomValue } from 'jotai';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { BlankState } from '@/components/feedback/BlankState';
 import { Notice } from '@/components/feedback/Notice';
 import { Pending } from '@/components/feedback/Pending';
-import { ActionButton } from '@/components/forms/ActionButton';
 import { Column } from '@/components/layout/Stack';
 import { useJournalSearch, useShowEntries } from '@/hooks/useJournalSearch';
 import { useMeals } from '@/hooks/useMeals';
 import { dishRow, mealRow } from '@/rules/meals/journalRows';
 import { entryFilterAtom } from '@/store/atoms/search';
-import type { Place } from '@/types/journal';
-import { PlaceRows } from '../../places/PlaceRows';
 import { EntryList, type EntryListProps } from '../EntryList';
 import { DraftShelf } from './DraftShelf';
 import { EmptyJournal } from './EmptyJournal';
+import { FoundPlaces } from './FoundPlaces';
 import { SearchSummary } from './SearchSummary';
 import { SyncNotice } from './SyncNotice';
 
@@ -24,8 +21,6 @@ interface JournalResultsProps extends Pick<
 > {
   onSelectAll(): void;
 }
-
-const FIRST_PLACES = 3;
 
 export function JournalResults(props: JournalResultsProps) {
   const { results, places, correction, narrowed, byDistance } =
@@ -97,26 +92,5 @@ function NoMatches() {
       message="Try fewer words or filters."
       action={{ text: 'Clear search', kind: 'outlined', onPress: showEntries }}
     />
-  );
-}
-
-function FoundPlaces({ places, alone }: { places: Place[]; alone: boolean }) {
-  const navigation = useNavigation();
-  const [expanded, setExpanded] = useState(false);
-  const all = alone || expanded;
-  return (
-    <>
-      <PlaceRows
-        places={all ? places : places.slice(0, FIRST_PLACES)}
-        onPress={place => navigation.navigate('Place', { placeId: place.id })}
-      />
-      {!all && places.length > FIRST_PLACES && (
-        <ActionButton
-          kind="text"
-          text="More places"
-          onPress={() => setExpanded(true)}
-        />
-      )}
-    </>
   );
 }
