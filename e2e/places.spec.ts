@@ -55,8 +55,8 @@ test('taps: a tip for another city is saved in 4, or in 3 if it cannot be placed
   await app.button('Save a place to try').click();
   await expect(app.field('Name or link')).toBeFocused();
   await page.keyboard.type('Bouillon Chartier\n');
- await expect(app.field('Town')).toBeFocused();
- await page.keyboard.type('Paris');
+  await expect(app.field('Town')).toBeFocused();
+  await page.keyboard.type('Paris');
   await app
     .checkbox(/^Bouillon Chartier/)
     .first()

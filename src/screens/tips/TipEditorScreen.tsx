@@ -54,7 +54,9 @@ function TipEditor({
             autoFocus={isNew}
             autoCapitalize="words"
             autoCorrect={false}
-            enterKeyHint="next" submitBehavior="submit" blurOnSubmit={false}
+            enterKeyHint="next"
+            submitBehavior="submit"
+            blurOnSubmit={false}
             onSubmitEditing={() => form.setFocus('town')}
             onChangeText={forgetVenue}
           />
