@@ -118,7 +118,7 @@ test('notes that lose to the other device can be brought back', async ({
   await app.change({ airplane: false });
 
   await openPho(app);
-  await expect(app.text('These notes were replaced')).toBeVisible();
+  await expect(app.text('Another version of the notes')).toBeVisible();
   await expectAccessible(page);
   await app.button('Bring back').click();
   await expect(app.text(/extra lime|Too salty/)).toHaveText([

@@ -15,8 +15,8 @@ const CANCEL = { text: 'Cancel', kind: 'quiet', value: null } as const;
 const KEEP = { text: 'Keep it', kind: 'quiet', value: 'keep' } as const;
 const ERASE = { text: 'Erase', kind: 'danger', value: 'erase' } as const;
 const FETCH_OR_NOT: Answers = [
-  { ...ERASE, text: 'Fetch them, then erase' },
-  { text: 'Erase and lose them', kind: 'outlined', value: 'withoutPhotos' },
+  { ...ERASE, text: 'Fetch photos, then erase' },
+  { text: 'Erase without fetching', kind: 'outlined', value: 'withoutPhotos' },
 ];
 
 /** Erases the copy in the cloud in use, or in one that the journal has left. */
