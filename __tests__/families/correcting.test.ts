@@ -5,6 +5,7 @@ import {
   familyOptions,
 } from '@/services/families/correctFamily';
 import { logDish, openTestCore } from '../support/core';
+import { expectViewsToEqualRebuild } from '../support/views';
 import { editEntry, openPair, syncInTurn } from '../sync/devices';
 import { logAll, rankingOn } from './support';
 
@@ -112,4 +113,5 @@ test('a family’s names leave the journal with its last entry', async () => {
       await core.journal.column(`SELECT DISTINCT key FROM ${table} ORDER BY 1`),
     ).toEqual(['noodles', 'pho', 'soup', 'vietnamese']);
   }
+  await expectViewsToEqualRebuild(core);
 });

@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { giveVerdict, takeBackVerdict } from '@/services/families/rank';
 import { nextChoice, readStanding } from '@/services/families/readRanking';
-import type { Choice } from '@/types/families';
+import type { Choice, RankingArea } from '@/types/families';
 import { useCore } from '../useCore';
 import { useFeedback } from '../useFeedback';
 
@@ -12,7 +12,9 @@ interface Round {
 }
 
 /** A run of "Which was better?" questions, until an entry has its place or a family has no ties. */
-export function useComparing(about: { entryId: string } | { family: string }) {
+export function useComparing(
+  about: { entryId: string } | { family: string; area: RankingArea },
+) {
   const core = useCore();
   const { attempt, toast } = useFeedback();
   const [round, setRound] = useState<Round | null>(null);
@@ -28,7 +30,7 @@ export function useComparing(about: { entryId: string } | { family: string }) {
 
   const nextAfter = async ({ entry }: Choice) =>
     'family' in about
-      ? nextChoice(core.journal, about.family, entry.id)
+      ? nextChoice(core.journal, { ...about, entryId: entry.id })
       : ((await readStanding(core.journal, entry.id))?.choice ?? null);
 
   const undo = (after: NonNullable<Round['after']>) =>

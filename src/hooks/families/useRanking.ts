@@ -1,6 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { moveInRanking } from '@/services/families/rank';
-import { readRanking, readStanding } from '@/services/families/readRanking';
+import {
+  readRanking,
+  readStanding,
+  wholeRanking,
+} from '@/services/families/readRanking';
 import type { RankingArea } from '@/types/families';
 import type { EntrySummary } from '@/types/journal';
 import { useCore } from '../useCore';
@@ -16,6 +21,7 @@ export const useStanding = (entryId: string) =>
 export function useRanking(family: string) {
   const core = useCore();
   const { attempt } = useFeedback();
+  const navigation = useNavigation();
   const [area, setArea] = useState<RankingArea>(null);
   const [count, setCount] = useState(TOP);
   return {
@@ -23,6 +29,14 @@ export function useRanking(family: string) {
     area,
     setArea,
     showMore: () => setCount(count + MORE),
+    exportAs: (title: string) =>
+      attempt('The ranking could not be read.', async () =>
+        navigation.navigate('ExportList', {
+          title,
+          of: 'entries',
+          ids: await wholeRanking(core.journal, { family, area }),
+        }),
+      ),
     move: (entry: EntrySummary, step: 1 | -1) =>
       attempt('The order could not be changed.', () =>
         moveInRanking(core, family, entry, step),

@@ -38,6 +38,7 @@ export const JOINING_WORDS =
 /** Words that say how much there was or how it was cooked, and change nothing about what it is. */
 export const PLAIN_WORDS =
   list(`and, the, an, my, some, x, one, two, three, half, dozen, glass, bottle, pint,
+  big, huge, small, little, large, giant, mini, good, great, best, bag, piece, portion, side, scoop, scoops, cream of,
   carafe, flight, cup, mug, pot, slice, bowl, plate, platter, board, basket, box, set, lunch, dinner, breakfast,
   salt and pepper, starter, special, selection, tasting, pcs, again, fillet, filet, breast, thigh, thighs, leg, legs, loin, shank,
   shoulder, chop, chops, cutlets, rack, tail, tentacle, boil, grilled, fried, steamed, baked, roasted, scrambled,
@@ -57,6 +58,7 @@ export const SPOILING_WORDS =
 /** These start like a dish and are something else, or could be several things. */
 export const FALSE_FRIENDS =
   list(`pasta de, pasta di, pâte à, pâte de fruits, pâtes de fruits, зубная паста,
+  curry leaf, curry leaves, curry puff, salsa tartar, chocolate salami, chicken of the woods, burger king, pizza hut,
   coffee beans, tea cake, rice cake, rice cakes, rice paper, rice wine, fish roe, easter egg, cream cheese,
   afternoon tea, high tea, biscuits and gravy, dragon fruit, swiss chard, chinese leaf, 鱼香, 魚香`);
 

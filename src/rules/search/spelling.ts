@@ -1,4 +1,5 @@
 import distance from 'damerau-levenshtein';
+import Fuse from 'fuse.js';
 
 /** A word of the journal that a typed one may have meant. */
 export interface KnownWord {
@@ -9,10 +10,17 @@ export interface KnownWord {
 
 const ONE_SLIP_FROM = 5;
 const TWO_SLIPS_FROM = 7;
+const ONE_IN_FIVE = { threshold: 0.2, isCaseSensitive: true };
 
 const slips = (one: string, other: string) => distance(one, other).steps;
 const letters = (word: string) => [...word].sort().join('');
 const undoubled = (word: string) => word.replace(/(.)\1/g, '$1');
+
+/** Whether the typing has a slip and is unfinished, as "carbno" is for "carbonara". */
+const isOnItsWay = (typed: string, word: string) =>
+  typed.length >= ONE_SLIP_FROM &&
+  word.length > typed.length &&
+  new Fuse([word], ONE_IN_FIVE).search(typed).length > 0;
 
 /** How unlikely it is that `word` was meant: about the number of slips. */
 function doubt(typed: string, { word, ofDish }: KnownWord): number {
@@ -32,11 +40,7 @@ function doubt(typed: string, { word, ofDish }: KnownWord): number {
   if (count === 2 && length >= TWO_SLIPS_FROM) {
     return 2;
   }
-  const unfinished =
-    ofDish &&
-    typed.length >= ONE_SLIP_FROM &&
-    [0, 1].some(more => slips(typed, word.slice(0, typed.length + more)) === 1);
-  return unfinished ? 2.5 : Infinity;
+  return ofDish && isOnItsWay(typed, word) ? 2.5 : Infinity;
 }
 
 /** People search for dishes, so another word has to be clearly nearer. */

@@ -8,6 +8,7 @@ import { HeroPage } from '@/components/layout/HeroPage';
 import { Page } from '@/components/layout/Page';
 import { ButtonRow, Column } from '@/components/layout/Stack';
 import { AppText } from '@/components/ui/AppText';
+import type { IconButtonProps } from '@/components/ui/IconButton';
 import { PhotoTile } from '@/components/ui/PhotoTile';
 import { useComparing } from '@/hooks/families/useComparing';
 import { useRanking } from '@/hooks/families/useRanking';
@@ -29,8 +30,9 @@ interface FamilyPageProps {
 
 export function FamilyPage({ familyKey, onBack }: FamilyPageProps) {
   const navigation = useNavigation();
-  const { query, area, setArea, showMore, move } = useRanking(familyKey);
-  const { start, asking } = useComparing({ family: familyKey });
+  const { query, area, setArea, showMore, move, exportAs } =
+    useRanking(familyKey);
+  const { start, asking } = useComparing({ family: familyKey, area });
   const [ordering, setOrdering] = useState(false);
   const { openDirections } = useLinks();
   const distanceTo = useDistanceLabel();
@@ -66,9 +68,21 @@ export function FamilyPage({ familyKey, onBack }: FamilyPageProps) {
       ? () => move(entry, step)
       : undefined;
   };
-  const changeOrder = () => {
-    setArea(null);
-    setOrdering(true);
+  const changeOrder: IconButtonProps = {
+    icon: 'list',
+    label: 'Change the order',
+    onPress() {
+      setArea(null);
+      setOrdering(true);
+    },
+  };
+  const exportList: IconButtonProps = {
+    icon: 'share',
+    label: 'Export this ranking',
+    onPress: () =>
+      exportAs(
+        `My best ${ranking.name}${area && 'city' in area ? ` in ${area.city}` : ''}`,
+      ),
   };
   const hero = (height: number) => (
     <PhotoTile
@@ -82,13 +96,15 @@ export function FamilyPage({ familyKey, onBack }: FamilyPageProps) {
   return (
     <HeroPage
       title={title}
-      heroHeight={cover && !short ? 220 : 140}
+      heroHeight={short ? 140 : 200}
       hero={hero}
       onBack={onBack}
       actions={
-        hasEqualStars && !ordering
-          ? [{ icon: 'list', label: 'Change the order', onPress: changeOrder }]
-          : []
+        ordering || !entryCount
+          ? []
+          : hasEqualStars
+            ? [changeOrder, exportList]
+            : [exportList]
       }
       footer={
         ordering ? (

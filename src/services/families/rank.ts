@@ -2,9 +2,7 @@ import { answersForMove, rankedIds } from '@/rules/families/ranking';
 import type { Choice } from '@/types/families';
 import type { EntrySummary } from '@/types/journal';
 import type { Core } from '../core';
-import { inOrder, readTiers } from './readRanking';
-
-const NO_LIMIT = -1;
+import { ALL, inOrder, readTiers } from './readRanking';
 
 /** Saves an answer, where null is a tie, and gives its id. */
 export async function giveVerdict(
@@ -44,7 +42,7 @@ export const moveInRanking = (
   steps: number,
 ) =>
   core.journal.write(async writer => {
-    const [tier] = await readTiers(writer, { family, rating }, NO_LIMIT);
+    const [tier] = await readTiers(writer, { family, rating }, ALL);
     const order = tier ? inOrder(tier) : [];
     const from = order.indexOf(id);
     if (!tier || from < 0 || !order[from + steps]) {

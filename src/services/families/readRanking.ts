@@ -72,6 +72,12 @@ async function choiceFor(
     : null;
 }
 
+const firstQuestion = (tiers: Tier[]) =>
+  tiers.reduce<Question | null>(
+    (found, { graph, ids }) => found ?? anyQuestion(graph, ids),
+    null,
+  );
+
 /** A family's first `count` entries, best first. Null once the journal has none. */
 export async function readRanking(
   db: Sql,
@@ -79,12 +85,11 @@ export async function readRanking(
   area: RankingArea,
   count: number,
 ) {
-  const [family, counts, tiers, cities, choice] = await Promise.all([
+  const [family, counts, tiers, cities] = await Promise.all([
     findFamily(db, key),
     countMembers(db, key, area),
     readTiers(db, { family: key, area }, count),
     citiesOf(db, key),
-    nextChoice(db, key),
   ]);
   const entries = await entrySummaries(
     db,
@@ -104,7 +109,7 @@ export async function readRanking(
       ...counts,
       entries,
       cities,
-      choice,
+      choice: await choiceFor(db, firstQuestion(tiers)),
       closedIds: skipped.flatMap(place => (place.closed ? place.id : [])),
       /** The best place that one can go to. */
       destination: places.find(place =>
@@ -114,19 +119,22 @@ export async function readRanking(
   );
 }
 
+export const ALL = -1;
+
+export const wholeRanking = async (db: Sql, query: TierQuery) =>
+  (await readTiers(db, query, ALL)).flatMap(inOrder);
+
 /** With five possible ratings, this many entries always hold a tie. */
 const ENOUGH_FOR_A_TIE = 6;
 
 /** The next tie to break in a family: about `entryId` until that has its place, and then from the top. */
-export async function nextChoice(db: Sql, family: string, entryId?: string) {
-  const tiers = await readTiers(db, { family, entryId }, ENOUGH_FOR_A_TIE);
+export async function nextChoice(db: Sql, query: TierQuery) {
+  const { entryId } = query;
+  const tiers = await readTiers(db, query, ENOUGH_FOR_A_TIE);
   const own = tiers.find(({ ids }) => entryId && ids.includes(entryId));
-  let question =
+  const question =
     own && entryId ? questionAbout(own.graph, own.ids, entryId) : null;
-  for (const { graph, ids } of tiers) {
-    question ??= anyQuestion(graph, ids);
-  }
-  return choiceFor(db, question);
+  return choiceFor(db, question ?? firstQuestion(tiers));
 }
 
 /** An entry's family, its place in it, and the next question that would settle that place. */
