@@ -103,7 +103,6 @@ const styles = StyleSheet.create({
   chips: {
     gap: GAP.sm,
     paddingHorizontal: GAP.md,
-    paddingTop: GAP.xs,
     paddingBottom: 6,
   },
 });

@@ -11,7 +11,7 @@ import { filtersPins } from '@/rules/places/listing';
 import { pinFilterAtom } from '@/store/atoms/map';
 import { CONTROL_HEIGHT, GAP, LIFT } from '@/theme';
 import { EmptyJournal } from '../entries/journal/EmptyJournal';
-import { TipOfferCard } from '../tips/TipOfferCard';
+import { TipOfferNotice } from '../tips/TipOffer';
 import { MapChips } from './MapChips';
 import { MatchCount } from './MatchCount';
 
@@ -34,7 +34,10 @@ export function MapOverlay({ map, quiet }: MapOverlayProps) {
 
   return (
     <View
-      style={[styles.overlay, { top: top + GAP.sm + CONTROL_HEIGHT, right }]}>
+      style={[
+        styles.overlay,
+        { top: top + GAP.sm + CONTROL_HEIGHT + GAP.xs, right },
+      ]}>
       {kinds && !isEmpty && (
         <MapChips map={map} filter={filter} hasWishes={kinds.hasWishes} />
       )}
@@ -55,7 +58,7 @@ export function MapOverlay({ map, quiet }: MapOverlayProps) {
           />
         </View>
       )}
-      {!quiet && <TipOfferCard style={[styles.banner, styles.empty]} />}
+      {!quiet && !filtersPins(filter) && <TipOfferNotice />}
       {!quiet && isEmpty && (
         <ScrollView style={[card, styles.banner, styles.empty]}>
           <EmptyJournal title="No food pinned yet" />

@@ -13,7 +13,7 @@ import { usePosition } from '@/hooks/usePosition';
 import { cameraAt, viewBounds } from '@/rules/map/viewport';
 import { pinChoice } from '@/rules/placeIdentity';
 import { mapByAreaAtom, NO_PIN_FILTER, pinFilterAtom } from '@/store/atoms/map';
-import { useIsWide } from '@/theme';
+import { useIsShort, useIsWide } from '@/theme';
 import type { PlaceChoice } from '@/types/journal';
 import type { Pin } from '@/types/pins';
 import type { PlaceSuggestion } from '@/types/venues';
@@ -35,7 +35,7 @@ export function MapScreen() {
   const filter = useAtomValue(pinFilterAtom);
   const byArea = useAtomValue(mapByAreaAtom);
   const { findUser } = usePosition();
-  const wide = useIsWide();
+  const [wide, short] = [useIsWide(), useIsShort()];
   const [selected, setSelected] = useState<Pin & { venue?: PlaceSuggestion }>();
   const [wish, setWish] = useState<PlaceChoice | null>(null);
   const [listing, setListing] = useState(false);
@@ -88,12 +88,14 @@ export function MapScreen() {
               label="My location"
               onPress={goToUser}
             />
-            <IconButton
-              icon="image"
-              look="floating"
-              label="Add from photos"
-              onPress={() => navigate('RollReview')}
-            />
+            {!short && (
+              <IconButton
+                icon="image"
+                look="floating"
+                label="Add from photos"
+                onPress={() => navigate('RollReview')}
+              />
+            )}
             <AddEntryButton />
           </Corner>
         )}

@@ -5,6 +5,7 @@ import {
   KeyboardAvoidingView,
   Platform,
   type TextInput,
+  useWindowDimensions,
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -33,6 +34,7 @@ export function MapSearch({
 }: MapSearchProps) {
   const styles = useStyles();
   const { top, right } = useSafeAreaInsets();
+  const { width, fontScale } = useWindowDimensions();
   const field = useRef<TextInput>(null);
   const [text, setText] = useState('');
 
@@ -71,7 +73,11 @@ export function MapSearch({
             ref={field}
             floating
             label="Search the map"
-            placeholder="Search places, food or a city"
+            placeholder={
+              width / fontScale < 360
+                ? 'Place, food or city'
+                : 'Search places, food or a city'
+            }
             value={text}
             onFocus={() => onActive(true)}
             onChangeText={setText}

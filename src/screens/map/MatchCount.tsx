@@ -1,14 +1,10 @@
 import { useState } from 'react';
-import { View } from 'react-native';
-import { useAnnouncement } from '@/components/feedback/useAnnouncement';
+import { MapNotice } from '@/components/feedback/MapNotice';
 import { MenuSheet } from '@/components/modals/MenuSheet';
-import { AppText } from '@/components/ui/AppText';
-import { Tappable } from '@/components/ui/Tappable';
 import type { HomeMap } from '@/hooks/map/useHomeMap';
 import { useMatches } from '@/hooks/map/usePins';
 import { cityTitle } from '@/rules/places/cities';
 import { NO_PIN_FILTER } from '@/store/atoms/map';
-import { CORNER, GAP, LIFT, themedStyles, TOUCH_SIZE } from '@/theme';
 import type { PinFilter, Viewport } from '@/types/pins';
 import type { CityArea } from '@/types/places';
 import { counted, grouped } from '@/utils/text';
@@ -23,15 +19,8 @@ const NEAREST_CITIES = 30;
 
 /** How many places a filter matches, and the way to those out of view. */
 export function MatchCount({ map, viewport, filter }: MatchCountProps) {
-  const styles = useStyles();
   const [choosing, setChoosing] = useState(false);
   const { data } = useMatches(filter, viewport);
-  const count =
-    data &&
-    (data.total
-      ? counted(data.total, 'place matches', 'places match')
-      : 'No places match');
-  useAnnouncement(count);
   if (!data) {
     return null;
   }
@@ -46,17 +35,15 @@ export function MatchCount({ map, viewport, filter }: MatchCountProps) {
     : { text: 'Clear filters', onPress: () => map.applyFilter(NO_PIN_FILTER) };
 
   return (
-    <View style={styles.pill}>
-      <AppText role="status" kind="label">
-        {count}
-      </AppText>
-      {action && (
-        <Tappable style={styles.action} onPress={action.onPress}>
-          <AppText kind="label" ink="accent">
-            {action.text}
-          </AppText>
-        </Tappable>
-      )}
+    <>
+      <MapNotice
+        text={
+          total
+            ? counted(total, 'place matches', 'places match')
+            : 'No places match'
+        }
+        action={action}
+      />
       {choosing && (
         <MenuSheet
           title="Out of view"
@@ -69,25 +56,6 @@ export function MatchCount({ map, viewport, filter }: MatchCountProps) {
           }))}
         />
       )}
-    </View>
+    </>
   );
 }
-
-const useStyles = themedStyles(palette => ({
-  pill: {
-    alignSelf: 'center',
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    alignContent: 'center',
-    justifyContent: 'center',
-    columnGap: 12,
-    minHeight: TOUCH_SIZE,
-    maxWidth: '92%',
-    paddingHorizontal: GAP.md,
-    borderRadius: CORNER.panel,
-    backgroundColor: palette.card,
-    boxShadow: LIFT.floating,
-  },
-  action: { minHeight: TOUCH_SIZE, justifyContent: 'center' },
-}));

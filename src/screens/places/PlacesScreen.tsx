@@ -17,7 +17,7 @@ import { NOT_ON_THE_MAP } from '@/rules/tips';
 import { placeChoicesAtom } from '@/store/atoms/places';
 import { useIsWide } from '@/theme';
 import { dotted, grouped } from '@/utils/text';
-import { TipOfferCard } from '../tips/TipOfferCard';
+import { TipOfferCard } from '../tips/TipOffer';
 import { PlaceDetail } from './detail/PlaceDetail';
 import { PlaceListPage } from './list/PlaceListPage';
 

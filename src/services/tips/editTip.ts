@@ -85,9 +85,10 @@ export const declineVenue = (
 ) =>
   journal.write(async writer => {
     const tip = await recordOf(writer, id);
-    await writer.save(id, [
-      { ...tip, declined: [...tip.declined, externalId] },
-    ]);
+    await writer.save(
+      id,
+      tip.deleted ? [] : [{ ...tip, declined: [...tip.declined, externalId] }],
+    );
   });
 
 /** Hands a tip's link, notes, tags and waiting meals over to a place, and removes it. */
@@ -112,6 +113,9 @@ export async function pinTip(core: Core, id: string, choice: PlaceChoice) {
   const chosen = await placeFromChoice(core, choice, '');
   const placeId = await core.journal.write(async writer => {
     const tip = await recordOf(writer, id);
+    if (tip.deleted && tip.placeId) {
+      return tip.placeId;
+    }
     const { address, category, createdAt } = tip;
     const target = await ensurePlace(writer, id, {
       ...chosen,

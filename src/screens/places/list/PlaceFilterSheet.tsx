@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { ActionButton } from '@/components/forms/ActionButton';
 import { FieldFrame } from '@/components/forms/FieldFrame';
 import { Segments } from '@/components/forms/Segments';
-import { ButtonRow, ChipWrap } from '@/components/layout/Stack';
+import { ButtonRow, ChipStrip, ChipWrap } from '@/components/layout/Stack';
 import { Sheet } from '@/components/modals/Sheet';
 import { TagToggles } from '@/components/tag/TagToggles';
 import { Chip } from '@/components/ui/Chip';
@@ -10,6 +10,7 @@ import { useCuisines } from '@/hooks/places/usePlaceList';
 import { usePosition } from '@/hooks/usePosition';
 import { useTags } from '@/hooks/useTags';
 import { EVERY_PLACE, orderInUse } from '@/rules/places/listing';
+import { useIsShort } from '@/theme';
 import type { PlaceChoices } from '@/types/places';
 
 interface PlaceFilterSheetProps {
@@ -36,6 +37,7 @@ export function PlaceFilterSheet({
   const { position: origin } = usePosition();
   const tags = useTags().data ?? [];
   const cuisines = useCuisines().data ?? [];
+  const Chips = useIsShort() ? ChipStrip : ChipWrap;
   const change = (changes: Partial<PlaceChoices>) =>
     setDraft({ ...draft, ...changes });
   const shown = cuisines.filter(
@@ -58,7 +60,7 @@ export function PlaceFilterSheet({
       </FieldFrame>
       {cuisines.length > 0 && (
         <FieldFrame label="Cuisine">
-          <ChipWrap>
+          <Chips>
             {shown.map(({ name }) => (
               <Chip
                 key={name}
@@ -76,19 +78,19 @@ export function PlaceFilterSheet({
                 onPress={() => setAllCuisines(true)}
               />
             )}
-          </ChipWrap>
+          </Chips>
         </FieldFrame>
       )}
       {tags.length > 0 && (
         <FieldFrame label="With all these tags">
-          <ChipWrap>
+          <Chips>
             <TagToggles
               tags={tags}
               firstFew={FIRST_FEW}
               selected={draft.tagKeys}
               onChange={tagKeys => change({ tagKeys })}
             />
-          </ChipWrap>
+          </Chips>
         </FieldFrame>
       )}
       <ButtonRow>
