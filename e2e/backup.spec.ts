@@ -50,7 +50,7 @@ test('export, reset, restore and export again gives the same records and photo b
   await expectAccessible(page);
 
   await app.open({ errand: { kind: 'reset' } });
-  await expect(app.text('No food pinned yet')).toBeVisible();
+  await expect(app.button('Add your first dish')).toBeVisible();
   await chooseBackup(app, first);
   await expect(app.text('Restoring adds 1 entry.')).toBeVisible();
   await expectAccessible(page);

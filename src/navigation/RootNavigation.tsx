@@ -49,6 +49,9 @@ const OPTIONS: StackNavigationOptions = {
   detachPreviousScreen: false,
 };
 
+/** Swiping back would take the left edge of a map or gallery. */
+const PANS_SIDEWAYS: StackNavigationOptions = { gestureEnabled: false };
+
 export function RootNavigation() {
   const palette = usePalette();
   const still = useReducedMotion();
@@ -76,10 +79,12 @@ export function RootNavigation() {
             />
             <Stack.Screen
               name="PhotoViewer"
+              options={PANS_SIDEWAYS}
               getComponent={() => PhotoViewerScreen}
             />
             <Stack.Screen
               name="PlacePicker"
+              options={PANS_SIDEWAYS}
               getComponent={() => PlacePickerScreen}
             />
             <Stack.Screen

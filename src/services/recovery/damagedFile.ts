@@ -11,6 +11,9 @@ import {
 import type { FileSystem } from '@/types/files';
 import type { SqlRow } from '@/types/sql';
 
+/** Pages are mostly wanted in order, and each read of a file is costly. */
+const PAGES_AHEAD = 256;
+
 /** Reading past the end of a page or row is how scrambled bytes show. */
 function unlessScrambled<T>(read: () => T): T | null {
   try {
@@ -39,12 +42,27 @@ export async function openDamagedFile(
   const pageSize = header?.pageSize ?? usualPageSize;
   const pageCount = Math.ceil(fileSize / pageSize);
 
+  let ahead: { start: number; bytes: Uint8Array } = {
+    start: 0,
+    bytes: new Uint8Array(),
+  };
+
   /** What was cut off reads as zeros. */
   async function pageBytes(number: number) {
     const page = new Uint8Array(pageSize);
-    if (number >= 1 && number <= pageCount) {
-      page.set(await bytesAt((number - 1) * pageSize, pageSize));
+    if (number < 1 || number > pageCount) {
+      return page;
     }
+    const start = (number - 1) * pageSize;
+    if (start === ahead.start + ahead.bytes.length) {
+      ahead = { start, bytes: await bytesAt(start, PAGES_AHEAD * pageSize) };
+    }
+    const offset = start - ahead.start;
+    page.set(
+      offset >= 0 && offset < ahead.bytes.length
+        ? ahead.bytes.subarray(offset, offset + pageSize)
+        : await bytesAt(start, pageSize),
+    );
     return page;
   }
 

@@ -23,7 +23,11 @@ const setAside = ({ files, newId, moveDatabase }: Device) =>
   moveDatabase(`${files.damagedFolder}/${newId()}.sqlite${UNREAD}`);
 
 const showProgress = ({ store }: Host, fraction: number) =>
-  store.set(launchProgressAtom, { doing: 'Repairing your journal', fraction });
+  store.set(launchProgressAtom, shown =>
+    shown && Math.abs(fraction - shown.fraction) < 0.01
+      ? shown
+      : { doing: 'Repairing your journal', fraction },
+  );
 
 async function salvageSetAside(host: Host) {
   const { files } = host.device;
