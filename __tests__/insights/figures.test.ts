@@ -13,11 +13,11 @@ import { readInsights } from '@/services/insights/readInsights';
 import { readYear } from '@/services/insights/readYear';
 import { changePlace } from '@/services/places/editPlace';
 import { mergePlaces } from '@/services/places/editPlace';
-import { findTowns } from '@/services/places/towns';
 import { allTrips, readTrip } from '@/services/trips/readTrips';
 import { createRandom } from '../../dev/random';
 import { exportOf } from '../archive/support';
 import { logDish } from '../support/core';
+import { nameTowns } from '../support/towns';
 import { expectViewsToEqualRebuild } from '../support/views';
 import { editEntry, openPair, syncInTurn } from '../sync/devices';
 
@@ -90,7 +90,7 @@ async function act(core, random, sync) {
 
 /** The exported entries, each with what a person would read off it. Towns are worked out on the device. */
 async function plainEntries(core) {
-  await findTowns(core);
+  await nameTowns(core);
   const records = (await exportOf(core)).json.records
     .filter(record => !record.deleted)
     .map(withDefaults);
@@ -226,6 +226,7 @@ async function checkInsights({ journal }, entries, year) {
           entry.currency === insights.spending[0].currency,
       )
       .sort((a, b) => b.rating - a.rating || a.priceAmount - b.priceAmount)
+      .filter((entry, index, all) => index === all.findIndex(other => other.dishName === entry.dishName && other.place.id === entry.place.id))
       .slice(0, 3)
       .map(value),
   );

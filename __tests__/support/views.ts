@@ -1,5 +1,7 @@
+import { keepTowns } from '@/db/towns';
 import { derivedTables, rebuildViews } from '@/db/views/rebuild';
 import { canonicalJson } from '@/rules/versions';
+import { groupedBy } from '@/utils/collections';
 
 async function contents(db) {
   const tables = {};
@@ -17,7 +19,14 @@ export const expectViewsToEqualRebuild = ({ journal, device }) =>
   journal.transaction(async db => {
     const kept = await contents(db);
     await db.run('SAVEPOINT trial');
-    await rebuildViews(db, { now: device.clock.now() });
+    const now = device.clock.now();
+    const towns = await db.all('SELECT id, foundTown, townBasis, townEdition FROM places');
+    await rebuildViews(db, { now });
+    // The app works the towns out again after a rebuild.
+    for (const [edition, rows] of groupedBy(towns, row => row.townEdition)) {
+      const found = rows.map(row => ({ ...row, town: JSON.parse(row.foundTown) }));
+      await keepTowns({ ...db, now }, edition, found);
+    }
     expect(kept).toEqual(await contents(db));
     await db.run('ROLLBACK TO trial');
   });

@@ -2,10 +2,10 @@ import { DAY } from '@/constants/time';
 import { pinChoice } from '@/rules/placeIdentity';
 import { deleteEntry } from '@/services/entries/deleteEntry';
 import { changePlace } from '@/services/places/editPlace';
-import { findTowns } from '@/services/places/towns';
 import { changeTrip } from '@/services/trips/changeTrip';
 import { allTrips, listTrips, readTrip } from '@/services/trips/readTrips';
 import { logDish, openTestCore } from '../support/core';
+import { nameTowns } from '../support/towns';
 import { openPair, placeIdOf, syncInTurn } from '../sync/devices';
 
 const CITIES = {
@@ -134,7 +134,7 @@ test('a trip is named after its cities, leaves out breakfast at home, and keeps 
   await eat(core, 'Rome', 40, { priceAmount: 0.1, currency: 'EUR' });
   await eat(core, 'Rome', 41, { priceAmount: 0.2, currency: 'EUR' });
   await eat(core, 'Bologna', 42, { priceAmount: 5, currency: 'USD' });
-  await findTowns(core);
+  await nameTowns(core);
   const [trip] = await allTrips(core.journal);
   const found = text => listTrips(core.journal, { text, dismissed: false }, 8);
 

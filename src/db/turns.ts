@@ -8,22 +8,24 @@ export function createTurns() {
   const inTurn = createQueue();
   const waitingReads = new Set<() => Promise<void>>();
 
+  /** They go to the driver together, so that a screen's many small reads cost one round trip. */
+  function runReads() {
+    const reads = [...waitingReads];
+    waitingReads.clear();
+    return Promise.all(reads.map(read => read()));
+  }
+
   const readInTurn = <T>(task: () => Promise<T>) =>
     new Promise<T>((resolve, reject) => {
-      async function run() {
-        if (waitingReads.delete(run)) {
-          await task().then(resolve, reject);
-        }
+      waitingReads.add(() => task().then(resolve, reject));
+      if (waitingReads.size === 1) {
+        void inTurn(runReads);
       }
-      waitingReads.add(run);
-      void inTurn(run);
     });
 
   async function letReadsIn() {
     for (let round = 0; waitingReads.size && round < MAX_READ_ROUNDS; round++) {
-      for (const run of [...waitingReads]) {
-        await run();
-      }
+      await runReads();
       await letScreenUpdate();
     }
   }

@@ -22,7 +22,7 @@ const topOf = (all: unknown[]) =>
 export function Breakdowns({ insights }: { insights: Insights }) {
   const {
     year,
-    years,
+    pageYear,
     months,
     cities,
     countries,
@@ -34,7 +34,6 @@ export function Breakdowns({ insights }: { insights: Insights }) {
   const open = useOpenFigure(year);
   const openAnyYear = useOpenFigure(null);
   const { full } = usePhotoUris();
-  const pageYear = year ?? years[0];
   const span = [months[0], months.at(-1)].map(
     end => end && dayLabel(`${end.month}-01`, 'MMM yyyy'),
   );

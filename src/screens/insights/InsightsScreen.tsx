@@ -49,7 +49,7 @@ export function InsightsScreen({ navigation }: ScreenProps<'Insights'>) {
                 <Chip
                   key={option}
                   text={option ?? 'All time'}
-                  selected={option === year}
+                  selected={option === insights.year}
                   onPress={() => setYear(option)}
                 />
               ))}

@@ -19,8 +19,9 @@ import {
   sumOf,
 } from '@/rules/insights/figures';
 import { RATINGS } from '@/rules/rating';
+import { dishKey } from '@/rules/searchText';
 import type { Totals, Year } from '@/types/insights';
-import { groupedBy } from '@/utils/collections';
+import { groupedBy, uniqueBy } from '@/utils/collections';
 
 const TOP = 5;
 const TASTES = 6;
@@ -109,20 +110,24 @@ export async function readInsights(db: Sql, year: Year) {
     yearsWithEntries(db),
     tagTotals(db, year),
   ]);
+  // A year that has barely begun has little to look back on.
+  const isYoung = /-0[12]$/.test(totals.months.at(-1)?.month ?? '');
+  const pageYear = year ?? years[Number(isYoung)] ?? years[0] ?? null;
   const currency = totals.spending[0]?.currency;
   const [tastes, bargains, yearCover] = await Promise.all([
     readTastes(db, year, totals),
     currency === undefined
       ? []
-      : bestValueIn(db, { ...scopeOfYear(year), currency }, BARGAINS),
-    coverOf(db, scopeOfYear(year ?? years[0] ?? null)),
+      : bestValueIn(db, { ...scopeOfYear(year), currency }, 10 * BARGAINS),
+    coverOf(db, scopeOfYear(pageYear)),
   ]);
   return {
     ...totals,
     years,
     tastes,
+    pageYear,
     yearCover,
-    bestValue: await entrySummaries(db, bargains),
+    bestValue: uniqueBy(await entrySummaries(db, bargains), entry => entry.place.id + dishKey(entry.dishName)).slice(0, BARGAINS),
     topTags: tags
       .filter(tag => tag.kind === 'tag')
       .sort((a, b) => meanOf(b) - meanOf(a))
