@@ -1,7 +1,9 @@
 import { expect, test } from './support/app';
 import { expectAccessible } from './support/axe';
 
-test('the sample journal can be looked back on by trip, figure and year', async ({ app }) => {
+test('the sample journal can be looked back on by trip, figure and year', async ({
+  app,
+}) => {
   const menu = async item => {
     await app.button('Trip menu').click();
     await app.button(item).click();
@@ -30,9 +32,15 @@ test('the sample journal can be looked back on by trip, figure and year', async 
 
   await app.button('Insights').click();
   await app.checkbox('Rome').click();
-  await app.button(/^Area with/).first().waitFor();
+  await app
+    .button(/^Area with/)
+    .first()
+    .waitFor();
   await expectAccessible(app.page);
-  await app.button(/^Area with/).first().click();
+  await app
+    .button(/^Area with/)
+    .first()
+    .click();
   await expect(app.button(/ stars /).first()).toContainText('Rome');
   await app.button('Back').click();
   await app.button(/^Your \d{4} in food/).click();

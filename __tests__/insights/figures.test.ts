@@ -226,7 +226,15 @@ async function checkInsights({ journal }, entries, year) {
           entry.currency === insights.spending[0].currency,
       )
       .sort((a, b) => b.rating - a.rating || a.priceAmount - b.priceAmount)
-      .filter((entry, index, all) => index === all.findIndex(other => other.dishName === entry.dishName && other.place.id === entry.place.id))
+      .filter(
+        (entry, index, all) =>
+          index ===
+          all.findIndex(
+            other =>
+              other.dishName === entry.dishName &&
+              other.place.id === entry.place.id,
+          ),
+      )
       .slice(0, 3)
       .map(value),
   );

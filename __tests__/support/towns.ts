@@ -5,4 +5,5 @@ import { createNodeBundle } from '../../dev/node/files';
 const gazetteer = createGazetteer(createNodeBundle());
 
 /** Gives the journal's places their towns, from the real gazetteer. */
-export const nameTowns = core => findTowns({ ...core, device: { ...core.device, gazetteer } });
+export const nameTowns = core =>
+  findTowns({ ...core, device: { ...core.device, gazetteer } });

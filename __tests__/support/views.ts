@@ -20,11 +20,16 @@ export const expectViewsToEqualRebuild = ({ journal, device }) =>
     const kept = await contents(db);
     await db.run('SAVEPOINT trial');
     const now = device.clock.now();
-    const towns = await db.all('SELECT id, foundTown, townBasis, townEdition FROM places');
+    const towns = await db.all(
+      'SELECT id, foundTown, townBasis, townEdition FROM places',
+    );
     await rebuildViews(db, { now });
     // The app works the towns out again after a rebuild.
     for (const [edition, rows] of groupedBy(towns, row => row.townEdition)) {
-      const found = rows.map(row => ({ ...row, town: JSON.parse(row.foundTown) }));
+      const found = rows.map(row => ({
+        ...row,
+        town: JSON.parse(row.foundTown),
+      }));
       await keepTowns({ ...db, now }, edition, found);
     }
     expect(kept).toEqual(await contents(db));

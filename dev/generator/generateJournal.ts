@@ -15,10 +15,20 @@ export interface JournalRecipe {
   withPhoto?: number;
   /** How many places to try it has. */
   toTry?: number;
+  /** How many of the entries are from one holiday, three a day. The others are too scattered to make a trip. */
+  onHoliday?: number;
 }
 
 const LAST_MEAL = Date.UTC(2026, 11, 1);
 const SPAN = 8 * 365 * DAY;
+const HOLIDAY_PLACE: RecordInput<'place'> = {
+  type: 'place',
+  id: 'holiday',
+  name: 'Harbour kitchen',
+  lat: 64.15,
+  lng: -21.94,
+  createdAt: LAST_MEAL,
+};
 const LIKELY_RATINGS: Rating[] = [1, 2, 2, 3, 3, 3, 4, 4, 4, 4, 4, 5, 5, 5];
 
 const capitalised = (text: string) =>
@@ -30,6 +40,7 @@ export function generateRecords({
   seed,
   withPhoto = 0,
   toTry = 0,
+  onHoliday = 0,
 }: JournalRecipe): (AnyRecord & RecordInput)[] {
   const random = createRandom(seed);
   const many = <T>(count: number, make: (index: number) => T) =>
@@ -75,8 +86,10 @@ export function generateRecords({
     };
   });
 
-  function meal(): RecordInput[] {
-    const eatenAt = LAST_MEAL - random.below(SPAN);
+  function meal(index: number): RecordInput[] {
+    const isAway = index < onHoliday;
+    const eatenAt =
+      LAST_MEAL - (isAway ? (index * DAY) / 3 : random.below(SPAN));
     const priced = random.chance(0.6);
     const noteLength = random.chance(0.6)
       ? 3 + Math.floor(random.next() ** 4 * 80)
@@ -85,7 +98,7 @@ export function generateRecords({
     const entry: RecordInput<'entry'> = {
       type: 'entry',
       id: random.uuid(),
-      placeId: favouring(places).id,
+      placeId: (isAway ? HOLIDAY_PLACE : favouring(places)).id,
       dishName: capitalised(style + random.pick(words.DISHES)),
       rating: random.pick(LIKELY_RATINGS),
       notes: capitalised(many(noteLength, noteWord).join(' ')),
@@ -120,6 +133,7 @@ export function generateRecords({
   return [
     ...tags,
     ...places,
+    ...(onHoliday ? [HOLIDAY_PLACE] : []),
     ...many(entries, meal).flat(),
     ...generatePlacesToTry(
       toTry,

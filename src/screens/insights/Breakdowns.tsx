@@ -44,13 +44,11 @@ export function Breakdowns({ insights }: { insights: Insights }) {
         aside={topOf(cities)}
         year={year}
         by="count"
-        rows={cities
-          .slice(0, TOP)
-          .map(({ metro, countryCode, ...totals }) => ({
-            ...totals,
-            name: metro,
-            scope: { metro, countryCode },
-          }))}
+        rows={cities.slice(0, TOP).map(({ metro, countryCode, ...totals }) => ({
+          ...totals,
+          name: metro,
+          scope: { metro, countryCode },
+        }))}
       />
       {countries.length > 1 && (
         <TotalBars
@@ -58,13 +56,11 @@ export function Breakdowns({ insights }: { insights: Insights }) {
           aside={topOf(countries)}
           year={year}
           by="count"
-          rows={countries
-            .slice(0, TOP)
-            .map(({ countryCode, ...totals }) => ({
-              ...totals,
-              name: countryName(countryCode) ?? countryCode,
-              scope: { countryCode },
-            }))}
+          rows={countries.slice(0, TOP).map(({ countryCode, ...totals }) => ({
+            ...totals,
+            name: countryName(countryCode) ?? countryCode,
+            scope: { countryCode },
+          }))}
         />
       )}
       <Group title="Month by month" aside={year ?? span.join(' to ')}>

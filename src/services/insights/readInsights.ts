@@ -127,7 +127,10 @@ export async function readInsights(db: Sql, year: Year) {
     tastes,
     pageYear,
     yearCover,
-    bestValue: uniqueBy(await entrySummaries(db, bargains), entry => entry.place.id + dishKey(entry.dishName)).slice(0, BARGAINS),
+    bestValue: uniqueBy(
+      await entrySummaries(db, bargains),
+      entry => entry.place.id + dishKey(entry.dishName),
+    ).slice(0, BARGAINS),
     topTags: tags
       .filter(tag => tag.kind === 'tag')
       .sort((a, b) => meanOf(b) - meanOf(a))
