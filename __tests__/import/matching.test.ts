@@ -138,6 +138,13 @@ describe('the town that the user gives', () => {
     ).toEqual([]);
   });
 
+  test('does not count for a line that names another city', async () => {
+    await importFile(core, PASTED, 'Honest Greens, Edinburgh', { town: 'Lisbon' });
+    expect((await contents(core)).tips).toMatchObject([{ town: null }]);
+    const [{ guesses }] = await plan(core, PASTED, 'Honest Greens, Edinburgh 4/5', { town: 'Lisbon' });
+    expect(guesses).toMatchObject([{ area: 'Edinburgh, United Kingdom' }]);
+  });
+
   test('counts for a Google list', async () => {
     const list =
       'Title,Note,URL,Comment\nBlue Heron,,https://maps.google.com/?cid=1,\n';

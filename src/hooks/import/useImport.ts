@@ -165,6 +165,7 @@ export function useImport(first: 'choose' | 'paste') {
           { at: 'done', importId: await runImport(core, order, work) },
         ]);
         setFile(null);
+        setText('');
       });
     } else {
       await job.run(PLANNING, work =>

@@ -48,6 +48,7 @@ export function useImportReview(
     return {
       chosenCount: chosen.length,
       counts: countOutcomes(chosen),
+      withoutPin: meals.filter(planned => !planned.place).length,
       withoutDish: meals.filter(({ row }) => !row.dish).length,
       withoutDate: meals.filter(({ row }) => !row.time).length,
     };
@@ -70,12 +71,10 @@ export function useImportReview(
     choose({ places: next });
   }
 
-  const loneGuesses =
-    filter?.name === 'Guesses'
-      ? shown.filter(
-          planned => hasGuesses(planned) && planned.guesses.length === 1,
-        )
-      : [];
+  const loneGuesses = useMemo(
+    () => shown.filter(planned => planned.guesses.length === 1 && hasGuesses(planned) && !places.has(planned.spot)),
+    [shown, places],
+  );
 
   return {
     ...summary,

@@ -45,9 +45,10 @@ export function starsOf({ value, outOf }: Score, scale: number): Rating {
 
 /** "3", "#3", "3rd", or "3/40" with the length of its ranking. */
 export function readRank(cell: string) {
-  const [, rank, last] =
-    /^#?([1-9]\d{0,4})(?:st|nd|rd|th|\.0*)?(?:\/(\d{1,5}))?$/i.exec(cell) ?? [];
-  return rank ? { rank: Number(rank), last: Number(last) || null } : null;
+  const [rank = NaN, last] = cell
+    .split('/', 2)
+    .map(part => readNumber(part.replace(/^#|(?:st|nd|rd|th)$/gi, '')));
+  return Number.isInteger(rank) && rank > 0 ? { rank, last: last && last >= rank ? last : null } : null;
 }
 
 /** Five stars for the top third of a ranking, four for the middle and three for the rest. */

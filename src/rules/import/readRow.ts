@@ -100,6 +100,7 @@ function pastTime(
   const time = keeper.value('Date', date, text =>
     readTime(text, cell, context.dateOrder),
   );
+  keeper.value('UTC offset', cell('utcOffset'), readUtcOffset);
   keeper.value('Time', cell('time'), text => time && readClock(text));
   return time &&
     isFutureMeal(
@@ -204,7 +205,7 @@ export function readRow(source: SourceRow, context: RowContext): ImportRow {
     readPrice(text, cell('currency')),
   );
   const calories = value('Calories', cell('calories'), readCalories);
-  const ranked = readRank(cell('rank'));
+  const ranked = value('Rank', cell('rank'), readRank);
   const isEaten =
     !!rating ||
     (readVisited(cell('visited')) ??

@@ -34,7 +34,7 @@ export function rowFacts(planned: PlannedRow, customs: Customs): string {
     dish,
     rating && starsLabel(rating),
     isEaten && time && mealDateLabel(time),
-    priceAmount !== null && priceLabel(priceAmount, currency),
+    priceAmount !== null && priceLabel(priceAmount, currency) + (currency ? '' : ' in the local currency'),
     tags.join(', '),
   );
 }

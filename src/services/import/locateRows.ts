@@ -1,5 +1,6 @@
 import { mealsWithIds } from '@/db/import/lookups';
 import { storedVersions } from '@/db/records';
+import { metresBetween } from '@/rules/geo';
 import { newOutcome } from '@/rules/import/review';
 import { mapKeyOf } from '@/rules/import/rowKeys';
 import { pinChoice } from '@/rules/placeIdentity';
@@ -10,9 +11,10 @@ import type { JournalRecord } from '@/types/records';
 import { inSteps, mapPaced, type Pace, stretch } from '@/utils/pace';
 import { createVenueMatcher, MOST_GUESSES } from './matchVenue';
 import type { Planning } from './planning';
+import { WIDEST_TOWN_METRES } from './towns';
 
 type Location = Partial<
-  Pick<PlannedRow, 'place' | 'guesses' | 'near' | 'tipId'>
+  Pick<PlannedRow, 'place' | 'guesses' | 'near' | 'tipId' | 'town'>
 >;
 
 /** Finds out which of the earlier imports' tips still wait, and where the others were pinned. */
@@ -153,6 +155,8 @@ export async function locateRows(
             .filter(known => namesAgree(name, known.name))
             .slice(0, MOST_GUESSES)
         : choices;
+    const given = givenTowns.get(town);
+    const isElsewhere = given && near && row.address && metresBetween(given, near) > WIDEST_TOWN_METRES;
     const guesses = [];
     for (const guess of offered) {
       guesses.push(await placeFor(guess));
@@ -162,6 +166,7 @@ export async function locateRows(
     return {
       near,
       tipId,
+      ...(isElsewhere && { town: undefined }),
       place: (isSure && isNews && guesses[0]) || null,
       ...(guesses.length > 0 && { guesses: [...new Set(guesses)] }),
     };

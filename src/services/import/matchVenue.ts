@@ -71,8 +71,8 @@ async function searchAreas(towns: Towns, row: ImportRow, given?: StatedTown) {
     ? await areasOf(row.city)
     : await addressAreas(towns, row.address ?? '', regions);
   // A bare "Mission" or "Soho" is a part of the given town, whatever else goes by that name.
-  const hasOwnTown =
-    row.city || (row.address?.includes(',') && areas[0]?.proof === 'name');
+  const [own] = areas;
+  const hasOwnTown = row.city || (own?.proof === 'name' && (row.address?.includes(',') || !own.isSmall));
   if (given && !hasOwnTown) {
     const fits =
       !regions ||

@@ -5,7 +5,7 @@ import type { City, Gazetteer, Spot } from '@/types/venues';
 import { logged } from '@/utils/log';
 import type { Core } from '../core';
 
-const WIDEST_TOWN_METRES = 40_000;
+export const WIDEST_TOWN_METRES = 40_000;
 const DISTRICT_METRES = 2500;
 /** "Paris" means the one in France, as it is this many times larger than the next. */
 const DOMINANT = 8;

@@ -22,7 +22,7 @@ export function ImportScreen({ navigation, route }: ScreenProps<'Import'>) {
   const flow = useImport(route.params?.paste ? 'paste' : 'choose');
   const { step, file, job, stepBack } = flow;
   const { confirm } = useFeedback();
-  const hasText = step.at === 'paste' && /\S/.test(flow.text);
+  const hasText = step.at !== 'done' && /\S/.test(flow.text);
   usePreventRemove(!!(stepBack ?? job.progress) || hasText, ({ data }) => {
     if (stepBack || job.progress) {
       (stepBack ?? job.cancel)();

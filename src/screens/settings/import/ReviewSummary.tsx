@@ -11,7 +11,7 @@ import { MAX_NAME_LENGTH } from '@/constants/limits';
 import type { FileStepProps } from '@/hooks/import/useImport';
 import type { ImportReview } from '@/hooks/import/useImportReview';
 import { isImportable } from '@/rules/import/review';
-import { counted, countedEntries, dotted, grouped } from '@/utils/text';
+import { counted, dotted, grouped } from '@/utils/text';
 import { DayField } from '../../entries/DateFields';
 
 export function ReviewSummary({
@@ -20,7 +20,7 @@ export function ReviewSummary({
   rowCount,
   review,
 }: FileStepProps & { rowCount: number; review: ImportReview }) {
-  const { groups, shown, withoutDish, withoutDate } = review;
+  const { groups, shown, withoutPin, withoutDish, withoutDate } = review;
   const allTicked = shown.every(
     row => !isImportable(row) || review.isTicked(row),
   );
@@ -35,12 +35,17 @@ export function ReviewSummary({
         )}
       />
       <ImportTiles counts={review.counts} />
+      {withoutPin > 0 && (
+        <AppText kind="small" ink="muted">
+          {counted(withoutPin, 'meal has', 'meals have')} no pin yet. A meal joins your Journal once its place is on the map.
+        </AppText>
+      )}
       {source.notices.length > 0 && (
         <Notice tone="warning" text={source.notices.join('\n')} />
       )}
       {withoutDish > 0 && (
         <TextField
-          label={`Dish name for ${countedEntries(withoutDish)} without one`}
+          label={`Dish name for ${counted(withoutDish, 'meal')} without one`}
           placeholder={STAND_IN_DISH}
           maxLength={MAX_NAME_LENGTH}
           value={choices.dish}
@@ -49,7 +54,7 @@ export function ReviewSummary({
       )}
       {withoutDate > 0 && (
         <DayField
-          label={`Date for ${countedEntries(withoutDate)} without one`}
+          label={`Date for ${counted(withoutDate, 'meal')} without one`}
           value={choices.day}
           onChange={day => flow.choose({ day })}
         />

@@ -1,6 +1,6 @@
 import { isLink, splitTags } from '@/rules/import/cellText';
 import { isMapLink, linkQuery } from '@/rules/import/mapLinks';
-import { createRowReader } from '@/rules/import/sheetRows';
+import { createRowReader, unlessTotals } from '@/rules/import/sheetRows';
 import { hasHeaders, namedCells } from '@/rules/import/sheets';
 import type {
   ImportField,
@@ -137,7 +137,8 @@ export async function withAppTables(
     const app =
       googleList(sheet) ?? mapstr(sheet) ?? untappd(sheet) ?? swarm(sheet);
     if (app) {
-      const rows = await mapPaced(sheet.lines, share, app.readRow);
+      const rows = await mapPaced(sheet.lines, share, (line, at) =>
+ unlessTotals(app.readRow(line, at), sheet.lines, at));
       const parts = [{ name: sheet.name, rows, list: app.list }];
       read.push(sourceOf(app.format, { parts }));
     } else {

@@ -1,3 +1,4 @@
+import { readRank } from '@/rules/import/ratings';
 import { hasHeaders, namedCells } from '@/rules/import/sheets';
 import type { ImportSource, SourceRow, Spreadsheet } from '@/types/imports';
 import { mapPaced } from '@/utils/pace';
@@ -68,7 +69,7 @@ export async function readBeli(
   const lastRanks = new Map<string, number>();
   await each('rankings', cell => {
     const last = lastRanks.get(cell('Category')) ?? 0;
-    lastRanks.set(cell('Category'), Math.max(last, Number(cell('Rank')) || 0));
+    lastRanks.set(cell('Category'), Math.max(last, readRank(cell('Rank'))?.rank ?? 0));
   });
   await each('rankings', cell => {
     const visits = [...cell('Visit Dates').matchAll(PYTHON_DATE)]
