@@ -139,9 +139,16 @@ describe('the town that the user gives', () => {
   });
 
   test('does not count for a line that names another city', async () => {
-    await importFile(core, PASTED, 'Honest Greens, Edinburgh', { town: 'Lisbon' });
+    await importFile(core, PASTED, 'Honest Greens, Edinburgh', {
+      town: 'Lisbon',
+    });
     expect((await contents(core)).tips).toMatchObject([{ town: null }]);
-    const [{ guesses }] = await plan(core, PASTED, 'Honest Greens, Edinburgh 4/5', { town: 'Lisbon' });
+    const [{ guesses }] = await plan(
+      core,
+      PASTED,
+      'Honest Greens, Edinburgh 4/5',
+      { town: 'Lisbon' },
+    );
     expect(guesses).toMatchObject([{ area: 'Edinburgh, United Kingdom' }]);
   });
 

@@ -1,6 +1,7 @@
 import { pinChoice } from '@/rules/placeIdentity';
 import { writeTextFiles } from '@/services/archive/writeTextFiles';
 import { saveWish } from '@/services/places/editPlace';
+import { saveTip } from '@/services/tips/editTip';
 import { logDish, openTestCore } from '../support/core';
 import { contents, importFile, plan } from './support';
 
@@ -25,6 +26,13 @@ beforeAll(async () => {
   await saveWish(core, pinChoice({ lat: 41.15, lng: -8.61 }, 'Gazela'), {
     notes: 'Ask for the hot one',
     tagNames: ['beer, cold'],
+  });
+  await saveTip(core, {
+    name: 'Le Baratin',
+    town: 'Paris',
+    link: 'https://example.com/a',
+    notes: 'From Ana',
+    tagNames: ['late'],
   });
   const { files } = core.device;
   await writeTextFiles(core, files.cacheFolder, {});

@@ -148,7 +148,9 @@ test('Untappd’s check-ins at no venue or at home get no pin, and unrated ones 
 
 test('a row of totals under another app’s table is no check-in', async () => {
   const text = `${fixture('awkward/untappd.csv')}Total${','.repeat(12)}6\n`;
-  expect((await preview(core, 'a.csv', text)).map(item => item.outcome)).toEqual(['entry', 'entry', 'skipped']);
+  expect(
+    (await preview(core, 'a.csv', text)).map(item => item.outcome),
+  ).toEqual(['entry', 'entry', 'skipped']);
 });
 
 describe('a pasted list', () => {

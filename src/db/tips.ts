@@ -2,6 +2,7 @@ import type { Tag } from '@/types/journal';
 import type { PlaceFilter } from '@/types/places';
 import type { Tip } from '@/types/tips';
 import { foldedWords } from '@/utils/fold';
+import { MEAL_COUNT } from './import/waitingMeals';
 import {
   allOf,
   type Clause,
@@ -45,7 +46,8 @@ export async function selectTips(
   limit = -1,
 ): Promise<Tip[]> {
   const rows = await db.all<Tip>(
-    `SELECT id, ${TIP_COLUMNS.names} FROM tips WHERE ${where.sql} ORDER BY ${NEWEST} LIMIT ?`,
+    `SELECT id, ${TIP_COLUMNS.names}, ${MEAL_COUNT} AS mealCount
+     FROM tips WHERE ${where.sql} ORDER BY ${NEWEST} LIMIT ?`,
     [...where.params, limit],
   );
   return rows.map(TIP_COLUMNS.fromRow);

@@ -1,7 +1,7 @@
 import { SAME_PLACE_METRES } from '@/constants/limits';
 import type { Point } from '@/types/geo';
 import type { Place } from '@/types/journal';
-import { metresBetween } from './geo';
+import { boundsAround, metresBetween } from './geo';
 import { nameParts, namesAgree, signedName } from './venues/venueNames';
 
 /** Allows for a pin dropped indoors, and for maps that place a venue differently. */
@@ -71,18 +71,28 @@ export function inheritedFacts(kept: Place, merged: Place) {
   };
 }
 
-/** Bands of latitude, each a little wider than `NAMESAKE_METRES`. */
-const BANDS_PER_DEGREE = 1000;
+/** Squares over twice as wide as `NAMESAKE_METRES`, anywhere that people eat. */
+const SQUARES_PER_DEGREE = 100;
 
-/** Two places that are the same share one of these, within a band either way. */
-function keysOf(place: NamedPoint, bandsAway: number[]): string[] {
-  const band = Math.floor(place.lat * BANDS_PER_DEGREE);
+const squareOf = (lat: number, lng: number) =>
+  `${Math.floor(lat * SQUARES_PER_DEGREE)} ${Math.floor(lng * SQUARES_PER_DEGREE)}`;
+
+function squaresAround(point: Point): string[] {
+  const { south, north, west, east } = boundsAround(point, NAMESAKE_METRES);
+  return [
+    ...new Set(
+      [south, north].flatMap(lat => [squareOf(lat, west), squareOf(lat, east)]),
+    ),
+  ];
+}
+
+function keysOf(place: NamedPoint, squares: string[]): string[] {
   const names = new Set(
     namesOf(place).flatMap(name => [name, signedName(name)]),
   );
   return [...names]
     .map(name => nameParts(name).own.join(''))
-    .flatMap(name => bandsAway.map(away => `${band + away} ${name}`))
+    .flatMap(name => (name ? squares.map(square => `${square} ${name}`) : []))
     .concat(place.externalId ?? []);
 }
 
@@ -91,14 +101,16 @@ export function createSamePlaceIndex<Known extends NamedPoint>() {
   const known = new Map<string, Known[]>();
   return {
     add(place: Known) {
-      for (const key of keysOf(place, [0])) {
+      for (const key of keysOf(place, [squareOf(place.lat, place.lng)])) {
         known.set(key, [...(known.get(key) ?? []), place]);
       }
     },
     find: (place: NamedPoint) =>
       findSamePlace(
         place,
-        keysOf(place, [-1, 0, 1]).flatMap(key => known.get(key) ?? []),
+        keysOf(place, squaresAround(place)).flatMap(
+          key => known.get(key) ?? [],
+        ),
       ),
   };
 }

@@ -9,6 +9,8 @@ export function ImportTiles({ counts }: { counts: ImportCounts }) {
     [counts.changed, 'Changed', 'Changed'],
   ];
   // Four in a row are too many for a small phone.
-  const shown = counts.changed ? tiles.filter(([count]) => count) : tiles.slice(0, -1);
+  const shown = counts.changed
+    ? tiles.filter(([count]) => count)
+    : tiles.slice(0, -1);
   return <StatTiles tinted stats={shown.map(tile => countStat(...tile))} />;
 }

@@ -8,10 +8,10 @@ const waitingOn = (
   WHERE meal.ownerId = ${tipId} AND meal.type = 'waitingMeal' AND NOT meal.deleted
     AND NOT EXISTS (SELECT 1 FROM entries WHERE entries.id = meal.id)`;
 
-export async function waitingMeals(db: Sql, tipId: string) {
+export async function waitingMeals(db: Sql, tipId: string, limit = -1) {
   const bodies = await db.column<string>(
-    `SELECT body ${waitingOn('?')} ORDER BY rowid`,
-    [tipId],
+    `SELECT body ${waitingOn('?')} ORDER BY rowid LIMIT ?`,
+    [tipId, limit],
   );
   return bodies.map(body =>
     forReading<'waitingMeal'>(JSON.parse(body) as AnyRecord),

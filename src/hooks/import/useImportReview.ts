@@ -72,7 +72,13 @@ export function useImportReview(
   }
 
   const loneGuesses = useMemo(
-    () => shown.filter(planned => planned.guesses.length === 1 && hasGuesses(planned) && !places.has(planned.spot)),
+    () =>
+      shown.filter(
+        planned =>
+          planned.guesses.length === 1 &&
+          hasGuesses(planned) &&
+          !places.has(planned.spot),
+      ),
     [shown, places],
   );
 

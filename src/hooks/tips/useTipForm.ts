@@ -39,6 +39,7 @@ export function useTipForm(opened?: SavedTip) {
       notes: original?.notes ?? '',
       tagNames: original?.tagNames ?? [],
       tagText: '',
+      original,
     },
     resolver: yupResolver(TIP_FORM as AnyObjectSchema),
   });

@@ -48,7 +48,9 @@ export function readRank(cell: string) {
   const [rank = NaN, last] = cell
     .split('/', 2)
     .map(part => readNumber(part.replace(/^#|(?:st|nd|rd|th)$/gi, '')));
-  return Number.isInteger(rank) && rank > 0 ? { rank, last: last && last >= rank ? last : null } : null;
+  return Number.isInteger(rank) && rank > 0
+    ? { rank, last: last && last >= rank ? last : null }
+    : null;
 }
 
 /** Five stars for the top third of a ranking, four for the middle and three for the rest. */

@@ -1,4 +1,4 @@
-import type { PlannedRow } from '@/types/imports';
+import type { ImportRow, PlannedRow } from '@/types/imports';
 import type { Clock } from '@/types/platform';
 import { mealDateLabel, priceLabel, starsLabel } from '@/utils/format';
 import { dotted } from '@/utils/text';
@@ -11,9 +11,16 @@ export interface Customs {
   currencyFor(countryCode: string | null): string | null;
 }
 
+interface Placed extends Pick<PlannedRow, 'place' | 'near'> {
+  row: Pick<
+    ImportRow,
+    'dish' | 'rating' | 'isEaten' | 'time' | 'price' | 'tags'
+  >;
+}
+
 /** A row's time and price, by the clock and the money of its place or, failing that, its town. */
 export function localValues(
-  { row, place, near }: Pick<PlannedRow, 'row' | 'place' | 'near'>,
+  { row, place, near }: Placed,
   { clock, currencyFor }: Customs,
 ) {
   const where = place ?? near;
@@ -27,14 +34,16 @@ export function localValues(
 }
 
 /** One line by which a person knows a row again. */
-export function rowFacts(planned: PlannedRow, customs: Customs): string {
+export function rowFacts(planned: Placed, customs: Customs): string {
   const { dish, rating, isEaten, tags } = planned.row;
   const { time, priceAmount, currency } = localValues(planned, customs);
   return dotted(
     dish,
     rating && starsLabel(rating),
     isEaten && time && mealDateLabel(time),
-    priceAmount !== null && priceLabel(priceAmount, currency) + (currency ? '' : ' in the local currency'),
+    priceAmount !== null &&
+      priceLabel(priceAmount, currency) +
+        (currency ? '' : ' in the local currency'),
     tags.join(', '),
   );
 }

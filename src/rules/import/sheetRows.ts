@@ -21,10 +21,17 @@ const joined = (before: string | undefined, joint: string, text: string) =>
   before ? `${before}${joint}${text}` : text;
 
 /** Marks the row of line `index` as left out, if it is one that adds up those above it. */
-export function unlessTotals(row: SourceRow, lines: readonly string[], index: number) {
+export function unlessTotals(
+  row: SourceRow,
+  lines: readonly string[],
+  index: number,
+) {
   const isAtFoot = index > 0 && index >= lines.length - 2;
-  const label = isAtFoot && (row.cells.date || cellsOf(lines[index] ?? '').find(Boolean));
-  return label && SUMMARY.test(label) ? { ...row, skipped: 'A row of totals' } : row;
+  const label =
+    isAtFoot && (row.cells.date || cellsOf(lines[index] ?? '').find(Boolean));
+  return label && SUMMARY.test(label)
+    ? { ...row, skipped: 'A row of totals' }
+    : row;
 }
 
 /** Gives each cell of a line to the field of its column. */

@@ -1,5 +1,5 @@
 import type { ImportCounts } from '@/types/importHistory';
-import type { ImportField, ImportRow } from '@/types/imports';
+import type { ImportField, ImportRow, PlannedRow } from '@/types/imports';
 import { counted, countedEntries, dotted } from '@/utils/text';
 
 export const FIELD_LABELS: Record<ImportField, string> = {
@@ -34,6 +34,11 @@ export const PASTED_LIST = 'Pasted list';
 
 export const rowTitle = ({ name, point, address }: ImportRow): string =>
   name ?? (point ? 'Saved pin' : (address ?? 'Unnamed place'));
+
+/** The town of a row's tip. */
+export const townText = ({ town, row }: PlannedRow): string | null =>
+  town ??
+  ([row.city, row.state, row.country].filter(Boolean).join(', ') || null);
 
 /** Without its file's ending, or the id that Notion puts after a database's name. */
 export const partTitle = (name: string): string =>

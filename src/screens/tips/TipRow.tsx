@@ -3,7 +3,7 @@ import { PhotoRow, type PhotoRowProps } from '@/components/ui/PhotoRow';
 import { briefNote } from '@/rules/places/listing';
 import { NOT_ON_THE_MAP, notesWithLink } from '@/rules/tips';
 import type { Tip } from '@/types/tips';
-import { dotted } from '@/utils/text';
+import { counted, dotted } from '@/utils/text';
 
 interface TipRowProps extends Pick<
   PhotoRowProps,
@@ -24,6 +24,7 @@ export function TipRow({ tip, apart, ...row }: TipRowProps) {
       subtitle={dotted(
         apart && NOT_ON_THE_MAP,
         tip.town ?? tip.address,
+        tip.mealCount > 0 && `${counted(tip.mealCount, 'meal')} waiting`,
         briefNote(notesWithLink(tip)),
       )}
     />

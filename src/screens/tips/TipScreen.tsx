@@ -20,6 +20,7 @@ import { dotted } from '@/utils/text';
 import { NoteText } from '../places/NoteText';
 import { ReplacedTexts } from '../settings/sync/ReplacedTexts';
 import { TagLinks } from '../tags/TagLinks';
+import { WaitingMeals } from './WaitingMeals';
 
 export function TipScreen({ navigation, route }: ScreenProps<'Tip'>) {
   const { tipId } = route.params;
@@ -99,6 +100,7 @@ export function TipScreen({ navigation, route }: ScreenProps<'Tip'>) {
           {tip.notes ? <NoteText text={tip.notes} /> : null}
           <ReplacedTexts recordId={tipId} />
           <TagLinks tags={tags} />
+          {tip.mealCount > 0 && <WaitingMeals tip={tip} />}
         </Column>
       )}
       <JobSheet title="Remove" job={job} />

@@ -6,6 +6,8 @@ import {
   placesWithIds,
   tagKeysAt,
 } from '@/db/import/lookups';
+import { liveRecords } from '@/db/records';
+import { tagsOfTips } from '@/db/tips';
 import { valueHash } from '@/rules/import/corrections';
 import { paragraphsOf, wishNotes } from '@/rules/import/placeNotes';
 import { localValues } from '@/rules/import/rowFacts';
@@ -110,9 +112,19 @@ async function markSaved(core: Core, rows: PlannedRow[], pace: Pace) {
       said.add(`${tag.placeId} ${tag.tagKey}`),
     );
   });
+  const tipIds = new Set(rows.flatMap(({ tipId }) => tipId ?? []));
+  await inSteps([...tipIds], nthStretch(pace, 0, 2), async ids => {
+    for (const { id, notes } of await liveRecords(journal, 'tip', 'id', ids)) {
+      [id, ...noteKeys(id, notes)].forEach(key => said.add(key));
+      lengths.set(id, notes.length);
+    }
+    (await tagsOfTips(journal, ids)).forEach(tag =>
+      said.add(`${tag.tipId} ${tagKey(tag.name)}`),
+    );
+  });
   await mapPaced(rows, nthStretch(pace, 1, 2), planned => {
-    const { row, place, spot } = planned;
-    const id = place?.record.id ?? spot;
+    const { row, place, tipId, spot } = planned;
+    const id = place?.record.id ?? tipId ?? spot;
     const notes = wishNotes(row, usualCurrency(core, planned));
     const fresh = [
       id,

@@ -1,16 +1,19 @@
 import { allPlaceIds, placesWithIds } from '@/db/import/lookups';
+import { liveRecords } from '@/db/records';
+import { clause } from '@/db/sql';
+import { tipIds } from '@/db/tips';
 import { metresBetween } from '@/rules/geo';
 import { mealTimeOf } from '@/rules/import/dates';
 import type { SearchArea } from '@/rules/import/venueMatch';
-import { rowTitle } from '@/rules/import/wording';
+import { rowTitle, townText } from '@/rules/import/wording';
 import { savedChoice } from '@/rules/placeIdentity';
 import { createSamePlaceIndex } from '@/rules/samePlace';
 import { tipKey } from '@/rules/tips';
 import { countryName } from '@/rules/venues/areaNames';
-import type { ImportPlace, ImportRow } from '@/types/imports';
+import type { ImportPlace, ImportRow, PlannedRow } from '@/types/imports';
 import type { PlaceChoice } from '@/types/journal';
 import { foldText } from '@/utils/fold';
-import { inSteps, type Pace } from '@/utils/pace';
+import { inSteps, type Pace, stretch } from '@/utils/pace';
 import type { Core } from '../core';
 import { placeFromChoice, placeIdFor } from '../places/ensurePlace';
 
@@ -23,7 +26,9 @@ type Known = PlaceChoice & { placeId: string };
 const addressKey = (name: string, address: string | null) =>
   address && /[\d,]/.test(address) ? foldText(`${name}\n${address}`) : '';
 
-/** The journal's places, and those that the import has made so far. */
+const tipIdentity = (...facts: (string | null)[]) => foldText(facts.join('\n'));
+
+/** The journal's places and tips, and those that the import has made so far. */
 export async function openKnownPlaces(core: Core, pace: Pace) {
   const byId = new Map<string, Known>();
   const byAddress = new Map<string, Known>();
@@ -52,7 +57,29 @@ export async function openKnownPlaces(core: Core, pace: Pace) {
     }
   });
 
+  const tips = new Map<string, string>();
+  await inSteps(
+    await tipIds(core.journal, clause('TRUE')),
+    stretch(pace, 1, 1),
+    async ids => {
+      for (const { id, name, town, address, link } of await liveRecords(
+        core.journal,
+        'tip',
+        'id',
+        ids,
+      )) {
+        tips.set(tipIdentity(name, town, address, link), id);
+      }
+    },
+  );
+
   return {
+    /** The tip that says just what a row says of its place. */
+    tipFor(planned: PlannedRow) {
+      const { name, address, link } = planned.row;
+      return tips.get(tipIdentity(name, townText(planned), address, link));
+    },
+
     withId: (id: string) => byId.get(id),
 
     /** The place that a row repeats: by its name and position, or its name and address. */

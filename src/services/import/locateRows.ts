@@ -5,8 +5,8 @@ import { newOutcome } from '@/rules/import/review';
 import { mapKeyOf } from '@/rules/import/rowKeys';
 import { pinChoice } from '@/rules/placeIdentity';
 import { namesAgree } from '@/rules/venues/venueNames';
-import type { PlannedRow } from '@/types/imports';
-import type { PlaceChoice } from '@/types/journal';
+import type { RowReceipt } from '@/types/importHistory';
+import type { ImportPlace, PlannedRow } from '@/types/imports';
 import type { JournalRecord } from '@/types/records';
 import { inSteps, mapPaced, type Pace, stretch } from '@/utils/pace';
 import { createVenueMatcher, MOST_GUESSES } from './matchVenue';
@@ -88,88 +88,112 @@ async function inSearchOrder(rows: readonly PlannedRow[], pace: Pace) {
   return districts.flatMap(among => [...among.values()].flat());
 }
 
+/** Where earlier imports put the place of these rows: on the map, or on a tip. */
+async function recall(
+  planning: Planning,
+  planned: PlannedRow,
+  repeated?: RowReceipt,
+) {
+  const { history, places, format1Keys, openTips, currentId } = planning;
+  const { row, placeKey, town } = planned;
+  const receipts = [
+    placeKey,
+    format1Keys.get(planned)?.placeKey,
+    mapKeyOf(row),
+  ].flatMap(key => history.byPlace.get(key ?? '') ?? []);
+  const earlier = repeated ?? (await planning.firstInTown(receipts, planned));
+  // A name that had a town last time and has none now may be another branch.
+  if (!earlier || !(repeated || town || !earlier.town || row.link)) {
+    return {};
+  }
+  return {
+    before: places.withId(currentId(earlier)),
+    tipId: openTips.has(earlier.placeId) ? earlier.placeId : undefined,
+    isTownNew: !!town && town !== earlier.town,
+  };
+}
+
+function createGuesser({ core, places, towns, givenTowns }: Planning) {
+  const matchVenue = createVenueMatcher(core, towns);
+  return async ({ row, placeKey, town }: PlannedRow): Promise<Location> => {
+    const name = row.name ?? '';
+    const given = givenTowns.get(town);
+    const { choices, isSure, near } = await matchVenue(row, given, area =>
+      places.named(name, area),
+    );
+    const saysNowhere = !(near ?? row.city ?? row.state ?? row.country ?? town);
+    const offered =
+      saysNowhere && !choices.length
+        ? places
+            .named(name)
+            .slice(0, MOST_GUESSES)
+            .filter(known => namesAgree(name, known.name))
+        : choices;
+    const guesses = new Set<ImportPlace>();
+    for (const choice of offered) {
+      guesses.add(await places.placeFor(choice, row, placeKey));
+    }
+    const [first = null] = guesses;
+    const isElsewhere =
+      given &&
+      near &&
+      row.address &&
+      metresBetween(given, near) > WIDEST_TOWN_METRES;
+    return {
+      near,
+      place: isSure ? first : null,
+      ...(first && { guesses: [...guesses] }),
+      ...(isElsewhere && { town: undefined }),
+    };
+  };
+}
+
 /** Gives each row its place: an earlier import's, a saved one, its own position, or a sure match. */
 export async function locateRows(
   planning: Planning,
   rows: readonly PlannedRow[],
   pace: Pace,
 ) {
-  const { core, history, places, towns, givenTowns, format1Keys } = planning;
-  const matchVenue = createVenueMatcher(core, towns);
-  const byMapKey = new Map<string | undefined, Location>();
+  const { places } = planning;
+  const guess = createGuesser(planning);
+  const byMapKey = new Map<string | undefined, ImportPlace>();
 
   async function locate(
     planned: PlannedRow,
     same: PlannedRow[],
   ): Promise<Location> {
-    const { row, placeKey, town } = planned;
-    const placeFor = (choice: PlaceChoice) =>
-      places.placeFor(choice, row, placeKey);
-    const mapKey = mapKeyOf(row);
+    const { row, placeKey } = planned;
     const repeated = same.find(({ earlier }) => earlier)?.earlier;
-    const receipts = [
-      placeKey,
-      format1Keys.get(planned)?.placeKey,
-      mapKey,
-    ].flatMap(key => history.byPlace.get(key ?? '') ?? []);
-    const earlier = repeated ?? (await planning.firstInTown(receipts, planned));
-    const before = earlier && places.withId(planning.currentId(earlier));
-    // A name that had a town last time and has none now may be another branch.
-    const isSameName = repeated || town || !earlier?.town || row.link;
-    const tipId =
-      isSameName && earlier && planning.openTips.has(earlier.placeId)
-        ? earlier.placeId
-        : undefined;
-
-    const twin = mapKey && byMapKey.get(mapKey)?.place;
+    const { before, tipId, isTownNew } = await recall(
+      planning,
+      planned,
+      repeated,
+    );
+    const mapKey = mapKeyOf(row);
     const choice =
-      (isSameName && before) ||
-      places.find(row) ||
-      (row.point && pinChoice(row.point));
-    if (twin || choice) {
-      const place =
-        (!before && twin) || (await placeFor(choice as PlaceChoice));
-      byMapKey.set(mapKey, { place });
+      before ?? places.find(row) ?? (row.point && pinChoice(row.point));
+    const place =
+      (!before && mapKey && byMapKey.get(mapKey)) ||
+      (choice && (await places.placeFor(choice, row, placeKey)));
+    if (place) {
+      byMapKey.set(mapKey, place);
       if (row.name) {
         places.keep(place);
       }
       return { place, tipId };
     }
-    // Only a town that is new to them is a reason to look again for rows that were imported before.
-    const isLookedFor = repeated && !(tipId && town && town !== repeated.town);
-    if (isLookedFor && same.every(each => each.earlier && !each.wasDeleted)) {
+    const isKnown = same.every(each => each.earlier && !each.wasDeleted);
+    if (isKnown && !(tipId && isTownNew)) {
       return { tipId };
     }
-    const name = row.name ?? '';
-    const { choices, isSure, near } = await matchVenue(
-      row,
-      givenTowns.get(town),
-      area => places.named(name, area),
-    );
-    const saysNowhere =
-      !near && !row.city && !row.state && !row.country && !town;
-    const offered =
-      saysNowhere && !choices.length
-        ? places
-            .named(name)
-            .filter(known => namesAgree(name, known.name))
-            .slice(0, MOST_GUESSES)
-        : choices;
-    const given = givenTowns.get(town);
-    const isElsewhere = given && near && row.address && metresBetween(given, near) > WIDEST_TOWN_METRES;
-    const guesses = [];
-    for (const guess of offered) {
-      guesses.push(await placeFor(guess));
-    }
-    // The user may have turned this match down the last time.
-    const isNews = !tipId || (town && town !== earlier?.town);
-    return {
-      near,
-      tipId,
-      ...(isElsewhere && { town: undefined }),
-      place: (isSure && isNews && guesses[0]) || null,
-      ...(guesses.length > 0 && { guesses: [...new Set(guesses)] }),
+    const location = {
+      ...(await guess(planned)),
+      tipId: tipId ?? places.tipFor(planned),
     };
+    // With a tip, the user may have turned this match down before.
+    return location.tipId && !isTownNew
+      ? { ...location, place: null }
+      : location;
   }
 
   const spots = await inSearchOrder(rows, stretch(pace, 0, 0.02));

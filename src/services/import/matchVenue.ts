@@ -72,7 +72,9 @@ async function searchAreas(towns: Towns, row: ImportRow, given?: StatedTown) {
     : await addressAreas(towns, row.address ?? '', regions);
   // A bare "Mission" or "Soho" is a part of the given town, whatever else goes by that name.
   const [own] = areas;
-  const hasOwnTown = row.city || (own?.proof === 'name' && (row.address?.includes(',') || !own.isSmall));
+  const hasOwnTown =
+    row.city ||
+    (own?.proof === 'name' && (row.address?.includes(',') || !own.isSmall));
   if (given && !hasOwnTown) {
     const fits =
       !regions ||

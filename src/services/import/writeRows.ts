@@ -10,7 +10,7 @@ import {
   withParagraphs,
 } from '@/rules/import/placeNotes';
 import { receiptOf, tipIdOf } from '@/rules/import/rowKeys';
-import { rowTitle } from '@/rules/import/wording';
+import { rowTitle, townText } from '@/rules/import/wording';
 import { isTouchedByPerson } from '@/rules/records/stamps';
 import { keyOf } from '@/rules/versions';
 import type { PlannedRow, StandIns } from '@/types/imports';
@@ -45,10 +45,8 @@ interface Claims {
   needed: Set<string>;
 }
 
-function tipOf(
-  { core, writer }: Importing,
-  { owner, row, town, near }: Row,
-): RecordInput<'tip'> {
+function tipOf({ core, writer }: Importing, planned: Row): RecordInput<'tip'> {
+  const { owner, row, near } = planned;
   const saved =
     !row.isEaten &&
     row.time &&
@@ -59,9 +57,7 @@ function tipOf(
     name: rowTitle(row),
     link: row.link,
     address: row.address,
-    town:
-      town ??
-      ([row.city, row.state, row.country].filter(Boolean).join(', ') || null),
+    town: townText(planned),
     category: row.category ?? row.cuisine,
     near: near && { lat: near.lat, lng: near.lng },
     placeId: null,

@@ -7,6 +7,7 @@ import { AppText } from '@/components/ui/AppText';
 import { GlyphCircle } from '@/components/ui/GlyphCircle';
 import type { ImportFlow } from '@/hooks/import/useImport';
 import { usePastImports } from '@/hooks/import/usePastImports';
+import { TIPS_LIST } from '@/rules/places/listing';
 import { GAP } from '@/theme';
 import { StepPage } from './StepPage';
 
@@ -37,6 +38,14 @@ export function DoneStep({
       {done && (
         <Column gap="md">
           <ImportTiles counts={done} />
+          {done.waiting > 0 && (
+            <ActionButton
+              kind="outlined"
+              icon="map-pin"
+              text="See what is not on the map"
+              onPress={() => navigation.navigate('City', TIPS_LIST)}
+            />
+          )}
           <ActionButton kind="text" text="Undo" onPress={() => undo(done)} />
         </Column>
       )}

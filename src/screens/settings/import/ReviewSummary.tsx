@@ -37,7 +37,8 @@ export function ReviewSummary({
       <ImportTiles counts={review.counts} />
       {withoutPin > 0 && (
         <AppText kind="small" ink="muted">
-          {counted(withoutPin, 'meal has', 'meals have')} no pin yet. A meal joins your Journal once its place is on the map.
+          {counted(withoutPin, 'meal has', 'meals have')} no pin yet. A meal
+          joins your Journal once its place is on the map.
         </AppText>
       )}
       {source.notices.length > 0 && (

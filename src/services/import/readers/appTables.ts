@@ -138,7 +138,8 @@ export async function withAppTables(
       googleList(sheet) ?? mapstr(sheet) ?? untappd(sheet) ?? swarm(sheet);
     if (app) {
       const rows = await mapPaced(sheet.lines, share, (line, at) =>
- unlessTotals(app.readRow(line, at), sheet.lines, at));
+        unlessTotals(app.readRow(line, at), sheet.lines, at),
+      );
       const parts = [{ name: sheet.name, rows, list: app.list }];
       read.push(sourceOf(app.format, { parts }));
     } else {

@@ -69,7 +69,10 @@ export async function readBeli(
   const lastRanks = new Map<string, number>();
   await each('rankings', cell => {
     const last = lastRanks.get(cell('Category')) ?? 0;
-    lastRanks.set(cell('Category'), Math.max(last, readRank(cell('Rank'))?.rank ?? 0));
+    lastRanks.set(
+      cell('Category'),
+      Math.max(last, readRank(cell('Rank'))?.rank ?? 0),
+    );
   });
   await each('rankings', cell => {
     const visits = [...cell('Visit Dates').matchAll(PYTHON_DATE)]
