@@ -43,7 +43,7 @@ test('taps: six priced dishes at a new venue, with company and a tag, take at mo
   await app.tab('Journal');
   const card = page.getByRole('group').filter({ hasText: 'Tasca do Largo' });
   await expect(card).toContainText(
-    new RegExp(`with Ana€24.00${dishes.join('')}`),
+    new RegExp(`€24.00.*with Ana${dishes.join('')}`),
   );
   await expectAccessible(page);
   await app.field('Search').fill('ana date night');

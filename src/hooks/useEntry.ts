@@ -1,5 +1,6 @@
 import { KEEP_DELETED_DAYS } from '@/constants/limits';
 import { deletedEntries, findEntry } from '@/db/entries';
+import { mealAt } from '@/db/meals';
 import { deleteEntry, restoreEntry } from '@/services/entries/deleteEntry';
 import type { Entry } from '@/types/journal';
 import { useCore } from './useCore';
@@ -8,6 +9,9 @@ import { useJournalQuery } from './useQuery';
 
 /** Its data is null when the entry is not in the journal. */
 export const useEntry = (id: string) => useJournalQuery(findEntry, id);
+
+export const useMealOf = (entry: Entry) =>
+  useJournalQuery(mealAt, entry.place.id, entry.eatenAt).data;
 
 export const useDeletedEntries = (limit: number) =>
   useJournalQuery(deletedEntries, limit);

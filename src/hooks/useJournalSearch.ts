@@ -8,6 +8,7 @@ import {
   journalViewAtom,
   searchTextAtom,
 } from '@/store/atoms/search';
+import { timelineMonthAtom } from '@/store/atoms/timeline';
 import type { EntryFilter } from '@/types/search';
 import { useEntrySearch } from './useEntrySearch';
 import { useJournalQuery } from './useQuery';
@@ -45,6 +46,7 @@ export function useShowEntries() {
   return (filter: Partial<EntryFilter> = {}) => {
     store.set(journalViewAtom, 'entries');
     store.set(searchTextAtom, '');
+    store.set(timelineMonthAtom, null);
     store.set(entryFilterAtom, { ...NO_FILTER, ...filter });
     navigation.navigate('Tabs', { screen: 'Journal' }, { pop: true });
   };

@@ -1,8 +1,11 @@
+import { useSyncExternalStore } from 'react';
 import { localDay, mealTimeAt } from '@/rules/mealTime';
 import { useCore } from './useCore';
 
-/** The device's date, as `YYYY-MM-DD`. */
+/** The device's date, as `YYYY-MM-DD`. It is read again when the app comes back to the front. */
 export function useToday(): string {
-  const { clock } = useCore().device;
-  return localDay(mealTimeAt(clock.now(), clock.utcOffsetAt));
+  const { clock, onForeground } = useCore().device;
+  return useSyncExternalStore(onForeground, () =>
+    localDay(mealTimeAt(clock.now(), clock.utcOffsetAt)),
+  );
 }

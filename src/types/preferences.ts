@@ -9,6 +9,8 @@ export interface Preferences {
   watchRadiusKm: number;
   journalLayout: 'list' | 'grid';
   hideCalories: boolean;
+  showYearAgo: boolean;
+  yearAgoDismissedOn: string | null;
   lastCurrency: string | null;
   syncEnabled: boolean;
   /** The journal came without its settings, so sync is off until the user says. */

@@ -38,6 +38,13 @@ export const recentDayLabel = (day: string, today: string): string =>
 export const monthLabel = (day: string, today: string): string =>
   dayLabel(day, daysBetween(day, today) < 330 ? 'MMMM' : 'MMMM yyyy');
 
+/** "May 2025" for `2025-05`. */
+export const monthAndYearLabel = (month: string): string =>
+  dayLabel(`${month}-01`, 'MMMM yyyy');
+
+export const monthName = (month: string): string =>
+  dayLabel(`${month}-01`, 'MMMM');
+
 /** "Today, 20:15". */
 export const mealTimeLabel = (time: MealTime, today: string): string =>
   `${recentDayLabel(localDay(time), today)}, ${mealClockLabel(time)}`;
@@ -45,7 +52,9 @@ export const mealTimeLabel = (time: MealTime, today: string): string =>
 /** "5 days ago", "16 years ago"; null for yesterday and since. */
 export function agoLabel(day: string, today: string): string | null {
   const days = daysBetween(day, today);
-  return days > 1 ? `${formatDistanceStrict(0, days * DAY)} ago` : null;
+  return days > 1
+    ? `${formatDistanceStrict(0, days * DAY, { roundingMethod: 'floor' })} ago`
+    : null;
 }
 
 export const starsLabel = (rating: number): string => counted(rating, 'star');

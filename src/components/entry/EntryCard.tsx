@@ -18,8 +18,6 @@ export interface EntryCardProps {
   entry: EntrySummary;
   thumbnailUri: string | null;
   distance?: string | null;
-  /** On a place's own screen, the notes stand where its name would. */
-  hidePlace?: boolean;
   today: string;
   /** Whether it is the entry shown beside the list. */
   open?: boolean;
@@ -43,12 +41,10 @@ export const entryGestures = ({
 });
 
 export const EntryCard = memo(function SplitCard(props: EntryCardProps) {
-  const { entry, thumbnailUri, distance, hidePlace, ticked } = props;
+  const { entry, thumbnailUri, distance, ticked } = props;
   const card = useCardStyles();
   const { name, city } = entry.place;
-  const subtitle = hidePlace
-    ? entry.notes
-    : dotted(name, city && !name.endsWith(city) && city);
+  const subtitle = dotted(name, city && !name.endsWith(city) && city);
   const company = companyAt([entry]);
   return (
     <Tappable
@@ -58,11 +54,11 @@ export const EntryCard = memo(function SplitCard(props: EntryCardProps) {
         <AppText kind="strong" numberOfLines={2}>
           {entry.dishName}
         </AppText>
-        {subtitle ? (
-          <AppText kind="detail" ink="muted" numberOfLines={1}>
-            {subtitle}
-          </AppText>
-        ) : null}
+
+        <AppText kind="detail" ink="muted" numberOfLines={1}>
+          {subtitle}
+        </AppText>
+
         <MatchReasons entry={entry} />
         <Stars rating={entry.rating} size={18} />
         <AppText kind="small" ink="muted" numberOfLines={1} style={styles.foot}>

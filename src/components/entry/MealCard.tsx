@@ -58,11 +58,25 @@ export const MealCard = memo(function TableCard(props: MealCardProps) {
         onPress={chosen ? toggleAll : () => props.onOpenPlace(first.place.id)}
         onLongPress={toggleAll}
         style={styles.head}>
-        <View style={styles.words}>
-          <AppText kind="strong" numberOfLines={2}>
+        <View style={styles.headLine}>
+          <AppText kind="strong" numberOfLines={2} style={styles.words}>
             {name}
           </AppText>
-          <AppText kind="small" ink="muted" numberOfLines={3}>
+          {total && (
+            <AppText kind="strong" style={styles.total}>
+              {total.text}
+            </AppText>
+          )}
+          {ticked !== undefined && (
+            <SelectMark ticked={ticked} style={styles.headMark} />
+          )}
+        </View>
+        <View style={styles.headLine}>
+          <AppText
+            kind="small"
+            ink="muted"
+            numberOfLines={3}
+            style={styles.words}>
             {dotted(
               occasionOf(first),
               recentDayLabel(localDay(first), today),
@@ -70,20 +84,12 @@ export const MealCard = memo(function TableCard(props: MealCardProps) {
               company && `with ${company}`,
             )}
           </AppText>
-        </View>
-        {total && (
-          <View style={styles.total}>
-            <AppText kind="strong" style={styles.sum}>
-              {total.text}
+          {total?.note && (
+            <AppText kind="small" ink="muted">
+              {total.note}
             </AppText>
-            {total.note && (
-              <AppText kind="small" ink="muted">
-                {total.note}
-              </AppText>
-            )}
-          </View>
-        )}
-        {ticked !== undefined && <SelectMark ticked={ticked} />}
+          )}
+        </View>
       </Tappable>
       <View style={pictured && styles.plates}>
         {shown.map((dish, index) => (
@@ -151,15 +157,11 @@ function Dish({ dish, across, chosen, ...props }: DishProps) {
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, paddingHorizontal: 14, paddingBottom: GAP.xs },
-  head: {
-    flexDirection: 'row',
-    gap: GAP.sm,
-    paddingTop: 14,
-    paddingBottom: 10,
-  },
+  head: { paddingTop: 14, paddingBottom: 10 },
+  headLine: { flexDirection: 'row', gap: GAP.sm },
+  headMark: { marginTop: -4 },
   words: { flex: 1 },
-  total: { maxWidth: '45%', alignItems: 'flex-end' },
-  sum: { textAlign: 'right' },
+  total: { maxWidth: '45%', textAlign: 'right' },
   plates: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -GAP.xs },
   plate: { paddingHorizontal: GAP.xs, paddingBottom: 10 },
   photo: { aspectRatio: 1.1, borderRadius: CORNER.tile },

@@ -57,6 +57,7 @@ export const ENTRIES: View = {
       eatenAt INTEGER NOT NULL,
       utcOffset INTEGER NOT NULL,
       day TEXT NOT NULL,
+      month TEXT AS (substr(day, 1, 7)),
       family TEXT NOT NULL,
       cuisine TEXT,
       ownTextLength INTEGER NOT NULL,
@@ -97,6 +98,7 @@ export const ENTRIES: View = {
     'CREATE INDEX entry_tags_by_tag ON entry_tags (tagKey, eatenAt)',
 
     ...runningTotals('entries', 'dish_totals', 'dishKey', 'TEXT'),
+    ...runningTotals('entries', 'month_totals', 'month', 'TEXT'),
     ...runningTotals('entries', 'rating_totals', 'rating', 'INTEGER'),
     ...runningTotals('entry_tags', 'tag_totals', 'tagKey', 'TEXT'),
   ],

@@ -1,8 +1,11 @@
 import type { EntrySummary, Meal } from '@/types/journal';
+import type { MonthCount } from '../timeline/months';
 
 /** One row of the Journal. `EntryList` draws each kind. */
 export type JournalRow = { id: string } & (
-  { kind: 'dish'; entry: EntrySummary } | { kind: 'meal'; meal: Meal }
+  | { kind: 'dish'; entry: EntrySummary }
+  | { kind: 'meal'; meal: Meal }
+  | ({ kind: 'month' } & MonthCount)
 );
 
 export const dishRow = (entry: EntrySummary): JournalRow => ({

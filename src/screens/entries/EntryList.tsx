@@ -5,6 +5,7 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { EntryCard } from '@/components/entry/EntryCard';
 import { EntryTile } from '@/components/entry/EntryTile';
 import { MealCard } from '@/components/entry/MealCard';
+import { MonthHeading } from '@/components/timeline/MonthHeading';
 import { usePhotoUris } from '@/hooks/usePhotoUris';
 import { useDistanceLabel } from '@/hooks/usePosition';
 import type { Selection } from '@/hooks/useSelection';
@@ -20,13 +21,13 @@ export interface EntryListProps {
   grid?: boolean;
   columns?: number;
   showDistance?: boolean;
-  hidePlace?: boolean;
   /** The entry that is open beside the list. */
   openId?: string;
   selection?: Selection;
   header?: ReactElement;
   empty?: ReactElement | null;
   onOpen(entryId: string): void;
+  onMonthPress?(): void;
   onEndReached(): void;
 }
 
@@ -64,13 +65,14 @@ export function EntryList(props: EntryListProps) {
             today={today}
             thumbnailUri={thumbnail(row.entry.cover)}
             distance={props.showDistance ? distanceTo(row.entry.place) : null}
-            hidePlace={props.hidePlace}
             open={row.id === openId}
             ticked={chosen?.has(row.id)}
             onOpen={onOpen}
             onToggle={toggle}
           />
         );
+      case 'month':
+        return <MonthHeading {...row} onPress={() => props.onMonthPress?.()} />;
       case 'meal':
         return (
           <MealCard
@@ -96,8 +98,17 @@ export function EntryList(props: EntryListProps) {
       masonry={!grid && columns > 1}
       keyExtractor={idOf}
       getItemType={kindOf}
+      overrideItemLayout={(layout, row) => {
+        layout.span = row.kind === 'month' ? columns : 1;
+      }}
       renderItem={({ item }) => (
-        <View style={grid ? styles.tile : styles.card}>{draw(item)}</View>
+        <View
+          style={[
+            grid ? styles.tile : styles.card,
+            item.kind === 'month' && styles.month,
+          ]}>
+          {draw(item)}
+        </View>
       )}
       onEndReached={props.onEndReached}
       onEndReachedThreshold={1.5}
@@ -119,6 +130,7 @@ const TILE_MARGIN = 2;
 const styles = StyleSheet.create({
   cards: { paddingHorizontal: GAP.md - CARD_MARGIN, paddingBottom: 88 },
   card: { flexGrow: 1, padding: CARD_MARGIN },
+  month: { paddingTop: GAP.xs, paddingBottom: 0 },
   header: { paddingHorizontal: CARD_MARGIN },
   tiles: { paddingHorizontal: GAP.md - TILE_MARGIN, paddingBottom: 88 },
   tile: { padding: TILE_MARGIN },

@@ -11,7 +11,7 @@ export function LoggingSection() {
   const update = useUpdatePreferences();
   const { home, chooseHome } = useHome();
   return (
-    <Group title="Logging">
+    <Group title="Meals">
       <ListRow
         icon="home"
         title={home ? 'Home' : 'Set Home'}
@@ -32,6 +32,15 @@ export function LoggingSection() {
         subtitle="On every screen. Those you have saved are kept."
         value={usePreference('hideCalories')}
         onChange={hideCalories => update({ hideCalories })}
+      />
+      <SwitchRow
+        icon="calendar"
+        title="A year ago today"
+        subtitle="A dish from that day, at the top of the Journal"
+        value={usePreference('showYearAgo')}
+        onChange={showYearAgo =>
+          update({ showYearAgo, yearAgoDismissedOn: null })
+        }
       />
     </Group>
   );

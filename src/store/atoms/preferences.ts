@@ -8,6 +8,8 @@ export const preferencesAtom = atom<Preferences>({
   watchRadiusKm: WATCH_RADIUS_KM.initial,
   journalLayout: 'list',
   hideCalories: false,
+  showYearAgo: true,
+  yearAgoDismissedOn: null,
   lastCurrency: null,
   syncEnabled: true,
   syncUndecided: false,

@@ -5,7 +5,7 @@ import { Chip } from '@/components/ui/Chip';
 import { PhotoRow } from '@/components/ui/PhotoRow';
 import { Stars } from '@/components/ui/Stars';
 import { useShowEntries } from '@/hooks/useJournalSearch';
-import { useMealOf } from '@/hooks/useMeals';
+import { useMealOf } from '@/hooks/useEntry';
 import { usePhotoUris } from '@/hooks/usePhotoUris';
 import type { Entry } from '@/types/journal';
 import { priceLabel } from '@/utils/format';

@@ -1,13 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
+import { useSetAtom } from 'jotai';
 import { useState } from 'react';
 import { MenuSheet } from '@/components/modals/MenuSheet';
 import { IconButton } from '@/components/ui/IconButton';
+import { useShowEntries } from '@/hooks/useJournalSearch';
+import { choosingMonthAtom } from '@/store/atoms/timeline';
 import { useExportEntries } from '@/hooks/lists/useExportEntries';
 import { useSelectResults } from '@/hooks/useSelectResults';
 
 export function JournalMenu({ onSelect }: { onSelect(): void }) {
   const navigation = useNavigation();
   const exportResults = useSelectResults({ select: useExportEntries() });
+  const showEntries = useShowEntries();
+  const setChoosingMonth = useSetAtom(choosingMonthAtom);
   const [open, setOpen] = useState(false);
   return (
     <>
@@ -21,6 +26,15 @@ export function JournalMenu({ onSelect }: { onSelect(): void }) {
           title="Your journal"
           onClose={() => setOpen(false)}
           items={[
+            {
+              icon: 'calendar',
+              title: 'Go to a month',
+              subtitle: 'Of any year',
+              onPress() {
+                showEntries();
+                setChoosingMonth(true);
+              },
+            },
             {
               icon: 'check-square',
               title: 'Select entries',

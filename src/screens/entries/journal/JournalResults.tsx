@@ -1,14 +1,19 @@
-import { useAtomValue } from 'jotai';
+import { useAtomValue, useSetAtom } from 'jotai';
 import { useMemo } from 'react';
 import { BlankState } from '@/components/feedback/BlankState';
 import { Notice } from '@/components/feedback/Notice';
 import { Pending } from '@/components/feedback/Pending';
 import { Column } from '@/components/layout/Stack';
+import { useTimeline } from '@/hooks/timeline/useTimeline';
+import { useYearAgo } from '@/hooks/timeline/useYearAgo';
 import { useJournalSearch, useShowEntries } from '@/hooks/useJournalSearch';
-import { useMeals } from '@/hooks/useMeals';
-import { dishRow, mealRow } from '@/rules/meals/journalRows';
+import { dishRow } from '@/rules/meals/journalRows';
+import { timelineRows } from '@/rules/timeline/months';
 import { entryFilterAtom } from '@/store/atoms/search';
+import { choosingMonthAtom } from '@/store/atoms/timeline';
 import { EntryList, type EntryListProps } from '../EntryList';
+import { LaterMonths, MonthSheet } from '../timeline/MonthJump';
+import { YearAgoCard } from '../timeline/YearAgoCard';
 import { DraftShelf } from './DraftShelf';
 import { EmptyJournal } from './EmptyJournal';
 import { FoundPlaces } from './FoundPlaces';
@@ -25,16 +30,25 @@ interface JournalResultsProps extends Pick<
 export function JournalResults(props: JournalResultsProps) {
   const { results, places, correction, narrowed, byDistance } =
     useJournalSearch();
-  const meals = useMeals();
+  const timeline = useTimeline();
+  const yearAgo = useYearAgo();
+  const setChoosingMonth = useSetAtom(choosingMonthAtom);
   const { order } = useAtomValue(entryFilterAtom);
-  const byMeal = !narrowed && !props.grid && !byDistance && order !== 'rating';
-  const source = byMeal ? meals : results;
+  const byMonth = !narrowed && !byDistance && order !== 'rating';
+  const source = byMonth ? timeline : results;
   const entries = results.data?.entries;
+  const { meals, months, upTo = null } = timeline.data ?? {};
   const rows = useMemo(
-    () => (byMeal ? meals.data?.map(mealRow) : entries?.map(dishRow)),
-    [byMeal, meals.data, entries],
+    () =>
+      byMonth
+        ? meals &&
+          months &&
+          timelineRows(meals, months, { asDishes: props.grid, upTo })
+        : entries?.map(dishRow),
+    [byMonth, meals, months, upTo, props.grid, entries],
   );
-  if (!rows) {
+  // The card would push the first rows down if it came after them.
+  if (!rows || yearAgo.loading) {
     return <Pending query={source} />;
   }
 
@@ -52,6 +66,13 @@ export function JournalResults(props: JournalResultsProps) {
         <>
           {rows.length > 0 && <SyncNotice />}
           <DraftShelf />
+          {byMonth && !upTo && yearAgo.dish && (
+            <YearAgoCard
+              dish={yearAgo.dish}
+              onOpen={props.onOpen}
+              onDismiss={yearAgo.dismiss}
+            />
+          )}
         </>
       )}
       {narrowed && results.data && rows.length > 0 && (
@@ -65,21 +86,28 @@ export function JournalResults(props: JournalResultsProps) {
   const noMatches = places.length ? null : <NoMatches />;
 
   return (
-    <EntryList
-      {...props}
-      rows={rows}
-      subject={byMeal ? 'meals' : results.data?.key}
-      onEndReached={source.loadMore}
-      showDistance={byDistance}
-      header={header}
-      empty={
-        narrowed || source.outdated ? (
-          noMatches
-        ) : (
-          <EmptyJournal title="Your journal is empty" />
-        )
-      }
-    />
+    <>
+      {byMonth && months && upTo && (
+        <LaterMonths months={months} shown={upTo} />
+      )}
+      <EntryList
+        {...props}
+        rows={rows}
+        subject={byMonth ? `up to ${upTo}` : results.data?.key}
+        onMonthPress={() => setChoosingMonth(true)}
+        onEndReached={source.loadMore}
+        showDistance={byDistance}
+        header={header}
+        empty={
+          narrowed || source.outdated ? (
+            noMatches
+          ) : (
+            <EmptyJournal title="Your journal is empty" />
+          )
+        }
+      />
+      <MonthSheet />
+    </>
   );
 }
 
