@@ -32,7 +32,7 @@ test('empty screens', async ({ app }) => {
   await app.open({ settings: { location: 'denied' } });
   await visit(
     app,
-    ...['Journal', 'Tags', 'Map'].map(name => () => app.tab(name)),
+    ...['Journal', 'Places', 'Tags', 'Map'].map(name => () => app.tab(name)),
   );
   await visit(app, 'Map menu', /^Insights/);
 });
@@ -113,8 +113,11 @@ test('tags and settings', async ({ app }) => {
   );
 });
 
-test('a sheet holds the focus until it closes', async ({ app, page }) => {
-  await app.open();
+test('a sheet holds the focus until it closes, and then gives it back', async ({
+  app,
+  page,
+}) => {
+  await app.open({ places: THREE_PLACES });
   await app.button('Map menu').press('Enter');
   await expect(app.sheet()).toBeFocused();
   for (let presses = 0; presses < 12; presses++) {
@@ -124,5 +127,19 @@ test('a sheet holds the focus until it closes', async ({ app, page }) => {
     );
   }
   await page.keyboard.press('Escape');
-  await expect(app.button('Map menu')).toBeVisible();
+  await expect(app.button('Map menu')).toBeFocused();
+
+  await app.tab('Places');
+  await app.button(/^Adega/).click();
+  await app.button('Place menu').press('Enter');
+  await app.button(/^Merge/).press('Enter');
+  await app.heading('Choose the place to keep').waitFor();
+  await app
+    .sheet()
+    .getByRole('button', { name: /^Cantina/ })
+    .press('Enter');
+  await app.button('Cancel').press('Enter');
+  await expect(app.button(/^Cantina/)).toBeFocused();
+  await page.keyboard.press('Escape');
+  await expect(app.button('Place menu')).toBeFocused();
 });

@@ -118,7 +118,7 @@ test('Tonight picks from your own places, with a reason and directions', async (
   await app.open({ places: THREE_PLACES });
   await app.button('Tonight').click();
   await expect(app.button(/You gave/)).toHaveText([
-    /Adega.*“Octopus” 5 stars, and haven’t been since/,
+    /Adega.*5 stars to “Octopus”, and haven’t been since/,
     /Cantina/,
   ]);
   await app.checkbox('cheap').click();

@@ -88,12 +88,12 @@ test.each([
   [
     'Peking duck',
     '2026-10-31',
-    'You gave “Peking duck” 5 stars, and haven’t been since October.',
+    'You gave 5 stars to “Peking duck”, and haven’t been since October.',
   ],
   [
     'My lasagna',
     '2025-12-31',
-    'You gave “My lasagna” 5 stars, and haven’t been since December 2025.',
+    'You gave 5 stars to “My lasagna”, and haven’t been since December 2025.',
   ],
 ])(
   '%s, at 20:30 on %s in New York, keeps its name and its own month',

@@ -20,10 +20,14 @@ import { allOf, type Clause, clause, containing, type Sql } from './sql';
 const BY_CITY = 'places INDEXED BY places_by_city';
 const LATEST = 'coalesce(lastEatenAt, createdAt)';
 
+// Each shelf names its half of places_by_city, so that places to try never slow the other lists.
+const VISITED = '(entryCount > 0)';
+const EITHER = clause(`${VISITED} IN (0, 1)`);
+
 const SHELVES: Record<PlaceShelf, Clause> = {
-  been: clause('entryCount > 0'),
-  wish: IS_WISH,
-  favourite: COUNTS_AS_FAVOURITE,
+  been: clause(`${VISITED} = 1`),
+  wish: clause(`${VISITED} = 0 AND (${IS_WISH.sql}) IS TRUE`),
+  favourite: allOf([EITHER, COUNTS_AS_FAVOURITE]),
 };
 
 const inCity = ({ name, countryCode, bounds }: CityArea) =>

@@ -15,13 +15,16 @@ export const listTags = (db: Sql): Promise<TagUsage[]> =>
      ORDER BY 4 DESC, searchText`,
   );
 
-/** Everyone the user has eaten with, most often first. */
-export const listPeople = (db: Sql): Promise<Person[]> =>
+/** Most used first. It counts no places, so it is quick however many there are. */
+export const listOfKind = (db: Sql, kind: TagKind): Promise<Person[]> =>
   db.all(
     `SELECT key, name, color, coalesce(entryCount, 0) AS entryCount
-     FROM tags LEFT JOIN tag_totals ON tagKey = key WHERE kind = 'person'
+     FROM tags LEFT JOIN tag_totals ON tagKey = key WHERE kind = ?
      ORDER BY 4 DESC, searchText`,
+    [kind],
   );
+
+export const listPeople = (db: Sql) => listOfKind(db, 'person');
 
 export const tagsOfEntries = (
   db: Sql,

@@ -16,6 +16,9 @@ const LIKED = clause(
    OR isFavorite AND (entryCount > 0 OR wantToTry)`,
 );
 
+// `IS TRUE` makes SQLite go by position, and not through every place to try.
+const OTHER_WISH = clause(`(${IS_WISH.sql}) IS TRUE AND NOT isFavorite`);
+
 /** Every liked place in reach. Of the other places to try only the nearest can win, so only those are read. */
 export async function candidatesAround(
   db: Sql,
@@ -36,12 +39,7 @@ export async function candidatesAround(
       `SELECT id, lat, lng, ratingSum, entryCount, lastEatenAt, isFavorite FROM places WHERE ${where.sql}`,
       where.params,
     ),
-    nearestPlaces(
-      db,
-      from,
-      allOf([IS_WISH, clause('NOT isFavorite'), open]),
-      MAX_PICKS,
-    ),
+    nearestPlaces(db, from, allOf([OTHER_WISH, open]), MAX_PICKS),
   ]);
   return [
     ...liked.map(place => ({

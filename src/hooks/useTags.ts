@@ -1,5 +1,5 @@
 import { tagsWithCovers } from '@/db/covers';
-import { hiddenUsesOfTag, listTags } from '@/db/tags';
+import { hiddenUsesOfTag, listOfKind, listTags } from '@/db/tags';
 import { tagDeletionMessage } from '@/rules/tags';
 import { changeTag, createTag, deleteTag } from '@/services/tags/editTags';
 import type { Tag, TagUsage } from '@/types/journal';
@@ -7,7 +7,7 @@ import { useCore } from './useCore';
 import { useFeedback } from './useFeedback';
 import { useJournalQuery } from './useQuery';
 
-export const useTags = () => useJournalQuery(listTags);
+export const useTags = () => useJournalQuery(listOfKind, 'tag');
 
 export const useTagCards = () =>
   useJournalQuery(async db => tagsWithCovers(db, await listTags(db)));

@@ -72,7 +72,7 @@ export function planTonight(
 /** A dish's name is quoted as it was typed, so that any name makes a sound sentence. */
 function praise({ toOrder, isFavorite, meanRating }: PlaceGlance): string {
   if (toOrder) {
-    return `You gave “${toOrder.dishName}” ${starsLabel(toOrder.rating)}`;
+    return `You gave ${starsLabel(toOrder.rating)} to “${toOrder.dishName}”`;
   }
   return isFavorite
     ? 'You gave it a heart'

@@ -1,6 +1,7 @@
 import { createContext, type ReactNode, useMemo, useState } from 'react';
 import { Inert } from '../layout/Inert';
 import { type SheetContent, SheetFrame } from './SheetFrame';
+import { useFocusReturn } from './useFocusReturn';
 
 interface Layer {
   id: string;
@@ -41,7 +42,9 @@ export function SheetHost({ children }: { children: ReactNode }) {
     [],
   );
 
-  const top = layers.filter(layer => !layer.closing).pop();
+  const open = layers.filter(layer => !layer.closing);
+  const top = open.at(-1);
+  useFocusReturn(open.length);
   const remove = (id: string) =>
     setLayers(current =>
       current.filter(layer => layer.id !== id || !layer.closing),

@@ -20,9 +20,20 @@ export function AppText({
   return (
     <Text
       {...rest}
-      style={[styles[kind], { color }, centred && styles.centred, style]}
+      style={[
+        styles.text,
+        styles[kind],
+        { color },
+        centred && styles.centred,
+        style,
+      ]}
     />
   );
 }
 
-const styles = StyleSheet.create({ ...TYPE, centred: { textAlign: 'center' } });
+const styles = StyleSheet.create({
+  ...TYPE,
+  // In a browser one long word would otherwise push its neighbours out of a row.
+  text: { minWidth: 0 },
+  centred: { textAlign: 'center' },
+});

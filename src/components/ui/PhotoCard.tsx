@@ -1,5 +1,11 @@
 import { useId } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import {
+  type StyleProp,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewStyle,
+} from 'react-native';
 import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { CORNER, GAP, themedStyles } from '@/theme';
 import { AppText } from './AppText';
@@ -46,12 +52,13 @@ export function PhotoCard({
   onPress,
 }: PhotoCardProps) {
   const styles = useStyles();
+  const width = 144 * Math.min(2, Math.max(1, useWindowDimensions().fontScale));
   const ink = uri ? 'onPhoto' : 'text';
   return (
     <Tappable
       aria-label={label}
       onPress={onPress}
-      style={[styles.card, style ?? styles.inStrip]}>
+      style={[styles.card, style ?? [styles.inStrip, { width }]]}>
       {uri ? (
         <PhotoTile uri={uri} style={StyleSheet.absoluteFill} />
       ) : (
@@ -83,7 +90,7 @@ const useStyles = themedStyles(palette => ({
     backgroundColor: palette.coralTint,
     overflow: 'hidden',
   },
-  inStrip: { width: 144, minHeight: 152 },
+  inStrip: { minHeight: 152 },
   mark: { position: 'absolute', top: 12, left: 12 },
   words: { padding: 12, paddingTop: GAP.xxl },
 }));

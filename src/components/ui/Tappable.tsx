@@ -1,11 +1,13 @@
-import { useContext } from 'react';
+import { useContext, useRef } from 'react';
 import {
   Pressable,
   type PressableProps,
   type StyleProp,
   StyleSheet,
+  type View,
   type ViewStyle,
 } from 'react-native';
+import { lastPressed } from './lastPressed';
 import { ShieldSpotContext } from './TapShield';
 
 interface TappableProps extends Omit<PressableProps, 'style' | 'onPress'> {
@@ -16,8 +18,10 @@ interface TappableProps extends Omit<PressableProps, 'style' | 'onPress'> {
 /** The base of every control: a button by default, dimmed while pressed or disabled. */
 export function Tappable({ style, onPress, ...rest }: TappableProps) {
   const shield = useContext(ShieldSpotContext);
+  const control = useRef<View>(null);
   return (
     <Pressable
+      ref={control}
       role="button"
       {...rest}
       onPress={event => {
@@ -26,6 +30,7 @@ export function Tappable({ style, onPress, ...rest }: TappableProps) {
         if (x && y) {
           shield({ x, y });
         }
+        lastPressed.control = control;
         onPress();
       }}
       style={({ pressed }) => [

@@ -1,5 +1,10 @@
 import { useAtomValue } from 'jotai';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Notice } from '@/components/feedback/Notice';
 import { useCardStyles } from '@/components/layout/Card';
@@ -9,7 +14,7 @@ import { usePinKinds } from '@/hooks/map/usePins';
 import { usePosition } from '@/hooks/usePosition';
 import { filtersPins } from '@/rules/places/listing';
 import { pinFilterAtom } from '@/store/atoms/map';
-import { CONTROL_HEIGHT, GAP, LIFT } from '@/theme';
+import { CONTROL_HEIGHT, GAP, LIFT, TYPE } from '@/theme';
 import { EmptyJournal } from '../entries/journal/EmptyJournal';
 import { TipOfferNotice } from '../tips/TipOffer';
 import { MapChips } from './MapChips';
@@ -24,6 +29,9 @@ interface MapOverlayProps {
 /** What floats under the map's search field: its chips, notices and empty state. */
 export function MapOverlay({ map, quiet }: MapOverlayProps) {
   const { top, right } = useSafeAreaInsets();
+  const fieldHeight =
+    CONTROL_HEIGHT +
+    TYPE.label.lineHeight * Math.max(0, useWindowDimensions().fontScale - 1);
   const { card } = useCardStyles();
   const filter = useAtomValue(pinFilterAtom);
   const kinds = usePinKinds();
@@ -36,7 +44,7 @@ export function MapOverlay({ map, quiet }: MapOverlayProps) {
     <View
       style={[
         styles.overlay,
-        { top: top + GAP.sm + CONTROL_HEIGHT + GAP.xs, right },
+        { top: top + GAP.sm + fieldHeight + GAP.xs, right },
       ]}>
       {kinds && !isEmpty && (
         <MapChips map={map} filter={filter} hasWishes={kinds.hasWishes} />
