@@ -7,13 +7,16 @@ import {
   initialWindowMetrics,
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
+import { LockScreen } from '@/components/feedback/LockScreen';
 import {
   LaunchScreen,
   TroubleScreen,
 } from '@/components/feedback/TroubleScreen';
 import { Inert } from '@/components/layout/Inert';
+import { HapticTapContext } from '@/components/ui/haptics';
 import { HostContext } from '@/hooks/useCore';
 import { useAppPalette, useLaunch } from '@/hooks/useLaunch';
+import { useLock } from '@/hooks/useLock';
 import { RootNavigation } from '@/navigation/RootNavigation';
 import { launcherOf } from '@/services/launch';
 import { PaletteContext } from '@/theme';
@@ -43,6 +46,7 @@ function Spoonmark({ platform: { device, views } }: AppProps) {
   const palette = useAppPalette(device);
   const { core, progress, trouble, exportLog } = useLaunch(device);
   const host = useMemo(() => core && { core, views }, [core, views]);
+  const { locked, unlock } = useLock(device);
   const isWaiting = !host || !!progress;
   const crashed = ({ resetErrorBoundary }: FallbackProps) => (
     <TroubleScreen
@@ -57,17 +61,18 @@ function Spoonmark({ platform: { device, views } }: AppProps) {
       <StatusBar barStyle={palette.dark ? 'light-content' : 'dark-content'} />
       {host && (
         <HostContext value={host}>
-          <Inert when={isWaiting}>
+          <Inert when={isWaiting || locked}>
             <ErrorBoundary
               fallbackRender={crashed}
               onError={logged('screen.render')}>
-              {SCREENS}
+              <HapticTapContext value={device.hapticTap}>{SCREENS}</HapticTapContext>
             </ErrorBoundary>
           </Inert>
         </HostContext>
       )}
       {trouble && <TroubleScreen {...trouble} onExportLog={exportLog} />}
       {isWaiting && !trouble && <LaunchScreen progress={progress} />}
+      {locked && <LockScreen onUnlock={unlock} />}
     </PaletteContext>
   );
 }

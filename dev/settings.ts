@@ -14,6 +14,7 @@ export interface PreviewSettings {
   cameraAllowed: boolean;
   photosAllowed: boolean;
   mapsApp: boolean;
+  passcode: 'right' | 'wrong' | 'none';
   /** These three apply to the first device alone. An iPhone has iCloud as well, from its next launch. */
   airplane: boolean;
   mobileData: boolean;
@@ -45,6 +46,7 @@ const INITIAL: PreviewSettings = {
   cameraAllowed: true,
   photosAllowed: true,
   mapsApp: true,
+  passcode: 'right',
   airplane: false,
   mobileData: false,
   iphone: false,

@@ -9,8 +9,10 @@ import { zoneOffset } from '../zoneOffset';
 import { browserBundle, browserFiles } from './files';
 import { createBrowserFoodIdentifier } from './food/identifier';
 import { browserImages } from './images';
+import { browserLock } from './lock';
 import { browserDocuments, browserPhotoInput } from './pickers';
 import type { BrowserDriver } from './sqlite';
+import { browserFormats } from './region';
 import { browserSettings } from './storage';
 import {
   browserLinks,
@@ -42,7 +44,9 @@ export function createBrowserDevice(driver: BrowserDriver): Device {
       utcOffsetAt: zoneOffset,
     },
     newId: () => crypto.randomUUID(),
-    region: { currency: 'EUR', distanceUnit: 'km' },
+    region: { currency: 'EUR', distanceUnit: 'km', formats: browserFormats() },
+    lock: browserLock,
+    hapticTap() {},
     applyAppearance(appearance) {
       document.documentElement.style.colorScheme =
         appearance === 'system' ? '' : appearance;

@@ -58,6 +58,8 @@ export function createNodeDevice(overrides: Partial<Device> = {}): Device {
     },
     newId: () => randomUUID(),
     region: { currency: 'EUR', distanceUnit: 'km' },
+    lock: { promptsLeaveApp: false, hasPasscode: async () => false, verify: async () => false, async hideInSwitcher() {} },
+    hapticTap() {},
     applyAppearance() {},
     onForeground: () => () => {},
     onBackground: () => () => {},

@@ -18,6 +18,8 @@ const PERMISSIONS = [
   'ACCESS_MEDIA_LOCATION',
   'ACCESS_NETWORK_STATE',
   'INTERNET',
+  'USE_BIOMETRIC',
+  'USE_FINGERPRINT',
 ].map(name => `android.permission.${name}`);
 
 /** What the phone app asks for once the manifests of its npm packages are merged in. */

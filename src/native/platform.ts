@@ -7,8 +7,10 @@ import { DatePicker } from './DatePicker';
 import { documents } from './documents';
 import { files } from './files';
 import { createNativeFoodIdentifier } from './food';
+import { hapticTap } from './haptics';
 import { images } from './images';
 import { location } from './location';
+import { lock } from './lock';
 import { MapSurface } from './map/MapSurface';
 import { network } from './network';
 import { photoInput } from './photoInput';
@@ -31,6 +33,8 @@ export const platform: Platform = {
     photoInput,
     images,
     location,
+    lock,
+    hapticTap,
     network,
     gazetteer,
     placeSearch: createVenueSearch(bundled, gazetteer),

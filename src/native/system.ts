@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
-import { getLocales } from 'expo-localization';
+import { getCalendars, getLocales } from 'expo-localization';
 import {
   Appearance,
   AppState,
@@ -12,9 +12,18 @@ import type { Device } from '@/types/platform';
 import timeZone from '../../modules/time-zone';
 
 function readRegion(): Device['region'] {
-  const [{ currencyCode, measurementSystem }] = getLocales();
+  const [{ currencyCode, measurementSystem, ...locale }] = getLocales();
+  const [{ uses24hourClock }] = getCalendars();
   const inMiles = measurementSystem === 'us' || measurementSystem === 'uk';
-  return { currency: currencyCode, distanceUnit: inMiles ? 'mi' : 'km' };
+  return { currency: currencyCode, distanceUnit: inMiles ? 'mi' : 'km',
+    formats: {
+      // On iOS the language's own tag may name another region than the phone is set to.
+      locale: [locale.languageCode ?? 'en', locale.regionCode].filter(Boolean).join('-'),
+      hour12: uses24hourClock === false,
+      decimalMark: locale.decimalSeparator ?? '.',
+      groupMark: locale.digitGroupingSeparator ?? ',',
+    },
+  };
 }
 
 const onAppState = (wanted: AppStateStatus) => (listener: () => void) => {

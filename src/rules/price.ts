@@ -1,4 +1,5 @@
 import { MAX_PRICE } from '@/constants/limits';
+import { withRegionMarks } from '@/utils/region';
 import { grouped } from '@/utils/text';
 
 const WHOLE_PART = /^(\d*|[1-9]\d{0,2}(?:([.,])\d{2,3})*[.,]\d{3})$/;
@@ -8,7 +9,7 @@ export const isCurrencyCode = (value: unknown): value is string =>
 
 const formats = new Map<string | null, Intl.NumberFormat>();
 
-/** Shows the currency's usual decimals, and more rather than round an amount. */
+/** The same in every region. Shows the currency's usual decimals, and more rather than round an amount. */
 export function priceFormat(currency: string | null): Intl.NumberFormat {
   const format =
     formats.get(currency) ??
@@ -65,7 +66,7 @@ export function priceText(amount: number | null, currency: string | null) {
   }
   return Number.isInteger(amount)
     ? String(amount)
-    : amount.toFixed(Math.max(2, currencyDecimals(currency)));
+    : withRegionMarks(amount.toFixed(Math.max(2, currencyDecimals(currency))));
 }
 
 export function priceProblem(
@@ -79,5 +80,5 @@ export function priceProblem(
   if (currencyDecimals(currency) === 0 && !Number.isInteger(amount)) {
     return `Enter a whole amount in ${currency}, such as 1200.`;
   }
-  return Number.isNaN(amount) ? 'Enter a price such as 12.50.' : null;
+  return Number.isNaN(amount) ? `Enter a price such as ${withRegionMarks('12.50')}.` : null;
 }

@@ -1,5 +1,6 @@
 import { WATCH_RADIUS_KM } from '@/constants/limits';
 import type { DistanceUnit } from '@/types/geo';
+import { withRegionMarks } from '@/utils/region';
 import { METRES_PER_MILE } from './geo';
 
 const STEPS = [0.5, 1, 2, 5, 10, 20, 30, 50];
@@ -14,7 +15,7 @@ export const watchRadiusChoices = (unit: DistanceUnit): number[] =>
   );
 
 export const watchRadiusLabel = (km: number, unit: DistanceUnit): string =>
-  `${Number((km / kmPer(unit)).toFixed(1))} ${unit}`;
+  withRegionMarks(`${Number((km / kmPer(unit)).toFixed(1))} ${unit}`);
 
 export const nearestWatchRadius = (km: number, unit: DistanceUnit): number =>
   watchRadiusChoices(unit).reduce((best, choice) =>

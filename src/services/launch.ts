@@ -3,9 +3,12 @@ import { DAY, SECOND } from '@/constants/time';
 import { forgetOldSittings } from '@/db/sittings';
 import type { Device } from '@/types/platform';
 import { logError, logged } from '@/utils/log';
+import { followRegion } from '@/utils/region';
 import { clearArchiveFiles } from './archive/workspace';
 import type { Core } from './core';
 import { locate } from './location';
+import { startLock, unlock } from './lock/lock';
+import { countingOutings } from './lock/outings';
 import { sweepOrphanPhotos } from './photos/sweep';
 import { startFindingTowns } from './places/towns';
 import { startProblemLog } from './problemLog';
@@ -60,8 +63,11 @@ function startBackgroundWork(core: Core): Core {
   return core;
 }
 
-function createLauncher(device: Device) {
+function createLauncher(host: Device) {
+  const device = countingOutings(host);
   const store = createStore();
+  followRegion(device.region.formats);
+  startLock({ device, store });
   startProblemLog({ device, store });
   let opening: Promise<Core> | null = null;
   function open() {
@@ -75,7 +81,7 @@ function createLauncher(device: Device) {
     );
     return opening;
   }
-  return { store, open };
+  return { store, open, unlock: () => unlock({ device, store }) };
 }
 
 const launchers = new WeakMap<Device, ReturnType<typeof createLauncher>>();

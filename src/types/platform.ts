@@ -62,6 +62,23 @@ export interface Links {
   openSettings(): Promise<void>;
 }
 
+export interface RegionFormats {
+  /** Gives the order of day and month, and the currency signs. */
+  locale: string;
+  hour12: boolean;
+  decimalMark: string;
+  groupMark: string;
+}
+
+/** The device's own face, fingerprint or passcode check. */
+export interface DeviceLock {
+  /** Whether the camera, pickers and system prompts send the app to the background. */
+  promptsLeaveApp: boolean;
+  hasPasscode(): Promise<boolean>;
+  verify(reason: string): Promise<boolean>;
+  hideInSwitcher(hidden: boolean): Promise<void>;
+}
+
 export interface DatePickerProps {
   visible: boolean;
   title: string;
@@ -82,7 +99,10 @@ export interface Device {
   clock: Clock;
   /** A random UUID. */
   newId(): string;
-  region: { currency: string | null; distanceUnit: DistanceUnit };
+  /** Without `formats`, they are British. */
+  region: { currency: string | null; distanceUnit: DistanceUnit; formats?: RegionFormats };
+  lock: DeviceLock;
+  hapticTap(): void;
   /** Makes the keyboard and system dialogs match the app. */
   applyAppearance(appearance: Appearance): void;
   onForeground(listener: () => void): Unsubscribe;

@@ -12,6 +12,7 @@ export interface Preferences {
   showYearAgo: boolean;
   yearAgoDismissedOn: string | null;
   lastCurrency: string | null;
+  lockJournal: boolean;
   syncEnabled: boolean;
   /** The journal came without its settings, so sync is off until the user says. */
   syncUndecided: boolean;

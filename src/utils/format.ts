@@ -7,13 +7,17 @@ import { localDay, wallClock } from '@/rules/mealTime';
 import { priceFormat } from '@/rules/price';
 import type { DistanceUnit } from '@/types/geo';
 import type { MealTime } from '@/types/records';
+import { regionFormats, withRegionMarks } from './region';
 import { counted, grouped } from './text';
 
 const FEET_PER_MILE = 5280;
 
-/** "3 April 2026" for `2026-04-03`. */
+const monthFirst = (pattern: string) =>
+  pattern.replace(/(E) d/, '$1, d').replace(/d (M+) y/, '$1 d, y').replace(/d (M+)/, '$1 d');
+
+/** "3 April 2026" for `2026-04-03`. Give the pattern day first: the region may turn it round. */
 export const dayLabel = (day: string, pattern = 'd MMMM yyyy'): string =>
-  format(parseISO(`${day}T12:00`), pattern);
+  format(parseISO(`${day}T12:00`), regionFormats().monthFirst ? monthFirst(pattern) : pattern);
 
 export const shortDayLabel = (day: string): string =>
   dayLabel(day, 'd MMM yyyy');
@@ -21,8 +25,14 @@ export const shortDayLabel = (day: string): string =>
 export const mealDateLabel = (time: MealTime): string =>
   shortDayLabel(localDay(time));
 
-export const mealClockLabel = (time: MealTime): string =>
-  wallClock(time).slice(-5);
+/** "20:15" or "8:15 PM". */
+export function mealClockLabel(time: MealTime): string {
+  const clock = wallClock(time).slice(-5);
+  const hour = Number(clock.slice(0, 2));
+  return regionFormats().hour12
+    ? `${hour % 12 || 12}${clock.slice(2)}\u00a0${hour < 12 ? 'AM' : 'PM'}`
+    : clock;
+}
 
 const daysBetween = (day: string, today: string) =>
   (Date.parse(today) - Date.parse(day)) / DAY;
@@ -62,8 +72,26 @@ export const starsLabel = (rating: number): string => counted(rating, 'star');
 export const kcalLabel = (kcal: number): string =>
   counted(kcal, 'kcal', 'kcal');
 
+/** "4.5" or "4,5". */
+export const tenthsLabel = (value: number): string => withRegionMarks(value.toFixed(1));
+
+const NUMBER = /\p{Nd}(?:.*\p{Nd})?/u;
+const pricePatterns = new Map<string, string>();
+
+/** The region's own sign, on its own side of the number. */
+function amountLabel(amount: number, currency: string | null): string {
+  const { locale } = regionFormats();
+  const key = `${locale} ${currency}`;
+  const pattern =
+    pricePatterns.get(key) ??
+    (currency ? new Intl.NumberFormat(locale, { style: 'currency', currency }).format(1) : '1');
+  pricePatterns.set(key, pattern);
+  const [number = ''] = NUMBER.exec(priceFormat(currency).format(amount)) ?? [];
+  return pattern.replace(NUMBER, withRegionMarks(number));
+}
+
 export const priceLabel = (amount: number, currency: string | null): string =>
-  amount === 0 ? 'Free' : priceFormat(currency).format(amount);
+  amount === 0 ? 'Free' : amountLabel(amount, currency);
 
 /** "80 m", "1.2 km", "37 km"; "260 ft", "0.7 mi", "23 mi". */
 export function distanceLabel(metres: number, unit: DistanceUnit): string {
@@ -75,6 +103,6 @@ export function distanceLabel(metres: number, unit: DistanceUnit): string {
   }
   const tenths = Math.round(large * 10) / 10;
   return tenths < 10
-    ? `${tenths.toFixed(1)} ${unit}`
+    ? `${tenthsLabel(tenths)} ${unit}`
     : `${grouped(Math.round(large))} ${unit}`;
 }

@@ -1,4 +1,5 @@
 import { countGraphemes } from 'unicode-segmenter/grapheme';
+import { regionFormats } from './region';
 
 /** Length as a person sees it: a family emoji is one character. */
 export const visibleLength = (text: string): number => countGraphemes(text);
@@ -14,7 +15,7 @@ export const capitalised = (text: string): string =>
 
 /** "1,200". Lists call this for every row, where `toLocaleString` is slow. */
 export const grouped = (whole: number): string =>
-  String(whole).replace(/\B(?=(\d{3})+$)/g, ',');
+  String(whole).replace(/\B(?=(\d{3})+$)/g, regionFormats().groupMark);
 
 /** "1 entry", "1,200 entries". */
 export function counted(count: number, one: string, many = `${one}s`): string {

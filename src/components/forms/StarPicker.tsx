@@ -1,9 +1,11 @@
+import { useContext } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { RATINGS } from '@/rules/rating';
 import { CORNER, GAP, themedStyles, TOUCH_SIZE } from '@/theme';
 import type { Rating } from '@/types/records';
 import { starsLabel } from '@/utils/format';
 import { AppText } from '../ui/AppText';
+import { HapticTapContext } from '../ui/haptics';
 import { StarShapes } from '../ui/Stars';
 import { Tappable } from '../ui/Tappable';
 import { useFieldBox } from './FieldFrame';
@@ -37,6 +39,7 @@ export function StarPicker({
   onChange,
 }: StarPickerProps) {
   const styles = useStyles();
+  const hapticTap = useContext(HapticTapContext);
   const field = useFieldBox();
   const { width, fontScale } = useWindowDimensions();
   const cramped = centred && width < ROOM_FOR_VERDICT * fontScale;
@@ -54,7 +57,10 @@ export function StarPicker({
             role="radio"
             aria-label={starsLabel(rating)}
             aria-checked={rating === value}
-            onPress={() => onChange(rating)}
+            onPress={() => {
+ hapticTap();
+ onChange(rating);
+}}
             style={styles.star}>
             <StarShapes
               filled={Number(rating <= (value ?? 0))}

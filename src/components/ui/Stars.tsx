@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { RATINGS } from '@/rules/rating';
 import { GAP, usePalette } from '@/theme';
+import { meanLabel } from '@/utils/figureLabels';
 import { starsLabel } from '@/utils/format';
 import { AppText } from './AppText';
 
@@ -73,10 +74,10 @@ export function MeanStars({ mean }: { mean: number }) {
     <View
       accessible
       role="img"
-      aria-label={`${mean.toFixed(1)} stars on average`}
+      aria-label={`${meanLabel(mean)} stars on average`}
       style={styles.mean}>
       <StarShapes filled={1} total={1} size={16} />
-      <AppText kind="label">{mean.toFixed(1)}</AppText>
+      <AppText kind="label">{meanLabel(mean)}</AppText>
     </View>
   );
 }

@@ -139,6 +139,7 @@ export function useEntryForm(start: EditorStart) {
       const answered = await askFirst(values);
       if (answered) {
         await saveForm(core, answered.form, answered.correction);
+        core.device.hapticTap();
       }
       phase.current = answered ? 'over' : 'editing';
       return !!answered;

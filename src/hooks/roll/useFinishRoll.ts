@@ -29,6 +29,7 @@ export function useFinishRoll() {
       async () => {
         const { saved, finished } = await saveReadyDishes(core, { onProgress });
         if (saved) {
+          core.device.hapticTap();
           toast({ text: `${countedEntries(saved)} saved` });
         }
         if (finished && navigation.isFocused()) {

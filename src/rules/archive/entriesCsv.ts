@@ -1,12 +1,11 @@
 import type { Entry } from '@/types/journal';
-import { mealClockLabel } from '@/utils/format';
-import { localDay } from '../mealTime';
+import { localDay, wallClock } from '../mealTime';
 import { photoFileName } from '../photoFiles';
 import { csvWriter, textCell as text } from './csvWriter';
 
 export const { layout: ENTRIES_LAYOUT, line: entryLine } = csvWriter<Entry>({
   Date: localDay,
-  Time: mealClockLabel,
+  Time: entry => wallClock(entry).slice(-5),
   'UTC offset': entry => entry.utcOffset / 60,
   Dish: entry => text(entry.dishName),
   Rating: entry => entry.rating,

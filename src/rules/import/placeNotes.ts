@@ -1,5 +1,5 @@
 import type { ImportRow } from '@/types/imports';
-import { priceLabel } from '@/utils/format';
+import { priceFormat } from '../price';
 import { settlePrice } from './prices';
 
 export const paragraphsOf = (text: string): string[] =>
@@ -11,7 +11,7 @@ export function wishNotes(row: ImportRow, usualCurrency: string | null) {
   return [
     row.notes,
     row.dish && `Dish: ${row.dish}`,
-    priceAmount !== null && `Price: ${priceLabel(priceAmount, currency)}`,
+    priceAmount !== null && `Price: ${priceAmount ? priceFormat(currency).format(priceAmount) : 'Free'}`,
     row.people && `With: ${row.people.join(', ')}`,
     row.calories !== null && `Calories: ${row.calories}`,
   ]

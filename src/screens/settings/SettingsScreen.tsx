@@ -7,6 +7,7 @@ import { version } from '../../../package.json';
 import { BackupSection } from './BackupSection';
 import { EraseSection } from './EraseSection';
 import { ImportSection } from './ImportSection';
+import { LockRow } from './LockRow';
 import { LoggingSection } from './LoggingSection';
 import { OlderPhotosRow } from './OlderPhotosRow';
 import { PreferencesSection } from './PreferencesSection';
@@ -22,6 +23,7 @@ export function SettingsScreen() {
       <PreferencesSection />
       <LoggingSection />
       <Group title="Your journal">
+        <LockRow />
         <ListRow
           icon="trash-2"
           title="Recently deleted"

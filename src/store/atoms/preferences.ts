@@ -11,6 +11,7 @@ export const preferencesAtom = atom<Preferences>({
   showYearAgo: true,
   yearAgoDismissedOn: null,
   lastCurrency: null,
+  lockJournal: false,
   syncEnabled: true,
   syncUndecided: false,
   cloud: null,

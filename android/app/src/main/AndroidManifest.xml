@@ -8,12 +8,14 @@
   <uses-permission android:name="android.permission.ACCESS_FINE_LOCATION" />
   <!-- Where a picked photo was taken. The camera and the picker are other apps, and need no permission. -->
   <uses-permission android:name="android.permission.ACCESS_MEDIA_LOCATION" />
+  <!-- The journal's lock. -->
+  <uses-permission android:name="android.permission.USE_BIOMETRIC" />
+  <uses-permission android:name="android.permission.USE_FINGERPRINT" />
 
   <!-- Libraries ask for these; Spoonmark does not use them. -->
   <uses-permission android:name="android.permission.ACCESS_WIFI_STATE" tools:node="remove" />
   <uses-permission android:name="android.permission.READ_EXTERNAL_STORAGE" tools:node="remove" />
-  <uses-permission android:name="android.permission.USE_BIOMETRIC" tools:node="remove" />
-  <uses-permission android:name="android.permission.USE_FINGERPRINT" tools:node="remove" />
+  <uses-permission android:name="android.permission.VIBRATE" tools:node="remove" />
   <uses-permission android:name="android.permission.WRITE_EXTERNAL_STORAGE" tools:node="remove" />
 
   <uses-feature android:name="android.hardware.location" android:required="false" />

@@ -6,6 +6,7 @@ import { countStat } from '@/components/ui/StatTiles';
 import type { PlaceHistory } from '@/hooks/places/usePlaceHistory';
 import { useDistanceLabel } from '@/hooks/usePosition';
 import { categoryLabel } from '@/rules/venues/venueCategory';
+import { meanLabel } from '@/utils/figureLabels';
 import { priceLabel } from '@/utils/format';
 import { dotted } from '@/utils/text';
 import { ReplacedTexts } from '../../settings/sync/ReplacedTexts';
@@ -48,7 +49,7 @@ export function PlaceSummary({ place, tags, usualBill }: PlaceHistory) {
         <FigureStrip
           figures={[
             {
-              value: place.meanRating.toFixed(1),
+              value: meanLabel(place.meanRating),
               caption: 'average',
               starred: true,
             },
