@@ -65,7 +65,9 @@ function Spoonmark({ platform: { device, views } }: AppProps) {
             <ErrorBoundary
               fallbackRender={crashed}
               onError={logged('screen.render')}>
-              <HapticTapContext value={device.hapticTap}>{SCREENS}</HapticTapContext>
+              <HapticTapContext value={device.hapticTap}>
+                {SCREENS}
+              </HapticTapContext>
             </ErrorBoundary>
           </Inert>
         </HostContext>

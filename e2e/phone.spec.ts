@@ -3,11 +3,17 @@ import { expectAccessible } from './support/axe';
 
 const showPage = (page, state) =>
   page.evaluate(value => {
-    Object.defineProperty(document, 'visibilityState', { value, configurable: true });
+    Object.defineProperty(document, 'visibilityState', {
+      value,
+      configurable: true,
+    });
     document.dispatchEvent(new Event('visibilitychange'));
   }, state);
 
-test('the lock covers an open sheet and a fresh launch, and gives the app back as it was', async ({ app, page }) => {
+test('the lock covers an open sheet and a fresh launch, and gives the app back as it was', async ({
+  app,
+  page,
+}) => {
   await app.open();
   await app.tab('Settings');
   const setting = page.getByRole('switch', { name: 'Lock the journal' });
@@ -33,9 +39,14 @@ test('the lock covers an open sheet and a fresh launch, and gives the app back a
 });
 
 test.describe('an American phone with motion on', () => {
-  test.use({ locale: 'en-US', contextOptions: { reducedMotion: 'no-preference' } });
+  test.use({
+    locale: 'en-US',
+    contextOptions: { reducedMotion: 'no-preference' },
+  });
 
-  test('logs, edits and deletes a dish through sliding screens and sheets', async ({ app }) => {
+  test('logs, edits and deletes a dish through sliding screens and sheets', async ({
+    app,
+  }) => {
     await app.open();
     await app.tab('Journal');
     await app.logDish({ dish: 'Pho' });

@@ -10,7 +10,11 @@ import { createNodeDevice } from '../../dev/node/device';
 const settle = () => new Promise(setImmediate);
 
 /** As on Android, the camera and the prompt each send the app to the background. */
-async function launch({ android = true, locked = true, passcode = 'right' } = {}) {
+async function launch({
+  android = true,
+  locked = true,
+  passcode = 'right',
+} = {}) {
   const clock = createFakeClock();
   const phone = { passcode, minutesInCamera: 1, hidden: false, prompts: 0 };
   const host = createNodeDevice({
@@ -41,7 +45,10 @@ async function launch({ android = true, locked = true, passcode = 'right' } = {}
     await host.settings.setItem('preferences', '{"lockJournal":true}');
   }
   Object.assign(phone, { device: countingOutings(host), store: createStore() });
-  phone.isLocked = () => settle().then(settle).then(() => phone.store.get(lockedAtom));
+  phone.isLocked = () =>
+    settle()
+      .then(settle)
+      .then(() => phone.store.get(lockedAtom));
   startLock(phone);
   await loadPreferences(phone);
   await phone.isLocked();
@@ -53,7 +60,11 @@ describe.each([true, false])('on Android: %s', android => {
     const phone = await launch({ android, locked: false });
     phone.leave();
     phone.comeBack();
-    expect([await phone.isLocked(), phone.hidden, phone.prompts]).toEqual([false, false, 0]);
+    expect([await phone.isLocked(), phone.hidden, phone.prompts]).toEqual([
+      false,
+      false,
+      0,
+    ]);
 
     await setLock(phone, true);
     expect([await phone.isLocked(), phone.hidden]).toEqual([false, true]);

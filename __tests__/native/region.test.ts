@@ -1,10 +1,21 @@
 import { parsePrice, priceText } from '@/rules/price';
-import { dayLabel, distanceLabel, kcalLabel, mealTimeLabel, priceLabel } from '@/utils/format';
+import {
+  dayLabel,
+  distanceLabel,
+  kcalLabel,
+  mealTimeLabel,
+  priceLabel,
+} from '@/utils/format';
 import { followRegion } from '@/utils/region';
 import { exportOf, openPhone } from '../archive/support';
 import { logDish } from '../support/core';
 
-const region = (locale, hour12, [groupMark, decimalMark]) => ({ locale, hour12, groupMark, decimalMark });
+const region = (locale, hour12, [groupMark, decimalMark]) => ({
+  locale,
+  hour12,
+  groupMark,
+  decimalMark,
+});
 const AMERICAN = region('en-US', true, ',.');
 const GERMAN = region('de-DE', false, '.,');
 const TIME = { eatenAt: Date.UTC(2027, 0, 8, 14), utcOffset: 0 };
@@ -12,10 +23,22 @@ const TIME = { eatenAt: Date.UTC(2027, 0, 8, 14), utcOffset: 0 };
 afterEach(() => followRegion());
 
 test.each([
-  [undefined, '8 January 2027|Fri 8 Jan, 14:00|US$1,234.50|JP¥900|1,200 kcal|1.2 km'],
-  [AMERICAN, 'January 8, 2027|Fri, Jan 8, 2:00 PM|$1,234.50|¥900|1,200 kcal|1.2 km'],
-  [GERMAN, '8 January 2027|Fri 8 Jan, 14:00|1.234,50 $|900 ¥|1.200 kcal|1,2 km'],
-  [region('en-CA', false, ',.'), 'January 8, 2027|Fri, Jan 8, 14:00|US$1,234.50|JP¥900|1,200 kcal|1.2 km'],
+  [
+    undefined,
+    '8 January 2027|Fri 8 Jan, 14:00|US$1,234.50|JP¥900|1,200 kcal|1.2 km',
+  ],
+  [
+    AMERICAN,
+    'January 8, 2027|Fri, Jan 8, 2:00 PM|$1,234.50|¥900|1,200 kcal|1.2 km',
+  ],
+  [
+    GERMAN,
+    '8 January 2027|Fri 8 Jan, 14:00|1.234,50 $|900 ¥|1.200 kcal|1,2 km',
+  ],
+  [
+    region('en-CA', false, ',.'),
+    'January 8, 2027|Fri, Jan 8, 14:00|US$1,234.50|JP¥900|1,200 kcal|1.2 km',
+  ],
 ])('%j shows %s', (formats, expected) => {
   followRegion(formats);
   const labels = [

@@ -10,7 +10,9 @@ export const browserLock: DeviceLock = {
   promptsLeaveApp: true,
   hasPasscode: async () => readSettings().passcode !== 'none',
   async verify(reason) {
-    const hide = showHostNotice(`The device checks your face: ${reason}`, { stay: true });
+    const hide = showHostNotice(`The device checks your face: ${reason}`, {
+      stay: true,
+    });
     await pause(GLANCE);
     hide();
     return readSettings().passcode === 'right';

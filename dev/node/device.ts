@@ -58,7 +58,12 @@ export function createNodeDevice(overrides: Partial<Device> = {}): Device {
     },
     newId: () => randomUUID(),
     region: { currency: 'EUR', distanceUnit: 'km' },
-    lock: { promptsLeaveApp: false, hasPasscode: async () => false, verify: async () => false, async hideInSwitcher() {} },
+    lock: {
+      promptsLeaveApp: false,
+      hasPasscode: async () => false,
+      verify: async () => false,
+      async hideInSwitcher() {},
+    },
     hapticTap() {},
     applyAppearance() {},
     onForeground: () => () => {},

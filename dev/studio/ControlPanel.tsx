@@ -121,7 +121,11 @@ export function ControlPanel({ settings, onErrand }: ControlPanelProps) {
         {toggle('Large text', 'largeText')}
         {toggle('Storage full', 'diskFull')}
         {toggle('Maps app installed', 'mapsApp')}
-        {choice('Face or passcode', 'passcode', { Right: 'right', Wrong: 'wrong', 'Not set': 'none' })}
+        {choice('Face or passcode', 'passcode', {
+          Right: 'right',
+          Wrong: 'wrong',
+          'Not set': 'none',
+        })}
         <div className="buttons">
           <button
             className="host-control"

@@ -17,7 +17,13 @@ const PROJECT = 'ios/Spoonmark.xcodeproj/project.pbxproj';
 const TARGETS = ['Spoonmark', 'SpoonmarkWatch'];
 
 /** Motion and the photo library are never asked for, but linked libraries name their APIs. */
-const USAGE_TEXTS = ['Camera', 'FaceID', 'LocationWhenInUse', 'Motion', 'PhotoLibrary'];
+const USAGE_TEXTS = [
+  'Camera',
+  'FaceID',
+  'LocationWhenInUse',
+  'Motion',
+  'PhotoLibrary',
+];
 
 const BUILT_FILE = /^.*?\.(swift|xcassets|storyboard|xcprivacy)\b/;
 const SWIFT_PACKAGE_FILE = /\/(Package\.swift$|Tests\/)/;

@@ -15,9 +15,11 @@ interface SwitcherCover {
 export const lock: DeviceLock = {
   promptsLeaveApp: Platform.OS === 'android',
   // `isEnrolledAsync` would leave out a phone with a passcode and no biometrics.
-  hasPasscode: async () => (await getEnrolledLevelAsync()) !== SecurityLevel.NONE,
+  hasPasscode: async () =>
+    (await getEnrolledLevelAsync()) !== SecurityLevel.NONE,
   verify: async promptMessage =>
-    (await authenticateAsync({ promptMessage, requireConfirmation: false })).success,
+    (await authenticateAsync({ promptMessage, requireConfirmation: false }))
+      .success,
   hideInSwitcher: async hidden =>
     requireNativeModule<SwitcherCover>('SwitcherCover').setCovered(hidden),
 };

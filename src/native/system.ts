@@ -15,10 +15,14 @@ function readRegion(): Device['region'] {
   const [{ currencyCode, measurementSystem, ...locale }] = getLocales();
   const [{ uses24hourClock }] = getCalendars();
   const inMiles = measurementSystem === 'us' || measurementSystem === 'uk';
-  return { currency: currencyCode, distanceUnit: inMiles ? 'mi' : 'km',
+  return {
+    currency: currencyCode,
+    distanceUnit: inMiles ? 'mi' : 'km',
     formats: {
       // On iOS the language's own tag may name another region than the phone is set to.
-      locale: [locale.languageCode ?? 'en', locale.regionCode].filter(Boolean).join('-'),
+      locale: [locale.languageCode ?? 'en', locale.regionCode]
+        .filter(Boolean)
+        .join('-'),
       hour12: uses24hourClock === false,
       decimalMark: locale.decimalSeparator ?? '.',
       groupMark: locale.digitGroupingSeparator ?? ',',

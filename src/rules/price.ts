@@ -80,5 +80,7 @@ export function priceProblem(
   if (currencyDecimals(currency) === 0 && !Number.isInteger(amount)) {
     return `Enter a whole amount in ${currency}, such as 1200.`;
   }
-  return Number.isNaN(amount) ? `Enter a price such as ${withRegionMarks('12.50')}.` : null;
+  return Number.isNaN(amount)
+    ? `Enter a price such as ${withRegionMarks('12.50')}.`
+    : null;
 }

@@ -100,7 +100,11 @@ export interface Device {
   /** A random UUID. */
   newId(): string;
   /** Without `formats`, they are British. */
-  region: { currency: string | null; distanceUnit: DistanceUnit; formats?: RegionFormats };
+  region: {
+    currency: string | null;
+    distanceUnit: DistanceUnit;
+    formats?: RegionFormats;
+  };
   lock: DeviceLock;
   hapticTap(): void;
   /** Makes the keyboard and system dialogs match the app. */

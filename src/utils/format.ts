@@ -13,11 +13,17 @@ import { counted, grouped } from './text';
 const FEET_PER_MILE = 5280;
 
 const monthFirst = (pattern: string) =>
-  pattern.replace(/(E) d/, '$1, d').replace(/d (M+) y/, '$1 d, y').replace(/d (M+)/, '$1 d');
+  pattern
+    .replace(/(E) d/, '$1, d')
+    .replace(/d (M+) y/, '$1 d, y')
+    .replace(/d (M+)/, '$1 d');
 
 /** "3 April 2026" for `2026-04-03`. Give the pattern day first: the region may turn it round. */
 export const dayLabel = (day: string, pattern = 'd MMMM yyyy'): string =>
-  format(parseISO(`${day}T12:00`), regionFormats().monthFirst ? monthFirst(pattern) : pattern);
+  format(
+    parseISO(`${day}T12:00`),
+    regionFormats().monthFirst ? monthFirst(pattern) : pattern,
+  );
 
 export const shortDayLabel = (day: string): string =>
   dayLabel(day, 'd MMM yyyy');
@@ -73,7 +79,8 @@ export const kcalLabel = (kcal: number): string =>
   counted(kcal, 'kcal', 'kcal');
 
 /** "4.5" or "4,5". */
-export const tenthsLabel = (value: number): string => withRegionMarks(value.toFixed(1));
+export const tenthsLabel = (value: number): string =>
+  withRegionMarks(value.toFixed(1));
 
 const NUMBER = /\p{Nd}(?:.*\p{Nd})?/u;
 const pricePatterns = new Map<string, string>();
@@ -84,7 +91,9 @@ function amountLabel(amount: number, currency: string | null): string {
   const key = `${locale} ${currency}`;
   const pattern =
     pricePatterns.get(key) ??
-    (currency ? new Intl.NumberFormat(locale, { style: 'currency', currency }).format(1) : '1');
+    (currency
+      ? new Intl.NumberFormat(locale, { style: 'currency', currency }).format(1)
+      : '1');
   pricePatterns.set(key, pattern);
   const [number = ''] = NUMBER.exec(priceFormat(currency).format(amount)) ?? [];
   return pattern.replace(NUMBER, withRegionMarks(number));

@@ -1,5 +1,11 @@
 import { useEffect } from 'react';
-import { BackHandler, Keyboard, Platform, StyleSheet, View } from 'react-native';
+import {
+  BackHandler,
+  Keyboard,
+  Platform,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { themedStyles } from '@/theme';
 import { BlankState } from './BlankState';
 

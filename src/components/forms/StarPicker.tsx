@@ -58,9 +58,9 @@ export function StarPicker({
             aria-label={starsLabel(rating)}
             aria-checked={rating === value}
             onPress={() => {
- hapticTap();
- onChange(rating);
-}}
+              hapticTap();
+              onChange(rating);
+            }}
             style={styles.star}>
             <StarShapes
               filled={Number(rating <= (value ?? 0))}

@@ -11,7 +11,8 @@ export function wishNotes(row: ImportRow, usualCurrency: string | null) {
   return [
     row.notes,
     row.dish && `Dish: ${row.dish}`,
-    priceAmount !== null && `Price: ${priceAmount ? priceFormat(currency).format(priceAmount) : 'Free'}`,
+    priceAmount !== null &&
+      `Price: ${priceAmount ? priceFormat(currency).format(priceAmount) : 'Free'}`,
     row.people && `With: ${row.people.join(', ')}`,
     row.calories !== null && `Calories: ${row.calories}`,
   ]

@@ -55,7 +55,10 @@ export function startLock(host: Host): void {
     }
   });
   device.onForeground(() => {
-    if (left && (!left.onOuting || device.clock.uptime() - left.at > LONGEST_OUTING)) {
+    if (
+      left &&
+      (!left.onOuting || device.clock.uptime() - left.at > LONGEST_OUTING)
+    ) {
       store.set(ownerPresentAtom, false);
       askIfLocked();
     }
