@@ -79,7 +79,9 @@ export async function openDamagedFile(
   }
 
   /** Null for a page that is damaged, free, or the rest of a long row. */
-  async function readPage(number: number) {
+  const childrenOf = new Map<number, number[] | null>();
+
+  async function rowsOn(number: number) {
     const bytes = await pageBytes(number);
     const page = unlessScrambled(() => readTreePage(bytes, number));
     const rows: FileRow[] = [];
@@ -90,36 +92,39 @@ export async function openDamagedFile(
         rows.push(row);
       }
     }
-    return page && { children: page.children, rows };
+    childrenOf.set(number, page?.children ?? null);
+    return rows;
+  }
+
+  async function pagesOf(tree?: Tree) {
+    const numbers = new Set(tree && [tree.root]);
+    for (const number of numbers) {
+      if (!childrenOf.has(number)) {
+        await rowsOn(number);
+      }
+      childrenOf.get(number)?.forEach(child => numbers.add(child));
+    }
+    return [...numbers];
   }
 
   /** Whether every page of a table or index can be reached and read. */
-  async function isWhole(tree?: Tree, visit?: (row: FileRow) => void) {
-    const numbers = new Set(tree && [tree.root]);
-    let whole = !!tree;
-    for (const number of numbers) {
-      const page = await readPage(number);
-      whole &&= !!page;
-      page?.rows.forEach(row => visit?.(row));
-      page?.children.forEach(child => numbers.add(child));
-    }
-    return whole;
-  }
+  const isWhole = async (tree?: Tree) =>
+    !!tree && (await pagesOf(tree)).every(number => childrenOf.get(number));
 
   async function readTree(tree?: Tree) {
     const rows: SqlRow[] = [];
     const named = (row: FileRow) =>
-      (tree?.columns ?? []).map((name, column) => [name, row.value(column)]);
-    return {
-      isWhole: await isWhole(tree, row =>
-        rows.push(Object.fromEntries(named(row))),
-      ),
-      rows,
-    };
+      Object.fromEntries(
+        (tree?.columns ?? []).map((name, column) => [name, row.value(column)]),
+      );
+    for (const number of await pagesOf(tree)) {
+      rows.push(...(await rowsOn(number)).map(named));
+    }
+    return { rows, isWhole: await isWhole(tree) };
   }
 
   const isCutShort = fileSize < (header?.fileSize ?? 0);
-  return { pageCount, isCutShort, readPage, isWhole, readTree };
+  return { pageCount, isCutShort, rowsOn, isWhole, readTree };
 }
 
 export type DamagedFile = Awaited<ReturnType<typeof openDamagedFile>>;

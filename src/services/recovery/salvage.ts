@@ -42,7 +42,7 @@ async function readEveryPage(writer: Writer, file: DamagedFile, pace: Pace) {
   };
   let records: AnyRecord[] = [];
   for (let number = 1; number <= file.pageCount; number++) {
-    for (const row of (await file.readPage(number))?.rows ?? []) {
+    for (const row of await file.rowsOn(number)) {
       const [record, key] = [recordIn(row), recordKeyIn(row)];
       const [draft, tree] = [draftIn(row), treeIn(row)];
       if (record) {
