@@ -37,15 +37,16 @@ export function FoodGuessCard({
   const title = sure ? guess.dish : 'Not sure';
   useAnnouncement(title);
 
-  const noteOn = ({ eaten, kcal }: DishGuess) =>
-    dotted(
+  const factsOf = ({ eaten, kcal }: DishGuess) =>
+    [
       eaten && EATEN[eaten],
       !hideCalories && kcal !== null && `${kcalLabel(kcal)} (estimate)`,
-    );
+    ].filter(Boolean);
+  const noteOn = (other: DishGuess) => dotted(...factsOf(other));
   const advice = others.length
     ? 'Tap a guess, or type the name.'
     : 'No dish stands out in the first photo. Type its name instead.';
-  const detail = sure ? noteOn(guess) : advice;
+  const detail = sure ? factsOf(guess).join('\n') : advice;
 
   return (
     <Card grey role="group" aria-label="Suggestion" style={styles.card}>

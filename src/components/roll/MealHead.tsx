@@ -17,8 +17,6 @@ import { Tappable } from '../ui/Tappable';
 interface MealHeadProps {
   meal: RollMeal;
   now: number;
-  /** Whether more of its photos may be on their way. */
-  growing: boolean;
   /** The name of a place that was chosen for another meal at this spot. */
   offer?: string;
   onChoosePlace(): void;
@@ -28,7 +26,7 @@ interface MealHeadProps {
 }
 
 /** What the dishes of a meal share: a place, a time and, in one tap, a rating. */
-export function MealHead({ meal, now, growing, offer, ...on }: MealHeadProps) {
+export function MealHead({ meal, now, offer, ...on }: MealHeadProps) {
   const styles = useStyles();
   const where = dishWhere(meal.lead);
   const when = dishWhen(meal.lead);
@@ -58,11 +56,6 @@ export function MealHead({ meal, now, growing, offer, ...on }: MealHeadProps) {
           </AppText>
         </Tappable>
       </View>
-      {growing && (
-        <AppText kind="small" ink="muted">
-          Looking for more of this meal…
-        </AppText>
-      )}
       {isFutureMeal(meal.lead.time, now) && (
         <Notice
           tone="warning"
@@ -81,8 +74,10 @@ export function MealHead({ meal, now, growing, offer, ...on }: MealHeadProps) {
         </ChipWrap>
       ) : null}
       {together && (
-        <View style={[styles.line, styles.together]}>
-          <AppText kind="label">{together.label}</AppText>
+        <View style={styles.together}>
+          <AppText kind="label" style={styles.prompt}>
+            {together.label}
+          </AppText>
           <StarPicker
             compact
             label={together.label}
@@ -118,10 +113,12 @@ const useStyles = themedStyles(palette => ({
     gap: 6,
   },
   words: { flexShrink: 1 },
+  prompt: { flex: 1 },
   together: {
+    flexDirection: 'row',
+    alignItems: 'center',
     marginBottom: 6,
     paddingLeft: 12,
-    paddingRight: GAP.xs,
     borderRadius: CORNER.tile,
     backgroundColor: palette.tile,
   },

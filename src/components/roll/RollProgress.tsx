@@ -8,6 +8,8 @@ import { Meter } from '../ui/Meter';
 
 interface RollProgressProps {
   tally: PickTally;
+  /** Whether the latest meal may get more photos, and so cannot be saved yet. */
+  midMeal: boolean;
   failure: string | null;
   onRetry(): void;
   onStop(): void;
@@ -15,6 +17,7 @@ interface RollProgressProps {
 
 export function RollProgress({
   tally,
+  midMeal,
   failure,
   onRetry,
   onStop,
@@ -32,8 +35,13 @@ export function RollProgress({
       )}
       <Row gap="md">
         <Column fill gap="xs">
-          <AppText kind="label">
+          <AppText kind="label" numberOfLines={1}>
             {grouped(done)} of {counted(total, 'photo')}
+            {midMeal && (
+              <AppText kind="detail" ink="muted">
+                {' · finishing a meal'}
+              </AppText>
+            )}
           </AppText>
           <Meter label="Preparing photos" fraction={done / total} />
         </Column>

@@ -29,11 +29,13 @@ export interface OwnDish {
 }
 
 /** The fit at which a person's own dish is as likely as the whole table. */
-const EVEN_FIT = 0.59;
+const EVEN_FIT = 0.63;
 const SHARPNESS = 25;
 const SAME_PLACE_BONUS = 0.08;
 /** How much it counts when the table also sees a dish of that name. */
-const TABLE_SUPPORT = 150;
+const TABLE_SUPPORT = 300;
+/** A name that the table has and does not see in the photo starts well behind one that it lacks. */
+const UNSEEN_NAME = 0.05;
 /** How much it counts when the table's best dish is more like the new photo than like the old ones. */
 const TABLE_DISSENT = 0.45;
 
@@ -51,7 +53,8 @@ function oddsOf(own: OwnDish, study: PhotoStudy): number {
   const support = guesses.find(guess => guess.general === general);
   return (
     foodShare *
-    (1 + TABLE_SUPPORT * (support?.confidence ?? 0)) *
+    ((own.listed ? UNSEEN_NAME : 1) +
+      TABLE_SUPPORT * (support?.confidence ?? 0)) *
     Math.exp(SHARPNESS * (fit - EVEN_FIT))
   );
 }

@@ -18,7 +18,6 @@ import { counted, dotted } from '@/utils/text';
 
 interface MealItemProps {
   meal: RollMeal;
-  growing: boolean;
   offer?: PlaceChoice;
   onChooseTime(): void;
   onRate(dishes: RollDish[], rating: Rating): void;

@@ -13,7 +13,6 @@ import { PhotosSheet } from './PhotosSheet';
 
 interface MealListProps {
   dishes: RollDish[];
-  growingIds: string[];
   header: ReactElement;
   onRate(dishes: RollDish[], rating: Rating): void;
 }
@@ -28,7 +27,7 @@ const keyOf = ({ meal, dish }: Line) => dish?.id ?? `meal ${meal.id}`;
 
 export function MealList({
   dishes,
-  growingIds,
+
   header,
   onRate,
 }: MealListProps) {
@@ -59,7 +58,6 @@ export function MealList({
     ) : (
       <MealItem
         meal={meal}
-        growing={growingIds.includes(meal.id)}
         offer={offers.get(meal.id)}
         onRate={onRate}
         onChooseTime={() => setTiming({ id: meal.id, visible: true })}

@@ -59,7 +59,7 @@ function Review({
   const { tally = {}, tagNames = [], growingIds = [] } = query.data ?? {};
   const { dishes, rate } = useDishRatings(query.data?.dishes ?? []);
   const { aside = 0, waiting = 0 } = tally;
-  const showsAside = tab === 'aside' && aside > 0;
+  const showsAside = tab === 'aside' && aside + waiting > 0;
   const showsMeals = !showsAside && dishes.length > 0;
   const wanted = dishes.filter(dish => !dish.skipped).length;
   const ready = dishesToSave({ dishes, growingIds }, now).length;
@@ -94,7 +94,11 @@ function Review({
   );
   const footer = (begun || waiting > 0 || !!leftOutReport(tally)) && (
     <>
-      <RollStatus tally={tally} intake={intake} />
+      <RollStatus
+        midMeal={growingIds.length > 0}
+        tally={tally}
+        intake={intake}
+      />
       {action}
     </>
   );
@@ -113,7 +117,7 @@ function Review({
   return (
     <Page
       title={TITLE}
-      scroll={!begun}
+      scroll={!begun && !waiting}
       onBack={onBack}
       right={
         begun && (
@@ -125,7 +129,7 @@ function Review({
         )
       }
       footer={footer}>
-      {aside > 0 && (
+      {aside + waiting > 0 && (
         <View style={styles.tabs}>
           <Segments<typeof tab>
             label="Show"
@@ -147,7 +151,7 @@ function Review({
       {showsMeals && (
         <MealList
           dishes={dishes}
-          growingIds={growingIds}
+
           header={header}
           onRate={rate}
         />

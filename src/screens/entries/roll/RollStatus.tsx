@@ -7,16 +7,18 @@ import type { PickTally } from '@/types/roll';
 
 interface RollStatusProps {
   tally: PickTally;
+  midMeal: boolean;
   intake: ReturnType<typeof useRollIntake>;
 }
 
 /** How far the reading has got, and then what was left out. */
-export function RollStatus({ tally, intake }: RollStatusProps) {
+export function RollStatus({ tally, midMeal, intake }: RollStatusProps) {
   const report = leftOutReport(tally);
   if (tally.waiting) {
     return (
       <RollProgress
         tally={tally}
+        midMeal={midMeal}
         failure={intake.failure}
         onRetry={intake.retry}
         onStop={intake.stop}

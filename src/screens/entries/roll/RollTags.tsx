@@ -3,7 +3,6 @@ import { useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { type AnyObjectSchema, object } from 'yup';
 import { ActionButton } from '@/components/forms/ActionButton';
-import { ChipWrap } from '@/components/layout/Stack';
 import { Sheet } from '@/components/modals/Sheet';
 import { Chip } from '@/components/ui/Chip';
 import { useTagRoll } from '@/hooks/roll/useRoll';
@@ -21,7 +20,7 @@ export function RollTags({ tagNames }: { tagNames: string[] }) {
   const [open, setOpen] = useState(false);
   const tagged = tagNames.length > 0;
   return (
-    <ChipWrap>
+    <>
       <Chip
         icon="tag"
         look={tagged ? 'tinted' : 'plain'}
@@ -30,7 +29,7 @@ export function RollTags({ tagNames }: { tagNames: string[] }) {
         onPress={() => setOpen(true)}
       />
       {open && <TagSheet tagNames={tagNames} onClose={() => setOpen(false)} />}
-    </ChipWrap>
+    </>
   );
 }
 
