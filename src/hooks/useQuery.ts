@@ -9,6 +9,7 @@ import {
 import type { JournalChange } from '@/db/journal';
 import type { Sql } from '@/db/sql';
 import type { Core } from '@/services/core';
+import { logError } from '@/utils/log';
 import { useCore } from './useCore';
 
 const LULL = 400;
@@ -57,7 +58,12 @@ export function useCoreQuery<T, Args extends unknown[]>(
       const work = (latest = start(topics));
       work.then(
         data => work === latest && setAnswer({ key, data }),
-        () => work === latest && setAnswer({ key, failed: true }),
+        error => {
+          logError('screen.query', error);
+          if (work === latest) {
+            setAnswer({ key, failed: true });
+          }
+        },
       );
     }
     let lull: ReturnType<typeof setTimeout> | undefined;
