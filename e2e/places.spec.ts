@@ -3,6 +3,7 @@ import { expect, test } from './support/app';
 import { expectAccessible } from './support/axe';
 import { dishesAt, HERE, NORTH, THREE_PLACES } from './support/places';
 
+const BACKUP = '__tests__/archive/fixtures/format1/backup.zip';
 const PORTO = { lat: 41.1496, lng: -8.611 };
 const TRAVELLED = [
   ...THREE_PLACES,
@@ -177,4 +178,18 @@ test('a place gathers its dishes, totals its visits, and has its note one tap fr
   await app.button('Save').click();
   await app.page.getByRole('link', { name: 'www.cais.example' }).click();
   await expect(app.text(/https:\/\/www.cais.example$/)).toBeVisible();
+});
+
+test('the first launch offers Import and Restore', async ({ app }) => {
+  await app.open();
+  await expect(app.button('Import a list')).toBeVisible();
+  await app.pick(app.button('Restore your journal'), BACKUP);
+  await app
+    .sheet()
+    .getByRole('button', { name: /^Restore/ })
+    .click();
+  await expect(app.text(/^(Restored|Journal restored)/)).toBeVisible();
+  await expect(
+    app.button(/, best rating|places here/).first(),
+  ).toBeInViewport();
 });

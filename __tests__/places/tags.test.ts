@@ -44,7 +44,7 @@ test('the map shows just the places whose entries the Journal lists for the same
           .map(tag => tag.key);
         const entries = await searchEntryIds(
           core.journal,
-          { ...NO_FILTER, text: '', tagKeys },
+          { ...NO_FILTER, words: [], tagKeys },
           99,
         );
         const pins = await bestPinsIn(

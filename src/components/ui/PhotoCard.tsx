@@ -2,6 +2,7 @@ import { useId } from 'react';
 import {
   type StyleProp,
   StyleSheet,
+  Text,
   useWindowDimensions,
   View,
   type ViewStyle,
@@ -17,9 +18,8 @@ interface PhotoCardProps {
   /** Null gives a tinted card with our mark. */
   uri: string | null;
   title: string;
+  /** A leading "★ 4.5" is spoken as stars. */
   caption?: string | null;
-  /** The spoken name, where it differs from the words. */
-  label?: string;
   /** Its size. Left out, it suits a `ChipStrip`. */
   style?: StyleProp<ViewStyle>;
   onPress(): void;
@@ -47,16 +47,15 @@ export function PhotoCard({
   uri,
   title,
   caption,
-  label,
   style,
   onPress,
 }: PhotoCardProps) {
   const styles = useStyles();
   const width = 144 * Math.min(2, Math.max(1, useWindowDimensions().fontScale));
+  const [stars = ''] = /^★ \S+/.exec(caption ?? '') ?? [];
   const ink = uri ? 'onPhoto' : 'text';
   return (
     <Tappable
-      aria-label={label}
       onPress={onPress}
       style={[styles.card, style ?? [styles.inStrip, { width }]]}>
       {uri ? (
@@ -74,7 +73,12 @@ export function PhotoCard({
           </AppText>
           {caption ? (
             <AppText kind="small" ink={ink} numberOfLines={2}>
-              {caption}
+              {stars ? (
+                <Text role="img" aria-label={`${stars.slice(2)} stars`}>
+                  {stars}
+                </Text>
+              ) : null}
+              {caption.slice(stars.length)}
             </AppText>
           ) : null}
         </View>

@@ -52,7 +52,6 @@ export function Tastes({ insights }: { insights: Insights }) {
                 uri={thumbnail(taste.cover)}
                 title={name}
                 caption={`★ ${mean} over ${dishes}`}
-                label={`${name}, ${mean} stars on average over ${dishes}`}
                 onPress={() => open(name, taste.scope)}
               />
             );

@@ -107,7 +107,7 @@ export function PinSheet({
 }
 
 const styles = StyleSheet.create({
-  body: { marginTop: -14, gap: 2 },
+  body: { marginTop: -GAP.sm, gap: 2 },
   words: { flex: 1 },
   photos: { paddingTop: 10 },
   photo: { height: 96, borderRadius: CORNER.tile },

@@ -24,7 +24,7 @@ import type { EntryScope } from '@/types/insights';
 import type { ScreenProps } from '@/types/routes';
 import type { TripDays } from '@/types/trips';
 import { daysLabel } from '@/utils/figureLabels';
-import { priceLabel, starsLabel } from '@/utils/format';
+import { priceLabel } from '@/utils/format';
 import { dotted } from '@/utils/text';
 import { SpendingRows } from '../insights/Rows';
 import { ReplacedTexts } from '../settings/sync/ReplacedTexts';
@@ -119,7 +119,6 @@ function TripSections({ trip, onMore }: { trip: TripInFull; onMore(): void }) {
                 uri={thumbnail(cover)}
                 title={dishName}
                 caption={dotted(`★ ${rating}`, place.city)}
-                label={`${dishName}, ${starsLabel(rating)}`}
                 onPress={() => navigate('EntryDetail', { entryId: id })}
               />
             ))}

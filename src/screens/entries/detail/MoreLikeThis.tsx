@@ -4,7 +4,6 @@ import { ChipStrip } from '@/components/layout/Stack';
 import { PhotoCard } from '@/components/ui/PhotoCard';
 import { useAlikeEntries } from '@/hooks/food/useAlikeEntries';
 import { usePhotoUris } from '@/hooks/usePhotoUris';
-import { starsLabel } from '@/utils/format';
 import { dotted } from '@/utils/text';
 
 export function MoreLikeThis({ entryId }: { entryId: string }) {
@@ -20,7 +19,6 @@ export function MoreLikeThis({ entryId }: { entryId: string }) {
             uri={thumbnail(cover)}
             title={dishName}
             caption={dotted(`★ ${rating}`, place.name)}
-            label={`${dishName}, ${starsLabel(rating)}, ${place.name}`}
             onPress={() =>
               navigation.dispatch(
                 StackActions.push('EntryDetail', { entryId: id }),

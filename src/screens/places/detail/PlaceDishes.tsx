@@ -36,7 +36,6 @@ export function PlaceDishes({
       uri={thumbnail(dish.cover)}
       title={dish.dishName}
       caption={dotted(`★ ${dish.mean}`, repeats(dish))}
-      label={dotted(dish.dishName, `${dish.mean} stars`, repeats(dish))}
       onPress={() => onOpen(dish.id)}
     />
   );
