@@ -106,8 +106,10 @@ export const ENTRIES: View = {
   async refresh(db, stale) {
     if (stale.reworded.place.size) {
       await db.run(
-        `UPDATE entries SET searchText = substr(entries.searchText, 1, ownTextLength) || places.searchText
-         FROM places WHERE places.id IN ${LIST} AND placeId = places.id`,
+        `UPDATE entries INDEXED BY entries_by_place
+         SET searchText = substr(searchText, 1, ownTextLength) ||
+           (SELECT searchText FROM places WHERE places.id = placeId)
+         WHERE placeId IN ${LIST}`,
         [listOf(stale.reworded.place)],
       );
     }
