@@ -214,11 +214,9 @@ test('a saved place keeps its name when its pin is moved', async ({ app }) => {
   const tasca = savedAt('Tasca', 0);
   tasca.dishes.push({ dish: 'Prego', rating: 3 });
   await app.open({ places: [tasca] });
-  await app.button(/^Tasca, best rating/).click();
-  await app
-    .sheet()
-    .getByRole('button', { name: /2 entries/ })
-    .click();
+  await app.tab('Journal');
+  await app.button(/Prego/).first().click();
+  await app.button(/^Tasca/).click();
   await app.button('Place menu').click();
   await app.button(/^Move the pin/).click();
   await expect(app.text('Lisbon, Portugal')).toBeVisible();
@@ -228,7 +226,9 @@ test('a saved place keeps its name when its pin is moved', async ({ app }) => {
   await app.button('Use this pin').click();
   await app.button('Place menu').waitFor();
   await expect(app.heading('Tasca').first()).toBeVisible();
-  await expect(app.text(/Porto/)).toBeVisible();
+  await expect(app.text(/Porto/).first()).toBeVisible();
+  await app.button('Undo').click();
+  await expect(app.text(/Porto/)).toHaveCount(0);
 });
 
 test('every fact can be edited, also after a merge has made the notes too long', async ({
@@ -243,11 +243,9 @@ test('every fact can be edited, also after a merge has made the notes too long',
       { ...adega, notes: 'b '.repeat(750) },
     ],
   });
-  await app.button(/^Tasca, best rating/).click();
-  await app
-    .sheet()
-    .getByRole('button', { name: /2 entries/ })
-    .click();
+  await app.tab('Journal');
+  await app.button(/Prego/).first().click();
+  await app.button(/^Tasca/).click();
   await app.button('Place menu').click();
   await app.button(/^Merge/).click();
   await app.button(/^Adega/).click();
@@ -264,10 +262,10 @@ test('every fact can be edited, also after a merge has made the notes too long',
   await expectAccessible(page);
   await app.button('Save').click();
   await expect(app.heading('Adega Nova').first()).toBeVisible();
-  for (const fact of [/\bBar\b/, /3 Rua Nova/, /Almada/]) {
+  for (const fact of [/Georgian/, /3 Rua Nova/, /Almada/]) {
     await expect(app.text(fact).first()).toBeVisible();
   }
   await app.button('Place menu').click();
   await app.button(/^(Rename|Edit)/).click();
-  await expect(app.field('Cuisine')).toHaveValue('Georgian');
+  await expect(app.checkbox('Bar')).toBeChecked();
 });

@@ -1,5 +1,6 @@
 import { placesWithWords } from '@/db/placeMatches';
 import { venueChoice } from '@/rules/placeIdentity';
+import { dishes } from '../search/support';
 import { logDish, openTestCore } from '../support/core';
 import { builtPackOf, namesOf, northOf } from './support';
 
@@ -99,6 +100,7 @@ test.each([
     const [venue] = await pack.placeSearch.text(text, city);
     await logDish(core, { place: venueChoice(venue) });
     for (const word of words) {
+      expect(await dishes(core, word)).toEqual(['Bifana']);
       expect(
         await placesWithWords(core.journal, null, [word], 5),
       ).toMatchObject([venue]);

@@ -1,32 +1,34 @@
 import L from 'leaflet';
-import { PACK_FOLDERS } from '@/constants/venues';
 import { metresBetween } from '@/rules/geo';
-import { CITY_COLUMNS, TILE_COLUMNS } from '@/rules/venues/layout';
-import {
-  type Hit,
-  openTileSet,
-  WHOLE_WORLD_METRES,
-} from '@/services/venues/tileSet';
-import { browserBundle } from '../files';
+import { WHOLE_WORLD_METRES } from '@/services/venues/tileSet';
+import { FROM_ZOOM, type Label, labelAt, labelsAround } from './labelSources';
 import { inView, pointOf } from './pinLayer';
 
-const FROM_ZOOM = { towns: 8, venues: 14, venueNames: 15.5 };
-const MAX_NAME_WIDTH = 120;
-
-const INKS = {
-  light: { city: '#5F5B53', venue: '#8A857A', dot: '#DAD5CA' },
-  dark: { city: '#B5B5B5', venue: '#85878C', dot: '#3A3C40' },
+const LETTERING = {
+  town: { font: '500 12px', spacing: '0px', maxWidth: 150 },
+  district: { font: '500 10px', spacing: '1px', maxWidth: 170 },
+  venue: { font: '10px', spacing: '0px', maxWidth: 120 },
 };
 
-const largeCities = openTileSet(browserBundle, PACK_FOLDERS.largeCities, 16);
-const towns = openTileSet(browserBundle, PACK_FOLDERS.towns, 32);
-const venues = openTileSet(browserBundle, PACK_FOLDERS.venues, 32);
+const INKS = {
+  light: {
+    town: '#5F5B53',
+    district: '#6F6A60',
+    venue: '#8A857A',
+    dot: '#DAD5CA',
+  },
+  dark: {
+    town: '#B5B5B5',
+    district: '#A0A2A6',
+    venue: '#85878C',
+    dot: '#3A3C40',
+  },
+};
 
-const populationOf = ({ tile, row }: Hit) =>
-  tile.number(CITY_COLUMNS.population, row);
+const pixelOf = (map: L.Map, label: Label) =>
+  map.latLngToContainerPoint(inView(map, label));
 
-/** What is in view, with the first to be named first. */
-async function placesInView(map: L.Map): Promise<Hit[]> {
+async function labelsInView(map: L.Map): Promise<Label[]> {
   const centre = pointOf(map.getCenter());
   const zoom = map.getZoom();
   const view = map.getBounds();
@@ -37,18 +39,25 @@ async function placesInView(map: L.Map): Promise<Hit[]> {
           metresBetween(centre, view.getNorthEast()),
           metresBetween(centre, view.getSouthEast()),
         );
-  if (zoom >= FROM_ZOOM.venues) {
-    return venues.nearest(centre, metres);
-  }
-  const sets = zoom >= FROM_ZOOM.towns ? [largeCities, towns] : [largeCities];
-  const found = await Promise.all(sets.map(set => set.nearest(centre, metres)));
-  return found.flat().sort((a, b) => populationOf(b) - populationOf(a));
+  const size = map.getSize();
+  // The edges are under the search field and buttons, and the very middle is under a pin.
+  const middle = L.bounds(size.multiplyBy(0.2), size.multiplyBy(0.8));
+  const belowPin = pointOf(
+    map.containerPointToLatLng([size.x / 2, size.y * 0.7]),
+  );
+  const labels = await labelsAround(centre, metres, zoom);
+  const isNamed =
+    zoom < FROM_ZOOM.districts ||
+    labels.some(
+      label => label.kind !== 'venue' && middle.contains(pixelOf(map, label)),
+    );
+  return isNamed ? labels : [...(await labelAt(belowPin)), ...labels];
 }
 
 function draw(
   map: L.Map,
   canvas: HTMLCanvasElement,
-  places: Hit[],
+  labels: Label[],
   dark: boolean,
 ) {
   const size = map.getSize();
@@ -58,34 +67,47 @@ function draw(
   L.DomUtil.setPosition(canvas, map.containerPointToLayerPoint([0, 0]));
 
   const zoom = map.getZoom();
-  const areVenues = zoom >= FROM_ZOOM.venues;
   const ink = INKS[dark ? 'dark' : 'light'];
   const pen = canvas.getContext('2d') as CanvasRenderingContext2D;
   pen.scale(devicePixelRatio, devicePixelRatio);
-  pen.font = `${areVenues ? '10px' : '500 12px'} ${getComputedStyle(canvas).fontFamily}`;
+  const { fontFamily } = getComputedStyle(canvas);
   pen.textBaseline = 'middle';
 
   const view = L.bounds([0, 0], size);
   const named: L.Bounds[] = [];
-  for (const { tile, row } of places) {
-    const at = map.latLngToContainerPoint(inView(map, tile.pointAt(row)));
+
+  /** A district's name lies across it, and any other stands beside its dot. */
+  function write({ kind, name }: Label, at: L.Point): boolean {
+    const { font, spacing, maxWidth } = LETTERING[kind];
+    pen.font = `${font} ${fontFamily}`;
+    pen.letterSpacing = spacing;
+    const text = kind === 'district' ? name.toUpperCase() : name;
+    const { width } = pen.measureText(text);
+    const start = at.add([kind === 'district' ? -width / 2 : 6, 0]);
+    const room = L.bounds(
+      start.subtract([16, 14]),
+      start.add([width + 12, 14]),
+    );
+    if (width > maxWidth || named.some(other => other.intersects(room))) {
+      return false;
+    }
+    named.push(room);
+    pen.fillStyle = ink[kind];
+    pen.fillText(text, start.x, start.y);
+    return true;
+  }
+
+  for (const label of labels) {
+    const at = pixelOf(map, label);
     if (!view.contains(at)) {
       continue;
     }
-    const name = tile.lines(TILE_COLUMNS.name).at(row);
+    const { kind } = label;
     const mayName =
-      (!areVenues || zoom >= FROM_ZOOM.venueNames) &&
+      (kind !== 'venue' || zoom >= FROM_ZOOM.venueNames) &&
       !named.some(other => other.contains(at));
-    const width = mayName ? pen.measureText(name).width : Infinity;
-    const room = L.bounds(at.subtract([14, 16]), at.add([width + 20, 16]));
-    const isNamed =
-      width <= MAX_NAME_WIDTH && !named.some(other => other.intersects(room));
-    if (isNamed) {
-      named.push(room);
-      pen.fillStyle = areVenues ? ink.venue : ink.city;
-      pen.fillText(name, at.x + 6, at.y);
-    }
-    if (isNamed || areVenues) {
+    const isNamed = mayName && write(label, at);
+    if (kind === 'venue' || (kind === 'town' && isNamed)) {
       pen.fillStyle = ink.dot;
       pen.beginPath();
       pen.arc(at.x, at.y, 2.5, 0, 2 * Math.PI);
@@ -94,7 +116,7 @@ function draw(
   }
 }
 
-/** City names and, at street zoom, faint venue dots. Gives a function that takes them away. */
+/** Town and district names and, at street zoom, faint venue dots. Gives a function that takes them away. */
 export function showPlaceLabels(map: L.Map, dark: boolean): () => void {
   const canvas = L.DomUtil.create('canvas', '', map.getPane('overlayPane'));
   canvas.style.position = 'absolute';
@@ -109,9 +131,9 @@ export function showPlaceLabels(map: L.Map, dark: boolean): () => void {
   async function refresh() {
     const request = ++latest;
     // Labels are a nicety: without a pack, the map is simply plain.
-    const places = await placesInView(map).catch(() => []);
+    const labels = await labelsInView(map).catch(() => []);
     if (request === latest) {
-      draw(map, canvas, places, dark);
+      draw(map, canvas, labels, dark);
     }
   }
 

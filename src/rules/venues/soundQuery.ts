@@ -47,17 +47,21 @@ function partialWeight(sound: string, { own, lead }: Heard): number {
     : Infinity;
 }
 
+function cluesOf({ language, whole, parts, own, lead }: Heard): string[] {
+  if (whole.length < LETTERS.inside) {
+    return [language + whole, ` ${whole}`];
+  }
+  // The ends of a part may merge with the words around it.
+  return [(parts.length > 1 && (lead ?? own).slice(1, -1)) || own || whole];
+}
+
 /** Latin words as they would sound in each language. `telling` leaves out the common ones. */
 export function readSoundQuery(words: string[], telling: string[]) {
   const heard = LATIN_WORDS.test(words.join(''))
     ? LANGUAGES.map(language => hear(words, telling, language))
     : [];
   return {
-    clues: heard.map(({ language, lead, own, parts, whole }) => ({
-      language,
-      // Its ends may merge with the words around it.
-      clue: (parts.length > 1 && (lead ?? own).slice(1, -1)) || own || whole,
-    })),
+    clues: heard.flatMap(query => cluesOf(query).map(clue => ({ language: query.language, clue }))),
 
     /** `sounds` is the language's capital, then the sound of each spelling, with spaces between. */
     match(sounds: string): Match | null {

@@ -1,4 +1,4 @@
-import { wordsOf } from './names';
+import { isLatin, wordsOf } from './names';
 import { type Match, matchWeight, WEIGHTS } from './ranking';
 import { readSoundQuery } from './soundQuery';
 import { isCommonWord } from './venueNames';
@@ -74,7 +74,7 @@ export function readVenueQuery(words: string[]) {
     /** A venue can match only if one of these is in that column, which is quick to tell. */
     clues: {
       name: [...new Set([first, opening])],
-      cuisine: first.length < MIN_CUISINE_LETTERS ? [] : [first],
+      cuisine: first.length >= MIN_CUISINE_LETTERS && isLatin(first) ? [first] : [],
       sounds: sounds.clues,
     },
     match: (candidate: Candidate) =>

@@ -15,16 +15,17 @@ export function matchesInTile(
   { centre, reach, toBeat }: { centre: Point; reach: number; toBeat: number },
 ): MatchHit[] {
   const names = tile.folded(VENUE_COLUMNS.name);
-  const cuisines = tile.folded(VENUE_COLUMNS.cuisine);
-  const sounds = tile.lines(VENUE_COLUMNS.sounds);
+  // Unpacked only when asked for, which a search in Japanese seldom does.
+  const cuisines = () => tile.folded(VENUE_COLUMNS.cuisine);
+  const sounds = () => tile.lines(VENUE_COLUMNS.sounds);
   const rows = new Set([
     ...clues.name.flatMap(clue => tile.unspacedNames().rowsContaining(clue)),
-    ...clues.cuisine.flatMap(clue => cuisines.rowsContaining(clue)),
+    ...clues.cuisine.flatMap(clue => cuisines().rowsContaining(clue)),
     ...clues.sounds.flatMap(({ language, clue }) =>
-      sounds.text.includes(language)
-        ? sounds
+      sounds().text.includes(language)
+        ? sounds()
             .rowsContaining(clue)
-            .filter(row => sounds.at(row).startsWith(language))
+            .filter(row => sounds().at(row).startsWith(language))
         : [],
     ),
   ]);
@@ -36,8 +37,8 @@ export function matchesInTile(
       matchCost(metres) <= toBeat &&
       match({
         name: names.at(row),
-        cuisine: cuisines.at(row),
-        sounds: sounds.at(row),
+        cuisine: cuisines().at(row),
+        sounds: sounds().at(row),
       });
     if (found && (!found.onlyBeside || metres <= BESIDE_METRES)) {
       hits.push({

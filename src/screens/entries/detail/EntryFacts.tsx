@@ -74,6 +74,7 @@ export function EntryFacts({ entry }: { entry: Entry }) {
         <ListRow
           icon={place.isHome ? 'home' : 'map-pin'}
           title={place.name}
+          otherTitle={place.latinName}
           subtitle={dotted(
             place.closed && 'Closed',
             place.address,
