@@ -61,7 +61,9 @@ export function readSoundQuery(words: string[], telling: string[]) {
     ? LANGUAGES.map(language => hear(words, telling, language))
     : [];
   return {
-    clues: heard.flatMap(query => cluesOf(query).map(clue => ({ language: query.language, clue }))),
+    clues: heard.flatMap(query =>
+      cluesOf(query).map(clue => ({ language: query.language, clue })),
+    ),
 
     /** `sounds` is the language's capital, then the sound of each spelling, with spaces between. */
     match(sounds: string): Match | null {

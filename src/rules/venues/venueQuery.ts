@@ -74,7 +74,8 @@ export function readVenueQuery(words: string[]) {
     /** A venue can match only if one of these is in that column, which is quick to tell. */
     clues: {
       name: [...new Set([first, opening])],
-      cuisine: first.length >= MIN_CUISINE_LETTERS && isLatin(first) ? [first] : [],
+      cuisine:
+        first.length >= MIN_CUISINE_LETTERS && isLatin(first) ? [first] : [],
       sounds: sounds.clues,
     },
     match: (candidate: Candidate) =>
