@@ -229,7 +229,7 @@ test('a whole Takeout zip is read, and names the files that it leaves out', asyn
     core,
     await picked(core, 'takeout.zip', zip),
   );
-  expect(source.parts.flatMap(part => part.rows)).toHaveLength(5);
+  expect(source.parts.map(part => part.rows.length)).toEqual([2, 3]);
   expect(source.notices).toContain('Files left out: Settings.json.');
   expect(source.notices[0]).toMatch(/Cut.json is left out.*valid JSON/);
   const { files } = core.device;

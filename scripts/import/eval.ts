@@ -2,9 +2,11 @@ import { parseArgs } from 'node:util';
 import { metresBetween } from '@/rules/geo';
 import { readRow } from '@/rules/import/readRow';
 import { createVenueMatcher } from '@/services/import/matchVenue';
+import { mapRows } from '@/services/import/readers/source';
 import { createTowns } from '@/services/import/towns';
 import type { ImportRow } from '@/types/imports';
 import { uniqueBy } from '@/utils/collections';
+import { createPace } from '@/utils/pace';
 import { runCommand, typedPath } from '../venues/command';
 import { openEmptyJournal, readPath } from './emptyJournal';
 
@@ -24,11 +26,9 @@ async function main() {
   const read: ImportRow[] = [];
   for (const path of positionals) {
     const { parts } = await readPath(core, typedPath(path));
-    read.push(
-      ...parts.flatMap(part =>
-        part.rows.map(row => readRow(row, { now: Date.now() })),
-      ),
-    );
+    for (const part of parts) {
+      await mapRows(part, createPace({}), row => read.push(readRow(row, { now: Date.now() })));
+    }
   }
   const match = createVenueMatcher(core, createTowns(core.device));
   const counts: Record<string, Record<string, number>> = {};

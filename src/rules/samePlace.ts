@@ -102,7 +102,7 @@ export function createSamePlaceIndex<Known extends NamedPoint>() {
   return {
     add(place: Known) {
       for (const key of keysOf(place, [squareOf(place.lat, place.lng)])) {
-        known.set(key, [...(known.get(key) ?? []), place]);
+        known.set(key, (known.get(key) ?? []).concat([place]));
       }
     },
     find: (place: NamedPoint) =>

@@ -46,7 +46,8 @@ export interface SourceRow {
 /** The rows of one file, sheet or list, which share a town and a way of writing things. */
 export interface SourcePart {
   name: string;
-  rows: SourceRow[];
+  /** A sheet makes each row only when it is asked for, to spare memory. */
+  rows: Pick<SourceRow[], 'length' | 'at'>;
   /** A tag for all its rows that comes from the file's name, and not from what it says. */
   list?: string;
   /** A person wrote it as a food log, so it is no export with all sorts of places. */

@@ -155,7 +155,8 @@ function readNames(
   if (rest) {
     keep(`More ${label.toLowerCase()}s`, rest);
   }
-  return kept.length > 1 ? uniqueBy(kept, tagKey) : kept;
+  // A copy has no spare room, which counts over 50,000 rows.
+  return (kept.length > 1 ? uniqueBy(kept, tagKey) : kept).slice();
 }
 
 /** Understands one row. What cannot be read goes into its notes, with a remark. */
@@ -187,13 +188,10 @@ export function readRow(source: SourceRow, context: RowContext): ImportRow {
   const people = company
     ? readNames('Companion', splitTags(company), keeper)
     : undefined;
-  const whereabouts = {
-    address: fitted('Address', cell('address')),
-    city: fitted('City', cell('city')),
-    state: fitted('State', known('state')),
-    country: fitted('Country', known('country')),
-    link: cell('link') || null,
-  };
+  const address = fitted('Address', cell('address'));
+  const city = fitted('City', cell('city'));
+  const state = fitted('State', known('state'));
+  const country = fitted('Country', known('country'));
   const rating = value('Rating', cell('rating'), text =>
     readStars(text, context, keeper),
   );
@@ -216,7 +214,11 @@ export function readRow(source: SourceRow, context: RowContext): ImportRow {
   return {
     name,
     point,
-    ...whereabouts,
+    address,
+    city,
+    state,
+    country,
+    link: cell('link') || null,
     category,
     cuisine,
     dish,

@@ -37,9 +37,9 @@ export async function openKnownPlaces(core: Core, pace: Pace) {
   const visited = new Set<string>();
   const made = new Map<string, ImportPlace>();
 
-  function add(known: Known, isOffered: boolean) {
-    byId.set(known.placeId, known);
-    index.add(known);
+  const areas = new Map<string, string>();
+
+  function addName(known: Known, isOffered: boolean) {
     byAddress.set(addressKey(known.name, known.address), known);
     const key = tipKey(known.name);
     const namesakes = byName.get(key) ?? [];
@@ -50,7 +50,10 @@ export async function openKnownPlaces(core: Core, pace: Pace) {
 
   await inSteps(await allPlaceIds(core.journal), pace, async ids => {
     for (const place of await placesWithIds(core.journal, ids)) {
-      add({ ...savedChoice(place), placeId: place.id }, place.hasPin);
+      const known = { ...savedChoice(place), placeId: place.id };
+      byId.set(place.id, known);
+      index.add(known);
+      addName(known, place.hasPin);
       if (place.entryCount) {
         visited.add(place.id);
       }
@@ -127,23 +130,23 @@ export async function openKnownPlaces(core: Core, pace: Pace) {
         ).eatenAt;
       }
       const { city, countryCode } = record;
-      const area = [city, countryName(countryCode)].filter(Boolean).join(', ');
+      const label = [city, countryName(countryCode)].filter(Boolean).join(', ');
+      const area = areas.get(label) ?? label;
+      areas.set(area, area);
       const place = { record, area, countryCode, isVisited: visited.has(id) };
       made.set(id, place);
       return place;
     },
 
-    /** Lets later rows find a place that this import will make. */
-    keep({ record }: ImportPlace) {
-      const { id, name, lat, lng, address, externalId, category } = record;
-      if (!byId.has(id)) {
-        add(
-          { placeId: id, name, lat, lng, address, externalId, category },
-          true,
-        );
+    /** Lets later rows find a place that this import will make: by position and, if some have none, `byItsName`. */
+    keep({ record }: ImportPlace, byItsName: boolean) {
+      if (!byId.has(record.id) && !('placeId' in record)) {
+        const known = Object.assign(record, { placeId: record.id });
+        index.add(known);
+        if (byItsName) {
+          addName(known, true);
+        }
       }
     },
   };
 }
-
-export type KnownPlaces = Awaited<ReturnType<typeof openKnownPlaces>>;

@@ -156,6 +156,7 @@ export async function locateRows(
 ) {
   const { places } = planning;
   const guess = createGuesser(planning);
+  const lacksPositions = rows.some(({ row }) => !row.point);
   const byMapKey = new Map<string | undefined, ImportPlace>();
 
   async function locate(
@@ -178,7 +179,7 @@ export async function locateRows(
     if (place) {
       byMapKey.set(mapKey, place);
       if (row.name) {
-        places.keep(place);
+        places.keep(place, lacksPositions);
       }
       return { place, tipId };
     }

@@ -6,7 +6,6 @@ import type { ImportAnswers, PlannedRow, SurveyedPart } from '@/types/imports';
 import type { Job } from '@/types/job';
 import {
   createPace,
-  mapPaced,
   nthStretch,
   type Pace,
   stretch,
@@ -16,6 +15,7 @@ import { markDuplicates } from './duplicates';
 import { findCorrectedRows, findEarlierRows, markChanges } from './earlierRows';
 import { followTips, locateRows } from './locateRows';
 import { type Planning, startPlanning } from './planning';
+import { mapRows } from './readers/source';
 
 const NO_GUESSES: PlannedRow['guesses'] = [];
 
@@ -43,14 +43,13 @@ function createPartReader({
     let { list } = part;
     if (list && history.lists.size && !history.lists.has(list)) {
       const keysOf = createRowKeys();
-      const placeKeys = await mapPaced(
-        part.rows,
+      const placeKeys = await mapRows(part,
         stretch(pace, 0, 0),
         source => keysOf(readRow(source, context)).placeKey,
       );
       list = listName(list, new Set(placeKeys), history.lists);
     }
-    return mapPaced(part.rows, pace, (source, index) => {
+    return mapRows(part, pace, (source, index) => {
       const row = readRow(
         list ? { ...source, tags: [list, ...source.tags] } : source,
         context,
@@ -72,6 +71,7 @@ function createPartReader({
         outcome: row.skipped ? 'skipped' : newOutcome(row, null),
         town,
         list,
+        tipId: undefined,
       };
       const older = format1Row(row);
       if (older) {

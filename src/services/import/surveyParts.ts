@@ -11,12 +11,10 @@ import type {
 import type { Job } from '@/types/job';
 import {
   createPace,
-  mapPaced,
   nthStretch,
   type Pace,
-  stretch,
 } from '@/utils/pace';
-import { sheetPart } from './readers/source';
+import { mapRows, sheetPart } from './readers/source';
 
 /** An address with a comma goes on to its town. */
 const isTownless = ({ cells, skipped }: SourceRow) =>
@@ -25,8 +23,8 @@ const isTownless = ({ cells, skipped }: SourceRow) =>
 async function surveyAlike(parts: (SourcePart & { id: number })[], pace: Pace) {
   const survey = createSurvey();
   const townless: number[] = [];
-  for (const { rows } of parts) {
-    const lacks = await mapPaced(rows, pace, (row, index) => {
+  for (const part of parts) {
+    const lacks = await mapRows(part, pace, (row, index) => {
       survey.add(row, index);
       return isTownless(row);
     });
@@ -58,17 +56,12 @@ export async function surveyParts(
     surveyed.push(await surveyAlike([{ ...part, id }], nextShare()));
   }
   for (const alike of groups) {
-    const share = nextShare();
-    const parts = [];
-    for (const sheet of alike) {
-      const fields = fieldsOf(alike[0] ?? sheet);
-      parts.push({
-        ...(await sheetPart({ ...sheet, fields }, stretch(share, 0, 0.5))),
-        id: source.parts.length + source.sheets.indexOf(sheet),
-        isOwn: true,
-      });
-    }
-    surveyed.push(await surveyAlike(parts, stretch(share, 0.5, 1)));
+    const parts = alike.map(sheet => ({
+      ...sheetPart({ ...sheet, fields: fieldsOf(alike[0] ?? sheet) }),
+      id: source.parts.length + source.sheets.indexOf(sheet),
+      isOwn: true,
+    }));
+    surveyed.push(await surveyAlike(parts, nextShare()));
   }
   return surveyed.flat();
 }

@@ -1,11 +1,11 @@
 import type { ImportSource, SourceRow } from '@/types/imports';
-import { mapPaced, stretch } from '@/utils/pace';
+import { stretch } from '@/utils/pace';
 import { UnknownFileError } from '../refusals';
 import { googleRow, isGooglePlace } from './googlePlaces';
 import { eachItem } from './jsonItems';
 import { arrayOf, type JsonObject, objectOf, textOf } from './jsonValues';
 import { createPropertyTable, flattened } from './properties';
-import { sheetPart, sourceOf } from './source';
+import { mapRows, sheetPart, sourceOf } from './source';
 import type { TextFile } from './text';
 
 interface Collector {
@@ -64,8 +64,7 @@ function collectFeatures(file: TextFile): Collector {
     async finish() {
       const pace = stretch(file.pace, 1, 1);
       const { sheet, notices } = await table.finish();
-      const part = await sheetPart(sheet, pace);
-      part.rows = await mapPaced(part.rows, pace, (given, index) => {
+      const rows = await mapRows(sheetPart(sheet), pace, (given, index) => {
         const row = fromGoogle.get(index) ?? given;
         const position = positions[index];
         if (position === 'shape') {
@@ -75,7 +74,7 @@ function collectFeatures(file: TextFile): Collector {
         return row;
       });
       return sourceOf(format, {
-        parts: [part],
+        parts: [{ name: file.name, rows }],
         notices: format === OWN_PLACES ? [AVERAGES_NOTICE] : notices,
       });
     },

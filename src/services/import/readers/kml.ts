@@ -102,7 +102,7 @@ function addPlacemark(row: SourceRow, placemark: Placemark): SourceRow {
     savedDate: cells.savedDate || placemark.savedDate,
     notes: notes.filter(Boolean).join('\n'),
   });
-  row.tags = [...listNames(placemark.list), ...row.tags];
+  row.tags = listNames(placemark.list).concat(row.tags);
   if (placemark.isShape) {
     row.skipped = 'A route or an area, not a place';
   }
@@ -142,15 +142,15 @@ export async function readKml(file: TextFile): Promise<ImportSource> {
   );
   const pace = stretch(file.pace, 1, 1);
   const data = await table.finish();
-  const part = await sheetPart(data.sheet, pace);
-  part.rows = await mapPaced(placemarks, pace, (placemark, index) => {
-    const given = fromGoogle.get(index) ?? part.rows[index];
+  const fromData = sheetPart(data.sheet).rows;
+  const rows = await mapPaced(placemarks, pace, (placemark, index) => {
+    const given = fromGoogle.get(index) ?? fromData.at(index);
     const row = addPlacemark(given ?? { cells: {}, tags: [] }, placemark);
     listNames(placemark.list).forEach(name => file.tally(name.length, 0));
     return row;
   });
   return sourceOf('KML', {
-    parts: [part],
+    parts: [{ name: file.name, rows }],
     notices: [...data.notices, ...notices],
   });
 }

@@ -1,6 +1,6 @@
 import { shortened } from '@/rules/import/cellText';
 import { createRowReader } from '@/rules/import/sheetRows';
-import type { ImportSource, SourcePart, Spreadsheet } from '@/types/imports';
+import type { ImportSource, SourcePart, SourceRow, Spreadsheet } from '@/types/imports';
 import type { Device } from '@/types/platform';
 import { mapPaced, type Pace } from '@/utils/pace';
 import type { createRowTally } from '../refusals';
@@ -47,10 +47,17 @@ export function leftOutNotice(what: string, names: readonly string[]) {
   return names.length ? [`${what} left out: ${listed.join(', ')}${more}.`] : [];
 }
 
-export const sheetPart = async (
-  sheet: Spreadsheet,
+export function sheetPart(sheet: Spreadsheet): SourcePart {
+  const { name, lines } = sheet;
+  const readRow = createRowReader(sheet);
+  return { name, rows: { length: lines.length, at: index => readRow(lines[index] ?? '', index) } };
+}
+
+export const mapRows = <Result>(
+  { rows }: SourcePart,
   pace: Pace,
-): Promise<SourcePart> => ({
-  name: sheet.name,
-  rows: await mapPaced(sheet.lines, pace, createRowReader(sheet)),
-});
+  work: (row: SourceRow, index: number) => Result,
+) =>
+  mapPaced(Array(rows.length).fill(0), pace, (_, index) =>
+    work(rows.at(index) ?? { cells: {}, tags: [] }, index),
+  );
