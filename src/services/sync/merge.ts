@@ -9,6 +9,7 @@ import { unseenTexts } from '@/rules/records/typedText';
 import { hasContent, keyOf, travelForm } from '@/rules/versions';
 import type { AnyRecord } from '@/types/records';
 import type { ReplacedText } from '@/types/sync';
+import { offerMergedNotes, reopenTips } from './missedHandOvers';
 
 interface MergeOutcome {
   /** The records that changed the journal, as it now has them. */
@@ -106,7 +107,9 @@ export async function mergeRecords(
     new Set(stored.flatMap(placesAtStake)),
     [...placeCopies, ...records],
   );
-  remade.forEach(place => unsent.set(keyOf(place), place));
+  await offerMergedNotes(writer, unsent.values());
+  const reopened = await reopenTips(writer, [...changed.values()], before);
+  [...remade, ...reopened].forEach(record => unsent.set(keyOf(record), record));
   await writer.queue(null, [...unsent.values()]);
   const isSent = (record: AnyRecord) => !unsent.has(keyOf(record));
   return {
