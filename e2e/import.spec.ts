@@ -138,7 +138,8 @@ test('a pasted list gets its town and a guess, and a meal waits on its tip', asy
 }) => {
   await app.open({ settings: { venues: 'fixed' } });
   await app.tab('Places');
-  await app.button('Paste a list').click();
+  await app.button('Places menu').click();
+  await app.button(/^Paste a list/).click();
   await app
     .field('Your list')
     .fill('1. Padaria Azul – the buns\n2. Tasca do Largo 5/5');

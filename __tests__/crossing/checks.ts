@@ -11,7 +11,11 @@ const WORLD = { south: -90, north: 90, west: -180, east: 180 };
 const sum = numbers => numbers.reduce((all, each) => all + each, 0);
 
 export async function shownEntries({ journal }, tagKeys = []) {
-  const ids = await matchingEntryIds(journal, { ...NO_FILTER, text: '', tagKeys });
+  const ids = await matchingEntryIds(journal, {
+    ...NO_FILTER,
+    text: '',
+    tagKeys,
+  });
   return Promise.all(ids.map(id => findEntry(journal, id)));
 }
 
@@ -19,10 +23,19 @@ export async function expectScreensToAgree(core) {
   const { journal } = core;
   const filters = [[], ...(await listTags(journal)).map(tag => [tag.key])];
   for (const tagKeys of filters) {
-    const visited = new Set((await shownEntries(core, tagKeys)).map(entry => entry.place.id));
-    expect(new Set(await listPlaceIds(journal, listing({ shelf: 'been', tagKeys })))).toEqual(visited);
-    const wishes = await listPlaceIds(journal, listing({ shelf: 'wish', tagKeys }));
-    expect(await countPins(journal, { shelf: null, cuisine: null, tagKeys }, WORLD)).toBe(visited.size + wishes.length);
+    const visited = new Set(
+      (await shownEntries(core, tagKeys)).map(entry => entry.place.id),
+    );
+    expect(
+      new Set(await listPlaceIds(journal, listing({ shelf: 'been', tagKeys }))),
+    ).toEqual(visited);
+    const wishes = await listPlaceIds(
+      journal,
+      listing({ shelf: 'wish', tagKeys }),
+    );
+    expect(
+      await countPins(journal, { shelf: null, cuisine: null, tagKeys }, WORLD),
+    ).toBe(visited.size + wishes.length);
   }
 
   const entries = await shownEntries(core);
@@ -31,7 +44,10 @@ export async function expectScreensToAgree(core) {
   const { distribution, placeCount } = await readInsights(journal, null);
   expect(placeCount).toBe(places.length);
   expect(distribution).toEqual(
-    [5, 4, 3, 2, 1].map(rating => ({ rating, count: entries.filter(entry => entry.rating === rating).length })),
+    [5, 4, 3, 2, 1].map(rating => ({
+      rating,
+      count: entries.filter(entry => entry.rating === rating).length,
+    })),
   );
 }
 

@@ -11,10 +11,17 @@ const FIRST_SEED = Number(process.env.CROSSING_SEED ?? 1);
 const RUNS = Number(process.env.CROSSING_RUNS ?? 3);
 const STEPS = 60;
 
-const NAMES = Object.entries(ACTIONS).flatMap(([name, [weight]]) => Array(weight).fill(name));
+const NAMES = Object.entries(ACTIONS).flatMap(([name, [weight]]) =>
+  Array(weight).fill(name),
+);
 
 const entriesOn = async core =>
-  Object.fromEntries((await shownEntries(core)).map(({ id, dishName, notes }) => [id, { dishName, notes }]));
+  Object.fromEntries(
+    (await shownEntries(core)).map(({ id, dishName, notes }) => [
+      id,
+      { dishName, notes },
+    ]),
+  );
 
 async function live(seed, history) {
   const { random, clock, phones } = await openTwoPhones(seed);
@@ -27,7 +34,13 @@ async function live(seed, history) {
     let result;
     const lifetime = random.chance(0.15) ? random.below(40) : Infinity;
     const survived = await phone.survives(lifetime, async () => {
-      result = await ACTIONS[name][1]({ core: phone.core, random, word, undos, backups });
+      result = await ACTIONS[name][1]({
+        core: phone.core,
+        random,
+        word,
+        undos,
+        backups,
+      });
     });
     history.push(`${history.pop()}${survived ? '' : ', killed'}`);
     const { wrote, noted, removed = [], changed = [], merged } = result ?? {};
@@ -44,7 +57,9 @@ async function live(seed, history) {
       model.words.push(noted);
       expect(await shownNotes(phone.core)).toContain(noted);
     }
-    expect(Object.keys(after)).toEqual(expect.arrayContaining(Object.keys(before)));
+    expect(Object.keys(after)).toEqual(
+      expect.arrayContaining(Object.keys(before)),
+    );
     expect(after).toMatchObject(merged ? {} : before);
   }
 
@@ -56,17 +71,23 @@ async function live(seed, history) {
     const shown = [...(await shownNotes(a)), ...(await shownNotes(b))];
     expect(model.words.filter(word => !shown.includes(word))).toEqual([]);
     expect(await entriesOn(b)).toEqual(await entriesOn(a));
-    const sorted = async core => Object.values(await contents(core)).map(list => list.map(each => JSON.stringify(each)).sort());
+    const sorted = async core =>
+      Object.values(await contents(core)).map(list =>
+        list.map(each => JSON.stringify(each)).sort(),
+      );
     expect(await sorted(b)).toEqual(await sorted(a));
   }
 
   for (let step = 1; step <= STEPS; step++) {
     clock.advance(MINUTE);
     const phone = random.pick(phones);
-    const name = step % 20 ? random.pick([...NAMES, ...Array(8).fill('sync')]) : 'meet';
+    const name =
+      step % 20 ? random.pick([...NAMES, ...Array(8).fill('sync')]) : 'meet';
     history.push(`${step} ${'AB'[phones.indexOf(phone)]} ${name}`);
     if (name === 'sync') {
-      await phone.survives(random.pick([random.below(60), Infinity]), () => syncInTurn(phone.core));
+      await phone.survives(random.pick([random.below(60), Infinity]), () =>
+        syncInTurn(phone.core),
+      );
     } else {
       await (name === 'meet' ? meet() : act(phone, name, `w${step}`));
     }

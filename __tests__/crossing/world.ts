@@ -17,11 +17,16 @@ async function openMortal(overrides) {
     if (countdown < 0 || (isWriting && --countdown < 0)) {
       throw new Killed();
     }
-    isWriting = sql.startsWith('BEGIN') || (isWriting && sql !== 'COMMIT' && sql !== 'ROLLBACK');
+    isWriting =
+      sql.startsWith('BEGIN') ||
+      (isWriting && sql !== 'COMMIT' && sql !== 'ROLLBACK');
     return real.execute(sql, params);
   };
   const phone = {
-    core: await openPhone({ ...overrides, openDatabase: async () => ({ ...real, execute }) }),
+    core: await openPhone({
+      ...overrides,
+      openDatabase: async () => ({ ...real, execute }),
+    }),
 
     /** Gives false if the work did not live to finish. */
     async survives(statements, work) {
@@ -44,6 +49,14 @@ async function openMortal(overrides) {
 export async function openTwoPhones(seed) {
   const random = createRandom(seed);
   const clock = createFakeClock();
-  const shared = { clock, space: createCloudSpace(), newId: createRandom(-seed).uuid };
-  return { random, clock, phones: [await openMortal(shared), await openMortal(shared)] };
+  const shared = {
+    clock,
+    space: createCloudSpace(),
+    newId: createRandom(-seed).uuid,
+  };
+  return {
+    random,
+    clock,
+    phones: [await openMortal(shared), await openMortal(shared)],
+  };
 }

@@ -27,7 +27,9 @@ async function main() {
   for (const path of positionals) {
     const { parts } = await readPath(core, typedPath(path));
     for (const part of parts) {
-      await mapRows(part, createPace({}), row => read.push(readRow(row, { now: Date.now() })));
+      await mapRows(part, createPace({}), row =>
+        read.push(readRow(row, { now: Date.now() })),
+      );
     }
   }
   const match = createVenueMatcher(core, createTowns(core.device));

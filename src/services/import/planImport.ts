@@ -4,12 +4,7 @@ import { newOutcome } from '@/rules/import/review';
 import { createRowKeys, format1Row, importedId } from '@/rules/import/rowKeys';
 import type { ImportAnswers, PlannedRow, SurveyedPart } from '@/types/imports';
 import type { Job } from '@/types/job';
-import {
-  createPace,
-  nthStretch,
-  type Pace,
-  stretch,
-} from '@/utils/pace';
+import { createPace, nthStretch, type Pace, stretch } from '@/utils/pace';
 import type { Core } from '../core';
 import { markDuplicates } from './duplicates';
 import { findCorrectedRows, findEarlierRows, markChanges } from './earlierRows';
@@ -43,7 +38,8 @@ function createPartReader({
     let { list } = part;
     if (list && history.lists.size && !history.lists.has(list)) {
       const keysOf = createRowKeys();
-      const placeKeys = await mapRows(part,
+      const placeKeys = await mapRows(
+        part,
         stretch(pace, 0, 0),
         source => keysOf(readRow(source, context)).placeKey,
       );

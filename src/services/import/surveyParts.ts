@@ -9,11 +9,7 @@ import type {
   SurveyedPart,
 } from '@/types/imports';
 import type { Job } from '@/types/job';
-import {
-  createPace,
-  nthStretch,
-  type Pace,
-} from '@/utils/pace';
+import { createPace, nthStretch, type Pace } from '@/utils/pace';
 import { mapRows, sheetPart } from './readers/source';
 
 /** An address with a comma goes on to its town. */

@@ -1,6 +1,11 @@
 import { shortened } from '@/rules/import/cellText';
 import { createRowReader } from '@/rules/import/sheetRows';
-import type { ImportSource, SourcePart, SourceRow, Spreadsheet } from '@/types/imports';
+import type {
+  ImportSource,
+  SourcePart,
+  SourceRow,
+  Spreadsheet,
+} from '@/types/imports';
 import type { Device } from '@/types/platform';
 import { mapPaced, type Pace } from '@/utils/pace';
 import type { createRowTally } from '../refusals';
@@ -50,7 +55,13 @@ export function leftOutNotice(what: string, names: readonly string[]) {
 export function sheetPart(sheet: Spreadsheet): SourcePart {
   const { name, lines } = sheet;
   const readRow = createRowReader(sheet);
-  return { name, rows: { length: lines.length, at: index => readRow(lines[index] ?? '', index) } };
+  return {
+    name,
+    rows: {
+      length: lines.length,
+      at: index => readRow(lines[index] ?? '', index),
+    },
+  };
 }
 
 export const mapRows = <Result>(
