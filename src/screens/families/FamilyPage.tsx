@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { BlankState } from '@/components/feedback/BlankState';
 import { Notice } from '@/components/feedback/Notice';
 import { Pending } from '@/components/feedback/Pending';
@@ -28,6 +28,9 @@ interface FamilyPageProps {
   onBack?(): void;
 }
 
+/** The rest are mostly below the fold, and follow a frame later. */
+const FIRST_ROWS = 5;
+
 export function FamilyPage({ familyKey, onBack }: FamilyPageProps) {
   const navigation = useNavigation();
   const { query, area, setArea, showMore, move, exportAs } =
@@ -39,6 +42,7 @@ export function FamilyPage({ familyKey, onBack }: FamilyPageProps) {
   const uris = usePhotoUris();
   const short = useIsShort();
   const ranking = query.data;
+  const isDrawn = useDeferredValue(!!ranking);
 
   if (!ranking) {
     return (
@@ -154,36 +158,38 @@ export function FamilyPage({ familyKey, onBack }: FamilyPageProps) {
           <AreaChips cities={ranking.cities} area={area} onChange={setArea} />
         )}
         <Column>
-          {entries.map((entry, index) => (
-            <RankedRow
-              key={entry.id}
-              entry={entry}
-              rank={index + 1}
-              whereabouts={
-                ranking.closedIds.includes(entry.place.id)
-                  ? 'Closed'
-                  : nearMe
-                    ? distanceTo(entry.place)
-                    : entry.place.city
-              }
-              dated={entries.some(
-                other =>
-                  other !== entry &&
-                  other.dishName === entry.dishName &&
-                  other.place.id === entry.place.id,
-              )}
-              moves={
-                ordering
-                  ? { up: moveBy(index, -1), down: moveBy(index, 1) }
-                  : undefined
-              }
-              onPress={() =>
-                navigation.navigate('EntryDetail', { entryId: entry.id })
-              }
-            />
-          ))}
+          {(isDrawn ? entries : entries.slice(0, FIRST_ROWS)).map(
+            (entry, index) => (
+              <RankedRow
+                key={entry.id}
+                entry={entry}
+                rank={index + 1}
+                whereabouts={
+                  ranking.closedIds.includes(entry.place.id)
+                    ? 'Closed'
+                    : nearMe
+                      ? distanceTo(entry.place)
+                      : entry.place.city
+                }
+                dated={entries.some(
+                  other =>
+                    other !== entry &&
+                    other.dishName === entry.dishName &&
+                    other.place.id === entry.place.id,
+                )}
+                moves={
+                  ordering
+                    ? { up: moveBy(index, -1), down: moveBy(index, 1) }
+                    : undefined
+                }
+                onPress={() =>
+                  navigation.navigate('EntryDetail', { entryId: entry.id })
+                }
+              />
+            ),
+          )}
         </Column>
-        {entries.length < entryCount && (
+        {isDrawn && entries.length < entryCount && (
           <ActionButton kind="text" text="Show more" onPress={showMore} />
         )}
       </Column>

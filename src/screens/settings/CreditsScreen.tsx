@@ -27,7 +27,7 @@ const PASSAGES: Passage[] = [
   {
     icon: 'code',
     title: 'Libraries',
-    text: 'React Native, React Navigation, Expo modules, Reanimated, Gesture Handler, FlashList, Bottom Sheet, react-native-maps, Nitro SQLite, Jotai, React Hook Form, Yup, date-fns, Papa Parse, fflate, htmlparser2 and Feather icons (MIT); Fuse.js (Apache 2.0); ExifReader (MPL 2.0); SQLite (public domain).',
+    text: 'React Native, React Navigation, Expo modules, Reanimated, Gesture Handler, FlashList, Bottom Sheet, react-native-maps, Nitro SQLite, Jotai, React Hook Form, Yup, date-fns, Papa Parse, fflate, htmlparser2 and Feather icons (MIT); Fuse.js (Apache 2.0); damerau-levenshtein (BSD 2-Clause); ExifReader (MPL 2.0); SQLite (public domain).',
   },
 ];
 
