@@ -21,7 +21,7 @@ const PASSAGES: Passage[] = [
   {
     icon: 'map',
     title: 'Google draws the map',
-    text: 'Google’s map library fetches the areas that you look at, and reports its own usage data, such as device details and your IP address, to Google. Your dishes, ratings and notes are never given to it.',
+    text: 'Google’s map library fetches the areas that you look at, and reports its own usage and crashes to Google, with device details, your IP address, and device and user ids. Your dishes, ratings and notes are never given to it.',
   },
   {
     icon: 'navigation',

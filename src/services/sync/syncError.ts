@@ -20,6 +20,8 @@ export function problemOf(error: unknown): SyncProblem {
   return errorCode(error) === 'diskFull' ? 'deviceFull' : 'fault';
 }
 
+const EVERYDAY: SyncProblem[] = ['offline', 'signedOut', 'waiting'];
+
 /** For `catch`: logs the failure and gives its problem. Cancelling is none, and goes on up. */
 export const asProblem =
   (event: LogEvent) =>
@@ -28,7 +30,7 @@ export const asProblem =
       throw error;
     }
     const problem = problemOf(error);
-    if (problem !== 'offline' && problem !== 'waiting') {
+    if (!EVERYDAY.includes(problem) || (error as SyncError).cause) {
       logError(event, error);
     }
     return problem;
