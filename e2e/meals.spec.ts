@@ -179,16 +179,18 @@ test('a person is renamed everywhere, and stays out of Tags', async ({
 test('Hide calories takes them off every screen and keeps them', async ({
   app,
 }) => {
-  const flip = async () => {
+  const hide = async hidden => {
     await app.tab('Settings');
-    await app.page.getByRole('switch', { name: 'Hide calories' }).click();
+    await app.page
+      .getByRole('switch', { name: 'Hide calories' })
+      .setChecked(hidden);
     await app.tab('Journal');
     await app.button(/^Octopus/).click();
     await app.heading('Octopus').waitFor();
   };
   const calories = app.text(/kcal|calorie/i);
   await app.open({ places: LUNCH, settings: { food: 'fixed' } });
-  await flip();
+  await hide(true);
   await expect(calories).toHaveCount(0);
   await app.button('Edit').click();
   await app.pick(app.button('Take photo'), [await photoFile()]);
@@ -198,6 +200,6 @@ test('Hide calories takes them off every screen and keeps them', async ({
   await app.button('Save').click();
   await app.button('Back').click();
 
-  await flip();
+  await hide(false);
   await expect(app.text('420 kcal')).toBeVisible();
 });
