@@ -146,9 +146,9 @@ test('photos: an unreadable one is reported, the limit is named, and any can be 
   await expect(app.text('1 photo could not be read.')).toBeVisible();
   await expect.poll(() => shownWidths(page)).toEqual([10, 20, 30, 40]);
 
-  await app.button('Photo 3').click();
+  await app.button(/^Photo 3/).click();
   await app.button('Make it the cover').click();
-  await app.button('Photo 2').click();
+  await app.button(/^Photo 2/).click();
   await app.button('Remove photo').click();
   await expect.poll(() => shownWidths(page)).toEqual([30, 20, 40]);
 

@@ -188,7 +188,7 @@ test('the first launch offers Import and Restore', async ({ app }) => {
     .sheet()
     .getByRole('button', { name: /^Restore/ })
     .click();
-  await expect(app.text(/^(Restored|Journal restored)/)).toBeVisible();
+  await expect(app.text(/^Restored \d+ entries and \d+ photos$/)).toBeVisible();
   await expect(
     app.button(/, best rating|places here/).first(),
   ).toBeInViewport();

@@ -84,7 +84,7 @@ export function PhotoStage(props: PhotoStageProps) {
         {photos.map(({ id, uri }, index) => (
           <Tappable
             key={id}
-            aria-label={`Photo ${index + 1}${index ? '' : ', the cover'}`}
+            aria-label={`Photo ${index + 1}${photos.length > 1 ? `/${photos.length}` : ''}${index ? '' : ', the cover'}`}
             onPress={() => onOpen(id)}>
             <PhotoTile
               uri={uri}

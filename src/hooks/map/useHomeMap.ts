@@ -27,6 +27,7 @@ import type { PinFilter } from '@/types/pins';
 import { useCore } from '../useCore';
 import { useFeedback } from '../useFeedback';
 import { useMapCamera } from './useMapCamera';
+import { usePinKinds } from './usePins';
 
 const UNMOVED_METRES = 10;
 const UNREADABLE = 'Your pins could not be read.';
@@ -49,11 +50,12 @@ export function useHomeMap() {
   const { size, viewport, moveTo, fit } = map;
   const camera = viewport?.camera ?? null;
   const opened = useRef<MapCamera>(null);
+  const isDirected = useRef(false);
   const [newPin, setNewPin] = useAtom(newPinAtom);
   const [wanted, setWanted] = useAtom(wantedPinsAtom);
   const position = useAtomValue(positionAtom);
 
-  // A first fix that comes late moves the map only if the user has not.
+  // A late first fix, or a journal that arrives whole, moves the map only if nothing else has.
   const open = useEffectEvent(() => {
     const unmoved =
       !camera ||
@@ -68,15 +70,20 @@ export function useHomeMap() {
           size,
           margins,
         );
-        moveTo(opened.current, false);
+        if (!camera || !isDirected.current) {
+          moveTo(opened.current, false);
+        }
       });
     }
   });
   const [measured, located] = [!!size, !!position];
-  useEffect(() => open(), [measured, located]);
+  const kinds = usePinKinds();
+  const isEmpty = !!kinds && !kinds.hasRated && !kinds.hasWishes;
+  useEffect(() => open(), [measured, located, isEmpty]);
 
   const reveal = useEffectEvent((pin: Point) => {
     setNewPin(null);
+    isDirected.current = true;
     store.set(pinFilterAtom, NO_PIN_FILTER);
     if (
       viewport &&
