@@ -1,7 +1,7 @@
-import type { JournalRecord } from '@/types/records';
+import type { AnyRecord, JournalRecord } from '@/types/records';
 import { IS_KEPT, selectPlaces } from '../places';
 import { fieldSql } from '../recordColumns';
-import { forReading, recordsWhere } from '../records';
+import { forReading } from '../records';
 import { clause, LIST, listOf, type Sql } from '../sql';
 
 export const allPlaceIds = (db: Sql) =>
@@ -43,15 +43,14 @@ export const loggedMeals = (db: Sql, ids: Iterable<string>) =>
 
 /** The entries with these ids, or else the meals that wait under them on a tip. */
 export async function mealsWithIds(db: Sql, ids: Iterable<string>) {
-  const records = await recordsWhere(
-    db,
-    clause(
-      `id IN ${LIST} AND NOT deleted AND (type = 'entry'
-         OR type = 'waitingMeal' AND EXISTS (SELECT 1 FROM tips WHERE tips.id = ownerId))
-       ORDER BY type DESC`,
-      listOf(ids),
-    ),
+  const bodies = await db.column<string>(
+    `SELECT body FROM json_each(?) wanted CROSS JOIN records ON records.id = wanted.value
+     WHERE NOT deleted AND (+records.type = 'entry'
+       OR +records.type = 'waitingMeal' AND EXISTS (SELECT 1 FROM tips WHERE tips.id = ownerId))
+     ORDER BY +records.type DESC`,
+    [listOf(ids)],
   );
+  const records = bodies.map(body => JSON.parse(body) as AnyRecord);
   return new Map<string, JournalRecord<'entry' | 'waitingMeal'>>(
     records.map(record => [
       record.id,
