@@ -1,4 +1,4 @@
-import type { FoundTag, MatchClues } from '@/types/search';
+import type { FoundTag, MatchClues, SearchWord } from '@/types/search';
 import { clause, LIST, listOf, type Sql } from '../sql';
 
 /** The tags and people with one of the words in their name. */
@@ -16,11 +16,18 @@ type CluesRow = Omit<MatchClues, 'words' | 'placeTagKeys'> & {
 };
 
 /** What a search can match on these entries, beyond what a list shows of them. */
-export async function cluesOf(db: Sql, entryIds: string[]) {
+export async function cluesOf(
+  db: Sql,
+  entryIds: string[],
+  words: SearchWord[],
+) {
+  const placeTags = words.some(word => word.tags.some(tag => tag.onPlaces))
+    ? '(SELECT json_group_array(tagKey) FROM place_tags WHERE placeId = places.id AND own)'
+    : "'[]'";
   const rows = await db.all<CluesRow>(
     `SELECT entries.id, family, entries.cuisine, address, city, metro, district, borough, countryCode,
        latinName, spellings, places.cuisine AS placeCuisine, places.notes AS placeNotes,
-       (SELECT json_group_array(tagKey) FROM place_tags WHERE placeId = places.id AND own) AS placeTagKeys
+       ${placeTags} AS placeTagKeys
      FROM entries CROSS JOIN places ON places.id = entries.placeId WHERE entries.id IN ${LIST}`,
     [listOf(entryIds)],
   );

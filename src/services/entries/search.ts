@@ -20,7 +20,7 @@ async function foundEntries(
 ): Promise<FoundEntry[]> {
   const [entries, clues] = await Promise.all([
     entrySummaries(db, ids),
-    ids.length && words.length ? cluesOf(db, ids) : null,
+    ids.length && words.length ? cluesOf(db, ids, words) : null,
   ]);
   return entries.map(entry => {
     const own = clues?.get(entry.id);
