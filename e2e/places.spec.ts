@@ -111,7 +111,12 @@ test('notes and dropped pins are exported only once they are ticked', async ({
       dishesAt('Balcão', NORTH, { dish: 'Lunch', notes: 'Rude waiter' }),
     ],
   });
-  await app.logDish({ dish: 'Granny’s stew' });
+  await app.button('Add entry').click();
+  await app.button(/^Place: New place/).waitFor();
+  await app.field('Dish name').fill('Granny’s stew');
+  await app.radio('4 stars').click();
+  await app.button('Save').click();
+  await app.heading('Granny’s stew').waitFor();
   await app.button('Back').click();
   await app.tab('Journal');
   await app.button('Journal menu').click();
