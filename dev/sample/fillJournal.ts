@@ -13,6 +13,7 @@ import {
 } from '@/services/photos/photoFiles';
 import { changePlace, saveWish } from '@/services/places/editPlace';
 import { saveTip } from '@/services/tips/editTip';
+import { findTowns } from '@/services/places/towns';
 import type { Photo } from '@/types/journal';
 import type { Device } from '@/types/platform';
 import type { MealTime } from '@/types/records';
@@ -134,6 +135,7 @@ export async function fillJournal(
   await core.journal.run('PRAGMA journal_mode = MEMORY');
   if (errand.kind === 'generate') {
     await generateJournal(core.journal, errand);
+    await findTowns(core);
   } else if (errand.kind === 'places') {
     await addPlaces(core, errand.places);
   } else {
