@@ -145,6 +145,26 @@ test('taps: a meal is rated in one, and the batch tagged; only estimates that we
   await expect(app.text('540 kcal')).toBeHidden();
 });
 
+test('a name for an unlisted spot is offered to the other meals there', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 760 });
+  await app.open({ settings });
+  await addFromPhotos(app, [shot(0, NORTH), shot(5, NORTH), shot(DAY, NORTH)]);
+  await app.button('2 photos').click();
+  await app.button('Make each photo an entry').click();
+  await app.button('Save 0 of 3').waitFor();
+  await app.button('Place: Pin from the photo').first().click();
+  await app.button(/Drop pin here/).click();
+  await app.field('Place name').fill('Stall');
+  await app.button('Use this pin').click();
+  await expect(app.sheet()).toContainText('1 other meal');
+  await app.button('Cancel').click();
+  await app.button('Also at Stall?').click();
+  await expect(app.button('Place: Stall')).toHaveCount(2);
+});
+
 test('a photo that says nothing is saved only once its dish, place and date are given', async ({
   app,
   page,
