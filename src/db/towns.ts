@@ -1,7 +1,7 @@
 import type { Spot, Town } from '@/types/venues';
 import type { Sql } from './sql';
 import { refreshViews } from './views/refresh';
-import { addAll, createStaleSet } from './views/stale';
+import { createStaleSet } from './views/stale';
 import type { Writer } from './writer';
 
 export type PlaceSpot = Required<Spot> & { id: string; townBasis: string };
@@ -21,23 +21,13 @@ export async function keepTowns(
   edition: string,
   found: (PlaceSpot & { town: Town | null })[],
 ): Promise<void> {
-  const ids = await writer.column<string>(
-    `UPDATE places SET foundTown = spot.value ->> 'town', townEdition = ?
-     FROM json_each(?) spot
-     WHERE places.id = spot.value ->> 'id' AND townBasis = spot.value ->> 'basis'
-     RETURNING places.id`,
-    [
-      edition,
-      JSON.stringify(
-        found.map(spot => ({
-          id: spot.id,
-          town: spot.town,
-          basis: spot.townBasis,
-        })),
-      ),
-    ],
-  );
   const stale = createStaleSet();
-  addAll(stale.changed.place, ids);
+  for (const { id, town, townBasis } of found) {
+    await writer.run(
+      'UPDATE places SET foundTown = ?, townEdition = ? WHERE id = ? AND townBasis = ?',
+      [town && JSON.stringify(town), edition, id, townBasis],
+    );
+    stale.changed.place.add(id);
+  }
   await refreshViews(writer, stale, writer.now);
 }
