@@ -5,7 +5,7 @@ import type { PlaceGlance, TonightOrigin } from '@/types/places';
 import type { Viewport } from '@/types/pins';
 import type { Clock } from '@/types/platform';
 import { uniqueBy } from '@/utils/collections';
-import { monthLabel, starsLabel } from '@/utils/format';
+import { monthLabel, starsLabel, tenthsLabel } from '@/utils/format';
 import { counted } from '@/utils/text';
 import { metresBetween } from './geo';
 import { isWellInView } from './map/viewport';
@@ -76,7 +76,7 @@ function praise({ toOrder, isFavorite, meanRating }: PlaceGlance): string {
   }
   return isFavorite
     ? 'You gave it a heart'
-    : `You gave it ${meanRating} stars on average`;
+    : `You gave it ${tenthsLabel(meanRating ?? 0)} stars on average`;
 }
 
 export function reasonToGo(place: PlaceGlance, clock: Clock): string {
@@ -119,7 +119,7 @@ export const likedCuisines = (cuisines: readonly RatedCuisine[]) =>
     );
 
 export const reasonToTry = ({ name, mean, entryCount }: RatedCuisine): string =>
-  `${name} averages ${mean} stars over your ${counted(entryCount, 'dish', 'dishes')}. You have not logged anything here.`;
+  `${name} averages ${tenthsLabel(mean ?? 0)} stars over your ${counted(entryCount, 'dish', 'dishes')}. You have not logged anything here.`;
 
 /** From the map, Tonight is about what the map shows, unless the user is on it or close by. */
 export function originOfView(

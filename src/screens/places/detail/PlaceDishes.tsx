@@ -8,6 +8,7 @@ import type { PlaceHistory } from '@/hooks/places/usePlaceHistory';
 import { usePhotoUris } from '@/hooks/usePhotoUris';
 import { briefNote } from '@/rules/places/listing';
 import type { GatheredDish, Verdict } from '@/types/places';
+import { tenthsLabel } from '@/utils/format';
 import { dotted, grouped } from '@/utils/text';
 
 interface PlaceDishesProps {
@@ -35,7 +36,10 @@ export function PlaceDishes({
       key={dish.id}
       uri={thumbnail(dish.cover)}
       title={dish.dishName}
-      caption={dotted(`★ ${dish.mean}`, repeats(dish))}
+      caption={dotted(
+        `★ ${dish.timesHad > 1 ? tenthsLabel(dish.mean) : dish.mean}`,
+        repeats(dish),
+      )}
       onPress={() => onOpen(dish.id)}
     />
   );
