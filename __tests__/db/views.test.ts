@@ -30,7 +30,7 @@ test('after renames, merges and deletes the derived tables equal a rebuild', asy
   await deleteTag(core, third.key);
   await changePlace(core, a, { name: 'Gołąbki 🍜', tagNames: [second.name] });
   await mergePlaces(core, a, b);
-  await mergePlaces(core, b, c);
+  await changePlace(core, b, { name: 'Renamed as it merges', mergedInto: c });
   await changePlace(core, c, { name: 'Renamed' });
   await deleteEntry(core, entryId);
 

@@ -109,7 +109,7 @@ export const ENTRIES: View = {
         `UPDATE entries INDEXED BY entries_by_place
          SET searchText = substr(searchText, 1, ownTextLength) ||
            (SELECT searchText FROM places WHERE places.id = placeId)
-         WHERE placeId IN ${LIST}`,
+         WHERE placeId IN (SELECT id FROM places WHERE id IN ${LIST})`,
         [listOf(stale.reworded.place)],
       );
     }
