@@ -75,8 +75,13 @@ export function useFormPhotos(form: OpenForm) {
           toast({ tone: 'warning', text });
         }
       }),
-    /** Resolves once every picked photo is in the form, with what it says. */
-    settled: async () => underWay.current,
+    /** Resolves once every picked photo is in the form, with what it and a fix that has come say. */
+    async settled() {
+      if (form.read().fix && !form.read().place) {
+        track(NOT_UPDATED, () => guessSetting(core, form));
+      }
+      await underWay.current;
+    },
     makeCover(photo: Photo) {
       const others = form.read().photos.filter(({ id }) => id !== photo.id);
       form.change({ photos: [photo, ...others] });
