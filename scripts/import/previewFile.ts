@@ -13,11 +13,9 @@ import { localDay } from '@/rules/mealTime';
 import type { Core } from '@/services/core';
 import { customsOf } from '@/services/import/meals';
 import { planImport } from '@/services/import/planImport';
-import { readImportFile } from '@/services/import/readFile';
 import { leftOutNotice } from '@/services/import/readers/source';
 import { surveyParts } from '@/services/import/surveyParts';
 import { townProblem } from '@/services/import/towns';
-import type { PickedDocument } from '@/types/files';
 import type {
   ImportAnswers,
   ImportQuestion,
@@ -99,13 +97,6 @@ export async function planSource(
     ],
   };
 }
-
-export const planFile = async (
-  core: Core,
-  file: PickedDocument,
-  answers?: Answers,
-  job?: Job,
-) => planSource(core, await readImportFile(core, file, job), answers, job);
 
 function previewItem(core: Core, planned: PlannedRow) {
   const { row, place, outcome } = planned;

@@ -1,9 +1,4 @@
-import type {
-  AnyRecord,
-  JournalRecord,
-  RecordKey,
-  RecordType,
-} from '@/types/records';
+import type { AnyRecord, RecordKey, RecordType } from '@/types/records';
 import { hasContent } from '../versions';
 import type { Definition } from './definition';
 import { ENTRY } from './entry';
@@ -72,10 +67,6 @@ const UNKNOWN_TYPE = describe({ fields: {} });
 /** A type from a newer app has an empty definition. */
 export const definitionOf = (type: string) =>
   DESCRIPTIONS.get(type) ?? UNKNOWN_TYPE;
-
-/** Narrows a record that is already known to be valid, and has been given its defaults. */
-export const isJournalRecord = (record: AnyRecord): record is JournalRecord =>
-  DESCRIPTIONS.has(record.type) && hasContent(record);
 
 export type OpenRecord = AnyRecord & Record<string, unknown>;
 

@@ -69,5 +69,3 @@ export async function readHistory(db: Sql, pace: Pace) {
   });
   return { byKey, byPlace, byEntry, lists, format1Stamps };
 }
-
-export type History = Awaited<ReturnType<typeof readHistory>>;
