@@ -45,10 +45,10 @@ const FORBIDDEN = {
   store: [...ABOVE_SERVICES, 'services', 'db'],
   db: [...ABOVE_SERVICES, 'services', 'store'],
   rules: ABOVE_RULES,
-  utils: ABOVE_RULES,
+  utils: [...ABOVE_RULES, 'rules', 'theme'],
   theme: ABOVE_RULES,
-  constants: ABOVE_RULES,
-  types: ABOVE_RULES,
+  constants: [...ABOVE_RULES, 'rules', 'theme'],
+  types: [...ABOVE_RULES, 'rules', 'theme'],
 };
 const WITHOUT_REACT = ['services', 'store', 'db', 'rules', 'utils'];
 

@@ -1,8 +1,8 @@
 import { DAY } from '@/constants/time';
 import { findEntry } from '@/db/entries';
-import { findPlace } from '@/db/places';
+import { findPlace } from '@/db/places/places';
 import { listTags } from '@/db/tags';
-import { pinChoice } from '@/rules/placeIdentity';
+import { pinChoice } from '@/rules/places/placeIdentity';
 import { deleteEntry } from '@/services/entries/deleteEntry';
 import { saveWish } from '@/services/places/editPlace';
 import { purgeExpired } from '@/services/purge';

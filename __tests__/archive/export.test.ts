@@ -2,7 +2,7 @@ import Papa from 'papaparse';
 import { findEntry } from '@/db/entries';
 import { readRecord } from '@/db/records';
 import { guardedCell, unguardedCell } from '@/rules/archive/cellText';
-import { pinChoice, savedChoice } from '@/rules/placeIdentity';
+import { pinChoice, savedChoice } from '@/rules/places/placeIdentity';
 import { exportJournal } from '@/services/archive/exportJournal';
 import { STAGES } from '@/services/archive/job';
 import { clearArchiveFiles } from '@/services/archive/workspace';

@@ -1,14 +1,14 @@
 import { readFileSync } from 'node:fs';
 import Sqlite from 'better-sqlite3';
 import { strFromU8, unzipSync } from 'fflate';
-import { keptDrafts } from '@/db/drafts';
+import { keptDrafts } from '@/db/editor/drafts';
 import { findEntry } from '@/db/entries';
-import { findPlace } from '@/db/places';
+import { findPlace } from '@/db/places/places';
 import { countEntries } from '@/db/recovery';
-import { pinChoice } from '@/rules/placeIdentity';
+import { pinChoice } from '@/rules/places/placeIdentity';
 import { travelForm } from '@/rules/versions';
 import { restoreEntry } from '@/services/entries/deleteEntry';
-import { saveForm } from '@/services/entries/drafts';
+import { saveForm } from '@/services/editor/drafts';
 import { syncNow } from '@/services/sync/engine';
 import { syncStatusAtom } from '@/store/atoms/sync';
 import { createFakeClock } from '../../dev/fakes/clock';

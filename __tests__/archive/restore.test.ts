@@ -1,6 +1,6 @@
 import { rmSync } from 'node:fs';
 import { findEntry } from '@/db/entries';
-import { countPending } from '@/db/outbox';
+import { countPending } from '@/db/sync/outbox';
 import { photoUri } from '@/services/photos/photoFiles';
 import { syncNow } from '@/services/sync/engine';
 import { createCloudSpace } from '../../dev/fakes/cloud';

@@ -1,9 +1,9 @@
 import fc from 'fast-check';
 import { DAY } from '@/constants/time';
 import { findEntry } from '@/db/entries';
-import { HAS_PIN, selectPlaces } from '@/db/places';
+import { HAS_PIN, selectPlaces } from '@/db/places/places';
 import { listTags, tagsOfPlace } from '@/db/tags';
-import { pinChoice, savedChoice } from '@/rules/placeIdentity';
+import { pinChoice, savedChoice } from '@/rules/places/placeIdentity';
 import { eraseDevice } from '@/services/archive/eraseDevice';
 import { deleteEntry } from '@/services/entries/deleteEntry';
 import { mergePlaces, saveWish } from '@/services/places/editPlace';

@@ -9,7 +9,7 @@ import { tmpdir } from 'node:os';
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import sharp from 'sharp';
 import { findEntry } from '@/db/entries';
-import { savedChoice } from '@/rules/placeIdentity';
+import { savedChoice } from '@/rules/places/placeIdentity';
 import { exportJournal } from '@/services/archive/exportJournal';
 import { closeBackup, openBackup } from '@/services/archive/openBackup';
 import { restoreBackup } from '@/services/archive/restoreBackup';

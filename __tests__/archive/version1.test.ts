@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
 import { unzipSync } from 'fflate';
-import { keptDrafts } from '@/db/drafts';
+import { keptDrafts } from '@/db/editor/drafts';
 import { findEntry } from '@/db/entries';
-import { IS_WISH, selectPlaces } from '@/db/places';
+import { IS_WISH, selectPlaces } from '@/db/places/places';
 import { syncCounts } from '@/db/sync/counts';
 import { tagsOfPlace } from '@/db/tags';
 import { restoreEntry } from '@/services/entries/deleteEntry';

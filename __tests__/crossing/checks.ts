@@ -1,9 +1,9 @@
 import { findEntry } from '@/db/entries';
-import { countPins } from '@/db/pins';
-import { listPlaceIds, listPlaces } from '@/db/placeLists';
+import { countPins } from '@/db/map/pins';
+import { listPlaceIds, listPlaces } from '@/db/places/placeLists';
 import { listTags } from '@/db/tags';
-import { NO_FILTER } from '@/rules/entryFilter';
-import { matchingEntryIds } from '@/services/entries/search';
+import { NO_FILTER } from '@/rules/search/entryFilter';
+import { matchingEntryIds } from '@/services/search/searchEntries';
 import { readInsights } from '@/services/insights/readInsights';
 import { listing } from '../places/support';
 

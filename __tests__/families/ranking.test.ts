@@ -1,4 +1,4 @@
-import { pinChoice } from '@/rules/placeIdentity';
+import { pinChoice } from '@/rules/places/placeIdentity';
 import { deleteEntry, restoreEntry } from '@/services/entries/deleteEntry';
 import {
   giveVerdict,

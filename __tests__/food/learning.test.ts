@@ -1,8 +1,8 @@
 import { countUnstudied } from '@/db/food/looks';
-import { blankForm } from '@/rules/forms/entryForm';
-import { pinChoice } from '@/rules/placeIdentity';
+import { blankForm } from '@/rules/editor/entryForm';
+import { pinChoice } from '@/rules/places/placeIdentity';
 import { eraseDevice } from '@/services/archive/eraseDevice';
-import { saveForm } from '@/services/entries/drafts';
+import { saveForm } from '@/services/editor/drafts';
 import { alikeEntries } from '@/services/food/alikeEntries';
 import { guessDish, studyPhoto } from '@/services/food/guessDish';
 import { learnFromEntry, learnFromOlderPhotos } from '@/services/food/learning';

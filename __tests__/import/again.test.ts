@@ -1,4 +1,4 @@
-import { pinChoice } from '@/rules/placeIdentity';
+import { pinChoice } from '@/rules/places/placeIdentity';
 import { deleteEntry } from '@/services/entries/deleteEntry';
 import { restoreImport } from '@/services/import/restoreImport';
 import { runImport } from '@/services/import/runImport';

@@ -7,7 +7,7 @@ import { linkPoint, roughLinkPoint } from '@/rules/import/mapLinks';
 import { readPoint, readPosition } from '@/rules/import/positions';
 import { readPrice, settlePrice } from '@/rules/import/prices';
 import { readScore, starsOf } from '@/rules/import/ratings';
-import { wallClock } from '@/rules/mealTime';
+import { wallClock } from '@/rules/meals/mealTime';
 
 const LOS_ANGELES = () => -420;
 

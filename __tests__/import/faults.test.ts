@@ -1,6 +1,6 @@
 import { listImports, listUndoneImports } from '@/db/import/imports';
-import { countPending } from '@/db/outbox';
-import { pinChoice } from '@/rules/placeIdentity';
+import { countPending } from '@/db/sync/outbox';
+import { pinChoice } from '@/rules/places/placeIdentity';
 import { restoreImport } from '@/services/import/restoreImport';
 import { undoImport } from '@/services/import/undoImport';
 import { pinTip } from '@/services/tips/editTip';

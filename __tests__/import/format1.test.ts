@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
 import { listImports } from '@/db/import/imports';
-import { pinChoice } from '@/rules/placeIdentity';
+import { pinChoice } from '@/rules/places/placeIdentity';
 import { restoreImport } from '@/services/import/restoreImport';
 import { undoImport } from '@/services/import/undoImport';
 import { pinTip } from '@/services/tips/editTip';

@@ -1,12 +1,12 @@
 import { findEntry } from '@/db/entries';
 import { listImports } from '@/db/import/imports';
-import { countPending } from '@/db/outbox';
-import { findPlace } from '@/db/places';
+import { countPending } from '@/db/sync/outbox';
+import { findPlace } from '@/db/places/places';
 import { recordsWhere } from '@/db/records';
 import { clause } from '@/db/sql';
 import { DAY } from '@/constants/time';
-import { ENTRY_SCHEMA, formOfEntry } from '@/rules/forms/entryForm';
-import { pinChoice } from '@/rules/placeIdentity';
+import { ENTRY_SCHEMA, formOfEntry } from '@/rules/editor/entryForm';
+import { pinChoice } from '@/rules/places/placeIdentity';
 import { invalidField } from '@/rules/records/validation';
 import { saveWish } from '@/services/places/editPlace';
 import { purgeExpired } from '@/services/purge';

@@ -1,5 +1,5 @@
 import { roughLinkPoint } from '@/rules/import/mapLinks';
-import { pinChoice } from '@/rules/placeIdentity';
+import { pinChoice } from '@/rules/places/placeIdentity';
 import { undoImport } from '@/services/import/undoImport';
 import { createFakePlaceSearch } from '../../dev/fakes/placeSearch';
 import { LISBON, logDish } from '../support/core';

@@ -1,4 +1,4 @@
-import { pinChoice } from '@/rules/placeIdentity';
+import { pinChoice } from '@/rules/places/placeIdentity';
 import { writeTextFiles } from '@/services/archive/writeTextFiles';
 import { saveWish } from '@/services/places/editPlace';
 import { saveTip } from '@/services/tips/editTip';

@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { zipSync } from 'fflate';
 import { findEntry } from '@/db/entries';
-import { selectPlaces } from '@/db/places';
+import { selectPlaces } from '@/db/places/places';
 import { liveRecords, readRecord } from '@/db/records';
 import { clause } from '@/db/sql';
 import { listTags, tagsOfPlace } from '@/db/tags';

@@ -1,6 +1,6 @@
 import { DAY } from '@/constants/time';
 import { listImports, listUndoneImports } from '@/db/import/imports';
-import { pinChoice } from '@/rules/placeIdentity';
+import { pinChoice } from '@/rules/places/placeIdentity';
 import { restoreEntry } from '@/services/entries/deleteEntry';
 import { restoreImport } from '@/services/import/restoreImport';
 import { undoImport } from '@/services/import/undoImport';

@@ -5,19 +5,19 @@ import {
   IS_WISH,
   searchPlaces,
   selectPlaces,
-} from '@/db/places';
+} from '@/db/places/places';
 import { listTags, tagsOfPlace } from '@/db/tags';
-import { fromWallClock } from '@/rules/mealTime';
-import { idFromName, venueChoice } from '@/rules/placeIdentity';
+import { fromWallClock } from '@/rules/meals/mealTime';
+import { idFromName, venueChoice } from '@/rules/places/placeIdentity';
 import { resolveRedirects } from '@/rules/redirects';
 import { deleteEntry, restoreEntry } from '@/services/entries/deleteEntry';
-import { suggestDishNames } from '@/services/entries/dishNames';
+import { suggestDishNames } from '@/services/editor/dishNames';
 import {
   keepDraft,
   saveForm,
   startEditing,
   startNextDish,
-} from '@/services/entries/drafts';
+} from '@/services/editor/drafts';
 import {
   changePlace,
   mergePlaces,

@@ -1,18 +1,18 @@
 import { cpSync, mkdtempSync, readdirSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { DAY } from '@/constants/time';
-import { findDraft } from '@/db/drafts';
+import { findDraft } from '@/db/editor/drafts';
 import { countEntries, deletedEntries, findEntry } from '@/db/entries';
 import { openJournal } from '@/db/journal';
 import { MIGRATIONS } from '@/db/migrations';
-import { photoIdOfFile } from '@/rules/photoFiles';
-import { pinChoice } from '@/rules/placeIdentity';
+import { photoIdOfFile } from '@/rules/photos/photoFiles';
+import { pinChoice } from '@/rules/places/placeIdentity';
 import { deleteEntry } from '@/services/entries/deleteEntry';
 import {
   autosaveDraft,
   saveForm,
   startEditing,
-} from '@/services/entries/drafts';
+} from '@/services/editor/drafts';
 import { sweepOrphanPhotos } from '@/services/photos/sweep';
 import { takeInPhoto } from '@/services/photos/takeIn';
 import { purgeExpired } from '@/services/purge';

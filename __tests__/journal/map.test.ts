@@ -1,6 +1,6 @@
-import { bestPinsIn } from '@/db/pins';
+import { bestPinsIn } from '@/db/map/pins';
 import { boundsAround, metresBetween } from '@/rules/geo';
-import { pinChoice } from '@/rules/placeIdentity';
+import { pinChoice } from '@/rules/places/placeIdentity';
 import { cameraAt, cameraFitting, viewBounds } from '@/rules/map/viewport';
 import { ratedCells } from '@/db/insights/visits';
 import { areaOfCell } from '@/rules/insights/ratedAreas';

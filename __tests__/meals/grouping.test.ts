@@ -4,10 +4,10 @@ import { findEntry } from '@/db/entries';
 import { mealAt, mealPage } from '@/db/meals';
 import { mealsOf } from '@/rules/meals/grouping';
 import { companyLabel, mealTotal } from '@/rules/meals/wording';
-import { idFromName } from '@/rules/placeIdentity';
+import { idFromName } from '@/rules/places/placeIdentity';
 import { deleteEntry } from '@/services/entries/deleteEntry';
-import { saveForm } from '@/services/entries/drafts';
-import { mealCorrectionOf } from '@/services/entries/mealCorrection';
+import { saveForm } from '@/services/editor/drafts';
+import { mealCorrectionOf } from '@/services/editor/mealCorrection';
 import { logDish, openTestCore } from '../support/core';
 import { openEditor, stepped, venueAt } from './support';
 

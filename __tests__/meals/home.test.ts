@@ -1,8 +1,12 @@
 import { DAY } from '@/constants/time';
-import { currentHome } from '@/db/home';
+import { currentHome } from '@/db/places/home';
 import { mostVisitedPlaces } from '@/db/insights/visits';
-import { nearestFavouriteIds } from '@/db/watchPlaces';
-import { idFromName, pinChoice, savedChoice } from '@/rules/placeIdentity';
+import { nearestFavouriteIds } from '@/db/watch';
+import {
+  idFromName,
+  pinChoice,
+  savedChoice,
+} from '@/rules/places/placeIdentity';
 import { setHome } from '@/services/places/home';
 import { LISBON, logDish, openTestCore } from '../support/core';
 import { plus, stepped, venueAt } from './support';

@@ -1,14 +1,14 @@
-import { entriesInFull, placesWithTagNames } from '@/db/archive';
+import { entriesInFull, placesWithTagNames } from '@/db/archive/archive';
 import { findEntry } from '@/db/entries';
 import { listPeople, listTags } from '@/db/tags';
 import { entryLine } from '@/rules/archive/entriesCsv';
-import { NO_FILTER } from '@/rules/entryFilter';
+import { NO_FILTER } from '@/rules/search/entryFilter';
 import {
   autosaveDraft,
   followTagEdits,
   keepDraft,
-} from '@/services/entries/drafts';
-import { matchingEntryIds } from '@/services/entries/search';
+} from '@/services/editor/drafts';
+import { matchingEntryIds } from '@/services/search/searchEntries';
 import { changeTag, deleteTag } from '@/services/tags/editTags';
 import { pause } from '@/utils/async';
 import { logDish, openTestCore } from '../support/core';

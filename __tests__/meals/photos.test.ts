@@ -1,12 +1,12 @@
 import { MINUTE } from '@/constants/time';
 import { findEntry } from '@/db/entries';
-import { fromWallClock, wallClock } from '@/rules/mealTime';
-import { pinChoice } from '@/rules/placeIdentity';
+import { fromWallClock, wallClock } from '@/rules/meals/mealTime';
+import { pinChoice } from '@/rules/places/placeIdentity';
 import {
   addPhotos,
   removePhoto,
   resumePhotos,
-} from '@/services/entries/formPhotos';
+} from '@/services/editor/formPhotos';
 import { clearStalePicks } from '@/services/roll/picks';
 import { makeTestPhoto } from '../../dev/node/testPhoto';
 import { LISBON, openTestCore } from '../support/core';

@@ -1,13 +1,13 @@
-import { selectPlaces } from '@/db/places';
+import { selectPlaces } from '@/db/places/places';
 import { clause } from '@/db/sql';
-import { pinChoice } from '@/rules/placeIdentity';
+import { pinChoice } from '@/rules/places/placeIdentity';
 import {
   saveForm,
   startEditing,
   startNextDish,
-} from '@/services/entries/drafts';
-import { addPhotos } from '@/services/entries/formPhotos';
-import { takeFix } from '@/services/entries/guessSetting';
+} from '@/services/editor/drafts';
+import { addPhotos } from '@/services/editor/formPhotos';
+import { takeFix } from '@/services/editor/guessSetting';
 import { makeTestPhoto } from '../../dev/node/testPhoto';
 import { LISBON } from '../support/core';
 

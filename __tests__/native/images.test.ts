@@ -3,7 +3,7 @@ import { ImageManipulator } from 'expo-image-manipulator';
 import { Platform } from 'react-native';
 import { files } from '@/native/files';
 import { images } from '@/native/images';
-import { shrinkTo } from '@/rules/photoFiles';
+import { shrinkTo } from '@/rules/photos/photoFiles';
 import { isDiskFull } from '@/utils/errors';
 import { outsideFile, removeRoot } from './phoneFiles';
 

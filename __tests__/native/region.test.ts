@@ -5,7 +5,7 @@ import {
   kcalLabel,
   mealTimeLabel,
   priceLabel,
-} from '@/utils/format';
+} from '@/rules/labels';
 import { followRegion } from '@/utils/region';
 import { exportOf, openPhone } from '../archive/support';
 import { logDish } from '../support/core';

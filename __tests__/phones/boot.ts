@@ -2,7 +2,7 @@ import './nativeHalves';
 import haptics from 'expo-haptics/src/ExpoHaptics';
 import { DAY } from '@/constants/time';
 import { platform } from '@/native/platform';
-import { pinChoice } from '@/rules/placeIdentity';
+import { pinChoice } from '@/rules/places/placeIdentity';
 import { EVERY_PLACE } from '@/rules/places/listing';
 import { deleteEntry } from '@/services/entries/deleteEntry';
 import { launcherOf } from '@/services/launch';

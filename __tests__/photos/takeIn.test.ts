@@ -3,7 +3,7 @@ import { readFileSync, renameSync } from 'node:fs';
 import { basename, dirname } from 'node:path';
 import sharp from 'sharp';
 import { findEntry } from '@/db/entries';
-import { wallClock } from '@/rules/mealTime';
+import { wallClock } from '@/rules/meals/mealTime';
 import { photoUri, thumbnailUri } from '@/services/photos/photoFiles';
 import { takeInPhoto } from '@/services/photos/takeIn';
 import { createNodeFiles } from '../../dev/node/files';

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import sharp from 'sharp';
-import { wallClock } from '@/rules/mealTime';
+import { wallClock } from '@/rules/meals/mealTime';
 import { readOrigin } from '@/services/photos/takeIn';
 import { makeTestPhoto } from '../../dev/node/testPhoto';
 import { picked } from '../roll/support';

@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 import { privateAmong } from '@/db/lists';
-import { pinChoice } from '@/rules/placeIdentity';
+import { pinChoice } from '@/rules/places/placeIdentity';
 import { exportList } from '@/services/lists/exportList';
 import { changePlace } from '@/services/places/editPlace';
 import { idsInList } from '@/services/places/placeList';

@@ -1,5 +1,5 @@
 import { DAY } from '@/constants/time';
-import { gatherDishes, usualBillAt, visitsTo } from '@/db/placeHistory';
+import { gatherDishes, usualBillAt, visitsTo } from '@/db/places/placeHistory';
 import { splitAtLinks } from '@/rules/webLinks';
 import { logDish } from '../support/core';
 import { idOf, openWorld, venue } from './support';

@@ -1,5 +1,5 @@
 import { metresBetween } from '@/rules/geo';
-import { idFromName, pinChoice } from '@/rules/placeIdentity';
+import { idFromName, pinChoice } from '@/rules/places/placeIdentity';
 import { EVERY_PLACE } from '@/rules/places/listing';
 import { saveWish } from '@/services/places/editPlace';
 import { readPlaceList } from '@/services/places/placeList';

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
-import { searchEntryIds } from '@/db/entrySearch';
-import { bestPinsIn } from '@/db/pins';
+import { searchEntryIds } from '@/db/search/entrySearch';
+import { bestPinsIn } from '@/db/map/pins';
 import { hiddenUsesOfTag, listTags } from '@/db/tags';
-import { NO_FILTER } from '@/rules/entryFilter';
+import { NO_FILTER } from '@/rules/search/entryFilter';
 import { boundsAround } from '@/rules/geo';
 import { tagDeletionMessage } from '@/rules/tags';
 import { deleteEntry } from '@/services/entries/deleteEntry';

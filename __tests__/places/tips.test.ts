@@ -1,9 +1,9 @@
-import { findPlace, selectPlaces } from '@/db/places';
+import { findPlace, selectPlaces } from '@/db/places/places';
 import { clause } from '@/db/sql';
 import { tagsOfPlace } from '@/db/tags';
 import { findTip, tagsOfTips } from '@/db/tips';
-import { pinChoice } from '@/rules/placeIdentity';
-import { readTip, wishNews } from '@/rules/tips';
+import { pinChoice } from '@/rules/places/placeIdentity';
+import { readTip, wishNews } from '@/rules/tips/tips';
 import { changeTip, declineVenue, pinTip } from '@/services/tips/editTip';
 import { choiceAtLink, offerNear } from '@/services/tips/findTip';
 import { LISBON, logDish } from '../support/core';

@@ -1,6 +1,6 @@
 import { DAY } from '@/constants/time';
 import { cameraAt } from '@/rules/map/viewport';
-import { originOfView } from '@/rules/tonight';
+import { originOfView } from '@/rules/places/tonight';
 import { changePlace } from '@/services/places/editPlace';
 import { picksForTonight, somewhereNew } from '@/services/places/tonight';
 import { createFakeClock } from '../../dev/fakes/clock';

@@ -1,8 +1,8 @@
 import { readFileSync, statSync, truncateSync, writeFileSync } from 'node:fs';
-import { countDrafts } from '@/db/drafts';
+import { countDrafts } from '@/db/editor/drafts';
 import { findEntry } from '@/db/entries';
 import { countEntries, isDamaged } from '@/db/recovery';
-import { pinChoice } from '@/rules/placeIdentity';
+import { pinChoice } from '@/rules/places/placeIdentity';
 import { lossText } from '@/rules/recovery/wording';
 import { eraseDevice } from '@/services/archive/eraseDevice';
 import { exportJournal } from '@/services/archive/exportJournal';

@@ -1,7 +1,7 @@
 import { findEntry } from '@/db/entries';
 import { readRoll, rollDishes, setRollTagNames } from '@/db/roll/dishes';
-import { wallClock } from '@/rules/mealTime';
-import { pinChoice } from '@/rules/placeIdentity';
+import { wallClock } from '@/rules/meals/mealTime';
+import { pinChoice } from '@/rules/places/placeIdentity';
 import {
   ratedTogether,
   withChosenGuess,

@@ -1,6 +1,6 @@
 import { readRoll } from '@/db/roll/dishes';
 import { picksWith } from '@/db/roll/picks';
-import { wallClock } from '@/rules/mealTime';
+import { wallClock } from '@/rules/meals/mealTime';
 import { mealsOf } from '@/rules/roll/grouping';
 import { changeDish } from '@/services/roll/editDishes';
 import { discardRoll, saveReadyDishes } from '@/services/roll/lifecycle';

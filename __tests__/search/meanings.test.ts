@@ -1,11 +1,11 @@
 import { findEntry } from '@/db/entries';
-import { countMatches } from '@/db/entrySearch';
-import { NO_FILTER } from '@/rules/entryFilter';
-import { fromWallClock } from '@/rules/mealTime';
-import { pinChoice } from '@/rules/placeIdentity';
+import { countMatches } from '@/db/search/entrySearch';
+import { NO_FILTER } from '@/rules/search/entryFilter';
+import { fromWallClock } from '@/rules/meals/mealTime';
+import { pinChoice } from '@/rules/places/placeIdentity';
 import { narrowingsOf } from '@/rules/search/narrowings';
 import { matchReasons } from '@/rules/search/reasons';
-import { matchingEntryIds } from '@/services/entries/search';
+import { matchingEntryIds } from '@/services/search/searchEntries';
 import { listFamilies } from '@/services/families/listFamilies';
 import { findPlaces } from '@/services/search/findPlaces';
 import { setTags } from '@/services/tags/tagging';

@@ -1,5 +1,5 @@
-import { NO_FILTER } from '@/rules/entryFilter';
-import { searchEntries } from '@/services/entries/search';
+import { NO_FILTER } from '@/rules/search/entryFilter';
+import { searchEntries } from '@/services/search/searchEntries';
 import { logDish, openTestCore } from '../support/core';
 
 export const search = (

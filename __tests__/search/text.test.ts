@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { findEntry } from '@/db/entries';
 import { metresBetween } from '@/rules/geo';
-import { fromWallClock } from '@/rules/mealTime';
-import { pinChoice } from '@/rules/placeIdentity';
+import { fromWallClock } from '@/rules/meals/mealTime';
+import { pinChoice } from '@/rules/places/placeIdentity';
 import { deleteEntry } from '@/services/entries/deleteEntry';
 import { changePlace } from '@/services/places/editPlace';
 import { changeTag } from '@/services/tags/editTags';

@@ -1,4 +1,4 @@
-import { NO_FILTER } from '@/rules/entryFilter';
+import { NO_FILTER } from '@/rules/search/entryFilter';
 import { findPlaces } from '@/services/search/findPlaces';
 import { foldText } from '@/utils/fold';
 import table from '../../assets/food/dishes.json';

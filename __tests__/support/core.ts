@@ -1,5 +1,5 @@
 import { tagKey } from '@/rules/tags';
-import { pinChoice } from '@/rules/placeIdentity';
+import { pinChoice } from '@/rules/places/placeIdentity';
 import { openCore } from '@/services/core';
 import { saveEntry } from '@/services/entries/saveEntry';
 import { createFakeClock } from '../../dev/fakes/clock';

@@ -1,4 +1,4 @@
-import { keepTowns } from '@/db/towns';
+import { keepTowns } from '@/db/places/towns';
 import { derivedTables, rebuildViews } from '@/db/views/rebuild';
 import { canonicalJson } from '@/rules/versions';
 import { groupedBy } from '@/utils/collections';

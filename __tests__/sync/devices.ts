@@ -1,6 +1,6 @@
 import { findEntry } from '@/db/entries';
 import { readRecord } from '@/db/records';
-import { savedChoice } from '@/rules/placeIdentity';
+import { savedChoice } from '@/rules/places/placeIdentity';
 import { saveEntry } from '@/services/entries/saveEntry';
 import { photoUri } from '@/services/photos/photoFiles';
 import { keepPhotosToWifi } from '@/services/sync/controls';

@@ -1,10 +1,10 @@
 import { DAY, HOUR } from '@/constants/time';
 import { findEntry } from '@/db/entries';
-import { findPlace } from '@/db/places';
-import { offeredTexts } from '@/db/replacedTexts';
+import { findPlace } from '@/db/places/places';
+import { offeredTexts } from '@/db/sync/replacedTexts';
 import { listTags } from '@/db/tags';
 import { deleteEntry } from '@/services/entries/deleteEntry';
-import { saveForm, startEditing } from '@/services/entries/drafts';
+import { saveForm, startEditing } from '@/services/editor/drafts';
 import { changePlace } from '@/services/places/editPlace';
 import { purgeExpired } from '@/services/purge';
 import { bringBackText, discardText } from '@/services/sync/replacedTexts';

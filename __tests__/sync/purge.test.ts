@@ -1,6 +1,6 @@
 import { DAY } from '@/constants/time';
-import { countPending } from '@/db/outbox';
-import { findPlace } from '@/db/places';
+import { countPending } from '@/db/sync/outbox';
+import { findPlace } from '@/db/places/places';
 import { readRecord } from '@/db/records';
 import { deleteEntry } from '@/services/entries/deleteEntry';
 import { changePlace } from '@/services/places/editPlace';

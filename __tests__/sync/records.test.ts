@@ -1,11 +1,11 @@
 import { DAY, HOUR } from '@/constants/time';
 import { findEntry } from '@/db/entries';
-import { countPending, queuedChanges } from '@/db/outbox';
-import { findPlace, HAS_PIN, selectPlaces } from '@/db/places';
+import { countPending, queuedChanges } from '@/db/sync/outbox';
+import { findPlace, HAS_PIN, selectPlaces } from '@/db/places/places';
 import { readRecord } from '@/db/records';
 import { readCursor } from '@/db/sync/cursor';
 import { listTags } from '@/db/tags';
-import { pinChoice } from '@/rules/placeIdentity';
+import { pinChoice } from '@/rules/places/placeIdentity';
 import { MAX_BATCH_BYTES } from '@/rules/sync/batchFormat';
 import { deleteEntry } from '@/services/entries/deleteEntry';
 import { changePlace } from '@/services/places/editPlace';

@@ -1,5 +1,5 @@
 import { DAY, HOUR, MINUTE, SECOND } from '@/constants/time';
-import { countPending } from '@/db/outbox';
+import { countPending } from '@/db/sync/outbox';
 import { syncWarning } from '@/rules/sync/statusText';
 import { openCore } from '@/services/core';
 import { updatePreferences } from '@/services/preferences';

@@ -4,7 +4,7 @@ import { mealPage } from '@/db/meals';
 import { recordsWhere } from '@/db/records';
 import { clause } from '@/db/sql';
 import { dishOfDay, endOfMonth, listMonths } from '@/db/timeline';
-import { fromWallClock } from '@/rules/mealTime';
+import { fromWallClock } from '@/rules/meals/mealTime';
 import { timelineRows, yearBefore } from '@/rules/timeline/months';
 import { deleteEntry } from '@/services/entries/deleteEntry';
 import { logDish, openTestCore } from '../support/core';

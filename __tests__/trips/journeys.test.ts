@@ -1,5 +1,5 @@
 import { DAY } from '@/constants/time';
-import { pinChoice } from '@/rules/placeIdentity';
+import { pinChoice } from '@/rules/places/placeIdentity';
 import { deleteEntry } from '@/services/entries/deleteEntry';
 import { changePlace } from '@/services/places/editPlace';
 import { changeTrip } from '@/services/trips/changeTrip';

@@ -1,7 +1,7 @@
-import { placesWithWords } from '@/db/placeMatches';
+import { placesWithWords } from '@/db/places/placeMatches';
 import { metresBetween } from '@/rules/geo';
 import { areaNames, countryName } from '@/rules/venues/areaNames';
-import { pinChoice } from '@/rules/placeIdentity';
+import { pinChoice } from '@/rules/places/placeIdentity';
 import spellings from '../../assets/venues/citySpellings.json';
 import { DISTRICT_LIST } from '../../scripts/venues/cities/geoNames';
 import { readAssetTable } from '../../scripts/venues/sources/assetTable';

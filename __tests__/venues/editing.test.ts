@@ -1,8 +1,12 @@
 import { object } from 'yup';
-import { findPlace, selectPlaces } from '@/db/places';
+import { findPlace, selectPlaces } from '@/db/places/places';
 import { clause } from '@/db/sql';
-import { changedFacts, factRules, factsOf } from '@/rules/forms/placeFacts';
-import { idFromName, pinChoice, venueChoice } from '@/rules/placeIdentity';
+import { changedFacts, factRules, factsOf } from '@/rules/places/placeFacts';
+import {
+  idFromName,
+  pinChoice,
+  venueChoice,
+} from '@/rules/places/placeIdentity';
 import { changePlace, mergePlaces } from '@/services/places/editPlace';
 import { movePlace } from '@/services/places/movePlace';
 import { suggestPlaces } from '@/services/places/suggestPlaces';

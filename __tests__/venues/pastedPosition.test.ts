@@ -1,4 +1,4 @@
-import { directionsUrl } from '@/rules/directions';
+import { directionsUrl } from '@/rules/places/directions';
 import { holdsLink, pastedPosition } from '@/rules/venues/pastedPosition';
 
 const RAMIRO = { lat: 38.7206, lng: -9.1357, name: 'Ramiro (Lisboa)' };

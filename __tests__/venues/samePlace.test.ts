@@ -3,7 +3,7 @@ import {
   createSamePlaceIndex,
   findSamePlace,
   isSamePlace,
-} from '@/rules/samePlace';
+} from '@/rules/places/samePlace';
 
 const at = (metres, name, more = {}) => ({
   lat: 38.71 + metres / 111_195,

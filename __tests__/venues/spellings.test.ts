@@ -1,5 +1,5 @@
-import { placesWithWords } from '@/db/placeMatches';
-import { venueChoice } from '@/rules/placeIdentity';
+import { placesWithWords } from '@/db/places/placeMatches';
+import { venueChoice } from '@/rules/places/placeIdentity';
 import { dishes } from '../search/support';
 import { logDish, openTestCore } from '../support/core';
 import { builtPackOf, namesOf, northOf } from './support';

@@ -1,6 +1,10 @@
-import { findPlace } from '@/db/places';
+import { findPlace } from '@/db/places/places';
 import { liveRecords } from '@/db/records';
-import { idFromName, pinChoice, venueChoice } from '@/rules/placeIdentity';
+import {
+  idFromName,
+  pinChoice,
+  venueChoice,
+} from '@/rules/places/placeIdentity';
 import { placesUnderPin, suggestPlaces } from '@/services/places/suggestPlaces';
 import { createFakePlaceSearch } from '../../dev/fakes/placeSearch';
 import { LISBON, logDish, openTestCore } from '../support/core';

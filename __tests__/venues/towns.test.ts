@@ -1,6 +1,6 @@
-import { placesWithWords } from '@/db/placeMatches';
-import { findPlace } from '@/db/places';
-import { pinChoice } from '@/rules/placeIdentity';
+import { placesWithWords } from '@/db/places/placeMatches';
+import { findPlace } from '@/db/places/places';
+import { pinChoice } from '@/rules/places/placeIdentity';
 import { changePlace } from '@/services/places/editPlace';
 import { findTowns, startFindingTowns } from '@/services/places/towns';
 import { townText } from '../../scripts/venues/cities/addressTown';

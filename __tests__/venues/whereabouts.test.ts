@@ -1,4 +1,4 @@
-import { countryAt, offsetAtPlace } from '@/rules/whereabouts';
+import { countryAt, offsetAtPlace } from '@/rules/places/whereabouts';
 import { createFakeClock } from '../../dev/fakes/clock';
 
 test.each([

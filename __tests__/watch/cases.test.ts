@@ -1,5 +1,5 @@
-import { directionsUrl } from '@/rules/directions';
-import { distanceLabel } from '@/utils/format';
+import { directionsUrl } from '@/rules/places/directions';
+import { distanceLabel } from '@/rules/labels';
 import {
   decodeList,
   offerList,

@@ -1,7 +1,7 @@
-import { selectPlaces } from '@/db/places';
+import { selectPlaces } from '@/db/places/places';
 import { readRecord } from '@/db/records';
 import { clause } from '@/db/sql';
-import { pinChoice } from '@/rules/placeIdentity';
+import { pinChoice } from '@/rules/places/placeIdentity';
 import { placeFromChoice } from '@/services/places/ensurePlace';
 import { startWatchFeed } from '@/services/watch/feed';
 import { LISBON, logDish, openTestCore } from '../support/core';

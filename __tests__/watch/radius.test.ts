@@ -1,4 +1,7 @@
-import { nearestWatchRadius, watchRadiusLabel } from '@/rules/watchRadius';
+import {
+  nearestWatchRadius,
+  watchRadiusLabel,
+} from '@/rules/watch/watchRadius';
 
 test.each([
   [0.5, 'mi', '0.5 mi'],

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { DAY } from '@/constants/time';
-import { jsonBytes, watchPlaceOf } from '@/rules/watchList';
+import { jsonBytes, watchPlaceOf } from '@/rules/watch/watchList';
 import { LISBON } from '../support/core';
 import { openPhone } from './phone';
 

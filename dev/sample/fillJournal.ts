@@ -1,8 +1,8 @@
 import { DAY, MINUTE } from '@/constants/time';
-import { fromWallClock, localDay, mealTimeAt } from '@/rules/mealTime';
-import { photoFileName } from '@/rules/photoFiles';
-import { idFromName, pinChoice } from '@/rules/placeIdentity';
-import { offsetAtPlace } from '@/rules/whereabouts';
+import { fromWallClock, localDay, mealTimeAt } from '@/rules/meals/mealTime';
+import { photoFileName } from '@/rules/photos/photoFiles';
+import { idFromName, pinChoice } from '@/rules/places/placeIdentity';
+import { offsetAtPlace } from '@/rules/places/whereabouts';
 import { type Core, openCore } from '@/services/core';
 import { updatePreferences } from '@/services/preferences';
 import { saveEntry } from '@/services/entries/saveEntry';

@@ -1,5 +1,5 @@
 import { useMemo, useState, useSyncExternalStore } from 'react';
-import { directionsUrl } from '@/rules/directions';
+import { directionsUrl } from '@/rules/places/directions';
 import type { Point } from '@/types/geo';
 import type { WatchPlace } from '@/types/watch';
 import { showHostNotice } from '../browser/notices';

@@ -1,4 +1,4 @@
-import { MAX_WATCH_PAYLOAD_BYTES } from '@/rules/watchList';
+import { MAX_WATCH_PAYLOAD_BYTES } from '@/rules/watch/watchList';
 import type { WatchLink } from '@/types/watch';
 import { DEVICE_NAME } from '../settings';
 import { offerList } from './listStore';

@@ -1,7 +1,7 @@
 import { metresBetween } from '@/rules/geo';
 import type { Point } from '@/types/geo';
 import type { WatchList, WatchPlace } from '@/types/watch';
-import { distanceLabel } from '@/utils/format';
+import { distanceLabel } from '@/rules/labels';
 
 export interface NearbyRow {
   place: WatchPlace;

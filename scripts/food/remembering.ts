@@ -1,5 +1,5 @@
-import { blankForm, entryOfForm } from '@/rules/forms/entryForm';
-import { pinChoice } from '@/rules/placeIdentity';
+import { blankForm, entryOfForm } from '@/rules/editor/entryForm';
+import { pinChoice } from '@/rules/places/placeIdentity';
 import type { Core } from '@/services/core';
 import { saveEntry } from '@/services/entries/saveEntry';
 import { findDish } from '@/services/food/dishTable';

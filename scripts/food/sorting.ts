@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 import { HOUR, MINUTE } from '@/constants/time';
 import { rollDishes } from '@/db/roll/dishes';
-import { wallClock } from '@/rules/mealTime';
+import { wallClock } from '@/rules/meals/mealTime';
 import type { Core } from '@/services/core';
 import { discardRoll, queuePicks } from '@/services/roll/lifecycle';
 import { pickUri } from '@/services/roll/picks';

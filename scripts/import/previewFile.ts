@@ -9,7 +9,7 @@ import {
 import { localValues } from '@/rules/import/rowFacts';
 import { likelySheets } from '@/rules/import/sheets';
 import { partTitle } from '@/rules/import/wording';
-import { localDay } from '@/rules/mealTime';
+import { localDay } from '@/rules/meals/mealTime';
 import type { Core } from '@/services/core';
 import { customsOf } from '@/services/import/meals';
 import { planImport } from '@/services/import/planImport';

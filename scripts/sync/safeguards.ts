@@ -52,7 +52,7 @@ const SAFEGUARDS: Record<string, [string, string, string]> = {
     'add(record)',
   ],
   'An edit during a push stays queued': [
-    'db/outbox.ts',
+    'db/sync/outbox.ts',
     'SET id = excluded.id,',
     'SET',
   ],

@@ -1,8 +1,8 @@
 import type { TimedDish } from '@/rules/meals/redate';
 import type { DeletedEntry, Entry, EntrySummary } from '@/types/journal';
 import { groupedBy } from '@/utils/collections';
-import { photosOfEntries } from './photos';
-import { findPlace } from './places';
+import { photosOfEntries } from './photos/photos';
+import { findPlace } from './places/places';
 import { fieldSql } from './recordColumns';
 import { readRecord } from './records';
 import { LIST, listOf, type Sql } from './sql';

@@ -1,6 +1,6 @@
 import { definitionOf } from '@/rules/records/registry';
 import type { RecordType } from '@/types/records';
-import { IS_KEPT } from './places';
+import { IS_KEPT } from './places/places';
 
 const keptPlace = (id: string) => `EXISTS (
   SELECT 1 FROM places WHERE (${IS_KEPT.sql}) AND places.id =

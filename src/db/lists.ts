@@ -5,8 +5,8 @@ import type {
   ListToExport,
 } from '@/types/lists';
 import { groupedBy } from '@/utils/collections';
-import { entriesInFull, placesWithTagNames } from './archive';
-import { dishesToOrder } from './placeHistory';
+import { entriesInFull, placesWithTagNames } from './archive/archive';
+import { dishesToOrder } from './places/placeHistory';
 import { clause, LIST, listOf, type Sql } from './sql';
 import { selectTips, tagsOfTips } from './tips';
 

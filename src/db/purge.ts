@@ -1,5 +1,5 @@
 import type { AnyRecord } from '@/types/records';
-import { IS_KEPT } from './places';
+import { IS_KEPT } from './places/places';
 import { LIST, listOf, type Sql } from './sql';
 import { BARE_MARKER } from './sync/outgoing';
 

@@ -1,5 +1,5 @@
 import type { Person, Tag, TagKind, TagUsage } from '@/types/journal';
-import { HAS_PIN } from './places';
+import { HAS_PIN } from './places/places';
 import { LIST, listOf, type Sql } from './sql';
 
 /** Every tag, most used first. */

@@ -15,10 +15,10 @@ import type {
   RecordKey,
   RecordType,
 } from '@/types/records';
-import { queueChanges } from './outbox';
+import { queueChanges } from './sync/outbox';
 import { recordColumns } from './recordColumns';
 import { storedVersions, upsertRecords } from './records';
-import { keepReplacedTexts } from './replacedTexts';
+import { keepReplacedTexts } from './sync/replacedTexts';
 import type { Sql } from './sql';
 import { refreshViews } from './views/refresh';
 import { createStaleSet, markStale } from './views/stale';

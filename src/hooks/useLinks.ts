@@ -1,4 +1,4 @@
-import { directionsUrl, phoneUrl } from '@/rules/directions';
+import { directionsUrl, phoneUrl } from '@/rules/places/directions';
 import type { Point } from '@/types/geo';
 import { useCore } from './useCore';
 import { useFeedback } from './useFeedback';

@@ -4,7 +4,7 @@ import { metresBetween } from '@/rules/geo';
 import { locate } from '@/services/location';
 import { locationAccessAtom, positionAtom } from '@/store/atoms/location';
 import type { Point } from '@/types/geo';
-import { distanceLabel } from '@/utils/format';
+import { distanceLabel } from '@/rules/labels';
 import { useCore } from './useCore';
 import { useFeedback } from './useFeedback';
 import { usePreference } from './usePreferences';

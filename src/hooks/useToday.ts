@@ -1,5 +1,5 @@
 import { useSyncExternalStore } from 'react';
-import { localDay, mealTimeAt } from '@/rules/mealTime';
+import { localDay, mealTimeAt } from '@/rules/meals/mealTime';
 import { useCore } from './useCore';
 
 /** The device's date, as `YYYY-MM-DD`. It is read again when the app comes back to the front. */

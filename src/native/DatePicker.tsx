@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Platform } from 'react-native';
 import PickerDialog from 'react-native-modal-datetime-picker';
-import { wallClock } from '@/rules/mealTime';
+import { wallClock } from '@/rules/meals/mealTime';
 import { DARK, LIGHT } from '@/theme/palettes';
 import type { DatePickerProps } from '@/types/platform';
 

@@ -1,6 +1,6 @@
 import { requireNativeModule } from 'expo';
 import { Platform } from 'react-native';
-import { MAX_WATCH_PAYLOAD_BYTES } from '@/rules/watchList';
+import { MAX_WATCH_PAYLOAD_BYTES } from '@/rules/watch/watchList';
 import type { WatchLink } from '@/types/watch';
 import { createApplePublisher } from './watchApple';
 

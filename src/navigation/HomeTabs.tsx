@@ -4,12 +4,12 @@ import {
 } from '@react-navigation/bottom-tabs';
 import { BottomTabs } from '@/components/navigation/BottomTabs';
 import { useRecoveryNews } from '@/hooks/recovery/useRecovery';
-import { useInterruptedDraft } from '@/hooks/useDrafts';
+import { useInterruptedDraft } from '@/hooks/editor/useDrafts';
 import { JournalScreen } from '@/screens/entries/JournalScreen';
 import { MapScreen } from '@/screens/map/MapScreen';
 import { PlacesScreen } from '@/screens/places/PlacesScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
-import { SyncSheets } from '@/screens/settings/sync/SyncSheets';
+import { SyncSheets } from '@/screens/sync/SyncSheets';
 import { TagsScreen } from '@/screens/tags/TagsScreen';
 import type { TabRoutes } from '@/types/routes';
 import { focusedOnly } from './FocusedOnly';

@@ -1,3 +1,4 @@
+import type { PinTone } from '@/types/map';
 import type { Rating } from '@/types/records';
 
 export const RATINGS: readonly Rating[] = [1, 2, 3, 4, 5];
@@ -6,8 +7,6 @@ export const FAVOURITE_MEAN = 4;
 /** Rounded half up to 0.1, in whole numbers so that 4.35 cannot become 4.3. */
 export const meanRating = (sum: number, count: number): number | null =>
   count ? Math.floor((20 * sum + count) / (2 * count)) / 10 : null;
-
-export type PinTone = 'gold' | 'green' | 'grey' | 'red';
 
 export const PIN_TONES: Record<Rating, PinTone> = {
   5: 'gold',

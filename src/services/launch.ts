@@ -1,6 +1,6 @@
 import { createStore } from 'jotai/vanilla';
 import { DAY, SECOND } from '@/constants/time';
-import { forgetOldSittings } from '@/db/sittings';
+import { forgetOldSittings } from '@/db/editor/sittings';
 import type { Device } from '@/types/platform';
 import { logError, logged } from '@/utils/log';
 import { followRegion } from '@/utils/region';

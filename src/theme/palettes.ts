@@ -1,3 +1,5 @@
+import type { Tone } from '@/types/feedback';
+
 export const LIGHT = {
   dark: false,
   page: '#FFFFFF',
@@ -55,7 +57,6 @@ export const DARK: Palette = {
 };
 
 export type Ink = Exclude<keyof Palette, 'dark'>;
-export type Tone = 'accent' | 'success' | 'warning' | 'danger';
 
 export const TONES: Record<Tone, { ink: Ink; tint: Ink }> = {
   accent: { ink: 'coral', tint: 'coralTint' },

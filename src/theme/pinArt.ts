@@ -1,5 +1,5 @@
-import { PIN_TONES, type PinTone, RATINGS } from '@/rules/rating';
-import type { PinBadge, PinLook } from '@/types/map';
+import { PIN_TONES, RATINGS } from '@/rules/rating';
+import type { PinBadge, PinLook, PinTone } from '@/types/map';
 
 export const PIN_COLORS: Record<PinTone, { fill: string; ink: string }> = {
   gold: { fill: '#F5B323', ink: '#3B2600' },

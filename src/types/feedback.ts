@@ -1,5 +1,4 @@
-import type { Tone } from '@/theme/palettes';
-
+export type Tone = 'accent' | 'success' | 'warning' | 'danger';
 export type ButtonKind = 'filled' | 'outlined' | 'quiet' | 'text' | 'danger';
 
 export interface ToastMessage {

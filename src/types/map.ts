@@ -1,5 +1,4 @@
 import type { Ref } from 'react';
-import type { PinTone } from '@/rules/rating';
 import type { Point } from './geo';
 import type { Rating } from './records';
 
@@ -7,6 +6,8 @@ import type { Rating } from './records';
 export interface MapCamera extends Point {
   zoom: number;
 }
+
+export type PinTone = 'gold' | 'green' | 'grey' | 'red';
 
 export type PinBadge = 'heart' | 'closed';
 

@@ -1,6 +1,6 @@
 import { PACK_FOLDERS } from '@/constants/venues';
 import { CITY_COLUMNS, TILE_COLUMNS } from '@/rules/venues/layout';
-import { countryAt } from '@/rules/whereabouts';
+import { countryAt } from '@/rules/places/whereabouts';
 import { createGazetteer } from '@/services/venues/gazetteer';
 import { type Hit, openTileSet } from '@/services/venues/tileSet';
 import { venueTiles } from '@/services/venues/venueTiles';

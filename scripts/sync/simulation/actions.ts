@@ -1,4 +1,4 @@
-import { hasQueuedChanges } from '@/db/outbox';
+import { hasQueuedChanges } from '@/db/sync/outbox';
 import { openCore } from '@/services/core';
 import { purgeExpired } from '@/services/purge';
 import { uploadJournal } from '@/services/sync/controls';

@@ -1,5 +1,5 @@
 import { findEntry } from '@/db/entries';
-import { pinChoice, savedChoice } from '@/rules/placeIdentity';
+import { pinChoice, savedChoice } from '@/rules/places/placeIdentity';
 import { nthTagColor } from '@/rules/tags';
 import { hasContent } from '@/rules/versions';
 import { RATINGS } from '@/rules/rating';

@@ -1,4 +1,4 @@
-import { offeredTexts } from '@/db/replacedTexts';
+import { offeredTexts } from '@/db/sync/replacedTexts';
 import { definitionOf, withDefaults } from '@/rules/records/registry';
 import { hasContent, keyOf } from '@/rules/versions';
 import type { AnyRecord } from '@/types/records';

@@ -1,4 +1,4 @@
-import { idFromName } from '@/rules/placeIdentity';
+import { idFromName } from '@/rules/places/placeIdentity';
 import { nextBatchName } from '@/rules/sync/fileNames';
 import type { AnyRecord } from '@/types/records';
 import { noteEdits } from './fieldOracle';

@@ -1,6 +1,6 @@
 import { SAME_PLACE_METRES } from '@/constants/limits';
 import { boundsAround } from '@/rules/geo';
-import { isSameSpot } from '@/rules/samePlace';
+import { isSameSpot } from '@/rules/places/samePlace';
 import { STEPS_PER_DEGREE } from '@/rules/venues/layout';
 import { nameKey } from '@/rules/venues/names';
 import { pointOf, TEXT_COLUMNS, type VenueRow } from '../sources/venueRow';

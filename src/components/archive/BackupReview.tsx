@@ -3,7 +3,7 @@ import { bringBackOffers, type DeletedKind } from '@/rules/archive/bringBack';
 import type { BackupSummary } from '@/types/archive';
 import type { MealTime } from '@/types/records';
 import { toggled } from '@/utils/collections';
-import { mealClockLabel, mealDateLabel } from '@/utils/format';
+import { mealClockLabel, mealDateLabel } from '@/rules/labels';
 import { counted, countedEntries } from '@/utils/text';
 import { Notice } from '../feedback/Notice';
 import { ActionButton } from '../forms/ActionButton';

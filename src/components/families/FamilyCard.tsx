@@ -1,9 +1,9 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { dishKey } from '@/rules/searchText';
+import { dishKey } from '@/rules/search/searchText';
 import { GAP } from '@/theme';
 import type { FamilySummary } from '@/types/families';
-import { starsLabel } from '@/utils/format';
+import { starsLabel } from '@/rules/labels';
 import { capitalised, counted } from '@/utils/text';
 import { useCardStyles } from '../layout/Card';
 import { AppText } from '../ui/AppText';

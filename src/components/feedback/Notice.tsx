@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { CORNER, GAP, type Tone, TONES, usePalette } from '@/theme';
+import { CORNER, GAP, TONES, usePalette } from '@/theme';
+import type { Tone } from '@/types/feedback';
 import { ActionButton } from '../forms/ActionButton';
 import { AppText } from '../ui/AppText';
 import { Glyph, type GlyphName } from '../ui/Glyph';

@@ -3,7 +3,7 @@ import { useWindowDimensions, View } from 'react-native';
 import { RATINGS } from '@/rules/rating';
 import { CORNER, GAP, themedStyles, TOUCH_SIZE } from '@/theme';
 import type { Rating } from '@/types/records';
-import { starsLabel } from '@/utils/format';
+import { starsLabel } from '@/rules/labels';
 import { AppText } from '../ui/AppText';
 import { HapticTapContext } from '../ui/haptics';
 import { StarShapes } from '../ui/Stars';

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { CORNER, GAP, themedStyles } from '@/theme';
-import { dayLabel } from '@/utils/format';
+import { dayLabel } from '@/rules/labels';
 import { counted, grouped } from '@/utils/text';
 import { AppText } from '../ui/AppText';
 import { Tappable } from '../ui/Tappable';

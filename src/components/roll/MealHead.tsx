@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { FUTURE_MEAL, isFutureMeal } from '@/rules/mealTime';
+import { FUTURE_MEAL, isFutureMeal } from '@/rules/meals/mealTime';
 import { ratedTogether } from '@/rules/roll/dishes';
 import { dishWhen, dishWhere } from '@/rules/roll/wording';
 import { CORNER, GAP, themedStyles, TOUCH_SIZE } from '@/theme';

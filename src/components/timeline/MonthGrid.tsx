@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { type MonthCount, monthsOfYear } from '@/rules/timeline/months';
 import { CORNER, GAP, themedStyles } from '@/theme';
-import { monthName } from '@/utils/format';
+import { monthName } from '@/rules/labels';
 import { counted } from '@/utils/text';
 import { AppText } from '../ui/AppText';
 import { Tappable } from '../ui/Tappable';

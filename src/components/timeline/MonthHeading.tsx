@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import type { MonthCount } from '@/rules/timeline/months';
 import { GAP, TOUCH_SIZE } from '@/theme';
-import { monthAndYearLabel } from '@/utils/format';
+import { monthAndYearLabel } from '@/rules/labels';
 import { counted } from '@/utils/text';
 import { AppText } from '../ui/AppText';
 import { Glyph } from '../ui/Glyph';

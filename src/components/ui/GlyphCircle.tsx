@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { CORNER, type Tone, TONES, usePalette } from '@/theme';
+import { CORNER, TONES, usePalette } from '@/theme';
+import type { Tone } from '@/types/feedback';
 import { Glyph, type GlyphName } from './Glyph';
 
 interface GlyphCircleProps {

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GAP, type Tone } from '@/theme';
+import { GAP } from '@/theme';
+import type { Tone } from '@/types/feedback';
 import { AppText } from './AppText';
 import { Glyph, type GlyphName } from './Glyph';
 import { GlyphCircle } from './GlyphCircle';

@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { RATINGS } from '@/rules/rating';
 import { GAP, usePalette } from '@/theme';
-import { meanLabel } from '@/utils/figureLabels';
-import { starsLabel } from '@/utils/format';
+import { meanLabel } from '@/rules/insights/wording';
+import { starsLabel } from '@/rules/labels';
 import { AppText } from './AppText';
 
 const CELL = 24;

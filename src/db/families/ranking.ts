@@ -1,7 +1,7 @@
 import { boundsAround } from '@/rules/geo';
 import type { Answer, RankingArea } from '@/types/families';
 import type { Rating } from '@/types/records';
-import { inBounds } from '../places';
+import { inBounds } from '../places/places';
 import { inCity } from '../search/clues';
 import { allOf, type Clause, clause, LIST, listOf, type Sql } from '../sql';
 import { inClass } from './classes';

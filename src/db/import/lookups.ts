@@ -1,5 +1,5 @@
 import type { AnyRecord, JournalRecord } from '@/types/records';
-import { IS_KEPT, selectPlaces } from '../places';
+import { IS_KEPT, selectPlaces } from '../places/places';
 import { fieldSql } from '../recordColumns';
 import { forReading } from '../records';
 import { clause, LIST, listOf, type Sql } from '../sql';

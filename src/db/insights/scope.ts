@@ -1,7 +1,7 @@
 import { RATINGS } from '@/rules/rating';
 import type { ClassKind } from '@/types/families';
 import type { EntryScope, Spending } from '@/types/insights';
-import { photosOfEntries } from '../photos';
+import { photosOfEntries } from '../photos/photos';
 import { allOf, type Clause, clause, LIST, listOf, type Sql } from '../sql';
 import { PRICE_UNITS } from '../views/figures';
 

@@ -1,7 +1,7 @@
 import { unitVector } from '@/rules/geo';
 import type { Bounds, Point } from '@/types/geo';
 import type { RatedCell, Totals, Year } from '@/types/insights';
-import { inBounds } from '../places';
+import { inBounds } from '../places/places';
 import { allOf, type Clause, clause, type Sql } from '../sql';
 
 const PLACE =

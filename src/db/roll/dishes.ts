@@ -4,7 +4,7 @@ import { clockFace, inOrderTaken } from '@/rules/roll/grouping';
 import type { PlaceChoice } from '@/types/journal';
 import type { MealTime } from '@/types/records';
 import type { Roll, RollDish } from '@/types/roll';
-import { putDraft, selectDrafts } from '../drafts';
+import { putDraft, selectDrafts } from '../editor/drafts';
 import { runForRows, type Sql } from '../sql';
 import type { Writer } from '../writer';
 import { pickTally } from './picks';

@@ -1,5 +1,5 @@
 import type { SyncCounts, Unsynced } from '@/types/sync';
-import { countPending, IS_SUBJECT } from '../outbox';
+import { countPending, IS_SUBJECT } from './outbox';
 import type { Sql } from '../sql';
 import { DAMAGED_IN_CLOUD, NOT_HERE, NOT_IN_CLOUD } from './photoStates';
 import { readSyncState } from './state';

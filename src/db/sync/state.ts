@@ -1,6 +1,6 @@
 import type { Backoff } from '@/rules/sync/retry';
 import type { SqlRow } from '@/types/sql';
-import { queueAgain } from '../outbox';
+import { queueAgain } from './outbox';
 import { clause, type Sql } from '../sql';
 import type { Writer } from '../writer';
 

@@ -1,8 +1,8 @@
 import { unitVector } from '@/rules/geo';
 import { toGrid } from '@/rules/map/mercator';
-import { areaOf } from '@/rules/placeArea';
+import { areaOf } from '@/rules/places/placeArea';
 import { PLACE } from '@/rules/records/place';
-import { placeSearchText } from '@/rules/searchText';
+import { placeSearchText } from '@/rules/search/searchText';
 import { areaNames } from '@/rules/venues/areaNames';
 import type { JournalRecord } from '@/types/records';
 import type { Spot } from '@/types/venues';

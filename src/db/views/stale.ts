@@ -1,5 +1,5 @@
 import { parentOf, RECORD_TYPES } from '@/rules/records/registry';
-import { vocabularyOf } from '@/rules/searchText';
+import { vocabularyOf } from '@/rules/search/searchText';
 import type { AnyRecord, RecordType } from '@/types/records';
 import { type RecordColumns, recordColumns } from '../recordColumns';
 import type { Sql } from '../sql';

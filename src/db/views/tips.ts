@@ -1,5 +1,5 @@
 import { TIP } from '@/rules/records/tip';
-import { tipKey } from '@/rules/tips';
+import { tipKey } from '@/rules/tips/tips';
 import { fieldColumns } from '../recordColumns';
 import { liveRecords } from '../records';
 import { LIST, listOf, runForRows } from '../sql';

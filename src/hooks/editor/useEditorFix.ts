@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { takeFix } from '@/services/entries/guessSetting';
+import { takeFix } from '@/services/editor/guessSetting';
 import { locate } from '@/services/location';
 import { positionAtom } from '@/store/atoms/location';
 import { logged } from '@/utils/log';

@@ -1,8 +1,8 @@
 import { useWatch } from 'react-hook-form';
-import { dishesAt } from '@/db/dishes';
-import { currencyOfForm } from '@/services/entries/currency';
-import { suggestDishNames } from '@/services/entries/dishNames';
-import { placeOfRecentDish, tableOf } from '@/services/entries/table';
+import { dishesAt } from '@/db/editor/dishes';
+import { currencyOfForm } from '@/services/editor/currency';
+import { suggestDishNames } from '@/services/editor/dishNames';
+import { placeOfRecentDish, tableOf } from '@/services/editor/table';
 import { caloriesFor } from '@/services/food/dishTable';
 import { areaAt } from '@/services/places/ensurePlace';
 import type { EntryForm, Table } from '@/types/drafts';

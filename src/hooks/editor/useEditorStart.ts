@@ -3,7 +3,7 @@ import {
   type EditorStart,
   startEditing,
   startNextDish,
-} from '@/services/entries/drafts';
+} from '@/services/editor/drafts';
 import type { EntryForm } from '@/types/drafts';
 import type { EditorTarget } from '@/types/routes';
 import { useCore } from '../useCore';

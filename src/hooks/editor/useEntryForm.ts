@@ -2,8 +2,8 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { ENTRY_SCHEMA, hasChanged } from '@/rules/forms/entryForm';
-import { currencyOfForm } from '@/services/entries/currency';
+import { ENTRY_SCHEMA, hasChanged } from '@/rules/editor/entryForm';
+import { currencyOfForm } from '@/services/editor/currency';
 import {
   autosaveDraft,
   discardDraft,
@@ -11,7 +11,7 @@ import {
   followTagEdits,
   keepDraft,
   saveForm,
-} from '@/services/entries/drafts';
+} from '@/services/editor/drafts';
 import type { EntryForm } from '@/types/drafts';
 import { latestOnly } from '@/utils/async';
 import { explainError } from '@/utils/errors';

@@ -3,8 +3,8 @@ import {
   addPhotos,
   removePhoto,
   resumePhotos,
-} from '@/services/entries/formPhotos';
-import { guessSetting } from '@/services/entries/guessSetting';
+} from '@/services/editor/formPhotos';
+import { guessSetting } from '@/services/editor/guessSetting';
 import type { OpenForm } from '@/types/drafts';
 import type { Photo } from '@/types/journal';
 import type { PhotoSource } from '@/types/photos';

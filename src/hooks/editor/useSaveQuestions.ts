@@ -1,8 +1,8 @@
-import { isDroppedPin } from '@/rules/placeIdentity';
+import { isDroppedPin } from '@/rules/places/placeIdentity';
 import {
   type MealCorrection,
   mealCorrectionOf,
-} from '@/services/entries/mealCorrection';
+} from '@/services/editor/mealCorrection';
 import type { EntryForm } from '@/types/drafts';
 import { counted } from '@/utils/text';
 import { useSameSpotQuestion } from '../places/useSameSpotQuestion';

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { unratedMeals } from '@/rules/import/review';
 import { likelySheets, sheetsAlike } from '@/rules/import/sheets';
 import { PASTED_LIST } from '@/rules/import/wording';
-import { localDay, mealTimeAt } from '@/rules/mealTime';
+import { localDay, mealTimeAt } from '@/rules/meals/mealTime';
 import { discardPicked } from '@/services/archive/workspace';
 import { planImport } from '@/services/import/planImport';
 import { runImport } from '@/services/import/runImport';

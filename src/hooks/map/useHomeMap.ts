@@ -2,7 +2,7 @@ import { useAtom, useAtomValue } from 'jotai';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { pinCorners } from '@/db/pins';
+import { pinCorners } from '@/db/map/pins';
 import { metresBetween } from '@/rules/geo';
 import {
   cameraAt,

@@ -1,5 +1,5 @@
 import { useAtomValue } from 'jotai';
-import { IS_KEPT, searchPlaces } from '@/db/places';
+import { IS_KEPT, searchPlaces } from '@/db/places/places';
 import type { Sql } from '@/db/sql';
 import { selectTips, tipsMatching } from '@/db/tips';
 import { metresBetween } from '@/rules/geo';

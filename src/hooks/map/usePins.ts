@@ -1,8 +1,8 @@
-import { latestPhotosAt } from '@/db/covers';
+import { latestPhotosAt } from '@/db/photos/covers';
 import { bestEntryAt } from '@/db/entries';
-import { bestPinsIn, pinCorners, pinKinds } from '@/db/pins';
-import { withGlances } from '@/db/placeHistory';
-import { findPlace } from '@/db/places';
+import { bestPinsIn, pinCorners, pinKinds } from '@/db/map/pins';
+import { withGlances } from '@/db/places/placeHistory';
+import { findPlace } from '@/db/places/places';
 import type { Sql } from '@/db/sql';
 import { countMatches, pinsInView } from '@/services/places/mapView';
 import type { Bounds } from '@/types/geo';

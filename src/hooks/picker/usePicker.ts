@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import type { ValidationError } from 'yup';
-import { optionalName } from '@/rules/forms/formFields';
-import { isDroppedPin } from '@/rules/placeIdentity';
+import { optionalName } from '@/rules/formFields';
+import { isDroppedPin } from '@/rules/places/placeIdentity';
 import { isAround } from '@/rules/venues/cityChoice';
 import { pastedPosition } from '@/rules/venues/pastedPosition';
 import { cameraAt } from '@/rules/map/viewport';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useStore } from 'jotai';
 import { useEffect, useState } from 'react';
-import { latestPin } from '@/db/pins';
+import { latestPin } from '@/db/map/pins';
 import type { Sql } from '@/db/sql';
 import { cameraAt, WORLD_VIEW } from '@/rules/map/viewport';
 import { placeRequestAtom } from '@/store/atoms/placeRequest';

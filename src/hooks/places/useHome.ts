@@ -1,5 +1,5 @@
-import { currentHome } from '@/db/home';
-import { pinChoice } from '@/rules/placeIdentity';
+import { currentHome } from '@/db/places/home';
+import { pinChoice } from '@/rules/places/placeIdentity';
 import { setHome } from '@/services/places/home';
 import type { Point } from '@/types/geo';
 import type { Place } from '@/types/journal';

@@ -1,4 +1,4 @@
-import { isInUse, NEAR_METRES } from '@/rules/forms/preselect';
+import { isInUse, NEAR_METRES } from '@/rules/editor/preselect';
 import {
   mergeSuggestions,
   savedSuggestions,

@@ -1,4 +1,4 @@
-import { findPlace, HAS_PIN, searchPlaces } from '@/db/places';
+import { findPlace, HAS_PIN, searchPlaces } from '@/db/places/places';
 import type { Point } from '@/types/geo';
 import { useJournalQuery } from '../useQuery';
 

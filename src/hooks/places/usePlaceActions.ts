@@ -1,5 +1,5 @@
-import { savedChoice } from '@/rules/placeIdentity';
-import { wishNews } from '@/rules/tips';
+import { savedChoice } from '@/rules/places/placeIdentity';
+import { wishNews } from '@/rules/tips/tips';
 import {
   changePlace,
   mergePlaces,

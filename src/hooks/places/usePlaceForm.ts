@@ -6,7 +6,7 @@ import {
   type ObjectShape,
   type StringSchema,
 } from 'yup';
-import { NOTES_AND_TAGS, type NotesAndTags } from '@/rules/forms/formFields';
+import { NOTES_AND_TAGS, type NotesAndTags } from '@/rules/formFields';
 import { useFeedback } from '../useFeedback';
 
 interface PlaceForm extends NotesAndTags {

@@ -4,8 +4,8 @@ import {
   usualBillAt,
   visitsTo,
   withGlances,
-} from '@/db/placeHistory';
-import { findPlace } from '@/db/places';
+} from '@/db/places/placeHistory';
+import { findPlace } from '@/db/places/places';
 import type { Sql } from '@/db/sql';
 import { tagsOfPlace } from '@/db/tags';
 import { useJournalQuery } from '../useQuery';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useAtomValue } from 'jotai';
-import { listCuisines } from '@/db/placeLists';
+import { listCuisines } from '@/db/places/placeLists';
 import { listTitle } from '@/rules/places/listing';
 import { idsInList, readPlaceList } from '@/services/places/placeList';
 import { roughPositionAtom } from '@/store/atoms/location';

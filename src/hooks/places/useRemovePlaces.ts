@@ -1,7 +1,7 @@
-import { entryIdsAt } from '@/db/placeHistory';
+import { entryIdsAt } from '@/db/places/placeHistory';
 import { removeHearts, removePlaces } from '@/services/places/removePlaces';
 import { counted, countedEntries } from '@/utils/text';
-import type { BulkEdit } from '../useBulkEdit';
+import type { BulkEdit } from '../selection/useBulkEdit';
 import { useCore } from '../useCore';
 import { useFeedback } from '../useFeedback';
 

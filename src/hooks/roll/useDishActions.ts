@@ -5,11 +5,11 @@ import {
   withTypedName,
 } from '@/rules/roll/dishes';
 import { fitInOneEntry, joinQuestion } from '@/rules/roll/joining';
-import { suggestDishNames } from '@/services/entries/dishNames';
+import { suggestDishNames } from '@/services/editor/dishNames';
 import { changeDish, joinDishes, splitDish } from '@/services/roll/editDishes';
 import type { DishSuggestion } from '@/types/food';
 import type { RollDish, RollPhoto } from '@/types/roll';
-import { starsLabel } from '@/utils/format';
+import { starsLabel } from '@/rules/labels';
 import { useCore } from '../useCore';
 import { useFeedback } from '../useFeedback';
 import { useJournalQuery } from '../useQuery';

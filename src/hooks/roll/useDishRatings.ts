@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { rateDishes } from '@/services/roll/editDishes';
 import type { Rating } from '@/types/records';
 import type { RollDish } from '@/types/roll';
-import { starsLabel } from '@/utils/format';
+import { starsLabel } from '@/rules/labels';
 import { useCore } from '../useCore';
 import { useFeedback } from '../useFeedback';
 import { NOT_KEPT } from './useDishActions';

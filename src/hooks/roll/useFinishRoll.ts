@@ -4,7 +4,7 @@ import { discardRoll, saveReadyDishes } from '@/services/roll/lifecycle';
 import { countedEntries } from '@/utils/text';
 import { useCore } from '../useCore';
 import { useFeedback } from '../useFeedback';
-import { useShowEntries } from '../useJournalSearch';
+import { useShowEntries } from '../search/useJournalSearch';
 
 const DISCARDING = {
   title: 'Discard these meals?',

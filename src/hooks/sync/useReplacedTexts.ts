@@ -1,4 +1,4 @@
-import { offeredTexts } from '@/db/replacedTexts';
+import { offeredTexts } from '@/db/sync/replacedTexts';
 import { bringBackText, discardText } from '@/services/sync/replacedTexts';
 import type { ReplacedText } from '@/types/sync';
 import { useCore } from '../useCore';

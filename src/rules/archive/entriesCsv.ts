@@ -1,6 +1,6 @@
 import type { Entry } from '@/types/journal';
-import { localDay, wallClock } from '../mealTime';
-import { photoFileName } from '../photoFiles';
+import { localDay, wallClock } from '../meals/mealTime';
+import { photoFileName } from '../photos/photoFiles';
 import { csvWriter, textCell as text } from './csvWriter';
 
 export const { layout: ENTRIES_LAYOUT, line: entryLine } = csvWriter<Entry>({

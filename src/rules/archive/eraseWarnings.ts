@@ -1,4 +1,4 @@
-import type { Tone } from '@/theme/palettes';
+import type { Tone } from '@/types/feedback';
 import type { CloudVerdict, Unsynced } from '@/types/sync';
 import { counted } from '@/utils/text';
 

@@ -1,7 +1,7 @@
 import { JOURNAL_FILE, MAX_PHOTO_BYTES } from '@/constants/archive';
 import type { ZipEntry } from '@/types/zip';
 import { ExplainedError } from '@/utils/errors';
-import { photoFileName, photoIdOfFile } from '../photoFiles';
+import { photoFileName, photoIdOfFile } from '../photos/photoFiles';
 import { checkSize, foreignFile, quoted } from './refusals';
 
 const LEADS_OUTSIDE = /^(?:[/\\]|[a-z]:)|(?:^|[/\\])\.\.(?:[/\\]|$)|\0/i;

@@ -4,7 +4,7 @@ import type {
   ClassKind,
   ClassRow,
 } from '@/types/families';
-import { dishKey } from '../searchText';
+import { dishKey } from '../search/searchText';
 import {
   FALSE_FRIENDS,
   JOINING_WORDS,

@@ -1,5 +1,5 @@
 import type { EntryFields } from '@/types/records';
-import { dishKey } from '../searchText';
+import { dishKey } from '../search/searchText';
 import type { FamilyTable } from './familyTable';
 import { kindOfName } from './kindOfName';
 

@@ -1,7 +1,7 @@
 import type { ClassName, FamilyOption } from '@/types/families';
 import { uniqueBy } from '@/utils/collections';
 import { capitalised, dotted, singleLine } from '@/utils/text';
-import { dishKey } from '../searchText';
+import { dishKey } from '../search/searchText';
 import type { FamilyTable } from './familyTable';
 import { type FamilyFields, kindOfEntry } from './kindOfEntry';
 import { kindOfName } from './kindOfName';

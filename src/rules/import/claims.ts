@@ -1,4 +1,4 @@
-import { idFromName } from '../placeIdentity';
+import { idFromName } from '../places/placeIdentity';
 import { cleanText } from './cellText';
 
 /**

@@ -1,7 +1,7 @@
 import type { ImportRow } from '@/types/imports';
 import type { AnyRecord, JournalRecord } from '@/types/records';
-import { mealClockLabel, priceLabel, starsLabel } from '@/utils/format';
-import { idFromName } from '../placeIdentity';
+import { mealClockLabel, priceLabel, starsLabel } from '@/rules/labels';
+import { idFromName } from '../places/placeIdentity';
 import { isAppStamp, stampedFields } from '../records/stamps';
 import { canonicalJson } from '../versions';
 import { mealTimeOf, statedDay, timeOnDay } from './dates';

@@ -2,7 +2,7 @@ import { DAY, SECOND } from '@/constants/time';
 import type { DateOrder, RowTime } from '@/types/imports';
 import type { MealTime } from '@/types/records';
 import { foldText } from '@/utils/fold';
-import { fromWallClock, mealTimeAt } from '../mealTime';
+import { fromWallClock, mealTimeAt } from '../meals/mealTime';
 import { LONGEST_VALUE } from './cellText';
 import { splitClock, twoDigits } from './clock';
 import { readNumber } from './numbers';

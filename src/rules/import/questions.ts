@@ -4,7 +4,7 @@ import type {
   RowContext,
   SourceRow,
 } from '@/types/imports';
-import { dayLabel } from '@/utils/format';
+import { dayLabel } from '@/rules/labels';
 import { shortened } from './cellText';
 import { readDate, statedDay } from './dates';
 import { readRank, readScore, STAR_SCALE } from './ratings';

@@ -14,7 +14,7 @@ import type {
 } from '@/types/imports';
 import { uniqueBy } from '@/utils/collections';
 import { counted, singleLine } from '@/utils/text';
-import { isFutureMeal } from '../mealTime';
+import { isFutureMeal } from '../meals/mealTime';
 import { tagKey } from '../tags';
 import { cleanText, holdsNoValue, shortened, splitTags } from './cellText';
 import { readClock, readUtcOffset } from './clock';

@@ -7,7 +7,7 @@ import type {
   RowOutcome,
   StarsAnswer,
 } from '@/types/imports';
-import { dayLabel } from '@/utils/format';
+import { dayLabel } from '@/rules/labels';
 import { statedDay } from './dates';
 import { starsByStanding } from './ratings';
 

@@ -1,8 +1,8 @@
 import type { ImportRow, PlannedRow } from '@/types/imports';
 import type { Clock } from '@/types/platform';
-import { mealDateLabel, priceLabel, starsLabel } from '@/utils/format';
+import { mealDateLabel, priceLabel, starsLabel } from '@/rules/labels';
 import { dotted } from '@/utils/text';
-import { offsetAtPlace } from '../whereabouts';
+import { offsetAtPlace } from '../places/whereabouts';
 import { mealTimeOf } from './dates';
 import { settlePrice } from './prices';
 

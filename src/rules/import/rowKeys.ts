@@ -2,7 +2,7 @@ import { MAX_NOTES_LENGTH } from '@/constants/limits';
 import type { RowReceipt } from '@/types/importHistory';
 import type { ImportRow, KeyedRow, PlannedRow } from '@/types/imports';
 import { foldText } from '@/utils/fold';
-import { idFromName } from '../placeIdentity';
+import { idFromName } from '../places/placeIdentity';
 import { tagKey } from '../tags';
 import { shortened } from './cellText';
 import { statedDay } from './dates';

@@ -1,6 +1,6 @@
 import type { Point } from '@/types/geo';
 import { metresBetween } from '../geo';
-import { NAMESAKE_METRES } from '../samePlace';
+import { NAMESAKE_METRES } from '../places/samePlace';
 import { nameParts, namesAgree, signedName } from '../venues/venueNames';
 import { plainWords, wordSet } from './cellText';
 

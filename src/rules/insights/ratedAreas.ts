@@ -1,7 +1,7 @@
 import type { RatedCell } from '@/types/insights';
 import type { MapArea } from '@/types/map';
 import type { Rating } from '@/types/records';
-import { meanLabel } from '@/utils/figureLabels';
+import { meanLabel } from './wording';
 import { countedEntries } from '@/utils/text';
 import { RADIANS } from '../geo';
 import { GRID_BITS } from '../map/mercator';

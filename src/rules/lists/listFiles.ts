@@ -17,8 +17,8 @@ import {
   PLACES_LAYOUT,
   tipLine,
 } from '../archive/placesGeoJson';
-import { mapLink } from '../directions';
-import { localDay } from '../mealTime';
+import { mapLink } from '../places/directions';
+import { localDay } from '../meals/mealTime';
 import { itemLines } from './listText';
 
 const pinned =

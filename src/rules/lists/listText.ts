@@ -5,9 +5,9 @@ import {
   mealClockLabel,
   mealDateLabel,
   priceLabel,
-} from '@/utils/format';
+} from '@/rules/labels';
 import { countedEntries, dotted } from '@/utils/text';
-import { mapLink } from '../directions';
+import { mapLink } from '../places/directions';
 
 type Line = string | null | false | undefined;
 

@@ -1,7 +1,7 @@
 import type { Place } from '@/types/journal';
 import type { MapMarker, PinLook } from '@/types/map';
 import type { PinGroup } from '@/types/pins';
-import { starsLabel } from '@/utils/format';
+import { starsLabel } from '@/rules/labels';
 import { counted } from '@/utils/text';
 import { toWorld } from './mercator';
 import { worldWidth } from './viewport';

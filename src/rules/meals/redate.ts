@@ -1,7 +1,7 @@
 import { MINUTE } from '@/constants/time';
 import type { Point } from '@/types/geo';
 import type { MealTime } from '@/types/records';
-import { fromWallClock, localDay } from '../mealTime';
+import { fromWallClock, localDay } from './mealTime';
 import { mealsOf } from './grouping';
 
 export type TimedDish = MealTime & Point & { id: string; placeId: string };

@@ -1,9 +1,9 @@
 import type { EntrySummary } from '@/types/journal';
 import type { MealTime } from '@/types/records';
 import { groupedBy, uniqueBy } from '@/utils/collections';
-import { priceLabel } from '@/utils/format';
+import { priceLabel } from '@/rules/labels';
 import { listed } from '@/utils/text';
-import { wallClock } from '../mealTime';
+import { wallClock } from './mealTime';
 
 /** Each lasts from its hour until the one before it in the list. */
 const OCCASIONS: [hour: number, name: string][] = [

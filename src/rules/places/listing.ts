@@ -7,7 +7,7 @@ import type {
   PlaceOrder,
   PlaceShelf,
 } from '@/types/places';
-import { monthLabel } from '@/utils/format';
+import { monthLabel } from '@/rules/labels';
 import { countedEntries, dotted, singleLine } from '@/utils/text';
 import { categoryLabel } from '../venues/venueCategory';
 import { siteOf, splitAtLinks } from '../webLinks';

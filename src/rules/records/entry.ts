@@ -1,7 +1,7 @@
 import type { Correction } from '@/types/importHistory';
 import { isCurrencyCode } from '../price';
 import { RATINGS } from '../rating';
-import { entrySearchText } from '../searchText';
+import { entrySearchText } from '../search/searchText';
 import type { Definition } from './definition';
 import {
   between,

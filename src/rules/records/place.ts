@@ -1,4 +1,4 @@
-import { placeSearchText } from '../searchText';
+import { placeSearchText } from '../search/searchText';
 import type { Definition } from './definition';
 import {
   between,

@@ -4,9 +4,9 @@ import type { MealTime } from '@/types/records';
 import type { Roll, RollDish, RollMeal, RollPhoto } from '@/types/roll';
 import { fitsLength, singleLine } from '@/utils/text';
 import { isConfident, plausibleGuesses } from '../food/foodGuess';
-import { blankForm } from '../forms/entryForm';
-import { renamedDish, suggestedCalories } from '../forms/estimate';
-import { isFutureMeal } from '../mealTime';
+import { blankForm } from '../editor/entryForm';
+import { renamedDish, suggestedCalories } from '../editor/estimate';
+import { isFutureMeal } from '../meals/mealTime';
 import { oldestFirst } from './grouping';
 
 /** A dish in a meal of its own. `now` is only where the date picker starts for undated photos. */

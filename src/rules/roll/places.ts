@@ -2,7 +2,7 @@ import { NEXT_DOOR_METRES } from '@/constants/roll';
 import type { PlaceChoice } from '@/types/journal';
 import type { RollDish, RollMeal } from '@/types/roll';
 import { metresBetween } from '../geo';
-import { choiceKey, idFromName, isDroppedPin } from '../placeIdentity';
+import { choiceKey, idFromName, isDroppedPin } from '../places/placeIdentity';
 
 const pinName = ({ lat, lng, name }: PlaceChoice) =>
   `pin:${lat},${lng}:${JSON.stringify(name)}`;

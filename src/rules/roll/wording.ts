@@ -1,6 +1,6 @@
 import { MAX_ROLL_PHOTOS } from '@/constants/roll';
 import type { PickTally, RollDish } from '@/types/roll';
-import { kcalLabel, mealClockLabel, mealDateLabel } from '@/utils/format';
+import { kcalLabel, mealClockLabel, mealDateLabel } from '@/rules/labels';
 import { counted, countedEntries, dotted, grouped } from '@/utils/text';
 import { isDated, stillNeeded } from './dishes';
 

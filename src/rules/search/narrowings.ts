@@ -5,7 +5,7 @@ import type {
   WordSpan,
 } from '@/types/search';
 import { uniqueBy } from '@/utils/collections';
-import { dishKey } from '../searchText';
+import { dishKey } from './searchText';
 import { citySpellings } from '../venues/areaNames';
 import { isInRun } from './runs';
 

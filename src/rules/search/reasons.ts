@@ -1,7 +1,7 @@
 import type { FoundEntry, MatchClues, SearchWord } from '@/types/search';
 import { uniqueBy } from '@/utils/collections';
 import { foldText } from '@/utils/fold';
-import { localDay } from '../mealTime';
+import { localDay } from '../meals/mealTime';
 import { areaNames } from '../venues/areaNames';
 import { cuisinesOf, otherNames } from '../venues/venueDetails';
 import { isAmongDays } from './dates';

@@ -1,9 +1,9 @@
 import { DAY } from '@/constants/time';
-import { localDay } from '@/rules/mealTime';
+import { localDay } from '@/rules/meals/mealTime';
 import type { Cloud } from '@/types/cloud';
 import type { Clock } from '@/types/platform';
 import type { SyncCounts, SyncStatus } from '@/types/sync';
-import { mealClockLabel, mealDateLabel } from '@/utils/format';
+import { mealClockLabel, mealDateLabel } from '@/rules/labels';
 import { counted } from '@/utils/text';
 import { CLOUD_NAMES } from './clouds';
 import { describeProblem, problemAndOutcome } from './problemText';

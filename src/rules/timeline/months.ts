@@ -2,7 +2,7 @@ import type { Meal } from '@/types/journal';
 import type { MealTime } from '@/types/records';
 import { groupedBy } from '@/utils/collections';
 import { dishRow, type JournalRow, mealRow } from '../meals/journalRows';
-import { localDay } from '../mealTime';
+import { localDay } from '../meals/mealTime';
 
 /** A month, as `YYYY-MM`, and how many entries have their own date in it. */
 export interface MonthCount {

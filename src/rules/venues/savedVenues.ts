@@ -1,7 +1,7 @@
 import type { Place } from '@/types/journal';
 import type { Venue } from '@/types/venues';
 import { metresBetween } from '../geo';
-import { isSamePlace } from '../samePlace';
+import { isSamePlace } from '../places/samePlace';
 
 /**
  * The saved place that each venue stands for, by `externalId`: those in `linked`,

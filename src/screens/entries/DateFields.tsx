@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { SelectField } from '@/components/forms/SelectField';
 import { useCore, useHostViews } from '@/hooks/useCore';
-import { localDay, mealTimeAt } from '@/rules/mealTime';
+import { localDay, mealTimeAt } from '@/rules/meals/mealTime';
 import { usePalette } from '@/theme';
 import type { DatePickerProps } from '@/types/platform';
-import { shortDayLabel } from '@/utils/format';
+import { shortDayLabel } from '@/rules/labels';
 
 interface PickedFieldProps extends Pick<
   DatePickerProps,

@@ -8,7 +8,7 @@ import { PhotoCard } from '@/components/ui/PhotoCard';
 import { usePhotoUris } from '@/hooks/usePhotoUris';
 import { useIsShort } from '@/theme';
 import type { Choice } from '@/types/families';
-import { mealDateLabel, starsLabel } from '@/utils/format';
+import { mealDateLabel, starsLabel } from '@/rules/labels';
 
 interface ChoiceSheetProps {
   choice: Choice;

@@ -6,7 +6,7 @@ import { Stars } from '@/components/ui/Stars';
 import { usePhotoUris } from '@/hooks/usePhotoUris';
 import { TOUCH_SIZE } from '@/theme';
 import type { EntrySummary } from '@/types/journal';
-import { mealDateLabel, starsLabel } from '@/utils/format';
+import { mealDateLabel, starsLabel } from '@/rules/labels';
 import { dotted } from '@/utils/text';
 
 interface RankedRowProps {

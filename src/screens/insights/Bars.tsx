@@ -8,7 +8,7 @@ import { meanOf } from '@/rules/insights/figures';
 import { RATINGS } from '@/rules/rating';
 import type { Insights } from '@/services/insights/readInsights';
 import type { EntryScope, Totals, Year } from '@/types/insights';
-import { starsLabel } from '@/utils/format';
+import { starsLabel } from '@/rules/labels';
 import { countedEntries } from '@/utils/text';
 
 interface TotalBarsProps {

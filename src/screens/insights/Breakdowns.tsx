@@ -9,7 +9,7 @@ import { usePhotoUris } from '@/hooks/usePhotoUris';
 import { scopeOfMonth } from '@/rules/insights/figures';
 import { countryName } from '@/rules/venues/areaNames';
 import type { Insights } from '@/services/insights/readInsights';
-import { dayLabel, priceLabel } from '@/utils/format';
+import { dayLabel, priceLabel } from '@/rules/labels';
 import { dotted, grouped } from '@/utils/text';
 import { RatingBars, TotalBars } from './Bars';
 import { DishRow, SpendingRows, VisitedRow } from './Rows';

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Group } from '@/components/layout/Group';
 import { ChipStrip } from '@/components/layout/Stack';
-import { MAP_FRAME, MapFrame } from '@/components/place/MapFrame';
+import { MAP_FRAME, MapFrame } from '@/components/places/MapFrame';
 import { Chip } from '@/components/ui/Chip';
 import { useCityPoints, useRatedAreas } from '@/hooks/insights/useRatedAreas';
 import { useHostViews } from '@/hooks/useCore';

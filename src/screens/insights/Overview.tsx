@@ -7,7 +7,7 @@ import { useOpenFigure } from '@/hooks/insights/useInsights';
 import { usePhotoUris } from '@/hooks/usePhotoUris';
 import { meanOf, MIN_ENTRIES_FOR_A_TASTE } from '@/rules/insights/figures';
 import type { Insights, JournalTotals } from '@/services/insights/readInsights';
-import { meanLabel } from '@/utils/figureLabels';
+import { meanLabel } from '@/rules/insights/wording';
 import { capitalised, counted } from '@/utils/text';
 
 export function TotalsStrip({ totals }: { totals: JournalTotals }) {

@@ -8,7 +8,7 @@ import { meanOf } from '@/rules/insights/figures';
 import type { JournalTotals } from '@/services/insights/readInsights';
 import type { EntryScope, Spending } from '@/types/insights';
 import type { EntrySummary } from '@/types/journal';
-import { priceLabel } from '@/utils/format';
+import { priceLabel } from '@/rules/labels';
 import { counted, countedEntries, dotted } from '@/utils/text';
 
 export function DishRow({

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useAtom, useStore } from 'jotai';
 import { ScrollView, StyleSheet } from 'react-native';
-import { TagToggles } from '@/components/tag/TagToggles';
+import { TagToggles } from '@/components/tags/TagToggles';
 import { Chip } from '@/components/ui/Chip';
 import type { HomeMap } from '@/hooks/map/useHomeMap';
-import { useTags } from '@/hooks/useTags';
+import { useTags } from '@/hooks/tags/useTags';
 import { SHELF_NAMES } from '@/rules/places/listing';
-import { originOfView } from '@/rules/tonight';
+import { originOfView } from '@/rules/places/tonight';
 import { positionAtom } from '@/store/atoms/location';
 import { mapByAreaAtom } from '@/store/atoms/map';
 import { GAP } from '@/theme';

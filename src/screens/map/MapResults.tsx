@@ -5,7 +5,7 @@ import { BlankState } from '@/components/feedback/BlankState';
 import { Notice } from '@/components/feedback/Notice';
 import { Spinner } from '@/components/feedback/Pending';
 import { Group } from '@/components/layout/Group';
-import { SuggestionRow } from '@/components/place/SuggestionRow';
+import { SuggestionRow } from '@/components/places/SuggestionRow';
 import { ListRow } from '@/components/ui/ListRow';
 import type { HomeMap } from '@/hooks/map/useHomeMap';
 import { useMapSearch } from '@/hooks/map/useMapSearch';

@@ -11,7 +11,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { useHomeMap } from '@/hooks/map/useHomeMap';
 import { usePosition } from '@/hooks/usePosition';
 import { cameraAt, viewBounds } from '@/rules/map/viewport';
-import { pinChoice } from '@/rules/placeIdentity';
+import { pinChoice } from '@/rules/places/placeIdentity';
 import { mapByAreaAtom, NO_PIN_FILTER, pinFilterAtom } from '@/store/atoms/map';
 import { useIsShort, useIsWide } from '@/theme';
 import type { PlaceChoice } from '@/types/journal';

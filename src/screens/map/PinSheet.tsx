@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { Column, Row } from '@/components/layout/Stack';
 import { SheetFrame } from '@/components/modals/SheetFrame';
-import { HeartButton } from '@/components/place/HeartButton';
+import { HeartButton } from '@/components/places/HeartButton';
 import { AppText } from '@/components/ui/AppText';
 import { Glyph } from '@/components/ui/Glyph';
 import { PhotoTile } from '@/components/ui/PhotoTile';

@@ -1,7 +1,7 @@
 import { ChipStrip } from '@/components/layout/Stack';
 import { Chip } from '@/components/ui/Chip';
 import { useNearbyPlaces } from '@/hooks/places/useNearbyPlaces';
-import { choiceKey } from '@/rules/placeIdentity';
+import { choiceKey } from '@/rules/places/placeIdentity';
 import type { Point } from '@/types/geo';
 import type { Place, PlaceChoice } from '@/types/journal';
 

@@ -3,7 +3,7 @@ import { FieldFrame } from '@/components/forms/FieldFrame';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { ChipStrip } from '@/components/layout/Stack';
 import { Chip } from '@/components/ui/Chip';
-import type { PlaceFacts } from '@/rules/forms/placeFacts';
+import type { PlaceFacts } from '@/rules/places/placeFacts';
 import { categoryLabel, VENUE_CATEGORIES } from '@/rules/venues/venueCategory';
 
 function KindField({ first }: { first: string }) {

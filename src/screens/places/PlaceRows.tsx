@@ -1,5 +1,5 @@
 import { Column } from '@/components/layout/Stack';
-import { PlaceBadge } from '@/components/place/PlaceBadge';
+import { PlaceBadge } from '@/components/places/PlaceBadge';
 import { ListRow } from '@/components/ui/ListRow';
 import { MeanStars } from '@/components/ui/Stars';
 import { useDistanceLabel } from '@/hooks/usePosition';

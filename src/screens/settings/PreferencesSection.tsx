@@ -8,7 +8,7 @@ import {
   nearestWatchRadius,
   watchRadiusChoices,
   watchRadiusLabel,
-} from '@/rules/watchRadius';
+} from '@/rules/watch/watchRadius';
 
 const APPEARANCES = [
   { value: 'system', text: 'System' },

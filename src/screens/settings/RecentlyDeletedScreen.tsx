@@ -11,7 +11,7 @@ import { KEEP_DELETED_DAYS } from '@/constants/limits';
 import { DAY } from '@/constants/time';
 import { useUndoneImports } from '@/hooks/import/usePastImports';
 import { useCore } from '@/hooks/useCore';
-import { useDeletedEntries, useEntryDeletion } from '@/hooks/useEntry';
+import { useDeletedEntries, useEntryDeletion } from '@/hooks/entries/useEntry';
 import { countsLabel } from '@/rules/import/wording';
 import type { ScreenProps } from '@/types/routes';
 import { counted, dotted } from '@/utils/text';

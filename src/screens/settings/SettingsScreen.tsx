@@ -4,16 +4,16 @@ import { Page } from '@/components/layout/Page';
 import { AppText } from '@/components/ui/AppText';
 import { ListRow } from '@/components/ui/ListRow';
 import { version } from '../../../package.json';
-import { BackupSection } from './BackupSection';
-import { EraseSection } from './EraseSection';
-import { ImportSection } from './ImportSection';
+import { BackupSection } from '../archive/BackupSection';
+import { EraseSection } from '../archive/EraseSection';
+import { ImportSection } from '../import/ImportSection';
 import { LockRow } from './LockRow';
 import { LoggingSection } from './LoggingSection';
 import { OlderPhotosRow } from './OlderPhotosRow';
 import { PreferencesSection } from './PreferencesSection';
 import { ProblemLogRow } from './ProblemLogRow';
-import { RecoveryRow } from './recovery/RecoveryRow';
-import { SyncSection } from './SyncSection';
+import { RecoveryRow } from '../recovery/RecoveryRow';
+import { SyncSection } from '../sync/SyncSection';
 
 export function SettingsScreen() {
   const navigation = useNavigation();

@@ -3,11 +3,11 @@ import { useController, useFormContext } from 'react-hook-form';
 import { FieldFrame } from '@/components/forms/FieldFrame';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { ChipStrip, ChipWrap } from '@/components/layout/Stack';
-import { NameChips } from '@/components/tag/NameChips';
+import { NameChips } from '@/components/tags/NameChips';
 import { IconButton } from '@/components/ui/IconButton';
 import { MAX_NOTES_LENGTH } from '@/constants/limits';
-import { useTagsField } from '@/hooks/useTagsField';
-import { hasNotesLimit, type NotesAndTags } from '@/rules/forms/formFields';
+import { useTagsField } from '@/hooks/tags/useTagsField';
+import { hasNotesLimit, type NotesAndTags } from '@/rules/formFields';
 import { counted, visibleLength } from '@/utils/text';
 
 const COUNT_DOWN_FROM = 200;

@@ -5,18 +5,18 @@ import { FieldFrame } from '@/components/forms/FieldFrame';
 import { TextField } from '@/components/forms/TextField';
 import { ChipWrap } from '@/components/layout/Stack';
 import { Sheet } from '@/components/modals/Sheet';
-import { NameChips } from '@/components/tag/NameChips';
-import { TagToggles } from '@/components/tag/TagToggles';
-import { COUNTED, type RetagTarget, useRetag } from '@/hooks/useRetag';
-import { useTags } from '@/hooks/useTags';
-import { ADDS_ON_ENTER } from '@/hooks/useTagsField';
-import { typedTagsProblem } from '@/rules/forms/formFields';
+import { NameChips } from '@/components/tags/NameChips';
+import { TagToggles } from '@/components/tags/TagToggles';
+import { COUNTED, type RetagTarget, useRetag } from '@/hooks/tags/useRetag';
+import { useTags } from '@/hooks/tags/useTags';
+import { ADDS_ON_ENTER } from '@/hooks/tags/useTagsField';
+import { typedTagsProblem } from '@/rules/formFields';
 import {
   type NameChoice,
   nameOffers,
   withToggled,
   withTyped,
-} from '@/rules/forms/nameOffers';
+} from '@/rules/editor/nameOffers';
 import { dotted, grouped } from '@/utils/text';
 
 interface RetagSheetProps extends RetagTarget {

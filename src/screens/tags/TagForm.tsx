@@ -3,8 +3,8 @@ import { ActionButton } from '@/components/forms/ActionButton';
 import { FieldFrame } from '@/components/forms/FieldFrame';
 import { TextField } from '@/components/forms/TextField';
 import { ButtonRow } from '@/components/layout/Stack';
-import { ColorPicker } from '@/components/tag/ColorPicker';
-import { useTagActions } from '@/hooks/useTags';
+import { ColorPicker } from '@/components/tags/ColorPicker';
+import { useTagActions } from '@/hooks/tags/useTags';
 import { nthTagColor, tagKey, tagNameProblem } from '@/rules/tags';
 import type { TagUsage } from '@/types/journal';
 

@@ -1,6 +1,6 @@
 import { ChipWrap } from '@/components/layout/Stack';
 import { Chip } from '@/components/ui/Chip';
-import { useShowEntries } from '@/hooks/useJournalSearch';
+import { useShowEntries } from '@/hooks/search/useJournalSearch';
 import type { Tag } from '@/types/journal';
 
 /** Chips that each lead to a tag's entries. */

@@ -6,11 +6,11 @@ import { BlankState } from '@/components/feedback/BlankState';
 import { Pending } from '@/components/feedback/Pending';
 import { Page } from '@/components/layout/Page';
 import { Sheet } from '@/components/modals/Sheet';
-import { TagCard } from '@/components/tag/TagCard';
+import { TagCard } from '@/components/tags/TagCard';
 import { IconButton } from '@/components/ui/IconButton';
-import { useShowEntries } from '@/hooks/useJournalSearch';
+import { useShowEntries } from '@/hooks/search/useJournalSearch';
 import { usePhotoUris } from '@/hooks/usePhotoUris';
-import { useTagCards } from '@/hooks/useTags';
+import { useTagCards } from '@/hooks/tags/useTags';
 import type { TagUsage } from '@/types/journal';
 import { TagForm } from './TagForm';
 

@@ -1,7 +1,7 @@
 import { GlyphTile } from '@/components/ui/GlyphTile';
 import { PhotoRow, type PhotoRowProps } from '@/components/ui/PhotoRow';
 import { briefNote } from '@/rules/places/listing';
-import { NOT_ON_THE_MAP, notesWithLink } from '@/rules/tips';
+import { NOT_ON_THE_MAP, notesWithLink } from '@/rules/tips/tips';
 import type { Tip } from '@/types/tips';
 import { counted, dotted } from '@/utils/text';
 

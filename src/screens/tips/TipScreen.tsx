@@ -10,15 +10,15 @@ import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { useRemovePlaces } from '@/hooks/places/useRemovePlaces';
 import { useTip, useTipActions } from '@/hooks/tips/useTips';
-import { useBulkEdit } from '@/hooks/useBulkEdit';
+import { useBulkEdit } from '@/hooks/selection/useBulkEdit';
 import { useLinks } from '@/hooks/useLinks';
-import { NOT_ON_THE_MAP, readTip } from '@/rules/tips';
+import { NOT_ON_THE_MAP, readTip } from '@/rules/tips/tips';
 import { categoryLabel } from '@/rules/venues/venueCategory';
 import { siteOf } from '@/rules/webLinks';
 import type { ScreenProps } from '@/types/routes';
 import { dotted } from '@/utils/text';
 import { NoteText } from '../places/NoteText';
-import { ReplacedTexts } from '../settings/sync/ReplacedTexts';
+import { ReplacedTexts } from '../sync/ReplacedTexts';
 import { TagLinks } from '../tags/TagLinks';
 import { WaitingMeals } from './WaitingMeals';
 

@@ -7,10 +7,10 @@ import { usePhotoUris } from '@/hooks/usePhotoUris';
 import { meanOf, sumOf } from '@/rules/insights/figures';
 import { mealsOf } from '@/rules/meals/grouping';
 import { occasionOf } from '@/rules/meals/wording';
-import { localDay } from '@/rules/mealTime';
+import { localDay } from '@/rules/meals/mealTime';
 import type { EntrySummary, Meal } from '@/types/journal';
 import { groupedBy } from '@/utils/collections';
-import { dayLabel } from '@/utils/format';
+import { dayLabel } from '@/rules/labels';
 import { dotted, listed } from '@/utils/text';
 
 function MealRow({ dishes }: Pick<Meal, 'dishes'>) {

@@ -11,7 +11,7 @@ import { useTripList } from '@/hooks/trips/useTrips';
 import { usePhotoUris } from '@/hooks/usePhotoUris';
 import { searchTextAtom } from '@/store/atoms/search';
 import type { TripDays } from '@/types/trips';
-import { daysLabel } from '@/utils/figureLabels';
+import { daysLabel } from '@/rules/insights/wording';
 import { counted, dotted } from '@/utils/text';
 
 export function TripList({ onOpen }: { onOpen(trip: TripDays): void }) {

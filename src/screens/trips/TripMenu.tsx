@@ -9,7 +9,7 @@ import { useTripActions } from '@/hooks/trips/useTrips';
 import { useFeedback } from '@/hooks/useFeedback';
 import { nameAfter } from '@/rules/trips/wording';
 import type { TripInFull } from '@/services/trips/readTrips';
-import { daysLabel } from '@/utils/figureLabels';
+import { daysLabel } from '@/rules/insights/wording';
 import { counted, dotted, fitsLength, singleLine } from '@/utils/text';
 
 function RenameSheet({ trip, onClose }: { trip: TripInFull; onClose(): void }) {

@@ -1,4 +1,4 @@
-import { withKeySet } from '@/db/backupKeys';
+import { withKeySet } from '@/db/archive/backupKeys';
 import type { Sql } from '@/db/sql';
 import {
   createJournalReader,

@@ -1,4 +1,4 @@
-import { storedDeletions } from '@/db/archive';
+import { storedDeletions } from '@/db/archive/archive';
 import type { Sql } from '@/db/sql';
 import { type DeletedKind, deletedKindOf } from '@/rules/archive/bringBack';
 import { subjectIdOf } from '@/rules/archive/references';

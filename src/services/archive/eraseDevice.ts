@@ -1,5 +1,5 @@
 import { saveDeviceState } from '@/db/deviceState';
-import { emptyEveryTable, shrinkDatabase } from '@/db/erase';
+import { emptyEveryTable, shrinkDatabase } from '@/db/archive/erase';
 import { forgetSyncState } from '@/db/sync/state';
 import { isUnreadable } from '@/utils/errors';
 import type { Core } from '../core';

@@ -1,5 +1,5 @@
-import { countDrafts } from '@/db/drafts';
-import { localDay, mealTimeAt } from '@/rules/mealTime';
+import { countDrafts } from '@/db/editor/drafts';
+import { localDay, mealTimeAt } from '@/rules/meals/mealTime';
 import type { ExportedJournal } from '@/types/archive';
 import type { Job } from '@/types/job';
 import type { Core } from '../core';

@@ -1,5 +1,5 @@
 import { totalSize } from '@/rules/archive/zipContents';
-import { photoFileName } from '@/rules/photoFiles';
+import { photoFileName } from '@/rules/photos/photoFiles';
 import type { Job } from '@/types/job';
 import type { Device } from '@/types/platform';
 import { checkpoint, stageOf } from './job';

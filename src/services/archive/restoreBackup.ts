@@ -1,5 +1,5 @@
-import { countWithTheirEntries } from '@/db/archive';
-import { registerPhotoFiles } from '@/db/photos';
+import { countWithTheirEntries } from '@/db/archive/archive';
+import { registerPhotoFiles } from '@/db/photos/photos';
 import type { Writer } from '@/db/writer';
 import type { DeletedKind } from '@/rules/archive/bringBack';
 import { subjectIdOf } from '@/rules/archive/references';

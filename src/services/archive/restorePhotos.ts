@@ -1,6 +1,6 @@
-import { registeredPhotoIds } from '@/db/archive';
+import { registeredPhotoIds } from '@/db/archive/archive';
 import type { Sql } from '@/db/sql';
-import { photoFileName } from '@/rules/photoFiles';
+import { photoFileName } from '@/rules/photos/photoFiles';
 import type { Job } from '@/types/job';
 import type { Device } from '@/types/platform';
 import { chunked } from '@/utils/collections';

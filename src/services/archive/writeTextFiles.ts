@@ -8,7 +8,7 @@ import {
   recordBodiesAt,
   shownPhotoIds,
   tipsWithTagNames,
-} from '@/db/archive';
+} from '@/db/archive/archive';
 import { clause } from '@/db/sql';
 import { tipIds } from '@/db/tips';
 import { ENTRIES_LAYOUT, entryLine } from '@/rules/archive/entriesCsv';

@@ -1,4 +1,4 @@
-import { removeDrafts } from '@/db/drafts';
+import { removeDrafts } from '@/db/editor/drafts';
 import { liveRecords, readRecords } from '@/db/records';
 import type { Writer } from '@/db/writer';
 import type { Job } from '@/types/job';

@@ -1,5 +1,5 @@
 import { findEntry } from '@/db/entries';
-import { registerPhotoFiles } from '@/db/photos';
+import { registerPhotoFiles } from '@/db/photos/photos';
 import { liveRecords, readRecord } from '@/db/records';
 import type { Writer } from '@/db/writer';
 import { rebaseList } from '@/rules/records/rebase';

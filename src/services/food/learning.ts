@@ -1,5 +1,5 @@
 import { coverOfEntry, putLook, unstudiedEntryIds } from '@/db/food/looks';
-import { unusedPhotoIds } from '@/db/photoUse';
+import { unusedPhotoIds } from '@/db/photos/photoUse';
 import { readRecord } from '@/db/records';
 import type { Sql } from '@/db/sql';
 import { isConfident } from '@/rules/food/foodGuess';

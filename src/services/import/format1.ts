@@ -9,7 +9,7 @@ import type { Writer } from '@/db/writer';
 import { CLAIMS } from '@/rules/import/claims';
 import { roughLinkPoint } from '@/rules/import/mapLinks';
 import { mealKey } from '@/rules/import/rowKeys';
-import { localDay, mealTimeAt } from '@/rules/mealTime';
+import { localDay, mealTimeAt } from '@/rules/meals/mealTime';
 import type { RowReceipt } from '@/types/importHistory';
 import type { ImportRow, PlannedRow } from '@/types/imports';
 import { chunked } from '@/utils/collections';

@@ -3,7 +3,7 @@ import { storedVersions } from '@/db/records';
 import { metresBetween } from '@/rules/geo';
 import { newOutcome } from '@/rules/import/review';
 import { mapKeyOf } from '@/rules/import/rowKeys';
-import { pinChoice } from '@/rules/placeIdentity';
+import { pinChoice } from '@/rules/places/placeIdentity';
 import { namesAgree } from '@/rules/venues/venueNames';
 import type { RowReceipt } from '@/types/importHistory';
 import type { ImportPlace, PlannedRow } from '@/types/imports';

@@ -6,10 +6,10 @@ import {
   venueMatches,
   venueQuery,
 } from '@/rules/import/venueMatch';
-import { venueChoice } from '@/rules/placeIdentity';
+import { venueChoice } from '@/rules/places/placeIdentity';
 import { countryNamed } from '@/rules/venues/areaNames';
 import { namesRegion, stateNamed } from '@/rules/venues/regions';
-import { countryAt } from '@/rules/whereabouts';
+import { countryAt } from '@/rules/places/whereabouts';
 import type { ImportRow, PlannedRow } from '@/types/imports';
 import type { PlaceChoice } from '@/types/journal';
 import { uniqueBy } from '@/utils/collections';

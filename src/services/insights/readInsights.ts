@@ -19,7 +19,7 @@ import {
   sumOf,
 } from '@/rules/insights/figures';
 import { RATINGS } from '@/rules/rating';
-import { dishKey } from '@/rules/searchText';
+import { dishKey } from '@/rules/search/searchText';
 import type { Totals, Year } from '@/types/insights';
 import { groupedBy, uniqueBy } from '@/utils/collections';
 

@@ -3,7 +3,11 @@ import {
   PHOTO_QUALITY,
   THUMBNAIL_LONG_EDGE,
 } from '@/constants/limits';
-import { photoFileName, shrinkTo, thumbnailFileName } from '@/rules/photoFiles';
+import {
+  photoFileName,
+  shrinkTo,
+  thumbnailFileName,
+} from '@/rules/photos/photoFiles';
 import type { Size } from '@/types/geo';
 import type { Device } from '@/types/platform';
 

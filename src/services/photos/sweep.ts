@@ -1,6 +1,6 @@
 import { HOUR } from '@/constants/time';
-import { unusedPhotoIds } from '@/db/photoUse';
-import { photoIdOfFile } from '@/rules/photoFiles';
+import { unusedPhotoIds } from '@/db/photos/photoUse';
+import { photoIdOfFile } from '@/rules/photos/photoFiles';
 import type { Core } from '../core';
 import { knowsPhotoFolder } from '../recovery/photoFolder';
 import { removePhotoFiles } from './photoFiles';

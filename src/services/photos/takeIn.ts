@@ -1,8 +1,8 @@
 import { DOMParser, onErrorStopParsing } from '@xmldom/xmldom';
 import ExifReader, { type ExpandedTags } from 'exifreader';
-import { photoFileName } from '@/rules/photoFiles';
-import { originInTags } from '@/rules/photoOrigin';
-import { idFromName } from '@/rules/placeIdentity';
+import { photoFileName } from '@/rules/photos/photoFiles';
+import { originInTags } from '@/rules/photos/photoOrigin';
+import { idFromName } from '@/rules/places/placeIdentity';
 import type { PhotoOrigin } from '@/types/drafts';
 import type { Photo } from '@/types/journal';
 import type { Device } from '@/types/platform';

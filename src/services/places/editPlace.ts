@@ -1,9 +1,9 @@
-import { findPlace } from '@/db/places';
+import { findPlace } from '@/db/places/places';
 import { readRecord } from '@/db/records';
 import type { Sql } from '@/db/sql';
 import { tagsOfPlace } from '@/db/tags';
 import type { Writer } from '@/db/writer';
-import { inheritedFacts } from '@/rules/samePlace';
+import { inheritedFacts } from '@/rules/places/samePlace';
 import type { PlaceChoice } from '@/types/journal';
 import type { PlaceFields } from '@/types/records';
 import { ExplainedError } from '@/utils/errors';

@@ -1,10 +1,10 @@
-import { placesOfVenues } from '@/db/placeMatches';
-import { findPlace } from '@/db/places';
+import { placesOfVenues } from '@/db/places/placeMatches';
+import { findPlace } from '@/db/places/places';
 import { storedVersions } from '@/db/records';
 import type { Sql } from '@/db/sql';
 import { storedRedirects } from '@/db/views/redirects';
 import type { Subject, Writer } from '@/db/writer';
-import { idFromName } from '@/rules/placeIdentity';
+import { idFromName } from '@/rules/places/placeIdentity';
 import { knownDetails } from '@/rules/venues/venueDetails';
 import { keyOf } from '@/rules/versions';
 import type { NewPlace, PlaceChoice } from '@/types/journal';

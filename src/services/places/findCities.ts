@@ -1,5 +1,5 @@
-import { citiesMatching } from '@/db/placeLists';
-import { HAS_PIN } from '@/db/places';
+import { citiesMatching } from '@/db/places/placeLists';
+import { HAS_PIN } from '@/db/places/places';
 import type { CityCount } from '@/types/places';
 import { foldText } from '@/utils/fold';
 import { logged } from '@/utils/log';

@@ -1,5 +1,5 @@
 import { SAME_PLACE_METRES } from '@/constants/limits';
-import { pinChoice } from '@/rules/placeIdentity';
+import { pinChoice } from '@/rules/places/placeIdentity';
 import type { Point } from '@/types/geo';
 import type { PlaceChoice } from '@/types/journal';
 import type { Core } from '../core';

@@ -1,4 +1,4 @@
-import { findPlace } from '@/db/places';
+import { findPlace } from '@/db/places/places';
 import { readRecord } from '@/db/records';
 import type { PlaceChoice } from '@/types/journal';
 import type { Core } from '../core';

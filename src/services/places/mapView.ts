@@ -4,7 +4,7 @@ import {
   latestPin,
   pinGroups,
   pinsNearest,
-} from '@/db/pins';
+} from '@/db/map/pins';
 import type { Sql } from '@/db/sql';
 import { CLUSTER_CELL, joinOverlapping } from '@/rules/map/clusters';
 import { metresBetween } from '@/rules/geo';

@@ -1,7 +1,11 @@
 import { VENUE_TIMEOUT } from '@/constants/venues';
-import { placesOfVenues } from '@/db/placeMatches';
+import { placesOfVenues } from '@/db/places/placeMatches';
 import { metresBetween } from '@/rules/geo';
-import { findSamePlace, isSameSpot, NAMESAKE_METRES } from '@/rules/samePlace';
+import {
+  findSamePlace,
+  isSameSpot,
+  NAMESAKE_METRES,
+} from '@/rules/places/samePlace';
 import type { Point } from '@/types/geo';
 import type { Place } from '@/types/journal';
 import type { PlaceFields } from '@/types/records';

@@ -1,10 +1,10 @@
-import { withGlances } from '@/db/placeHistory';
+import { withGlances } from '@/db/places/placeHistory';
 import {
   citiesMatching,
   listPlaceIds,
   listPlaces,
   placesMatching,
-} from '@/db/placeLists';
+} from '@/db/places/placeLists';
 import type { Sql } from '@/db/sql';
 import { countTips, selectTips, tipIds, tipsMatching } from '@/db/tips';
 import { isInCity, orderCities } from '@/rules/places/cities';

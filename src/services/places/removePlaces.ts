@@ -1,5 +1,5 @@
 import { liveRecords } from '@/db/records';
-import { entryIdsAt } from '@/db/placeHistory';
+import { entryIdsAt } from '@/db/places/placeHistory';
 import type { Writer } from '@/db/writer';
 import type { Job } from '@/types/job';
 import { asOneStep, type Step, writeInBulk } from '../bulk';

@@ -5,11 +5,11 @@ import {
   placesAroundAny,
   placesOfVenues,
   placesWithWords,
-} from '@/db/placeMatches';
-import { placesNear } from '@/db/places';
+} from '@/db/places/placeMatches';
+import { placesNear } from '@/db/places/places';
 import { metresBetween } from '@/rules/geo';
-import { savedChoice, venueChoice } from '@/rules/placeIdentity';
-import { NAMESAKE_METRES } from '@/rules/samePlace';
+import { savedChoice, venueChoice } from '@/rules/places/placeIdentity';
+import { NAMESAKE_METRES } from '@/rules/places/samePlace';
 import { nameWords } from '@/rules/venues/names';
 import { matchSavedPlaces } from '@/rules/venues/savedVenues';
 import type { Point } from '@/types/geo';

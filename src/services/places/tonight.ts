@@ -1,7 +1,7 @@
-import { withGlances } from '@/db/placeHistory';
-import { listCuisines } from '@/db/placeLists';
-import { findPlace } from '@/db/places';
-import { candidatesAround, dishCuisines } from '@/db/tonight';
+import { withGlances } from '@/db/places/placeHistory';
+import { listCuisines } from '@/db/places/placeLists';
+import { findPlace } from '@/db/places/places';
+import { candidatesAround, dishCuisines } from '@/db/places/tonight';
 import { metresBetween } from '@/rules/geo';
 import {
   likedCuisines,
@@ -9,7 +9,7 @@ import {
   REACH_METRES,
   reasonToGo,
   reasonToTry,
-} from '@/rules/tonight';
+} from '@/rules/places/tonight';
 import { cuisinesOf } from '@/rules/venues/venueDetails';
 import type { Point } from '@/types/geo';
 import type { TonightOrigin } from '@/types/places';

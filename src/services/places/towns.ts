@@ -1,5 +1,5 @@
 import { SECOND } from '@/constants/time';
-import { keepTowns, placesWithoutTown } from '@/db/towns';
+import { keepTowns, placesWithoutTown } from '@/db/places/towns';
 import { latestOnly, pause } from '@/utils/async';
 import { chunked } from '@/utils/collections';
 import { logged } from '@/utils/log';

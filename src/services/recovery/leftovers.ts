@@ -1,5 +1,5 @@
 import { readDeviceState, saveDeviceState } from '@/db/deviceState';
-import { forgetPhotoFiles, strayPhotoIds } from '@/db/photoUse';
+import { forgetPhotoFiles, strayPhotoIds } from '@/db/photos/photoUse';
 import { countEntries, unmendedEntries } from '@/db/recovery';
 import { totalSize } from '@/rules/archive/zipContents';
 import type { Job } from '@/types/job';

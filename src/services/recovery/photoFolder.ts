@@ -1,10 +1,10 @@
 import { readDeviceState, saveDeviceState } from '@/db/deviceState';
-import { registerPhotoFiles } from '@/db/photos';
-import { strayPhotoIds, unsavedPhotoIds } from '@/db/photoUse';
+import { registerPhotoFiles } from '@/db/photos/photos';
+import { strayPhotoIds, unsavedPhotoIds } from '@/db/photos/photoUse';
 import type { Sql } from '@/db/sql';
 import { markSteadyClock } from '@/db/steadyClock';
 import { hasRecords } from '@/db/sync/counts';
-import { photoFileName, photoIdOfFile } from '@/rules/photoFiles';
+import { photoFileName, photoIdOfFile } from '@/rules/photos/photoFiles';
 import type { FileSystem } from '@/types/files';
 import type { RecoveryReport } from '@/types/recovery';
 import type { Core } from '../core';

@@ -1,5 +1,5 @@
 import { NEXT_DOOR_METRES } from '@/constants/roll';
-import { removeDraft } from '@/db/drafts';
+import { removeDraft } from '@/db/editor/drafts';
 import { dishesOfMeal, findRollDish, putDishes } from '@/db/roll/dishes';
 import { metresBetween } from '@/rules/geo';
 import { seatedWith, withGuess, withPhotos } from '@/rules/roll/dishes';

@@ -4,12 +4,12 @@ import {
   putDishes,
   rollDishes,
 } from '@/db/roll/dishes';
-import { movedTo } from '@/rules/mealTime';
-import { isDroppedPin } from '@/rules/placeIdentity';
+import { movedTo } from '@/rules/meals/mealTime';
+import { isDroppedPin } from '@/rules/places/placeIdentity';
 import { mealsOf } from '@/rules/roll/grouping';
 import { mayHaveBeenAt } from '@/rules/roll/places';
-import { findSamePlace } from '@/rules/samePlace';
-import { offsetAtPlace } from '@/rules/whereabouts';
+import { findSamePlace } from '@/rules/places/samePlace';
+import { offsetAtPlace } from '@/rules/places/whereabouts';
 import { reviewQueueAtom } from '@/store/atoms/roll';
 import type { PlaceChoice } from '@/types/journal';
 import type { RollDish, RollMeal } from '@/types/roll';

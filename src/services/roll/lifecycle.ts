@@ -1,4 +1,4 @@
-import { removeDraft } from '@/db/drafts';
+import { removeDraft } from '@/db/editor/drafts';
 import { removeLooks } from '@/db/food/looks';
 import { readRoll, rollDishes, setRollTagNames } from '@/db/roll/dishes';
 import { addPicks, forgetPicks, picksWith } from '@/db/roll/picks';
@@ -15,7 +15,7 @@ import type { EntryForm } from '@/types/drafts';
 import type { Job } from '@/types/job';
 import type { RollDish } from '@/types/roll';
 import type { Core } from '../core';
-import { saveForm } from '../entries/drafts';
+import { saveForm } from '../editor/drafts';
 import { removeUnusedPhotos } from '../photos/sweep';
 import { leaveOut, pickUri, removePicked, stopPicks } from './picks';
 

@@ -1,4 +1,4 @@
-import { arrivingFiles, isCameraAwaited } from '@/db/drafts';
+import { arrivingFiles, isCameraAwaited } from '@/db/editor/drafts';
 import { forgetPicks, picksWith, settlePicks } from '@/db/roll/picks';
 import type { FileSystem } from '@/types/files';
 import type { PickFate } from '@/types/roll';

@@ -2,8 +2,8 @@ import { looksOfPhotos } from '@/db/food/looks';
 import { dishesAround, placesOfOtherMeals, putDishes } from '@/db/roll/dishes';
 import { settlePicks } from '@/db/roll/picks';
 import type { Sql } from '@/db/sql';
-import { mealTimeAt } from '@/rules/mealTime';
-import { isDroppedPin } from '@/rules/placeIdentity';
+import { mealTimeAt } from '@/rules/meals/mealTime';
+import { isDroppedPin } from '@/rules/places/placeIdentity';
 import { dishOfPhotos, seatedWith, withGuess } from '@/rules/roll/dishes';
 import {
   centralPosition,
@@ -13,7 +13,7 @@ import {
   mealsOf,
   photosOf,
 } from '@/rules/roll/grouping';
-import { isSameSpot } from '@/rules/samePlace';
+import { isSameSpot } from '@/rules/places/samePlace';
 import { reviewQueueAtom } from '@/store/atoms/roll';
 import type { PhotoStudy } from '@/types/food';
 import type { Point } from '@/types/geo';

@@ -1,7 +1,7 @@
-import { IS_KEPT, ownTagged, searchPlaces } from '@/db/places';
+import { IS_KEPT, ownTagged, searchPlaces } from '@/db/places/places';
 import { allOf, clause, type Sql } from '@/db/sql';
 import { selectTips, tipsMatching } from '@/db/tips';
-import { countFilters } from '@/rules/entryFilter';
+import { countFilters } from '@/rules/search/entryFilter';
 import type { EntryFilter } from '@/types/search';
 
 const MAX_PLACES = 50;

@@ -12,7 +12,7 @@ import {
   mayHaveMeant,
 } from '@/rules/search/spelling';
 import { findsOnlyText } from '@/rules/search/words';
-import { vocabularyOf } from '@/rules/searchText';
+import { vocabularyOf } from '@/rules/search/searchText';
 import type { SearchWord } from '@/types/search';
 
 /** Whether the word is sure to find nothing. The vocabulary cannot tell for a short one. */

@@ -1,5 +1,5 @@
 import { HOUR } from '@/constants/time';
-import { queuedChanges } from '@/db/outbox';
+import { queuedChanges } from '@/db/sync/outbox';
 import { readCursor } from '@/db/sync/cursor';
 import { networkAtom } from '@/store/atoms/network';
 import { syncStatusAtom } from '@/store/atoms/sync';

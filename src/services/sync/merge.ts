@@ -1,5 +1,5 @@
 import { storedVersions } from '@/db/records';
-import { keepReplacedTexts } from '@/db/replacedTexts';
+import { keepReplacedTexts } from '@/db/sync/replacedTexts';
 import { neededPlaceIds } from '@/db/sync/neededPlaces';
 import type { Writer } from '@/db/writer';
 import { withExistence } from '@/rules/records/edits';

@@ -1,6 +1,6 @@
-import { findPlace } from '@/db/places';
+import { findPlace } from '@/db/places/places';
 import { storedVersions } from '@/db/records';
-import { keepReplacedTexts } from '@/db/replacedTexts';
+import { keepReplacedTexts } from '@/db/sync/replacedTexts';
 import { queuedTips, tipsWithUnmadeMeals } from '@/db/sync/unsentTips';
 import type { Writer } from '@/db/writer';
 import { withExistence } from '@/rules/records/edits';

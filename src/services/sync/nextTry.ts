@@ -1,4 +1,4 @@
-import { countFailedAttempt } from '@/db/outbox';
+import { countFailedAttempt } from '@/db/sync/outbox';
 import { readCursor } from '@/db/sync/cursor';
 import { hasPhotosNotInCloud } from '@/db/sync/photoStates';
 import { readSyncState, updateSyncState } from '@/db/sync/state';

@@ -1,4 +1,4 @@
-import { hasQueuedChanges, queueAgain } from '@/db/outbox';
+import { hasQueuedChanges, queueAgain } from '@/db/sync/outbox';
 import {
   forgetBatches,
   homedIn,

@@ -1,4 +1,4 @@
-import { clearChanges } from '@/db/outbox';
+import { clearChanges } from '@/db/sync/outbox';
 import { highestBatchName, moveHomes, rememberBatch } from '@/db/sync/cursor';
 import { outgoingRecords } from '@/db/sync/outgoing';
 import { createBatchPacker } from '@/rules/sync/batchFormat';

@@ -1,5 +1,5 @@
 import { liveRecords } from '@/db/records';
-import { dropReplacedText, keepReplacedTexts } from '@/db/replacedTexts';
+import { dropReplacedText, keepReplacedTexts } from '@/db/sync/replacedTexts';
 import { bothTexts, textIn } from '@/rules/records/typedText';
 import type { RecordType } from '@/types/records';
 import type { ReplacedText } from '@/types/sync';

@@ -1,11 +1,11 @@
-import { findPlace } from '@/db/places';
+import { findPlace } from '@/db/places/places';
 import { readRecord } from '@/db/records';
 import { tagsOfTips, tipsWithKeys } from '@/db/tips';
 import type { Writer } from '@/db/writer';
 import { rebaseList } from '@/rules/records/rebase';
-import { isDroppedPin } from '@/rules/placeIdentity';
+import { isDroppedPin } from '@/rules/places/placeIdentity';
 import { tagKey } from '@/rules/tags';
-import { notesWithLink, tipKey } from '@/rules/tips';
+import { notesWithLink, tipKey } from '@/rules/tips/tips';
 import type { PlaceChoice } from '@/types/journal';
 import type { JournalRecord } from '@/types/records';
 import type { Tip } from '@/types/tips';

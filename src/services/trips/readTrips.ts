@@ -7,7 +7,7 @@ import {
   spendingIn,
   visitedIn,
 } from '@/db/insights/scope';
-import { selectPlaces } from '@/db/places';
+import { selectPlaces } from '@/db/places/places';
 import type { Sql } from '@/db/sql';
 import { allStays, tripChoices } from '@/db/trips/stays';
 import { applyChoices, overlaps } from '@/rules/trips/applyChoices';

@@ -2,7 +2,7 @@ import { PACK_FOLDERS } from '@/constants/venues';
 import { type Addressed, ADDRESSES } from '@/rules/venues/cityChoice';
 import { VENUE_COLUMNS } from '@/rules/venues/layout';
 import { cityIn, venueIdIn } from '@/rules/venues/tile';
-import { countryAt } from '@/rules/whereabouts';
+import { countryAt } from '@/rules/places/whereabouts';
 import type { BundledFiles } from '@/types/files';
 import type { Point } from '@/types/geo';
 import { logged } from '@/utils/log';

@@ -2,8 +2,8 @@ import {
   latestWhereabouts,
   nearestFavouriteIds,
   watchPlaces,
-} from '@/db/watchPlaces';
-import { jsonBytes } from '@/rules/watchList';
+} from '@/db/watch';
+import { jsonBytes } from '@/rules/watch/watchList';
 import type { Point } from '@/types/geo';
 import type { WatchPlace } from '@/types/watch';
 import { chunked } from '@/utils/collections';

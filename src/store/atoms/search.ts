@@ -1,5 +1,5 @@
 import { atom } from 'jotai/vanilla';
-import { NO_FILTER } from '@/rules/entryFilter';
+import { NO_FILTER } from '@/rules/search/entryFilter';
 
 export const searchTextAtom = atom('');
 export const entryFilterAtom = atom(NO_FILTER);

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { PhotoCarousel } from '@/components/entry/PhotoCarousel';
+import { PhotoCarousel } from '@/components/entries/PhotoCarousel';
 import { BlankState } from '@/components/feedback/BlankState';
 import { Pending } from '@/components/feedback/Pending';
 import { ActionButton } from '@/components/forms/ActionButton';
 import { HeroPage } from '@/components/layout/HeroPage';
 import { Page } from '@/components/layout/Page';
 import { ButtonRow } from '@/components/layout/Stack';
-import { useEntry, useEntryDeletion } from '@/hooks/useEntry';
+import { useEntry, useEntryDeletion } from '@/hooks/entries/useEntry';
 import { usePhotoUris } from '@/hooks/usePhotoUris';
 import type { ScreenProps } from '@/types/routes';
 import { DirectionsButton } from '../../places/DirectionsButton';

@@ -7,7 +7,7 @@ import { Stars } from '@/components/ui/Stars';
 import { type Stat, StatTiles } from '@/components/ui/StatTiles';
 import { useDistanceLabel } from '@/hooks/usePosition';
 import { usePreference } from '@/hooks/usePreferences';
-import { localDay } from '@/rules/mealTime';
+import { localDay } from '@/rules/meals/mealTime';
 import type { Entry } from '@/types/journal';
 import {
   dayLabel,
@@ -15,13 +15,13 @@ import {
   mealClockLabel,
   mealDateLabel,
   priceLabel,
-} from '@/utils/format';
+} from '@/rules/labels';
 import { dotted } from '@/utils/text';
 import { EntryStanding } from '../../families/EntryStanding';
 import { MiniMap } from '../../places/MiniMap';
 import { NoteText } from '../../places/NoteText';
 import { TagLinks } from '../../tags/TagLinks';
-import { ReplacedTexts } from '../../settings/sync/ReplacedTexts';
+import { ReplacedTexts } from '../../sync/ReplacedTexts';
 import { MealFacts } from './MealFacts';
 
 function statsOf(entry: Entry, hideCalories: boolean): Stat[] {

@@ -4,11 +4,11 @@ import { ChipWrap } from '@/components/layout/Stack';
 import { Chip } from '@/components/ui/Chip';
 import { PhotoRow } from '@/components/ui/PhotoRow';
 import { Stars } from '@/components/ui/Stars';
-import { useShowEntries } from '@/hooks/useJournalSearch';
-import { useMealOf } from '@/hooks/useEntry';
+import { useShowEntries } from '@/hooks/search/useJournalSearch';
+import { useMealOf } from '@/hooks/entries/useEntry';
 import { usePhotoUris } from '@/hooks/usePhotoUris';
 import type { Entry } from '@/types/journal';
-import { priceLabel } from '@/utils/format';
+import { priceLabel } from '@/rules/labels';
 
 const MAX_OTHERS = 12;
 

@@ -10,7 +10,7 @@ import {
 import { Row } from '@/components/layout/Stack';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
-import { useEntry } from '@/hooks/useEntry';
+import { useEntry } from '@/hooks/entries/useEntry';
 import { usePhotoUris } from '@/hooks/usePhotoUris';
 import { GAP } from '@/theme';
 import type { Photo } from '@/types/journal';

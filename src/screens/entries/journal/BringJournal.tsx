@@ -4,7 +4,7 @@ import { Row } from '@/components/layout/Stack';
 import { Chip } from '@/components/ui/Chip';
 import { useRestore } from '@/hooks/archive/useRestore';
 import { GAP } from '@/theme';
-import { RestoreSheet } from '../../settings/RestoreSheet';
+import { RestoreSheet } from '../../archive/RestoreSheet';
 
 /** For someone who arrives with a list or a backup. */
 export function BringJournal() {

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { DraftRow } from '@/components/entry/DraftRow';
+import { DraftRow } from '@/components/editor/DraftRow';
 import { ActionButton } from '@/components/forms/ActionButton';
 import { useRollSummary } from '@/hooks/roll/useRoll';
-import { useKeptDrafts } from '@/hooks/useDrafts';
+import { useKeptDrafts } from '@/hooks/editor/useDrafts';
 import { usePhotoUris } from '@/hooks/usePhotoUris';
-import { mealDateLabel } from '@/utils/format';
+import { mealDateLabel } from '@/rules/labels';
 import { counted, dotted } from '@/utils/text';
 
 const FIRST_DRAFTS = 3;

@@ -3,7 +3,7 @@ import { BlankState } from '@/components/feedback/BlankState';
 import { ActionButton } from '@/components/forms/ActionButton';
 import { useFirstSync } from '@/hooks/sync/useSyncStatus';
 import { BringJournal } from './BringJournal';
-import { FirstSync, SyncOffer } from './FirstSync';
+import { FirstSync, SyncOffer } from '../../sync/FirstSync';
 
 export function EmptyJournal({ title }: { title: string }) {
   const navigation = useNavigation();

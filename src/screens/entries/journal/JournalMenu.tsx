@@ -3,10 +3,10 @@ import { useSetAtom } from 'jotai';
 import { useState } from 'react';
 import { MenuSheet } from '@/components/modals/MenuSheet';
 import { IconButton } from '@/components/ui/IconButton';
-import { useShowEntries } from '@/hooks/useJournalSearch';
+import { useShowEntries } from '@/hooks/search/useJournalSearch';
 import { choosingMonthAtom } from '@/store/atoms/timeline';
 import { useExportEntries } from '@/hooks/lists/useExportEntries';
-import { useSelectResults } from '@/hooks/useSelectResults';
+import { useSelectResults } from '@/hooks/selection/useSelectResults';
 
 export function JournalMenu({ onSelect }: { onSelect(): void }) {
   const navigation = useNavigation();

@@ -6,19 +6,22 @@ import { Pending } from '@/components/feedback/Pending';
 import { Column } from '@/components/layout/Stack';
 import { useTimeline } from '@/hooks/timeline/useTimeline';
 import { useYearAgo } from '@/hooks/timeline/useYearAgo';
-import { useJournalSearch, useShowEntries } from '@/hooks/useJournalSearch';
+import {
+  useJournalSearch,
+  useShowEntries,
+} from '@/hooks/search/useJournalSearch';
 import { dishRow } from '@/rules/meals/journalRows';
 import { timelineRows } from '@/rules/timeline/months';
 import { entryFilterAtom } from '@/store/atoms/search';
 import { choosingMonthAtom } from '@/store/atoms/timeline';
 import { EntryList, type EntryListProps } from '../EntryList';
-import { LaterMonths, MonthSheet } from '../timeline/MonthJump';
-import { YearAgoCard } from '../timeline/YearAgoCard';
+import { LaterMonths, MonthSheet } from '../../timeline/MonthJump';
+import { YearAgoCard } from '../../timeline/YearAgoCard';
 import { DraftShelf } from './DraftShelf';
 import { EmptyJournal } from './EmptyJournal';
-import { FoundPlaces } from './FoundPlaces';
-import { SearchSummary } from './SearchSummary';
-import { SyncNotice } from './SyncNotice';
+import { FoundPlaces } from '../../search/FoundPlaces';
+import { SearchSummary } from '../../search/SearchSummary';
+import { SyncNotice } from '../../sync/SyncNotice';
 
 interface JournalResultsProps extends Pick<
   EntryListProps,

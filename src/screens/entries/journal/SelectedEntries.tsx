@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { SelectionBar } from '@/components/selection/SelectionBar';
 import { useExportEntries } from '@/hooks/lists/useExportEntries';
-import type { BulkEdit } from '@/hooks/useBulkEdit';
+import type { BulkEdit } from '@/hooks/selection/useBulkEdit';
 import { useHostViews } from '@/hooks/useCore';
-import { useEntryBulkActions } from '@/hooks/useEntryBulkActions';
+import { useEntryBulkActions } from '@/hooks/entries/useEntryBulkActions';
 import { useToday } from '@/hooks/useToday';
 import { usePalette } from '@/theme';
 import { RetagSheet } from '../../tags/RetagSheet';

@@ -4,7 +4,7 @@ import { BlankState } from '@/components/feedback/BlankState';
 import { Pending } from '@/components/feedback/Pending';
 import { HeroPage } from '@/components/layout/HeroPage';
 import { Page } from '@/components/layout/Page';
-import { HeartButton } from '@/components/place/HeartButton';
+import { HeartButton } from '@/components/places/HeartButton';
 import { PhotoTile } from '@/components/ui/PhotoTile';
 import { usePlaceActions } from '@/hooks/places/usePlaceActions';
 import { usePlaceHistory } from '@/hooks/places/usePlaceHistory';

@@ -8,7 +8,7 @@ import type { PlaceHistory } from '@/hooks/places/usePlaceHistory';
 import { usePhotoUris } from '@/hooks/usePhotoUris';
 import { briefNote } from '@/rules/places/listing';
 import type { GatheredDish, Verdict } from '@/types/places';
-import { tenthsLabel } from '@/utils/format';
+import { tenthsLabel } from '@/rules/labels';
 import { dotted, grouped } from '@/utils/text';
 
 interface PlaceDishesProps {

@@ -8,7 +8,7 @@ import { GlyphCircle } from '@/components/ui/GlyphCircle';
 import { ListRow } from '@/components/ui/ListRow';
 import { usePlaceActions } from '@/hooks/places/usePlaceActions';
 import { usePlaceForm } from '@/hooks/places/usePlaceForm';
-import { optionalName } from '@/rules/forms/formFields';
+import { optionalName } from '@/rules/formFields';
 import type { Place } from '@/types/journal';
 import { NotesField } from '../../tags/NotesAndTagsFields';
 import { NoteText } from '../NoteText';

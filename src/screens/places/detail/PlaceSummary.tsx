@@ -6,10 +6,10 @@ import { countStat } from '@/components/ui/StatTiles';
 import type { PlaceHistory } from '@/hooks/places/usePlaceHistory';
 import { useDistanceLabel } from '@/hooks/usePosition';
 import { categoryLabel } from '@/rules/venues/venueCategory';
-import { meanLabel } from '@/utils/figureLabels';
-import { priceLabel } from '@/utils/format';
+import { meanLabel } from '@/rules/insights/wording';
+import { priceLabel } from '@/rules/labels';
 import { dotted } from '@/utils/text';
-import { ReplacedTexts } from '../../settings/sync/ReplacedTexts';
+import { ReplacedTexts } from '../../sync/ReplacedTexts';
 import { TagLinks } from '../../tags/TagLinks';
 import { PlaceNote } from './PlaceNote';
 

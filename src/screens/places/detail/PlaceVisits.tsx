@@ -10,7 +10,7 @@ import { useToday } from '@/hooks/useToday';
 import { mealTotal } from '@/rules/meals/wording';
 import { GAP, TOUCH_SIZE } from '@/theme';
 import type { Visit } from '@/types/places';
-import { recentDayLabel } from '@/utils/format';
+import { recentDayLabel } from '@/rules/labels';
 
 interface PlaceVisitsProps {
   visits: Visit[];

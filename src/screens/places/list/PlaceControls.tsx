@@ -5,7 +5,7 @@ import { Segments } from '@/components/forms/Segments';
 import { ChipStrip, Column, Row } from '@/components/layout/Stack';
 import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
-import { useTags } from '@/hooks/useTags';
+import { useTags } from '@/hooks/tags/useTags';
 import { countPlaceFilters, SHELF_NAMES } from '@/rules/places/listing';
 import { GAP, READING_COLUMN } from '@/theme';
 import type { PlaceChoices } from '@/types/places';

@@ -3,7 +3,7 @@ import { Page } from '@/components/layout/Page';
 import type { TopBarProps } from '@/components/navigation/TopBar';
 import { selectionTopBar } from '@/components/selection/SelectionBar';
 import type { PlaceListState } from '@/hooks/places/usePlaceList';
-import type { Selection } from '@/hooks/useSelection';
+import type { Selection } from '@/hooks/selection/useSelection';
 import type { PlaceChoices } from '@/types/places';
 import { EmptyPlaces } from './EmptyPlaces';
 import { PlaceControls } from './PlaceControls';

@@ -1,5 +1,5 @@
 import { Row } from '@/components/layout/Stack';
-import { HeartMark } from '@/components/place/HeartButton';
+import { HeartMark } from '@/components/places/HeartButton';
 import { GlyphTile } from '@/components/ui/GlyphTile';
 import { PhotoRow, type PhotoRowProps } from '@/components/ui/PhotoRow';
 import { MeanStars } from '@/components/ui/Stars';

@@ -3,8 +3,8 @@ import { JobSheet } from '@/components/feedback/JobSheet';
 import { SelectionBar } from '@/components/selection/SelectionBar';
 import type { PlaceListState } from '@/hooks/places/usePlaceList';
 import { useRemovePlaces } from '@/hooks/places/useRemovePlaces';
-import { useBulkEdit } from '@/hooks/useBulkEdit';
-import type { Selection } from '@/hooks/useSelection';
+import { useBulkEdit } from '@/hooks/selection/useBulkEdit';
+import type { Selection } from '@/hooks/selection/useSelection';
 import type { PlaceShelf } from '@/types/places';
 import { RetagSheet } from '../../tags/RetagSheet';
 

@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { Notice } from '@/components/feedback/Notice';
 import { Pending } from '@/components/feedback/Pending';
-import { PickCard } from '@/components/place/PickCard';
+import { PickCard } from '@/components/places/PickCard';
 import { useLinks } from '@/hooks/useLinks';
 import { usePreference } from '@/hooks/usePreferences';
 import { useSomewhereNew } from '@/hooks/places/useTonight';
 import type { Point } from '@/types/geo';
 import type { PlaceChoice } from '@/types/journal';
-import { distanceLabel } from '@/utils/format';
+import { distanceLabel } from '@/rules/labels';
 import { WishSheet } from '../WishSheet';
 
 export function SomewhereNew({ near, round }: { near: Point; round: number }) {

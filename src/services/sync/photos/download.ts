@@ -1,4 +1,4 @@
-import { registerPhotoFiles } from '@/db/photos';
+import { registerPhotoFiles } from '@/db/photos/photos';
 import {
   type CloudPhoto,
   photosToFetch,

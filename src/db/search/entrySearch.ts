@@ -1,0 +1,139 @@
+import { countFilters, limitsRating } from '@/rules/search/entryFilter';
+import { membersFound } from '@/rules/search/words';
+import type { EntrySearch, SearchWord } from '@/types/search';
+import { inClass } from '../families/classes';
+import { entryTagged, nearestFirst } from '../places/places';
+import { inCity } from './clues';
+import { onEntriesAlone } from '../tags';
+import {
+  allOf,
+  type Clause,
+  clause,
+  containing,
+  LIST,
+  listOf,
+  type Sql,
+} from '../sql';
+
+const NEWEST = 'entries.eatenAt DESC, entries.id DESC';
+const IN_DATE_ORDER = 'entries INDEXED BY entries_by_date';
+
+/** A search whose text has been read. */
+export type EntryQuery = Omit<EntrySearch, 'text'> & { words: SearchWord[] };
+
+/** The date index lacks the place, but like every index it has the row's id. */
+const atPlaces = (select: string, where: Clause) =>
+  clause(
+    `+entries.rowid IN (SELECT there.rowid FROM entries there WHERE there.placeId IN (${select} WHERE ${where.sql}))`,
+    ...where.params,
+  );
+
+const among = (sql: string, keys: string[]) =>
+  keys.length > 0 && clause(sql, listOf(keys));
+
+function anyOf(clauses: (Clause | false)[]): Clause {
+  const present = clauses.filter(part => !!part);
+  return clause(
+    present.map(part => part.sql).join(' OR '),
+    ...present.flatMap(part => part.params),
+  );
+}
+
+/** Tags and families are looked up as the search runs, so that no entry has to hold their names. */
+function hasWord(word: SearchWord): Clause {
+  const places = among(
+    `tagKey IN ${LIST} AND own = 1`,
+    word.tags.filter(tag => tag.onPlaces).map(tag => tag.key),
+  );
+  return anyOf([
+    containing('entries.searchText', word.text),
+    !!word.days && clause('day LIKE ?', word.days),
+    among(`entries.family IN ${LIST}`, membersFound(word, 'family')),
+    among(`entries.cuisine IN ${LIST}`, membersFound(word, 'cuisine')),
+    among(
+      `EXISTS (SELECT 1 FROM entry_tags tagged INDEXED BY entry_tags_by_tag WHERE tagged.tagKey IN ${LIST}
+         AND tagged.eatenAt = entries.eatenAt AND tagged.entryId = entries.id)`,
+      word.tags.map(tag => tag.key),
+    ),
+    places && atPlaces('SELECT placeId FROM place_tags', places),
+  ]);
+}
+
+function conditions(search: EntryQuery): Clause {
+  const { placeId, fromDay, toDay, family, cuisine, city } = search;
+  return allOf([
+    !!placeId && clause('placeId = ?', placeId),
+    limitsRating(search) &&
+      clause(
+        'entries.rating BETWEEN ? AND ?',
+        search.minRating,
+        search.maxRating,
+      ),
+    !!fromDay && clause('day >= ?', fromDay),
+    !!toDay && clause('day <= ?', toDay),
+    family && inClass('family', family.key),
+    cuisine && inClass('cuisine', cuisine.key),
+    !!city && atPlaces('SELECT id FROM places', inCity(city)),
+    ...search.words.map(hasWord),
+    ...search.tagKeys.map(entryTagged),
+  ]);
+}
+
+/** Reads in the wanted order where an index allows it, so that the search stops at `reach` rows. */
+function plan(
+  search: EntryQuery,
+  reach: number,
+  /** A tag of the search whose own links lead to every match. */
+  tagKey?: string,
+): { from: Clause; order: Clause } {
+  const narrowed = search.words.length > 0 || countFilters(search) > 0;
+  const source = narrowed && !search.placeId ? IN_DATE_ORDER : 'entries';
+
+  if (search.order === 'distance' && search.origin) {
+    const near = nearestFirst(search.origin);
+    const nearest = `SELECT id, x, y, z FROM places WHERE entryCount > 0 ORDER BY ${near.sql} LIMIT ?`;
+    return {
+      from: narrowed
+        ? clause(`${source} CROSS JOIN places ON places.id = placeId`)
+        : clause(
+            `(${nearest}) places CROSS JOIN entries ON places.id = placeId`,
+            ...near.params,
+            reach,
+          ),
+      order: clause(`${near.sql}, ${NEWEST}`, ...near.params),
+    };
+  }
+  if (search.order === 'rating') {
+    return { from: clause(source), order: clause(`rating DESC, ${NEWEST}`) };
+  }
+  if (tagKey !== undefined && !search.words.length) {
+    return {
+      from: clause(
+        'entry_tags link CROSS JOIN entries ON entries.id = link.entryId AND link.tagKey = ?',
+        tagKey,
+      ),
+      order: clause('link.eatenAt DESC, link.entryId DESC'),
+    };
+  }
+  return { from: clause(source), order: clause(NEWEST) };
+}
+
+export async function searchEntryIds(
+  db: Sql,
+  search: EntryQuery,
+  limit: number,
+  offset = 0,
+) {
+  const [tagKey] = await onEntriesAlone(db, search.tagKeys);
+  const { from, order } = plan(search, offset + limit, tagKey);
+  const where = conditions(search);
+  return db.column<string>(
+    `SELECT entries.id FROM ${from.sql} WHERE ${where.sql} ORDER BY ${order.sql} LIMIT ? OFFSET ?`,
+    [...from.params, ...where.params, ...order.params, limit, offset],
+  );
+}
+
+export function countMatches(db: Sql, search: EntryQuery) {
+  const { sql, params } = conditions(search);
+  return db.count(`SELECT count(*) FROM ${IN_DATE_ORDER} WHERE ${sql}`, params);
+}

@@ -1,0 +1,28 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import {
+  keepOpenDrafts,
+  keptDrafts,
+  removeOrphanedDrafts,
+} from '@/db/editor/drafts';
+import { useCore } from '../useCore';
+import { useFeedback } from '../useFeedback';
+import { useJournalQuery } from '../useQuery';
+
+export const useKeptDrafts = () => useJournalQuery(keptDrafts).data ?? [];
+
+/** Reopens the editor on the draft that was open when the app was last killed. */
+export function useInterruptedDraft(): void {
+  const { journal } = useCore();
+  const { navigate } = useNavigation();
+  const { attempt } = useFeedback();
+  useEffect(() => {
+    void attempt('Your draft could not be reopened.', async () => {
+      await removeOrphanedDrafts(journal);
+      const [entryId] = await keepOpenDrafts(journal);
+      if (entryId) {
+        navigate('EntryEditor', { entryId });
+      }
+    });
+  }, [journal, navigate, attempt]);
+}

@@ -1,0 +1,54 @@
+import { tagsWithCovers } from '@/db/photos/covers';
+import { hiddenUsesOfTag, listOfKind, listTags } from '@/db/tags';
+import { tagDeletionMessage } from '@/rules/tags';
+import { changeTag, createTag, deleteTag } from '@/services/tags/editTags';
+import type { Tag, TagUsage } from '@/types/journal';
+import { useCore } from '../useCore';
+import { useFeedback } from '../useFeedback';
+import { useJournalQuery } from '../useQuery';
+
+export const useTags = () => useJournalQuery(listOfKind, 'tag');
+
+export const useTagCards = () =>
+  useJournalQuery(async db => tagsWithCovers(db, await listTags(db)));
+
+/** Each verb says whether it was carried out. */
+export function useTagActions() {
+  const core = useCore();
+  const { attempt, confirm } = useFeedback();
+
+  const change = (tag: Tag, look: Omit<Tag, 'key'>) =>
+    attempt('The tag could not be saved.', () =>
+      changeTag(core, tag.key, look),
+    );
+
+  return {
+    change,
+    create: (look: Omit<Tag, 'key'>) =>
+      attempt('The tag could not be saved.', () => createTag(core, look)),
+
+    merge: async (tag: TagUsage, into: Tag) =>
+      (await confirm({
+        title: `Merge into “${into.name}”?`,
+        message: `That tag already exists. Everything tagged “${tag.name}” will be tagged “${into.name}” instead.`,
+        verb: 'Merge',
+      })) && change(tag, into),
+
+    async remove(tag: TagUsage) {
+      let agreed = false;
+      const done = await attempt('The tag could not be deleted.', async () => {
+        agreed = await confirm({
+          title: `Delete “${tag.name}”?`,
+          message: tagDeletionMessage(
+            tag,
+            await hiddenUsesOfTag(core.journal, tag.key),
+          ),
+          verb: 'Delete',
+          danger: true,
+        });
+        return agreed && deleteTag(core, tag.key);
+      });
+      return done && agreed;
+    },
+  };
+}

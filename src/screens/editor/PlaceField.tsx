@@ -1,0 +1,88 @@
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import { RowField } from '@/components/forms/RowField';
+import { Column } from '@/components/layout/Stack';
+import { useFormValue, usePinCity } from '@/hooks/editor/useEditorHints';
+import { useEditorFix } from '@/hooks/editor/useEditorFix';
+import { useOpenForm } from '@/hooks/editor/useOpenForm';
+import { usePlacePicker } from '@/hooks/places/usePlacePicker';
+import { usePosition } from '@/hooks/usePosition';
+import { NEAR_METRES } from '@/rules/editor/preselect';
+import { placeSource } from '@/rules/editor/sources';
+import { metresBetween } from '@/rules/geo';
+import type { EditorStart } from '@/services/editor/drafts';
+import type { EntryForm, Table } from '@/types/drafts';
+import type { Point } from '@/types/geo';
+import type { PlaceChoice } from '@/types/journal';
+import { dotted } from '@/utils/text';
+import { PlaceChips } from './PlaceChips';
+
+interface PlaceFieldProps {
+  start: EditorStart;
+  table: Table | null;
+}
+
+export function PlaceField({ start, table }: PlaceFieldProps) {
+  const form = useOpenForm();
+  const { field, fieldState } = useController<EntryForm, 'place'>({
+    name: 'place',
+  });
+  const place = field.value;
+  const placeSetBy = useFormValue('placeSetBy');
+  const fix = useFormValue('fix');
+  const looking = useEditorFix(start.resumed) && placeSetBy === 'default';
+  const { position } = usePosition();
+  const pickPlace = usePlacePicker();
+  const city = usePinCity();
+
+  // Once a chip is tapped the chips stay as they are, so that a wrong tap is easy to mend.
+  const [chipsAround, setChipsAround] = useState<Point | null>(null);
+  const guessedAt = placeSetBy === 'default' ? (fix ?? place) : place;
+  const near = (placeSetBy === 'user' && chipsAround) || guessedAt;
+
+  function choose(choice: PlaceChoice, inPicker: boolean) {
+    setChipsAround(inPicker ? null : near);
+    form.change({ placeSetBy: 'user', pinConfirmed: inPicker, place: choice });
+  }
+
+  async function openPicker() {
+    const choice = await pickPlace({
+      title: 'Where was it?',
+      near: place ?? position,
+      current: place,
+    });
+    if (choice) {
+      choose(choice, true);
+    }
+  }
+
+  const seated = !!start.table && place?.placeId === start.form.place?.placeId;
+  const unplaced = looking ? 'Finding where you are…' : 'Choose a place';
+  const unnamed = city ? `New place in ${city}` : 'New place';
+  const stillThere =
+    !!position &&
+    !!guessedAt &&
+    metresBetween(position, guessedAt) <= NEAR_METRES;
+
+  return (
+    <Column>
+      <RowField
+        label="Place"
+        icon="map-pin"
+        value={
+          place ? dotted(place.name, place.latinName) || unnamed : unplaced
+        }
+        detail={placeSource({ place, placeSetBy, table, stillThere })}
+        error={fieldState.error?.message}
+        onPress={openPicker}
+      />
+      {!seated && (
+        <PlaceChips
+          near={near}
+          chosen={place}
+          onChoose={choice => choose(choice, false)}
+        />
+      )}
+    </Column>
+  );
+}
