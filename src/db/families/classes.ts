@@ -3,9 +3,13 @@ import type { FoundClass } from '@/types/search';
 import { type Clause, clause, listOf, type Sql } from '../sql';
 
 /** The entries of a family or cuisine, and of all those within it. */
-export const inClass = (kind: ClassKind, key: string): Clause =>
+export const inClass = (
+  kind: ClassKind,
+  key: string,
+  table: 'entries' | 'entry_facts' = 'entries',
+): Clause =>
   clause(
-    `entries.${kind} IN (SELECT ? UNION SELECT memberKey FROM class_members WHERE kind = '${kind}' AND key = ?)`,
+    `${table}.${kind} IN (SELECT ? UNION SELECT memberKey FROM class_members WHERE kind = '${kind}' AND key = ?)`,
     key,
     key,
   );

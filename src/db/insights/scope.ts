@@ -1,21 +1,13 @@
 import { RATINGS } from '@/rules/rating';
-import type { ClassKind } from '@/types/families';
 import type { EntryScope, Spending } from '@/types/insights';
 import { photosOfEntries } from '../photos/photos';
+import { inClass } from '../families/classes';
 import { allOf, type Clause, clause, LIST, listOf, type Sql } from '../sql';
 import { PRICE_UNITS } from '../views/figures';
 
-const inClass = (kind: ClassKind, key?: string) =>
-  key !== undefined &&
-  clause(
-    `${kind} IN (SELECT ? UNION SELECT memberKey FROM class_members WHERE kind = '${kind}' AND key = ?)`,
-    key,
-    key,
-  );
-
 /** A condition on `entry_facts`. */
 export function inScope(scope: EntryScope): Clause {
-  const { fromDay, toDay, tagKey, squares, cell } = scope;
+  const { fromDay, toDay, family, cuisine, tagKey, squares, cell } = scope;
   return allOf([
     !!fromDay && clause('day >= ?', fromDay),
     !!toDay && clause('day <= ?', toDay),
@@ -24,8 +16,8 @@ export function inScope(scope: EntryScope): Clause {
         scope[column] !== undefined &&
         clause(`entry_facts.${column} = ?`, scope[column]),
     ),
-    inClass('family', scope.family),
-    inClass('cuisine', scope.cuisine),
+    family !== undefined && inClass('family', family, 'entry_facts'),
+    cuisine !== undefined && inClass('cuisine', cuisine, 'entry_facts'),
     !!tagKey &&
       clause(
         'EXISTS (SELECT 1 FROM tag_facts WHERE entryId = entry_facts.entryId AND tagKey = ?)',
