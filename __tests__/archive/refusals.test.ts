@@ -144,6 +144,16 @@ test.each([
     '(“Tasca”) of this backup is not valid: its lat',
   ],
   [
+    'a stamp that no edit could outrank',
+    () => withField('entry', { updatedAt: Number.MAX_SAFE_INTEGER }),
+    '(“Bifana”) of this backup is not valid: its updatedAt',
+  ],
+  [
+    'such a stamp on one field',
+    () => withField('entry', { stamps: { notes: Number.MAX_SAFE_INTEGER } }),
+    '(“Bifana”) of this backup is not valid: its stamps',
+  ],
+  [
     'a record that is null',
     () => withRecords(all => [...all, null]),
     'Record 6 of this backup is not valid',

@@ -1,5 +1,5 @@
 import { copyFileSync } from 'node:fs';
-import { DAY } from '@/constants/time';
+import { DAY, MINUTE } from '@/constants/time';
 import { deletedEntries } from '@/db/entries';
 import { deleteEntry } from '@/services/entries/deleteEntry';
 import { purgeExpired } from '@/services/purge';
@@ -91,12 +91,64 @@ test('the date can change either side of a delete while the app is open', async 
   await expectThirtyDays(phone);
 });
 
-test('weeks with the phone off count', async () => {
+describe('the date is wrong by five weeks, with a restart', () => {
+  /** The app tells a restart by an uptime below the last that it saw. */
+  async function useAndRestart(phone, shift) {
+    phone.clock.advance(MINUTE);
+    await phone.holds();
+    phone.clock.shiftDate(shift);
+    phone.clock.restart();
+    return phone.relaunch();
+  }
+
+  async function afterDays(phone, days) {
+    phone.clock.advance(days * DAY);
+    return phone.relaunch();
+  }
+
+  test('launches with it ahead erase nothing, and cost no time', async () => {
+    const phone = await phoneWithPhoto();
+    await phone.remove();
+    expect(await useAndRestart(phone, 35 * DAY)).toEqual(KEPT);
+    expect(await afterDays(phone, 0.5)).toEqual(KEPT);
+    await useAndRestart(phone, -35 * DAY);
+    expect(await afterDays(phone, 29)).toEqual(KEPT);
+    expect(await afterDays(phone, 1)).toEqual(ERASED);
+  });
+
+  test.each([
+    ['behind', -35 * DAY],
+    ['ahead', 35 * DAY],
+  ])(
+    'a delete while it is %s has at least its 30 days',
+    async (_way, shift) => {
+      const phone = await phoneWithPhoto();
+      await useAndRestart(phone, shift);
+      await phone.remove();
+      await useAndRestart(phone, -shift);
+      expect(await afterDays(phone, 29.9)).toEqual(KEPT);
+      expect(await afterDays(phone, 36)).toEqual(ERASED);
+    },
+  );
+});
+
+test('weeks with the phone off count, once the date has stood for a day', async () => {
   const phone = await phoneWithPhoto();
   await phone.remove();
   phone.clock.advance(31 * DAY);
   phone.clock.restart();
+  expect(await phone.relaunch()).toEqual(KEPT);
+  phone.clock.advance(DAY);
   expect(await phone.relaunch()).toEqual(ERASED);
+});
+
+test('a delete on that day has its 30 days', async () => {
+  const phone = await phoneWithPhoto();
+  phone.clock.advance(31 * DAY);
+  phone.clock.restart();
+  await phone.relaunch();
+  await phone.remove();
+  await expectThirtyDays(phone);
 });
 
 test('the first launch after an upgrade can have the wrong date too', async () => {

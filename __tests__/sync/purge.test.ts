@@ -2,9 +2,11 @@ import { DAY } from '@/constants/time';
 import { countPending } from '@/db/sync/outbox';
 import { findPlace } from '@/db/places/places';
 import { readRecord } from '@/db/records';
+import { NO_FILTER } from '@/rules/search/entryFilter';
 import { deleteEntry } from '@/services/entries/deleteEntry';
 import { changePlace } from '@/services/places/editPlace';
 import { purgeExpired } from '@/services/purge';
+import { findPlaces } from '@/services/search/findPlaces';
 import { turnSyncOff, turnSyncOn } from '@/services/sync/controls';
 import { logDish } from '../support/core';
 import {
@@ -88,6 +90,17 @@ test.each(['isFavorite', 'wantToTry'])(
     expect(await findPlace(a.journal, id)).toMatchObject({ id });
   },
 );
+
+test('an unused place with notes stays, and search finds it by them', async () => {
+  const { a } = await openPair();
+  const id = await emptyPlace(a);
+  await changePlace(a, id, { notes: 'Ask for the terrace' });
+  await purgeAfter(a, 31 * DAY);
+
+  expect(await findPlaces(a.journal, 'terrace', NO_FILTER)).toMatchObject([
+    { id },
+  ]);
+});
 
 test('a merged-away place goes on redirecting', async () => {
   const { a } = await openPair();

@@ -1,10 +1,11 @@
-import type { ClockReading } from '@/rules/steadyTime';
+import type { SteadyTime } from '@/rules/steadyTime';
 import type { RecoveryReport } from '@/types/recovery';
 import type { Sql } from './sql';
 
 /** Facts about this copy of the database rather than the journal in it. They never sync, and erasing leaves them. */
 interface DeviceState {
-  clock: ClockReading & { steady: number };
+  /** Where the steady clock last stood, for the next launch to go on from. */
+  clock: SteadyTime;
   /** The same as in the settings, for as long as this is the database that last had the photo folder. */
   launchId: string;
   recovery: RecoveryReport;

@@ -1,3 +1,4 @@
+import type { SteadyTime } from '@/rules/steadyTime';
 import type { Device, Unsubscribe } from '@/types/platform';
 import type { SqlDriver } from '@/types/sql';
 import { logged } from '@/utils/log';
@@ -33,7 +34,7 @@ export interface Journal extends Sql {
   announce(...tables: string[]): void;
   subscribe(listener: (change: JournalChange) => void): Unsubscribe;
   /** A clock for what expires, which setting the device's date does not move. It is not the date. */
-  steadyNow(): number;
+  steadyTime(): SteadyTime;
   /** Closes the file, and opens it again after `change`. All other work waits, and every query runs again. */
   reopen(change: () => Promise<void>): Promise<void>;
   close(): Promise<void>;
@@ -51,7 +52,7 @@ export async function openJournal(
 ): Promise<Journal> {
   const { clock, newId } = device;
   let driver: SqlDriver;
-  let steadyNow: Journal['steadyNow'];
+  let steadyTime: Journal['steadyTime'];
   const { inTurn, readInTurn, letReadsIn } = createTurns();
   const direct = sqlOver((sql, params) => driver.execute(sql, params));
   const listeners = new Set<(change: JournalChange) => void>();
@@ -89,7 +90,7 @@ export async function openJournal(
         const { writer, finish } = createWriter(db, {
           clock,
           newId,
-          steadyNow,
+          steadyNow: steadyTime().steady,
           letReadsIn() {
             isVisible = true;
             return letReadsIn();
@@ -114,9 +115,9 @@ export async function openJournal(
       await direct.run('PRAGMA cache_size = -32000');
       await direct.run('PRAGMA temp_store = MEMORY');
       await direct.run('PRAGMA secure_delete = ON');
-      steadyNow = await startSteadyClock(direct, clock);
+      steadyTime = await startSteadyClock(direct, clock);
       await migrate(direct, atomically, migrations, {
-        now: steadyNow(),
+        now: steadyTime().steady,
         onProgress,
       });
     } catch (error) {
@@ -149,7 +150,7 @@ export async function openJournal(
       listeners.add(listener);
       return () => listeners.delete(listener);
     },
-    steadyNow: () => steadyNow(),
+    steadyTime: () => steadyTime(),
     reopen,
     close: () => inTurn(() => driver.close()),
   };

@@ -1,6 +1,6 @@
-import { believedTime, timeBetween } from '@/rules/steadyTime';
+import { type SteadyTime, steadyTimeAt } from '@/rules/steadyTime';
 import type { Clock } from '@/types/platform';
-import { readDeviceState, saveDeviceState } from './deviceState';
+import { readDeviceState } from './deviceState';
 import type { Sql } from './sql';
 
 const readingOf = (clock: Clock) => ({
@@ -8,28 +8,30 @@ const readingOf = (clock: Clock) => ({
   uptime: clock.uptime(),
 });
 
-/** Gives the journal's `steadyNow`. It runs before the migrations, so tables may be missing. */
-export async function startSteadyClock(db: Sql, clock: Clock) {
+/** It runs before the migrations, so tables may be missing. */
+async function timeAtLaunch(db: Sql, clock: Clock): Promise<SteadyTime> {
   const now = readingOf(clock);
   const tables = await db.column<string>(
     "SELECT name FROM sqlite_schema WHERE name IN ('device_state', 'records')",
   );
   const mark =
     tables.includes('device_state') && (await readDeviceState(db, 'clock'));
-  let start = now.date;
   if (mark) {
-    start = mark.steady + timeBetween(mark, now);
-  } else if (tables.includes('records')) {
-    // Format 1 went by the date, so its latest deletion stands in for a mark.
-    const latest = await db.count(
-      'SELECT max(deletedAt) FROM records WHERE deletedAt <= ?',
-      [now.date],
-    );
-    start = latest ? latest + believedTime(now.date - latest) : now.date;
+    return steadyTimeAt(mark, now);
   }
-  return () => Math.round(start + clock.uptime() - now.uptime);
+  // Format 1 went by the date, so its latest deletion stands in for a mark, with nothing measured since.
+  const latest =
+    tables.includes('records') &&
+    (await db.count('SELECT max(deletedAt) FROM records WHERE deletedAt <= ?', [
+      now.date,
+    ]));
+  const date = latest || now.date;
+  const then = { date, steady: date, uptime: Infinity };
+  return { ...steadyTimeAt(then, { ...now, uptime: 0 }), ...now };
 }
 
-/** Notes where the clock stands, for the next launch to go on from. */
-export const markSteadyClock = (db: Sql, clock: Clock, steady: number) =>
-  saveDeviceState(db, 'clock', { ...readingOf(clock), steady });
+/** Gives the journal's `steadyTime`, going on from the one last saved in the device's state. */
+export async function startSteadyClock(db: Sql, clock: Clock) {
+  const launch = await timeAtLaunch(db, clock);
+  return () => steadyTimeAt(launch, readingOf(clock));
+}

@@ -64,7 +64,7 @@ export interface Writer extends Sql {
 }
 
 interface WriterHost extends Pick<Device, 'clock' | 'newId'> {
-  steadyNow(): number;
+  steadyNow: number;
   letReadsIn(): Promise<void>;
 }
 
@@ -73,7 +73,7 @@ const subjectOf = (subject: Subject, record: AnyRecord) =>
 
 export function createWriter(db: Sql, host: WriterHost) {
   const now = host.clock.now();
-  const steadyNow = host.steadyNow();
+  const { steadyNow } = host;
   const stampedNow = new Set<string>();
   let stale = createStaleSet();
   let queued = false;

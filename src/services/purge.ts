@@ -1,9 +1,10 @@
 import { KEEP_DELETED_DAYS } from '@/constants/limits';
 import { DAY } from '@/constants/time';
+import { saveDeviceState } from '@/db/deviceState';
 import { strandedMeals } from '@/db/import/waitingMeals';
 import { eraseDeleted, unusedPlaces } from '@/db/purge';
-import { markSteadyClock } from '@/db/steadyClock';
 import { readSyncState } from '@/db/sync/state';
+import { provenTime } from '@/rules/steadyTime';
 import { preferencesAtom } from '@/store/atoms/preferences';
 import type { Core } from './core';
 import { removeUnusedPhotos } from './photos/sweep';
@@ -15,9 +16,9 @@ import { removeUnusedPhotos } from './photos/sweep';
 export async function purgeExpired(core: Core): Promise<void> {
   const { journal, store } = core;
   const photoIds = await journal.write(async writer => {
-    const now = journal.steadyNow();
-    await markSteadyClock(writer, core.device.clock, now);
-    const cutoff = now - KEEP_DELETED_DAYS * DAY;
+    const now = journal.steadyTime();
+    await saveDeviceState(writer, 'clock', now);
+    const cutoff = provenTime(now) - KEEP_DELETED_DAYS * DAY;
     const freed = await eraseDeleted(writer, cutoff);
 
     // An unsent edit of a place may matter to a device that still has an entry there.

@@ -49,7 +49,7 @@ export function RecentlyDeletedScreen({
       restore: deletion.restore,
     })),
   ];
-  const now = useCore().journal.steadyNow();
+  const now = useCore().journal.steadyTime().steady;
 
   function row({ id, title, about, deletedAt, restore }: Deleted) {
     const daysLeft = Math.max(

@@ -2,7 +2,6 @@ import { readDeviceState, saveDeviceState } from '@/db/deviceState';
 import { registerPhotoFiles } from '@/db/photos/photos';
 import { strayPhotoIds, unsavedPhotoIds } from '@/db/photos/photoUse';
 import type { Sql } from '@/db/sql';
-import { markSteadyClock } from '@/db/steadyClock';
 import { hasRecords } from '@/db/sync/counts';
 import { photoFileName, photoIdOfFile } from '@/rules/photos/photoFiles';
 import type { FileSystem } from '@/types/files';
@@ -61,7 +60,7 @@ export async function claimPhotoFolder(core: Core): Promise<void> {
       }
     }
     await saveDeviceState(writer, 'launchId', launchId);
-    await markSteadyClock(writer, device.clock, journal.steadyNow());
+    await saveDeviceState(writer, 'clock', journal.steadyTime());
   });
   await device.settings.setItem(STORAGE_KEY, launchId);
   if (earlier.settings && !earlier.database) {
