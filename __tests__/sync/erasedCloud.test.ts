@@ -94,6 +94,48 @@ describe('a cloud erased in the app', () => {
     ]);
   });
 
+  describe('while another device is uploading', () => {
+    async function withLateUpload() {
+      const pair = await withJournal();
+      const { a, b } = pair;
+      b.device.network.set({ online: true, wifi: true });
+      await logDish(b, { dishName: 'Pho', photos: [await takePhoto(b)] });
+      const { batches } = b.device.cloud;
+      const { write } = batches;
+      jest
+        .spyOn(batches, 'write')
+        .mockImplementationOnce((name, text) =>
+          eraseCloudCopy(a).then(() => write(name, text)),
+        );
+      await syncNow(b);
+      expect(textIn(pair.space)).toContain('Pho');
+      return pair;
+    }
+
+    test('is rid of that upload at the device’s next sync', async () => {
+      const { b, space } = await withLateUpload();
+      expect(filesIn(space, '.jpg')).toHaveLength(1);
+      await syncNow(b);
+
+      expect([namesIn(space), problemOn(b)]).toEqual([
+        ONLY_A_SIGN,
+        'cloudEmptied',
+      ]);
+      await uploadJournal(b);
+      expect(textIn(space)).toContain('Pho');
+      expect(filesIn(space, '.jpg')).toHaveLength(1);
+    });
+
+    test('keeps it once a journal there has come to rely on it', async () => {
+      const { a, b, space } = await withLateUpload();
+      await turnSyncOn(a);
+      const before = namesIn(space);
+      await syncNow(b);
+
+      expect([namesIn(space), problemOn(b)]).toEqual([before, 'cloudEmptied']);
+    });
+  });
+
   test.each(['normal', 'full'])(
     'loses late-listed files too when it is %s, and leaves the journal pending',
     async behaviour => {

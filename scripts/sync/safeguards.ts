@@ -96,6 +96,11 @@ const SAFEGUARDS: Record<string, [string, string, string]> = {
     'gone <= (expectedRecords ?? expected) / 2',
     'true',
   ],
+  'Erasing a device warns of unsent photos': [
+    'rules/archive/eraseWarnings.ts',
+    "photos && counted(photos, 'photo'),",
+    '',
+  ],
 };
 
 /** True when the simulation notices the loss of every one. */

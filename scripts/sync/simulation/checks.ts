@@ -35,7 +35,7 @@ function recordsIn({ name, bytes }: StoredFile): AnyRecord[] {
 }
 
 function checkInCloud(world: World, records: AnyRecord[], when: string) {
-  const files = [...world.space.files.values()];
+  const files = [...world.space.files.values(), ...world.takenBack];
   const inCloud = groupedBy(files.flatMap(recordsIn), record => record.id);
   for (const record of records) {
     if (!inCloud.get(record.id)?.some(held => rank(held) >= rank(record))) {

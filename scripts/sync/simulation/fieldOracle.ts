@@ -96,8 +96,7 @@ export async function checkTypedText(
         '[""]',
         valuesOf(record, part),
         ...edits.map(edit => edit.before),
-        ...offered
-          .flat()
+        ...[...offered.flat(), ...world.declined]
           .filter(({ id }) => id === record.id)
           .map(({ text }) => JSON.stringify([text])),
       ]);

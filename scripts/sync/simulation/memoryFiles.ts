@@ -32,7 +32,9 @@ export function createMemoryFiles(
       },
       async remove(uri) {
         step();
-        contents.delete(uri);
+        [...contents.keys()]
+          .filter(held => held === uri || held.startsWith(`${uri}/`))
+          .forEach(held => contents.delete(held));
       },
       async stat(name) {
         step();

@@ -24,6 +24,8 @@ export async function startPhone(
     power,
     consent,
     () => quirks.duringRequest(),
+    () =>
+      database.query('SELECT 1 FROM sync_signs WHERE NOT answered').length > 0,
   );
   const device = createNodeDevice({
     files,
@@ -62,3 +64,10 @@ export async function startPhone(
 }
 
 export type Phone = Awaited<ReturnType<typeof startPhone>>;
+
+export const backUp = ({ database, contents }: Phone) => ({
+  image: database.image(),
+  contents: new Map(contents),
+});
+
+export type Backup = ReturnType<typeof backUp>;

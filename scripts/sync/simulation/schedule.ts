@@ -4,9 +4,10 @@ import { createCloudSpace } from '../../../dev/fakes/cloud';
 import { choose, edit, mayCrash, purge, sync } from './actions';
 import { checkOutcome } from './checks';
 import { type Database, openDatabase } from './database';
+import { erasePhone } from './erasePhone';
 import { eraseCloud, noteEmptied } from './erasing';
 import { upgradeFromFormatOne } from './formatOne';
-import { type Phone, startPhone } from './phone';
+import { backUp, type Backup, type Phone, startPhone } from './phone';
 import { createWorld, type World } from './world';
 
 const LENGTHS = [20, 30, 40, 60];
@@ -24,11 +25,6 @@ async function newPhone(world: World, index: number) {
   return phone;
 }
 
-const backUp = ({ database, contents }: Phone) => ({
-  image: database.image(),
-  contents: new Map(contents),
-});
-
 /** Plays one random life of three phones. Gives them all, with any that were replaced. */
 async function live(world: World): Promise<Phone[]> {
   const { random } = world;
@@ -37,7 +33,27 @@ async function live(world: World): Promise<Phone[]> {
   const uploadFromOldPhone = random.chance(0.4)
     ? await upgradeFromFormatOne(world, inUse)
     : () => {};
-  let backup: ReturnType<typeof backUp> | undefined;
+  let backup: Backup | undefined;
+  /** Phones as they were when erased, with the app's word that the cloud had everything. */
+  const entrusted: Backup[] = [];
+
+  async function restore({ image, contents }: Backup) {
+    const copy = await startPhone(
+      world,
+      openDatabase(image),
+      new Map(contents),
+    );
+    all.push(copy);
+    return copy;
+  }
+
+  /** What only the cloud has is rightly lost with it, so those phones are restored into a drawer first. */
+  async function withoutTheCloud(loseIt: () => unknown) {
+    for (const erased of entrusted.splice(0)) {
+      await restore(erased);
+    }
+    await loseIt();
+  }
 
   function emptyCloud(accountId: string) {
     world.space = Object.assign(createCloudSpace(random.uuid()), { accountId });
@@ -61,12 +77,14 @@ async function live(world: World): Promise<Phone[]> {
 
   /** The phone that it replaces goes into a drawer until the end. */
   async function clone(phone: Phone) {
-    const { image, contents } = backup ?? backUp(phone);
-    const database = openDatabase(image);
-    const copy = await startPhone(world, database, new Map(contents));
+    const copy = await restore(backup ?? backUp(phone));
     inUse[random.below(inUse.length)] = copy;
-    all.push(copy);
   }
+
+  const erase = (phone: Phone) =>
+    erasePhone(world, phone, async warned =>
+      warned ? restore(backUp(phone)) : entrusted.push(backUp(phone)),
+    );
 
   async function wait(phone: Phone) {
     world.time += random.pick([2, 31, 45]) * DAY;
@@ -87,9 +105,16 @@ async function live(world: World): Promise<Phone[]> {
     backUp: [2, phone => (backup = backUp(phone))],
     clone: [2, clone],
     oldPhoneUploads: [4, uploadFromOldPhone],
-    wipeCloud: [2, () => emptyCloud(world.space.accountId)],
-    eraseCloud: [3, phone => eraseCloud(world, phone, all)],
-    changeAccount: [1, () => emptyCloud(random.uuid())],
+    wipeCloud: [
+      2,
+      () => withoutTheCloud(() => emptyCloud(world.space.accountId)),
+    ],
+    eraseCloud: [
+      3,
+      phone => withoutTheCloud(() => eraseCloud(world, phone, all)),
+    ],
+    erasePhone: [4, erase],
+    changeAccount: [1, () => withoutTheCloud(() => emptyCloud(random.uuid()))],
   };
 
   for (const end = random.pick(LENGTHS); world.step < end; world.step++) {
@@ -104,6 +129,7 @@ async function live(world: World): Promise<Phone[]> {
       }
     };
     await mayCrash(world, phone, () => choose(world, events)(phone));
+    world.takenBack = [];
   }
   // Release 1.0 also sends again what the cloud has lost.
   uploadFromOldPhone();
@@ -122,6 +148,7 @@ async function settle(world: World, phones: readonly Phone[]) {
     world.log.push('\nsettling:');
     for (const phone of phones) {
       quiet = (await sync(world, phone)) && quiet;
+      world.takenBack = [];
     }
     if (quiet && cloudFiles() === before) {
       return;

@@ -18,6 +18,7 @@ export function createUnreliableCloud(
   power: Power,
   consent: ConsentWatch,
   meanwhile: () => Promise<void>,
+  isStoppedAtSign: () => boolean,
 ) {
   const direct = createFakeCloud(files, world.space);
   const held = new Map<string, StoredFile>();
@@ -82,7 +83,12 @@ export function createUnreliableCloud(
         const file = world.space.files.get(id);
         held.delete(id);
         await store.remove(id);
-        if (file && !world.erasing) {
+        if (!file || world.erasing) {
+          return;
+        }
+        if (isStoppedAtSign()) {
+          world.takenBack.push(file);
+        } else {
           world.removed.push(file);
           world.changedAt.set(id, world.step);
           checkRemoval(world, file);

@@ -26,11 +26,15 @@ export function createWorld(seed: number) {
     /** Every version that a user or a purge has made, on any phone. */
     written: [] as AnyRecord[],
     edits: [] as FieldEdit[],
+    /** Text that was on offer on a phone when its user erased it. */
+    declined: [] as { id: string; text: string }[],
     /** Records that some phone has purged. */
     purged: new Set<string>(),
     /** The names of all signs of erasure, and whether one is under way. */
     signs: new Set<string>(),
     erasing: false,
+    /** Late uploads taken back in this step. That ends an erasure, of which a sync under way cannot know. */
+    takenBack: [] as StoredFile[],
     faults: [] as { kind: FaultKind; detail: string }[],
     log: [] as string[],
   };

@@ -1,26 +1,64 @@
 import { MINUTE } from '@/constants/time';
 import { countRecordsGone } from '@/db/sync/cursor';
+import { allPhotoStates } from '@/db/sync/photoStates';
 import { rememberSigns, unansweredSigns } from '@/db/sync/signs';
 import { readSyncState, updateSyncState } from '@/db/sync/state';
-import { signKindOf } from '@/rules/sync/fileNames';
+import {
+  cloudPhotoName,
+  isBatchName,
+  signKindOf,
+} from '@/rules/sync/fileNames';
 import { isOlderThan, type Listing, reviewListing } from '@/rules/sync/listing';
 import type { CloudFile } from '@/types/cloud';
 import type { SyncCursor } from '@/types/sync';
 import type { Core } from '../core';
-import { SyncError } from './syncError';
+import { cloudFiles } from './runner';
+import { asProblem, SyncError } from './syncError';
 
 /** A listing can take this long to fill, as iCloud's does after signing in. */
 const LONGEST_LAG = 5 * MINUTE;
+
+/**
+ * An upload that was under way can land after the erasure. While the cloud holds no other journal,
+ * this takes back such batches and photos, all of which this device still has.
+ */
+async function takeBackUploads(
+  core: Core,
+  files: readonly CloudFile[],
+  since: SyncCursor,
+) {
+  const { batches, photos } = cloudFiles(core);
+  const late = files.filter(file => isBatchName(file.name));
+  const isOwn = ({ name }: CloudFile) =>
+    since.some(batch => batch.name === name && batch.state === 'written');
+  if (!late.every(isOwn)) {
+    return;
+  }
+  const held = new Set(
+    (await allPhotoStates(core.journal))
+      .filter(photo => photo.localUri)
+      .map(photo => cloudPhotoName(photo.id)),
+  );
+  for (const file of await photos.list()) {
+    if (held.has(file.name)) {
+      await photos.remove(file.id);
+    }
+  }
+  for (const file of late) {
+    await batches.remove(file.id);
+  }
+}
 
 /**
  * Stops at a sign that the user has not answered. An erasure means nothing to a device that has
  * never synced. For any other it holds once seen, even if a later listing leaves the sign out.
  */
 export async function stopAtSigns(
-  { device, journal }: Core,
+  core: Core,
   files: readonly CloudFile[],
   since: SyncCursor,
 ): Promise<void> {
+  const { device, journal } = core;
   const listed = files.map(file => file.name).filter(signKindOf);
   const hasSynced =
     since.length > 0 || (await readSyncState(journal)).expectedRecords !== null;
@@ -42,6 +80,7 @@ export async function stopAtSigns(
     throw new SyncError('moved');
   }
   if (erased) {
+    await takeBackUploads(core, files, since).catch(asProblem('sync.takeBack'));
     throw new SyncError('cloudEmptied');
   }
 }

@@ -38,7 +38,7 @@ const reviewCursor = ({ device, journal }: Core, listing: Listing) =>
     return { removable: new Set(allInCloud ? superseded : []), problem };
   });
 
-/** Merges what is new in the cloud, and changes nothing there. */
+/** Merges what is new in the cloud, and adds nothing there. */
 export async function readCloud(core: Core, since: SyncCursor) {
   const files = await cloudFiles(core).batches.list();
   const listing = listingOf(files);
