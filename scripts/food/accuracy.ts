@@ -12,8 +12,6 @@ export interface Share {
   of: number;
   atLeast?: number;
   atMost?: number;
-  /** For a goal that is known to be missed: the figure past which it has got worse. */
-  knownMiss?: number;
 }
 
 /** The labelled dish, or a kind of it. The general dish does not pass for one of its kinds. */
@@ -67,14 +65,7 @@ export async function accuracyFigures(
 }
 
 /** Prints a share beside its goal, and says whether it passes `--check`. */
-export function printShare({
-  name,
-  count,
-  of,
-  atLeast,
-  atMost,
-  knownMiss,
-}: Share) {
+export function printShare({ name, count, of, atLeast, atMost }: Share) {
   const percent = (100 * count) / of;
   const missed =
     percent < (atLeast ?? -Infinity) || percent > (atMost ?? Infinity);
@@ -84,5 +75,5 @@ export function printShare({
     ` (${count} of ${of})`.padEnd(14),
     goal ? `goal ${goal}${missed ? '  MISSED' : ''}` : '',
   );
-  return !missed || percent <= (knownMiss ?? -Infinity);
+  return !missed;
 }

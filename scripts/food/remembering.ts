@@ -121,7 +121,6 @@ export async function judgeRemembering(
       count: unaided - amongOthers,
       of: food.length,
       atMost: 3,
-      knownMiss: 6,
     },
   ];
   return { answers, shares };

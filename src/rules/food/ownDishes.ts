@@ -31,31 +31,33 @@ export interface OwnDish {
 /** The fit at which a person's own dish is as likely as the whole table. */
 const EVEN_FIT = 0.63;
 const SHARPNESS = 25;
-const SAME_PLACE_BONUS = 0.08;
-/** How much it counts when the table also sees a dish of that name. */
-const TABLE_SUPPORT = 300;
-/** A name that the table has and does not see in the photo starts well behind one that it lacks. */
-const UNSEEN_NAME = 0.05;
+/** A name that the table has needs a photo of nearly the same plate to win by its look alone. */
+const LISTED_NAME = 0.015;
+/**
+ * How many times the table's vote for a dish counts again once it is logged. A better fit adds
+ * little: dishes that the table confuses look alike too, and most of them are not logged.
+ */
+const TABLE_VOTE = { atEvenFit: 10, sharpness: 6 };
+const SAME_PLACE = 7;
 /** How much it counts when the table's best dish is more like the new photo than like the old ones. */
 const TABLE_DISSENT = 0.45;
 
 function oddsOf(own: OwnDish, study: PhotoStudy): number {
   const { look, tableLook, guesses, foodShare } = study;
-  const fitTo = (known: Look) =>
-    likeness(look, known) -
-    TABLE_DISSENT * (likeness(tableLook, look) - likeness(tableLook, known));
-  const fit = Math.max(
-    fitTo(own.nearest),
-    fitTo(meanLook(own.latest)),
-    own.here.length ? fitTo(meanLook(own.here)) + SAME_PLACE_BONUS : -1,
-  );
   const general = own.listed && (own.listed.kindOf ?? own.listed.name);
-  const support = guesses.find(guess => guess.general === general);
-  return (
-    foodShare *
-    ((own.listed ? UNSEEN_NAME : 1) +
-      TABLE_SUPPORT * (support?.confidence ?? 0)) *
-    Math.exp(SHARPNESS * (fit - EVEN_FIT))
+  const vote = guesses.find(guess => guess.general === general)?.confidence;
+
+  function oddsFrom(known: Look) {
+    const dissent = likeness(tableLook, look) - likeness(tableLook, known);
+    const lead = likeness(look, known) - TABLE_DISSENT * dissent - EVEN_FIT;
+    const byLook = (own.listed ? LISTED_NAME : 1) * Math.exp(SHARPNESS * lead);
+    const boost = TABLE_VOTE.atEvenFit * Math.exp(TABLE_VOTE.sharpness * lead);
+    return foodShare * (byLook + boost * (vote ?? 0));
+  }
+  return Math.max(
+    oddsFrom(own.nearest),
+    oddsFrom(meanLook(own.latest)),
+    own.here.length ? SAME_PLACE * oddsFrom(meanLook(own.here)) : 0,
   );
 }
 
