@@ -63,7 +63,7 @@ test('the map and what it leads to', async ({ app, page }) => {
     app,
     /^Forno/,
     'Place menu',
-    /^Rename/,
+    /^Edit place/,
     'Close',
     'Place menu',
     /^Merge/,
@@ -142,4 +142,22 @@ test('a sheet holds the focus until it closes, and then gives it back', async ({
   await expect(app.button(/^Cantina/)).toBeFocused();
   await page.keyboard.press('Escape');
   await expect(app.button('Place menu')).toBeFocused();
+});
+
+test('the map’s sheets give the focus back to the pin, or else to the map', async ({
+  app,
+  page,
+}) => {
+  await app.open({ places: THREE_PLACES });
+  await app.button(/^Adega/).press('Enter');
+  await expect(app.sheet()).toBeFocused();
+  await page.keyboard.press('Escape');
+  await expect(app.sheet()).toHaveCount(0);
+  await expect(app.button(/^Adega/)).toBeFocused();
+
+  await app.field('Search the map').fill('Ramiro');
+  await visit(app, /^Cervejaria Ramiro/);
+  await expect(app.sheet()).toBeFocused();
+  await page.keyboard.press('Escape');
+  await expect(page.getByLabel('Map of your places')).toBeFocused();
 });

@@ -146,7 +146,7 @@ test('a place can be hearted, renamed, closed and merged', async ({ app }) => {
   await app.fromMapMenu('Insights');
   await app.button(/^Adega/).click();
   await app.checkbox('Favourite').click();
-  await menu(/^Rename/);
+  await menu(/^Edit place/);
   await app.field('Place name').fill('Adega Nova');
   await app.button('Save').click();
   await menu('Mark as closed');

@@ -42,6 +42,8 @@ export interface MapArea extends Point {
 
 export interface MapHandle {
   moveTo(camera: MapCamera, options?: { animated: boolean }): void;
+  /** Gives the focus to this marker or, where it cannot take it, to the map. */
+  focus(markerId?: string): void;
 }
 
 /** A map that fills its parent. It draws and reports; it decides nothing. */

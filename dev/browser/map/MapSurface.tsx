@@ -9,7 +9,7 @@ import {
 import type { MapSurfaceProps } from '@/types/map';
 import { areaLayer } from './areaLayer';
 import { GroundLayer } from './groundLayer';
-import { createPinLayer, inView, pointOf } from './pinLayer';
+import { createPinLayer, focusPin, inView, pointOf } from './pinLayer';
 import { showPlaceLabels } from './placeLabels';
 import 'leaflet/dist/leaflet.css';
 import './map.css';
@@ -102,6 +102,7 @@ export function MapSurface(props: MapSurfaceProps) {
         map?.setView(inView(map, camera), camera.zoom, { animate: false });
       }
     },
+    focus: id => map && focusPin(map, id),
   }));
 
   useEffect(() => map && show(map, new GroundLayer(dark)), [map, dark]);

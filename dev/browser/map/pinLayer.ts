@@ -39,6 +39,14 @@ function showCaption(pin: HTMLElement, { caption, look, selected }: MapMarker) {
   }
 }
 
+export function focusPin(map: L.Map, id?: string) {
+  const host = map.getContainer();
+  const pins = [...host.querySelectorAll<HTMLElement>('[data-pin]')];
+  (pins.find(pin => pin.dataset.pin === id) ?? host).focus({
+    preventScroll: true,
+  });
+}
+
 interface PinEvents {
   interactive: boolean;
   onPress(id: string): void;
@@ -77,6 +85,7 @@ export function createPinLayer(
   }
 
   return (markers: readonly MapMarker[]) => {
+    const focused = map.getContainer().querySelector<HTMLElement>(':focus');
     const next = new Map<string, L.Marker>();
     for (const marker of markers) {
       const key = [
@@ -90,6 +99,7 @@ export function createPinLayer(
       }
       const element = pin.getElement();
       if (element && interactive) {
+        element.dataset.pin = marker.id;
         element.setAttribute('aria-label', marker.label);
         showCaption(element, marker);
       }
@@ -98,5 +108,8 @@ export function createPinLayer(
     }
     shown.forEach(pin => pin.remove());
     shown = next;
+    if (focused && !focused.isConnected) {
+      focusPin(map, focused.dataset.pin);
+    }
   };
 }

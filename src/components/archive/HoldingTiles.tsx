@@ -1,13 +1,13 @@
 import type { Holdings } from '@/types/archive';
-import { countStat, StatTiles } from '../ui/StatTiles';
+import { countFigure, FigureStrip } from '../ui/FigureStrip';
 
 export function HoldingTiles({ holdings }: { holdings: Holdings }) {
   return (
-    <StatTiles
-      stats={[
-        countStat(holdings.entries, 'Entry', 'Entries'),
-        countStat(holdings.places, 'Place', 'Places'),
-        countStat(holdings.photos, 'Photo', 'Photos'),
+    <FigureStrip
+      figures={[
+        countFigure(holdings.entries, 'entry', 'entries'),
+        countFigure(holdings.places, 'place'),
+        countFigure(holdings.photos, 'photo'),
       ]}
     />
   );

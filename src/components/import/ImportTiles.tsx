@@ -1,16 +1,16 @@
 import type { ImportCounts } from '@/types/importHistory';
-import { countStat, StatTiles } from '../ui/StatTiles';
+import { countFigure, FigureStrip } from '../ui/FigureStrip';
 
 export function ImportTiles({ counts }: { counts: ImportCounts }) {
-  const tiles: Parameters<typeof countStat>[] = [
-    [counts.entries, 'Entry', 'Entries'],
-    [counts.wishes, 'Place to try', 'Places to try'],
-    [counts.waiting, 'Not on the map', 'Not on the map'],
-    [counts.changed, 'Changed', 'Changed'],
+  const tiles: Parameters<typeof countFigure>[] = [
+    [counts.entries, 'entry', 'entries'],
+    [counts.wishes, 'place to try', 'places to try'],
+    [counts.waiting, 'not on the map', 'not on the map'],
+    [counts.changed, 'changed', 'changed'],
   ];
   // Four in a row are too many for a small phone.
   const shown = counts.changed
     ? tiles.filter(([count]) => count)
     : tiles.slice(0, -1);
-  return <StatTiles tinted stats={shown.map(tile => countStat(...tile))} />;
+  return <FigureStrip figures={shown.map(tile => countFigure(...tile))} />;
 }

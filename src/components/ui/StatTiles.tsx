@@ -1,37 +1,22 @@
 import { View } from 'react-native';
 import { CORNER, GAP, themedStyles } from '@/theme';
-import { grouped } from '@/utils/text';
 import { AppText } from './AppText';
 import { Glyph, type GlyphName } from './Glyph';
 
 export interface Stat {
   value: string;
   caption: string;
-  icon?: GlyphName;
+  icon: GlyphName;
 }
 
-export const countStat = (count: number, one: string, many: string): Stat => ({
-  value: grouped(count),
-  caption: count === 1 ? one : many,
-});
-
-export function StatTiles({
-  stats,
-  tinted,
-}: {
-  stats: Stat[];
-  tinted?: boolean;
-}) {
+export function StatTiles({ stats }: { stats: Stat[] }) {
   const styles = useStyles();
   return (
     <View style={styles.tiles}>
       {stats.map(({ value, caption, icon }) => (
-        <View
-          key={caption}
-          accessible
-          style={[styles.tile, tinted && styles.tinted]}>
-          {icon && <Glyph name={icon} size={18} ink="coral" />}
-          <AppText kind={icon ? 'strong' : 'figure'} centred>
+        <View key={caption} accessible style={styles.tile}>
+          <Glyph name={icon} size={18} ink="coral" />
+          <AppText kind="strong" centred>
             {value}
           </AppText>
           <AppText kind="small" ink="muted" centred>
@@ -56,5 +41,4 @@ const useStyles = themedStyles(palette => ({
     borderRadius: CORNER.tile,
     backgroundColor: palette.tile,
   },
-  tinted: { backgroundColor: palette.coralTint },
 }));

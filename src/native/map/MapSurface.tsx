@@ -23,7 +23,7 @@ const withPoint =
 export function MapSurface(props: MapSurfaceProps) {
   const { label, markers, areas, userPosition, dark, interactive } = props;
   const focused = useScreenFocus();
-  const { key, earlyCamera, holdStill, cameraProps } = useNativeCamera(
+  const { key, frame, earlyCamera, holdStill, cameraProps } = useNativeCamera(
     props,
     focused,
   );
@@ -41,6 +41,7 @@ export function MapSurface(props: MapSurfaceProps) {
 
   return (
     <View
+      ref={frame}
       style={[StyleSheet.absoluteFill, { backgroundColor: tile }]}
       pointerEvents={interactive ? 'auto' : 'none'}
       accessible={!interactive}

@@ -1,5 +1,5 @@
 import { useEffect, useImperativeHandle, useRef, useState } from 'react';
-import { Platform } from 'react-native';
+import { AccessibilityInfo, Platform, type View } from 'react-native';
 import type MapView from 'react-native-maps';
 import type { MapCamera, MapSurfaceProps } from '@/types/map';
 import { logged } from '@/utils/log';
@@ -12,6 +12,7 @@ export function useNativeCamera(
   focused: boolean,
 ) {
   const map = useRef<MapView>(null);
+  const frame = useRef<View>(null);
   const ready = useRef(false);
   const leftUnready = useRef(false);
   const latest = useRef(initialCamera);
@@ -66,6 +67,11 @@ export function useNativeCamera(
           ](toCamera(camera));
         }
       },
+      focus() {
+        if (frame.current) {
+          AccessibilityInfo.sendAccessibilityEvent(frame.current, 'focus');
+        }
+      },
     }),
     [],
   );
@@ -94,6 +100,8 @@ export function useNativeCamera(
 
   return {
     key: start.key,
+    /** For the view around the map. */
+    frame,
     /** Where the map is, for as long as it is not ready. */
     earlyCamera,
     holdStill,

@@ -47,7 +47,7 @@ export function MapMenu({ onListPlaces }: { onListPlaces?(): void }) {
               onPress: () => navigation.navigate('TipEditor'),
             },
             {
-              icon: 'image',
+              icon: 'layers',
               title: 'Add from photos',
               subtitle: 'Turn a holiday’s photos into entries',
               onPress: () => navigation.navigate('RollReview'),

@@ -1,4 +1,4 @@
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useFocusEffect } from '@react-navigation/native';
 import { useAtomValue } from 'jotai';
 import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -13,7 +13,7 @@ import { usePosition } from '@/hooks/usePosition';
 import { cameraAt, viewBounds } from '@/rules/map/viewport';
 import { pinChoice } from '@/rules/places/placeIdentity';
 import { mapByAreaAtom, NO_PIN_FILTER, pinFilterAtom } from '@/store/atoms/map';
-import { useIsShort, useIsWide } from '@/theme';
+import { useIsWide } from '@/theme';
 import type { PlaceChoice } from '@/types/journal';
 import type { Pin } from '@/types/pins';
 import type { PlaceSuggestion } from '@/types/venues';
@@ -30,12 +30,11 @@ import { VenueSheet } from './VenueSheet';
 const FOUND_ZOOM = 17;
 
 export function MapScreen() {
-  const { navigate } = useNavigation();
   const map = useHomeMap();
   const filter = useAtomValue(pinFilterAtom);
   const byArea = useAtomValue(mapByAreaAtom);
   const { findUser } = usePosition();
-  const [wide, short] = [useIsWide(), useIsShort()];
+  const wide = useIsWide();
   const [selected, setSelected] = useState<Pin & { venue?: PlaceSuggestion }>();
   const [wish, setWish] = useState<PlaceChoice | null>(null);
   const [listing, setListing] = useState(false);
@@ -47,6 +46,11 @@ export function MapScreen() {
     setListing(false);
     setSelected(pin);
     map.showAboveSheet(pin, zoom);
+  }
+
+  function closeSheet() {
+    map.handle.current?.focus(selected?.id);
+    deselect();
   }
 
   async function goToUser() {
@@ -88,14 +92,6 @@ export function MapScreen() {
               label="My location"
               onPress={goToUser}
             />
-            {!short && (
-              <IconButton
-                icon="image"
-                look="floating"
-                label="Add from photos"
-                onPress={() => navigate('RollReview')}
-              />
-            )}
             <AddEntryButton />
           </Corner>
         )}
@@ -103,11 +99,11 @@ export function MapScreen() {
           <VenueSheet
             venue={selected.venue}
             onWish={setWish}
-            onClose={deselect}
+            onClose={closeSheet}
           />
         )}
         {selected && !selected.venue && (
-          <PinSheet placeId={selected.id} onClose={deselect} />
+          <PinSheet placeId={selected.id} onClose={closeSheet} />
         )}
       </Inert>
       <MapSearch

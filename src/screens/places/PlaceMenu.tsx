@@ -40,7 +40,8 @@ export function PlaceMenu({
           items={[
             {
               icon: 'edit-2',
-              title: 'Rename, or edit notes and tags',
+              title: 'Edit place',
+              subtitle: 'Name, notes, tags, cuisine and address',
               onPress: () => setSheet('edit'),
             },
             {

@@ -107,7 +107,7 @@ export function PlacesScreen() {
               title: 'Places',
               left: (
                 <IconButton
-                  icon="more-horizontal"
+                  icon="menu"
                   label="Places menu"
                   onPress={() => setMenu(true)}
                 />
@@ -138,16 +138,16 @@ export function PlacesScreen() {
           onClose={() => setMenu(false)}
           items={[
             hasAny && {
+              icon: 'check-circle',
+              title: 'Select places',
+              subtitle: 'Tag or remove several at once',
+              onPress: selection.select,
+            },
+            hasAny && {
               icon: 'share',
               title: 'Export this list',
               subtitle: 'As text, a map file or a spreadsheet',
               onPress: list.exportList,
-            },
-            hasAny && {
-              icon: 'check-circle',
-              title: 'Select places',
-              subtitle: 'Or press and hold one',
-              onPress: selection.select,
             },
             {
               icon: 'clipboard',

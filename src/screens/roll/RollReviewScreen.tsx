@@ -122,7 +122,7 @@ function Review({
       right={
         begun && (
           <IconButton
-            icon="more-vertical"
+            icon="more-horizontal"
             label="Photos menu"
             onPress={() => setMenuOpen(true)}
           />

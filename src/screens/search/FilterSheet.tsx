@@ -1,17 +1,11 @@
 import { useAtom } from 'jotai';
 import { useState } from 'react';
-import { ActionButton } from '@/components/forms/ActionButton';
 import { FieldFrame } from '@/components/forms/FieldFrame';
 import { Segments } from '@/components/forms/Segments';
-import {
-  ButtonRow,
-  ChipStrip,
-  ChipWrap,
-  Column,
-  Row,
-} from '@/components/layout/Stack';
+import { ChipStrip, ChipWrap, Column, Row } from '@/components/layout/Stack';
 import { Sheet } from '@/components/modals/Sheet';
 import { TagToggles } from '@/components/tags/TagToggles';
+import { FilterButtons } from '@/components/search/FilterButtons';
 import { Chip } from '@/components/ui/Chip';
 import { usePeople } from '@/hooks/tags/usePeople';
 import { usePosition } from '@/hooks/usePosition';
@@ -63,7 +57,18 @@ export function FilterSheet({ onClose }: { onClose(): void }) {
   return (
     tags &&
     people && (
-      <Sheet title="Filter and sort" onClose={onClose}>
+      <Sheet
+        title="Filter and sort"
+        onClose={onClose}
+        footer={
+          <FilterButtons
+            onReset={() => setDraft(NO_FILTER)}
+            onApply={() => {
+              apply(draft);
+              onClose();
+            }}
+          />
+        }>
         <FieldFrame label="Sort by">
           <Segments
             label="Sort by"
@@ -155,22 +160,6 @@ export function FilterSheet({ onClose }: { onClose(): void }) {
             </Chips>
           </FieldFrame>
         )}
-        <ButtonRow>
-          <ActionButton
-            kind="quiet"
-            text="Reset"
-            grow={1}
-            onPress={() => setDraft(NO_FILTER)}
-          />
-          <ActionButton
-            text="Apply"
-            grow={3}
-            onPress={() => {
-              apply(draft);
-              onClose();
-            }}
-          />
-        </ButtonRow>
       </Sheet>
     )
   );

@@ -24,7 +24,7 @@ export function EmptyJournal({ title }: { title: string }) {
       <SyncOffer />
       <ActionButton
         kind="text"
-        text="Start from your photos"
+        text="Add from photos"
         onPress={() => navigation.navigate('RollReview')}
       />
       <BringJournal />

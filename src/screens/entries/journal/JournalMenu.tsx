@@ -36,10 +36,13 @@ export function JournalMenu({ onSelect }: { onSelect(): void }) {
               },
             },
             {
-              icon: 'check-square',
+              icon: 'check-circle',
               title: 'Select entries',
               subtitle: 'Tag, move, redate or delete several at once',
-              onPress: onSelect,
+              onPress() {
+                showEntries();
+                onSelect();
+              },
             },
             {
               icon: 'share',
@@ -50,7 +53,7 @@ export function JournalMenu({ onSelect }: { onSelect(): void }) {
             {
               icon: 'layers',
               title: 'Add from photos',
-              subtitle: 'Several meals from your library',
+              subtitle: 'Turn a holiday’s photos into entries',
               onPress: () => navigation.navigate('RollReview'),
             },
             {

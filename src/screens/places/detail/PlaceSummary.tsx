@@ -1,8 +1,7 @@
 import { Notice } from '@/components/feedback/Notice';
 import { Column } from '@/components/layout/Stack';
 import { AppText } from '@/components/ui/AppText';
-import { FigureStrip } from '@/components/ui/FigureStrip';
-import { countStat } from '@/components/ui/StatTiles';
+import { countFigure, FigureStrip } from '@/components/ui/FigureStrip';
 import type { PlaceHistory } from '@/hooks/places/usePlaceHistory';
 import { useDistanceLabel } from '@/hooks/usePosition';
 import { categoryLabel } from '@/rules/venues/venueCategory';
@@ -53,13 +52,13 @@ export function PlaceSummary({ place, tags, usualBill }: PlaceHistory) {
               caption: 'average',
               starred: true,
             },
-            countStat(place.visitCount, 'visit', 'visits'),
+            countFigure(place.visitCount, 'visit'),
             usualBill
               ? {
                   value: priceLabel(usualBill.amount, usualBill.currency),
                   caption: 'a visit',
                 }
-              : countStat(place.entryCount, 'dish', 'dishes'),
+              : countFigure(place.entryCount, 'dish', 'dishes'),
           ]}
         />
       )}

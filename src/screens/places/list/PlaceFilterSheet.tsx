@@ -1,10 +1,10 @@
 import { useState } from 'react';
-import { ActionButton } from '@/components/forms/ActionButton';
 import { FieldFrame } from '@/components/forms/FieldFrame';
 import { Segments } from '@/components/forms/Segments';
-import { ButtonRow, ChipStrip, ChipWrap } from '@/components/layout/Stack';
+import { ChipStrip, ChipWrap } from '@/components/layout/Stack';
 import { Sheet } from '@/components/modals/Sheet';
 import { TagToggles } from '@/components/tags/TagToggles';
+import { FilterButtons } from '@/components/search/FilterButtons';
 import { Chip } from '@/components/ui/Chip';
 import { useCuisines } from '@/hooks/places/usePlaceList';
 import { usePosition } from '@/hooks/usePosition';
@@ -46,7 +46,20 @@ export function PlaceFilterSheet({
   );
 
   return (
-    <Sheet title="Filter and sort" onClose={onClose}>
+    <Sheet
+      title="Filter and sort"
+      onClose={onClose}
+      footer={
+        <FilterButtons
+          onReset={() =>
+            change({ ...EVERY_PLACE, shelf: draft.shelf, text: draft.text })
+          }
+          onApply={() => {
+            onApply(draft);
+            onClose();
+          }}
+        />
+      }>
       <FieldFrame label="Sort by">
         <Segments
           label="Sort by"
@@ -93,24 +106,6 @@ export function PlaceFilterSheet({
           </Chips>
         </FieldFrame>
       )}
-      <ButtonRow>
-        <ActionButton
-          kind="quiet"
-          text="Reset"
-          grow={1}
-          onPress={() =>
-            change({ ...EVERY_PLACE, shelf: draft.shelf, text: draft.text })
-          }
-        />
-        <ActionButton
-          text="Apply"
-          grow={3}
-          onPress={() => {
-            onApply(draft);
-            onClose();
-          }}
-        />
-      </ButtonRow>
     </Sheet>
   );
 }
