@@ -52,7 +52,7 @@ test('voicing marks tell kana apart', async () => {
   expect(await dishes(await journalOf('パン'), 'ハン')).toEqual([]);
 });
 
-test.each(['%', '_', '\\', '.*', '[a', '"', ');--', '$&'])(
+test.each(['%', '_', '\\', '.*', '*', '?', '[a', '[^a]', '"', ');--', '$&'])(
   '%s is matched as plain text',
   async text => {
     expect(await dishes(await journalOf(`a${text}b`, 'plain'), text)).toEqual([
@@ -125,7 +125,7 @@ test('the date filter goes by the meal’s own day, wherever the phone is', asyn
 
 test('search equals a plain substring match over folded text', async () => {
   const letters = fc.constantFrom(
-    ..."aAéÉeßsøoıİパハﾊ豚%_\\'’ -",
+    ..."aAéÉeßsøoıİパハﾊ豚%_*?[]\\'’ -",
     'e\u0301',
     '🍜',
   );

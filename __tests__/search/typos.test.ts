@@ -74,6 +74,16 @@ describe('in a small journal', () => {
   });
 });
 
+test('a slip in a rare word is mended among many commoner words of the same letters', async () => {
+  const random = createRandom(1);
+  const notes = Array.from({ length: 150 }, () =>
+    Array.from({ length: 9 }, () => random.pick([...'abilon'])).join(''),
+  ).join(' ');
+  const core = await journalOf('Zabaglione', { notes }, { notes });
+
+  expect(await dishes(core, 'zabalione')).toEqual(['Zabaglione']);
+});
+
 test('wine finds wines that never say so', async () => {
   expect(
     await dishes(

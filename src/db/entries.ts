@@ -20,13 +20,12 @@ export async function findEntry(db: Sql, id: string): Promise<Entry | null> {
   if (!record || record.deleted) {
     return null;
   }
-  const [place, photos, tags, people] = await Promise.all([
+  const [place, photos, tagsOf] = await Promise.all([
     findPlace(db, record.placeId),
     photosOfEntries(db, [id]),
     tagsOfEntries(db, [id]),
-    tagsOfEntries(db, [id], 'person'),
   ]);
-  return place && { ...record, place, photos, tags, people };
+  return place && { ...record, place, photos, ...tagsOf(id) };
 }
 
 /** What lists show of these entries, in the order given. */
@@ -37,7 +36,7 @@ export async function entrySummaries(
   if (!ids.length) {
     return [];
   }
-  const [rows, photos, tags, people] = await Promise.all([
+  const [rows, photos, tagsOf] = await Promise.all([
     db.all<SummaryRow>(
       `SELECT entries.id, dishName, rating, eatenAt, utcOffset, ${FROM_RECORD},
          placeId, name, city, lat, lng
@@ -50,17 +49,13 @@ export async function entrySummaries(
     ),
     photosOfEntries(db, ids),
     tagsOfEntries(db, ids),
-    tagsOfEntries(db, ids, 'person'),
   ]);
   const photosByEntry = groupedBy(photos, photo => photo.entryId);
-  const tagsByEntry = groupedBy(tags, tag => tag.entryId);
-  const peopleByEntry = groupedBy(people, person => person.entryId);
   return rows.map(({ placeId, name, city, lat, lng, ...entry }) => ({
     ...entry,
     place: { id: placeId, name, city, lat, lng },
     cover: photosByEntry.get(entry.id)?.[0] ?? null,
-    tags: tagsByEntry.get(entry.id) ?? [],
-    people: peopleByEntry.get(entry.id) ?? [],
+    ...tagsOf(entry.id),
   }));
 }
 

@@ -68,9 +68,25 @@ export function allOf(clauses: (Clause | null | undefined | false)[]): Clause {
   };
 }
 
-/** Matches `word` anywhere in a column of folded text, as plain text. */
+const COMMONEST_LAST = 'qxjzkvwbyfgpmucdlhrsniotae ';
+const SHORTEST_PROBE = 3;
+
+/** The end of a word, from its rarest letter on. */
+function rareEnd(word: string): string {
+  const letters = [...word];
+  const ranks = letters
+    .slice(0, 1 - SHORTEST_PROBE)
+    .map(letter => COMMONEST_LAST.indexOf(letter));
+  return letters.slice(Math.max(0, ranks.indexOf(Math.min(...ranks)))).join('');
+}
+
+/**
+ * Matches `word` anywhere in a column, as plain text and in the same case. SQLite stops at
+ * every occurrence of a pattern's first letter, so one that starts rarer rules rows out sooner.
+ */
 export const containing = (column: string, word: string): Clause =>
-  clause(
-    `${column} LIKE ? ESCAPE '\\'`,
-    `%${word.replace(/[\\%_]/g, '\\$&')}%`,
+  allOf(
+    [...new Set([rareEnd(word), word])].map(text =>
+      clause(`${column} GLOB ?`, `*${text.replace(/[*?[]/g, '[$&]')}*`),
+    ),
   );

@@ -1,4 +1,5 @@
 import type { Person, Tag, TagKind, TagUsage } from '@/types/journal';
+import { groupedBy } from '@/utils/collections';
 import { HAS_PIN } from './places/places';
 import { LIST, listOf, type Sql } from './sql';
 
@@ -26,16 +27,24 @@ export const listOfKind = (db: Sql, kind: TagKind): Promise<Person[]> =>
 
 export const listPeople = (db: Sql) => listOfKind(db, 'person');
 
-export const tagsOfEntries = (
-  db: Sql,
-  entryIds: readonly string[],
-  kind: TagKind = 'tag',
-) =>
-  db.all<Tag & { entryId: string }>(
-    `SELECT entryId, tags.key, name, color FROM entry_tags CROSS JOIN tags ON tags.key = tagKey
-     WHERE entryId IN ${LIST} AND kind = ? ORDER BY searchText`,
-    [listOf(entryIds), kind],
+/** Gives a look-up of each of these entries' tags and companions. */
+export async function tagsOfEntries(db: Sql, entryIds: readonly string[]) {
+  const rows = groupedBy(
+    await db.all<Tag & { entryId: string; kind: TagKind }>(
+      `SELECT entryId, kind, tags.key, name, color FROM entry_tags CROSS JOIN tags ON tags.key = tagKey
+       WHERE entryId IN ${LIST} AND kind IN ('tag', 'person') ORDER BY searchText`,
+      [listOf(entryIds)],
+    ),
+    row => row.entryId,
   );
+  return (entryId: string) => {
+    const own = { tags: [] as Tag[], people: [] as Tag[] };
+    for (const { kind, key, name, color } of rows.get(entryId) ?? []) {
+      own[kind === 'person' ? 'people' : 'tags'].push({ key, name, color });
+    }
+    return own;
+  };
+}
 
 /** The tags put on the place itself, rather than on its entries. */
 export const tagsOfPlace = (db: Sql, placeId: string): Promise<Tag[]> =>

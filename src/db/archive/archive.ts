@@ -59,19 +59,14 @@ export async function entriesInFull(
     place => place.id,
   );
   const photos = groupedBy(await photosOfEntries(db, ids), row => row.entryId);
-  const tags = groupedBy(await tagsOfEntries(db, ids), row => row.entryId);
-  const people = groupedBy(
-    await tagsOfEntries(db, ids, 'person'),
-    row => row.entryId,
-  );
+  const tagsOf = await tagsOfEntries(db, ids);
   return rows.flatMap(({ body, placeId }) => {
     const entry = forReading<'entry'>(JSON.parse(body));
     return (places.get(placeId) ?? []).map(place => ({
       ...entry,
       place,
       photos: photos.get(entry.id) ?? [],
-      tags: tags.get(entry.id) ?? [],
-      people: people.get(entry.id) ?? [],
+      ...tagsOf(entry.id),
     }));
   });
 }

@@ -73,7 +73,7 @@ export function placeTagged(tagKeys: readonly string[]): Clause {
   ]);
 }
 
-/** Each word is in the place's own text, or in one of its tags or dishes. */
+/** Each word is in the place's own text, or in one of its tags or dishes. An index has the rowid but not the id. */
 export const withWords = (text: string): Clause =>
   allOf(
     foldedWords(text).map(word => {
@@ -81,9 +81,9 @@ export const withWords = (text: string): Clause =>
       const tag = containing('tags.searchText', word);
       const dish = containing('dish_totals.dishKey', word);
       return clause(
-        `${own.sql} OR places.id IN (
+        `${own.sql} OR places.rowid IN (SELECT other.rowid FROM places other WHERE other.id IN (
            SELECT placeId FROM tags CROSS JOIN place_tags ON tagKey = key WHERE ${tag.sql} UNION ALL
-           SELECT placeId FROM dish_totals CROSS JOIN entries USING (dishKey) WHERE ${dish.sql})`,
+           SELECT placeId FROM dish_totals CROSS JOIN entries USING (dishKey) WHERE ${dish.sql}))`,
         ...own.params,
         ...tag.params,
         ...dish.params,

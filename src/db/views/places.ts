@@ -102,9 +102,9 @@ export const PLACES: View = {
     // Holds all that clustering and the heat map read.
     `CREATE INDEX places_by_position
       ON places (lat, lng, mapX, mapY, entryCount, ratingSum, wantToTry)`,
-    // Holds all that the lists count and sort by.
+    // Holds all that the lists count, sort and search by.
     `CREATE INDEX places_by_city ON places (entryCount > 0, metro, countryCode, round(lat), round(lng),
-      lat, lng, entryCount, visitCount, wantToTry, isFavorite, closed, ratingSum, lastEatenAt, createdAt)`,
+      lat, lng, entryCount, visitCount, wantToTry, isFavorite, closed, ratingSum, lastEatenAt, createdAt, searchText)`,
     `CREATE INDEX places_by_cuisine ON places (cuisine, entryCount, ratingSum, wantToTry)
       WHERE cuisine IS NOT NULL`,
     'CREATE INDEX places_by_venue ON places (externalId) WHERE externalId IS NOT NULL',
