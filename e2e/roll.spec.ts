@@ -155,7 +155,7 @@ test('a name for an unlisted spot is offered to the other meals there', async ({
   await app.button('2 photos').click();
   await app.button('Make each photo an entry').click();
   await app.button('Save 0 of 3').waitFor();
-  await app.button('Place: Pin from the photo').first().click();
+  await app.button('Place: New place in Lisbon').first().click();
   await app.button(/Drop pin here/).click();
   await app.field('Place name').fill('Stall');
   await app.button('Use this pin').click();

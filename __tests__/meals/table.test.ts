@@ -161,6 +161,16 @@ test('a draft resumed elsewhere keeps its pin, and does not claim to be here', a
   );
 });
 
+test('an edit does not claim that a preselected place was chosen', async () => {
+  const editor = await plus(core);
+  const entryId = editor.read().id;
+  await editor.save();
+  const form = (await openEditor(core, { entryId })).read();
+  expect(placeSource({ ...form, table: null, stillThere: true })).toBe(
+    'As saved',
+  );
+});
+
 test('a draft names its saved place as it is called now', async () => {
   await (await plus(core)).save();
   const draft = (await plus(core)).read();

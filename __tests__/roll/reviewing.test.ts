@@ -1,5 +1,6 @@
 import { findEntry } from '@/db/entries';
-import { readRoll, rollDishes, setRollTagNames } from '@/db/roll/dishes';
+import { readRoll, rollDishes } from '@/db/roll/dishes';
+import { setRollTagNames } from '@/db/roll/tags';
 import { wallClock } from '@/rules/meals/mealTime';
 import { pinChoice } from '@/rules/places/placeIdentity';
 import {
@@ -12,6 +13,7 @@ import { mealsOf } from '@/rules/roll/grouping';
 import { joinQuestion } from '@/rules/roll/joining';
 import { placeOffers } from '@/rules/roll/places';
 import { needsNote } from '@/rules/roll/wording';
+import { changePlace } from '@/services/places/editPlace';
 import { updatePreferences } from '@/services/preferences';
 import {
   changeDish,
@@ -27,6 +29,7 @@ import {
   retimeMeal,
 } from '@/services/roll/editMeals';
 import { saveReadyDishes } from '@/services/roll/lifecycle';
+import { changeTag, deleteTag } from '@/services/tags/editTags';
 import { createFakeFoodIdentifier } from '../../dev/fakes/foodIdentifier';
 import {
   createFakePlaceSearch,
@@ -386,6 +389,30 @@ describe('saving', () => {
       ]);
     }
     expect((await readRoll(core.journal)).tagNames).toEqual([]);
+  });
+
+  test('the dishes that wait follow a tag that is renamed or deleted', async () => {
+    const { core, dishes, set, saveAll } = await review([...LUNCH, DINNER]);
+    await setRollTagNames(core.journal, ['Japan', 'Oops']);
+    await set(dishes[0], { dishName: 'Soba', rating: 4 });
+    await saveReadyDishes(core);
+    const [japan, oops] = (await findEntry(core.journal, dishes[0].id)).tags;
+    await changeTag(core, japan.key, { ...japan, name: 'Tokyo' });
+    await deleteTag(core, oops.key);
+    expect((await readRoll(core.journal)).tagNames).toEqual(['Tokyo']);
+    await saveAll();
+    expect(await core.journal.column('SELECT name FROM tags')).toEqual([
+      'Tokyo',
+    ]);
+  });
+
+  test('the dishes that wait name a saved place as it is called now', async () => {
+    const { core, dish, now, saveAll } = await review([DINNER]);
+    await saveAll();
+    await addRoll(core, [NEXT_DAY]);
+    const { place } = await findEntry(core.journal, dish.id);
+    await changePlace(core, place.id, { name: 'Stall' });
+    expect(await now()).toMatchObject([{ place: { name: 'Stall' } }]);
   });
 
   test('two visits to an unlisted spot make one place', async () => {

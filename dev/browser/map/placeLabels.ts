@@ -25,6 +25,8 @@ const INKS = {
   },
 };
 
+const PINS_SETTLE = 150;
+
 const pixelOf = (map: L.Map, label: Label) =>
   map.latLngToContainerPoint(inView(map, label));
 
@@ -54,6 +56,18 @@ async function labelsInView(map: L.Map): Promise<Label[]> {
   return isNamed ? labels : [...(await labelAt(belowPin)), ...labels];
 }
 
+/** What each pin and its name cover. */
+function pinBoxes(map: L.Map): L.Bounds[] {
+  const host = map.getContainer();
+  const { x, y } = host.getBoundingClientRect();
+  return [...host.querySelectorAll('.leaflet-marker-icon, .pin-caption')].map(
+    element => {
+      const { left, top, right, bottom } = element.getBoundingClientRect();
+      return L.bounds([left - x, top - y], [right - x, bottom - y]).pad(-0.1);
+    },
+  );
+}
+
 function draw(
   map: L.Map,
   canvas: HTMLCanvasElement,
@@ -74,44 +88,65 @@ function draw(
   pen.textBaseline = 'middle';
 
   const view = L.bounds([0, 0], size);
-  const named: L.Bounds[] = [];
+  const pins = pinBoxes(map);
+  const taken = [...pins];
+  const districts = new Set<string>();
 
-  /** A district's name lies across it, and any other stands beside its dot. */
+  function dot({ x, y }: L.Point) {
+    pen.fillStyle = ink.dot;
+    pen.beginPath();
+    pen.arc(x, y, 2.5, 0, 2 * Math.PI);
+    pen.fill();
+  }
+
+  /** A district's name lies across it, and any other stands beside its dot. An area's steps aside for a pin. */
   function write({ kind, name }: Label, at: L.Point): boolean {
     const { font, spacing, maxWidth } = LETTERING[kind];
     pen.font = `${font} ${fontFamily}`;
     pen.letterSpacing = spacing;
     const text = kind === 'district' ? name.toUpperCase() : name;
     const { width } = pen.measureText(text);
-    const start = at.add([kind === 'district' ? -width / 2 : 6, 0]);
-    const room = L.bounds(
-      start.subtract([16, 14]),
-      start.add([width + 12, 14]),
+    const inked = (from: L.Point) =>
+      L.bounds(from.subtract([0, 7]), from.add([width, 7]));
+    const usual = at.add([kind === 'district' ? -width / 2 : 6, 0]);
+    const aside = pins
+      .filter(pin => kind !== 'venue' && pin.intersects(inked(usual)))
+      .flatMap(pin => [
+        L.point(pin.getTopRight().x + 2, at.y),
+        L.point(pin.getTopLeft().x - 2 - width, at.y),
+      ]);
+    const start = [usual, ...aside].find(
+      from => !taken.some(other => other.intersects(inked(from))),
     );
-    if (width > maxWidth || named.some(other => other.intersects(room))) {
+    if (!start || width > maxWidth) {
       return false;
     }
-    named.push(room);
+    taken.push(L.bounds(start.subtract([28, 21]), start.add([width + 28, 21])));
     pen.fillStyle = ink[kind];
     pen.fillText(text, start.x, start.y);
     return true;
   }
 
-  for (const label of labels) {
-    const at = pixelOf(map, label);
-    if (!view.contains(at)) {
-      continue;
-    }
-    const { kind } = label;
-    const mayName =
-      (kind !== 'venue' || zoom >= FROM_ZOOM.venueNames) &&
-      !named.some(other => other.contains(at));
-    const isNamed = mayName && write(label, at);
-    if (kind === 'venue' || (kind === 'town' && isNamed)) {
-      pen.fillStyle = ink.dot;
-      pen.beginPath();
-      pen.arc(at.x, at.y, 2.5, 0, 2 * Math.PI);
-      pen.fill();
+  const shown = labels
+    .map(label => ({ ...label, at: pixelOf(map, label) }))
+    .filter(({ at }) => view.contains(at));
+  shown.forEach(({ kind, at }) => kind === 'venue' && dot(at));
+  for (const label of shown) {
+    const { kind, name, at } = label;
+    if (kind === 'town' && write(label, at)) {
+      dot(at);
+    } else if (
+      kind === 'district' &&
+      !districts.has(name) &&
+      write(label, at)
+    ) {
+      districts.add(name);
+    } else if (
+      kind === 'venue' &&
+      zoom >= FROM_ZOOM.venueNames &&
+      !taken.some(other => other.contains(at))
+    ) {
+      write(label, at);
     }
   }
 }
@@ -122,9 +157,12 @@ export function showPlaceLabels(map: L.Map, dark: boolean): () => void {
   canvas.style.position = 'absolute';
   canvas.style.pointerEvents = 'none';
   let latest = 0;
+  let drawn: Label[] | null = null;
+  let redraw: ReturnType<typeof setTimeout> | undefined;
 
   function clear() {
     latest++;
+    drawn = null;
     canvas.height = 0;
   }
 
@@ -133,11 +171,25 @@ export function showPlaceLabels(map: L.Map, dark: boolean): () => void {
     // Labels are a nicety: without a pack, the map is simply plain.
     const labels = await labelsInView(map).catch(() => []);
     if (request === latest) {
+      drawn = labels;
       draw(map, canvas, labels, dark);
     }
   }
 
-  const events = { zoomstart: clear, moveend: refresh, resize: refresh };
+  function pinsChanged() {
+    clearTimeout(redraw);
+    redraw = setTimeout(
+      () => drawn && draw(map, canvas, drawn, dark),
+      PINS_SETTLE,
+    );
+  }
+
+  const events = {
+    zoomstart: clear,
+    moveend: refresh,
+    resize: refresh,
+    'layeradd layerremove': pinsChanged,
+  };
   map.on(events);
   void refresh();
   return () => {

@@ -10,6 +10,7 @@ import { Tappable } from '../ui/Tappable';
 
 interface PickCardProps {
   name: string;
+  latinName?: string | null;
   reason: string;
   /** Its mean rating, or words for why it has none. */
   standing: number | string;
@@ -21,6 +22,7 @@ interface PickCardProps {
 
 export function PickCard({
   name,
+  latinName,
   reason,
   standing,
   distance,
@@ -35,6 +37,11 @@ export function PickCard({
           <AppText kind="heading" numberOfLines={2}>
             {name}
           </AppText>
+          {latinName ? (
+            <AppText kind="detail" numberOfLines={2}>
+              {latinName}
+            </AppText>
+          ) : null}
           <AppText kind="detail" ink="muted" numberOfLines={5}>
             {reason}
           </AppText>

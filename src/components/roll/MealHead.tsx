@@ -1,7 +1,8 @@
 import { View } from 'react-native';
+import { newPlaceLabel } from '@/rules/editor/sources';
 import { FUTURE_MEAL, isFutureMeal } from '@/rules/meals/mealTime';
 import { ratedTogether } from '@/rules/roll/dishes';
-import { dishWhen, dishWhere } from '@/rules/roll/wording';
+import { dishWhen } from '@/rules/roll/wording';
 import { CORNER, GAP, themedStyles, TOUCH_SIZE } from '@/theme';
 import type { Rating } from '@/types/records';
 import type { RollDish, RollMeal } from '@/types/roll';
@@ -16,6 +17,7 @@ import { Tappable } from '../ui/Tappable';
 
 interface MealHeadProps {
   meal: RollMeal;
+  town: string | null;
   now: number;
   /** The name of a place that was chosen for another meal at this spot. */
   offer?: string;
@@ -26,9 +28,11 @@ interface MealHeadProps {
 }
 
 /** What the dishes of a meal share: a place, a time and, in one tap, a rating. */
-export function MealHead({ meal, now, offer, ...on }: MealHeadProps) {
+export function MealHead({ meal, town, now, offer, ...on }: MealHeadProps) {
   const styles = useStyles();
-  const where = dishWhere(meal.lead);
+  const { place } = meal.lead;
+  const where = place && (place.name || newPlaceLabel(town));
+  const about = place?.name && dotted(place.latinName, town);
   const when = dishWhen(meal.lead);
   const together = ratedTogether(meal);
   return (
@@ -39,13 +43,19 @@ export function MealHead({ meal, now, offer, ...on }: MealHeadProps) {
           onPress={on.onChoosePlace}
           style={styles.fact}>
           <Glyph name="map-pin" size={18} ink="accent" />
-          <AppText
-            kind="heading"
-            ink={where ? 'text' : 'accent'}
-            numberOfLines={2}
-            style={styles.words}>
-            {where ?? 'Choose a place'}
-          </AppText>
+          <View style={styles.words}>
+            <AppText
+              kind="heading"
+              ink={where ? 'text' : 'accent'}
+              numberOfLines={2}>
+              {where ?? 'Choose a place'}
+            </AppText>
+            {about ? (
+              <AppText kind="small" ink="muted" numberOfLines={2}>
+                {about}
+              </AppText>
+            ) : null}
+          </View>
         </Tappable>
         <Tappable
           aria-label={when ? `Date and time: ${when}` : undefined}

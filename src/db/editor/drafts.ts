@@ -2,6 +2,7 @@ import { nameKeysIn, withCurrentNames } from '@/rules/editor/draftTags';
 import { withFormDefaults } from '@/rules/editor/entryForm';
 import type { DraftState, EntryForm } from '@/types/drafts';
 import { LIST, listOf, type Sql } from '../sql';
+import { withCurrentPlaces } from './draftPlaces';
 
 /** An edit of an entry that has since been deleted, as on another device. */
 const ORPHANED =
@@ -32,10 +33,13 @@ export async function selectDrafts<Form extends EntryForm = EntryForm>(
 export const findDraft = async (db: Sql, id: string) =>
   (await selectDrafts(db, 'WHERE id = ?', id))[0] ?? null;
 
-export const keptDrafts = (db: Sql) =>
-  selectDrafts(
+export const keptDrafts = async (db: Sql) =>
+  withCurrentPlaces(
     db,
-    `WHERE state = 'kept' AND NOT ${ORPHANED} ORDER BY savedAt DESC`,
+    await selectDrafts(
+      db,
+      `WHERE state = 'kept' AND NOT ${ORPHANED} ORDER BY savedAt DESC`,
+    ),
   );
 
 export const putDraft = (

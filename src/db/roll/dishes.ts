@@ -4,10 +4,12 @@ import { clockFace, inOrderTaken } from '@/rules/roll/grouping';
 import type { PlaceChoice } from '@/types/journal';
 import type { MealTime } from '@/types/records';
 import type { Roll, RollDish } from '@/types/roll';
+import { withCurrentPlaces } from '../editor/draftPlaces';
 import { putDraft, selectDrafts } from '../editor/drafts';
-import { runForRows, type Sql } from '../sql';
+import type { Sql } from '../sql';
 import type { Writer } from '../writer';
 import { pickTally } from './picks';
+import { rollTagNames } from './tags';
 
 const IN_ROLL = "WHERE state = 'roll'";
 const IS_WANTED = "NOT form ->> 'skipped'";
@@ -19,7 +21,7 @@ const select = (db: Sql, rest: string, ...params: (string | number)[]) =>
   selectDrafts<RollDish>(db, `${IN_ROLL} ${rest}`, ...params);
 
 export const rollDishes = async (db: Sql) =>
-  inOrderTaken(await select(db, 'ORDER BY rowid'));
+  withCurrentPlaces(db, inOrderTaken(await select(db, 'ORDER BY rowid')));
 
 export const findRollDish = async (db: Sql, id: string) =>
   (await select(db, 'AND id = ?', id))[0] ?? null;
@@ -67,18 +69,6 @@ export const countRollPhotos = (db: Sql) =>
   db.count(
     `SELECT total(json_array_length(form, '$.photos')) FROM drafts ${IN_ROLL}`,
   );
-
-export const rollTagNames = (db: Sql) =>
-  db.column<string>('SELECT name FROM roll_tags ORDER BY rowid');
-
-export async function setRollTagNames(db: Sql, names: readonly string[]) {
-  await db.run('DELETE FROM roll_tags');
-  await runForRows(
-    db,
-    'INSERT INTO roll_tags VALUES ?',
-    names.map(name => [name]),
-  );
-}
 
 const growingMealIds = (db: Sql) =>
   db.column<string>(

@@ -4,7 +4,6 @@ import { currencyOfForm } from '@/services/editor/currency';
 import { suggestDishNames } from '@/services/editor/dishNames';
 import { placeOfRecentDish, tableOf } from '@/services/editor/table';
 import { caloriesFor } from '@/services/food/dishTable';
-import { areaAt } from '@/services/places/ensurePlace';
 import type { EntryForm, Table } from '@/types/drafts';
 import { useCoreQuery, useJournalQuery } from '../useQuery';
 
@@ -56,13 +55,3 @@ export function useTable(known: Table | null = null): Table | null {
 /** Where the last dish was, if it was recent enough for this one to join it. */
 export const useLastTable = () =>
   useJournalQuery(placeOfRecentDish, useFormValue('time').eatenAt).data ?? null;
-
-/** The city of a pin that has no name yet. */
-export function usePinCity(): string | null {
-  const query = useCoreQuery(
-    async (core, place) =>
-      place && !place.name ? (await areaAt(core, place)).city : null,
-    useFormValue('place'),
-  );
-  return query.outdated ? null : (query.data ?? null);
-}

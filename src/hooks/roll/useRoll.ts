@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useEffectEvent, useState } from 'react';
 import { MAX_ROLL_PHOTOS } from '@/constants/roll';
-import { readRoll, rollSummary, setRollTagNames } from '@/db/roll/dishes';
+import { readRoll, rollSummary } from '@/db/roll/dishes';
+import { setRollTagNames } from '@/db/roll/tags';
 import { forgetPicks, picksWith } from '@/db/roll/picks';
 import { hasUnseenCalories } from '@/rules/roll/dishes';
 import { noteCaloriesSeen, suggestDish } from '@/services/roll/editDishes';

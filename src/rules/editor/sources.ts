@@ -4,7 +4,10 @@ import { dotted } from '@/utils/text';
 import { localDay } from '../meals/mealTime';
 import { isDroppedPin } from '../places/placeIdentity';
 
-interface PlaceFacts extends Pick<EntryForm, 'place' | 'placeSetBy'> {
+interface PlaceFacts extends Pick<
+  EntryForm,
+  'place' | 'placeSetBy' | 'original'
+> {
   table: Table | null;
   /** Whether the phone is still where the entry was begun. */
   stillThere: boolean;
@@ -12,7 +15,7 @@ interface PlaceFacts extends Pick<EntryForm, 'place' | 'placeSetBy'> {
 
 /** Where the editor's place came from. */
 export function placeSource(facts: PlaceFacts): string | null {
-  const { place, placeSetBy, table, stillThere } = facts;
+  const { place, placeSetBy, original, table, stillThere } = facts;
   if (!place) {
     return placeSetBy === 'photo'
       ? 'The photo does not say where it was taken'
@@ -27,10 +30,16 @@ export function placeSource(facts: PlaceFacts): string | null {
   if (placeSetBy === 'default') {
     return stillThere ? 'Where you are now' : 'Where you began this entry';
   }
-  return isDroppedPin(place)
-    ? 'Your new pin'
-    : dotted('Chosen by you', place.address);
+  if (isDroppedPin(place)) {
+    return 'Your new pin';
+  }
+  const isKept = !!place.placeId && place.placeId === original?.place?.placeId;
+  return dotted(isKept ? 'As saved' : 'Chosen by you', place.address);
 }
+
+/** Stands for a pin that has no name yet. */
+export const newPlaceLabel = (town: string | null): string =>
+  town ? `New place in ${town}` : 'New place';
 
 interface TimeFacts extends Pick<EntryForm, 'time' | 'timeSetBy' | 'original'> {
   today: string;

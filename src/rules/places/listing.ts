@@ -52,10 +52,12 @@ export const placeStanding = ({ closed, entryCount, isWish }: Place): string =>
 
 /** A note on one line, with each link as just its site. */
 export const briefNote = (notes: string): string =>
-  singleLine(
-    splitAtLinks(notes.slice(0, 1000))
+  dotted(
+    ...splitAtLinks(notes.slice(0, 1000))
       .map(({ text, url }) => (url ? siteOf(url) : text))
-      .join(''),
+      .join('')
+      .split('\n')
+      .map(singleLine),
   );
 
 /** In the user's own city it says what to order, and elsewhere when they were last there. */

@@ -7,7 +7,7 @@ import { singleLine } from '@/utils/text';
 import { dishKey } from '../search/searchText';
 import { withoutCalories } from './dishes';
 import { isOnePlace } from './places';
-import { dishWhen, dishWhere, inWords } from './wording';
+import { dishWhen, inWords } from './wording';
 
 export const TOO_MANY_TO_JOIN = `An entry can have up to ${MAX_PHOTOS} photos, so these cannot be joined.`;
 
@@ -59,7 +59,11 @@ export function joinQuestion(first: RollDish, second: RollDish) {
       ? [first.rating, second.rating]
       : [];
   const differing = [times && 'times', places && 'places'].filter(Boolean);
-  const kept = [times && dishWhen(result), places && dishWhere(result)];
+  const pin = `the ${result.place === first.place ? 'first' : 'second'} pin`;
+  const kept = [
+    times && dishWhen(result),
+    places && (result.place?.name || pin),
+  ];
   const message = [
     differing.length > 0 &&
       `They are from different ${inWords(differing)}. The entry will keep ${inWords(kept)}.`,

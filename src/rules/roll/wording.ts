@@ -44,11 +44,6 @@ export const dishWhen = (dish: RollDish): string | null =>
     ? `${mealDateLabel(dish.time)}, ${mealClockLabel(dish.time)}`
     : null;
 
-export const dishWhere = ({ place, placeSetBy }: RollDish): string | null =>
-  place &&
-  (place.name ||
-    (placeSetBy === 'user' ? 'Dropped pin' : 'Pin from the photo'));
-
 export const estimateLabel = ({ calories }: RollDish): string =>
   calories && `${kcalLabel(Number(calories))} (estimate)`;
 

@@ -2,13 +2,14 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { RowField } from '@/components/forms/RowField';
 import { Column } from '@/components/layout/Stack';
-import { useFormValue, usePinCity } from '@/hooks/editor/useEditorHints';
+import { useFormValue } from '@/hooks/editor/useEditorHints';
 import { useEditorFix } from '@/hooks/editor/useEditorFix';
 import { useOpenForm } from '@/hooks/editor/useOpenForm';
 import { usePlacePicker } from '@/hooks/places/usePlacePicker';
+import { useTownAt } from '@/hooks/places/useTownAt';
 import { usePosition } from '@/hooks/usePosition';
 import { NEAR_METRES } from '@/rules/editor/preselect';
-import { placeSource } from '@/rules/editor/sources';
+import { newPlaceLabel, placeSource } from '@/rules/editor/sources';
 import { metresBetween } from '@/rules/geo';
 import type { EditorStart } from '@/services/editor/drafts';
 import type { EntryForm, Table } from '@/types/drafts';
@@ -33,7 +34,7 @@ export function PlaceField({ start, table }: PlaceFieldProps) {
   const looking = useEditorFix(start.resumed) && placeSetBy === 'default';
   const { position } = usePosition();
   const pickPlace = usePlacePicker();
-  const city = usePinCity();
+  const town = useTownAt(place?.name ? null : place);
 
   // Once a chip is tapped the chips stay as they are, so that a wrong tap is easy to mend.
   const [chipsAround, setChipsAround] = useState<Point | null>(null);
@@ -58,7 +59,6 @@ export function PlaceField({ start, table }: PlaceFieldProps) {
 
   const seated = !!start.table && place?.placeId === start.form.place?.placeId;
   const unplaced = looking ? 'Finding where you are…' : 'Choose a place';
-  const unnamed = city ? `New place in ${city}` : 'New place';
   const stillThere =
     !!position &&
     !!guessedAt &&
@@ -70,9 +70,17 @@ export function PlaceField({ start, table }: PlaceFieldProps) {
         label="Place"
         icon="map-pin"
         value={
-          place ? dotted(place.name, place.latinName) || unnamed : unplaced
+          place
+            ? dotted(place.name, place.latinName) || newPlaceLabel(town)
+            : unplaced
         }
-        detail={placeSource({ place, placeSetBy, table, stillThere })}
+        detail={placeSource({
+          place,
+          placeSetBy,
+          original: start.form.original,
+          table,
+          stillThere,
+        })}
         error={fieldState.error?.message}
         onPress={openPicker}
       />

@@ -61,6 +61,7 @@ export function PinSheet({
             numberOfLines={2}
             style={styles.words}>
             {dotted(
+              place.latinName,
               placeStanding(place),
               place.cuisine,
               distanceTo(place) ?? place.city,

@@ -20,6 +20,7 @@ export function PlaceRows({ places, onPress }: PlaceRowsProps) {
         <ListRow
           key={place.id}
           title={place.name}
+          otherTitle={place.latinName}
           subtitle={dotted(placeStanding(place), place.city, distanceTo(place))}
           leading={<PlaceBadge rating={place.bestRating} />}
           detail={

@@ -4,6 +4,7 @@ import { MealHead } from '@/components/roll/MealHead';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { PhotoTile } from '@/components/ui/PhotoTile';
+import { useTownAt } from '@/hooks/places/useTownAt';
 import { useDishActions } from '@/hooks/roll/useDishActions';
 import { useMealActions } from '@/hooks/roll/useMealActions';
 import { useCore, useHostViews } from '@/hooks/useCore';
@@ -28,6 +29,7 @@ export function MealItem({ offer, ...head }: MealItemProps) {
   return (
     <MealHead
       {...head}
+      town={useTownAt(head.meal.lead.place)}
       now={useCore().device.clock.now()}
       offer={offer?.name}
       onChoosePlace={() => choosePlace()}

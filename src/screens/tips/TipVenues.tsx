@@ -57,9 +57,9 @@ export function TipVenues({ chosen, onChoose }: TipVenuesProps) {
             key={choiceKey(venue)}
             icon="map-pin"
             title={venue.name}
+            otherTitle={venue.latinName}
             subtitle={dotted(
               !!venue.saved?.entryCount && 'You have been',
-              venue.latinName,
               venue.cuisine ?? categoryLabel(venue.category),
               venue.address,
               venue.city ?? distanceTo(venue),

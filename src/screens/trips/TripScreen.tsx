@@ -130,7 +130,9 @@ function TripSections({ trip, onMore }: { trip: TripInFull; onMore(): void }) {
       {entries.length < entryCount && (
         <ActionButton kind="outlined" text="Show more days" onPress={onMore} />
       )}
-      <SpendingRows spending={spending} onOpen={open} />
+      {spending.length > 1 && (
+        <SpendingRows spending={spending} onOpen={open} />
+      )}
     </>
   );
 }

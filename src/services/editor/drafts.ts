@@ -1,3 +1,4 @@
+import { withCurrentPlaces } from '@/db/editor/draftPlaces';
 import { findDraft, putDraft, removeDraft } from '@/db/editor/drafts';
 import { findEntry } from '@/db/entries';
 import { findPlace } from '@/db/places/places';
@@ -13,7 +14,7 @@ import {
 import { mealTimeAt } from '@/rules/meals/mealTime';
 import { savedChoice } from '@/rules/places/placeIdentity';
 import { newPinAtom } from '@/store/atoms/map';
-import type { EntryForm, EntryValues, OpenForm, Table } from '@/types/drafts';
+import type { EntryForm, OpenForm, Table } from '@/types/drafts';
 import type { MealTime } from '@/types/records';
 import type { EditorTarget } from '@/types/routes';
 import { ExplainedError } from '@/utils/errors';
@@ -44,19 +45,6 @@ const newForm = ({ device: { newId, clock } }: Core): EntryForm => ({
   keepsCompany: true,
 });
 
-/** A draft's place may have been renamed or merged since. */
-async function withCurrentPlace({ journal }: Core, draft: EntryForm) {
-  async function refreshed<Values extends EntryValues>(values: Values) {
-    const id = values.place?.placeId;
-    const place = id && (await findPlace(journal, id));
-    return place ? { ...values, place: savedChoice(place) } : values;
-  }
-  return {
-    ...(await refreshed(draft)),
-    original: draft.original && (await refreshed(draft.original)),
-  };
-}
-
 /** Null when the entry or draft is gone. */
 export async function startEditing(
   core: Core,
@@ -65,10 +53,10 @@ export async function startEditing(
   if (entryId) {
     const draft = await findDraft(core.journal, entryId);
     const entry = await findEntry(core.journal, entryId);
-    const form = draft
-      ? await withCurrentPlace(core, draft)
-      : entry && formOfEntry(entry);
-    return form && { form, resumed: !!draft };
+    const [form] = draft
+      ? await withCurrentPlaces(core.journal, [draft])
+      : [entry && formOfEntry(entry)];
+    return form ? { form, resumed: !!draft } : null;
   }
   const beside = besideId ? await findEntry(core.journal, besideId) : null;
   const saved = placeId

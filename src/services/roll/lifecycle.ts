@@ -1,6 +1,7 @@
 import { removeDraft } from '@/db/editor/drafts';
 import { removeLooks } from '@/db/food/looks';
-import { readRoll, rollDishes, setRollTagNames } from '@/db/roll/dishes';
+import { readRoll, rollDishes } from '@/db/roll/dishes';
+import { rollTagNames, setRollTagNames } from '@/db/roll/tags';
 import { addPicks, forgetPicks, picksWith } from '@/db/roll/picks';
 import {
   dishesToSave,
@@ -79,7 +80,12 @@ export async function saveReadyDishes(core: Core, job: Job = {}) {
     const ready = dishesToSave(roll, core.device.clock.now());
     for (const [done, dish] of ready.entries()) {
       job.onProgress?.(done / ready.length);
-      await saveForm(core, formToSave(core, dish, roll.tagNames));
+      const tagNames = await rollTagNames(core.journal);
+      await saveForm(core, formToSave(core, dish, tagNames));
+      if (!done && tagNames.length) {
+        // The first entry has made the new tags, which the rest can now follow.
+        await core.journal.write(writer => setRollTagNames(writer, tagNames));
+      }
     }
     return ready.length;
   });

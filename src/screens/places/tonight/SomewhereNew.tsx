@@ -24,6 +24,7 @@ export function SomewhereNew({ near, round }: { near: Point; round: number }) {
       {find ? (
         <PickCard
           name={find.venue.name}
+          latinName={find.venue.latinName}
           reason={find.reason}
           standing="Untried"
           distance={distanceLabel(find.metres, unit)}

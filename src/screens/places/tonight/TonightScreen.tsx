@@ -100,6 +100,7 @@ export function TonightScreen({ navigation, route }: ScreenProps<'Tonight'>) {
             <PickCard
               key={place.id}
               name={place.name}
+              latinName={place.latinName}
               reason={reason}
               standing={place.meanRating ?? 'Want to try'}
               distance={distanceLabel(metres, unit)}
