@@ -88,8 +88,9 @@ function draw(
   pen.textBaseline = 'middle';
 
   const view = L.bounds([0, 0], size);
-  const pins = pinBoxes(map);
-  const taken = [...pins];
+  const taken = pinBoxes(map);
+  /** Only the largest area under a pin steps aside for it. */
+  const pins = new Set(taken);
   const districts = new Set<string>();
 
   function dot({ x, y }: L.Point) {
@@ -99,7 +100,7 @@ function draw(
     pen.fill();
   }
 
-  /** A district's name lies across it, and any other stands beside its dot. An area's steps aside for a pin. */
+  /** A district's name lies across it, and any other stands beside its dot. */
   function write({ kind, name }: Label, at: L.Point): boolean {
     const { font, spacing, maxWidth } = LETTERING[kind];
     pen.font = `${font} ${fontFamily}`;
@@ -109,12 +110,13 @@ function draw(
     const inked = (from: L.Point) =>
       L.bounds(from.subtract([0, 7]), from.add([width, 7]));
     const usual = at.add([kind === 'district' ? -width / 2 : 6, 0]);
-    const aside = pins
-      .filter(pin => kind !== 'venue' && pin.intersects(inked(usual)))
-      .flatMap(pin => [
-        L.point(pin.getTopRight().x + 2, at.y),
-        L.point(pin.getTopLeft().x - 2 - width, at.y),
-      ]);
+    const pin = [...pins].find(box => box.intersects(inked(usual)));
+    const aside =
+      kind !== 'venue' && pin && pins.delete(pin)
+        ? [pin.getTopRight().x + 2, pin.getTopLeft().x - 2 - width].map(x =>
+            L.point(x, at.y),
+          )
+        : [];
     const start = [usual, ...aside].find(
       from => !taken.some(other => other.intersects(inked(from))),
     );
@@ -188,7 +190,8 @@ export function showPlaceLabels(map: L.Map, dark: boolean): () => void {
     zoomstart: clear,
     moveend: refresh,
     resize: refresh,
-    'layeradd layerremove': pinsChanged,
+    layeradd: pinsChanged,
+    layerremove: pinsChanged,
   };
   map.on(events);
   void refresh();

@@ -122,7 +122,7 @@ const useStyles = themedStyles(palette => ({
     alignItems: 'center',
     gap: 6,
   },
-  words: { flexShrink: 1 },
+  words: { flexShrink: 1, paddingVertical: GAP.xs },
   prompt: { flex: 1 },
   together: {
     flexDirection: 'row',
