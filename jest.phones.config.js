@@ -8,8 +8,18 @@ module.exports = {
     ...shared,
     displayName: platform,
     preset: `jest-expo/${platform}`,
+    transform: {
+      ...shared.transform,
+      '^(?!.*node_modules).*/src/.*\\.tsx$': [
+        'babel-jest',
+        {
+          caller: { name: 'metro', bundler: 'jest', platform },
+          plugins: [require.resolve('./__tests__/phones/sheetSites')],
+        },
+      ],
+    },
     transformIgnorePatterns: shared.transformIgnorePatterns.map(pattern =>
-      pattern.replace('(?!(', '(?!(@shopify|@gorhom|'),
+      pattern.replace('(?!(', '(?!(@shopify|@gorhom|@dr.pogodin|nitro-core|'),
     ),
     testMatch: ['<rootDir>/__tests__/phones/boot.ts'],
   })),

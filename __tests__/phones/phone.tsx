@@ -1,59 +1,30 @@
 import { Profiler } from 'react';
 import { AppRegistry, Dimensions } from 'react-native';
-import { NitroModules } from 'react-native-nitro-modules';
 import { create } from 'react-test-renderer';
+import { Sheet } from '@/components/modals/Sheet';
 import { pause } from '@/utils/async';
 import { onLogged } from '@/utils/log';
+import { bridge } from './native/bridge';
+import { faultsIn, isControl, nameOf, roleOf, textIn, viewsIn } from './views';
 
-const CONTROL_ROLES = ['button', 'radio', 'checkbox', 'tab', 'link', 'switch'];
-const TEXT_VIEWS = ['Text', 'TextInput'];
+const INSETS = { top: 47, right: 0, bottom: 34, left: 0 };
+const PATIENCE = 30_000;
 
-const roleOf = ({ props }) => props.role ?? props.accessibilityRole;
-const isControl = view =>
-  CONTROL_ROLES.includes(roleOf(view)) || view.type === 'TextInput';
+const listenersOf = ({ props }) =>
+  [props.onInsetsChange, props.onLayout, props.onMapReady].filter(Boolean);
+const isSheet = view => roleOf(view) === 'dialog';
 
-const textIn = view =>
-  typeof view === 'string' ? view : (view.children ?? []).map(textIn).join(' ');
-
-/** Icons are letters of a font of their own. */
-export const nameOf = view =>
-  view.props['aria-label'] ??
-  view.props.accessibilityLabel ??
-  textIn(view)
-    .replace(/\p{Co}/gu, '')
-    .trim();
-
-/** What a browser puts up with, and a phone does not. */
-function* faultsIn(view, control) {
-  if (control && isControl(view)) {
-    yield `"${nameOf(view)}" is nested in the control "${nameOf(control)}"`;
-  }
-  for (const child of view.children ?? []) {
-    if (typeof child !== 'string') {
-      yield* faultsIn(child, isControl(view) ? view : control);
-    } else if (!TEXT_VIEWS.includes(view.type)) {
-      yield `"${child}" is outside <Text>`;
-    }
-  }
-}
-
-export const faultsOf = tree =>
-  [tree].flat().flatMap(view => [...faultsIn(view)]);
-
-const inFront = view =>
-  typeof view === 'string' || view.props['aria-hidden']
-    ? []
-    : [view, ...(view.children ?? []).flatMap(inFront)];
-
-/** Runs the real `index.js`. `faults` gathers all that goes wrong. */
+/** Runs the real `index.js`. `faults` gathers all that goes wrong, and `opened` the site of each sheet that is drawn. */
 export function bootPhone() {
   const faults = new Set();
-  const sqlite = NitroModules.createHybridObject('NitroSQLite');
+  const opened = new Set();
   const register = jest.spyOn(AppRegistry, 'registerComponent');
   const timers = jest.spyOn(globalThis, 'setTimeout');
-  let laidOut = new WeakSet();
-  let commits = 0;
+  let frame;
+  let known = new WeakSet();
+  let [commits, inspected] = [0, 0];
   let views = [];
+  let sheetTitles = '';
 
   // React draws in its own time, as on a phone.
   globalThis.IS_REACT_ACT_ENVIRONMENT = false;
@@ -62,10 +33,7 @@ export function bootPhone() {
     .mockImplementation((...words) => faults.add(words.join(' ')));
   // Libraries warn of each other's deprecations.
   jest.spyOn(console, 'warn').mockImplementation(() => {});
-  // The editor starts the food model, which is not here.
-  onLogged(
-    line => line.event === 'food.ahead' || faults.add(JSON.stringify(line)),
-  );
+  onLogged(line => faults.add(JSON.stringify(line)));
   require('../../index');
   const Root = register.mock.lastCall[1]();
   const app = create(
@@ -75,85 +43,132 @@ export function bootPhone() {
     { unstable_isConcurrent: true },
   );
 
-  function layOut() {
-    const layout = { x: 0, y: 0, ...Dimensions.get('window') };
-    for (const node of app.root.findAll(
-      ({ type, props }) => typeof type === 'string' && props.onLayout,
-    )) {
-      if (!laidOut.has(node)) {
-        laidOut.add(node);
-        node.props.onLayout({ nativeEvent: { layout }, persist() {} });
-      }
-    }
+  const isNew = thing => !known.has(thing) && known.add(thing);
+
+  /** Sends the events that native views send once they are on the screen. */
+  function announceViews() {
+    const nativeEvent = { layout: frame, frame, insets: INSETS };
+    app.root
+      .findAll(
+        node => typeof node.type === 'string' && listenersOf(node).length,
+      )
+      .filter(isNew)
+      .flatMap(listenersOf)
+      .forEach(listener => listener({ nativeEvent, persist() {} }));
   }
 
-  /** Waits until neither React nor the database has anything more to do. */
+  function inspect() {
+    const screen = { props: {}, children: [app.toJSON() ?? []].flat() };
+    [...faultsIn(screen)].forEach(fault => faults.add(fault));
+    // Searching the components is slow, so it waits for a sign of a new view.
+    if (viewsIn(screen).flatMap(listenersOf).filter(isNew).length) {
+      announceViews();
+    }
+    views = viewsIn(screen, view => view.props['aria-hidden']);
+
+    const titles = views.filter(isSheet).map(nameOf).join();
+    if (titles && titles !== sheetTitles) {
+      app.root
+        .findAll(node => node.props?.site)
+        .filter(
+          node =>
+            node.findAll(each => each.type === Sheet || isSheet(each), {
+              deep: false,
+            }).length,
+        )
+        .forEach(node => opened.add(node.props.site));
+    }
+    sheetTitles = titles;
+  }
+
+  async function draw() {
+    do {
+      if (inspected !== commits) {
+        inspected = commits;
+        inspect();
+      }
+      await pause(1);
+      await pause(1);
+    } while (inspected !== commits);
+  }
+  bridge.meanwhile = draw;
+
+  /** Waits until neither React nor native code has anything more to do. */
   async function settle() {
-    for (let seen = -1; seen !== commits + sqlite.statements;) {
-      seen = commits + sqlite.statements;
-      if (commits) {
-        layOut();
-      }
-      await pause(5);
-      await pause(5);
+    for (let calls = -1; calls !== bridge.calls || bridge.pending;) {
+      calls = bridge.calls;
+      await draw();
     }
-    const tree = app.toJSON();
-    faultsOf(tree).forEach(fault => faults.add(fault));
-    views = [tree].flat().flatMap(inFront);
   }
 
-  async function find(name) {
-    for (const end = Date.now() + 60_000; Date.now() < end;) {
+  async function until(what, look) {
+    for (const end = Date.now() + PATIENCE; Date.now() < end;) {
       await settle();
-      const view = views.findLast(
-        each => isControl(each) && nameOf(each) === name,
-      );
-      if (view) {
-        return view;
+      const found = await look();
+      if (found) {
+        return found;
       }
     }
-    throw new Error(
-      `There is no "${name}" in: ${views.filter(isControl).map(nameOf)} ${[...faults]}`,
-    );
+    const controls = views.filter(isControl).map(nameOf).join(' | ');
+    throw new Error(`There is no ${what} among: ${controls} ${[...faults]}`);
   }
 
-  async function press(control) {
-    const view = typeof control === 'string' ? await find(control) : control;
-    view.props.onClick({ nativeEvent: {} });
-    await settle();
-  }
+  /** The frontmost control with this name, or else with a name that contains it. */
+  const find = name =>
+    until(`"${name}"`, () => {
+      const alike = views.filter(
+        view => isControl(view) && nameOf(view).includes(name),
+      );
+      return alike.findLast(view => nameOf(view) === name) ?? alike.at(-1);
+    });
 
-  const sheet = () => views.findLast(view => roleOf(view) === 'dialog');
+  const sheet = () => views.findLast(isSheet);
 
   return {
     faults,
+    opened,
     /** The app's background work has no off switch, so its timers are taken away. */
     stop() {
       timers.mockImplementation(() => 0);
       timers.mock.results.forEach(({ value }) => clearTimeout(value));
     },
     settle,
+    until,
     find,
-    press,
+    async press(name) {
+      (await find(name)).props.onClick({ nativeEvent: {} });
+      await settle();
+    },
+    async pressPin({ lat }) {
+      const pin = await until('pin', () =>
+        views.find(
+          ({ props }) => Math.abs(props.coordinate?.latitude - lat) < 1e-5,
+        ),
+      );
+      pin.props.onPress({ nativeEvent: {}, stopPropagation() {} });
+      await settle();
+    },
+    async type(name, text) {
+      const { props } = await find(name);
+      props.onFocus?.({ nativeEvent: {} });
+      props.onChangeText(text);
+      await settle();
+    },
     sheet: () => sheet() && nameOf(sheet()),
     text: () =>
       views
         .filter(view => view.type === 'Text')
         .map(textIn)
         .join('\n'),
-    buttons: () =>
-      (sheet() ? inFront(sheet()) : views).filter(
-        view => roleOf(view) === 'button' && view.props.onClick,
-      ),
-    type: async (name, text) => (await find(name)).props.onChangeText(text),
     navigation: () =>
       app.root.findAll(
-        ({ props }) => props.route?.name === 'Tabs' && props.navigation,
+        ({ props }) => props?.route?.name === 'Tabs' && props.navigation,
         { deep: false },
       )[0].props.navigation,
     resize(width, height) {
       const window = { width, height, scale: 2, fontScale: 1 };
-      laidOut = new WeakSet();
+      frame = { x: 0, y: 0, width, height };
+      known = new WeakSet();
       Dimensions.set({ window, screen: window });
     },
   };

@@ -31,7 +31,7 @@ const meanOf = labels =>
 /** What all names have in common, which no photo has. */
 const WORDINESS = meanOf(dishes.map(dish => dish.name));
 
-const encoder = {
+export const encoder = {
   encode: async pixels =>
     meanOf(SIGHTS[NAMES[Math.round(pixels[0] / SHADE)]]).map(
       (part, at) => part - WORDINESS[at],
