@@ -1,4 +1,4 @@
-import { deflateRawSync } from 'node:zlib';
+import { constants, deflateRawSync } from 'node:zlib';
 import {
   COLUMN_HEADER_BYTES,
   HEADER_BYTES,
@@ -6,19 +6,36 @@ import {
   tableChecksum,
 } from '@/rules/venues/table';
 
-export const linesColumn = (lines: string[]): Uint8Array =>
-  Buffer.from(lines.map(line => `${line}\n`).join(''));
+/** Its parts are each deflated in their own way, into one stream. */
+type Column = Uint8Array[];
 
-export function numberColumn(values: number[]): Uint8Array {
-  const planes: Uint8Array[] = [];
+/** A part that would shrink by less is stored as it is, which is far quicker to read. */
+const LEAST_SAVING = 0.1;
+
+function deflatePart(part: Uint8Array, isLast: boolean): Uint8Array {
+  const finishFlush = isLast ? constants.Z_FINISH : constants.Z_SYNC_FLUSH;
+  const [smallest = part] = [constants.Z_DEFAULT_STRATEGY, constants.Z_RLE]
+    .map(strategy => deflateRawSync(part, { level: 9, strategy, finishFlush }))
+    .sort((a, b) => a.length - b.length);
+  return smallest.length > part.length * (1 - LEAST_SAVING)
+    ? deflateRawSync(part, { level: 0, finishFlush })
+    : smallest;
+}
+
+export const linesColumn = (lines: string[]): Column => [
+  Buffer.from(lines.map(line => `${line}\n`).join('')),
+];
+
+export function numberColumn(values: number[]): Column {
+  const planes: Column = [];
   for (let rest = values; !planes.length || rest.some(Boolean);) {
     planes.push(Uint8Array.from(rest.map(value => value % 256)));
     rest = rest.map(value => Math.floor(value / 256));
   }
-  return Buffer.concat(planes);
+  return planes;
 }
 
-export const seriesColumn = (values: number[]): Uint8Array =>
+export const seriesColumn = (values: number[]): Column =>
   numberColumn(
     values.map((value, row) => {
       const step = value - (values[row - 1] ?? 0);
@@ -30,7 +47,7 @@ export const seriesColumn = (values: number[]): Uint8Array =>
 export function encodeTable<Name extends string>(
   layout: Record<Name, number>,
   rows: number,
-  columns: Record<NoInfer<Name>, Uint8Array>,
+  columns: Record<NoInfer<Name>, Column>,
 ): Uint8Array {
   const names = (Object.keys(layout) as Name[]).sort(
     (a, b) => layout[a] - layout[b],
@@ -40,8 +57,11 @@ export function encodeTable<Name extends string>(
   );
   const words = [0, PACK_FORMAT, rows, names.length];
   const bodies = names.map(name => {
-    const deflated = deflateRawSync(columns[name], { level: 9 });
-    words.push(deflated.length, columns[name].length);
+    const parts = columns[name];
+    const deflated = Buffer.concat(
+      parts.map((part, at) => deflatePart(part, at === parts.length - 1)),
+    );
+    words.push(deflated.length, Buffer.concat(parts).length);
     return deflated;
   });
   words.forEach((word, at) => header.writeUInt32LE(word, at * 4));

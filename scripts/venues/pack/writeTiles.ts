@@ -1,5 +1,6 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { VENUE_SEARCH_METRES } from '@/constants/venues';
 import {
   INDEX_COLUMNS,
   INDEX_FILE,
@@ -7,6 +8,7 @@ import {
   tileFile,
 } from '@/rules/venues/layout';
 import { tableChecksum } from '@/rules/venues/table';
+import { metresToBounds } from '@/rules/venues/tileIndex';
 import type { Bounds } from '@/types/geo';
 import {
   encodeTable,
@@ -54,6 +56,24 @@ function splitByCount<Row extends TileRow>(rows: Row[], cap: number): Row[][] {
   );
 }
 
+/** From the middles of how many tiles a search reaches this one. */
+function countInReach(tile: Bounds, all: readonly Bounds[]): number {
+  const degrees = (steps: number) => steps / STEPS_PER_DEGREE;
+  const area = {
+    south: degrees(tile.south),
+    west: degrees(tile.west),
+    north: degrees(tile.north),
+    east: degrees(tile.east),
+  };
+  return all
+    .map(({ south, west, north, east }) => ({
+      lat: degrees(south + north) / 2,
+      lng: degrees(west + east) / 2,
+    }))
+    .filter(middle => metresToBounds(middle, area) <= VENUE_SEARCH_METRES)
+    .length;
+}
+
 export const tileColumns = (rows: readonly TileRow[]) => ({
   lat: seriesColumn(rows.map(row => row.lat)),
   lng: seriesColumn(rows.map(row => row.lng)),
@@ -65,20 +85,20 @@ export function writeTiles<Row extends TileRow>(
   folder: string,
   rows: Row[],
   rowsPerTile: number,
-  encode: (rows: Row[]) => Uint8Array,
+  encode: (rows: Row[], tilesInReach: number) => Uint8Array,
   onTile?: (written: number, total: number) => void,
 ): void {
   mkdirSync(folder, { recursive: true });
   const tiles = splitByCount(rows, rowsPerTile);
+  const bounds = tiles.map(boundsOf);
   const checksums = tiles.map((tile, at) => {
     // Neighbours share streets and most of a position, so they deflate best side by side.
     const neighbourly = splitByCount(tile, 2).flat();
-    const bytes = encode(neighbourly);
+    const bytes = encode(neighbourly, countInReach(boundsOf(tile), bounds));
     writeFileSync(join(folder, tileFile(at)), bytes);
     onTile?.(at + 1, tiles.length);
     return tableChecksum(bytes);
   });
-  const bounds = tiles.map(boundsOf);
   const edge = (side: keyof Bounds) =>
     seriesColumn(bounds.map(tile => tile[side]));
   writeFileSync(

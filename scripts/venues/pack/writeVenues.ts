@@ -1,6 +1,9 @@
 import { join } from 'node:path';
 import { PACK_FOLDERS } from '@/constants/venues';
 import { VENUE_COLUMNS } from '@/rules/venues/layout';
+import { unspaced } from '@/rules/venues/names';
+import { sieveOf } from '@/rules/venues/sieve';
+import { foldText } from '@/utils/fold';
 import {
   isStarter,
   type TEXT_COLUMNS,
@@ -11,6 +14,8 @@ import { replacePack } from './packFolder';
 import { tileColumns, writeTiles } from './writeTiles';
 
 const VENUES_PER_TILE = 1600;
+/** A sieve is worth its size only where one search may read this many tiles. */
+const CROWD_OF_TILES = 14;
 
 interface VenueOptions {
   venuesPerTile?: number;
@@ -18,7 +23,14 @@ interface VenueOptions {
   onTile?(written: number, total: number): void;
 }
 
-function encodeVenues(rows: VenueRow[]) {
+const venueSieve = (rows: VenueRow[]) =>
+  sieveOf([
+    [VENUE_COLUMNS.name, rows.map(row => unspaced(foldText(row.name)))],
+    [VENUE_COLUMNS.cuisine, rows.map(row => foldText(row.cuisine))],
+    [VENUE_COLUMNS.sounds, rows.map(row => row.sounds)],
+  ]);
+
+function encodeVenues(rows: VenueRow[], tilesInReach: number) {
   const text = (column: (typeof TEXT_COLUMNS)[number]) =>
     linesColumn(rows.map(row => row[column]));
   return encodeTable(VENUE_COLUMNS, rows.length, {
@@ -34,6 +46,7 @@ function encodeVenues(rows: VenueRow[]) {
     sounds: text('sounds'),
     website: text('website'),
     phone: text('phone'),
+    sieve: tilesInReach >= CROWD_OF_TILES ? [venueSieve(rows)] : [],
   });
 }
 

@@ -16,6 +16,7 @@ export const VENUE_COLUMNS = {
   sounds: 11,
   website: 12,
   phone: 13,
+  sieve: 14,
 };
 export const CITY_COLUMNS = {
   ...TILE_COLUMNS,

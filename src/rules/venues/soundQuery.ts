@@ -1,4 +1,6 @@
+import { VENUE_COLUMNS } from './layout';
 import { type Match, WEIGHTS } from './ranking';
+import { clueIn } from './sieve';
 import { type Language, LANGUAGES, soundOf } from './sounds';
 
 /** Fewer letters than these turn up by chance. */
@@ -62,7 +64,10 @@ export function readSoundQuery(words: string[], telling: string[]) {
     : [];
   return {
     clues: heard.flatMap(query =>
-      cluesOf(query).map(clue => ({ language: query.language, clue })),
+      cluesOf(query).map(text => ({
+        ...clueIn(VENUE_COLUMNS.sounds, text),
+        language: query.language,
+      })),
     ),
 
     /** `sounds` is the language's capital, then the sound of each spelling, with spaces between. */

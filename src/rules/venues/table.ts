@@ -102,12 +102,18 @@ export class Table {
     return inflateSync(column.deflated, { out: new Uint8Array(column.size) });
   }
 
-  protected text(column: number): string {
-    return this.texts[column]?.text ?? strFromU8(this.inflate(column));
+  lines(column: number): Lines {
+    return (this.texts[column] ??= new Lines(
+      strFromU8(this.inflate(column)),
+      this.rows,
+    ));
   }
 
-  lines(column: number): Lines {
-    return (this.texts[column] ??= new Lines(this.text(column), this.rows));
+  /** Empty where the file ends before this column. */
+  bytes(column: number): Uint8Array {
+    return (this.inflated[column] ??= this.columns[column]?.size
+      ? this.inflate(column)
+      : new Uint8Array());
   }
 
   /** Whole numbers are stored as every row's lowest byte, then every row's next byte. */

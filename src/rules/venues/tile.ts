@@ -61,7 +61,7 @@ export class Tile extends Table {
   }
 
   folded(column: number): Lines {
-    return this.derive(`${column}`, () => foldText(this.text(column)));
+    return this.derive(`${column}`, () => foldText(this.lines(column).text));
   }
 
   unspacedNames(): Lines {

@@ -4,7 +4,7 @@ import { INDEX_COLUMNS, STEPS_PER_DEGREE } from './layout';
 import type { Table } from './table';
 
 /** The great-circle distance to the nearest point of bounds that do not cross the date line. */
-function metresToBounds(point: Point, bounds: Bounds): number {
+export function metresToBounds(point: Point, bounds: Bounds): number {
   const { south, west, north, east } = bounds;
   const gapTo = (lng: number) => Math.abs(wrapLongitude(lng - point.lng));
   const side = gapTo(west) < gapTo(east) ? west : east;

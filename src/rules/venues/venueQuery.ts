@@ -1,15 +1,17 @@
+import { VENUE_COLUMNS } from './layout';
 import { isLatin, wordsOf } from './names';
 import { type Match, matchWeight, WEIGHTS } from './ranking';
+import { clueIn } from './sieve';
 import { readSoundQuery } from './soundQuery';
 import { isCommonWord } from './venueNames';
 
 const MIN_CUISINE_LETTERS = 3;
 
-/** What search knows of a venue. Its name and cuisine are folded. */
+/** What search knows of a venue. Its name and cuisine are folded. The functions may have to unpack a column. */
 interface Candidate {
   name: string;
-  cuisine: string;
-  sounds: string;
+  cuisine(): string;
+  sounds(): string;
 }
 
 const startsWith = (all: string[], some: string[]) =>
@@ -36,7 +38,7 @@ export function readVenueQuery(words: string[]) {
       return { weight, partial: false };
     }
     const theirs = wordsOf(name);
-    const cuisines = wordsOf(cuisine);
+    const cuisines = wordsOf(cuisine());
     const isFound = (word: string) =>
       (word.length < MIN_CUISINE_LETTERS
         ? theirs
@@ -73,13 +75,20 @@ export function readVenueQuery(words: string[]) {
   return {
     /** A venue can match only if one of these is in that column, which is quick to tell. */
     clues: {
-      name: [...new Set([first, opening])],
+      name: [...new Set([first, opening])].map(text =>
+        clueIn(VENUE_COLUMNS.name, text),
+      ),
       cuisine:
-        first.length >= MIN_CUISINE_LETTERS && isLatin(first) ? [first] : [],
+        first.length >= MIN_CUISINE_LETTERS && isLatin(first)
+          ? [clueIn(VENUE_COLUMNS.cuisine, first)]
+          : [],
       sounds: sounds.clues,
     },
     match: (candidate: Candidate) =>
-      better(byName(candidate), sounds.match(candidate.sounds)),
+      better(
+        byName(candidate),
+        sounds.clues.length ? sounds.match(candidate.sounds()) : null,
+      ),
   };
 }
 

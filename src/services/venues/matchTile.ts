@@ -14,17 +14,21 @@ export function matchesInTile(
   { clues, match }: VenueQuery,
   { centre, reach, toBeat }: { centre: Point; reach: number; toBeat: number },
 ): MatchHit[] {
-  const names = tile.folded(VENUE_COLUMNS.name);
-  // Unpacked only when asked for, which a search in Japanese seldom does.
+  const sieve = tile.bytes(VENUE_COLUMNS.sieve);
+  // Unpacking is most of a search's time, so each column waits until it is asked for.
   const cuisines = () => tile.folded(VENUE_COLUMNS.cuisine);
   const sounds = () => tile.lines(VENUE_COLUMNS.sounds);
   const rows = new Set([
-    ...clues.name.flatMap(clue => tile.unspacedNames().rowsContaining(clue)),
-    ...clues.cuisine.flatMap(clue => cuisines().rowsContaining(clue)),
-    ...clues.sounds.flatMap(({ language, clue }) =>
-      sounds().text.includes(language)
+    ...clues.name.flatMap(({ text, passes }) =>
+      passes(sieve) ? tile.unspacedNames().rowsContaining(text) : [],
+    ),
+    ...clues.cuisine.flatMap(({ text, passes }) =>
+      passes(sieve) ? cuisines().rowsContaining(text) : [],
+    ),
+    ...clues.sounds.flatMap(({ text, passes, language }) =>
+      passes(sieve) && sounds().text.includes(language)
         ? sounds()
-            .rowsContaining(clue)
+            .rowsContaining(text)
             .filter(row => sounds().at(row).startsWith(language))
         : [],
     ),
@@ -36,9 +40,9 @@ export function matchesInTile(
       metres <= reach &&
       matchCost(metres) <= toBeat &&
       match({
-        name: names.at(row),
-        cuisine: cuisines().at(row),
-        sounds: sounds().at(row),
+        name: tile.folded(VENUE_COLUMNS.name).at(row),
+        cuisine: () => cuisines().at(row),
+        sounds: () => sounds().at(row),
       });
     if (found && (!found.onlyBeside || metres <= BESIDE_METRES)) {
       hits.push({
