@@ -3,6 +3,7 @@ import type { Device, Unsubscribe } from '@/types/platform';
 import type { SqlDriver } from '@/types/sql';
 import { logged } from '@/utils/log';
 import { migrate, MIGRATIONS } from './migrations';
+import { setPageCache } from './pageCache';
 import { type Sql, sqlOver } from './sql';
 import { startSteadyClock } from './steadyClock';
 import { readTriggers, topicsRead, topicsWritten } from './topics';
@@ -112,7 +113,7 @@ export async function openJournal(
   async function connect() {
     driver = await device.openDatabase();
     try {
-      await direct.run('PRAGMA cache_size = -32000');
+      await setPageCache(direct, 'usual');
       await direct.run('PRAGMA temp_store = MEMORY');
       await direct.run('PRAGMA secure_delete = ON');
       steadyTime = await startSteadyClock(direct, clock);

@@ -141,7 +141,7 @@ export interface ImportRow {
   isFood: boolean;
   skipped: string | null;
   /** What could not be carried over as it stood. */
-  remarks: string[];
+  remarks: readonly string[];
 }
 
 export interface KeyedRow {

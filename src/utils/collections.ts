@@ -34,3 +34,15 @@ export const toggled = <T>(items: readonly T[], item: T): T[] =>
   items.includes(item)
     ? items.filter(other => other !== item)
     : [...items, item];
+
+/** Gives one copy for all values that are equal as JSON, which none of their holders may then change. */
+export function createPool() {
+  const copies = new Map<string, unknown>();
+  return <T>(value: T): T => {
+    const key = JSON.stringify(value);
+    if (!copies.has(key)) {
+      copies.set(key, value);
+    }
+    return copies.get(key) as T;
+  };
+}

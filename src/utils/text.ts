@@ -8,7 +8,14 @@ export const fitsLength = (text: string, limit: number): boolean =>
   text.length <= limit || visibleLength(text) <= limit;
 
 export const singleLine = (text: string): string =>
-  text.replace(/\s+/g, ' ').trim();
+  text.replace(/\s\s+|[^\S ]/g, ' ').trim();
+
+/**
+ * For keeping a small part of a large text. Engines let the part share the whole's memory, at
+ * two bytes a letter if any letter of the whole needs them. A copy holds only what it needs.
+ */
+export const ownCopy = (text: string): string =>
+  JSON.parse(JSON.stringify(text));
 
 export const capitalised = (text: string): string =>
   text.charAt(0).toUpperCase() + text.slice(1);

@@ -47,3 +47,8 @@ export const listParts = (db: Sql) =>
        ON part.ownerId = past.id AND part.type = 'importPart'
      ORDER BY turn, part.id`,
   );
+
+export const partIdsOf = async (db: Sql, importId: string) =>
+  (await listParts(db))
+    .filter(part => part.importId === importId)
+    .map(part => part.id);

@@ -159,6 +159,8 @@ function readNames(
   return (kept.length > 1 ? uniqueBy(kept, tagKey) : kept).slice();
 }
 
+const NO_REMARKS: ImportRow['remarks'] = [];
+
 /** Understands one row. What cannot be read goes into its notes, with a remark. */
 export function readRow(source: SourceRow, context: RowContext): ImportRow {
   const cell: Cell = field => {
@@ -238,6 +240,6 @@ export function readRow(source: SourceRow, context: RowContext): ImportRow {
       (!!(dish || cuisine) ||
         !isPlainlyNotFood(name ?? '', category ?? '', tags, isLikelyFood)),
     skipped: source.skipped ?? null,
-    remarks,
+    remarks: remarks.length ? remarks : NO_REMARKS,
   };
 }

@@ -1,6 +1,7 @@
 import { MAX_NAME_LENGTH } from '@/constants/limits';
 import type { Spreadsheet } from '@/types/imports';
 import { groupedBy } from '@/utils/collections';
+import { ownCopy } from '@/utils/text';
 import { holdsNoValue, shortened } from './cellText';
 import { guessFields } from './columns';
 import { fieldsNamedBy } from './headings';
@@ -10,7 +11,8 @@ const SAMPLE = { count: 30, length: 300 };
 /** No cell holds it, once cleaned. */
 const JOINT = '\0';
 
-export const packed = (cells: readonly string[]): string => cells.join(JOINT);
+export const packed = (cells: readonly string[]): string =>
+  ownCopy(cells.join(JOINT));
 export const cellsOf = (line: string): string[] => line.split(JOINT);
 
 /** Takes rows of cleaned cells, and then guesses what their columns hold. */

@@ -1,3 +1,4 @@
+import { liveRecords } from '@/db/records';
 import type { Writer } from '@/db/writer';
 import { isSetByPerson } from '@/rules/records/stamps';
 import type { AnyRecord, RecordInput } from '@/types/records';
@@ -7,6 +8,12 @@ export const idOf = ({ id }: { id: string }): string => id;
 /** A link's id starts with its owner's, which is what the user sees change. */
 export const ownerOf = ({ id }: { id: string }): string =>
   id.split(':')[0] ?? id;
+
+/** The places and tips with these ids. */
+export const liveOwners = async (writer: Writer, ids: Iterable<string>) => [
+  ...(await liveRecords(writer, 'place', 'id', ids)),
+  ...(await liveRecords(writer, 'tip', 'id', ids)),
+];
 
 export type Amendment = [record: AnyRecord, values: Record<string, unknown>];
 

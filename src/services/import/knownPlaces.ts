@@ -12,6 +12,7 @@ import { tipKey } from '@/rules/tips/tips';
 import { countryName } from '@/rules/venues/areaNames';
 import type { ImportPlace, ImportRow, PlannedRow } from '@/types/imports';
 import type { PlaceChoice } from '@/types/journal';
+import { createPool } from '@/utils/collections';
 import { foldText } from '@/utils/fold';
 import { inSteps, type Pace, stretch } from '@/utils/pace';
 import type { Core } from '../core';
@@ -36,8 +37,7 @@ export async function openKnownPlaces(core: Core, pace: Pace) {
   const index = createSamePlaceIndex<Known>();
   const visited = new Set<string>();
   const made = new Map<string, ImportPlace>();
-
-  const areas = new Map<string, string>();
+  const shared = createPool();
 
   function addName(known: Known, isOffered: boolean) {
     byAddress.set(addressKey(known.name, known.address), known);
@@ -120,7 +120,7 @@ export async function openKnownPlaces(core: Core, pace: Pace) {
       record.id = id;
       // A venue that may be another branch must not show with the row's address.
       record.address ??= choice.externalId ? null : row.address;
-      record.city ??= row.city;
+      record.city = shared(record.city ?? row.city);
       record.category ??= row.category;
       record.cuisine ??= row.cuisine;
       if (row.time && !row.isEaten) {
@@ -130,9 +130,9 @@ export async function openKnownPlaces(core: Core, pace: Pace) {
         ).eatenAt;
       }
       const { city, countryCode } = record;
-      const label = [city, countryName(countryCode)].filter(Boolean).join(', ');
-      const area = areas.get(label) ?? label;
-      areas.set(area, area);
+      const area = shared(
+        [city, countryName(countryCode)].filter(Boolean).join(', '),
+      );
       const place = { record, area, countryCode, isVisited: visited.has(id) };
       made.set(id, place);
       return place;

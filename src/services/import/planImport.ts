@@ -4,6 +4,7 @@ import { newOutcome } from '@/rules/import/review';
 import { createRowKeys, format1Row, importedId } from '@/rules/import/rowKeys';
 import type { ImportAnswers, PlannedRow, SurveyedPart } from '@/types/imports';
 import type { Job } from '@/types/job';
+import { createPool } from '@/utils/collections';
 import { createPace, nthStretch, type Pace, stretch } from '@/utils/pace';
 import type { Core } from '../core';
 import { markDuplicates } from './duplicates';
@@ -22,6 +23,7 @@ function createPartReader({
   format1Keys,
 }: Planning) {
   const [withKeys, withFormat1Keys] = [createRowKeys(), createRowKeys()];
+  const shared = createPool();
   return async (part: SurveyedPart, answers: ImportAnswers, pace: Pace) => {
     const { settled, isOwn } = part;
     const context = {
@@ -50,6 +52,11 @@ function createPartReader({
         list ? { ...source, tags: [list, ...source.tags] } : source,
         context,
       );
+      // The plan holds every row at once, and these repeat from row to row.
+      row.city = shared(row.city);
+      row.dish = shared(row.dish);
+      row.tags = shared(row.tags);
+      row.price = shared(row.price);
       const { key, placeKey } = withKeys(row);
       const town = row.point || row.city ? undefined : given?.label;
       // A link or a street says which branch it is, whatever town is given.
@@ -79,23 +86,34 @@ function createPartReader({
   };
 }
 
+type AnswersOf = (part: SurveyedPart) => ImportAnswers;
+
+async function readParts(
+  planning: Planning,
+  parts: readonly SurveyedPart[],
+  answersOf: AnswersOf,
+  pace: Pace,
+) {
+  const readPart = createPartReader(planning);
+  const read: PlannedRow[][] = [];
+  for (const part of parts) {
+    const share = nthStretch(pace, read.length, parts.length);
+    read.push(await readPart(part, answersOf(part), share));
+  }
+  return read.flat();
+}
+
 /** What importing would do with each row, in the file's order. It changes nothing in the journal. */
 export async function planImport(
   core: Core,
   parts: readonly SurveyedPart[],
-  answersOf: (part: SurveyedPart) => ImportAnswers,
+  answersOf: AnswersOf,
   job: Job = {},
 ): Promise<PlannedRow[]> {
   const whole = createPace(job);
   const pace = (from: number, to: number) => stretch(whole, from, to);
   const planning = await startPlanning(core, pace(0, 0.05));
-  const readPart = createPartReader(planning);
-  const read: PlannedRow[][] = [];
-  for (const part of parts) {
-    const share = nthStretch(pace(0.05, 0.3), read.length, parts.length);
-    read.push(await readPart(part, answersOf(part), share));
-  }
-  const plan = read.flat();
+  const plan = await readParts(planning, parts, answersOf, pace(0.05, 0.3));
 
   // Each stage fills in more of the rows.
   const rows = plan.filter(({ row }) => !row.skipped);

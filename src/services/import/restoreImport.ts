@@ -1,4 +1,5 @@
-import { liveRecords, readRecord, storedVersions } from '@/db/records';
+import { partIdsOf } from '@/db/import/imports';
+import { readRecord, storedVersions } from '@/db/records';
 import type { Writer } from '@/db/writer';
 import { withParagraphs } from '@/rules/import/placeNotes';
 import { hasContent } from '@/rules/versions';
@@ -8,9 +9,8 @@ import type { RecordInput, RecordKey } from '@/types/records';
 import { ExplainedError } from '@/utils/errors';
 import { createPace, mapPaced, nthStretch } from '@/utils/pace';
 import type { Core } from '../core';
-import { amend, type Amendment, idOf, ownerOf } from './amend';
+import { amend, type Amendment, idOf, liveOwners, ownerOf } from './amend';
 import { repeatCorrections } from './corrections';
-import { partIdsOf } from './undoImport';
 
 /** What the other records refer to, from whichever part. */
 const isOwner = ({ type }: RecordKey) => ['tag', 'place', 'tip'].includes(type);
@@ -23,10 +23,7 @@ async function revive(writer: Writer, keys: readonly RecordKey[]) {
 
 async function redoEdits(writer: Writer, edits: TakenBack['edits']) {
   const ids = edits.map(idOf);
-  const owners = [
-    ...(await liveRecords(writer, 'place', 'id', ids)),
-    ...(await liveRecords(writer, 'tip', 'id', ids)),
-  ];
+  const owners = await liveOwners(writer, ids);
   await amend(
     writer,
     edits.flatMap(({ id, paragraphs, wasWish }): Amendment[] => {

@@ -1,4 +1,5 @@
 import { STAND_IN_DISH } from '@/constants/imports';
+import { withSmallCache } from '@/db/pageCache';
 import {
   countOutcomes,
   isNew,
@@ -11,7 +12,8 @@ import { createPace, mapPaced, type Pace, stretch } from '@/utils/pace';
 import { singleLine } from '@/utils/text';
 import type { Core } from '../core';
 import { eachPart } from './history';
-import { type Importing, writeRows } from './writeRows';
+import type { Importing } from './importing';
+import { writeRows } from './writeRows';
 
 interface ImportOrder {
   fileName: string;
@@ -97,7 +99,9 @@ export function runImport(
       format1Stamps,
       eatenAt,
     };
-    await writeInSteps(importing, rows, stretch(pace, 0.03, 1));
+    await withSmallCache(writer, () =>
+      writeInSteps(importing, rows, stretch(pace, 0.03, 1)),
+    );
     return importId;
   });
 }

@@ -1,5 +1,6 @@
 import { Parser } from 'htmlparser2';
 import { ExplainedError } from '@/utils/errors';
+import { ownCopy } from '@/utils/text';
 import { checkCellLength, checkNesting, checkRowLength } from '../refusals';
 import type { TextFile } from './text';
 
@@ -106,4 +107,4 @@ export const childOf = (element: XmlElement | undefined, name: string) =>
 
 /** The text at the end of a path of child names. */
 export const textAt = (element: XmlElement | undefined, ...path: string[]) =>
-  path.reduce(childOf, element)?.text.trim() ?? '';
+  ownCopy(path.reduce(childOf, element)?.text.trim() ?? '');
