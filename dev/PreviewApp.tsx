@@ -7,12 +7,9 @@ import { MapSurface } from './browser/map/MapSurface';
 import { harmDatabase } from './browser/mishaps';
 import { createBrowserDriver } from './browser/sqlite';
 import { claimStorage, wipeStorage } from './browser/storage';
+import { followTextSize } from './browser/textSize';
 import { offerSample } from './sample/offerSample';
-import { onSettingsChange, readSettings, takeErrand } from './settings';
-
-function applyTextSize() {
-  document.documentElement.dataset.largeText = String(readSettings().largeText);
-}
+import { takeErrand } from './settings';
 
 /** Escape stands in for Android's back button on a sheet. */
 function closeSheetOnEscape(event: KeyboardEvent) {
@@ -38,8 +35,7 @@ function keepClippedViewsStill({ target }: Event) {
 
 /** The real app, with the browser's stand-ins handed in. */
 export async function startPreviewApp() {
-  applyTextSize();
-  onSettingsChange(applyTextSize);
+  followTextSize();
   addEventListener('keydown', closeSheetOnEscape, true);
   addEventListener('scroll', keepClippedViewsStill, true);
   addEventListener('mousedown', dragToScroll, true);

@@ -17,14 +17,24 @@ const PLACES = [
   ),
 ];
 
-/** Takes each step in turn, checking the screen after it. A string or pattern is a button to tap. */
+const WAYS_BACK = ['Back', 'Cancel', 'Close'];
+
+/**
+ * Takes each step in turn, and checks what it opens. A string or pattern is a button to tap.
+ * A sheet that closes must give the focus back.
+ */
 async function visit(app, ...steps) {
   for (const step of steps) {
+    const closesSheet = step === 'Close' && (await app.sheet().count()) > 0;
     await (typeof step === 'function'
       ? step()
       : app.button(step).first().click());
     await app.page.waitForTimeout(250);
-    await expectAccessible(app.page);
+    if (closesSheet) {
+      await expect(app.page.locator('#root :focus')).toHaveCount(1);
+    } else if (!WAYS_BACK.includes(step)) {
+      await expectAccessible(app.page);
+    }
   }
 }
 
@@ -49,7 +59,7 @@ test('the map and what it leads to', async ({ app, page }) => {
   await visit(
     app,
     () => page.mouse.click(60, 700, { button: 'right' }),
-    'Close',
+    /^Close$/,
   );
   await visit(
     app,
@@ -92,6 +102,42 @@ test('the journal and the editor', async ({ app }) => {
   await visit(app, 'Add another dish here', 'Save', /^Currency/);
 });
 
+test('places, tips and their sheets', async ({ app }) => {
+  await app.open({ places: PLACES });
+  await app.tab('Places');
+  await visit(app, 'Places menu', 'Close', 'Filter and sort', 'Close');
+  await app.button(/^Where tonight/).click();
+  await visit(app, /^In Lisbon/, 'Close', 'Back');
+  await app.button(/^Adega/).click();
+  await visit(app, /^Add a note/, 'Close', 'Back');
+  await app.button('Save a place to try').click();
+  await app.field('Name or link').fill('Pastelaria Alcôa');
+  await visit(app, 'Save', () => app.tab('Map'), 'Check', 'Close');
+});
+
+test('places out of view, a trip’s sheets, and the entries behind a figure', async ({
+  app,
+}) => {
+  const dishes = [30, 31].map(daysAgo => ({
+    dish: 'Ramen',
+    daysAgo,
+    tags: ['cheap'],
+  }));
+  const away = dishesAt('一蘭', { lat: 35.66, lng: 139.7 }, ...dishes);
+  const porto = dishesAt(
+    'Tasca',
+    { lat: 41.15, lng: -8.61 },
+    { ...dishes[0], daysAgo: 90 },
+  );
+  await app.open({ places: [...THREE_PLACES, away, porto] });
+  await app.checkbox('cheap').click();
+  await visit(app, /out of view/, 'Close');
+  await app.tab('Journal');
+  await visit(app, 'Journal menu', 'Close', () => app.radio('Trips').click());
+  await app.button(/Tokyo/).click();
+  await visit(app, 'Trip menu', 'Rename', 'Close', /^\d dishes/);
+});
+
 test('tags and settings', async ({ app }) => {
   await app.open({ places: PLACES });
   await visit(
@@ -105,6 +151,8 @@ test('tags and settings', async ({ app }) => {
     app,
     /^Watch radius/,
     'Close',
+    /^Import/,
+    'Back',
     /^Recently deleted/,
     'Back',
     /^Privacy/,

@@ -34,14 +34,12 @@ export const nthTagColor = (index: number): string =>
 export const linkId = (ownerId: string, tagId: string): string =>
   `${ownerId}:${tagId}`;
 
-/** "3 entries", "2 places" or "3 entries and 2 places". */
-export const tagUseLabel = ({ entryCount, placeCount }: TagUsage): string =>
+/** "3 entries", "2 places" or both. */
+export const tagUses = ({ entryCount, placeCount }: TagUsage): string[] =>
   [
     (entryCount || !placeCount) && countedEntries(entryCount),
     placeCount && counted(placeCount, 'place'),
-  ]
-    .filter(Boolean)
-    .join(' and ');
+  ].flatMap(use => use || []);
 
 /** What deleting a tag will do. */
 export function tagDeletionMessage(
@@ -49,7 +47,7 @@ export function tagDeletionMessage(
   hidden: { deletedEntries: number; placesOffTheMap: number },
 ): string {
   const uses = [
-    tag.entryCount + tag.placeCount && tagUseLabel(tag),
+    tag.entryCount + tag.placeCount && tagUses(tag).join(' and '),
     hidden.deletedEntries &&
       `${countedEntries(hidden.deletedEntries)} in Recently deleted`,
     hidden.placesOffTheMap &&

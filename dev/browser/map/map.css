@@ -42,7 +42,9 @@
     border: 0;
     background: none;
     color: light-dark(#171717, #ededed);
-    font: 600 14px system-ui;
+    font: inherit;
+    font-size: 14px;
+    font-weight: 600;
     cursor: pointer;
   }
 

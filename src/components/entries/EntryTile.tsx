@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { CORNER, GAP, themedStyles } from '@/theme';
 import { starsLabel } from '@/rules/labels';
 import { SelectMark } from '../selection/SelectMark';
@@ -18,7 +18,7 @@ export function EntryTile(props: EntryCardProps) {
       {...entryGestures(props)}
       style={styles.tile}>
       {thumbnailUri ? (
-        <PhotoTile uri={thumbnailUri} style={styles.photo} />
+        <PhotoTile uri={thumbnailUri} style={StyleSheet.absoluteFill} />
       ) : (
         <AppText kind="label" numberOfLines={3} style={styles.name}>
           {entry.dishName}
@@ -44,13 +44,12 @@ const useStyles = themedStyles(palette => ({
     backgroundColor: palette.coralTint,
     overflow: 'hidden',
   },
-  photo: { flex: 1 },
-  name: { margin: GAP.sm },
+  name: { flexShrink: 1, margin: GAP.sm, marginBottom: 0 },
   mark: { position: 'absolute', right: 6, bottom: 6 },
   badge: {
-    position: 'absolute',
-    left: 6,
-    bottom: 6,
+    alignSelf: 'flex-start',
+    margin: 6,
+    marginTop: 'auto',
     flexDirection: 'row',
     alignItems: 'center',
     gap: 2,

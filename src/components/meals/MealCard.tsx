@@ -58,15 +58,11 @@ export const MealCard = memo(function TableCard(props: MealCardProps) {
         onPress={chosen ? toggleAll : () => props.onOpenPlace(first.place.id)}
         onLongPress={toggleAll}
         style={styles.head}>
-        <View style={styles.headLine}>
-          <AppText kind="strong" numberOfLines={2} style={styles.words}>
+        <View style={[styles.headLine, styles.wrapping]}>
+          <AppText kind="strong" numberOfLines={2} style={styles.name}>
             {name}
           </AppText>
-          {total && (
-            <AppText kind="strong" style={styles.total}>
-              {total.text}
-            </AppText>
-          )}
+          {total && <AppText kind="strong">{total.text}</AppText>}
           {ticked !== undefined && (
             <SelectMark ticked={ticked} style={styles.headMark} />
           )}
@@ -161,7 +157,9 @@ const styles = StyleSheet.create({
   headLine: { flexDirection: 'row', gap: GAP.sm },
   headMark: { marginTop: -4 },
   words: { flex: 1 },
-  total: { maxWidth: '45%', textAlign: 'right' },
+  // Large text puts the total on a line of its own.
+  wrapping: { flexWrap: 'wrap', rowGap: 0 },
+  name: { flexGrow: 1, flexBasis: '50%' },
   plates: { flexDirection: 'row', flexWrap: 'wrap', marginHorizontal: -GAP.xs },
   plate: { paddingHorizontal: GAP.xs, paddingBottom: 10 },
   photo: { aspectRatio: 1.1, borderRadius: CORNER.tile },

@@ -1,8 +1,10 @@
 import { StyleSheet, View } from 'react-native';
-import { tagUseLabel } from '@/rules/tags';
+import { tagUses } from '@/rules/tags';
 import { CORNER, GAP } from '@/theme';
 import type { TagUsage } from '@/types/journal';
+import { dotted } from '@/utils/text';
 import { useCardStyles } from '../layout/Card';
+import { Row } from '../layout/Stack';
 import { AppText } from '../ui/AppText';
 import { ColorDot } from '../ui/ColorDot';
 import { Glyph } from '../ui/Glyph';
@@ -30,15 +32,15 @@ export function TagCard({ tag, uri, onOpen, onEdit }: TagCardProps) {
           </View>
         )}
         <View style={styles.foot}>
-          <ColorDot color={tag.color} size={10} />
-          <View style={styles.main}>
-            <AppText kind="strong" numberOfLines={2}>
+          <Row gap="sm">
+            <ColorDot color={tag.color} size={10} />
+            <AppText kind="strong" numberOfLines={2} style={styles.main}>
               {tag.name}
             </AppText>
-            <AppText kind="small" ink="muted">
-              {tagUseLabel(tag)}
-            </AppText>
-          </View>
+          </Row>
+          <AppText kind="small" ink="muted" style={styles.uses}>
+            {dotted(...tagUses(tag))}
+          </AppText>
         </View>
       </Tappable>
       <View style={styles.edit}>
@@ -63,14 +65,7 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: CORNER.card - 1,
     borderTopRightRadius: CORNER.card - 1,
   },
-  foot: {
-    flexGrow: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: GAP.sm,
-    paddingVertical: GAP.sm,
-    paddingLeft: 10,
-    paddingRight: 36,
-  },
-  edit: { position: 'absolute', right: 0, bottom: 5 },
+  foot: { gap: 2, padding: 10, paddingBottom: 14 },
+  uses: { marginRight: GAP.lg },
+  edit: { position: 'absolute', right: 0, bottom: 0 },
 });

@@ -34,9 +34,10 @@ export function MonthHeading({
 const styles = StyleSheet.create({
   line: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    gap: GAP.sm,
+    columnGap: GAP.sm,
   },
   name: {
     minHeight: TOUCH_SIZE,

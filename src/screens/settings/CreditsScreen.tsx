@@ -11,7 +11,7 @@ const PASSAGES: Passage[] = [
   {
     icon: 'globe',
     title: 'Cities',
-    text: 'From GeoNames (geonames.org), under the Creative Commons Attribution 4.0 licence.',
+    text: 'From GeoNames (geonames.org), under the Creative Commons Attribution 4.0 licence. Borders are from country-coder (ISC), and time zones from tz-lookup (CC0).',
   },
   { icon: 'map', title: 'Map', text: 'Map data © Google and its suppliers.' },
   {
