@@ -1,98 +1,130 @@
 import { MINUTE } from '@/constants/time';
+import { ExplainedError } from '@/utils/errors';
+import { createRandom } from '../../dev/random';
+import { exportOf, restore } from '../archive/support';
 import { contents } from '../import/support';
 import { expectViewsToEqualRebuild } from '../support/views';
-import { problemOn, syncInTurn } from '../sync/devices';
+import { problemOn } from '../sync/devices';
 import { ACTIONS } from './actions';
-import { expectScreensToAgree, shownEntries, shownNotes } from './checks';
-import { openTwoPhones } from './world';
+import { expectScreensToAgree } from './checks';
+import { factsOn } from './facts';
+import { createLedger, matching, without } from './ledger';
+import { createWorld } from './world';
 
 // `CROSSING_SEED` and `CROSSING_RUNS` try other lives than those of `npm test`.
 const FIRST_SEED = Number(process.env.CROSSING_SEED ?? 1);
 const RUNS = Number(process.env.CROSSING_RUNS ?? 3);
 const STEPS = 60;
+const MEETING_EVERY = 20;
 
 const NAMES = Object.entries(ACTIONS).flatMap(([name, [weight]]) =>
   Array(weight).fill(name),
 );
 
-const entriesOn = async core =>
-  Object.fromEntries(
-    (await shownEntries(core)).map(({ id, dishName, notes }) => [
-      id,
-      { dishName, notes },
-    ]),
+/** A place with nothing to show is in no list, and in no backup. */
+async function journalOn({ core, facts }) {
+  const { places, ...rest } = await contents(core);
+  const shown = places.filter(
+    place => place.wantToTry || place.notes || place.tags.length,
   );
+  return [
+    shown,
+    ...Object.values(rest),
+    matching(facts, ['* photo', '* place', '* mark']),
+  ].map(list => list.map(each => JSON.stringify(each)).sort());
+}
 
 async function live(seed, history) {
-  const { random, clock, phones } = await openTwoPhones(seed);
-  const [undos, backups] = [new Map(), []];
-  /** What people have typed and not deleted: each entry's latest fields, and the words in the notes of places and tips. */
-  const model = { entries: {}, words: [] };
+  const { random, clock, openPhone } = createWorld(seed);
+  const phones = [await openPhone(), await openPhone()];
+  const ledger = createLedger();
+  const kept = { undos: new Map(), backups: [] };
 
-  async function act(phone, name, word) {
-    const before = await entriesOn(phone.core);
-    let result;
-    const lifetime = random.chance(0.15) ? random.below(40) : Infinity;
-    const survived = await phone.survives(lifetime, async () => {
-      result = await ACTIONS[name][1]({
-        core: phone.core,
-        random,
-        word,
-        undos,
-        backups,
-      });
-    });
-    history.push(`${history.pop()}${survived ? '' : ', killed'}`);
-    const { wrote, noted, removed = [], changed = [], merged } = result ?? {};
-    const after = await entriesOn(phone.core);
-
-    [...removed, ...changed].forEach(id => delete before[id]);
-    removed.forEach(id => delete model.entries[id]);
-    if (wrote) {
-      const [id, fields] = wrote;
-      before[id] = { ...before[id], ...fields };
-      model.entries[id] = { ...model.entries[id], ...fields };
-    }
-    if (noted) {
-      model.words.push(noted);
-      expect(await shownNotes(phone.core)).toContain(noted);
-    }
-    expect(Object.keys(after)).toEqual(
-      expect.arrayContaining(Object.keys(before)),
-    );
-    expect(after).toMatchObject(merged ? {} : before);
-  }
-
-  async function meet() {
-    const [a, b] = phones.map(phone => phone.core);
-    await syncInTurn(a, b, a, b, a);
-    expect([problemOn(a), problemOn(b)]).toEqual([null, null]);
-    expect(await entriesOn(a)).toMatchObject(model.entries);
-    const shown = [...(await shownNotes(a)), ...(await shownNotes(b))];
-    expect(model.words.filter(word => !shown.includes(word))).toEqual([]);
-    expect(await entriesOn(b)).toEqual(await entriesOn(a));
-    const sorted = async core =>
-      Object.values(await contents(core)).map(list =>
-        list.map(each => JSON.stringify(each)).sort(),
-      );
-    expect(await sorted(b)).toEqual(await sorted(a));
-  }
-
-  for (let step = 1; step <= STEPS; step++) {
+  /** Does a deed and checks all that must hold after it. Gives the facts, or null if the app was killed. */
+  async function perform(phone, name, deed, lifetime = Infinity) {
+    history.push(`${'ABCD'[phones.indexOf(phone)]} ${name}`);
     clock.advance(MINUTE);
-    const phone = random.pick(phones);
-    const name =
-      step % 20 ? random.pick([...NAMES, ...Array(8).fill('sync')]) : 'meet';
-    history.push(`${step} ${'AB'[phones.indexOf(phone)]} ${name}`);
-    if (name === 'sync') {
-      await phone.survives(random.pick([random.below(60), Infinity]), () =>
-        syncInTurn(phone.core),
+    const { core, facts: before = [] } = phone;
+    let outcome;
+    const survived = await phone.survives(lifetime, async () => {
+      outcome = await deed
+        .run()
+        .catch(error =>
+          error instanceof ExplainedError ? error : Promise.reject(error),
+        );
+    });
+    const isAcknowledged = survived && !(outcome instanceof ExplainedError);
+    if (!isAcknowledged) {
+      history.push(
+        `${history.pop()} (${survived ? outcome.message : 'killed'})`,
       );
-    } else {
-      await (name === 'meet' ? meet() : act(phone, name, `w${step}`));
     }
+
+    const after = (phone.facts = await factsOn(phone.core));
+    ledger.note(before, after, isAcknowledged ? deed : { ...deed, gives: [] });
+    ledger.expectAllAmong(phones.flatMap(({ facts = [] }) => [...facts]));
     await expectViewsToEqualRebuild(phone.core);
     await expectScreensToAgree(phone.core);
+    if (outcome?.undo && outcome.changed !== 0) {
+      kept.undos.set(core, {
+        run: () => outcome.undo({}),
+        takes: without(after, before),
+        gives: matching(without(before, after), ['* word', '* mark']),
+      });
+    }
+    return survived ? after : null;
+  }
+
+  /** One time in three it is done twice: again on this device, or with the same choices on the other. */
+  async function act(word) {
+    const name = random.pick(NAMES);
+    const [phone, other] = random.pick([phones, [...phones].reverse()]);
+    const choices = random.below(2 ** 32);
+    const plan = ({ core }) =>
+      ACTIONS[name][1]({ core, random: createRandom(choices), word, ...kept });
+    const lifetime = random.chance(0.25)
+      ? random.below(random.pick([10, 40, 160]))
+      : Infinity;
+    const again = random.chance(1 / 3) && random.pick([phone, other]);
+
+    const deed = await plan(phone);
+    if (!deed) {
+      return act(word);
+    }
+    const once = await perform(phone, `${name} ${word}`, deed, lifetime);
+    if (once && again === phone) {
+      expect(await perform(phone, `${name} again`, deed)).toEqual(once);
+    } else if (again) {
+      const same = await plan(again);
+      await (same && perform(again, `${name} too`, same));
+    }
+  }
+
+  async function sync(phone) {
+    await perform(phone, 'sync', ACTIONS.sync[1](phone));
+    expect(problemOn(phone.core)).toBeNull();
+  }
+
+  const [a, b] = phones;
+  for (let step = 1; step <= STEPS; step++) {
+    await act(`w${step}`);
+    if (step % MEETING_EVERY === 0) {
+      for (const phone of [a, b, a, b, a]) {
+        await sync(phone);
+      }
+      expect(await journalOn(b)).toEqual(await journalOn(a));
+    }
+  }
+
+  // A move to a new phone, by way of the cloud and by way of a backup.
+  phones.push(await openPhone(), await openPhone());
+  const { uri } = await exportOf(a.core);
+  await sync(phones[2]);
+  await perform(phones[3], 'restore', {
+    run: () => restore(phones[3].core, uri),
+  });
+  for (const phone of phones.slice(2)) {
+    expect(await journalOn(phone)).toEqual(await journalOn(a));
   }
 }
 

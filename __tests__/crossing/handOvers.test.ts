@@ -1,10 +1,14 @@
+import { findPlace } from '@/db/places/places';
+import { undoImport } from '@/services/import/undoImport';
 import { changePlace, mergePlaces } from '@/services/places/editPlace';
 import { removePlaces } from '@/services/places/removePlaces';
+import { retag } from '@/services/tags/retag';
 import { pinTip } from '@/services/tips/editTip';
 import { contents, idOf as idNamed, importFile } from '../import/support';
 import { addTip, idOf, PORTO, venue, wishFor } from '../places/support';
+import { logDish } from '../support/core';
 import { openPair, syncInTurn } from '../sync/devices';
-import { shownNotes } from './checks';
+import { factsOn } from './facts';
 
 const meal = dish => `Name,Dish,Rating\nLost,${dish},4\n`;
 
@@ -22,26 +26,105 @@ describe.each(['A', 'B'])('when %s syncs first', first => {
     await syncInTurn(...(first === 'A' ? [a, b, a, b] : [b, a, b, a]));
   }
 
-  test('notes typed on a place that is merged away are offered on the one that is kept', async () => {
+  const shown = async () => [...(await factsOn(a)), ...(await factsOn(b))];
+  const tag = (core, type, id, name) =>
+    retag(core, type, [id], { addNames: [name], removeKeys: [] }, {});
+  const merge = () => mergePlaces(a, idOf('Tasca'), idOf('Gazela'));
+
+  async function wishForTwo() {
     await wishFor(a, venue('Tasca'));
     await wishFor(a, venue('Gazela', PORTO));
+  }
+
+  test('notes typed on a place that is merged away are offered on the one that is kept', async () => {
+    await wishForTwo();
+    await cross(() => changePlace(b, idOf('Tasca'), { notes: 'w1' }), merge);
+    expect(await shown()).toContain('notes word w1');
+  });
+
+  test('its heart, Home and tags pass to that one, and stay off once they are taken off it', async () => {
+    const marks = on => ({ isFavorite: on, isHome: on });
+    await wishForTwo();
     await cross(
-      () => changePlace(b, idOf('Tasca'), { notes: 'Mine' }),
-      () => mergePlaces(a, idOf('Tasca'), idOf('Gazela')),
+      () =>
+        changePlace(b, idOf('Tasca'), { ...marks(true), tagNames: ['late'] }),
+      merge,
     );
-    expect([...(await shownNotes(a)), ...(await shownNotes(b))]).toContain(
-      'Mine',
+    for (const core of [a, b]) {
+      expect(await findPlace(core.journal, idOf('Gazela'))).toMatchObject(
+        marks(true),
+      );
+      expect((await contents(core)).places).toMatchObject([{ tags: ['late'] }]);
+    }
+
+    await cross(
+      () => changePlace(b, idOf('Gazela'), { ...marks(false), tagNames: [] }),
+      () => changePlace(a, idOf('Gazela'), { closed: true }),
     );
+    expect(await findPlace(a.journal, idOf('Gazela'))).toMatchObject(
+      marks(false),
+    );
+    expect((await contents(a)).places).toMatchObject([{ tags: [] }]);
+  });
+
+  test('Undo of a removal follows the place into a merge', async () => {
+    await wishForTwo();
+    await changePlace(a, idOf('Gazela'), { wantToTry: false });
+    await syncInTurn(a, b);
+    const { undo } = await removePlaces(b, [idOf('Tasca')], {});
+    await cross(() => syncInTurn(b, a), merge);
+    await undo({});
+    expect((await contents(b)).places).toMatchObject([{ wantToTry: true }]);
+  });
+
+  test('notes that are on offer outlive a merge and a pin', async () => {
+    const type = (core, notes) => async () => {
+      await addTip(core, 'Lost', { notes });
+      await changePlace(core, idOf('Tasca'), { notes: `${notes}0` });
+    };
+    await wishForTwo();
+    const id = await addTip(a, 'Lost');
+    await cross(type(b, 'w1'), type(a, 'w2'));
+    await cross(merge, () => pinTip(a, id, venue('Ramiro')));
+    expect(await shown()).toEqual(
+      expect.arrayContaining(
+        ['w1', 'w2', 'w10', 'w20'].map(word => `notes word ${word}`),
+      ),
+    );
+  });
+
+  test('Undo leaves a new tag that was used elsewhere meanwhile', async () => {
+    const importId = await importFile(a, 'a.csv', 'Name,Tags\nLost,cheap\n');
+    const { undo } = await tag(a, 'entry', (await logDish(a)).id, 'late');
+    await cross(
+      () => logDish(b, { dishName: 'Pho', tagNames: ['cheap', 'late'] }),
+      () => undo({}).then(() => undoImport(a, importId)),
+    );
+    expect((await contents(a)).entries).toMatchObject([
+      { tags: [] },
+      { tags: ['cheap', 'late'] },
+    ]);
+    expect(await contents(b)).toEqual(await contents(a));
   });
 
   test('a tip that is pinned comes back for notes typed on it meanwhile', async () => {
     const id = await addTip(a, 'Lost');
     await cross(
-      () => addTip(b, 'Lost', { notes: 'Mine' }),
+      () => addTip(b, 'Lost', { notes: 'w1' }),
       () => pinTip(a, id, venue('Tasca')),
     );
-    expect(await shownNotes(a)).toContain('Mine');
+    expect(await factsOn(a)).toContain('notes word w1');
     expect(await contents(b)).toEqual(await contents(a));
+  });
+
+  test('and for a tag', async () => {
+    await importFile(a, 'a.csv', meal('Soup'));
+    const id = await idNamed(a, 'Lost');
+    await cross(
+      () => tag(b, 'place', id, 'late'),
+      () => pinTip(a, id, venue('Tasca')),
+    );
+    expect((await contents(a)).tips).toMatchObject([{ tags: ['late'] }]);
   });
 
   test('and for a meal that was imported onto it', async () => {

@@ -1,4 +1,5 @@
 import { offeredTexts } from '@/db/sync/replacedTexts';
+import { storedRedirects } from '@/db/views/redirects';
 import { definitionOf, withDefaults } from '@/rules/records/registry';
 import { hasContent, keyOf } from '@/rules/versions';
 import type { AnyRecord } from '@/types/records';
@@ -72,9 +73,28 @@ function* fieldsToCheck(world: World, phone: Phone) {
 const byAge = (a: FieldEdit, b: FieldEdit) =>
   a.standing - b.standing || a.at - b.at;
 
+/** Hearting a place and merging it into this one, in either order, hearts this one. */
+function heartsByMerge(world: World, phone: Phone, kept: AnyRecord) {
+  const keys = phone
+    .records()
+    .map(withDefaults)
+    .filter(place => place.mergedInto === kept.id && place.isFavorite)
+    .map(keyOf);
+  return world.edits
+    .filter(
+      ({ key, part }) =>
+        keys.includes(key) &&
+        ['isFavorite', 'mergedInto'].includes(part.join()),
+    )
+    .map(edit => ({ ...edit, after: '[true]' }));
+}
+
 export function checkFields(world: World, phone: Phone) {
   for (const { name, edits, record, part } of fieldsToCheck(world, phone)) {
-    const newest = edits.filter(a => edits.every(b => byAge(a, b) >= 0));
+    const all = part.includes('isFavorite')
+      ? [...edits, ...heartsByMerge(world, phone, record)]
+      : edits;
+    const newest = all.filter(a => all.every(b => byAge(a, b) >= 0));
     if (!newest.some(edit => edit.after === valuesOf(record, part))) {
       const detail = `The ${name} is not at its newest edit`;
       world.faults.push({ kind: 'lost write', detail });
@@ -90,6 +110,8 @@ export async function checkTypedText(
   const offered = await Promise.all(
     phones.map(({ core }) => offeredTexts(core.journal, null)),
   );
+  const redirects = await storedRedirects(phones[0].core.journal);
+  const shownAs = (id: string) => redirects.get(id) ?? id;
   for (const { name, edits, record, part } of fieldsToCheck(world, phones[0])) {
     if (definitionOf(record.type).typedFields.includes(part.join())) {
       const accountedFor = new Set([
@@ -97,7 +119,7 @@ export async function checkTypedText(
         valuesOf(record, part),
         ...edits.map(edit => edit.before),
         ...[...offered.flat(), ...world.declined]
-          .filter(({ id }) => id === record.id)
+          .filter(({ id }) => shownAs(id) === shownAs(record.id))
           .map(({ text }) => JSON.stringify([text])),
       ]);
       const typed = edits.filter(edit => edit.standing === STANDING.person);

@@ -42,6 +42,7 @@ const rowsOf = (db: Sql, id: string | null) =>
 export async function offeredTexts(
   db: Sql,
   id: string | null,
+  { evenIfDeleted = false } = {},
 ): Promise<OfferedText[]> {
   const rows = await rowsOf(db, id);
   const records = await storedVersions(db, rows);
@@ -53,7 +54,7 @@ export async function offeredTexts(
       hasSeen({ value, earlier: seen ? undefined : earlier }, row.text) ||
       rows.some(other => grewFrom(other, row) && !grewFrom(row, other));
     const { fields: declared, typedFields } = definitionOf(row.type);
-    return !record || record.deleted || isSettled
+    return !record || (record.deleted && !evenIfDeleted) || isSettled
       ? []
       : {
           ...row,
@@ -75,3 +76,32 @@ export async function dropReplacedText(db: Sql, dropped: ReplacedText) {
     }
   }
 }
+
+/** Takes the notes on offer away from a place or tip that no longer shows. */
+export async function takeOfferedNotes(db: Sql, id: string) {
+  const offers = await offeredTexts(db, id, { evenIfDeleted: true });
+  const notes = offers.filter(offer => offer.field === 'notes');
+  for (const note of notes) {
+    await dropReplacedText(db, note);
+  }
+  return notes.map(note => note.text);
+}
+
+export const offerNotesOnPlace = (db: Sql, id: string, texts: string[]) =>
+  keepReplacedTexts(
+    db,
+    texts.map(text => ({
+      type: 'place',
+      id,
+      field: 'notes',
+      text,
+      earlier: null,
+    })),
+    { seen: true },
+  );
+
+export const passOfferedNotes = async (
+  db: Sql,
+  fromId: string,
+  placeId: string,
+) => offerNotesOnPlace(db, placeId, await takeOfferedNotes(db, fromId));

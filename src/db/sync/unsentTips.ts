@@ -16,3 +16,11 @@ export const tipsWithUnmadeMeals = (db: Sql, ids: Iterable<string>) =>
      GROUP BY ownerId`,
     [listOf(ids)],
   );
+
+export const tipsWithUnsentTags = (db: Sql, ids: Iterable<string>) =>
+  db.column<string>(
+    `SELECT ownerId FROM records link INDEXED BY records_by_owner
+     WHERE ownerId IN ${LIST} AND ownerId IS NOT NULL AND type = 'tipTag' AND NOT deleted
+       AND EXISTS (SELECT 1 FROM outbox WHERE entityId = link.id)`,
+    [listOf(ids)],
+  );

@@ -10,6 +10,15 @@ async function targetsById(db: Sql, query: string) {
 export const storedRedirects = (db: Sql) =>
   targetsById(db, 'SELECT id, targetId FROM place_redirects');
 
+/** The place that each was merged into, from the records, so it includes the transaction under way. */
+export const mergeTargets = (db: Sql) =>
+  targetsById(
+    db,
+    `SELECT merged.id, merged.targetId FROM records merged
+     CROSS JOIN records kept ON kept.id = merged.targetId AND kept.type = 'place'
+     WHERE merged.type = 'place' AND merged.targetId IS NOT NULL AND NOT merged.deleted AND NOT kept.deleted`,
+  );
+
 /** Where each merged-away place shows. */
 export const REDIRECTS: View = {
   schema: [
@@ -24,15 +33,7 @@ export const REDIRECTS: View = {
       return;
     }
     const before = await storedRedirects(db);
-    const after = resolveRedirects(
-      await targetsById(
-        db,
-        `SELECT merged.id, merged.targetId FROM records merged
-         CROSS JOIN records kept ON kept.id = merged.targetId AND kept.type = 'place'
-         WHERE merged.type = 'place' AND merged.targetId IS NOT NULL
-           AND NOT merged.deleted AND NOT kept.deleted`,
-      ),
-    );
+    const after = resolveRedirects(await mergeTargets(db));
     const moved = [...before.keys(), ...after.keys()].filter(
       id => before.get(id) !== after.get(id),
     );

@@ -38,11 +38,14 @@ export const PLACE_FIELDS = {
   createdAt: time,
 };
 
+/** What a person marks a place as, which passes to a place that it is merged into. */
+export const PLACE_MARKS = ['isFavorite', 'wantToTry', 'isHome'] as const;
+
 export const PLACE: Definition<typeof PLACE_FIELDS> = {
   fields: PLACE_FIELDS,
   together: [['lat', 'lng']],
   target: place => place.mergedInto,
   searchText: place => placeSearchText(place, []),
   worthKeeping: place =>
-    place.isFavorite || place.wantToTry || place.isHome || place.notes !== '',
+    PLACE_MARKS.some(mark => place[mark]) || place.notes !== '',
 };

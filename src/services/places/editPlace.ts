@@ -1,14 +1,16 @@
 import { findPlace } from '@/db/places/places';
-import { readRecord } from '@/db/records';
+import { liveRecords, readRecord } from '@/db/records';
 import type { Sql } from '@/db/sql';
+import { passOfferedNotes } from '@/db/sync/replacedTexts';
 import { tagsOfPlace } from '@/db/tags';
 import type { Writer } from '@/db/writer';
 import { inheritedFacts } from '@/rules/places/samePlace';
+import { PLACE_MARKS } from '@/rules/records/place';
 import type { PlaceChoice } from '@/types/journal';
 import type { PlaceFields } from '@/types/records';
 import { ExplainedError } from '@/utils/errors';
 import type { Core } from '../core';
-import { setTags } from '../tags/tagging';
+import { setTags, tagLink } from '../tags/tagging';
 import { ensurePlace, placeFromChoice } from './ensurePlace';
 
 export type PlaceChanges = Partial<PlaceFields> & { tagNames?: string[] };
@@ -57,8 +59,11 @@ async function remarksOf(writer: Writer, id: string): Promise<Remarks> {
   };
 }
 
+const joinNotes = (...notes: string[]) =>
+  [...new Set(notes)].filter(Boolean).join('\n\n');
+
 export const joinRemarks = (first: Remarks, second: Remarks): Remarks => ({
-  notes: [...new Set([first.notes, second.notes])].filter(Boolean).join('\n\n'),
+  notes: joinNotes(first.notes, second.notes),
   tagNames: [...first.tagNames, ...second.tagNames],
 });
 
@@ -94,7 +99,7 @@ export async function saveWish(
   });
 }
 
-/** The merged-away place redirects from now on, and hands over its heart, notes and tags. */
+/** The merged-away place redirects from now on, and hands over its marks, notes and tags. */
 export const mergePlaces = (
   { journal }: Core,
   goneId: string,
@@ -109,12 +114,17 @@ export const mergePlaces = (
     await change(writer, merged.id, { mergedInto: kept.id });
     await change(writer, kept.id, {
       mergedInto: null,
-      isFavorite: kept.isFavorite || merged.isFavorite,
-      wantToTry: kept.wantToTry || merged.wantToTry,
-      ...inheritedFacts(kept, merged),
-      ...joinRemarks(
-        await remarksOf(writer, kept.id),
-        await remarksOf(writer, merged.id),
+      ...Object.fromEntries(
+        PLACE_MARKS.map(mark => [mark, kept[mark] || merged[mark]]),
       ),
+      ...inheritedFacts(kept, merged),
+      notes: joinNotes(kept.notes, merged.notes),
     });
+    // Link for link, not by name, so that sync can tell which have been handed over.
+    const links = await liveRecords(writer, 'placeTag', 'ownerId', [merged.id]);
+    await writer.save(
+      kept.id,
+      links.map(link => tagLink({ type: 'place', id: kept.id }, link.tagId)),
+    );
+    await passOfferedNotes(writer, merged.id, kept.id);
   });

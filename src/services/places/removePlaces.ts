@@ -1,12 +1,11 @@
 import { liveRecords } from '@/db/records';
 import { entryIdsAt } from '@/db/places/placeHistory';
+import { storedRedirects } from '@/db/views/redirects';
 import type { Writer } from '@/db/writer';
 import type { Job } from '@/types/job';
-import { asOneStep, type Step, writeInBulk } from '../bulk';
+import { asOneStep, itself, type Step, writeInBulk } from '../bulk';
 import type { Core } from '../core';
 import { removeWithDrafts } from '../entries/deleteEntry';
-
-const itself = ({ id }: { id: string }) => id;
 
 /** Turns a flag off wherever it is on. */
 async function clearFlag(
@@ -15,7 +14,10 @@ async function clearFlag(
   flag: 'wantToTry' | 'isFavorite',
 ): Promise<Step> {
   async function set(by: Writer, among: string[], value: boolean) {
-    const places = (await liveRecords(by, 'place', 'id', among)).filter(
+    // By the time of an Undo, a place may have been merged into another.
+    const redirects = await storedRedirects(by);
+    const shown = among.map(id => redirects.get(id) ?? id);
+    const places = (await liveRecords(by, 'place', 'id', shown)).filter(
       place => place[flag] !== value,
     );
     await by.save(

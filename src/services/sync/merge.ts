@@ -9,7 +9,9 @@ import { unseenTexts } from '@/rules/records/typedText';
 import { hasContent, keyOf, travelForm } from '@/rules/versions';
 import type { AnyRecord } from '@/types/records';
 import type { ReplacedText } from '@/types/sync';
-import { offerMergedNotes, reopenTips } from './missedHandOvers';
+import { followMerges } from './followMerges';
+import { remakeTags } from './remakeTags';
+import { reopenTips } from './reopenTips';
 
 interface MergeOutcome {
   /** The records that changed the journal, as it now has them. */
@@ -107,9 +109,17 @@ export async function mergeRecords(
     new Set(stored.flatMap(placesAtStake)),
     [...placeCopies, ...records],
   );
-  await offerMergedNotes(writer, unsent.values());
-  const reopened = await reopenTips(writer, [...changed.values()], before);
-  [...remade, ...reopened].forEach(record => unsent.set(keyOf(record), record));
+  const met = [
+    ...changed.values(),
+    ...replaced.flatMap(text => before.get(keyOf(text)) ?? []),
+  ];
+  const mended = [
+    ...remade,
+    ...(await followMerges(writer, met, [...unsent.values()])),
+    ...(await reopenTips(writer, met, before)),
+    ...(await remakeTags(writer, met)),
+  ];
+  mended.forEach(record => unsent.set(keyOf(record), record));
   await writer.queue(null, [...unsent.values()]);
   const isSent = (record: AnyRecord) => !unsent.has(keyOf(record));
   return {

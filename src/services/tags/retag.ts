@@ -2,11 +2,12 @@ import { liveRecords } from '@/db/records';
 import { tagRecordKeys } from '@/db/tags';
 import type { Writer } from '@/db/writer';
 import { parentOf } from '@/rules/records/registry';
+import { isTouchedByPerson } from '@/rules/records/stamps';
 import type { Job } from '@/types/job';
 import type { AnyRecord } from '@/types/records';
 import { asOneStep, type Step, writeInBulk } from '../bulk';
 import type { Core } from '../core';
-import { ensureTags, type Owner, tagLink } from './tagging';
+import { ensureTags, linksToTags, type Owner, tagLink } from './tagging';
 
 export interface Retagging {
   addNames: string[];
@@ -25,7 +26,9 @@ async function retagBatch(
     ({ id }) => id,
   );
   const addIds = [
-    ...(await ensureTags(writer, ids[0] ?? null, addNames)).values(),
+    ...(
+      await ensureTags(writer, ids[0] ?? null, addNames, 'tag', 'make')
+    ).values(),
   ];
   const keys = await tagRecordKeys(writer);
   const keyOf = (tagId: string) => keys.get(tagId) ?? tagId;
@@ -61,16 +64,13 @@ async function retagBatch(
 
 /** A tag that was made for the occasion goes again, unless something else has it by now. */
 async function removeIfUnused(writer: Writer, tagIds: string[]) {
-  const unused = new Set(tagIds);
-  for (const type of ['entryTag', 'placeTag', 'tipTag'] as const) {
-    const links = unused.size
-      ? await liveRecords(writer, type, 'targetId', unused)
-      : [];
-    links.forEach(link => unused.delete(link.tagId));
-  }
-  await writer.remove(
+  const used = new Set(
+    (await linksToTags(writer, tagIds)).map(link => link.tagId),
+  );
+  const tags = await liveRecords(writer, 'tag', 'id', tagIds);
+  await writer.withdraw(
     null,
-    [...unused].map(id => ({ type: 'tag', id })),
+    tags.filter(tag => !used.has(tag.id) && !isTouchedByPerson(tag)),
   );
 }
 

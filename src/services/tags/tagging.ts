@@ -26,12 +26,19 @@ export function tagLink(owner: Owner, tagId: string): RecordInput {
   }
 }
 
+export const linksToTags = async (writer: Writer, tagIds: string[]) => [
+  ...(await liveRecords(writer, 'entryTag', 'targetId', tagIds)),
+  ...(await liveRecords(writer, 'placeTag', 'targetId', tagIds)),
+  ...(await liveRecords(writer, 'tipTag', 'targetId', tagIds)),
+];
+
 /** Makes the tags that do not exist yet. Gives each name's tag id by its key. */
 export async function ensureTags(
   writer: Writer,
   subject: Subject,
   names: readonly string[],
-  kind: TagKind = 'tag',
+  kind: TagKind,
+  verb: 'save' | 'make' = 'save',
 ): Promise<Map<string, string>> {
   const known = await liveRecords(
     writer,
@@ -52,7 +59,7 @@ export async function ensureTags(
     kind,
     createdAt: writer.now,
   }));
-  await writer.save(subject, made);
+  await writer[verb](subject, made);
   made.forEach(tag => ids.set(tagKey(tag.name), tag.id));
   return ids;
 }

@@ -1,5 +1,6 @@
 import { findPlace } from '@/db/places/places';
 import { readRecord } from '@/db/records';
+import { passOfferedNotes } from '@/db/sync/replacedTexts';
 import { tagsOfTips, tipsWithKeys } from '@/db/tips';
 import type { Writer } from '@/db/writer';
 import { rebaseList } from '@/rules/records/rebase';
@@ -104,6 +105,7 @@ export async function settleTip(
     tagNames: await tagNamesOf(writer, tip.id),
     ...(!(await findPlace(writer, placeId))?.entryCount && { wantToTry: true }),
   });
+  await passOfferedNotes(writer, tip.id, placeId);
   await writer.save(tip.id, [{ ...tip, placeId }]);
   await writer.remove(tip.id, [tip]);
 }
