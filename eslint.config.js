@@ -126,6 +126,14 @@ module.exports = [
     files: ['src/**', 'App.tsx'],
     rules: {
       'no-console': 'error',
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'CallExpression[callee.name=/^(use(Core|Journal|Paged)Query|of(Core|Journal))$/] > :function:first-child',
+          message: 'A query is known by its function, so give a named one.',
+        },
+      ],
       'no-restricted-globals': ['error', ...NOT_ON_PHONES],
       'no-restricted-imports': ['error', { patterns: [STAY_IN_SRC] }],
       'no-restricted-properties': [

@@ -1,8 +1,8 @@
 import react from '@vitejs/plugin-react';
 import { defineConfig } from 'vite';
 import { driveStandIn } from './dev/cloud/plugin';
+import { reactCompiler, worklets } from './dev/server/babel';
 import { bundledFiles } from './dev/server/bundledFiles';
-import { worklets } from './dev/server/worklets';
 
 // Libraries bring their own `.web.js` builds. The app has no such twins.
 const extensions = [
@@ -22,7 +22,7 @@ const forReactNative = {
 
 export default defineConfig(({ mode }) => ({
   root: 'dev',
-  plugins: [react(), worklets, bundledFiles(), driveStandIn()],
+  plugins: [reactCompiler, react(), worklets, bundledFiles(), driveStandIn()],
   define: {
     __DEV__: String(mode === 'development'),
     global: 'globalThis',

@@ -36,11 +36,12 @@ export function useJob<Result = never>() {
     }
     const { signal } = (running.current = new AbortController());
     let shown = '';
-    function onProgress(fraction: number, doing = start.doing) {
-      const step = `${doing} ${Math.round(fraction * 100)}`;
+    function onProgress(fraction: number, step?: string) {
+      const doing = step ?? start.doing;
+      const label = `${doing} ${Math.round(fraction * 100)}`;
       const isCurrent = running.current?.signal === signal && !signal.aborted;
-      if (step !== shown && isCurrent) {
-        shown = step;
+      if (label !== shown && isCurrent) {
+        shown = label;
         setState({ ...IDLE, progress: { doing, fraction } });
       }
     }
@@ -61,9 +62,8 @@ export function useJob<Result = never>() {
         const cause = explainError(error, failure);
         setState({ ...IDLE, problem: `${cause} ${aftermath ?? ''}`.trim() });
       }
-    } finally {
-      running.current = null;
     }
+    running.current = null;
   }
 
   function cancel() {

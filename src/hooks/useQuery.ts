@@ -1,18 +1,18 @@
+// These read a query's answer as it stands, which the compiler would take for a constant.
+'use no memo';
+
 import { NavigationContext } from '@react-navigation/native';
-import {
-  useContext,
-  useEffect,
-  useEffectEvent,
-  useReducer,
-  useState,
-} from 'react';
-import type { JournalChange } from '@/db/journal';
+import { useContext, useEffect, useMemo, useState } from 'react';
 import type { Sql } from '@/db/sql';
 import type { Core } from '@/services/core';
-import { logError } from '@/utils/log';
+import type { Answer, LiveQuery } from '@/services/queries/liveQuery';
+import {
+  ofCore,
+  ofJournal,
+  queryFor,
+  type Reading,
+} from '@/services/queries/sharedQueries';
 import { useCore } from './useCore';
-
-const LULL = 400;
 
 interface Query<T> {
   /** Undefined until the first answer. It stays while a newer one is on its way. */
@@ -23,89 +23,61 @@ interface Query<T> {
   retry(): void;
 }
 
-/**
- * Runs `load(core, ...args)`, and again when the arguments, compared as JSON, or the tables
- * that it read change. A screen that is out of sight waits for a lull, so the one in front goes first.
- */
-export function useCoreQuery<T, Args extends unknown[]>(
-  load: (core: Core, ...args: Args) => Promise<T>,
-  ...args: Args
-): Query<T> {
+interface Shown<T> {
+  key: string;
+  query: LiveQuery<T>;
+  answer?: Answer<T>;
+  /** The answer to earlier arguments. */
+  earlier?: Answer<T>;
+}
+
+function ask<T>(core: Core, reading: Reading<T>, last?: Shown<T>): Shown<T> {
+  const query = queryFor(core, reading);
+  const earlier = last?.answer ?? last?.earlier;
+  return { key: reading.key, query, answer: query.answer(), earlier };
+}
+
+/** Follows a reading. If it has been read already, the first render has its data. */
+export function useQuery<T>(reading: Reading<T>): Query<T> {
   const core = useCore();
   const screen = useContext(NavigationContext);
-  const key = JSON.stringify(args);
-  const [attempts, retry] = useReducer((count: number) => count + 1, 0);
-  const [answer, setAnswer] = useState<{
-    key?: string;
-    data?: T;
-    failed?: true;
-  }>({});
-  const start = useEffectEvent((topics: Set<string>) => {
-    const journal = { ...core.journal, ...core.journal.reader(topics) };
-    return load({ ...core, journal }, ...args);
-  });
+  const [kept, setShown] = useState(() => ask(core, reading));
+  const shown = kept.key === reading.key ? kept : ask(core, reading, kept);
+  if (shown !== kept) {
+    setShown(shown);
+  }
 
   useEffect(() => {
-    let latest: Promise<T> | null = null;
-    let topics = new Set<string>();
-    let isStale = true;
-    function refresh() {
-      if (!isStale) {
-        return;
-      }
-      isStale = false;
-      topics = new Set();
-      const work = (latest = start(topics));
-      work.then(
-        data => work === latest && setAnswer({ key, data }),
-        error => {
-          logError('screen.query', error);
-          if (work === latest) {
-            setAnswer({ key, failed: true });
-          }
-        },
-      );
-    }
-    let lull: ReturnType<typeof setTimeout> | undefined;
-    function onChange(change: JournalChange) {
-      if (![...change.topics].some(topic => topics.has(topic))) {
-        return;
-      }
-      isStale = true;
-      clearTimeout(lull);
-      if (screen?.isFocused() === false) {
-        lull = setTimeout(refresh, LULL);
-      } else {
-        refresh();
+    const { key, query } = shown;
+    let latest = shown.answer;
+    function onAnswer(answer?: Answer<T>) {
+      if (answer && answer !== latest) {
+        latest = answer;
+        setShown(now => (now.query === query ? { key, query, answer } : now));
       }
     }
-    refresh();
     const stops = [
-      core.journal.subscribe(onChange),
-      screen?.addListener('focus', refresh),
+      query.watch({ onAnswer, isInFront: () => screen?.isFocused() ?? true }),
+      screen?.addListener('focus', query.refresh),
     ];
-    return () => {
-      latest = null;
-      clearTimeout(lull);
-      stops.forEach(stop => stop?.());
-    };
-  }, [core, screen, key, attempts]);
+    onAnswer(query.answer());
+    return () => stops.forEach(stop => stop?.());
+  }, [screen, shown]);
 
-  return {
-    data: answer.data,
-    outdated: answer.key !== key,
-    failed: !!answer.failed,
-    retry,
-  };
+  return useMemo(() => {
+    const { data, failed = false } = shown.answer ?? shown.earlier ?? {};
+    return { data, failed, outdated: !shown.answer, retry: shown.query.retry };
+  }, [shown]);
 }
 
-/** `useCoreQuery` for a function from `db/`. */
-export function useJournalQuery<T, Args extends unknown[]>(
+/** `load` must be the same function at every render. */
+export const useCoreQuery = <T, Args extends unknown[]>(
+  load: (core: Core, ...args: Args) => Promise<T>,
+  ...args: Args
+) => useQuery(ofCore(load, ...args));
+
+/** `useCoreQuery` for a function that needs only the database. */
+export const useJournalQuery = <T, Args extends unknown[]>(
   load: (db: Sql, ...args: Args) => Promise<T>,
   ...args: Args
-): Query<T> {
-  return useCoreQuery(
-    (core, ...rest: Args) => load(core.journal, ...rest),
-    ...args,
-  );
-}
+) => useQuery(ofJournal(load, ...args));

@@ -1,4 +1,5 @@
 import { useSyncExternalStore } from 'react';
+import { MINUTE } from '@/constants/time';
 import { localDay, mealTimeAt } from '@/rules/meals/mealTime';
 import { useCore } from './useCore';
 
@@ -8,4 +9,10 @@ export function useToday(): string {
   return useSyncExternalStore(onForeground, () =>
     localDay(mealTimeAt(clock.now(), clock.utcOffsetAt)),
   );
+}
+
+/** The time, to the end of this minute. A component cannot ask the clock, since its result would be kept. */
+export function useNow(): number {
+  const { clock, onForeground } = useCore().device;
+  return useSyncExternalStore(onForeground, () => Math.ceil(clock.now() / MINUTE) * MINUTE);
 }

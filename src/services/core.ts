@@ -1,6 +1,5 @@
 import { createStore } from 'jotai/vanilla';
 import { type Journal, openJournal } from '@/db/journal';
-import { journalRevisionAtom } from '@/store/atoms/journal';
 import { launchProgressAtom } from '@/store/atoms/launch';
 import { networkAtom } from '@/store/atoms/network';
 import type { Device } from '@/types/platform';
@@ -30,7 +29,6 @@ export async function openCore(
         fraction,
       }),
   });
-  journal.subscribe(() => store.set(journalRevisionAtom, count => count + 1));
   store.set(networkAtom, network);
   device.network.subscribe(state => store.set(networkAtom, state));
   const core = { device, journal, store };

@@ -1,6 +1,6 @@
 import { createContext, useContext } from 'react';
-import { StyleSheet } from 'react-native';
-import { LIGHT, type Palette } from './palettes';
+import { StyleSheet, type TextStyle } from 'react-native';
+import { type Ink, LIGHT, type Palette } from './palettes';
 
 export const PaletteContext = createContext(LIGHT);
 
@@ -16,5 +16,26 @@ export function themedStyles<T extends StyleSheet.NamedStyles<T>>(
     const sheet = sheets.get(palette) ?? StyleSheet.create(build(palette));
     sheets.set(palette, sheet);
     return sheet;
+  };
+}
+
+/** A text style for each colour. */
+export const useInks = themedStyles(
+  ({ dark: _, ...inks }) =>
+    Object.fromEntries(
+      Object.entries(inks).map(([ink, color]) => [ink, { color }]),
+    ) as Record<Ink, TextStyle>,
+);
+
+/** Gives a function that returns the style for a value, built once for each. Give it few values. */
+export function styleFor<Value, Style extends TextStyle>(
+  build: (value: Value) => Style,
+) {
+  const styles = new Map<Value, Style>();
+  return (value: Value): Style => {
+    const style =
+      styles.get(value) ?? StyleSheet.create({ style: build(value) }).style;
+    styles.set(value, style);
+    return style;
   };
 }

@@ -32,6 +32,7 @@ export function ChipField({
   ...input
 }: ChipFieldProps) {
   const { field, fieldState } = useController<Record<string, string>>({ name });
+  const { ref } = field;
   const styles = useStyles();
   const palette = usePalette();
   const [focused, setFocused] = useState(false);
@@ -54,7 +55,7 @@ export function ChipField({
           {field.value.length > label.length ? field.value : label}
         </AppText>
         <TextInput
-          ref={field.ref}
+          ref={ref}
           aria-label={label}
           aria-invalid={fieldState.invalid}
           placeholder={label}

@@ -8,10 +8,11 @@ export function FormTextField({
   ...rest
 }: TextFieldProps & { name: string }) {
   const { field, fieldState } = useController<Record<string, string>>({ name });
+  const { ref } = field;
   return (
     <TextField
       {...rest}
-      ref={field.ref}
+      ref={ref}
       value={field.value}
       error={fieldState.error?.message}
       onChangeText={text => {

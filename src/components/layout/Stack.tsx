@@ -1,5 +1,5 @@
 import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
-import { GAP, READING_COLUMN } from '@/theme';
+import { GAP, READING_COLUMN, styleFor } from '@/theme';
 
 interface StackProps extends ViewProps {
   gap?: keyof typeof GAP;
@@ -11,13 +11,13 @@ export function Column({ gap, fill, style, ...rest }: StackProps) {
   return (
     <View
       {...rest}
-      style={[gap && { gap: GAP[gap] }, fill && styles.fill, style]}
+      style={[gap && spaced(gap), fill && styles.fill, style]}
     />
   );
 }
 
-export function Row({ style, ...rest }: StackProps) {
-  return <Column {...rest} style={[styles.row, style]} />;
+export function Row({ gap, fill, style, ...rest }: StackProps) {
+  return <View {...rest} style={[styles.row, gap && spaced(gap), fill && styles.fill, style]} />;
 }
 
 /** Fills the page, up to a comfortable width on a tablet. */
@@ -47,6 +47,8 @@ export function ChipStrip({ children }: Pick<ViewProps, 'children'>) {
     </ScrollView>
   );
 }
+
+const spaced = styleFor((gap: keyof typeof GAP) => ({ gap: GAP[gap] }));
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },

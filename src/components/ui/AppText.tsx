@@ -1,6 +1,6 @@
 import type { Ref } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
-import { type Ink, TYPE, usePalette } from '@/theme';
+import { type Ink, TYPE, useInks } from '@/theme';
 
 interface AppTextProps extends TextProps {
   ref?: Ref<Text>;
@@ -16,17 +16,11 @@ export function AppText({
   style,
   ...rest
 }: AppTextProps) {
-  const color = usePalette()[ink];
+  const color = useInks()[ink];
   return (
     <Text
       {...rest}
-      style={[
-        styles.text,
-        styles[kind],
-        { color },
-        centred && styles.centred,
-        style,
-      ]}
+      style={[styles.text, styles[kind], color, centred && styles.centred, style]}
     />
   );
 }

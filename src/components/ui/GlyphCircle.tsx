@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { CORNER, TONES, usePalette } from '@/theme';
+import { CORNER, styleFor, TONES, usePalette } from '@/theme';
 import type { Tone } from '@/types/feedback';
 import { Glyph, type GlyphName } from './Glyph';
 
@@ -18,11 +18,14 @@ export function GlyphCircle({
   const backgroundColor = usePalette()[tint];
   return (
     <View
-      style={[styles.circle, { width: size, height: size, backgroundColor }]}>
+      style={[styles.circle, sized(size), filled(backgroundColor)]}>
       <Glyph name={name} size={size / 2} ink={ink} />
     </View>
   );
 }
+
+const sized = styleFor((size: number) => ({ width: size, height: size }));
+const filled = styleFor((backgroundColor: string) => ({ backgroundColor }));
 
 const styles = StyleSheet.create({
   circle: {

@@ -1,5 +1,6 @@
 import { useWatch } from 'react-hook-form';
 import { dishesAt } from '@/db/editor/dishes';
+import type { Core } from '@/services/core';
 import { currencyOfForm } from '@/services/editor/currency';
 import { suggestDishNames } from '@/services/editor/dishNames';
 import { placeOfRecentDish, tableOf } from '@/services/editor/table';
@@ -32,13 +33,12 @@ export function useCurrency(): string | null {
   return useCoreQuery(currencyOfForm, values).data ?? null;
 }
 
+const estimateOf = async (_: Core, name: string) => (name ? caloriesFor(name) : null);
+
 /** The dish table's figure for the name as typed. */
 export function useCalorieEstimate(): number | null {
   const dish = useFormValue('dishName').trim();
-  const query = useCoreQuery(
-    async (_core, name) => (name ? caloriesFor(name) : null),
-    dish,
-  );
+  const query = useCoreQuery(estimateOf, dish);
   return query.outdated ? null : (query.data ?? null);
 }
 

@@ -78,7 +78,7 @@ export function useEntryForm(start: EditorStart) {
     let drafted = start.resumed;
     const autosave = latestOnly(async () => {
       const values = form.getValues();
-      drafted ||= hasChanged(values, start.form);
+      drafted = drafted || hasChanged(values, start.form);
       if (drafted && phase.current === 'editing') {
         await autosaveDraft(core, values);
       }
@@ -128,6 +128,15 @@ export function useEntryForm(start: EditorStart) {
     [navigation],
   );
 
+  async function store(values: EntryForm) {
+    const answered = await askFirst(values);
+    if (answered) {
+      await saveForm(core, answered.form, answered.correction);
+      core.device.hapticTap();
+    }
+    return !!answered;
+  }
+
   /** Says whether the entry was saved. A second tap during a save does nothing. */
   async function save(values: EntryForm): Promise<boolean> {
     if (phase.current !== 'editing' || form.getValues('arriving')) {
@@ -135,24 +144,16 @@ export function useEntryForm(start: EditorStart) {
     }
     phase.current = 'saving';
     setSaving(true);
-    try {
-      const answered = await askFirst(values);
-      if (answered) {
-        await saveForm(core, answered.form, answered.correction);
-        core.device.hapticTap();
-      }
-      phase.current = answered ? 'over' : 'editing';
-      return !!answered;
-    } catch (error) {
+    const saved = await store(values).catch(error => {
       logError('entry.save', error);
-      phase.current = 'editing';
       setFailure(
         `${explainError(error, 'The entry could not be saved.')} Your work is still here.`,
       );
       return false;
-    } finally {
-      setSaving(phase.current === 'over');
-    }
+    });
+    phase.current = saved ? 'over' : 'editing';
+    setSaving(saved);
+    return saved;
   }
 
   return { form, photos, save, saving, failure };

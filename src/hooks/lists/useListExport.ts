@@ -2,10 +2,11 @@ import { useMemo, useState } from 'react';
 import { privateAmong } from '@/db/lists';
 import { exportList, listItems } from '@/services/lists/exportList';
 import type { ListOptions, ListToExport } from '@/types/lists';
+import { ofJournal } from '@/services/queries/sharedQueries';
 import { useCore } from '../useCore';
 import { useFeedback } from '../useFeedback';
 import { usePaging } from '../usePaging';
-import { useCoreQuery, useJournalQuery } from '../useQuery';
+import { useCoreQuery, useQuery } from '../useQuery';
 
 /** A list with the user's choices of what goes. Notes and dropped pins start unticked. */
 export function useListExport(list: ListToExport) {
@@ -19,8 +20,7 @@ export function useListExport(list: ListToExport) {
   const [busy, setBusy] = useState(false);
   const { limit, showMore } = usePaging();
 
-  // A screen keeps its list for life, and thousands of ids would make a slow query key.
-  const privacy = useJournalQuery(db => privateAmong(db, list));
+  const privacy = useQuery(ofJournal(privateAmong, list));
   const { home, dropped } = privacy.data ?? {};
   const offered = useMemo(
     () => list.ids.filter(id => !home?.has(id)),

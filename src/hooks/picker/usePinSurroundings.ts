@@ -1,16 +1,17 @@
 import { countryName } from '@/rules/venues/areaNames';
+import type { Core } from '@/services/core';
 import { areaAt } from '@/services/places/ensurePlace';
 import { placesUnderPin } from '@/services/places/suggestPlaces';
 import type { Point } from '@/types/geo';
 import { useCoreQuery } from '../useQuery';
 
+const placesUnder = async (core: Core, pin: Point | null) => pin && placesUnderPin(core, pin);
+const areaOf = async (core: Core, pin: Point | null) => pin && areaAt(core, pin);
+
 /** The city that a dropped pin is in, and the saved places that it may really be. */
 export function usePinSurroundings(pin: Point | null) {
-  const offers = useCoreQuery(
-    async (core, at) => at && placesUnderPin(core, at),
-    pin,
-  );
-  const area = useCoreQuery(async (core, at) => at && areaAt(core, at), pin);
+  const offers = useCoreQuery(placesUnder, pin);
+  const area = useCoreQuery(areaOf, pin);
   const { city, countryCode = null } = area.data ?? {};
   return {
     offers: offers.data ?? [],

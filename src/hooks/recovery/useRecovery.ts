@@ -25,7 +25,7 @@ export const useRecoveryStanding = () => useCoreQuery(recoveryStanding);
 /** Opens Recovery when there is news that the user has not seen. */
 export function useRecoveryNews(): void {
   const { navigate } = useNavigation();
-  const report = useJournalQuery(db => readDeviceState(db, 'recovery')).data;
+  const report = useJournalQuery(readDeviceState<'recovery'>, 'recovery').data;
   const isNews = report?.seen === false;
   useEffect(() => {
     if (isNews) {

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useAtomValue, useStore } from 'jotai';
 import { countFilters, NO_FILTER } from '@/rules/search/entryFilter';
-import { findPlaces, findTips } from '@/services/search/findPlaces';
+import { findInJournal } from '@/services/search/findInJournal';
 import { positionAtom } from '@/store/atoms/location';
 import {
   entryFilterAtom,
@@ -10,9 +10,9 @@ import {
 } from '@/store/atoms/search';
 import { timelineMonthAtom } from '@/store/atoms/timeline';
 import type { EntryFilter } from '@/types/search';
-import { useEntrySearch } from './useEntrySearch';
-import { useJournalQuery } from '../useQuery';
+import { usePagedQuery } from '../usePagedQuery';
 
+/** Null while the Journal simply lists everything by date. */
 export function useJournalSearch() {
   const text = useAtomValue(searchTextAtom);
   const filter = useAtomValue(entryFilterAtom);
@@ -21,22 +21,13 @@ export function useJournalSearch() {
     filter.order === 'distance' && position
       ? { lat: position.lat, lng: position.lng }
       : null;
-  const results = useEntrySearch({ ...filter, text, origin });
-  const { reading, entries = [] } = results.data ?? {};
-  const words = reading?.text ?? '';
-  const places = [
-    ...(useJournalQuery(findPlaces, words, filter).data ?? []),
-    ...(useJournalQuery(findTips, words, filter).data ?? []),
-  ];
-  const found = entries.length + places.length > 0;
-  return {
-    results,
-    places,
-    /** What was searched for instead, when the text as typed matched nothing. */
-    correction: reading?.corrected && found ? reading.text : null,
-    narrowed: text.trim() !== '' || countFilters(filter) > 0,
-    byDistance: !!origin,
-  };
+  const isNeeded =
+    text.trim() || countFilters(filter) || origin || filter.order === 'rating';
+  const query = usePagedQuery(
+    findInJournal,
+    isNeeded ? { ...filter, text, origin } : null,
+  );
+  return isNeeded ? query : null;
 }
 
 /** Gives a function that opens the Journal with just that filter. */

@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useAtomValue } from 'jotai';
+import type { Sql } from '@/db/sql';
 import { syncCounts } from '@/db/sync/counts';
 import { problemAndOutcome } from '@/rules/sync/problemText';
 import {
@@ -12,7 +13,11 @@ import { syncStatusAtom } from '@/store/atoms/sync';
 import { useCore } from '../useCore';
 import { usePreference } from '../usePreferences';
 import { useJournalQuery } from '../useQuery';
+import { useNow } from '../useToday';
 import { useClouds } from './useClouds';
+
+// A sync changes the counts without changing the journal, so the status renews them too.
+const countsAt = (db: Sql, _status: unknown) => syncCounts(db);
 
 /** Null until the counts are in, so that nothing is claimed without them. */
 export function useSyncStatus() {
@@ -21,9 +26,8 @@ export function useSyncStatus() {
   const status = useAtomValue(syncStatusAtom);
   const enabled = usePreference('syncEnabled');
   const lastSyncAt = usePreference('lastSyncAt');
-  // A sync changes the counts without changing the journal, so the status renews them too.
   const { data: counts } = useJournalQuery(
-    (db, _status) => syncCounts(db),
+    countsAt,
     useIsFocused() && status,
   );
   if (!counts) {
@@ -68,10 +72,9 @@ export function useFirstSync() {
 }
 
 export function useSyncWarning(): string | null {
-  const { clock } = useCore().device;
   const facts = {
     ...useAtomValue(syncStatusAtom),
     lastSyncAt: usePreference('lastSyncAt'),
   };
-  return syncWarning(facts, useClouds().cloud, clock.now());
+  return syncWarning(facts, useClouds().cloud, useNow());
 }

@@ -1,4 +1,5 @@
 import { tagsWithCovers } from '@/db/photos/covers';
+import type { Sql } from '@/db/sql';
 import { hiddenUsesOfTag, listOfKind, listTags } from '@/db/tags';
 import { tagDeletionMessage } from '@/rules/tags';
 import { changeTag, createTag, deleteTag } from '@/services/tags/editTags';
@@ -9,8 +10,10 @@ import { useJournalQuery } from '../useQuery';
 
 export const useTags = () => useJournalQuery(listOfKind, 'tag');
 
+const tagCards = async (db: Sql) => tagsWithCovers(db, await listTags(db));
+
 export const useTagCards = () =>
-  useJournalQuery(async db => tagsWithCovers(db, await listTags(db)));
+  useJournalQuery(tagCards);
 
 /** Each verb says whether it was carried out. */
 export function useTagActions() {

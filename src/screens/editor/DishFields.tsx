@@ -14,13 +14,14 @@ export function DishField({ autoFocus }: { autoFocus: boolean }) {
   const { field, fieldState } = useController<EntryForm, 'dishName'>({
     name: 'dishName',
   });
+  const { ref } = field;
   const form = useOpenForm();
   const names = useDishNames();
   const rename = (name: string) => form.change(renamedDish(form.read(), name));
   return (
     <Column gap="xs">
       <TextField
-        ref={field.ref}
+        ref={ref}
         label="Dish name"
         placeholder="What did you have?"
         value={field.value}

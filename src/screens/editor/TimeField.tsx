@@ -6,7 +6,7 @@ import { Chip } from '@/components/ui/Chip';
 import { useFormValue } from '@/hooks/editor/useEditorHints';
 import { useOpenForm } from '@/hooks/editor/useOpenForm';
 import { useCore, useHostViews } from '@/hooks/useCore';
-import { useToday } from '@/hooks/useToday';
+import { useNow, useToday } from '@/hooks/useToday';
 import { clueOfPhotos } from '@/rules/editor/preselect';
 import { timeSource } from '@/rules/editor/sources';
 import { withinOneMeal } from '@/rules/meals/grouping';
@@ -36,7 +36,7 @@ export function TimeField({ start, onFollowPhoto }: TimeFieldProps) {
   const { original } = start.form;
   const taken = clueOfPhotos(
     { clues: useFormValue('clues'), photos: useFormValue('photos') },
-    clock.now(),
+    useNow(),
   ).time;
 
   return (

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { SelectField } from '@/components/forms/SelectField';
-import { useCore, useHostViews } from '@/hooks/useCore';
-import { localDay, mealTimeAt } from '@/rules/meals/mealTime';
+import { useHostViews } from '@/hooks/useCore';
+import { useToday } from '@/hooks/useToday';
 import { usePalette } from '@/theme';
 import type { DatePickerProps } from '@/types/platform';
 import { shortDayLabel } from '@/rules/labels';
@@ -53,8 +53,7 @@ interface DayFieldProps {
 }
 
 export function DayField({ label, value, onChange, onClear }: DayFieldProps) {
-  const { clock } = useCore().device;
-  const today = localDay(mealTimeAt(clock.now(), clock.utcOffsetAt));
+  const today = useToday();
   return (
     <PickedField
       title={label}

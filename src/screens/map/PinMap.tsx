@@ -40,6 +40,7 @@ export function PinMap({
   onLongPress,
 }: PinMapProps) {
   const { MapSurface } = useHostViews();
+  const { handle } = map;
   const groups = usePinGroups(filter, viewport).data;
   /** Places too close together for any zoom to part. */
   const [spot, setSpot] = useState<Bounds | null>(null);
@@ -78,7 +79,7 @@ export function PinMap({
   return (
     <>
       <MapSurface
-        ref={map.handle}
+        ref={handle}
         label="Map of your places"
         interactive
         dark={usePalette().dark}

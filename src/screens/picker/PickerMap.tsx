@@ -35,6 +35,7 @@ export function PickerMap({ picker, onChoose }: PickerMapProps) {
   const { MapSurface } = useHostViews();
   const { position, findUser } = usePosition();
   const { map, pin, dropPin } = picker;
+  const { handle } = map;
   const { suggestions } = picker.results;
   const isOnUser = position && isSameSpot(position, map.camera);
   const markers = useMemo(
@@ -61,7 +62,7 @@ export function PickerMap({ picker, onChoose }: PickerMapProps) {
   return (
     <>
       <MapSurface
-        ref={map.handle}
+        ref={handle}
         label="Map for choosing a place"
         interactive
         dark={usePalette().dark}

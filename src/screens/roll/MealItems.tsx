@@ -7,7 +7,8 @@ import { PhotoTile } from '@/components/ui/PhotoTile';
 import { useTownAt } from '@/hooks/places/useTownAt';
 import { useDishActions } from '@/hooks/roll/useDishActions';
 import { useMealActions } from '@/hooks/roll/useMealActions';
-import { useCore, useHostViews } from '@/hooks/useCore';
+import { useHostViews } from '@/hooks/useCore';
+import { useNow } from '@/hooks/useToday';
 import { usePhotoUris } from '@/hooks/usePhotoUris';
 import { usePreference } from '@/hooks/usePreferences';
 import { wallClock } from '@/rules/meals/mealTime';
@@ -30,7 +31,7 @@ export function MealItem({ offer, ...head }: MealItemProps) {
     <MealHead
       {...head}
       town={useTownAt(head.meal.lead.place)}
-      now={useCore().device.clock.now()}
+      now={useNow()}
       offer={offer?.name}
       onChoosePlace={() => choosePlace()}
       onTakeOffer={() => offer && acceptPlace(offer)}
@@ -46,7 +47,7 @@ interface DishItemProps {
 
 export function DishItem({ dish, ...row }: DishItemProps) {
   const { skip, acceptGuess } = useDishActions(dish);
-  const { clock } = useCore().device;
+  const now = useNow();
   const hideCalories = usePreference('hideCalories');
   const coverUri = usePhotoUris().thumbnail(dish.photos[0]);
   return dish.skipped ? (
@@ -67,7 +68,7 @@ export function DishItem({ dish, ...row }: DishItemProps) {
       {...row}
       dish={dish}
       coverUri={coverUri}
-      now={clock.now()}
+      now={now}
       hideCalories={hideCalories}
       onGuess={acceptGuess}
     />

@@ -14,7 +14,7 @@ import { MAX_ROLL_PHOTOS } from '@/constants/roll';
 import { useDishRatings } from '@/hooks/roll/useDishRatings';
 import { useFinishRoll } from '@/hooks/roll/useFinishRoll';
 import { useRoll, useRollIntake } from '@/hooks/roll/useRoll';
-import { useCore } from '@/hooks/useCore';
+import { useNow } from '@/hooks/useToday';
 import { dishesToSave } from '@/rules/roll/dishes';
 import { leftOutReport, saveLabel } from '@/rules/roll/wording';
 import { GAP, READING_COLUMN } from '@/theme';
@@ -52,7 +52,7 @@ function Review({
 }: ReturnType<typeof useFinishRoll> & { onBack(): void }) {
   const query = useRoll();
   const intake = useRollIntake();
-  const now = useCore().device.clock.now();
+  const now = useNow();
   const [menuOpen, setMenuOpen] = useState(false);
   const [tab, setTab] = useState<'dishes' | 'aside'>('dishes');
   const [chosen, setChosen] = useState<string[]>([]);

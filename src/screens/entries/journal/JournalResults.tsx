@@ -1,5 +1,4 @@
-import { useAtomValue, useSetAtom } from 'jotai';
-import { useMemo } from 'react';
+import { useSetAtom } from 'jotai';
 import { BlankState } from '@/components/feedback/BlankState';
 import { Notice } from '@/components/feedback/Notice';
 import { Pending } from '@/components/feedback/Pending';
@@ -12,7 +11,6 @@ import {
 } from '@/hooks/search/useJournalSearch';
 import { dishRow } from '@/rules/meals/journalRows';
 import { timelineRows } from '@/rules/timeline/months';
-import { entryFilterAtom } from '@/store/atoms/search';
 import { choosingMonthAtom } from '@/store/atoms/timeline';
 import { EntryList, type EntryListProps } from '../EntryList';
 import { LaterMonths, MonthSheet } from '../../timeline/MonthJump';
@@ -30,84 +28,60 @@ interface JournalResultsProps extends Pick<
   onSelectAll(): void;
 }
 
+/** The timeline, which stays until a search has something to put in its place. */
 export function JournalResults(props: JournalResultsProps) {
-  const { results, places, correction, narrowed, byDistance } =
-    useJournalSearch();
+  const { grid, selection, onOpen, onSelectAll } = props;
+  const search = useJournalSearch();
   const timeline = useTimeline();
   const yearAgo = useYearAgo();
   const setChoosingMonth = useSetAtom(choosingMonthAtom);
-  const { order } = useAtomValue(entryFilterAtom);
-  const byMonth = !narrowed && !byDistance && order !== 'rating';
-  const source = byMonth ? timeline : results;
-  const entries = results.data?.entries;
+  const found = search?.data;
+  const source = search && (found || search.failed) ? search : timeline;
   const { meals, months, upTo = null } = timeline.data ?? {};
-  const rows = useMemo(
-    () =>
-      byMonth
-        ? meals &&
-          months &&
-          timelineRows(meals, months, { asDishes: props.grid, upTo })
-        : entries?.map(dishRow),
-    [byMonth, meals, months, upTo, props.grid, entries],
-  );
+  const rows = found
+    ? found.entries.map(dishRow)
+    : meals && months && timelineRows(meals, months, { asDishes: grid, upTo });
   // The card would push the first rows down if it came after them.
-  if (!rows || yearAgo.loading) {
+  if (!rows || source.failed || yearAgo.loading) {
     return <Pending query={source} />;
   }
 
-  const header = (
+  const header = found?.narrowed ? (
     <Column>
-      {correction ? (
-        <Notice icon="search" text={`Showing results for “${correction}”`} />
+      {found.correction ? (
+        <Notice icon="search" text={`Showing results for “${found.correction}”`} />
       ) : null}
-      {narrowed ? (
-        <FoundPlaces
-          places={places}
-          alone={results.data?.entries.length === 0}
-        />
-      ) : (
-        <>
-          {rows.length > 0 && <SyncNotice />}
-          <DraftShelf />
-          {byMonth && !upTo && yearAgo.dish && (
-            <YearAgoCard
-              dish={yearAgo.dish}
-              onOpen={props.onOpen}
-              onDismiss={yearAgo.dismiss}
-            />
-          )}
-        </>
-      )}
-      {narrowed && results.data && rows.length > 0 && (
+      <FoundPlaces places={found.places} alone={!rows.length} />
+      {rows.length > 0 && (
         <SearchSummary
-          results={results.data}
-          onSelectAll={props.selection?.chosen ? undefined : props.onSelectAll}
+          results={found}
+          onSelectAll={selection?.chosen ? undefined : onSelectAll}
         />
       )}
     </Column>
+  ) : (
+    <Column>
+      {rows.length > 0 && <SyncNotice />}
+      <DraftShelf />
+      {!found && !upTo && yearAgo.dish && (
+        <YearAgoCard dish={yearAgo.dish} onOpen={onOpen} onDismiss={yearAgo.dismiss} />
+      )}
+    </Column>
   );
-  const noMatches = places.length ? null : <NoMatches />;
+  const noMatches = found?.places.length ? null : <NoMatches />;
 
   return (
     <>
-      {byMonth && months && upTo && (
-        <LaterMonths months={months} shown={upTo} />
-      )}
+      {!found && months && upTo && <LaterMonths months={months} shown={upTo} />}
       <EntryList
         {...props}
         rows={rows}
-        subject={byMonth ? `up to ${upTo}` : results.data?.key}
+        subject={JSON.stringify(found?.search ?? upTo)}
         onMonthPress={() => setChoosingMonth(true)}
         onEndReached={source.loadMore}
-        showDistance={byDistance}
+        showDistance={!!found?.search.origin}
         header={header}
-        empty={
-          narrowed || source.outdated ? (
-            noMatches
-          ) : (
-            <EmptyJournal title="Your journal is empty" />
-          )
-        }
+        empty={found?.narrowed ? noMatches : <EmptyJournal title="Your journal is empty" />}
       />
       <MonthSheet />
     </>

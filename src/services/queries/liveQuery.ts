@@ -1,0 +1,125 @@
+import { SECOND } from '@/constants/time';
+import { keepUnchanged } from '@/utils/keepUnchanged';
+import { logError } from '@/utils/log';
+import type { Core } from '../core';
+
+/** How long a screen that is out of sight lets the one in front go first. */
+const LULL = 400;
+const KEPT_UNWATCHED = 2 * SECOND;
+
+export interface Answer<T> {
+  data?: T;
+  failed?: true;
+}
+
+interface Watcher<T> {
+  isInFront(): boolean;
+  onAnswer(answer: Answer<T>): void;
+}
+
+interface Run<T> {
+  done: Promise<void>;
+  answer?: Answer<T>;
+}
+
+type Timer = ReturnType<typeof setTimeout>;
+
+/** A read that runs again, while it is watched, after each write to a table that it used. */
+export function createLiveQuery<T>(
+  core: Core,
+  read: (core: Core) => Promise<T>,
+  onEnd: () => void,
+) {
+  const watchers = new Set<Watcher<T>>();
+  let topics = new Set<string>();
+  let latest: Answer<T> | undefined;
+  /** Null once a write has outdated it. */
+  let run: Run<T> | null = null;
+  let started = 0;
+  let rerun: Timer | undefined;
+  let expiry: Timer | undefined;
+  let unsubscribe: (() => void) | undefined;
+
+  function start() {
+    const turn = ++started;
+    topics = new Set();
+    const journal = { ...core.journal, ...core.journal.reader(topics) };
+    const thisRun: Run<T> = {
+      done: read({ ...core, journal })
+        .then(
+          (data): Answer<T> => ({ data }),
+          (error): Answer<T> => {
+            logError('screen.query', error);
+            return { failed: true };
+          },
+        )
+        .then(result => {
+          if (turn === started) {
+            const answer = keepUnchanged(latest, result);
+            latest = thisRun.answer = answer;
+            watchers.forEach(watcher => watcher.onAnswer(answer));
+          }
+        }),
+    };
+    return thisRun;
+  }
+
+  function outdate() {
+    run = null;
+    clearTimeout(rerun);
+    // A save often closes the screen that made it, so who is in front is asked a moment later.
+    rerun = setTimeout(() => {
+      if ([...watchers].some(watcher => watcher.isInFront())) {
+        void refresh();
+      } else if (watchers.size) {
+        rerun = setTimeout(refresh, LULL);
+      }
+    });
+  }
+
+  function endIfUnwatched() {
+    clearTimeout(expiry);
+    expiry = setTimeout(() => {
+      if (!watchers.size) {
+        unsubscribe?.();
+        unsubscribe = undefined;
+        run = null;
+        onEnd();
+      }
+    }, KEPT_UNWATCHED);
+  }
+
+  /** Reads, unless it is up to date or already reading. */
+  function refresh(): Promise<void> {
+    if (!unsubscribe) {
+      unsubscribe = core.journal.subscribe(change => {
+        if ([...change.topics].some(topic => topics.has(topic))) {
+          outdate();
+        }
+      });
+      endIfUnwatched();
+    }
+    run ??= start();
+    return run.done;
+  }
+
+  return {
+    refresh,
+    /** Undefined unless it is up to date. */
+    answer: () => run?.answer,
+    retry() {
+      run = null;
+      void refresh();
+    },
+    watch(watcher: Watcher<T>) {
+      watchers.add(watcher);
+      void refresh();
+      return () => {
+        watchers.delete(watcher);
+        endIfUnwatched();
+      };
+    },
+  };
+}
+
+export type LiveQuery<T> = ReturnType<typeof createLiveQuery<T>>;

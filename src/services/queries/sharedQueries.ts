@@ -1,0 +1,50 @@
+import type { Sql } from '@/db/sql';
+import type { Core } from '../core';
+import { createLiveQuery, type LiveQuery } from './liveQuery';
+
+/** Something to read. Two with the same function and arguments, compared as JSON, are the same. */
+export interface Reading<T> {
+  key: string;
+  read(core: Core): Promise<T>;
+}
+
+const loaderIds = new Map<unknown, number>();
+
+function keyOf(load: unknown, args: unknown[]): string {
+  const id = loaderIds.get(load) ?? loaderIds.size;
+  loaderIds.set(load, id);
+  return id + JSON.stringify(args);
+}
+
+export const ofCore = <T, Args extends unknown[]>(
+  load: (core: Core, ...args: Args) => Promise<T>,
+  ...args: Args
+): Reading<T> => ({ key: keyOf(load, args), read: core => load(core, ...args) });
+
+export const ofJournal = <T, Args extends unknown[]>(
+  load: (db: Sql, ...args: Args) => Promise<T>,
+  ...args: Args
+): Reading<T> => ({
+  key: keyOf(load, args),
+  read: core => load(core.journal, ...args),
+});
+
+const byApp = new WeakMap<Core['store'], Map<string, LiveQuery<unknown>>>();
+
+const findQuery = <T>({ store }: Core, { key }: Reading<T>) =>
+  byApp.get(store)?.get(key) as LiveQuery<T> | undefined;
+
+/** The one query for a reading, whichever screens ask. It has started by the time this returns. */
+export function queryFor<T>(core: Core, reading: Reading<T>): LiveQuery<T> {
+  const queries = byApp.get(core.store) ?? new Map();
+  const query =
+    findQuery(core, reading) ??
+    createLiveQuery(core, reading.read, () => queries.delete(reading.key));
+  byApp.set(core.store, queries.set(reading.key, query));
+  void query.refresh();
+  return query;
+}
+
+/** What a reading gave, if that is at hand and up to date. A longer list goes on from it. */
+export const alreadyRead = <T>(core: Core, reading: Reading<T>) =>
+  findQuery(core, reading)?.answer()?.data;

@@ -1,0 +1,48 @@
+import { countFilters } from '@/rules/search/entryFilter';
+import type { Place } from '@/types/journal';
+import type { EntryResults, EntrySearch } from '@/types/search';
+import type { Tip } from '@/types/tips';
+import type { Core } from '../core';
+import { alreadyRead, ofCore } from '../queries/sharedQueries';
+import { findPlaces, findTips } from './findPlaces';
+import { PAGE_SIZE, searchEntries } from './searchEntries';
+
+export interface JournalFinds extends EntryResults {
+  search: EntrySearch;
+  /** False when it only sorts. */
+  narrowed: boolean;
+  places: (Place | Tip)[];
+}
+
+/** The first pages of all that a search finds. Each further page reads only itself. */
+export async function findInJournal(
+  core: Core,
+  search: EntrySearch | null,
+  pages: number,
+): Promise<JournalFinds | null> {
+  if (!search) {
+    return null;
+  }
+  const { journal } = core;
+  const earlier = alreadyRead(core, ofCore(findInJournal, search, pages - 1));
+  const results = await searchEntries(
+    journal,
+    search,
+    pages * PAGE_SIZE,
+    earlier ?? undefined,
+  );
+  const { text, corrected } = results.reading;
+  const places = (
+        await Promise.all([
+          findPlaces(journal, text, search),
+          findTips(journal, text, search),
+        ])
+      ).flat();
+  return {
+    ...results,
+    search,
+    places,
+    correction: corrected && places.length ? text : results.correction,
+    narrowed: search.text.trim() !== '' || countFilters(search) > 0,
+  };
+}
