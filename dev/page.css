@@ -39,6 +39,11 @@ body {
   display: flex;
 }
 
+/* Like a phone, spend nothing on a screen that is behind another. */
+[data-covered='true'] {
+  content-visibility: hidden;
+}
+
 /* A phone's largest text size. Icons stay as they are. */
 [data-large-text='true'] #root [dir='auto']:not([aria-hidden]) {
   zoom: 2;

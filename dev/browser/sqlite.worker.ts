@@ -1,4 +1,4 @@
-import init, { type Database, type SAHPoolUtil } from '@sqlite.org/sqlite-wasm';
+import init, { type Database, type PreparedStatement, type SAHPoolUtil } from '@sqlite.org/sqlite-wasm';
 import type { SqlValue } from '@/types/sql';
 
 export type DatabaseRequest =
@@ -16,6 +16,36 @@ const opening = new Promise<void>(resolve => {
 
 let database: Database | null = null;
 
+const KEPT_STATEMENTS = 200;
+const statements = new Map<string, PreparedStatement>();
+
+function prepared(open: Database, sql: string) {
+  const statement = statements.get(sql) ?? open.prepare(sql);
+  statements.delete(sql);
+  statements.set(sql, statement);
+  const [oldest] = statements;
+  if (oldest && statements.size > KEPT_STATEMENTS) {
+    statements.delete(oldest[0]);
+    oldest[1].finalize();
+  }
+  return statement;
+}
+
+function rowsOf(statement: PreparedStatement, params: readonly SqlValue[]) {
+  const rows = [];
+  try {
+    if (params.length) {
+      statement.bind([...params]);
+    }
+    while (statement.step()) {
+      rows.push(statement.get({}));
+    }
+    return rows;
+  } finally {
+    statement.reset(true);
+  }
+}
+
 function answer(pool: SAHPoolUtil, request: DatabaseRequest) {
   if ('sql' in request) {
     const { sql, params } = request;
@@ -23,8 +53,9 @@ function answer(pool: SAHPoolUtil, request: DatabaseRequest) {
     database ??= new pool.OpfsSAHPoolDb(FILE).exec(
       'PRAGMA locking_mode = EXCLUSIVE',
     );
-    return database.selectObjects(sql, params.length ? [...params] : undefined);
+    return rowsOf(prepared(database, sql), params);
   }
+  statements.clear();
   database?.close();
   database = null;
   if (request.file === 'read') {

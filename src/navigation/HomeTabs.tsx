@@ -13,10 +13,11 @@ import { SyncSheets } from '@/screens/sync/SyncSheets';
 import { TagsScreen } from '@/screens/tags/TagsScreen';
 import type { TabRoutes } from '@/types/routes';
 import { focusedOnly } from './FocusedOnly';
+import { TabsAhead } from './TabsAhead';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
-const tabBar = (props: BottomTabBarProps) => <BottomTabs {...props} />;
+const tabBar = (props: BottomTabBarProps) => (<><BottomTabs {...props} /><TabsAhead navigation={props.navigation} /></>);
 
 export function HomeTabs() {
   useInterruptedDraft();

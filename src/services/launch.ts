@@ -1,6 +1,7 @@
 import { createStore } from 'jotai/vanilla';
 import { DAY, SECOND } from '@/constants/time';
 import { forgetOldSittings } from '@/db/editor/sittings';
+import { firstScreenDrawnAtom } from '@/store/atoms/launch';
 import type { Device } from '@/types/platform';
 import { logError, logged } from '@/utils/log';
 import { followRegion } from '@/utils/region';
@@ -20,6 +21,7 @@ import { clearStalePicks } from './roll/picks';
 import { keepFiltersOnTags } from './tags/followTags';
 import { startWatchFeed } from './watch/feed';
 
+const LONGEST_LAUNCH = 2 * SECOND;
 const TIDY_DELAY = 5 * SECOND;
 
 /** Tidies soon after launch, and purges at most daily after that. A failure waits for the next time. */
@@ -47,17 +49,27 @@ function startTidying(core: Core): void {
   onForeground(purgeIfDue);
 }
 
+function afterFirstScreen({ store }: Core, work: () => void) {
+  const stop = store.sub(firstScreenDrawnAtom, () => {
+    stop();
+    work();
+  });
+  setTimeout(() => store.set(firstScreenDrawnAtom, true), LONGEST_LAUNCH);
+}
+
 function startBackgroundWork(core: Core): Core {
   const updateLocation = () => locate(core, { ask: false });
   void updateLocation();
   core.device.onForeground(updateLocation);
   watchForDamage(core);
+  afterFirstScreen(core, () => {
   // Sync comes second, or it would fill a missing journal before that was noticed.
   void claimPhotoFolder(core)
     .catch(logged('launch.photoFolder'))
     .then(() => startSync(core));
   startWatchFeed(core);
   startFindingTowns(core);
+  });
   keepFiltersOnTags(core);
   startTidying(core);
   return core;
@@ -81,6 +93,8 @@ function createLauncher(host: Device) {
     );
     return opening;
   }
+  // The journal opens while the screens' code loads. They hear of a failure when they ask.
+  open().catch(() => undefined);
   return { store, open, unlock: () => unlock({ device, store }) };
 }
 

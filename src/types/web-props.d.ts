@@ -4,6 +4,7 @@ import 'react-native';
 declare module 'react-native' {
   interface ViewProps {
     inert?: boolean;
+    dataSet?: Record<string, unknown>;
   }
   interface SwitchProps {
     activeThumbColor?: string;

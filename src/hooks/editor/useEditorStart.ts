@@ -1,35 +1,55 @@
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
+import type { Core } from '@/services/core';
 import {
   type EditorStart,
+  startBlank,
   startEditing,
   startNextDish,
 } from '@/services/editor/drafts';
+import { alreadyRead, ofCore } from '@/services/queries/sharedQueries';
 import type { EntryForm } from '@/types/drafts';
 import type { EditorTarget } from '@/types/routes';
+import { logError } from '@/utils/log';
 import { useCore } from '../useCore';
+
+/** A new entry is never read ahead, since each needs an id and a time of its own. */
+export const editorReadings = (target?: EditorTarget) =>
+  target?.entryId ? [ofCore(startEditing, target)] : [];
+
+function startAtHand(core: Core, target?: EditorTarget) {
+  const [reading] = editorReadings(target);
+  return target ? reading && alreadyRead(core, reading) : startBlank(core);
+}
 
 /** What the editor starts from. It is read once, so that a sync never resets the form. */
 export function useEditorStart(target: EditorTarget | undefined) {
   const core = useCore();
-  const [state, setState] = useState<{
-    start?: EditorStart | null;
-    failed: boolean;
-  }>({ failed: false });
+  const [state, setState] = useState(() => ({
+    target,
+    start: startAtHand(core, target),
+    failed: false,
+  }));
 
-  const adopt = useCallback((loading: Promise<EditorStart | null>) => {
+  const adopt = (loading: Promise<EditorStart | null>) =>
     loading.then(
-      start => setState({ start, failed: false }),
-      () => setState({ failed: true }),
+      start => setState({ target, start, failed: false }),
+      error => {
+        logError('editor.start', error);
+        setState({ target, start: undefined, failed: true });
+      },
     );
-  }, []);
-  const retry = useCallback(
-    () => adopt(startEditing(core, target ?? {})),
-    [adopt, core, target],
-  );
-  useEffect(retry, [retry]);
+  const retry = () => adopt(startEditing(core, target ?? {}));
+
+  const follow = useEffectEvent((wanted?: EditorTarget) => {
+    if (state.start === undefined || state.target !== wanted) {
+      void retry();
+    }
+  });
+  useEffect(() => follow(target), [target]);
 
   return {
-    ...state,
+    start: state.start,
+    failed: state.failed,
     retry,
     startNext: (saved: EntryForm) => adopt(startNextDish(core, saved)),
   };

@@ -1,20 +1,36 @@
+import { useState } from 'react';
 import { KEEP_DELETED_DAYS } from '@/constants/limits';
 import { deletedEntries, findEntry } from '@/db/entries';
+import { listUndoneImports } from '@/db/import/imports';
 import { mealAt } from '@/db/meals';
 import { deleteEntry, restoreEntry } from '@/services/entries/deleteEntry';
+import { ofJournal } from '@/services/queries/sharedQueries';
 import type { Entry } from '@/types/journal';
 import { useCore } from '../useCore';
 import { useFeedback } from '../useFeedback';
-import { useJournalQuery } from '../useQuery';
+import { useJournalQuery, useQuery } from '../useQuery';
+
+export const entryReading = (id: string) => ofJournal(findEntry, id);
 
 /** Its data is null when the entry is not in the journal. */
-export const useEntry = (id: string) => useJournalQuery(findEntry, id);
+export const useEntry = (id: string) => useQuery(entryReading(id));
 
 export const useMealOf = (entry: Entry) =>
   useJournalQuery(mealAt, entry.place.id, entry.eatenAt).data;
 
-export const useDeletedEntries = (limit: number) =>
-  useJournalQuery(deletedEntries, limit);
+const DELETED_PAGE = 50;
+
+export const deletedReadings = () => [
+  ofJournal(deletedEntries, DELETED_PAGE),
+  ofJournal(listUndoneImports),
+];
+
+export function useDeletedEntries() {
+  const [limit, setLimit] = useState(DELETED_PAGE);
+  const query = useJournalQuery(deletedEntries, limit);
+  const showMore = () => setLimit((query.data?.length ?? 0) + DELETED_PAGE);
+  return { ...query, showMore: query.data?.length === limit ? showMore : undefined };
+}
 
 /** Each verb says whether it was carried out. */
 export function useEntryDeletion() {

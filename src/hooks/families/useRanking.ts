@@ -6,17 +6,22 @@ import {
   readStanding,
   wholeRanking,
 } from '@/services/families/readRanking';
+import { ofJournal } from '@/services/queries/sharedQueries';
 import type { RankingArea } from '@/types/families';
 import type { EntrySummary } from '@/types/journal';
 import { useCore } from '../useCore';
 import { useFeedback } from '../useFeedback';
-import { useJournalQuery } from '../useQuery';
+import { useQuery } from '../useQuery';
 
 const TOP = 10;
 const MORE = 20;
 
-export const useStanding = (entryId: string) =>
-  useJournalQuery(readStanding, entryId);
+export const standingReading = (entryId: string) => ofJournal(readStanding, entryId);
+
+export const useStanding = (entryId: string) => useQuery(standingReading(entryId));
+
+export const rankingReading = (family: string, area: RankingArea = null, count = TOP) =>
+  ofJournal(readRanking, family, area, count);
 
 export function useRanking(family: string) {
   const core = useCore();
@@ -25,7 +30,7 @@ export function useRanking(family: string) {
   const [area, setArea] = useState<RankingArea>(null);
   const [count, setCount] = useState(TOP);
   return {
-    query: useJournalQuery(readRanking, family, area, count),
+    query: useQuery(rankingReading(family, area, count)),
     area,
     setArea,
     showMore: () => setCount(count + MORE),

@@ -4,15 +4,18 @@ import { latestIn } from '@/db/insights/scope';
 import type { Sql } from '@/db/sql';
 import { readInsights } from '@/services/insights/readInsights';
 import { readYear } from '@/services/insights/readYear';
+import { ofJournal } from '@/services/queries/sharedQueries';
 import type { EntryScope, Year } from '@/types/insights';
 import { scopeOfYear } from '@/rules/insights/figures';
 import { dotted } from '@/utils/text';
 import { usePaging } from '../usePaging';
-import { useJournalQuery } from '../useQuery';
+import { useJournalQuery, useQuery } from '../useQuery';
 
-export const useInsights = (year: Year) => useJournalQuery(readInsights, year);
+export const insightsReading = (year: Year) => ofJournal(readInsights, year);
+export const useInsights = (year: Year) => useQuery(insightsReading(year));
 
-export const useYearInFood = (year: string) => useJournalQuery(readYear, year);
+export const yearReading = (year: string) => ofJournal(readYear, year);
+export const useYearInFood = (year: string) => useQuery(yearReading(year));
 
 /** Gives a function that opens the entries behind one of a year's figures. */
 export function useOpenFigure(year: Year) {

@@ -1,3 +1,5 @@
+import { useSetAtom } from 'jotai';
+import { useEffect } from 'react';
 import { latestPhotosAt } from '@/db/photos/covers';
 import { bestEntryAt } from '@/db/entries';
 import { bestPinsIn, pinCorners, pinKinds } from '@/db/map/pins';
@@ -5,6 +7,7 @@ import { withGlances } from '@/db/places/placeHistory';
 import { findPlace } from '@/db/places/places';
 import type { Sql } from '@/db/sql';
 import { countMatches, pinsInView } from '@/services/places/mapView';
+import { firstScreenDrawnAtom } from '@/store/atoms/launch';
 import type { Bounds } from '@/types/geo';
 import type { PinFilter, Viewport } from '@/types/pins';
 import { useJournalQuery } from '../useQuery';
@@ -30,8 +33,17 @@ export const usePinSummary = (placeId: string) =>
 
 export const usePinKinds = () => useJournalQuery(pinKinds).data;
 
-export const usePinGroups = (filter: PinFilter, viewport: Viewport) =>
-  useJournalQuery(pinsInView, filter, viewport);
+export function usePinGroups(filter: PinFilter, viewport: Viewport) {
+  const query = useJournalQuery(pinsInView, filter, viewport);
+  const setDrawn = useSetAtom(firstScreenDrawnAtom);
+  const hasPins = !!query.data;
+  useEffect(() => {
+    if (hasPins) {
+      requestIdleCallback(() => setDrawn(true));
+    }
+  }, [hasPins, setDrawn]);
+  return query;
+}
 
 export const useMatches = (filter: PinFilter, viewport: Viewport) =>
   useJournalQuery(countMatches, filter, viewport);

@@ -8,7 +8,8 @@ import {
 import { findPlace } from '@/db/places/places';
 import type { Sql } from '@/db/sql';
 import { tagsOfPlace } from '@/db/tags';
-import { useJournalQuery } from '../useQuery';
+import { ofJournal } from '@/services/queries/sharedQueries';
+import { useQuery } from '../useQuery';
 
 const FIRST_FEW = { again: 5, fine: 2, skip: 3, visits: 3 };
 
@@ -29,11 +30,13 @@ async function readHistory(db: Sql, placeId: string, limits: typeof FIRST_FEW) {
 
 export type PlaceHistory = NonNullable<Awaited<ReturnType<typeof readHistory>>>;
 
+export const historyReading = (placeId: string, limits = FIRST_FEW) => ofJournal(readHistory, placeId, limits);
+
 /** All that a place's screen shows. Its data is null when there is no such place. */
 export function usePlaceHistory(placeId: string) {
   const [limits, setLimits] = useState(FIRST_FEW);
   return {
-    query: useJournalQuery(readHistory, placeId, limits),
+    query: useQuery(historyReading(placeId, limits)),
     showMore: (part: keyof typeof limits) =>
       setLimits({ ...limits, [part]: limits[part] + 12 }),
   };

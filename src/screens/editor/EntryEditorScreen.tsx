@@ -2,6 +2,7 @@ import { BlankState } from '@/components/feedback/BlankState';
 import { Pending } from '@/components/feedback/Pending';
 import { Page } from '@/components/layout/Page';
 import { useEditorStart } from '@/hooks/editor/useEditorStart';
+import { useGo } from '@/hooks/useGo';
 import type { EntryForm } from '@/types/drafts';
 import type { ScreenProps } from '@/types/routes';
 import { EntryEditor } from './EntryEditor';
@@ -10,13 +11,14 @@ export function EntryEditorScreen({
   navigation,
   route,
 }: ScreenProps<'EntryEditor'>) {
+  const go = useGo();
   const { start, startNext, ...query } = useEditorStart(route.params);
 
   function showSaved(form: EntryForm) {
     if (form.original) {
       navigation.goBack();
     } else {
-      navigation.replace('EntryDetail', { entryId: form.id });
+      go('EntryDetail', { entryId: form.id }, 'replace');
     }
   }
 

@@ -1,14 +1,14 @@
-import { useNavigation } from '@react-navigation/native';
 import { IconButton } from '@/components/ui/IconButton';
+import { useGo } from '@/hooks/useGo';
 
 export function AddEntryButton() {
-  const navigation = useNavigation();
+  const go = useGo();
   return (
     <IconButton
       icon="plus"
       look="primary"
       label="Add entry"
-      onPress={() => navigation.navigate('EntryEditor')}
+      onPress={() => go('EntryEditor')}
     />
   );
 }

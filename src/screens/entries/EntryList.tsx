@@ -1,4 +1,4 @@
-import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useCallback, useLayoutEffect, useRef } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
@@ -10,6 +10,7 @@ import { usePhotoUris } from '@/hooks/usePhotoUris';
 import { useDistanceLabel } from '@/hooks/usePosition';
 import type { Selection } from '@/hooks/selection/useSelection';
 import { useToday } from '@/hooks/useToday';
+import { useGo } from '@/hooks/useGo';
 import type { JournalRow } from '@/rules/meals/journalRows';
 import { GAP } from '@/theme';
 
@@ -40,7 +41,7 @@ export function EntryList(props: EntryListProps) {
   const { grid, columns = 1, openId, onOpen } = props;
   const { chosen, toggle } = props.selection ?? {};
   const list = useRef<FlashListRef<JournalRow>>(null);
-  const navigation = useNavigation();
+  const go = useGo();
   const { thumbnail } = usePhotoUris();
   const distanceTo = useDistanceLabel();
   const today = useToday();
@@ -51,7 +52,7 @@ export function EntryList(props: EntryListProps) {
   );
 
   const openPlace = useCallback(
-    (placeId: string) => navigation.navigate('Place', { placeId }),
+    (placeId: string) => go('Place', { placeId }),
     [navigation],
   );
 

@@ -14,6 +14,7 @@ import { useBulkEdit } from '@/hooks/selection/useBulkEdit';
 import { usePreference, useUpdatePreferences } from '@/hooks/usePreferences';
 import { useSelection } from '@/hooks/selection/useSelection';
 import { useSelectResults } from '@/hooks/selection/useSelectResults';
+import { useGo } from '@/hooks/useGo';
 import { journalViewAtom } from '@/store/atoms/search';
 import { TOUCH_SIZE, useIsWide } from '@/theme';
 import type { TripDays } from '@/types/trips';
@@ -34,6 +35,7 @@ const TILE_WIDTH = 150;
 
 export function JournalScreen() {
   const navigation = useNavigation();
+  const go = useGo();
   const update = useUpdatePreferences();
   const grid = usePreference('journalLayout') === 'grid';
   const wide = useIsWide();
@@ -55,7 +57,7 @@ export function JournalScreen() {
     (entryId: string) =>
       wide
         ? setBesideId(entryId)
-        : navigation.navigate('EntryDetail', { entryId }),
+        : go('EntryDetail', { entryId }),
     [wide, navigation],
   );
 
@@ -63,7 +65,7 @@ export function JournalScreen() {
     (familyKey: string) =>
       wide
         ? setBesideKey(familyKey)
-        : navigation.navigate('Family', { familyKey }),
+        : go('Family', { familyKey }),
     [wide, navigation],
   );
 
@@ -80,7 +82,7 @@ export function JournalScreen() {
             <IconButton
               icon="bar-chart-2"
               label="Insights"
-              onPress={() => navigation.navigate('Insights')}
+              onPress={() => go('Insights')}
             />
           </Row>
         ),

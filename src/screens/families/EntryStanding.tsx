@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { ActionButton } from '@/components/forms/ActionButton';
@@ -7,6 +6,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { useComparing } from '@/hooks/families/useComparing';
 import { useStanding } from '@/hooks/families/useRanking';
+import { useGo } from '@/hooks/useGo';
 import { standingText } from '@/rules/families/standing';
 import { themedStyles } from '@/theme';
 import { capitalised, dotted } from '@/utils/text';
@@ -16,7 +16,7 @@ import { FamilySheet } from './FamilySheet';
 /** Where an entry comes among its kind, and the quiet offer to settle a tie. */
 export function EntryStanding({ entryId }: { entryId: string }) {
   const rank = useStanding(entryId).data;
-  const navigation = useNavigation();
+  const go = useGo();
   const styles = useStyles();
   const card = useCardStyles();
   const [correcting, setCorrecting] = useState(false);
@@ -44,11 +44,9 @@ export function EntryStanding({ entryId }: { entryId: string }) {
             cuisine,
           )}
           onPress={() =>
-            navigation.navigate(
-              'Family',
+            go('Family',
               { familyKey: family.key },
-              { pop: true },
-            )
+              'return')
           }
           control={
             <IconButton

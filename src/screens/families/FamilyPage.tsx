@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useDeferredValue, useState } from 'react';
 import { BlankState } from '@/components/feedback/BlankState';
 import { Notice } from '@/components/feedback/Notice';
@@ -15,6 +14,7 @@ import { useRanking } from '@/hooks/families/useRanking';
 import { useLinks } from '@/hooks/useLinks';
 import { usePhotoUris } from '@/hooks/usePhotoUris';
 import { useDistanceLabel } from '@/hooks/usePosition';
+import { useGo } from '@/hooks/useGo';
 import { useIsShort } from '@/theme';
 import type { ScreenProps } from '@/types/routes';
 import { counted } from '@/utils/text';
@@ -32,7 +32,7 @@ interface FamilyPageProps {
 const FIRST_ROWS = 5;
 
 export function FamilyPage({ familyKey, onBack }: FamilyPageProps) {
-  const navigation = useNavigation();
+  const go = useGo();
   const { query, area, setArea, showMore, move, exportAs } =
     useRanking(familyKey);
   const { start, asking } = useComparing({ family: familyKey, area });
@@ -183,7 +183,7 @@ export function FamilyPage({ familyKey, onBack }: FamilyPageProps) {
                     : undefined
                 }
                 onPress={() =>
-                  navigation.navigate('EntryDetail', { entryId: entry.id })
+                  go('EntryDetail', { entryId: entry.id })
                 }
               />
             ),

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { MonthBars } from '@/components/insights/MonthBars';
 import { Group } from '@/components/layout/Group';
@@ -6,6 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { PhotoCard } from '@/components/ui/PhotoCard';
 import { useOpenFigure } from '@/hooks/insights/useInsights';
 import { usePhotoUris } from '@/hooks/usePhotoUris';
+import { useGo } from '@/hooks/useGo';
 import { scopeOfMonth } from '@/rules/insights/figures';
 import { countryName } from '@/rules/venues/areaNames';
 import type { Insights } from '@/services/insights/readInsights';
@@ -30,7 +30,7 @@ export function Breakdowns({ insights }: { insights: Insights }) {
     mostVisited,
     topTags,
   } = insights;
-  const { navigate } = useNavigation();
+  const go = useGo();
   const open = useOpenFigure(year);
   const openAnyYear = useOpenFigure(null);
   const { full } = usePhotoUris();
@@ -75,7 +75,7 @@ export function Breakdowns({ insights }: { insights: Insights }) {
           title={`Your ${pageYear} in food`}
           caption="The dishes, places and figures of the year"
           style={styles.year}
-          onPress={() => navigate('Year', { year: pageYear })}
+          onPress={() => go('Year', { year: pageYear })}
         />
       )}
       <SpendingRows spending={insights.spending} onOpen={open} />

@@ -3,6 +3,7 @@ import { Pending } from '@/components/feedback/Pending';
 import { Page } from '@/components/layout/Page';
 import { ReadingColumn } from '@/components/layout/Stack';
 import { useFigureEntries } from '@/hooks/insights/useInsights';
+import { useGo } from '@/hooks/useGo';
 import { dishRow } from '@/rules/meals/journalRows';
 import type { ScreenProps } from '@/types/routes';
 import { EntryList } from '../entries/EntryList';
@@ -12,6 +13,7 @@ export function FigureEntriesScreen({
   navigation,
   route,
 }: ScreenProps<'FigureEntries'>) {
+  const go = useGo();
   const { title, scope } = route.params;
   const query = useFigureEntries(scope);
   return (
@@ -27,7 +29,7 @@ export function FigureEntriesScreen({
                 message="Nothing in your journal fits this."
               />
             }
-            onOpen={entryId => navigation.push('EntryDetail', { entryId })}
+            onOpen={entryId => go('EntryDetail', { entryId }, 'push')}
             onEndReached={query.loadMore}
           />
         </ReadingColumn>

@@ -1,11 +1,13 @@
-import { useDeferredValue, useState } from 'react';
+import { type ComponentProps, useDeferredValue, useState } from 'react';
 import { BlankState } from '@/components/feedback/BlankState';
 import { Pending } from '@/components/feedback/Pending';
+import { Later } from '@/components/layout/Later';
 import { Page } from '@/components/layout/Page';
 import { ChipStrip, Column } from '@/components/layout/Stack';
 import { Chip } from '@/components/ui/Chip';
 import { MIN_ENTRIES_FOR_INSIGHTS } from '@/constants/limits';
 import { useInsights } from '@/hooks/insights/useInsights';
+import { useGo } from '@/hooks/useGo';
 import type { Year } from '@/types/insights';
 import type { ScreenProps } from '@/types/routes';
 import { counted, countedEntries } from '@/utils/text';
@@ -13,12 +15,22 @@ import { Breakdowns } from './Breakdowns';
 import { HeatMap } from './HeatMap';
 import { Tastes, TotalsStrip } from './Overview';
 
+/** After a change of year, this follows the first screenful. */
+function Below(props: ComponentProps<typeof Breakdowns>) {
+  const insights = useDeferredValue(props.insights);
+  return (
+    <>
+      <HeatMap year={insights.year} areas={insights.areas} />
+      <Breakdowns insights={insights} />
+    </>
+  );
+}
+
 export function InsightsScreen({ navigation }: ScreenProps<'Insights'>) {
+  const go = useGo();
   const [year, setYear] = useState<Year>(null);
   const query = useInsights(year);
   const insights = query.data;
-  // What lies below the first screenful follows a moment later.
-  const below = useDeferredValue(insights);
   if (year && insights && !insights.years.includes(year)) {
     setYear(null);
   }
@@ -37,7 +49,7 @@ export function InsightsScreen({ navigation }: ScreenProps<'Insights'>) {
           message={`Log ${counted(missing, 'more dish', 'more dishes')} to see what you like, and where.`}
           action={{
             text: 'Add a dish',
-            onPress: () => navigation.navigate('EntryEditor'),
+            onPress: () => go('EntryEditor'),
           }}
         />
       )}
@@ -57,8 +69,7 @@ export function InsightsScreen({ navigation }: ScreenProps<'Insights'>) {
             <TotalsStrip totals={insights} />
           </Column>
           <Tastes insights={insights} />
-          {below && <HeatMap year={below.year} areas={below.areas} />}
-          {below && <Breakdowns insights={below} />}
+<Later><Below insights={insights} /></Later>
         </>
       )}
     </Page>

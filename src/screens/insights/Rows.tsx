@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import { Group } from '@/components/layout/Group';
 import { ListRow } from '@/components/ui/ListRow';
 import { PhotoRow } from '@/components/ui/PhotoRow';
 import { MeanStars, Stars } from '@/components/ui/Stars';
 import { usePhotoUris } from '@/hooks/usePhotoUris';
+import { useGo } from '@/hooks/useGo';
 import { meanOf } from '@/rules/insights/figures';
 import type { JournalTotals } from '@/services/insights/readInsights';
 import type { EntryScope, Spending } from '@/types/insights';
@@ -20,7 +20,7 @@ export function DishRow({
   subtitle: string;
   rank?: number;
 }) {
-  const { navigate } = useNavigation();
+  const go = useGo();
   return (
     <PhotoRow
       uri={usePhotoUris().thumbnail(entry.cover)}
@@ -28,7 +28,7 @@ export function DishRow({
       title={entry.dishName}
       subtitle={subtitle}
       detail={<Stars rating={entry.rating} />}
-      onPress={() => navigate('EntryDetail', { entryId: entry.id })}
+      onPress={() => go('EntryDetail', { entryId: entry.id })}
     />
   );
 }
@@ -38,7 +38,7 @@ export function VisitedRow({
 }: {
   place: JournalTotals['mostVisited'][number];
 }) {
-  const { navigate } = useNavigation();
+  const go = useGo();
   return (
     <PhotoRow
       uri={usePhotoUris().thumbnail(place.cover)}
@@ -49,7 +49,7 @@ export function VisitedRow({
         place.city,
       )}
       detail={<MeanStars mean={meanOf(place)} />}
-      onPress={() => navigate('Place', { placeId: place.id })}
+      onPress={() => go('Place', { placeId: place.id })}
     />
   );
 }

@@ -1,10 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
 import { useAtom, useStore } from 'jotai';
 import { ScrollView, StyleSheet } from 'react-native';
 import { TagToggles } from '@/components/tags/TagToggles';
 import { Chip } from '@/components/ui/Chip';
 import type { HomeMap } from '@/hooks/map/useHomeMap';
 import { useTags } from '@/hooks/tags/useTags';
+import { useGo } from '@/hooks/useGo';
 import { SHELF_NAMES } from '@/rules/places/listing';
 import { originOfView } from '@/rules/places/tonight';
 import { positionAtom } from '@/store/atoms/location';
@@ -19,7 +19,7 @@ interface MapChipsProps {
 }
 
 export function MapChips({ map, filter, hasWishes }: MapChipsProps) {
-  const { navigate } = useNavigation();
+  const go = useGo();
   const store = useStore();
   const [byArea, setByArea] = useAtom(mapByAreaAtom);
   const change = (changes: Partial<PinFilter>) =>
@@ -65,12 +65,10 @@ export function MapChips({ map, filter, hasWishes }: MapChipsProps) {
         icon="moon"
         text="Tonight"
         onPress={() =>
-          navigate(
-            'Tonight',
+          go('Tonight',
             map.viewport
               ? { from: originOfView(map.viewport, store.get(positionAtom)) }
-              : undefined,
-          )
+              : undefined)
         }
       />
       {(hasWishes || wishesOnly) && (

@@ -3,10 +3,12 @@ import { useSetAtom } from 'jotai';
 import { useState } from 'react';
 import { MenuSheet } from '@/components/modals/MenuSheet';
 import { IconButton } from '@/components/ui/IconButton';
+import { useGo } from '@/hooks/useGo';
 import { mapByAreaAtom } from '@/store/atoms/map';
 
 export function MapMenu({ onListPlaces }: { onListPlaces?(): void }) {
   const navigation = useNavigation();
+  const go = useGo();
   const setByArea = useSetAtom(mapByAreaAtom);
   const [open, setOpen] = useState(false);
   return (
@@ -26,7 +28,7 @@ export function MapMenu({ onListPlaces }: { onListPlaces?(): void }) {
               icon: 'bar-chart-2',
               title: 'Insights',
               subtitle: 'What you like, and where',
-              onPress: () => navigation.navigate('Insights'),
+              onPress: () => go('Insights'),
             },
             {
               icon: 'target',

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { Column, Row } from '@/components/layout/Stack';
@@ -14,6 +13,7 @@ import { usePlaceActions } from '@/hooks/places/usePlaceActions';
 import { usePhotoUris } from '@/hooks/usePhotoUris';
 import { useDistanceLabel } from '@/hooks/usePosition';
 import { useToday } from '@/hooks/useToday';
+import { useGo } from '@/hooks/useGo';
 import { placeRemark, placeStanding } from '@/rules/places/listing';
 import { CORNER, GAP, TOUCH_SIZE, useIsShort } from '@/theme';
 import { dotted } from '@/utils/text';
@@ -26,7 +26,7 @@ export function PinSheet({
   placeId: string;
   onClose(): void;
 }) {
-  const { navigate } = useNavigation();
+  const go = useGo();
   const { thumbnail } = usePhotoUris();
   const { change } = usePlaceActions();
   const distanceTo = useDistanceLabel();
@@ -37,7 +37,7 @@ export function PinSheet({
     return null;
   }
   const { place, photos, onlyEntry } = data;
-  const openEntry = (entryId: string) => navigate('EntryDetail', { entryId });
+  const openEntry = (entryId: string) => go('EntryDetail', { entryId });
 
   return (
     <SheetFrame
@@ -93,7 +93,7 @@ export function PinSheet({
             onPress={() =>
               onlyEntry
                 ? openEntry(onlyEntry.id)
-                : navigate('Place', { placeId })
+                : go('Place', { placeId })
             }>
             <AppText kind="label" ink="accent">
               {onlyEntry ? 'Open entry' : 'Open place'}

@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import { ActionButton } from '@/components/forms/ActionButton';
 import { ButtonRow, Column } from '@/components/layout/Stack';
 import { SheetFrame } from '@/components/modals/SheetFrame';
 import { AppText } from '@/components/ui/AppText';
 import { useDistanceLabel } from '@/hooks/usePosition';
+import { useGo } from '@/hooks/useGo';
 import { categoryLabel } from '@/rules/venues/venueCategory';
 import type { PlaceSuggestion } from '@/types/venues';
 import { dotted } from '@/utils/text';
@@ -17,7 +17,7 @@ interface VenueSheetProps {
 
 /** A venue that was found on the map and is not in the journal. */
 export function VenueSheet({ venue, onWish, onClose }: VenueSheetProps) {
-  const { navigate } = useNavigation();
+  const go = useGo();
   const distanceTo = useDistanceLabel();
   return (
     <SheetFrame
@@ -47,7 +47,7 @@ export function VenueSheet({ venue, onWish, onClose }: VenueSheetProps) {
             kind="outlined"
             text="Add a dish"
             grow={1}
-            onPress={() => navigate('EntryEditor', { place: venue })}
+            onPress={() => go('EntryEditor', { place: venue })}
           />
           <DirectionsButton place={venue} />
         </ButtonRow>

@@ -9,6 +9,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { useShowOnMap } from '@/hooks/map/useShowOnMap';
 import { usePlaceList } from '@/hooks/places/usePlaceList';
 import { useSelection } from '@/hooks/selection/useSelection';
+import { useGo } from '@/hooks/useGo';
 import { cityTitle } from '@/rules/places/cities';
 import { NOT_ON_THE_MAP } from '@/rules/tips/tips';
 import { CORNER, useIsShort, useIsWide } from '@/theme';
@@ -18,6 +19,7 @@ import { PlaceListPage } from './list/PlaceListPage';
 
 /** One city's list and map, or the tips that have no city yet. */
 export function CityScreen({ navigation, route }: ScreenProps<'City'>) {
+  const go = useGo();
   const [choices, setChoices] = useState(route.params);
   const list = usePlaceList(choices);
   const selection = useSelection();
@@ -25,7 +27,7 @@ export function CityScreen({ navigation, route }: ScreenProps<'City'>) {
   const [wide, short] = [useIsWide(), useIsShort()];
   const paddingBottom = useSafeAreaInsets().bottom;
   const { city } = choices;
-  const open = (placeId: string) => navigation.push('Place', { placeId });
+  const open = (placeId: string) => go('Place', { placeId }, 'push');
   const map = city && <CityMap filter={{ ...choices, city }} onOpen={open} />;
 
   const header = city ? (
@@ -37,7 +39,7 @@ export function CityScreen({ navigation, route }: ScreenProps<'City'>) {
             icon="moon"
             text="Tonight"
             onPress={() =>
-              navigation.navigate('Tonight', {
+              go('Tonight', {
                 from: { kind: 'city', ...city },
               })
             }

@@ -1,5 +1,5 @@
-import { useMemo } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { Later } from '@/components/layout/Later';
 import { useHostViews } from '@/hooks/useCore';
 import { placeMarker } from '@/rules/map/clusters';
 import { cameraAt } from '@/rules/map/viewport';
@@ -16,14 +16,14 @@ export function MiniMap({ place, style }: { place: Place; style?: ViewStyle }) {
   const { MapSurface } = useHostViews();
   return (
     <View style={style ?? styles.frame}>
-      <MapSurface
+<Later><MapSurface
         key={`${place.lat} ${place.lng}`}
         label={`Map showing ${place.name}`}
         interactive={false}
         dark={usePalette().dark}
         initialCamera={cameraAt(place)}
-        markers={useMemo(() => [markerOf(place)], [place])}
-      />
+        markers={[markerOf(place)]}
+      /></Later>
     </View>
   );
 }

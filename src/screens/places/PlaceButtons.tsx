@@ -1,19 +1,19 @@
-import { useNavigation } from '@react-navigation/native';
 import { ActionButton } from '@/components/forms/ActionButton';
 import { ButtonRow } from '@/components/layout/Stack';
+import { useGo } from '@/hooks/useGo';
 import type { Place } from '@/types/journal';
 import type { ScreenProps } from '@/types/routes';
 import { DirectionsButton } from './DirectionsButton';
 
 export function PlaceButtons({ place }: { place: Place }) {
-  const { push } = useNavigation<ScreenProps<'Place'>['navigation']>();
+  const go = useGo();
   return (
     <ButtonRow>
       <ActionButton
         kind="outlined"
         text="Add a dish"
         grow={1}
-        onPress={() => push('EntryEditor', { placeId: place.id })}
+        onPress={() => go('EntryEditor', { placeId: place.id }, 'push')}
       />
       <DirectionsButton place={place} />
     </ButtonRow>

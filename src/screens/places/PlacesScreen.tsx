@@ -11,6 +11,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { type PlaceListState, usePlaceList } from '@/hooks/places/usePlaceList';
 import { useSelection } from '@/hooks/selection/useSelection';
+import { useGo } from '@/hooks/useGo';
 import { cityAreaKey, cityTitle } from '@/rules/places/cities';
 import { isNarrowed } from '@/rules/places/listing';
 import { NOT_ON_THE_MAP } from '@/rules/tips/tips';
@@ -62,6 +63,7 @@ const ROWS_IN_VIEW = 7;
 
 export function PlacesScreen() {
   const { navigate } = useNavigation();
+  const go = useGo();
   const wide = useIsWide();
   const [choices, setChoices] = useAtom(placeChoicesAtom);
   const [menu, setMenu] = useState(false);
@@ -86,7 +88,7 @@ export function PlacesScreen() {
                 icon="moon"
                 title="Where tonight?"
                 subtitle="Picks for here, or for any city"
-                onPress={() => navigate('Tonight')}
+                onPress={() => go('Tonight')}
               />
             </Card>
           )}
@@ -126,7 +128,7 @@ export function PlacesScreen() {
             header={header}
             onChange={setChoices}
             onOpen={placeId =>
-              wide ? setOpenId(placeId) : navigate('Place', { placeId })
+              wide ? setOpenId(placeId) : go('Place', { placeId })
             }
           />
         }

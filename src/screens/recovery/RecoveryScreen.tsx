@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { JobSheet } from '@/components/feedback/JobSheet';
 import { Notice } from '@/components/feedback/Notice';
 import { Pending } from '@/components/feedback/Pending';
@@ -10,6 +9,7 @@ import { AppText } from '@/components/ui/AppText';
 import { GlyphCircle } from '@/components/ui/GlyphCircle';
 import { ListRow } from '@/components/ui/ListRow';
 import { useRecovery, useRecoveryStanding } from '@/hooks/recovery/useRecovery';
+import { useGo } from '@/hooks/useGo';
 import { sizeLabel } from '@/rules/archive/refusals';
 import { lossText, recoveryWords } from '@/rules/recovery/wording';
 import type { RecoveryStanding } from '@/types/recovery';
@@ -41,7 +41,7 @@ export function RecoveryScreen({ navigation }: ScreenProps<'Recovery'>) {
 function Standing(standing: RecoveryStanding) {
   const { report, toCheck, strayPhotos, damagedBytes } = standing;
   const { job, savePhotos, deletePhotos, deleteFile } = useRecovery();
-  const navigation = useNavigation();
+  const go = useGo();
   const { title, message } = recoveryWords(standing);
   const loss = report.cause === 'damaged' && lossText(report);
   return (
@@ -78,7 +78,7 @@ function Standing(standing: RecoveryStanding) {
               title={entry.dishName}
               subtitle={mealDateLabel(entry)}
               onPress={() =>
-                navigation.navigate('EntryDetail', { entryId: entry.id })
+                go('EntryDetail', { entryId: entry.id })
               }
             />
           ))}

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { ActionButton } from '@/components/forms/ActionButton';
+import { useGo } from '@/hooks/useGo';
 import type { Place } from '@/types/journal';
 import type { Tip } from '@/types/tips';
 import { PlaceRows } from '../places/PlaceRows';
@@ -17,6 +18,7 @@ export function FoundPlaces({
   alone: boolean;
 }) {
   const navigation = useNavigation();
+  const go = useGo();
   const [expanded, setExpanded] = useState(false);
   const all = alone || expanded;
   const shown = all ? places : places.slice(0, FIRST_PLACES);
@@ -24,7 +26,7 @@ export function FoundPlaces({
     <>
       <PlaceRows
         places={shown.filter(place => 'lat' in place)}
-        onPress={place => navigation.navigate('Place', { placeId: place.id })}
+        onPress={place => go('Place', { placeId: place.id })}
       />
       {shown.map(tip =>
         'lat' in tip ? null : (

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useAtom, useSetAtom } from 'jotai';
 import { StyleSheet } from 'react-native';
 import { useAnnouncement } from '@/components/feedback/useAnnouncement';
@@ -8,6 +7,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Chip } from '@/components/ui/Chip';
 import type { GlyphName } from '@/components/ui/Glyph';
 import { useMatchCount } from '@/hooks/search/useMatchCount';
+import { useGo } from '@/hooks/useGo';
 import { type Narrowing, narrowingsOf } from '@/rules/search/narrowings';
 import { entryFilterAtom, searchTextAtom } from '@/store/atoms/search';
 import { TOUCH_SIZE } from '@/theme';
@@ -29,7 +29,7 @@ const ICONS: Record<Narrowing['kind'], GlyphName> = {
 
 /** Above a search's results: the ways to narrow them, and how many there are. */
 export function SearchSummary({ results, onSelectAll }: SearchSummaryProps) {
-  const navigation = useNavigation();
+  const go = useGo();
   const [filter, setFilter] = useAtom(entryFilterAtom);
   const setText = useSetAtom(searchTextAtom);
   const { reading, entries } = results;
@@ -51,7 +51,7 @@ export function SearchSummary({ results, onSelectAll }: SearchSummaryProps) {
               endIcon="chevron-right"
               text={`Your best ${family.name}`}
               onPress={() =>
-                navigation.navigate('Family', { familyKey: family.key })
+                go('Family', { familyKey: family.key })
               }
             />
           )}

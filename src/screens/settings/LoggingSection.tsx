@@ -1,13 +1,13 @@
-import { useNavigation } from '@react-navigation/native';
 import { SwitchRow } from '@/components/forms/SwitchRow';
 import { Group } from '@/components/layout/Group';
 import { ListRow } from '@/components/ui/ListRow';
 import { useHome } from '@/hooks/places/useHome';
 import { usePreference, useUpdatePreferences } from '@/hooks/usePreferences';
+import { useGo } from '@/hooks/useGo';
 import { dotted } from '@/utils/text';
 
 export function LoggingSection() {
-  const navigation = useNavigation();
+  const go = useGo();
   const update = useUpdatePreferences();
   const { home, chooseHome } = useHome();
   return (
@@ -22,7 +22,7 @@ export function LoggingSection() {
         }
         onPress={() =>
           home
-            ? navigation.navigate('Place', { placeId: home.id })
+            ? go('Place', { placeId: home.id })
             : chooseHome()
         }
       />

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { BlankState } from '@/components/feedback/BlankState';
 import { JobSheet } from '@/components/feedback/JobSheet';
 import { Pending } from '@/components/feedback/Pending';
@@ -16,7 +15,6 @@ import { countsLabel } from '@/rules/import/wording';
 import type { ScreenProps } from '@/types/routes';
 import { counted, dotted } from '@/utils/text';
 
-const PAGE = 50;
 const POLICY = `Deleted entries and undone imports wait here for ${KEEP_DELETED_DAYS} days. Then they and their photos are erased.`;
 
 interface Deleted {
@@ -30,8 +28,7 @@ interface Deleted {
 export function RecentlyDeletedScreen({
   navigation,
 }: ScreenProps<'RecentlyDeleted'>) {
-  const [limit, setLimit] = useState(PAGE);
-  const query = useDeletedEntries(limit);
+  const query = useDeletedEntries();
   const entries = query.data;
   const deletion = useEntryDeletion();
   const undone = useUndoneImports();
@@ -88,7 +85,7 @@ export function RecentlyDeletedScreen({
               {POLICY}
             </AppText>
           }
-          onEndReached={() => setLimit(entries.length + PAGE)}
+          onEndReached={query.showMore}
         />
       )}
       <JobSheet title="Restore" job={undone.job} />

@@ -3,6 +3,7 @@ import { Group } from '@/components/layout/Group';
 import { Page } from '@/components/layout/Page';
 import { AppText } from '@/components/ui/AppText';
 import { ListRow } from '@/components/ui/ListRow';
+import { useGo } from '@/hooks/useGo';
 import { version } from '../../../package.json';
 import { BackupSection } from '../archive/BackupSection';
 import { EraseSection } from '../archive/EraseSection';
@@ -17,6 +18,7 @@ import { SyncSection } from '../sync/SyncSection';
 
 export function SettingsScreen() {
   const navigation = useNavigation();
+  const go = useGo();
   return (
     <Page title="Settings">
       <SyncSection />
@@ -28,7 +30,7 @@ export function SettingsScreen() {
           icon="trash-2"
           title="Recently deleted"
           subtitle="Bring an entry back within 30 days"
-          onPress={() => navigation.navigate('RecentlyDeleted')}
+          onPress={() => go('RecentlyDeleted')}
         />
         <OlderPhotosRow />
         <RecoveryRow />

@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
 import { Group } from '@/components/layout/Group';
 import { PhotoRow } from '@/components/ui/PhotoRow';
 import { MeanStars, Stars } from '@/components/ui/Stars';
 import { useOpenFigure } from '@/hooks/insights/useInsights';
 import { usePhotoUris } from '@/hooks/usePhotoUris';
+import { useGo } from '@/hooks/useGo';
 import { meanOf, sumOf } from '@/rules/insights/figures';
 import { mealsOf } from '@/rules/meals/grouping';
 import { occasionOf } from '@/rules/meals/wording';
@@ -14,7 +14,7 @@ import { dayLabel } from '@/rules/labels';
 import { dotted, listed } from '@/utils/text';
 
 function MealRow({ dishes }: Pick<Meal, 'dishes'>) {
-  const { navigate } = useNavigation();
+  const go = useGo();
   const open = useOpenFigure(null);
   const [first, ...others] = dishes;
   const mean = meanOf(
@@ -42,7 +42,7 @@ function MealRow({ dishes }: Pick<Meal, 'dishes'>) {
               fromDay: localDay(first),
               toDay: localDay(first),
             })
-          : navigate('EntryDetail', { entryId: first.id })
+          : go('EntryDetail', { entryId: first.id })
       }
     />
   );

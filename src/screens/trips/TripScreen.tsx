@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { BlankState } from '@/components/feedback/BlankState';
 import { Pending } from '@/components/feedback/Pending';
@@ -16,6 +15,7 @@ import { useOpenFigure } from '@/hooks/insights/useInsights';
 import { useTrip } from '@/hooks/trips/useTrips';
 import { useHostViews } from '@/hooks/useCore';
 import { usePhotoUris } from '@/hooks/usePhotoUris';
+import { useGo } from '@/hooks/useGo';
 import { placeMarker } from '@/rules/map/clusters';
 import { cameraFitting } from '@/rules/map/viewport';
 import type { TripInFull } from '@/services/trips/readTrips';
@@ -35,7 +35,7 @@ const MAX_PINS = 60;
 
 function TripMap({ places, title }: Pick<TripInFull, 'places' | 'title'>) {
   const { MapSurface } = useHostViews();
-  const { navigate } = useNavigation();
+  const go = useGo();
   const [camera] = useState(() => cameraFitting(places, MAP_FRAME));
   const markers = useMemo(
     () =>
@@ -56,7 +56,7 @@ function TripMap({ places, title }: Pick<TripInFull, 'places' | 'title'>) {
           dark={usePalette().dark}
           initialCamera={camera}
           markers={markers}
-          onMarkerPress={placeId => navigate('Place', { placeId })}
+          onMarkerPress={placeId => go('Place', { placeId })}
         />
       </MapFrame>
     </Group>
@@ -75,7 +75,7 @@ function TripSections({ trip, onMore }: { trip: TripInFull; onMore(): void }) {
     best,
     entries,
   } = trip;
-  const { navigate } = useNavigation();
+  const go = useGo();
   const { thumbnail } = usePhotoUris();
   const openFigure = useOpenFigure(null);
   const open = (name: string, scope?: EntryScope) =>
@@ -119,7 +119,7 @@ function TripSections({ trip, onMore }: { trip: TripInFull; onMore(): void }) {
                 uri={thumbnail(cover)}
                 title={dishName}
                 caption={dotted(`★ ${rating}`, place.city)}
-                onPress={() => navigate('EntryDetail', { entryId: id })}
+                onPress={() => go('EntryDetail', { entryId: id })}
               />
             ))}
           </ChipStrip>

@@ -45,6 +45,9 @@ const newForm = ({ device: { newId, clock } }: Core): EntryForm => ({
   keepsCompany: true,
 });
 
+/** A new entry with no place, for which nothing has to be read. */
+export const startBlank = (core: Core): EditorStart => ({ form: newForm(core), resumed: false });
+
 /** Null when the entry or draft is gone. */
 export async function startEditing(
   core: Core,

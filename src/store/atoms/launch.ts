@@ -8,3 +8,6 @@ export const repairFailureAtom = atom<{
   error: unknown;
   retry(): void;
 } | null>(null);
+
+/** Work that can wait stays out of the way until this is set. */
+export const firstScreenDrawnAtom = atom(false);

@@ -8,6 +8,7 @@ import { Page } from '@/components/layout/Page';
 import { ButtonRow } from '@/components/layout/Stack';
 import { useEntry, useEntryDeletion } from '@/hooks/entries/useEntry';
 import { usePhotoUris } from '@/hooks/usePhotoUris';
+import { useGo } from '@/hooks/useGo';
 import type { ScreenProps } from '@/types/routes';
 import { DirectionsButton } from '../../places/DirectionsButton';
 import { EntryFacts } from './EntryFacts';
@@ -22,6 +23,7 @@ interface EntryDetailProps {
 
 export function EntryDetail({ entryId, onBack, onDeleted }: EntryDetailProps) {
   const navigation = useNavigation();
+  const go = useGo();
   const query = useEntry(entryId);
   const { remove } = useEntryDeletion();
   const uris = usePhotoUris();
@@ -38,7 +40,7 @@ export function EntryDetail({ entryId, onBack, onDeleted }: EntryDetailProps) {
             action={{
               text: 'Recently deleted',
               kind: 'outlined',
-              onPress: () => navigation.navigate('RecentlyDeleted'),
+              onPress: () => go('RecentlyDeleted'),
             }}
           />
         ) : (
@@ -73,7 +75,7 @@ export function EntryDetail({ entryId, onBack, onDeleted }: EntryDetailProps) {
         {
           icon: 'edit-2',
           label: 'Edit',
-          onPress: () => navigation.navigate('EntryEditor', { entryId }),
+          onPress: () => go('EntryEditor', { entryId }),
         },
         {
           icon: 'trash-2',
@@ -88,7 +90,7 @@ export function EntryDetail({ entryId, onBack, onDeleted }: EntryDetailProps) {
             text="Add another dish here"
             grow={1}
             onPress={() =>
-              navigation.navigate('EntryEditor', { besideId: entryId })
+              go('EntryEditor', { besideId: entryId })
             }
           />
           <DirectionsButton place={entry.place} />

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { Group } from '@/components/layout/Group';
 import { Column } from '@/components/layout/Stack';
 import { AppText } from '@/components/ui/AppText';
@@ -7,6 +6,7 @@ import { Stars } from '@/components/ui/Stars';
 import { type Stat, StatTiles } from '@/components/ui/StatTiles';
 import { useDistanceLabel } from '@/hooks/usePosition';
 import { usePreference } from '@/hooks/usePreferences';
+import { useGo } from '@/hooks/useGo';
 import { localDay } from '@/rules/meals/mealTime';
 import type { Entry } from '@/types/journal';
 import {
@@ -48,7 +48,7 @@ function statsOf(entry: Entry, hideCalories: boolean): Stat[] {
 }
 
 export function EntryFacts({ entry }: { entry: Entry }) {
-  const navigation = useNavigation();
+  const go = useGo();
   const distanceTo = useDistanceLabel();
   const hideCalories = usePreference('hideCalories');
   const { place } = entry;
@@ -82,7 +82,7 @@ export function EntryFacts({ entry }: { entry: Entry }) {
             distanceTo(place),
           )}
           onPress={() =>
-            navigation.navigate('Place', { placeId: place.id }, { pop: true })
+            go('Place', { placeId: place.id }, 'return')
           }
         />
         <MiniMap place={place} />

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { Group } from '@/components/layout/Group';
 import { ChipWrap } from '@/components/layout/Stack';
 import { Chip } from '@/components/ui/Chip';
@@ -7,6 +6,7 @@ import { Stars } from '@/components/ui/Stars';
 import { useShowEntries } from '@/hooks/search/useJournalSearch';
 import { useMealOf } from '@/hooks/entries/useEntry';
 import { usePhotoUris } from '@/hooks/usePhotoUris';
+import { useGo } from '@/hooks/useGo';
 import type { Entry } from '@/types/journal';
 import { priceLabel } from '@/rules/labels';
 
@@ -14,7 +14,7 @@ const MAX_OTHERS = 12;
 
 /** Who was at the table, and what else was on it. */
 export function MealFacts({ entry }: { entry: Entry }) {
-  const navigation = useNavigation();
+  const go = useGo();
   const showEntries = useShowEntries();
   const { thumbnail } = usePhotoUris();
   const meal = useMealOf(entry);
@@ -55,7 +55,7 @@ export function MealFacts({ entry }: { entry: Entry }) {
               }
               detail={<Stars rating={dish.rating} />}
               onPress={() =>
-                navigation.navigate('EntryDetail', { entryId: dish.id })
+                go('EntryDetail', { entryId: dish.id })
               }
             />
           ))}

@@ -1,13 +1,13 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
 import { Group } from '@/components/layout/Group';
 import { ChipStrip } from '@/components/layout/Stack';
 import { PhotoCard } from '@/components/ui/PhotoCard';
 import { useAlikeEntries } from '@/hooks/food/useAlikeEntries';
+import { useGo } from '@/hooks/useGo';
 import { usePhotoUris } from '@/hooks/usePhotoUris';
 import { dotted } from '@/utils/text';
 
 export function MoreLikeThis({ entryId }: { entryId: string }) {
-  const navigation = useNavigation();
+  const go = useGo();
   const { thumbnail } = usePhotoUris();
   const alike = useAlikeEntries(entryId);
   return alike.length ? (
@@ -20,9 +20,7 @@ export function MoreLikeThis({ entryId }: { entryId: string }) {
             title={dishName}
             caption={dotted(`★ ${rating}`, place.name)}
             onPress={() =>
-              navigation.dispatch(
-                StackActions.push('EntryDetail', { entryId: id }),
-              )
+              go('EntryDetail', { entryId: id }, 'push')
             }
           />
         ))}

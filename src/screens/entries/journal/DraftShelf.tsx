@@ -5,13 +5,14 @@ import { ActionButton } from '@/components/forms/ActionButton';
 import { useRollSummary } from '@/hooks/roll/useRoll';
 import { useKeptDrafts } from '@/hooks/editor/useDrafts';
 import { usePhotoUris } from '@/hooks/usePhotoUris';
+import { useGo } from '@/hooks/useGo';
 import { mealDateLabel } from '@/rules/labels';
 import { counted, dotted } from '@/utils/text';
 
 const FIRST_DRAFTS = 3;
 
 export function DraftShelf() {
-  const navigation = useNavigation();
+  const go = useGo();
   const drafts = useKeptDrafts();
   const { thumbnail } = usePhotoUris();
   const [all, setAll] = useState(false);
@@ -30,7 +31,7 @@ export function DraftShelf() {
           )}
           thumbnailUri={thumbnail(draft.photos[0])}
           onPress={() =>
-            navigation.navigate('EntryEditor', { entryId: draft.id })
+            go('EntryEditor', { entryId: draft.id })
           }
         />
       ))}

@@ -2,11 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { BlankState } from '@/components/feedback/BlankState';
 import { ActionButton } from '@/components/forms/ActionButton';
 import { useFirstSync } from '@/hooks/sync/useSyncStatus';
+import { useGo } from '@/hooks/useGo';
 import { BringJournal } from './BringJournal';
 import { FirstSync, SyncOffer } from '../../sync/FirstSync';
 
 export function EmptyJournal({ title }: { title: string }) {
   const navigation = useNavigation();
+  const go = useGo();
   const firstSync = useFirstSync();
   const holdUp = firstSync?.holdUp;
   if (firstSync && !holdUp) {
@@ -19,7 +21,7 @@ export function EmptyJournal({ title }: { title: string }) {
       message={holdUp ?? 'Log a dish, and always find your way back.'}
       action={{
         text: 'Add your first dish',
-        onPress: () => navigation.navigate('EntryEditor'),
+        onPress: () => go('EntryEditor'),
       }}>
       <SyncOffer />
       <ActionButton

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { BlankState } from '@/components/feedback/BlankState';
 import { Pending } from '@/components/feedback/Pending';
@@ -9,6 +8,7 @@ import { PhotoTile } from '@/components/ui/PhotoTile';
 import { usePlaceActions } from '@/hooks/places/usePlaceActions';
 import { usePlaceHistory } from '@/hooks/places/usePlaceHistory';
 import { usePhotoUris } from '@/hooks/usePhotoUris';
+import { useGo } from '@/hooks/useGo';
 import { useIsShort } from '@/theme';
 import type { ScreenProps } from '@/types/routes';
 import { MiniMap } from '../MiniMap';
@@ -26,7 +26,7 @@ interface PlaceDetailProps {
 }
 
 export function PlaceDetail({ placeId, onBack }: PlaceDetailProps) {
-  const navigation = useNavigation<ScreenProps<'Place'>['navigation']>();
+  const go = useGo();
   const { query, showMore } = usePlaceHistory(placeId);
   const { change } = usePlaceActions();
   const { full, thumbnail } = usePhotoUris();
@@ -52,7 +52,7 @@ export function PlaceDetail({ placeId, onBack }: PlaceDetailProps) {
   const { place, dishes, visits } = query.data;
   const photo = full(place.cover);
   const openEntry = (entryId: string) =>
-    navigation.push('EntryDetail', { entryId });
+    go('EntryDetail', { entryId }, 'push');
   const hero = (height: number) =>
     photo ? (
       <PhotoTile

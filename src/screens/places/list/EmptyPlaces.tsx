@@ -3,6 +3,7 @@ import { BlankState } from '@/components/feedback/BlankState';
 import { ActionButton } from '@/components/forms/ActionButton';
 import { usePlaceList } from '@/hooks/places/usePlaceList';
 import { useFirstSync } from '@/hooks/sync/useSyncStatus';
+import { useGo } from '@/hooks/useGo';
 import { isNarrowed, SHELF_NAMES } from '@/rules/places/listing';
 import type { PlaceChoices } from '@/types/places';
 import { grouped } from '@/utils/text';
@@ -47,6 +48,7 @@ function NoMatches({ choices, onChange }: EmptyPlacesProps) {
 
 export function EmptyPlaces({ choices, onChange }: EmptyPlacesProps) {
   const { navigate } = useNavigation();
+  const go = useGo();
   const firstSync = useFirstSync();
   const here = choices.city ? ' here' : '';
   if (isNarrowed(choices)) {
@@ -73,7 +75,7 @@ export function EmptyPlaces({ choices, onChange }: EmptyPlacesProps) {
           message="Everywhere that you log a dish is listed, city by city."
           action={{
             text: 'Add a dish',
-            onPress: () => navigate('EntryEditor'),
+            onPress: () => go('EntryEditor'),
           }}
         />
       )}

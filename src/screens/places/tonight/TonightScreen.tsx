@@ -1,4 +1,3 @@
-import { useAtomValue } from 'jotai';
 import { useState } from 'react';
 import { BlankState } from '@/components/feedback/BlankState';
 import { Pending } from '@/components/feedback/Pending';
@@ -15,9 +14,7 @@ import { usePhotoUris } from '@/hooks/usePhotoUris';
 import { usePreference } from '@/hooks/usePreferences';
 import { useTonight } from '@/hooks/places/useTonight';
 import { useTags } from '@/hooks/tags/useTags';
-import { WORLD_VIEW } from '@/rules/map/viewport';
-import { roughPositionAtom } from '@/store/atoms/location';
-import { mapCentreAtom } from '@/store/atoms/map';
+import { useGo } from '@/hooks/useGo';
 import type { TonightOrigin } from '@/types/places';
 import type { ScreenProps } from '@/types/routes';
 import { distanceLabel } from '@/rules/labels';
@@ -31,22 +28,10 @@ const MEASURED_FROM: Record<TonightOrigin['kind'], string> = {
 };
 
 export function TonightScreen({ navigation, route }: ScreenProps<'Tonight'>) {
-  const position = useAtomValue(roughPositionAtom);
-  const { lat, lng } = useAtomValue(mapCentreAtom) ?? WORLD_VIEW;
-  const [choice, setChoice] = useState({
-    from: route.params?.from,
-    tagKeys: [] as string[],
-    round: 0,
-  });
+  const go = useGo();
+  const { query, choice, setChoice, located } = useTonight(route.params?.from);
   const [choosing, setChoosing] = useState(false);
   const [withNew, setWithNew] = useState(false);
-  const here: TonightOrigin = position
-    ? { kind: 'user', ...position }
-    : { kind: 'map', lat, lng };
-  const query = useTonight({
-    ...choice,
-    from: choice.from ?? here,
-  });
   const { from, picks, hasOthers } = query.data ?? {};
   const tags = useTags().data ?? [];
   const unit = usePreference('distanceUnit');
@@ -105,7 +90,7 @@ export function TonightScreen({ navigation, route }: ScreenProps<'Tonight'>) {
               standing={place.meanRating ?? 'Want to try'}
               distance={distanceLabel(metres, unit)}
               thumbnailUri={thumbnail(place.cover)}
-              onOpen={() => navigation.push('Place', { placeId: place.id })}
+              onOpen={() => go('Place', { placeId: place.id }, 'push')}
               onDirections={() => openDirections(place)}
             />
           ))}
@@ -133,7 +118,7 @@ export function TonightScreen({ navigation, route }: ScreenProps<'Tonight'>) {
       )}
       {choosing && (
         <OriginSheet
-          located={!!position}
+          located={located}
           onClose={() => setChoosing(false)}
           onChoose={origin => {
             setChoosing(false);

@@ -1,0 +1,75 @@
+import {
+  CommonActions,
+  StackActions,
+  useNavigation,
+} from '@react-navigation/native';
+import type { Core } from '@/services/core';
+import { queryFor, type Reading } from '@/services/queries/sharedQueries';
+import type { RootRoutes } from '@/types/routes';
+import { pause } from '@/utils/async';
+import { editorReadings } from './editor/useEditorStart';
+import { deletedReadings, entryReading } from './entries/useEntry';
+import { rankingReading, standingReading } from './families/useRanking';
+import { insightsReading, yearReading } from './insights/useInsights';
+import { historyReading } from './places/usePlaceHistory';
+import { tonightReading } from './places/useTonight';
+import { useCore } from './useCore';
+
+const LONGEST_WAIT = 100;
+
+type Route =
+  | 'EntryDetail'
+  | 'EntryEditor'
+  | 'Family'
+  | 'Insights'
+  | 'Place'
+  | 'RecentlyDeleted'
+  | 'Tonight'
+  | 'Year';
+
+const FIRST_READINGS: {
+  [Name in Route]: (params: RootRoutes[Name], core: Core) => Reading<unknown>[];
+} = {
+  EntryDetail: ({ entryId }) => [entryReading(entryId), standingReading(entryId)],
+  EntryEditor: target => editorReadings(target),
+  Family: ({ familyKey }) => [rankingReading(familyKey)],
+  Insights: () => [insightsReading(null)],
+  Place: ({ placeId }) => [historyReading(placeId)],
+  RecentlyDeleted: () => deletedReadings(),
+  Tonight: (params, core) => [tonightReading(core, params?.from)],
+  Year: ({ year }) => [yearReading(year)],
+};
+
+const ACTIONS = {
+  navigate: (name: string, params?: object) =>
+    CommonActions.navigate(name, params),
+  /** Back to that screen, if it is already open. */
+  return: (name: string, params?: object) =>
+    CommonActions.navigate(name, params, { pop: true }),
+  push: StackActions.push,
+  replace: StackActions.replace,
+};
+
+/** Gives a function that opens a screen with its data read, so that it renders once and never blank. */
+export function useGo() {
+  const core = useCore();
+  const navigation = useNavigation();
+  return async <Name extends Route>(
+    name: Name,
+    ...[params, how]: undefined extends RootRoutes[Name]
+      ? [RootRoutes[Name]?, (keyof typeof ACTIONS)?]
+      : [RootRoutes[Name], (keyof typeof ACTIONS)?]
+  ) => {
+    const readings = FIRST_READINGS[name](params as RootRoutes[Name], core);
+    if (readings.length) {
+      await Promise.race([
+        Promise.all(readings.map(reading => queryFor(core, reading).refresh())),
+        pause(LONGEST_WAIT),
+      ]);
+    }
+    // Another tap may have led elsewhere in the meantime.
+    if (how === 'replace' || navigation.isFocused()) {
+      navigation.dispatch(ACTIONS[how ?? 'navigate'](name, params));
+    }
+  };
+}
