@@ -9,11 +9,12 @@ import type { RootRoutes } from '@/types/routes';
 import { pause } from '@/utils/async';
 import { editorReadings } from './editor/useEditorStart';
 import { deletedReadings, entryReading } from './entries/useEntry';
-import { rankingReading, standingReading } from './families/useRanking';
+import { rankingReading } from './families/useRanking';
 import { insightsReading, yearReading } from './insights/useInsights';
 import { historyReading } from './places/usePlaceHistory';
 import { tonightReading } from './places/useTonight';
 import { useCore } from './useCore';
+import { leavingScreens } from './useQuery';
 
 const LONGEST_WAIT = 100;
 
@@ -30,7 +31,7 @@ type Route =
 const FIRST_READINGS: {
   [Name in Route]: (params: RootRoutes[Name], core: Core) => Reading<unknown>[];
 } = {
-  EntryDetail: ({ entryId }) => [entryReading(entryId), standingReading(entryId)],
+  EntryDetail: ({ entryId }) => [entryReading(entryId)],
   EntryEditor: target => editorReadings(target),
   Family: ({ familyKey }) => [rankingReading(familyKey)],
   Insights: () => [insightsReading(null)],
@@ -62,10 +63,12 @@ export function useGo() {
   ) => {
     const readings = FIRST_READINGS[name](params as RootRoutes[Name], core);
     if (readings.length) {
+      leavingScreens.add(navigation);
       await Promise.race([
         Promise.all(readings.map(reading => queryFor(core, reading).refresh())),
         pause(LONGEST_WAIT),
       ]);
+      leavingScreens.delete(navigation);
     }
     // Another tap may have led elsewhere in the meantime.
     if (how === 'replace' || navigation.isFocused()) {

@@ -2,7 +2,7 @@
 'use no memo';
 
 import { NavigationContext } from '@react-navigation/native';
-import { useContext, useEffect, useMemo, useState } from 'react';
+import { useContext, useEffect, useEffectEvent, useMemo, useState } from 'react';
 import type { Sql } from '@/db/sql';
 import type { Core } from '@/services/core';
 import type { Answer, LiveQuery } from '@/services/queries/liveQuery';
@@ -12,6 +12,7 @@ import {
   queryFor,
   type Reading,
 } from '@/services/queries/sharedQueries';
+import { keepUnchanged } from '@/utils/keepUnchanged';
 import { useCore } from './useCore';
 
 interface Query<T> {
@@ -24,50 +25,57 @@ interface Query<T> {
 }
 
 interface Shown<T> {
-  key: string;
-  query: LiveQuery<T>;
+  key?: string;
+  query?: LiveQuery<T>;
   answer?: Answer<T>;
   /** The answer to earlier arguments. */
   earlier?: Answer<T>;
 }
 
-function ask<T>(core: Core, reading: Reading<T>, last?: Shown<T>): Shown<T> {
-  const query = queryFor(core, reading);
+/** Screens that are about to open another, and so no longer count as in front. */
+export const leavingScreens = new WeakSet<object>();
+
+function ask<T>(core: Core, reading: Reading<T> | null, last?: Shown<T>): Shown<T> {
+  const query = reading ? queryFor(core, reading) : undefined;
   const earlier = last?.answer ?? last?.earlier;
-  return { key: reading.key, query, answer: query.answer(), earlier };
+  return { key: reading?.key, query, answer: query?.answer(), earlier };
 }
 
-/** Follows a reading. If it has been read already, the first render has its data. */
-export function useQuery<T>(reading: Reading<T>): Query<T> {
+/** Follows a reading, or with none keeps the last answer. If it has been read already, the first render has its data. */
+export function useQuery<T>(reading: Reading<T> | null): Query<T> {
   const core = useCore();
   const screen = useContext(NavigationContext);
   const [kept, setShown] = useState(() => ask(core, reading));
-  const shown = kept.key === reading.key ? kept : ask(core, reading, kept);
+  const shown = kept.key === reading?.key ? kept : ask(core, reading, kept);
   if (shown !== kept) {
     setShown(shown);
   }
+  const { key, query, answer, earlier } = shown;
+
+  const onAnswer = useEffectEvent((from: LiveQuery<T>, next?: Answer<T>) => {
+    if (from === query && next && next !== answer) {
+      setShown({ key, query, answer: keepUnchanged(answer ?? earlier, next) });
+    }
+  });
 
   useEffect(() => {
-    const { key, query } = shown;
-    let latest = shown.answer;
-    function onAnswer(answer?: Answer<T>) {
-      if (answer && answer !== latest) {
-        latest = answer;
-        setShown(now => (now.query === query ? { key, query, answer } : now));
-      }
+    if (query) {
+      const stops = [
+        query.watch({
+          onAnswer: next => onAnswer(query, next),
+          isInFront: () => !screen || (screen.isFocused() && !leavingScreens.has(screen)),
+        }),
+        screen?.addListener('focus', query.refresh),
+      ];
+      onAnswer(query, query.answer());
+      return () => stops.forEach(stop => stop?.());
     }
-    const stops = [
-      query.watch({ onAnswer, isInFront: () => screen?.isFocused() ?? true }),
-      screen?.addListener('focus', query.refresh),
-    ];
-    onAnswer(query.answer());
-    return () => stops.forEach(stop => stop?.());
-  }, [screen, shown]);
+  }, [screen, query]);
 
   return useMemo(() => {
-    const { data, failed = false } = shown.answer ?? shown.earlier ?? {};
-    return { data, failed, outdated: !shown.answer, retry: shown.query.retry };
-  }, [shown]);
+    const { data, failed = false } = answer ?? earlier ?? {};
+    return { data, failed, outdated: !answer, retry: () => query?.retry() };
+  }, [query, answer, earlier]);
 }
 
 /** `load` must be the same function at every render. */

@@ -14,41 +14,38 @@ const ICONS: Record<keyof TabRoutes, GlyphName> = {
   Settings: 'settings',
 };
 
+interface TabProps extends Pick<BottomTabBarProps, 'navigation'> {
+  name: keyof TabRoutes;
+  target: string;
+  active: boolean;
+}
+
+function Tab({ name, target, active, navigation }: TabProps) {
+  return (
+    <Tappable
+      // VoiceOver has no trait for a tab.
+      role={Platform.OS === 'ios' ? 'button' : 'tab'}
+      aria-selected={active}
+      style={useStyles().tab}
+      onPress={() => {
+        navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+        navigation.navigate(name);
+      }}>
+      <Glyph name={ICONS[name]} size={24} ink={active ? 'coral' : 'muted'} />
+      <AppText kind="small" ink={active ? 'accent' : 'muted'} numberOfLines={1}>
+        {name}
+      </AppText>
+    </Tappable>
+  );
+}
+
 export function BottomTabs({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      {state.routes.map(({ key, name }, index) => {
-        const active = index === state.index;
-        return (
-          <Tappable
-            key={key}
-            // VoiceOver has no trait for a tab.
-            role={Platform.OS === 'ios' ? 'button' : 'tab'}
-            aria-selected={active}
-            style={styles.tab}
-            onPress={() => {
-              navigation.emit({
-                type: 'tabPress',
-                target: key,
-                canPreventDefault: true,
-              });
-              navigation.navigate(name);
-            }}>
-            <Glyph
-              name={ICONS[name as keyof TabRoutes]}
-              size={24}
-              ink={active ? 'coral' : 'muted'}
-            />
-            <AppText
-              kind="small"
-              ink={active ? 'accent' : 'muted'}
-              numberOfLines={1}>
-              {name}
-            </AppText>
-          </Tappable>
-        );
-      })}
+      {state.routes.map(({ key, name }, index) => (
+        <Tab key={key} name={name as keyof TabRoutes} target={key} active={index === state.index} navigation={navigation} />
+      ))}
     </View>
   );
 }

@@ -76,28 +76,25 @@ export function ListRow({
       )}
     </>
   );
-  return (
-    <View style={styles.row}>
-      {onPress ? (
+  const style = [styles.main, !!control && styles.beside];
+  const main = onPress ? (
         <Tappable
           role={choice?.role ?? 'button'}
           aria-checked={choice?.checked}
           onPress={onPress}
-          style={styles.main}>
+          style={style}>
           {content}
         </Tappable>
       ) : (
-        <View style={styles.main}>{content}</View>
-      )}
-      {control}
-    </View>
-  );
+        <View style={style}>{content}</View>
+      );
+  return control ? <View style={styles.row}>{main}{control}</View> : main;
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: GAP.sm },
+  beside: { flex: 1 },
   main: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 12,

@@ -22,7 +22,8 @@ function useAllowedSources() {
       const denied = await Promise.all(
         SOURCES.map(source => device.photoInput.isDenied(source)),
       );
-      setSources(SOURCES.filter((_, index) => !denied[index]));
+      const allowed = SOURCES.filter((_, index) => !denied[index]);
+ setSources(allowed.length < SOURCES.length ? allowed : SOURCES);
     }
     void check();
     return device.onForeground(check);

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { useFormContext, type UseFormReturn } from 'react-hook-form';
 import type { EntryForm, OpenForm } from '@/types/drafts';
+import { keepUnchanged } from '@/utils/keepUnchanged';
 
 /** The form as services see it. A field that showed an error is checked again once they change it. */
 export function useOpenFormOf(form: UseFormReturn<EntryForm>): OpenForm {
@@ -11,9 +12,12 @@ export function useOpenFormOf(form: UseFormReturn<EntryForm>): OpenForm {
       change(changes) {
         for (const [key, value] of Object.entries(changes)) {
           const name = key as keyof EntryForm;
+          const current = getValues(name);
+          if (keepUnchanged(current, value) !== current) {
           setValue(name, value, {
             shouldValidate: getFieldState(name).invalid,
           });
+          }
         }
       },
     }),

@@ -11,14 +11,12 @@ import type { RankingArea } from '@/types/families';
 import type { EntrySummary } from '@/types/journal';
 import { useCore } from '../useCore';
 import { useFeedback } from '../useFeedback';
-import { useQuery } from '../useQuery';
+import { useJournalQuery, useQuery } from '../useQuery';
 
 const TOP = 10;
 const MORE = 20;
 
-export const standingReading = (entryId: string) => ofJournal(readStanding, entryId);
-
-export const useStanding = (entryId: string) => useQuery(standingReading(entryId));
+export const useStanding = (entryId: string) => useJournalQuery(readStanding, entryId);
 
 export const rankingReading = (family: string, area: RankingArea = null, count = TOP) =>
   ofJournal(readRanking, family, area, count);

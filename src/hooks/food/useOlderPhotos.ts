@@ -1,8 +1,10 @@
+import { useIsFocused } from '@react-navigation/native';
 import { countUnstudied } from '@/db/food/looks';
 import { learnFromOlderPhotos } from '@/services/food/learning';
+import { ofJournal } from '@/services/queries/sharedQueries';
 import { useCore } from '../useCore';
 import { useJob } from '../useJob';
-import { useJournalQuery } from '../useQuery';
+import { useQuery } from '../useQuery';
 
 const WORDING = {
   doing: 'Looking at your photos',
@@ -15,7 +17,7 @@ export function useOlderPhotos() {
   const job = useJob<Awaited<ReturnType<typeof learnFromOlderPhotos>>>();
   return {
     ...job,
-    waiting: useJournalQuery(countUnstudied).data,
+    waiting: useQuery(useIsFocused() ? ofJournal(countUnstudied) : null).data,
     start: () => job.run(WORDING, work => learnFromOlderPhotos(core, work)),
   };
 }

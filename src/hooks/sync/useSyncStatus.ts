@@ -9,10 +9,11 @@ import {
   momentLabel,
   syncWarning,
 } from '@/rules/sync/statusText';
+import { ofJournal } from '@/services/queries/sharedQueries';
 import { syncStatusAtom } from '@/store/atoms/sync';
 import { useCore } from '../useCore';
 import { usePreference } from '../usePreferences';
-import { useJournalQuery } from '../useQuery';
+import { useQuery } from '../useQuery';
 import { useNow } from '../useToday';
 import { useClouds } from './useClouds';
 
@@ -26,10 +27,7 @@ export function useSyncStatus() {
   const status = useAtomValue(syncStatusAtom);
   const enabled = usePreference('syncEnabled');
   const lastSyncAt = usePreference('lastSyncAt');
-  const { data: counts } = useJournalQuery(
-    countsAt,
-    useIsFocused() && status,
-  );
+  const { data: counts } = useQuery(useIsFocused() ? ofJournal(countsAt, status) : null);
   if (!counts) {
     return null;
   }

@@ -1,10 +1,8 @@
-import { SECOND } from '@/constants/time';
+import { LULL, SECOND } from '@/constants/time';
 import { keepUnchanged } from '@/utils/keepUnchanged';
 import { logError } from '@/utils/log';
 import type { Core } from '../core';
 
-/** How long a screen that is out of sight lets the one in front go first. */
-const LULL = 400;
 const KEPT_UNWATCHED = 2 * SECOND;
 
 export interface Answer<T> {
@@ -14,7 +12,7 @@ export interface Answer<T> {
 
 interface Watcher<T> {
   isInFront(): boolean;
-  onAnswer(answer: Answer<T>): void;
+  onAnswer?(answer: Answer<T>): void;
 }
 
 interface Run<T> {
@@ -57,7 +55,7 @@ export function createLiveQuery<T>(
           if (turn === started) {
             const answer = keepUnchanged(latest, result);
             latest = thisRun.answer = answer;
-            watchers.forEach(watcher => watcher.onAnswer(answer));
+            watchers.forEach(watcher => watcher.onAnswer?.(answer));
           }
         }),
     };
