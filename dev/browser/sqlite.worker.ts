@@ -1,4 +1,8 @@
-import init, { type Database, type PreparedStatement, type SAHPoolUtil } from '@sqlite.org/sqlite-wasm';
+import init, {
+  type Database,
+  type PreparedStatement,
+  type SAHPoolUtil,
+} from '@sqlite.org/sqlite-wasm';
 import type { SqlValue } from '@/types/sql';
 
 export type DatabaseRequest =

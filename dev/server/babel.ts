@@ -38,7 +38,8 @@ export const reactCompiler = {
   transform: {
     filter: {
       id: {
-        include: /\/(App\.tsx|src\/(components|hooks|navigation|screens)\/.*\.tsx?)$/,
+        include:
+          /\/(App\.tsx|src\/(components|hooks|navigation|screens)\/.*\.tsx?)$/,
         exclude: /\/node_modules\//,
       },
     },

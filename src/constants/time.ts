@@ -4,4 +4,4 @@ export const HOUR = 60 * MINUTE;
 export const DAY = 24 * HOUR;
 
 /** How long work that is out of sight lets the screen in front go first. */
-export const LULL = 400;
+export const LULL = 300;

@@ -13,8 +13,8 @@ import { rankingReading } from './families/useRanking';
 import { insightsReading, yearReading } from './insights/useInsights';
 import { historyReading } from './places/usePlaceHistory';
 import { tonightReading } from './places/useTonight';
+import { leavingScreens } from './screenPatience';
 import { useCore } from './useCore';
-import { leavingScreens } from './useQuery';
 
 const LONGEST_WAIT = 100;
 

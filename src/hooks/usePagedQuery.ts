@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import type { Core } from '@/services/core';
 import { useCoreQuery } from './useQuery';
 
@@ -15,11 +16,11 @@ export function usePagedQuery<Subject, T extends { hasMore: boolean } | null>(
   const pages = reach?.key === key ? reach.pages : 1;
   const query = useCoreQuery(load, subject, pages);
 
-  function loadMore() {
+  const loadMore = useLatestCallback(() => {
     if (query.data?.hasMore && !query.outdated) {
       setReach({ key, pages: pages + 1 });
     }
-  }
+  });
 
   return { ...query, loadMore };
 }

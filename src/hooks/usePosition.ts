@@ -1,41 +1,39 @@
 import { useAtomValue } from 'jotai';
-import { useCallback } from 'react';
 import { metresBetween } from '@/rules/geo';
-import { locate } from '@/services/location';
-import { locationAccessAtom, positionAtom } from '@/store/atoms/location';
-import type { Point } from '@/types/geo';
 import { distanceLabel } from '@/rules/labels';
+import { locate } from '@/services/location';
+import {
+  isLocatedAtom,
+  positionAtom,
+  roughPositionAtom,
+} from '@/store/atoms/location';
+import type { Point } from '@/types/geo';
 import { useCore } from './useCore';
 import { useFeedback } from './useFeedback';
 import { usePreference } from './usePreferences';
 
-export function usePosition() {
+/** The latest fix. Each new one renders again, so prefer the two below. */
+export const useFix = () => useAtomValue(positionAtom);
+export const useRoughPosition = () => useAtomValue(roughPositionAtom);
+export const useIsLocated = () => useAtomValue(isLocatedAtom);
+
+/** Gives a function that gets a fresh fix, asking for permission if need be, and says so when there is none. */
+export function useFindUser() {
   const core = useCore();
   const { toast } = useFeedback();
-  const refresh = useCallback(() => locate(core, { ask: true }), [core]);
-  return {
-    position: useAtomValue(positionAtom),
-    access: useAtomValue(locationAccessAtom),
-    /** Gets a fresh fix, asking for permission if that has never been asked. */
-    refresh,
-    /** The same, for a "My location" button: it says so when there is no fix. */
-    async findUser() {
-      const fix = await refresh();
-      if (!fix) {
-        toast({ tone: 'warning', text: 'Your location is not available.' });
-      }
-      return fix;
-    },
+  return async () => {
+    const fix = await locate(core, { ask: true });
+    if (!fix) {
+      toast({ tone: 'warning', text: 'Your location is not available.' });
+    }
+    return fix;
   };
 }
 
 /** Gives how far a point is from the user, in their unit, or null without a position. */
 export function useDistanceLabel() {
-  const position = useAtomValue(positionAtom);
+  const position = useRoughPosition();
   const unit = usePreference('distanceUnit');
-  return useCallback(
-    (point: Point) =>
-      position && distanceLabel(metresBetween(position, point), unit),
-    [position, unit],
-  );
+  return (point: Point) =>
+    position && distanceLabel(metresBetween(position, point), unit);
 }

@@ -1,8 +1,12 @@
 // These read a query's answer as it stands, which the compiler would take for a constant.
 'use no memo';
 
-import { NavigationContext } from '@react-navigation/native';
-import { useContext, useEffect, useEffectEvent, useMemo, useState } from 'react';
+import {
+  NavigationContext,
+  NavigationRouteContext,
+} from '@react-navigation/native';
+import { useContext, useEffect, useMemo, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import type { Sql } from '@/db/sql';
 import type { Core } from '@/services/core';
 import type { Answer, LiveQuery } from '@/services/queries/liveQuery';
@@ -13,6 +17,7 @@ import {
   type Reading,
 } from '@/services/queries/sharedQueries';
 import { keepUnchanged } from '@/utils/keepUnchanged';
+import { screenPatience } from './screenPatience';
 import { useCore } from './useCore';
 
 interface Query<T> {
@@ -32,10 +37,11 @@ interface Shown<T> {
   earlier?: Answer<T>;
 }
 
-/** Screens that are about to open another, and so no longer count as in front. */
-export const leavingScreens = new WeakSet<object>();
-
-function ask<T>(core: Core, reading: Reading<T> | null, last?: Shown<T>): Shown<T> {
+function ask<T>(
+  core: Core,
+  reading: Reading<T> | null,
+  last?: Shown<T>,
+): Shown<T> {
   const query = reading ? queryFor(core, reading) : undefined;
   const earlier = last?.answer ?? last?.earlier;
   return { key: reading?.key, query, answer: query?.answer(), earlier };
@@ -45,6 +51,7 @@ function ask<T>(core: Core, reading: Reading<T> | null, last?: Shown<T>): Shown<
 export function useQuery<T>(reading: Reading<T> | null): Query<T> {
   const core = useCore();
   const screen = useContext(NavigationContext);
+  const routeKey = useContext(NavigationRouteContext)?.key;
   const [kept, setShown] = useState(() => ask(core, reading));
   const shown = kept.key === reading?.key ? kept : ask(core, reading, kept);
   if (shown !== kept) {
@@ -52,9 +59,11 @@ export function useQuery<T>(reading: Reading<T> | null): Query<T> {
   }
   const { key, query, answer, earlier } = shown;
 
-  const onAnswer = useEffectEvent((from: LiveQuery<T>, next?: Answer<T>) => {
-    if (from === query && next && next !== answer) {
-      setShown({ key, query, answer: keepUnchanged(answer ?? earlier, next) });
+  // React's useEffectEvent goes stale inside `memo`.
+  const onAnswer = useLatestCallback((from: LiveQuery<T>, next?: Answer<T>) => {
+    const changed = keepUnchanged(answer ?? earlier, next);
+    if (from === query && changed && changed !== answer) {
+      setShown({ key, query, answer: changed });
     }
   });
 
@@ -63,14 +72,14 @@ export function useQuery<T>(reading: Reading<T> | null): Query<T> {
       const stops = [
         query.watch({
           onAnswer: next => onAnswer(query, next),
-          isInFront: () => !screen || (screen.isFocused() && !leavingScreens.has(screen)),
+          patience: () => screenPatience(screen, routeKey),
         }),
         screen?.addListener('focus', query.refresh),
       ];
       onAnswer(query, query.answer());
       return () => stops.forEach(stop => stop?.());
     }
-  }, [screen, query]);
+  }, [screen, routeKey, query, onAnswer]);
 
   return useMemo(() => {
     const { data, failed = false } = answer ?? earlier ?? {};

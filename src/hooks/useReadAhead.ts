@@ -6,22 +6,27 @@ import { queryFor, type Reading } from '@/services/queries/sharedQueries';
 import { firstScreenDrawnAtom } from '@/store/atoms/launch';
 import { useCore } from './useCore';
 
-/** While this screen is in front, keeps ready what is one tap away from it. Give the same reading at each render. */
-export function useReadAhead(reading: Reading<unknown> | null, delay = LULL): void {
+/** While this screen is in front, keeps ready what is one tap away from it. */
+export function useReadAhead(reading: Reading<unknown> | null): void {
   const core = useCore();
   const wanted = useAtomValue(firstScreenDrawnAtom) ? reading : null;
   useFocusEffect(
     useCallback(() => {
       if (wanted) {
-        let stop: (() => void) | undefined;
-        const timer = setTimeout(() => {
-          stop = queryFor(core, wanted).watch({ isInFront: () => false });
-        }, delay);
+        const stops: (() => void)[] = [];
+        const request = requestIdleCallback(() => {
+          const query = queryFor(core, wanted);
+          stops.push(
+            query.watch({ patience: () => LULL }),
+            // It may depend on the date.
+            core.device.onForeground(query.retry),
+          );
+        });
         return () => {
-          clearTimeout(timer);
-          stop?.();
+          cancelIdleCallback(request);
+          stops.forEach(stop => stop());
         };
       }
-    }, [core, wanted, delay]),
+    }, [core, wanted]),
   );
 }

@@ -14,5 +14,8 @@ export function useToday(): string {
 /** The time, to the end of this minute. A component cannot ask the clock, since its result would be kept. */
 export function useNow(): number {
   const { clock, onForeground } = useCore().device;
-  return useSyncExternalStore(onForeground, () => Math.ceil(clock.now() / MINUTE) * MINUTE);
+  return useSyncExternalStore(
+    onForeground,
+    () => Math.ceil(clock.now() / MINUTE) * MINUTE,
+  );
 }

@@ -17,7 +17,12 @@ import { TabsAhead } from './TabsAhead';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
-const tabBar = (props: BottomTabBarProps) => (<><BottomTabs {...props} /><TabsAhead navigation={props.navigation} /></>);
+const tabBar = (props: BottomTabBarProps) => (
+  <>
+    <BottomTabs {...props} />
+    <TabsAhead navigation={props.navigation} />
+  </>
+);
 
 export function HomeTabs() {
   useInterruptedDraft();

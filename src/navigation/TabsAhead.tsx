@@ -4,13 +4,17 @@ import { useEffect } from 'react';
 import { firstScreenDrawnAtom } from '@/store/atoms/launch';
 
 /** Once the first screen is drawn, mounts the other tabs, so that a tap has only to show one. */
-export function TabsAhead({ navigation }: Pick<BottomTabBarProps, 'navigation'>) {
+export function TabsAhead({
+  navigation,
+}: Pick<BottomTabBarProps, 'navigation'>) {
   const isDrawn = useAtomValue(firstScreenDrawnAtom);
   useEffect(() => {
     if (isDrawn) {
       const request = requestIdleCallback(() => {
         const { routes, index } = navigation.getState();
-        routes.forEach(({ name }, i) => i !== index && navigation.preload(name));
+        routes.forEach(
+          ({ name }, i) => i !== index && navigation.preload(name),
+        );
       });
       return () => cancelIdleCallback(request);
     }

@@ -63,12 +63,12 @@ function startBackgroundWork(core: Core): Core {
   core.device.onForeground(updateLocation);
   watchForDamage(core);
   afterFirstScreen(core, () => {
-  // Sync comes second, or it would fill a missing journal before that was noticed.
-  void claimPhotoFolder(core)
-    .catch(logged('launch.photoFolder'))
-    .then(() => startSync(core));
-  startWatchFeed(core);
-  startFindingTowns(core);
+    // Sync comes second, or it would fill a missing journal before that was noticed.
+    void claimPhotoFolder(core)
+      .catch(logged('launch.photoFolder'))
+      .then(() => startSync(core));
+    startWatchFeed(core);
+    startFindingTowns(core);
   });
   keepFiltersOnTags(core);
   startTidying(core);

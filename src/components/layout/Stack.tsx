@@ -9,15 +9,17 @@ interface StackProps extends ViewProps {
 
 export function Column({ gap, fill, style, ...rest }: StackProps) {
   return (
-    <View
-      {...rest}
-      style={[gap && spaced(gap), fill && styles.fill, style]}
-    />
+    <View {...rest} style={[gap && spaced(gap), fill && styles.fill, style]} />
   );
 }
 
 export function Row({ gap, fill, style, ...rest }: StackProps) {
-  return <View {...rest} style={[styles.row, gap && spaced(gap), fill && styles.fill, style]} />;
+  return (
+    <View
+      {...rest}
+      style={[styles.row, gap && spaced(gap), fill && styles.fill, style]}
+    />
+  );
 }
 
 /** Fills the page, up to a comfortable width on a tablet. */

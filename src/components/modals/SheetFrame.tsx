@@ -16,6 +16,7 @@ import {
   Pressable,
   StyleSheet,
   type Text,
+  useWindowDimensions,
   View,
 } from 'react-native';
 import Animated, {
@@ -23,6 +24,7 @@ import Animated, {
   useSharedValue,
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import useLatestCallback from 'use-latest-callback';
 import { CORNER, GAP, READING_COLUMN, themedStyles, TOUCH_SIZE } from '@/theme';
 import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
@@ -65,7 +67,8 @@ export function SheetFrame({
   const sheet = useRef<GorhomSheet>(null);
   const dialog = useRef<View>(null);
   const heading = useRef<Text>(null);
-  const [room, setRoom] = useState<number>();
+  const fullRoom = useWindowDimensions().height - insets.top;
+  const [room, setRoom] = useState(fullRoom);
   const position = useSharedValue(-1);
   const fade = useAnimatedStyle(() => ({ opacity: position.get() + 1 }));
 
@@ -93,19 +96,24 @@ export function SheetFrame({
     }
   }, [closing]);
 
-  function shown() {
+  const moved = useLatestCallback((index: number) => {
+    if (index !== 0) {
+      return;
+    }
     if (heading.current && Platform.OS !== 'web') {
       AccessibilityInfo.sendAccessibilityEvent(heading.current, 'focus');
     }
     onShown?.();
-  }
+  });
 
   // The owner may keep a sheet that was dragged away, to ask about unsaved typing.
   const [drags, countDrag] = useReducer((count: number) => count + 1, 0);
-  function draggedAway() {
-    onClose?.();
-    countDrag();
-  }
+  const draggedAway = useLatestCallback(() => {
+    if (!closing) {
+      onClose?.();
+      countDrag();
+    }
+  });
   useEffect(() => {
     if (drags && !closing) {
       sheet.current?.expand();
@@ -140,13 +148,13 @@ export function SheetFrame({
             ref={sheet}
             style={docked && styles.lifted}
             // The library ignores a move to the very top, such as the keyboard can call for.
-            maxDynamicContentSize={room && room - GAP.lg}
+            maxDynamicContentSize={room - GAP.lg}
             animatedIndex={position}
             animationConfigs={SLIDE}
             enablePanDownToClose={!!onClose}
             enableContentPanningGesture={false}
-            onClose={closing ? undefined : draggedAway}
-            onChange={index => index === 0 && shown()}
+            onClose={draggedAway}
+            onChange={moved}
             accessible={false}
             accessibilityRole={null}
             accessibilityLabel={null}

@@ -13,7 +13,9 @@ export function useFocusReturn(openSheets: number) {
     if (opener?.current) {
       lastPressed.control = opener;
       if (Platform.OS === 'web') {
-        opener.current.focus();
+        // By then the choice may have opened a screen over it, which saves a layout.
+        const frame = requestAnimationFrame(() => opener.current?.focus());
+        return () => cancelAnimationFrame(frame);
       } else {
         AccessibilityInfo.sendAccessibilityEvent(opener.current, 'focus');
       }

@@ -44,7 +44,13 @@ export function BottomTabs({ state, navigation, insets }: BottomTabBarProps) {
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {state.routes.map(({ key, name }, index) => (
-        <Tab key={key} name={name as keyof TabRoutes} target={key} active={index === state.index} navigation={navigation} />
+        <Tab
+          key={key}
+          name={name as keyof TabRoutes}
+          target={key}
+          active={index === state.index}
+          navigation={navigation}
+        />
       ))}
     </View>
   );

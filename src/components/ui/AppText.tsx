@@ -20,7 +20,13 @@ export function AppText({
   return (
     <Text
       {...rest}
-      style={[styles.text, styles[kind], color, centred && styles.centred, style]}
+      style={[
+        styles.text,
+        styles[kind],
+        color,
+        centred && styles.centred,
+        style,
+      ]}
     />
   );
 }

@@ -17,8 +17,7 @@ export function GlyphCircle({
   const { ink, tint } = TONES[tone];
   const backgroundColor = usePalette()[tint];
   return (
-    <View
-      style={[styles.circle, sized(size), filled(backgroundColor)]}>
+    <View style={[styles.circle, sized(size), filled(backgroundColor)]}>
       <Glyph name={name} size={size / 2} ink={ink} />
     </View>
   );

@@ -78,17 +78,24 @@ export function ListRow({
   );
   const style = [styles.main, !!control && styles.beside];
   const main = onPress ? (
-        <Tappable
-          role={choice?.role ?? 'button'}
-          aria-checked={choice?.checked}
-          onPress={onPress}
-          style={style}>
-          {content}
-        </Tappable>
-      ) : (
-        <View style={style}>{content}</View>
-      );
-  return control ? <View style={styles.row}>{main}{control}</View> : main;
+    <Tappable
+      role={choice?.role ?? 'button'}
+      aria-checked={choice?.checked}
+      onPress={onPress}
+      style={style}>
+      {content}
+    </Tappable>
+  ) : (
+    <View style={style}>{content}</View>
+  );
+  return control ? (
+    <View style={styles.row}>
+      {main}
+      {control}
+    </View>
+  ) : (
+    main
+  );
 }
 
 const styles = StyleSheet.create({

@@ -18,8 +18,8 @@ export const isInVocabulary = async (db: Sql, word: string) =>
 
 /**
  * The journal's words that may be a slip or two from this one, nearest and most used first.
- * Trimming the typed letters off a word that is one slip away leaves at most one letter.
- * So it does off many others, but a slip also leaves the word's start or end as it was.
+ * One that is a slip away has at most one letter that was not typed. So have many others, but
+ * a slip also leaves the word's start or end as it was. Like them, `word` has no punctuation.
  */
 export function wordsResembling(db: Sql, word: string): Promise<string[]> {
   const { length } = [...word];
@@ -28,13 +28,13 @@ export function wordsResembling(db: Sql, word: string): Promise<string[]> {
     `SELECT word FROM (
        SELECT word, uses FROM vocabulary
        UNION ALL SELECT spelling, 1 FROM class_names WHERE spelling IS NOT NULL)
-     WHERE length(word) BETWEEN ? AND ? AND length(trim(word, ?)) <= 1 OR word BETWEEN ? AND ?
+     WHERE length(word) BETWEEN ? AND ? AND word NOT GLOB ? OR word BETWEEN ? AND ?
      ORDER BY length(trim(word, ?)) + abs(length(word) - ?) > 2,
        substr(word, 1, 2) <> substr(?, 1, 2) AND substr(word, -2) <> substr(?, -2), uses DESC LIMIT ?`,
     [
       length - 2,
       length + 2,
-      word,
+      `*[^${word}]*[^${word}]*`,
       start,
       start + LAST_LETTER,
       word,

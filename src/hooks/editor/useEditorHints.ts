@@ -33,7 +33,8 @@ export function useCurrency(): string | null {
   return useCoreQuery(currencyOfForm, values).data ?? null;
 }
 
-const estimateOf = async (_: Core, name: string) => (name ? caloriesFor(name) : null);
+const estimateOf = async (_: Core, name: string) =>
+  name ? caloriesFor(name) : null;
 
 /** The dish table's figure for the name as typed. */
 export function useCalorieEstimate(): number | null {

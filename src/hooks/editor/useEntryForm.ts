@@ -2,6 +2,8 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { LULL } from '@/constants/time';
+import { loadFamilyTable } from '@/db/families/loadFamilyTable';
 import { ENTRY_SCHEMA, hasChanged } from '@/rules/editor/entryForm';
 import { currencyOfForm } from '@/services/editor/currency';
 import {
@@ -87,6 +89,12 @@ export function useEntryForm(start: EditorStart) {
   }, [core, form, start]);
 
   useEffect(() => followTagEdits(core, open), [core, open]);
+
+  // Save needs it, and should not wait for it.
+  useEffect(() => {
+    const timer = setTimeout(() => requestIdleCallback(loadFamilyTable), LULL);
+    return () => clearTimeout(timer);
+  }, []);
 
   const settle = useEffectEvent(async () => {
     const values = form.getValues();

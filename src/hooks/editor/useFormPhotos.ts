@@ -23,7 +23,7 @@ function useAllowedSources() {
         SOURCES.map(source => device.photoInput.isDenied(source)),
       );
       const allowed = SOURCES.filter((_, index) => !denied[index]);
- setSources(allowed.length < SOURCES.length ? allowed : SOURCES);
+      setSources(allowed.length < SOURCES.length ? allowed : SOURCES);
     }
     void check();
     return device.onForeground(check);

@@ -14,9 +14,9 @@ export function useOpenFormOf(form: UseFormReturn<EntryForm>): OpenForm {
           const name = key as keyof EntryForm;
           const current = getValues(name);
           if (keepUnchanged(current, value) !== current) {
-          setValue(name, value, {
-            shouldValidate: getFieldState(name).invalid,
-          });
+            setValue(name, value, {
+              shouldValidate: getFieldState(name).invalid,
+            });
           }
         }
       },

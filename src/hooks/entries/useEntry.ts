@@ -29,7 +29,10 @@ export function useDeletedEntries() {
   const [limit, setLimit] = useState(DELETED_PAGE);
   const query = useJournalQuery(deletedEntries, limit);
   const showMore = () => setLimit((query.data?.length ?? 0) + DELETED_PAGE);
-  return { ...query, showMore: query.data?.length === limit ? showMore : undefined };
+  return {
+    ...query,
+    showMore: query.data?.length === limit ? showMore : undefined,
+  };
 }
 
 /** Each verb says whether it was carried out. */

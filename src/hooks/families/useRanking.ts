@@ -16,10 +16,14 @@ import { useJournalQuery, useQuery } from '../useQuery';
 const TOP = 10;
 const MORE = 20;
 
-export const useStanding = (entryId: string) => useJournalQuery(readStanding, entryId);
+export const useStanding = (entryId: string) =>
+  useJournalQuery(readStanding, entryId);
 
-export const rankingReading = (family: string, area: RankingArea = null, count = TOP) =>
-  ofJournal(readRanking, family, area, count);
+export const rankingReading = (
+  family: string,
+  area: RankingArea = null,
+  count = TOP,
+) => ofJournal(readRanking, family, area, count);
 
 export function useRanking(family: string) {
   const core = useCore();

@@ -10,9 +10,13 @@ import { scopeOfYear } from '@/rules/insights/figures';
 import { dotted } from '@/utils/text';
 import { usePaging } from '../usePaging';
 import { useJournalQuery, useQuery } from '../useQuery';
+import { useReadAhead } from '../useReadAhead';
 
 export const insightsReading = (year: Year) => ofJournal(readInsights, year);
 export const useInsights = (year: Year) => useQuery(insightsReading(year));
+
+export const useInsightsAhead = (wanted: boolean) =>
+  useReadAhead(wanted ? insightsReading(null) : null);
 
 export const yearReading = (year: string) => ofJournal(readYear, year);
 export const useYearInFood = (year: string) => useQuery(yearReading(year));

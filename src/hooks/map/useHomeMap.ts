@@ -1,7 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
 import { useAtom, useAtomValue } from 'jotai';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { LULL } from '@/constants/time';
 import { pinCorners } from '@/db/map/pins';
 import { metresBetween } from '@/rules/geo';
 import {
@@ -13,7 +15,7 @@ import {
 } from '@/rules/map/viewport';
 import { filtersPins } from '@/rules/places/listing';
 import { nearestPins, openingCamera } from '@/services/places/mapView';
-import { positionAtom } from '@/store/atoms/location';
+import { isLocatedAtom, positionAtom } from '@/store/atoms/location';
 import {
   mapCentreAtom,
   newPinAtom,
@@ -53,7 +55,7 @@ export function useHomeMap() {
   const isDirected = useRef(false);
   const [newPin, setNewPin] = useAtom(newPinAtom);
   const [wanted, setWanted] = useAtom(wantedPinsAtom);
-  const position = useAtomValue(positionAtom);
+  const located = useAtomValue(isLocatedAtom);
 
   // A late first fix, or a journal that arrives whole, moves the map only if nothing else has.
   const open = useEffectEvent(() => {
@@ -66,7 +68,7 @@ export function useHomeMap() {
         opened.current = await openingCamera(
           journal,
           NO_PIN_FILTER,
-          position,
+          store.get(positionAtom),
           size,
           margins,
         );
@@ -76,7 +78,7 @@ export function useHomeMap() {
       });
     }
   });
-  const [measured, located] = [!!size, !!position];
+  const measured = !!size;
   const kinds = usePinKinds();
   const isEmpty = !!kinds && !kinds.hasRated && !kinds.hasWishes;
   useEffect(() => open(), [measured, located, isEmpty]);
@@ -95,7 +97,20 @@ export function useHomeMap() {
       fit([pin], { animated: false });
     }
   });
-  useEffect(() => (newPin ? reveal(newPin) : undefined), [newPin]);
+  const navigation = useNavigation();
+  useEffect(() => {
+    if (newPin) {
+      const timer = setTimeout(
+        () => reveal(newPin),
+        navigation.isFocused() ? 0 : LULL,
+      );
+      const stop = navigation.addListener('focus', () => reveal(newPin));
+      return () => {
+        clearTimeout(timer);
+        stop();
+      };
+    }
+  }, [navigation, newPin]);
 
   const showPins = (filter: PinFilter) =>
     attempt(UNREADABLE, async () =>

@@ -4,7 +4,7 @@ import type { Sql } from '@/db/sql';
 import { selectTips, tipsMatching } from '@/db/tips';
 import { metresBetween } from '@/rules/geo';
 import { venueSuggestions } from '@/services/places/suggestPlaces';
-import { positionAtom } from '@/store/atoms/location';
+import { roughPositionAtom } from '@/store/atoms/location';
 import { mapCentreAtom } from '@/store/atoms/map';
 import type { Point } from '@/types/geo';
 import { uniqueBy } from '@/utils/collections';
@@ -26,7 +26,7 @@ const findOwn = async (db: Sql, text: string, near?: Point) => ({
 /** Everything that the text may mean. With no text, the user's own cities and cuisines. */
 export function useMapSearch(text: string) {
   const near = useAtomValue(mapCentreAtom);
-  const user = useAtomValue(positionAtom);
+  const user = useAtomValue(roughPositionAtom);
   const own = useJournalQuery(findOwn, text, near ?? undefined);
   const venues = useCoreQuery(venueSuggestions, {
     near: text ? near : null,

@@ -16,15 +16,15 @@ const PHOTOS_SHOWN = 3;
 
 async function summarise(db: Sql, placeId: string) {
   const found = await findPlace(db, placeId);
-  const [place = null] = await withGlances(db, found ? [found] : []);
-  return (
-    place && {
-      place,
-      photos: await latestPhotosAt(db, place.id, PHOTOS_SHOWN),
-      onlyEntry:
-        place.entryCount === 1 ? await bestEntryAt(db, place.id) : null,
-    }
-  );
+  if (!found) {
+    return null;
+  }
+  const [[place], photos, onlyEntry] = await Promise.all([
+    withGlances(db, [found]),
+    latestPhotosAt(db, found.id, PHOTOS_SHOWN),
+    found.entryCount === 1 ? bestEntryAt(db, found.id) : null,
+  ]);
+  return place ? { place, photos, onlyEntry } : null;
 }
 
 /** Its data is null when there is no such place. */

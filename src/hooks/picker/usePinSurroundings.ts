@@ -5,8 +5,10 @@ import { placesUnderPin } from '@/services/places/suggestPlaces';
 import type { Point } from '@/types/geo';
 import { useCoreQuery } from '../useQuery';
 
-const placesUnder = async (core: Core, pin: Point | null) => pin && placesUnderPin(core, pin);
-const areaOf = async (core: Core, pin: Point | null) => pin && areaAt(core, pin);
+const placesUnder = async (core: Core, pin: Point | null) =>
+  pin && placesUnderPin(core, pin);
+const areaOf = async (core: Core, pin: Point | null) =>
+  pin && areaAt(core, pin);
 
 /** The city that a dropped pin is in, and the saved places that it may really be. */
 export function usePinSurroundings(pin: Point | null) {

@@ -1,11 +1,12 @@
 import { currentHome } from '@/db/places/home';
 import { pinChoice } from '@/rules/places/placeIdentity';
 import { setHome } from '@/services/places/home';
+import { positionAtom } from '@/store/atoms/location';
 import type { Point } from '@/types/geo';
 import type { Place } from '@/types/journal';
 import { useCore } from '../useCore';
 import { useFeedback } from '../useFeedback';
-import { usePosition } from '../usePosition';
+import { useRoughPosition } from '../usePosition';
 import { useJournalQuery } from '../useQuery';
 import { usePlacePicker } from './usePlacePicker';
 import { useSameSpotQuestion } from './useSameSpotQuestion';
@@ -14,14 +15,15 @@ const NAME = 'Home';
 
 export function useHome() {
   const core = useCore();
-  const { position } = usePosition();
+  const here = useRoughPosition();
   const { attempt } = useFeedback();
   const pickPlace = usePlacePicker();
   const confirmPin = useSameSpotQuestion();
-  const here = position && { lat: position.lat, lng: position.lng };
 
   /** Asks where home is, and saves it. Null if the user backs out. */
-  async function chooseHome(near: Point | null = here): Promise<Place | null> {
+  async function chooseHome(at?: Point): Promise<Place | null> {
+    const fix = core.store.get(positionAtom);
+    const near = at ?? (fix && { lat: fix.lat, lng: fix.lng });
     let home: Place | null = null;
     await attempt('Home could not be saved.', async () => {
       const spot = await pickPlace({

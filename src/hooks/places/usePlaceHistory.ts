@@ -30,7 +30,8 @@ async function readHistory(db: Sql, placeId: string, limits: typeof FIRST_FEW) {
 
 export type PlaceHistory = NonNullable<Awaited<ReturnType<typeof readHistory>>>;
 
-export const historyReading = (placeId: string, limits = FIRST_FEW) => ofJournal(readHistory, placeId, limits);
+export const historyReading = (placeId: string, limits = FIRST_FEW) =>
+  ofJournal(readHistory, placeId, limits);
 
 /** All that a place's screen shows. Its data is null when there is no such place. */
 export function usePlaceHistory(placeId: string) {

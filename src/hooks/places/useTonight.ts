@@ -12,7 +12,9 @@ import { roughPositionAtom } from '@/store/atoms/location';
 import { mapCentreAtom } from '@/store/atoms/map';
 import type { Point } from '@/types/geo';
 import type { TonightOrigin } from '@/types/places';
+import { useRoughPosition } from '../usePosition';
 import { useCoreQuery, useQuery } from '../useQuery';
+import { useReadAhead } from '../useReadAhead';
 
 type Choice = Omit<TonightRequest, 'from'> & { from?: TonightOrigin };
 
@@ -29,6 +31,14 @@ const picksOf = (choice: Choice, here: TonightOrigin) =>
 
 export const tonightReading = ({ store }: Core, from?: TonightOrigin) =>
   picksOf({ ...FIRST_CHOICE, from }, store.get(hereAtom));
+
+/** Only for where the user is, so that panning the map reads nothing. */
+export function useTonightAhead(): void {
+  const position = useRoughPosition();
+  useReadAhead(
+    position && picksOf(FIRST_CHOICE, { kind: 'user', ...position }),
+  );
+}
 
 export function useTonight(from?: TonightOrigin) {
   const [choice, setChoice] = useState<Choice>({ ...FIRST_CHOICE, from });

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useAtomValue, useStore } from 'jotai';
 import { countFilters, NO_FILTER } from '@/rules/search/entryFilter';
 import { findInJournal } from '@/services/search/findInJournal';
-import { positionAtom } from '@/store/atoms/location';
+import { roughPositionAtom } from '@/store/atoms/location';
 import {
   entryFilterAtom,
   journalViewAtom,
@@ -16,11 +16,8 @@ import { usePagedQuery } from '../usePagedQuery';
 export function useJournalSearch() {
   const text = useAtomValue(searchTextAtom);
   const filter = useAtomValue(entryFilterAtom);
-  const position = useAtomValue(positionAtom);
-  const origin =
-    filter.order === 'distance' && position
-      ? { lat: position.lat, lng: position.lng }
-      : null;
+  const position = useAtomValue(roughPositionAtom);
+  const origin = filter.order === 'distance' ? position : null;
   const isNeeded =
     text.trim() || countFilters(filter) || origin || filter.order === 'rating';
   const query = usePagedQuery(

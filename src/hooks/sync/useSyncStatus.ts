@@ -27,7 +27,9 @@ export function useSyncStatus() {
   const status = useAtomValue(syncStatusAtom);
   const enabled = usePreference('syncEnabled');
   const lastSyncAt = usePreference('lastSyncAt');
-  const { data: counts } = useQuery(useIsFocused() ? ofJournal(countsAt, status) : null);
+  const { data: counts } = useQuery(
+    useIsFocused() ? ofJournal(countsAt, status) : null,
+  );
   if (!counts) {
     return null;
   }

@@ -12,8 +12,7 @@ export const useTags = () => useJournalQuery(listOfKind, 'tag');
 
 const tagCards = async (db: Sql) => tagsWithCovers(db, await listTags(db));
 
-export const useTagCards = () =>
-  useJournalQuery(tagCards);
+export const useTagCards = () => useJournalQuery(tagCards);
 
 /** Each verb says whether it was carried out. */
 export function useTagActions() {

@@ -7,7 +7,7 @@ import { useEditorFix } from '@/hooks/editor/useEditorFix';
 import { useOpenForm } from '@/hooks/editor/useOpenForm';
 import { usePlacePicker } from '@/hooks/places/usePlacePicker';
 import { useTownAt } from '@/hooks/places/useTownAt';
-import { usePosition } from '@/hooks/usePosition';
+import { useRoughPosition } from '@/hooks/usePosition';
 import { NEAR_METRES } from '@/rules/editor/preselect';
 import { newPlaceLabel, placeSource } from '@/rules/editor/sources';
 import { metresBetween } from '@/rules/geo';
@@ -32,7 +32,7 @@ export function PlaceField({ start, table }: PlaceFieldProps) {
   const placeSetBy = useFormValue('placeSetBy');
   const fix = useFormValue('fix');
   const looking = useEditorFix(start.resumed) && placeSetBy === 'default';
-  const { position } = usePosition();
+  const position = useRoughPosition();
   const pickPlace = usePlacePicker();
   const town = useTownAt(place?.name ? null : place);
 

@@ -1,6 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, useCallback, useLayoutEffect, useRef } from 'react';
+import { type ReactElement, useLayoutEffect, useRef } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { EntryCard } from '@/components/entries/EntryCard';
 import { EntryTile } from '@/components/entries/EntryTile';
@@ -51,10 +51,7 @@ export function EntryList(props: EntryListProps) {
     [props.subject],
   );
 
-  const openPlace = useCallback(
-    (placeId: string) => go('Place', { placeId }),
-    [navigation],
-  );
+  const openPlace = (placeId: string) => go('Place', { placeId });
 
   function draw(row: JournalRow) {
     const Cell = grid ? EntryTile : EntryCard;

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useAtomValue } from 'jotai';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { BlankState } from '@/components/feedback/BlankState';
 import { JobSheet } from '@/components/feedback/JobSheet';
@@ -53,21 +53,11 @@ export function JournalScreen() {
   const [besideTrip, setBesideTrip] = useState<TripDays>();
   const [besideKey, setBesideKey] = useState<string>();
 
-  const open = useCallback(
-    (entryId: string) =>
-      wide
-        ? setBesideId(entryId)
-        : go('EntryDetail', { entryId }),
-    [wide, navigation],
-  );
+  const open = (entryId: string) =>
+    wide ? setBesideId(entryId) : go('EntryDetail', { entryId });
 
-  const openFamily = useCallback(
-    (familyKey: string) =>
-      wide
-        ? setBesideKey(familyKey)
-        : go('Family', { familyKey }),
-    [wide, navigation],
-  );
+  const openFamily = (familyKey: string) =>
+    wide ? setBesideKey(familyKey) : go('Family', { familyKey });
 
   const topBar = chosen
     ? selectionTopBar(chosen.size, {

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { ChipStrip } from '@/components/layout/Stack';
 import { MenuSheet } from '@/components/modals/MenuSheet';
 import { Chip } from '@/components/ui/Chip';
-import { usePosition } from '@/hooks/usePosition';
+import { useFindUser } from '@/hooks/usePosition';
 import type { RankingArea } from '@/types/families';
 
 interface AreaChipsProps {
@@ -15,7 +15,7 @@ interface AreaChipsProps {
 const MAX_CHIPS = 4;
 
 export function AreaChips({ cities, area, onChange }: AreaChipsProps) {
-  const { findUser } = usePosition();
+  const findUser = useFindUser();
   const [listing, setListing] = useState(false);
   const near = !!area && 'near' in area;
   const chosen = area && 'city' in area ? area.city : null;

@@ -43,11 +43,7 @@ export function EntryStanding({ entryId }: { entryId: string }) {
             ...groups.map(group => capitalised(group.name)),
             cuisine,
           )}
-          onPress={() =>
-            go('Family',
-              { familyKey: family.key },
-              'return')
-          }
+          onPress={() => go('Family', { familyKey: family.key }, 'return')}
           control={
             <IconButton
               icon="more-horizontal"

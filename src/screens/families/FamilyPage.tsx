@@ -182,9 +182,7 @@ export function FamilyPage({ familyKey, onBack }: FamilyPageProps) {
                     ? { up: moveBy(index, -1), down: moveBy(index, 1) }
                     : undefined
                 }
-                onPress={() =>
-                  go('EntryDetail', { entryId: entry.id })
-                }
+                onPress={() => go('EntryDetail', { entryId: entry.id })}
               />
             ),
           )}

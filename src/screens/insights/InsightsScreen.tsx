@@ -69,7 +69,9 @@ export function InsightsScreen({ navigation }: ScreenProps<'Insights'>) {
             <TotalsStrip totals={insights} />
           </Column>
           <Tastes insights={insights} />
-<Later><Below insights={insights} /></Later>
+          <Later>
+            <Below insights={insights} />
+          </Later>
         </>
       )}
     </Page>

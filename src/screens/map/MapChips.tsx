@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { TagToggles } from '@/components/tags/TagToggles';
 import { Chip } from '@/components/ui/Chip';
 import type { HomeMap } from '@/hooks/map/useHomeMap';
+import { useTonightAhead } from '@/hooks/places/useTonight';
 import { useTags } from '@/hooks/tags/useTags';
 import { useGo } from '@/hooks/useGo';
 import { SHELF_NAMES } from '@/rules/places/listing';
@@ -21,6 +22,7 @@ interface MapChipsProps {
 export function MapChips({ map, filter, hasWishes }: MapChipsProps) {
   const go = useGo();
   const store = useStore();
+  useTonightAhead();
   const [byArea, setByArea] = useAtom(mapByAreaAtom);
   const change = (changes: Partial<PinFilter>) =>
     map.applyFilter({ ...filter, ...changes });
@@ -65,10 +67,12 @@ export function MapChips({ map, filter, hasWishes }: MapChipsProps) {
         icon="moon"
         text="Tonight"
         onPress={() =>
-          go('Tonight',
+          go(
+            'Tonight',
             map.viewport
               ? { from: originOfView(map.viewport, store.get(positionAtom)) }
-              : undefined)
+              : undefined,
+          )
         }
       />
       {(hasWishes || wishesOnly) && (

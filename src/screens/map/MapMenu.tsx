@@ -3,6 +3,7 @@ import { useSetAtom } from 'jotai';
 import { useState } from 'react';
 import { MenuSheet } from '@/components/modals/MenuSheet';
 import { IconButton } from '@/components/ui/IconButton';
+import { useInsightsAhead } from '@/hooks/insights/useInsights';
 import { useGo } from '@/hooks/useGo';
 import { mapByAreaAtom } from '@/store/atoms/map';
 
@@ -11,6 +12,7 @@ export function MapMenu({ onListPlaces }: { onListPlaces?(): void }) {
   const go = useGo();
   const setByArea = useSetAtom(mapByAreaAtom);
   const [open, setOpen] = useState(false);
+  useInsightsAhead(open);
   return (
     <>
       <IconButton

@@ -11,8 +11,8 @@ import { useCardStyles } from '@/components/layout/Card';
 import type { HomeMap } from '@/hooks/map/useHomeMap';
 import { useLinks } from '@/hooks/useLinks';
 import { usePinKinds } from '@/hooks/map/usePins';
-import { usePosition } from '@/hooks/usePosition';
 import { filtersPins } from '@/rules/places/listing';
+import { locationAccessAtom } from '@/store/atoms/location';
 import { pinFilterAtom } from '@/store/atoms/map';
 import { CONTROL_HEIGHT, GAP, LIFT, TYPE } from '@/theme';
 import { EmptyJournal } from '../entries/journal/EmptyJournal';
@@ -35,7 +35,7 @@ export function MapOverlay({ map, quiet }: MapOverlayProps) {
   const { card } = useCardStyles();
   const filter = useAtomValue(pinFilterAtom);
   const kinds = usePinKinds();
-  const { access } = usePosition();
+  const access = useAtomValue(locationAccessAtom);
   const { openSettings } = useLinks();
 
   const isEmpty = kinds && !kinds.hasRated && !kinds.hasWishes;

@@ -9,7 +9,7 @@ import { SplitView } from '@/components/layout/SplitView';
 import { Sheet } from '@/components/modals/Sheet';
 import { IconButton } from '@/components/ui/IconButton';
 import { useHomeMap } from '@/hooks/map/useHomeMap';
-import { usePosition } from '@/hooks/usePosition';
+import { useFindUser } from '@/hooks/usePosition';
 import { cameraAt, viewBounds } from '@/rules/map/viewport';
 import { pinChoice } from '@/rules/places/placeIdentity';
 import { mapByAreaAtom, NO_PIN_FILTER, pinFilterAtom } from '@/store/atoms/map';
@@ -33,7 +33,7 @@ export function MapScreen() {
   const map = useHomeMap();
   const filter = useAtomValue(pinFilterAtom);
   const byArea = useAtomValue(mapByAreaAtom);
-  const { findUser } = usePosition();
+  const findUser = useFindUser();
   const wide = useIsWide();
   const [selected, setSelected] = useState<Pin & { venue?: PlaceSuggestion }>();
   const [wish, setWish] = useState<PlaceChoice | null>(null);

@@ -3,7 +3,7 @@ import { Sheet } from '@/components/modals/Sheet';
 import type { MapCameraState } from '@/hooks/map/useMapCamera';
 import { useRatedAreas } from '@/hooks/insights/useRatedAreas';
 import { useHostViews } from '@/hooks/useCore';
-import { usePosition } from '@/hooks/usePosition';
+import { useFix } from '@/hooks/usePosition';
 import { usePinGroups } from '@/hooks/map/usePins';
 import { cornersOf, metresBetween } from '@/rules/geo';
 import { namedMarkers } from '@/rules/map/captions';
@@ -86,7 +86,7 @@ export function PinMap({
         initialCamera={viewport.camera}
         markers={byArea ? [] : markers}
         {...useRatedAreas(byArea ? viewport : null)}
-        userPosition={usePosition().position}
+        userPosition={useFix()}
         onCameraChange={map.onCameraChange}
         onMarkerPress={press}
         onPress={onPress}

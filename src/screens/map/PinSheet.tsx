@@ -91,9 +91,7 @@ export function PinSheet({
           <Tappable
             style={styles.open}
             onPress={() =>
-              onlyEntry
-                ? openEntry(onlyEntry.id)
-                : go('Place', { placeId })
+              onlyEntry ? openEntry(onlyEntry.id) : go('Place', { placeId })
             }>
             <AppText kind="label" ink="accent">
               {onlyEntry ? 'Open entry' : 'Open place'}

@@ -5,7 +5,7 @@ import { Glyph } from '@/components/ui/Glyph';
 import { IconButton } from '@/components/ui/IconButton';
 import type { PickerState } from '@/hooks/picker/usePicker';
 import { useHostViews } from '@/hooks/useCore';
-import { usePosition } from '@/hooks/usePosition';
+import { useFindUser, useFix } from '@/hooks/usePosition';
 import { placeMarker } from '@/rules/map/clusters';
 import { isSameSpot } from '@/rules/places/samePlace';
 import { cameraAt } from '@/rules/map/viewport';
@@ -33,7 +33,8 @@ const savedMarkers = (suggestions: PlaceSuggestion[]) =>
 
 export function PickerMap({ picker, onChoose }: PickerMapProps) {
   const { MapSurface } = useHostViews();
-  const { position, findUser } = usePosition();
+  const position = useFix();
+  const findUser = useFindUser();
   const { map, pin, dropPin } = picker;
   const { handle } = map;
   const { suggestions } = picker.results;

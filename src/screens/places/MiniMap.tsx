@@ -16,14 +16,16 @@ export function MiniMap({ place, style }: { place: Place; style?: ViewStyle }) {
   const { MapSurface } = useHostViews();
   return (
     <View style={style ?? styles.frame}>
-<Later><MapSurface
-        key={`${place.lat} ${place.lng}`}
-        label={`Map showing ${place.name}`}
-        interactive={false}
-        dark={usePalette().dark}
-        initialCamera={cameraAt(place)}
-        markers={[markerOf(place)]}
-      /></Later>
+      <Later>
+        <MapSurface
+          key={`${place.lat} ${place.lng}`}
+          label={`Map showing ${place.name}`}
+          interactive={false}
+          dark={usePalette().dark}
+          initialCamera={cameraAt(place)}
+          markers={[markerOf(place)]}
+        />
+      </Later>
     </View>
   );
 }

@@ -2,7 +2,6 @@ import { ActionButton } from '@/components/forms/ActionButton';
 import { ButtonRow } from '@/components/layout/Stack';
 import { useGo } from '@/hooks/useGo';
 import type { Place } from '@/types/journal';
-import type { ScreenProps } from '@/types/routes';
 import { DirectionsButton } from './DirectionsButton';
 
 export function PlaceButtons({ place }: { place: Place }) {

@@ -77,9 +77,7 @@ function Standing(standing: RecoveryStanding) {
               icon="edit-3"
               title={entry.dishName}
               subtitle={mealDateLabel(entry)}
-              onPress={() =>
-                go('EntryDetail', { entryId: entry.id })
-              }
+              onPress={() => go('EntryDetail', { entryId: entry.id })}
             />
           ))}
         </Group>

@@ -8,7 +8,7 @@ import { TagToggles } from '@/components/tags/TagToggles';
 import { FilterButtons } from '@/components/search/FilterButtons';
 import { Chip } from '@/components/ui/Chip';
 import { usePeople } from '@/hooks/tags/usePeople';
-import { usePosition } from '@/hooks/usePosition';
+import { useIsLocated } from '@/hooks/usePosition';
 import { useTags } from '@/hooks/tags/useTags';
 import { NO_FILTER } from '@/rules/search/entryFilter';
 import { entryFilterAtom } from '@/store/atoms/search';
@@ -36,12 +36,12 @@ const MINIMUMS = [
 export function FilterSheet({ onClose }: { onClose(): void }) {
   const [applied, apply] = useAtom(entryFilterAtom);
   const [draft, setDraft] = useState(applied);
-  const { position } = usePosition();
+  const located = useIsLocated();
   const tags = useTags().data;
   const people = usePeople().data?.filter(person => person.entryCount > 0);
   const change = (changes: Partial<EntryFilter>) =>
     setDraft({ ...draft, ...changes });
-  const orders = ORDERS.filter(order => position || order.value !== 'distance');
+  const orders = ORDERS.filter(order => located || order.value !== 'distance');
   const { fromDay, toDay } = draft;
   const exact = draft.maxRating < NO_FILTER.maxRating;
   // These three are set from a search's chips, and can only be taken off here.

@@ -7,7 +7,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
 import { usePeople } from '@/hooks/tags/usePeople';
-import { usePosition } from '@/hooks/usePosition';
+import { useIsLocated } from '@/hooks/usePosition';
 import { useTags } from '@/hooks/tags/useTags';
 import {
   countFilters,
@@ -65,7 +65,7 @@ export function SearchBar({ selecting, onOpenFilters }: SearchBarProps) {
   const [text, setText] = useAtom(searchTextAtom);
   const [view, setView] = useAtom(journalViewAtom);
   const filter = useAtomValue(entryFilterAtom);
-  const unplaced = !usePosition().position && filter.order === 'distance';
+  const unplaced = !useIsLocated() && filter.order === 'distance';
   const order = unplaced ? 'date' : filter.order;
   const ofEntries = selecting || view === 'entries';
   return (

@@ -50,9 +50,7 @@ export function SearchSummary({ results, onSelectAll }: SearchSummaryProps) {
               icon="award"
               endIcon="chevron-right"
               text={`Your best ${family.name}`}
-              onPress={() =>
-                go('Family', { familyKey: family.key })
-              }
+              onPress={() => go('Family', { familyKey: family.key })}
             />
           )}
           {narrowings.map(narrowing => (

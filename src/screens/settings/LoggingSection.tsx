@@ -21,9 +21,7 @@ export function LoggingSection() {
             : 'Log what you cook with one tap'
         }
         onPress={() =>
-          home
-            ? go('Place', { placeId: home.id })
-            : chooseHome()
+          home ? go('Place', { placeId: home.id }) : chooseHome()
         }
       />
       <SwitchRow

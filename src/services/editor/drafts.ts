@@ -46,7 +46,10 @@ const newForm = ({ device: { newId, clock } }: Core): EntryForm => ({
 });
 
 /** A new entry with no place, for which nothing has to be read. */
-export const startBlank = (core: Core): EditorStart => ({ form: newForm(core), resumed: false });
+export const startBlank = (core: Core): EditorStart => ({
+  form: newForm(core),
+  resumed: false,
+});
 
 /** Null when the entry or draft is gone. */
 export async function startEditing(

@@ -1,9 +1,10 @@
-import { SECOND } from '@/constants/time';
+import { LULL, SECOND } from '@/constants/time';
 import { keepTowns, placesWithoutTown } from '@/db/places/towns';
 import { latestOnly, pause } from '@/utils/async';
 import { chunked } from '@/utils/collections';
 import { logged } from '@/utils/log';
 import type { Core } from '../core';
+import { whenQuiet } from '../whenQuiet';
 
 const PLACES_PER_WRITE = 25;
 /** It rests this many times as long as a write took, which leaves the journal free for a person's saves. */
@@ -36,6 +37,9 @@ export async function findTowns({ device, journal }: Core): Promise<void> {
 
 export function startFindingTowns(core: Core): void {
   const find = latestOnly(() => findTowns(core).catch(logged('towns.keep')));
-  core.journal.subscribe(({ topics }) => topics.has('places') && find());
+  const soon = whenQuiet(core.device, LULL, find);
+  core.journal.subscribe(
+    ({ topics }) => topics.has('places') && soon.request(),
+  );
   find();
 }

@@ -1,4 +1,4 @@
-import { LULL, SECOND } from '@/constants/time';
+import { SECOND } from '@/constants/time';
 import { keepUnchanged } from '@/utils/keepUnchanged';
 import { logError } from '@/utils/log';
 import type { Core } from '../core';
@@ -11,7 +11,8 @@ export interface Answer<T> {
 }
 
 interface Watcher<T> {
-  isInFront(): boolean;
+  /** How long it can wait to hear of a change. */
+  patience(): number;
   onAnswer?(answer: Answer<T>): void;
 }
 
@@ -65,12 +66,15 @@ export function createLiveQuery<T>(
   function outdate() {
     run = null;
     clearTimeout(rerun);
-    // A save often closes the screen that made it, so who is in front is asked a moment later.
+    // A save often closes the screen that made it, so the watchers are asked a moment later.
     rerun = setTimeout(() => {
-      if ([...watchers].some(watcher => watcher.isInFront())) {
+      const wait = Math.min(
+        ...[...watchers].map(watcher => watcher.patience()),
+      );
+      if (!wait) {
         void refresh();
       } else if (watchers.size) {
-        rerun = setTimeout(refresh, LULL);
+        rerun = setTimeout(() => watchers.size && refresh(), wait);
       }
     });
   }

@@ -19,7 +19,10 @@ function keyOf(load: unknown, args: unknown[]): string {
 export const ofCore = <T, Args extends unknown[]>(
   load: (core: Core, ...args: Args) => Promise<T>,
   ...args: Args
-): Reading<T> => ({ key: keyOf(load, args), read: core => load(core, ...args) });
+): Reading<T> => ({
+  key: keyOf(load, args),
+  read: core => load(core, ...args),
+});
 
 export const ofJournal = <T, Args extends unknown[]>(
   load: (db: Sql, ...args: Args) => Promise<T>,

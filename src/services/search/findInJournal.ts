@@ -33,11 +33,11 @@ export async function findInJournal(
   );
   const { text, corrected } = results.reading;
   const places = (
-        await Promise.all([
-          findPlaces(journal, text, search),
-          findTips(journal, text, search),
-        ])
-      ).flat();
+    await Promise.all([
+      findPlaces(journal, text, search),
+      findTips(journal, text, search),
+    ])
+  ).flat();
   return {
     ...results,
     search,

@@ -89,9 +89,7 @@ export function EntryDetail({ entryId, onBack, onDeleted }: EntryDetailProps) {
             kind="outlined"
             text="Add another dish here"
             grow={1}
-            onPress={() =>
-              go('EntryEditor', { besideId: entryId })
-            }
+            onPress={() => go('EntryEditor', { besideId: entryId })}
           />
           <DirectionsButton place={entry.place} />
         </ButtonRow>

@@ -81,9 +81,7 @@ export function EntryFacts({ entry }: { entry: Entry }) {
             place.city,
             distanceTo(place),
           )}
-          onPress={() =>
-            go('Place', { placeId: place.id }, 'return')
-          }
+          onPress={() => go('Place', { placeId: place.id }, 'return')}
         />
         <MiniMap place={place} />
       </Group>

@@ -54,9 +54,7 @@ export function MealFacts({ entry }: { entry: Entry }) {
                   : priceLabel(dish.priceAmount, dish.currency)
               }
               detail={<Stars rating={dish.rating} />}
-              onPress={() =>
-                go('EntryDetail', { entryId: dish.id })
-              }
+              onPress={() => go('EntryDetail', { entryId: dish.id })}
             />
           ))}
         </Group>

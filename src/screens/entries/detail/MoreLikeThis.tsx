@@ -19,9 +19,7 @@ export function MoreLikeThis({ entryId }: { entryId: string }) {
             uri={thumbnail(cover)}
             title={dishName}
             caption={dotted(`★ ${rating}`, place.name)}
-            onPress={() =>
-              go('EntryDetail', { entryId: id }, 'push')
-            }
+            onPress={() => go('EntryDetail', { entryId: id }, 'push')}
           />
         ))}
       </ChipStrip>

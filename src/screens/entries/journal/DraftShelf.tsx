@@ -30,9 +30,7 @@ export function DraftShelf() {
             mealDateLabel(draft.time),
           )}
           thumbnailUri={thumbnail(draft.photos[0])}
-          onPress={() =>
-            go('EntryEditor', { entryId: draft.id })
-          }
+          onPress={() => go('EntryEditor', { entryId: draft.id })}
         />
       ))}
       {shown.length < drafts.length && (

@@ -1,4 +1,5 @@
 import { useSetAtom } from 'jotai';
+import { memo } from 'react';
 import { BlankState } from '@/components/feedback/BlankState';
 import { Notice } from '@/components/feedback/Notice';
 import { Pending } from '@/components/feedback/Pending';
@@ -29,7 +30,9 @@ interface JournalResultsProps extends Pick<
 }
 
 /** The timeline, which stays until a search has something to put in its place. */
-export function JournalResults(props: JournalResultsProps) {
+export const JournalResults = memo(function Results(
+  props: JournalResultsProps,
+) {
   const { grid, selection, onOpen, onSelectAll } = props;
   const search = useJournalSearch();
   const timeline = useTimeline();
@@ -49,7 +52,10 @@ export function JournalResults(props: JournalResultsProps) {
   const header = found?.narrowed ? (
     <Column>
       {found.correction ? (
-        <Notice icon="search" text={`Showing results for “${found.correction}”`} />
+        <Notice
+          icon="search"
+          text={`Showing results for “${found.correction}”`}
+        />
       ) : null}
       <FoundPlaces places={found.places} alone={!rows.length} />
       {rows.length > 0 && (
@@ -64,7 +70,11 @@ export function JournalResults(props: JournalResultsProps) {
       {rows.length > 0 && <SyncNotice />}
       <DraftShelf />
       {!found && !upTo && yearAgo.dish && (
-        <YearAgoCard dish={yearAgo.dish} onOpen={onOpen} onDismiss={yearAgo.dismiss} />
+        <YearAgoCard
+          dish={yearAgo.dish}
+          onOpen={onOpen}
+          onDismiss={yearAgo.dismiss}
+        />
       )}
     </Column>
   );
@@ -81,12 +91,18 @@ export function JournalResults(props: JournalResultsProps) {
         onEndReached={source.loadMore}
         showDistance={!!found?.search.origin}
         header={header}
-        empty={found?.narrowed ? noMatches : <EmptyJournal title="Your journal is empty" />}
+        empty={
+          found?.narrowed ? (
+            noMatches
+          ) : (
+            <EmptyJournal title="Your journal is empty" />
+          )
+        }
       />
       <MonthSheet />
     </>
   );
-}
+});
 
 function NoMatches() {
   const showEntries = useShowEntries();

@@ -51,8 +51,7 @@ export function PlaceDetail({ placeId, onBack }: PlaceDetailProps) {
 
   const { place, dishes, visits } = query.data;
   const photo = full(place.cover);
-  const openEntry = (entryId: string) =>
-    go('EntryDetail', { entryId }, 'push');
+  const openEntry = (entryId: string) => go('EntryDetail', { entryId }, 'push');
   const hero = (height: number) =>
     photo ? (
       <PhotoTile

@@ -7,7 +7,7 @@ import { TagToggles } from '@/components/tags/TagToggles';
 import { FilterButtons } from '@/components/search/FilterButtons';
 import { Chip } from '@/components/ui/Chip';
 import { useCuisines } from '@/hooks/places/usePlaceList';
-import { usePosition } from '@/hooks/usePosition';
+import { useRoughPosition } from '@/hooks/usePosition';
 import { useTags } from '@/hooks/tags/useTags';
 import { EVERY_PLACE, orderInUse } from '@/rules/places/listing';
 import { useIsShort } from '@/theme';
@@ -34,7 +34,7 @@ export function PlaceFilterSheet({
 }: PlaceFilterSheetProps) {
   const [draft, setDraft] = useState(applied);
   const [allCuisines, setAllCuisines] = useState(false);
-  const { position: origin } = usePosition();
+  const origin = useRoughPosition();
   const tags = useTags().data ?? [];
   const cuisines = useCuisines().data ?? [];
   const Chips = useIsShort() ? ChipStrip : ChipWrap;
