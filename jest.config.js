@@ -11,4 +11,6 @@ module.exports = {
     '/node_modules/(react-native-worklets/plugin|@react-native/babel-preset)/',
   ],
   testTimeout: 120_000,
+  // Jest would leave one of two cores idle.
+  maxWorkers: '100%',
 };

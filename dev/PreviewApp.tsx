@@ -2,14 +2,11 @@ import App from '../App';
 import { DatePicker } from './browser/DatePicker';
 import { createBrowserDevice } from './browser/device';
 import { dragToScroll } from './browser/dragToScroll';
-import { serveDeviceFiles } from './browser/files';
 import { MapSurface } from './browser/map/MapSurface';
 import { harmDatabase } from './browser/mishaps';
-import { createBrowserDriver } from './browser/sqlite';
-import { claimStorage, wipeStorage } from './browser/storage';
+import type { OpenStorage } from './browser/openStorage';
 import { followTextSize } from './browser/textSize';
 import { offerSample } from './sample/offerSample';
-import { takeErrand } from './settings';
 
 /** Escape stands in for Android's back button on a sheet. */
 function closeSheetOnEscape(event: KeyboardEvent) {
@@ -34,18 +31,12 @@ function keepClippedViewsStill({ target }: Event) {
 }
 
 /** The real app, with the browser's stand-ins handed in. */
-export async function startPreviewApp() {
+export async function startPreviewApp({ errand, driver }: OpenStorage) {
   followTextSize();
   addEventListener('keydown', closeSheetOnEscape, true);
   addEventListener('scroll', keepClippedViewsStill, true);
   addEventListener('mousedown', dragToScroll, true);
-  await Promise.all([claimStorage(), serveDeviceFiles()]);
 
-  const errand = takeErrand();
-  if (errand?.kind === 'reset') {
-    await wipeStorage();
-  }
-  const driver = createBrowserDriver();
   const device = createBrowserDevice(driver);
   if (errand?.kind === 'mishap') {
     await harmDatabase(driver, errand);

@@ -1,5 +1,6 @@
 import { createRoot } from 'react-dom/client';
 import icon from '../assets/icon.svg';
+import { openStorage } from './browser/openStorage';
 import './page.css';
 
 const root = createRoot(document.getElementById('root') as HTMLElement);
@@ -16,6 +17,9 @@ if (wide.matches && !isDevice) {
   const { Studio } = await import('./studio/Studio');
   root.render(<Studio />);
 } else {
-  const { startPreviewApp } = await import('./PreviewApp');
-  root.render(await startPreviewApp());
+  const [storage, { startPreviewApp }] = await Promise.all([
+    openStorage(),
+    import('./PreviewApp'),
+  ]);
+  root.render(await startPreviewApp(storage));
 }

@@ -1,4 +1,5 @@
-import { countryAt, offsetAtPlace } from '@/rules/places/whereabouts';
+import { countryAt } from '@/rules/places/borders';
+import { offsetAtPlace } from '@/rules/places/timeZones';
 import { createFakeClock } from '../../dev/fakes/clock';
 
 test.each([

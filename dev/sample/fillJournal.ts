@@ -2,7 +2,7 @@ import { DAY, MINUTE } from '@/constants/time';
 import { fromWallClock, localDay, mealTimeAt } from '@/rules/meals/mealTime';
 import { photoFileName } from '@/rules/photos/photoFiles';
 import { idFromName, pinChoice } from '@/rules/places/placeIdentity';
-import { offsetAtPlace } from '@/rules/places/whereabouts';
+import { offsetAtPlace } from '@/rules/places/timeZones';
 import { type Core, openCore } from '@/services/core';
 import { updatePreferences } from '@/services/preferences';
 import { saveEntry } from '@/services/entries/saveEntry';

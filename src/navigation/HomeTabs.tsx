@@ -5,14 +5,11 @@ import {
 import { BottomTabs } from '@/components/navigation/BottomTabs';
 import { useRecoveryNews } from '@/hooks/recovery/useRecovery';
 import { useInterruptedDraft } from '@/hooks/editor/useDrafts';
-import { JournalScreen } from '@/screens/entries/JournalScreen';
 import { MapScreen } from '@/screens/map/MapScreen';
-import { PlacesScreen } from '@/screens/places/PlacesScreen';
-import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { SyncSheets } from '@/screens/sync/SyncSheets';
-import { TagsScreen } from '@/screens/tags/TagsScreen';
 import type { TabRoutes } from '@/types/routes';
 import { focusedOnly } from './FocusedOnly';
+import { later } from './later';
 import { TabsAhead } from './TabsAhead';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
@@ -34,10 +31,10 @@ export function HomeTabs() {
         screenLayout={focusedOnly}
         screenOptions={{ headerShown: false }}>
         <Tabs.Screen name="Map" component={MapScreen} />
-        <Tabs.Screen name="Journal" getComponent={() => JournalScreen} />
-        <Tabs.Screen name="Places" getComponent={() => PlacesScreen} />
-        <Tabs.Screen name="Tags" getComponent={() => TagsScreen} />
-        <Tabs.Screen name="Settings" getComponent={() => SettingsScreen} />
+        <Tabs.Screen name="Journal" component={later('Journal')} />
+        <Tabs.Screen name="Places" component={later('Places')} />
+        <Tabs.Screen name="Tags" component={later('Tags')} />
+        <Tabs.Screen name="Settings" component={later('Settings')} />
       </Tabs.Navigator>
       <SyncSheets />
     </>

@@ -1,6 +1,5 @@
 import { PACK_FOLDERS } from '@/constants/venues';
 import { CITY_COLUMNS, TILE_COLUMNS } from '@/rules/venues/layout';
-import { countryAt } from '@/rules/places/whereabouts';
 import { createGazetteer } from '@/services/venues/gazetteer';
 import { type Hit, openTileSet } from '@/services/venues/tileSet';
 import { venueTiles } from '@/services/venues/venueTiles';
@@ -67,6 +66,7 @@ export async function labelsAround(
 
 /** The district or town that a point is in, for a view too close to hold the centre of any. */
 export async function labelAt(point: Point): Promise<Label[]> {
+  const { countryAt } = await import('@/rules/places/borders');
   const town = countryAt(point) && (await gazetteer.cityAt(point));
   return town
     ? [{ ...point, kind: 'district', name: town.district ?? town.name }]

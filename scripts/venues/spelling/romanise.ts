@@ -1,6 +1,6 @@
 import { isLatin, NON_LATIN_LETTERS } from '@/rules/venues/names';
 import type { Language } from '@/rules/venues/sounds';
-import { countryAt } from '@/rules/places/whereabouts';
+import { countryAt } from '@/rules/places/borders';
 import type { Point } from '@/types/geo';
 import { singleLine } from '@/utils/text';
 

@@ -1,7 +1,7 @@
 import { waitingMeals } from '@/db/import/waitingMeals';
 import { shortened } from '@/rules/import/cellText';
 import { rowFacts } from '@/rules/import/rowFacts';
-import { countryAt } from '@/rules/places/whereabouts';
+import { countryAt } from '@/rules/places/borders';
 import { customsOf } from '@/services/import/meals';
 import type { Tip } from '@/types/tips';
 import { useCore } from '../useCore';

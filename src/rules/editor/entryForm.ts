@@ -19,7 +19,7 @@ import {
 import { savedChoice } from '../places/placeIdentity';
 import { parsePrice, priceProblem, priceText } from '../price';
 import { canonicalJson } from '../versions';
-import { offsetAtPlace } from '../places/whereabouts';
+import { offsetAtPlace } from '../places/timeZones';
 
 const parseCalories = (text: string) => parsePrice(text, null);
 

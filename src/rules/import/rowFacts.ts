@@ -2,7 +2,7 @@ import type { ImportRow, PlannedRow } from '@/types/imports';
 import type { Clock } from '@/types/platform';
 import { mealDateLabel, priceLabel, starsLabel } from '@/rules/labels';
 import { dotted } from '@/utils/text';
-import { offsetAtPlace } from '../places/whereabouts';
+import { offsetAtPlace } from '../places/timeZones';
 import { mealTimeOf } from './dates';
 import { settlePrice } from './prices';
 

@@ -4,7 +4,7 @@ import type { Clock } from '@/types/platform';
 import type { MealTime } from '@/types/records';
 import { isRealPosition } from '../geo';
 import { fromWallClock, mealTimeAt } from '../meals/mealTime';
-import { offsetAtPlace } from '../places/whereabouts';
+import { offsetAtPlace } from '../places/timeZones';
 
 type OffsetAt = (instant: number) => number;
 

@@ -1,5 +1,5 @@
 import countryToCurrency from 'country-to-currency';
-import { countryAt } from '@/rules/places/whereabouts';
+import { countryAt } from '@/rules/places/borders';
 import { preferencesAtom } from '@/store/atoms/preferences';
 import type { EntryValues } from '@/types/drafts';
 import type { Core } from '../core';

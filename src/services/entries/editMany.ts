@@ -3,7 +3,7 @@ import { liveRecords } from '@/db/records';
 import type { Writer } from '@/db/writer';
 import { redated } from '@/rules/meals/redate';
 import { FUTURE_MEAL, isFutureMeal } from '@/rules/meals/mealTime';
-import { offsetAtPlace } from '@/rules/places/whereabouts';
+import { offsetAtPlace } from '@/rules/places/timeZones';
 import type { Job } from '@/types/job';
 import type { PlaceChoice } from '@/types/journal';
 import type { EntryFields } from '@/types/records';

@@ -9,7 +9,7 @@ import {
 import { venueChoice } from '@/rules/places/placeIdentity';
 import { countryNamed } from '@/rules/venues/areaNames';
 import { namesRegion, stateNamed } from '@/rules/venues/regions';
-import { countryAt } from '@/rules/places/whereabouts';
+import { countryAt } from '@/rules/places/borders';
 import type { ImportRow, PlannedRow } from '@/types/imports';
 import type { PlaceChoice } from '@/types/journal';
 import { uniqueBy } from '@/utils/collections';

@@ -9,7 +9,7 @@ import { isDroppedPin } from '@/rules/places/placeIdentity';
 import { mealsOf } from '@/rules/roll/grouping';
 import { mayHaveBeenAt } from '@/rules/roll/places';
 import { findSamePlace } from '@/rules/places/samePlace';
-import { offsetAtPlace } from '@/rules/places/whereabouts';
+import { offsetAtPlace } from '@/rules/places/timeZones';
 import { reviewQueueAtom } from '@/store/atoms/roll';
 import type { PlaceChoice } from '@/types/journal';
 import type { RollDish, RollMeal } from '@/types/roll';

@@ -2,12 +2,13 @@ import { PACK_FOLDERS } from '@/constants/venues';
 import { type Addressed, ADDRESSES } from '@/rules/venues/cityChoice';
 import { VENUE_COLUMNS } from '@/rules/venues/layout';
 import { cityIn, venueIdIn } from '@/rules/venues/tile';
-import { countryAt } from '@/rules/places/whereabouts';
 import type { BundledFiles } from '@/types/files';
 import type { Point } from '@/types/geo';
 import { logged } from '@/utils/log';
 import { openTileSet, WHOLE_WORLD_METRES } from './tileSet';
 import { venueTiles } from './venueTiles';
+
+const borders = () => import('@/rules/places/borders');
 
 const TILES_KEPT = { largeCities: 16, towns: 32 };
 const AROUND = { metres: 30_000, largeCities: 30, towns: 12 };
@@ -28,6 +29,7 @@ export function openSurroundings(bundled: BundledFiles) {
   }
 
   async function addressesAround(point: Point, country: string | null) {
+    const { countryAt } = await borders();
     const hits = await venueTiles(bundled).nearest(
       point,
       ADDRESSES.metres,
@@ -45,7 +47,7 @@ export function openSurroundings(bundled: BundledFiles) {
   }
 
   async function surroundingsOf(point: Point) {
-    const country = countryAt(point);
+    const country = (await borders()).countryAt(point);
     const [addresses, close] = await Promise.all([
       addressesAround(point, country).catch(logged('towns.addresses', [])),
       citiesAround(point, AROUND.metres),
