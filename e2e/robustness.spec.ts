@@ -16,7 +16,7 @@ const CONTROLS = [
   'textarea',
   ...['button', 'tab', 'radio', 'checkbox'].map(role => `[role=${role}]`),
 ];
-const REACHABLE = `:is(${CONTROLS}):not([inert] *, [aria-hidden=true] *, [disabled]):visible`;
+const REACHABLE = `:is(${CONTROLS}):not([inert] *, [aria-hidden=true] *, [disabled])`;
 
 for (const seed of (process.env.WALK_SEEDS ?? '1,2').split(',')) {
   test(`a random walk raises no error and contacts no outside host (seed ${seed})`, async ({
@@ -32,8 +32,11 @@ for (const seed of (process.env.WALK_SEEDS ?? '1,2').split(',')) {
 
     for (let step = 0; step < 250; step++) {
       // The screen may change between finding a control and using it, so one call does both.
-      const title = await page.locator(REACHABLE).evaluateAll(
-        (controls, [choice, text]) => {
+      const title = await page.evaluate(
+        ([reachable, choice, text]) => {
+          const controls = [...document.querySelectorAll(reachable)].filter(
+            each => each.checkVisibility(),
+          );
           const control = controls[Math.floor(choice * controls.length)];
           if (control?.matches('textarea, input:not([type=checkbox])')) {
             control.select();
@@ -44,15 +47,13 @@ for (const seed of (process.env.WALK_SEEDS ?? '1,2').split(',')) {
           return document.querySelector(':is(h1, h2):not([inert] *)')
             ?.textContent;
         },
-        [random.next(), random.pick(TYPED)],
+        [REACHABLE, random.next(), random.pick(TYPED)],
       );
       visited.add(title);
       await page.waitForTimeout(60);
-      expect(
-        await page
-          .getByText(/Something went wrong|could not be (loaded|saved)/)
-          .allTextContents(),
-      ).toEqual([]);
+      expect(await page.evaluate(() => document.body.textContent)).not.toMatch(
+        /Something went wrong|could not be (loaded|saved)/,
+      );
     }
     expect(visited.size).toBeGreaterThan(8);
   });

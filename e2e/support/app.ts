@@ -18,7 +18,7 @@ export function appOn(page, device = 'first') {
     text: text =>
       page
         .getByText(text)
-        .and(page.locator(':not([aria-hidden=true] *)'))
+        .locator('xpath=self::*[not(ancestor::*[@aria-hidden="true"])]')
         .filter({ visible: true }),
     tab: name => byRole('tab')(name).click(),
 

@@ -1,6 +1,7 @@
 import { createStore } from 'jotai/vanilla';
 import { DAY, SECOND } from '@/constants/time';
 import { forgetOldSittings } from '@/db/editor/sittings';
+import { hasRecords } from '@/db/sync/counts';
 import { firstScreenDrawnAtom } from '@/store/atoms/launch';
 import type { Device } from '@/types/platform';
 import { logError, logged } from '@/utils/log';
@@ -49,12 +50,15 @@ function startTidying(core: Core): void {
   onForeground(purgeIfDue);
 }
 
-function afterFirstScreen({ store }: Core, work: () => void) {
+function afterFirstScreen({ store, journal }: Core, work: () => void) {
   const stop = store.sub(firstScreenDrawnAtom, () => {
     stop();
     work();
   });
-  setTimeout(() => store.set(firstScreenDrawnAtom, true), LONGEST_LAUNCH);
+  const stopWaiting = () => store.set(firstScreenDrawnAtom, true);
+  setTimeout(stopWaiting, LONGEST_LAUNCH);
+  // An empty journal's first screen depends on this work.
+  hasRecords(journal).then(has => has || stopWaiting(), stopWaiting);
 }
 
 function startBackgroundWork(core: Core): Core {
@@ -93,8 +97,6 @@ function createLauncher(host: Device) {
     );
     return opening;
   }
-  // The journal opens while the screens' code loads. They hear of a failure when they ask.
-  open().catch(() => undefined);
   return { store, open, unlock: () => unlock({ device, store }) };
 }
 

@@ -39,7 +39,7 @@ export function MealHead({ meal, town, now, offer, ...on }: MealHeadProps) {
     <View role="group" aria-label={dotted('Meal', when)} style={styles.head}>
       <View style={styles.line}>
         <Tappable
-          aria-label={where ? `Place: ${where}` : undefined}
+          aria-label={where ? dotted(`Place: ${where}`, about) : undefined}
           onPress={on.onChoosePlace}
           style={styles.fact}>
           <Glyph name="map-pin" size={18} ink="accent" />

@@ -1,5 +1,3 @@
-import { DOMParser, onErrorStopParsing } from '@xmldom/xmldom';
-import ExifReader, { type ExpandedTags } from 'exifreader';
 import { photoFileName } from '@/rules/photos/photoFiles';
 import { originInTags } from '@/rules/photos/photoOrigin';
 import { idFromName } from '@/rules/places/placeIdentity';
@@ -13,21 +11,6 @@ import { storePhoto } from './photoFiles';
 const HEAD_BYTES = 256 * 1024;
 const WHOLE_FILE_BYTES = 16 * 1024 * 1024;
 const FINGERPRINT_BYTES = 2048;
-
-function readTags(bytes: Uint8Array): ExpandedTags {
-  try {
-    return ExifReader.load(bytes.slice().buffer, {
-      expanded: true,
-      includeTags: { exif: true, gps: true, xmp: true },
-      // Phones have no parser of their own.
-      domParser: new DOMParser({ onError: onErrorStopParsing }),
-    });
-  } catch (error) {
-    // Many good pictures have no EXIF, or EXIF that cannot be read.
-    logError('photo.exif', error);
-    return {};
-  }
-}
 
 /** WebP and HEIC can put their EXIF after the picture. */
 const mayEndWithTags = (head: Uint8Array) =>
@@ -48,6 +31,7 @@ export async function readOrigin(
     ...head.subarray(0, FINGERPRINT_BYTES),
     ...middle,
   ]);
+  const { readTags } = await import('./readTags');
   let tags = readTags(head);
   if (!tags.exif && mayEndWithTags(head) && size <= WHOLE_FILE_BYTES) {
     tags = readTags(await files.readBytes(uri));

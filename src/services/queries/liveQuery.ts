@@ -3,7 +3,7 @@ import { keepUnchanged } from '@/utils/keepUnchanged';
 import { logError } from '@/utils/log';
 import type { Core } from '../core';
 
-const KEPT_UNWATCHED = 2 * SECOND;
+const LONGEST_HOLD = 2 * SECOND;
 
 export interface Answer<T> {
   data?: T;
@@ -79,34 +79,40 @@ export function createLiveQuery<T>(
     });
   }
 
-  function endIfUnwatched() {
+  function endIfUnwanted() {
+    if (!watchers.size && expiry === undefined) {
+      unsubscribe?.();
+      unsubscribe = undefined;
+      run = null;
+      onEnd();
+    }
+  }
+
+  function stopHolding() {
     clearTimeout(expiry);
-    expiry = setTimeout(() => {
-      if (!watchers.size) {
-        unsubscribe?.();
-        unsubscribe = undefined;
-        run = null;
-        onEnd();
-      }
-    }, KEPT_UNWATCHED);
+    expiry = undefined;
+    endIfUnwanted();
   }
 
   /** Reads, unless it is up to date or already reading. */
   function refresh(): Promise<void> {
-    if (!unsubscribe) {
-      unsubscribe = core.journal.subscribe(change => {
-        if ([...change.topics].some(topic => topics.has(topic))) {
-          outdate();
-        }
-      });
-      endIfUnwatched();
-    }
+    unsubscribe ??= core.journal.subscribe(change => {
+      if ([...change.topics].some(topic => topics.has(topic))) {
+        outdate();
+      }
+    });
     run ??= start();
     return run.done;
   }
 
   return {
     refresh,
+    /** Reads, and keeps the answer a moment for the screen that is about to watch. */
+    prepare() {
+      clearTimeout(expiry);
+      expiry = setTimeout(stopHolding, LONGEST_HOLD);
+      void refresh();
+    },
     /** Undefined unless it is up to date. */
     answer: () => run?.answer,
     retry() {
@@ -115,10 +121,11 @@ export function createLiveQuery<T>(
     },
     watch(watcher: Watcher<T>) {
       watchers.add(watcher);
+      stopHolding();
       void refresh();
       return () => {
         watchers.delete(watcher);
-        endIfUnwatched();
+        endIfUnwanted();
       };
     },
   };

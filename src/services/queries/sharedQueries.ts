@@ -44,7 +44,7 @@ export function queryFor<T>(core: Core, reading: Reading<T>): LiveQuery<T> {
     findQuery(core, reading) ??
     createLiveQuery(core, reading.read, () => queries.delete(reading.key));
   byApp.set(core.store, queries.set(reading.key, query));
-  void query.refresh();
+  query.prepare();
   return query;
 }
 

@@ -2,14 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { Row } from '@/components/layout/Stack';
 import { Chip } from '@/components/ui/Chip';
-import { useRestore } from '@/hooks/archive/useRestore';
 import { GAP } from '@/theme';
-import { RestoreSheet } from '../../archive/RestoreSheet';
 
 /** For someone who arrives with a list or a backup. */
-export function BringJournal() {
+export function BringJournal({ onRestore }: { onRestore(): void }) {
   const navigation = useNavigation();
-  const restore = useRestore();
   return (
     <Row style={styles.offers}>
       <Chip
@@ -22,9 +19,8 @@ export function BringJournal() {
         icon="rotate-ccw"
         text="Restore"
         label="Restore your journal"
-        onPress={restore.choose}
+        onPress={onRestore}
       />
-      <RestoreSheet restore={restore} />
     </Row>
   );
 }
