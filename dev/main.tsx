@@ -1,9 +1,7 @@
-import { createRoot } from 'react-dom/client';
 import icon from '../assets/icon.svg';
 import { openStorage } from './browser/openStorage';
 import './page.css';
 
-const root = createRoot(document.getElementById('root') as HTMLElement);
 document.querySelector('link[rel=icon]')?.setAttribute('href', icon);
 
 // A wide window shows the studio, whose frames load this page again with `?device=`.
@@ -13,13 +11,19 @@ if (!isDevice) {
   wide.addEventListener('change', () => location.reload());
 }
 
-if (wide.matches && !isDevice) {
-  const { Studio } = await import('./studio/Studio');
-  root.render(<Studio />);
-} else {
+async function content() {
+  if (wide.matches && !isDevice) {
+    const { Studio } = await import('./studio/Studio');
+    return <Studio />;
+  }
   const [storage, { startPreviewApp }] = await Promise.all([
     openStorage(),
     import('./PreviewApp'),
   ]);
-  root.render(await startPreviewApp(storage));
+  return startPreviewApp(storage);
 }
+
+void Promise.all([content(), import('react-dom/client')]).then(
+  ([page, { createRoot }]) =>
+    createRoot(document.getElementById('root') as HTMLElement).render(page),
+);

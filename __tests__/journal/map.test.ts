@@ -5,7 +5,7 @@ import { cameraAt, cameraFitting, viewBounds } from '@/rules/map/viewport';
 import { ratedCells } from '@/db/insights/visits';
 import { areaOfCell } from '@/rules/insights/ratedAreas';
 import { readInsights } from '@/services/insights/readInsights';
-import { openingCamera, pinsInView } from '@/services/places/mapView';
+import { openingView, pinsInView } from '@/services/places/mapView';
 import { NO_PIN_FILTER } from '@/store/atoms/map';
 import { generateJournal } from '../../dev/generator/generateJournal';
 import { LISBON, logDish, openTestCore } from '../support/core';
@@ -64,7 +64,7 @@ test('3,000 places make a bounded number of markers that count them all, and ten
 test('with no position the map opens on the last entry, or else the world', async () => {
   const core = await openTestCore();
   expect(
-    (await openingCamera(core.journal, NO_PIN_FILTER, null, size)).zoom,
+    (await openingView(core.journal, NO_PIN_FILTER, null))(size).zoom,
   ).toBeLessThan(3);
   await logDish(core);
   await logDish(core, {
@@ -72,7 +72,7 @@ test('with no position the map opens on the last entry, or else the world', asyn
     place: pinChoice({ lat: 1, lng: 1 }, 'Older'),
   });
   expect(
-    await openingCamera(core.journal, NO_PIN_FILTER, null, size),
+    (await openingView(core.journal, NO_PIN_FILTER, null))(size),
   ).toMatchObject(LISBON);
 });
 

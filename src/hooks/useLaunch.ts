@@ -22,7 +22,7 @@ export function useLaunch(device: Device) {
   }>({});
 
   const open = useCallback(() => {
-    setLaunch({});
+    setLaunch(now => (now.problem ? {} : now));
     launcherOf(device)
       .open()
       .then(

@@ -1,10 +1,10 @@
 import { createStore } from 'jotai/vanilla';
+import { format1Imports } from '@/db/import/format1';
 import { type Journal, openJournal } from '@/db/journal';
 import { launchProgressAtom } from '@/store/atoms/launch';
 import { networkAtom } from '@/store/atoms/network';
 import type { Device } from '@/types/platform';
 import { logged } from '@/utils/log';
-import { upgradeFormat1Imports } from './import/format1';
 import { loadPreferences } from './preferences';
 
 /** The running app without its screens. Services take it as their first argument. */
@@ -12,6 +12,13 @@ export interface Core {
   device: Device;
   journal: Journal;
   store: ReturnType<typeof createStore>;
+}
+
+async function upgradeImports(core: Core) {
+  if ((await format1Imports(core.journal)).length) {
+    const { upgradeFormat1Imports } = await import('./import/format1');
+    await upgradeFormat1Imports(core);
+  }
 }
 
 export async function openCore(
@@ -33,6 +40,6 @@ export async function openCore(
   device.network.subscribe(state => store.set(networkAtom, state));
   const core = { device, journal, store };
   // A failure changes nothing, and the next launch tries again.
-  await upgradeFormat1Imports(core).catch(logged('import.upgrade'));
+  await upgradeImports(core).catch(logged('import.upgrade'));
   return core;
 }

@@ -14,7 +14,7 @@ import {
   STREET_ZOOM,
 } from '@/rules/map/viewport';
 import { filtersPins } from '@/rules/places/listing';
-import { nearestPins, openingCamera } from '@/services/places/mapView';
+import { nearestPins, openingView } from '@/services/places/mapView';
 import { isLocatedAtom, positionAtom } from '@/store/atoms/location';
 import {
   mapCentreAtom,
@@ -26,6 +26,7 @@ import {
 import type { Point } from '@/types/geo';
 import type { MapCamera } from '@/types/map';
 import type { PinFilter } from '@/types/pins';
+import { logged } from '@/utils/log';
 import { useCore } from '../useCore';
 import { useFeedback } from '../useFeedback';
 import { useMapCamera } from './useMapCamera';
@@ -57,21 +58,28 @@ export function useHomeMap() {
   const [wanted, setWanted] = useAtom(wantedPinsAtom);
   const located = useAtomValue(isLocatedAtom);
 
+  const kinds = usePinKinds();
+  const isEmpty = !!kinds && !kinds.hasRated && !kinds.hasWishes;
+  const opening = useRef<ReturnType<typeof openingView>>(null);
+  useEffect(() => {
+    opening.current = openingView(
+      journal,
+      NO_PIN_FILTER,
+      store.get(positionAtom),
+    );
+    opening.current.catch(logged('map.opening'));
+  }, [journal, store, located, isEmpty]);
+
   // A late first fix, or a journal that arrives whole, moves the map only if nothing else has.
   const open = useEffectEvent(() => {
     const unmoved =
       !camera ||
       !opened.current ||
       metresBetween(camera, opened.current) < UNMOVED_METRES;
-    if (size && unmoved) {
+    const view = opening.current;
+    if (size && view && unmoved) {
       void attempt(UNREADABLE, async () => {
-        opened.current = await openingCamera(
-          journal,
-          NO_PIN_FILTER,
-          store.get(positionAtom),
-          size,
-          margins,
-        );
+        opened.current = (await view)(size, margins);
         if (!camera || !isDirected.current) {
           moveTo(opened.current, false);
         }
@@ -79,8 +87,6 @@ export function useHomeMap() {
     }
   });
   const measured = !!size;
-  const kinds = usePinKinds();
-  const isEmpty = !!kinds && !kinds.hasRated && !kinds.hasWishes;
   useEffect(() => open(), [measured, located, isEmpty]);
 
   const reveal = useEffectEvent((pin: Point) => {

@@ -3,6 +3,8 @@ import type { Sql } from '@/db/sql';
 import { findTip, tagsOfTips } from '@/db/tips';
 import { declineVenue, pinTip } from '@/services/tips/editTip';
 import { offerNear, venuesForTip, whereToLook } from '@/services/tips/findTip';
+import { ofCore } from '@/services/queries/sharedQueries';
+import { firstScreenDrawnAtom } from '@/store/atoms/launch';
 import { positionAtom, roughPositionAtom } from '@/store/atoms/location';
 import { newPinAtom } from '@/store/atoms/map';
 import type { PlaceChoice } from '@/types/journal';
@@ -10,7 +12,7 @@ import type { Tip, TipOffer } from '@/types/tips';
 import { usePlacePicker } from '../places/usePlacePicker';
 import { useCore } from '../useCore';
 import { useFeedback } from '../useFeedback';
-import { useCoreQuery, useJournalQuery } from '../useQuery';
+import { useCoreQuery, useJournalQuery, useQuery } from '../useQuery';
 
 async function describeTip(db: Sql, id: string | undefined) {
   const tip = id ? await findTip(db, id) : null;
@@ -21,8 +23,10 @@ async function describeTip(db: Sql, id: string | undefined) {
 export const useTip = (id: string | undefined) =>
   useJournalQuery(describeTip, id);
 
-export const useTipOffer = () =>
-  useCoreQuery(offerNear, useAtomValue(roughPositionAtom)).data;
+export function useTipOffer() {
+  const offer = ofCore(offerNear, useAtomValue(roughPositionAtom));
+  return useQuery(useAtomValue(firstScreenDrawnAtom) ? offer : null).data;
+}
 
 export const useTipVenues = (name: string, town: string) =>
   useCoreQuery(venuesForTip, name, town, useAtomValue(roughPositionAtom));

@@ -1,8 +1,8 @@
 import countryToCurrency from 'country-to-currency';
-import { countryAt } from '@/rules/places/borders';
 import { preferencesAtom } from '@/store/atoms/preferences';
 import type { EntryValues } from '@/types/drafts';
 import type { Core } from '../core';
+import { loadBorders } from '../places/loadBorders';
 import { tableOf } from './table';
 
 const BY_COUNTRY: Record<string, string | undefined> = countryToCurrency;
@@ -23,4 +23,4 @@ export const currencyOfForm = async (
 ) =>
   form.currency ??
   (await tableOf(core.journal, form))?.currency ??
-  currencyFor(core, form.place && countryAt(form.place));
+  currencyFor(core, form.place && (await loadBorders()).countryAt(form.place));

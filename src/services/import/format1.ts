@@ -136,12 +136,10 @@ async function upgrade(core: Core, writer: Writer, past: Past) {
 
 /** Format 1 kept its imports in tables of the device's own. They become records, and the rows that waited for a pin tips. */
 export async function upgradeFormat1Imports(core: Core): Promise<void> {
-  if ((await format1Imports(core.journal)).length) {
-    await core.journal.write(async writer => {
-      for (const past of await format1Imports(writer)) {
-        await upgrade(core, writer, past);
-      }
-      await clearFormat1Imports(writer);
-    });
-  }
+  await core.journal.write(async writer => {
+    for (const past of await format1Imports(writer)) {
+      await upgrade(core, writer, past);
+    }
+    await clearFormat1Imports(writer);
+  });
 }

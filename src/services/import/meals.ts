@@ -5,7 +5,6 @@ import type { Writer } from '@/db/writer';
 import { mealTimeOf } from '@/rules/import/dates';
 import { settlePrice } from '@/rules/import/prices';
 import type { Customs } from '@/rules/import/rowFacts';
-import { countryAt } from '@/rules/places/borders';
 import { offsetAtPlace } from '@/rules/places/timeZones';
 import type { Point } from '@/types/geo';
 import type { PlannedRow } from '@/types/imports';
@@ -13,6 +12,7 @@ import type { FieldsByType, RecordInput } from '@/types/records';
 import { createPace, inSteps } from '@/utils/pace';
 import type { Core } from '../core';
 import { currencyFor } from '../editor/currency';
+import { loadBorders } from '../places/loadBorders';
 import { tagLink } from '../tags/tagging';
 import { idOf, ownerOf } from './amend';
 import { makeTags, type Tags } from './tags';
@@ -38,6 +38,7 @@ function entryOf(
   core: Core,
   meal: MealValues,
   place: MealPlace,
+  countryCode: string | null,
   now: number,
 ): RecordInput<'entry'> {
   const { id, dishName, rating, notes, caloriesEstimate, price } = meal;
@@ -48,7 +49,7 @@ function entryOf(
     dishName,
     rating,
     notes,
-    ...settlePrice(price, price && currencyFor(core, countryAt(place))),
+    ...settlePrice(price, price && currencyFor(core, countryCode)),
     caloriesEstimate,
     caloriesSource: caloriesEstimate === null ? 'none' : 'user',
     ...mealTimeOf(meal.time, offsetAtPlace(core.device.clock, place)),
@@ -78,9 +79,12 @@ export async function writeEntries(
     ownerOf,
     old.filter(piece => piece.tagId && !wanted.has(piece.id)),
   );
+  const { countryAt } = await loadBorders();
   await writer.make(
     idOf,
-    meals.map(([meal, place]) => entryOf(core, meal, place, writer.now)),
+    meals.map(([meal, place]) =>
+      entryOf(core, meal, place, countryAt(place), writer.now),
+    ),
   );
   await writer.make(ownerOf, links);
 }

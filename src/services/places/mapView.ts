@@ -18,6 +18,7 @@ import {
 } from '@/rules/map/viewport';
 import { orderCities } from '@/rules/places/cities';
 import type { Point, Size } from '@/types/geo';
+import type { MapCamera } from '@/types/map';
 import type { Margins, PinFilter, Viewport } from '@/types/pins';
 
 const NEIGHBOURHOOD = { places: 12, metres: 3000, zoom: 14 };
@@ -46,21 +47,20 @@ export async function nearestPins(db: Sql, filter: PinFilter, point: Point) {
   );
 }
 
-/** The user with their nearest pins; with no position, the last entry or the world. */
-export async function openingCamera(
+/** The user with their nearest pins; with no position, the last entry or the world. It can be read before the map has a size. */
+export async function openingView(
   db: Sql,
   filter: PinFilter,
   user: Point | null,
-  size: Size,
-  margins?: Margins,
-) {
+): Promise<(size: Size, margins?: Margins) => MapCamera> {
   if (!user) {
     const latest = await latestPin(db);
-    return latest ? cameraAt(latest, NEIGHBOURHOOD.zoom) : WORLD_VIEW;
+    return () => (latest ? cameraAt(latest, NEIGHBOURHOOD.zoom) : WORLD_VIEW);
   }
   const pins = await nearestPins(db, filter, user);
   const close = pins.filter(pin => metresBetween(user, pin) <= IN_REACH_METRES);
-  return cameraFitting([user, ...close], size, STREET_ZOOM, margins);
+  return (size, margins) =>
+    cameraFitting([user, ...close], size, STREET_ZOOM, margins);
 }
 
 /** How many pins a filter has, and the cities of those out of view, nearest first. */

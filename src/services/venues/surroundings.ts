@@ -5,10 +5,9 @@ import { cityIn, venueIdIn } from '@/rules/venues/tile';
 import type { BundledFiles } from '@/types/files';
 import type { Point } from '@/types/geo';
 import { logged } from '@/utils/log';
+import { loadBorders } from '../places/loadBorders';
 import { openTileSet, WHOLE_WORLD_METRES } from './tileSet';
 import { venueTiles } from './venueTiles';
-
-const borders = () => import('@/rules/places/borders');
 
 const TILES_KEPT = { largeCities: 16, towns: 32 };
 const AROUND = { metres: 30_000, largeCities: 30, towns: 12 };
@@ -29,7 +28,7 @@ export function openSurroundings(bundled: BundledFiles) {
   }
 
   async function addressesAround(point: Point, country: string | null) {
-    const { countryAt } = await borders();
+    const { countryAt } = await loadBorders();
     const hits = await venueTiles(bundled).nearest(
       point,
       ADDRESSES.metres,
@@ -47,7 +46,7 @@ export function openSurroundings(bundled: BundledFiles) {
   }
 
   async function surroundingsOf(point: Point) {
-    const country = (await borders()).countryAt(point);
+    const country = (await loadBorders()).countryAt(point);
     const [addresses, close] = await Promise.all([
       addressesAround(point, country).catch(logged('towns.addresses', [])),
       citiesAround(point, AROUND.metres),
