@@ -65,7 +65,13 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: CORNER.card - 1,
     borderTopRightRadius: CORNER.card - 1,
   },
-  foot: { gap: 2, padding: 10, paddingBottom: 14 },
+  foot: {
+    flexGrow: 1,
+    justifyContent: 'space-between',
+    gap: 2,
+    padding: 10,
+    paddingBottom: 14,
+  },
   uses: { marginRight: GAP.lg },
   edit: { position: 'absolute', right: 0, bottom: 0 },
 });
