@@ -45,8 +45,15 @@ body {
 }
 
 /* A phone's largest text size. Icons stay as they are. */
-[data-large-text='true'] #root [dir='auto']:not([aria-hidden]) {
-  zoom: 2;
+[data-large-text='true'] #root {
+  [dir='auto']:not(input, textarea, [style*='Feather']) {
+    zoom: 2;
+  }
+  input,
+  textarea {
+    font-size: 2em;
+    line-height: normal;
+  }
 }
 
 .host-control {

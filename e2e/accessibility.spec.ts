@@ -59,7 +59,7 @@ test('the map and what it leads to', async ({ app, page }) => {
   await visit(
     app,
     () => page.mouse.click(60, 700, { button: 'right' }),
-    /^Close$/,
+    'Close',
   );
   await visit(
     app,
@@ -208,4 +208,19 @@ test('the map’s sheets give the focus back to the pin, or else to the map', as
   await expect(app.sheet()).toBeFocused();
   await page.keyboard.press('Escape');
   await expect(page.getByLabel('Map of your places')).toBeFocused();
+});
+
+test('the largest text on the smallest phone leaves every tab and the map’s chips in reach', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await app.open({ places: THREE_PLACES, settings: { largeText: true } });
+  for (const name of ['Map', 'Settings']) {
+    await expect(page.getByRole('tab', { name })).toBeInViewport({
+      ratio: 0.99,
+    });
+  }
+  await app.button('Tonight').click({ position: { x: 30, y: 8 } });
+  await expect(app.heading('Tonight')).toBeVisible();
 });

@@ -162,3 +162,15 @@ test('a place can be hearted, renamed, closed and merged', async ({ app }) => {
   ).toHaveText(['Tiramisu', 'Octopus']);
   await expect(app.checkbox('Favourite')).toBeChecked();
 });
+
+test('on a tablet, a place in the side list opens even during a search', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 1024, height: 768 });
+  await app.open({ places: THREE_PLACES });
+  await app.field('Search the map').fill('Porto');
+  await app.button(/^Adega 1 entry/).click();
+  await expect(app.button('Open entry')).toBeVisible();
+  await expect(app.field('Search the map')).toHaveValue('');
+});

@@ -203,3 +203,15 @@ test('Hide calories takes them off every screen and keeps them', async ({
   await hide(false);
   await expect(app.text('420 kcal')).toBeVisible();
 });
+
+test('one Back leaves a meal that was logged dish by dish', async ({ app }) => {
+  await app.open();
+  await app.logDish({ dish: 'Soup' });
+  await app.button('Add another dish here').click();
+  await app.field('Dish name').fill('Flan');
+  await app.radio('4 stars').click();
+  await app.button('Save').click();
+  await app.heading('Flan').waitFor();
+  await app.button('Back').click();
+  await expect(app.button('Map menu')).toBeVisible();
+});

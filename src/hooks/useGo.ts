@@ -47,6 +47,7 @@ const ACTIONS = {
   /** Back to that screen, if it is already open. */
   return: (name: string, params?: object) =>
     CommonActions.navigate(name, params, { pop: true }),
+  popTo: StackActions.popTo,
   push: StackActions.push,
   replace: StackActions.replace,
 };
@@ -71,7 +72,7 @@ export function useGo() {
       leavingScreens.delete(navigation);
     }
     // Another tap may have led elsewhere in the meantime.
-    if (how === 'replace' || navigation.isFocused()) {
+    if (how === 'replace' || how === 'popTo' || navigation.isFocused()) {
       navigation.dispatch(ACTIONS[how ?? 'navigate'](name, params));
     }
   };

@@ -44,7 +44,7 @@ const useStyles = themedStyles(palette => ({
     backgroundColor: palette.coralTint,
     overflow: 'hidden',
   },
-  name: { flexShrink: 1, margin: GAP.sm, marginBottom: 0 },
+  name: { flexShrink: 1, minHeight: 0, margin: GAP.sm, marginBottom: 0 },
   mark: { position: 'absolute', right: 6, bottom: 6 },
   badge: {
     alignSelf: 'flex-start',

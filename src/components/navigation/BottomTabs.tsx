@@ -32,7 +32,11 @@ function Tab({ name, target, active, navigation }: TabProps) {
         navigation.navigate(name);
       }}>
       <Glyph name={ICONS[name]} size={24} ink={active ? 'coral' : 'muted'} />
-      <AppText kind="small" ink={active ? 'accent' : 'muted'} numberOfLines={1}>
+      <AppText
+        kind="small"
+        ink={active ? 'accent' : 'muted'}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.4}>
         {name}
       </AppText>
     </Tappable>
@@ -66,6 +70,7 @@ const useStyles = themedStyles(palette => ({
   },
   tab: {
     flexGrow: 1,
+    flexShrink: 1,
     minWidth: 56,
     maxWidth: READING_WIDTH / 5,
     alignItems: 'center',

@@ -33,7 +33,11 @@ export function AppText({
 
 const styles = StyleSheet.create({
   ...TYPE,
-  // In a browser one long word would otherwise push its neighbours out of a row.
-  text: { minWidth: 0 },
+  text: {
+    // In a browser one long word would otherwise push its neighbours out of a row.
+    minWidth: 0,
+    // A name in Arabic or Hebrew stays beside its photo.
+    textAlign: 'left',
+  },
   centred: { textAlign: 'center' },
 });

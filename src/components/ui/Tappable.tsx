@@ -7,7 +7,7 @@ import {
   type View,
   type ViewStyle,
 } from 'react-native';
-import { lastPressed } from './lastPressed';
+import { focusView, notePress } from './lastPressed';
 import { ShieldSpotContext } from './TapShield';
 
 interface TappableProps extends Omit<PressableProps, 'style' | 'onPress'> {
@@ -30,7 +30,7 @@ export function Tappable({ style, onPress, ...rest }: TappableProps) {
         if (x && y) {
           shield({ x, y });
         }
-        lastPressed.control = control;
+        notePress(() => focusView(control.current));
         onPress();
       }}
       style={({ pressed }) => [

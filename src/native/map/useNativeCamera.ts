@@ -1,6 +1,7 @@
 import { useEffect, useImperativeHandle, useRef, useState } from 'react';
-import { AccessibilityInfo, Platform, type View } from 'react-native';
+import { Platform, type View } from 'react-native';
 import type MapView from 'react-native-maps';
+import { focusView } from '@/components/ui/lastPressed';
 import type { MapCamera, MapSurfaceProps } from '@/types/map';
 import { logged } from '@/utils/log';
 import { network } from '../network';
@@ -67,11 +68,7 @@ export function useNativeCamera(
           ](toCamera(camera));
         }
       },
-      focus() {
-        if (frame.current) {
-          AccessibilityInfo.sendAccessibilityEvent(frame.current, 'focus');
-        }
-      },
+      focus: () => focusView(frame.current),
     }),
     [],
   );

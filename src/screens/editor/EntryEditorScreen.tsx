@@ -18,7 +18,9 @@ export function EntryEditorScreen({
     if (form.original) {
       navigation.goBack();
     } else {
-      go('EntryDetail', { entryId: form.id }, 'replace');
+      // One Back then leaves a meal, however many dishes were added to it.
+      const how = route.params?.besideId ? 'popTo' : 'replace';
+      go('EntryDetail', { entryId: form.id }, how);
     }
   }
 

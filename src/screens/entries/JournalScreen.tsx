@@ -121,7 +121,7 @@ export function JournalScreen() {
         <JournalResults
           grid={grid}
           columns={Math.max(
-            grid ? 3 : 1,
+            grid ? Math.ceil(3 / Math.max(1, window.fontScale)) : 1,
             Math.floor(width / (grid ? TILE_WIDTH : CARD_WIDTH)),
           )}
           selection={selection}

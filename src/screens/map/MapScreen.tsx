@@ -8,6 +8,7 @@ import { Page } from '@/components/layout/Page';
 import { SplitView } from '@/components/layout/SplitView';
 import { Sheet } from '@/components/modals/Sheet';
 import { IconButton } from '@/components/ui/IconButton';
+import { notePress } from '@/components/ui/lastPressed';
 import { useHomeMap } from '@/hooks/map/useHomeMap';
 import { useFindUser } from '@/hooks/usePosition';
 import { cameraAt, viewBounds } from '@/rules/map/viewport';
@@ -44,8 +45,14 @@ export function MapScreen() {
 
   function open(pin: NonNullable<typeof selected>, zoom?: number) {
     setListing(false);
+    setSearching(false);
     setSelected(pin);
     map.showAboveSheet(pin, zoom);
+  }
+
+  function startWish(place: PlaceChoice) {
+    notePress(() => map.handle.current?.focus());
+    setWish(place);
   }
 
   function closeSheet() {
@@ -80,7 +87,7 @@ export function MapScreen() {
             byArea={byArea && !selected}
             onOpen={open}
             onPress={deselect}
-            onLongPress={point => setWish(pinChoice(point))}
+            onLongPress={point => startWish(pinChoice(point))}
           />
         )}
         <MapOverlay map={map} quiet={!!selected} />
@@ -98,7 +105,7 @@ export function MapScreen() {
         {selected?.venue && (
           <VenueSheet
             venue={selected.venue}
-            onWish={setWish}
+            onWish={startWish}
             onClose={closeSheet}
           />
         )}

@@ -37,10 +37,12 @@ export function MapSearch({
   const { width, fontScale } = useWindowDimensions();
   const field = useRef<TextInput>(null);
   const [text, setText] = useState('');
+  if (text && !active) {
+    setText('');
+  }
 
   const close = useCallback(() => {
     field.current?.blur();
-    setText('');
     onActive(false);
     return true;
   }, [onActive]);

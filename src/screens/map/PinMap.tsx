@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
 import { Sheet } from '@/components/modals/Sheet';
+import { notePress } from '@/components/ui/lastPressed';
 import type { MapCameraState } from '@/hooks/map/useMapCamera';
 import { useRatedAreas } from '@/hooks/insights/useRatedAreas';
 import { useHostViews } from '@/hooks/useCore';
@@ -65,6 +66,7 @@ export function PinMap({
   }, [groups, viewport, selected]);
 
   function press(id: string) {
+    notePress(() => map.handle.current?.focus(id));
     const group = groups?.find(({ placeId }) => placeId === id);
     if (!group || group.count === 1) {
       return group && onOpen({ ...group, id });

@@ -16,6 +16,7 @@ export function NoteText({ text, kind, numberOfLines }: NoteTextProps) {
   return (
     <AppText
       kind={kind}
+      style={styles.note}
       numberOfLines={numberOfLines}
       // On Android selectable text takes its links' taps, and scrolls when it is cut short.
       selectable={!numberOfLines && !parts.some(part => part.url)}>
@@ -38,4 +39,7 @@ export function NoteText({ text, kind, numberOfLines }: NoteTextProps) {
   );
 }
 
-const styles = StyleSheet.create({ link: { textDecorationLine: 'underline' } });
+const styles = StyleSheet.create({
+  note: { textAlign: 'auto' },
+  link: { textDecorationLine: 'underline' },
+});

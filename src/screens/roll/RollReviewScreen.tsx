@@ -6,7 +6,7 @@ import { ProgressPanel } from '@/components/feedback/ProgressPanel';
 import { ActionButton } from '@/components/forms/ActionButton';
 import { Segments } from '@/components/forms/Segments';
 import { Page } from '@/components/layout/Page';
-import { Column, Row } from '@/components/layout/Stack';
+import { Row } from '@/components/layout/Stack';
 import { MenuSheet } from '@/components/modals/MenuSheet';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
@@ -104,12 +104,10 @@ function Review({
   );
 
   const header = (
-    <Row gap="sm">
-      <Column fill style={styles.hint}>
-        <AppText kind="detail" ink="muted">
-          Tap anything to correct it.
-        </AppText>
-      </Column>
+    <Row style={styles.hint}>
+      <AppText kind="detail" ink="muted">
+        Tap anything to correct it.
+      </AppText>
       <RollTags tagNames={tagNames} />
     </Row>
   );
@@ -218,5 +216,9 @@ function NoDishes(props: {
 
 const styles = StyleSheet.create({
   tabs: { ...READING_COLUMN, paddingHorizontal: GAP.md, paddingBottom: GAP.sm },
-  hint: { minWidth: 110 },
+  hint: {
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: GAP.sm,
+  },
 });

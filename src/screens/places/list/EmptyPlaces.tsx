@@ -84,7 +84,10 @@ export function EmptyPlaces({ choices, onChange }: EmptyPlacesProps) {
           icon="bookmark"
           title={`Nothing to try${here} yet`}
           message="Heard of somewhere good? A name or a link is enough."
-          action={{ text: 'Save a tip', onPress: () => navigate('TipEditor') }}>
+          action={{
+            text: 'Save a place to try',
+            onPress: () => navigate('TipEditor'),
+          }}>
           <ActionButton
             kind="text"
             text="Paste a list"
