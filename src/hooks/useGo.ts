@@ -4,9 +4,8 @@ import {
   useNavigation,
 } from '@react-navigation/native';
 import type { Core } from '@/services/core';
-import { queryFor, type Reading } from '@/services/queries/sharedQueries';
+import { type Reading, whenRead } from '@/services/queries/sharedQueries';
 import type { RootRoutes } from '@/types/routes';
-import { pause } from '@/utils/async';
 import { editorReadings } from './editor/useEditorStart';
 import { deletedReadings, entryReading } from './entries/useEntry';
 import { rankingReading } from './families/useRanking';
@@ -15,8 +14,6 @@ import { historyReading } from './places/usePlaceHistory';
 import { tonightReading } from './places/useTonight';
 import { leavingScreens } from './screenPatience';
 import { useCore } from './useCore';
-
-const LONGEST_WAIT = 100;
 
 type Route =
   | 'EntryDetail'
@@ -65,10 +62,7 @@ export function useGo() {
     const readings = FIRST_READINGS[name](params as RootRoutes[Name], core);
     if (readings.length) {
       leavingScreens.add(navigation);
-      await Promise.race([
-        Promise.all(readings.map(reading => queryFor(core, reading).refresh())),
-        pause(LONGEST_WAIT),
-      ]);
+      await whenRead(core, readings);
       leavingScreens.delete(navigation);
     }
     // Another tap may have led elsewhere in the meantime.

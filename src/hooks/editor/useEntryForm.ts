@@ -59,7 +59,7 @@ export function useEntryForm(start: EditorStart) {
   const [saving, setSaving] = useState(false);
   const phase = useRef<'editing' | 'saving' | 'over'>('editing');
 
-  const form = useForm<EntryForm>({
+  const methods = useForm<EntryForm>({
     defaultValues: start.form,
     resolver: async (values, _context, options) =>
       validate(
@@ -71,6 +71,9 @@ export function useEntryForm(start: EditorStart) {
         options,
       ),
   });
+
+  // Each field follows its own state. The form's as a whole would render them all again.
+  const [form] = useState({ ...methods });
 
   const open = useOpenFormOf(form);
   const photos = useFormPhotos(open);

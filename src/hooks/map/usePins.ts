@@ -7,9 +7,11 @@ import { withGlances } from '@/db/places/placeHistory';
 import { findPlace } from '@/db/places/places';
 import type { Sql } from '@/db/sql';
 import { countMatches, pinsInView } from '@/services/places/mapView';
+import { ofJournal, whenRead } from '@/services/queries/sharedQueries';
 import { firstScreenDrawnAtom } from '@/store/atoms/launch';
 import type { Bounds } from '@/types/geo';
 import type { PinFilter, Viewport } from '@/types/pins';
+import { useCore } from '../useCore';
 import { useJournalQuery } from '../useQuery';
 
 const PHOTOS_SHOWN = 3;
@@ -30,6 +32,12 @@ async function summarise(db: Sql, placeId: string) {
 /** Its data is null when there is no such place. */
 export const usePinSummary = (placeId: string) =>
   useJournalQuery(summarise, placeId);
+
+/** Gives a function that resolves when a pin's sheet can open whole. */
+export function useReadPin() {
+  const core = useCore();
+  return (placeId: string) => whenRead(core, [ofJournal(summarise, placeId)]);
+}
 
 export const usePinKinds = () => useJournalQuery(pinKinds).data;
 

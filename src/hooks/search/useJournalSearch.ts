@@ -1,4 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
+import {
+  CommonActions,
+  TabActions,
+  useNavigation,
+} from '@react-navigation/native';
 import { useAtomValue, useStore } from 'jotai';
 import { countFilters, NO_FILTER } from '@/rules/search/entryFilter';
 import { findInJournal } from '@/services/search/findInJournal';
@@ -36,6 +40,10 @@ export function useShowEntries() {
     store.set(searchTextAtom, '');
     store.set(timelineMonthAtom, null);
     store.set(entryFilterAtom, { ...NO_FILTER, ...filter });
-    navigation.navigate('Tabs', { screen: 'Journal' }, { pop: true });
+    navigation.dispatch(
+      navigation.getState()?.type === 'tab'
+        ? TabActions.jumpTo('Journal')
+        : CommonActions.navigate('Tabs', { screen: 'Journal' }, { pop: true }),
+    );
   };
 }

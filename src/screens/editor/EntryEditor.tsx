@@ -25,7 +25,7 @@ import { TimeField, type TimeFieldProps } from './TimeField';
 interface EntryEditorProps {
   start: EditorStart;
   onCancel(): void;
-  onSaved(form: EntryForm): void;
+  onSaved(form: EntryForm): Promise<void>;
   onAddAnother(form: EntryForm): void;
   onAddFromPhotos(): void;
 }
@@ -50,7 +50,7 @@ export function EntryEditor({ start, ...on }: EntryEditorProps) {
     }
   }
 
-  const saveThen = (next: (saved: EntryForm) => void) => async () => {
+  const saveThen = (next: (saved: EntryForm) => unknown) => async () => {
     await photos.settled();
     await form.handleSubmit(
       async values => (await save(values)) && next(values),

@@ -14,13 +14,13 @@ export function EntryEditorScreen({
   const go = useGo();
   const { start, startNext, ...query } = useEditorStart(route.params);
 
-  function showSaved(form: EntryForm) {
+  async function showSaved(form: EntryForm) {
     if (form.original) {
       navigation.goBack();
     } else {
       // One Back then leaves a meal, however many dishes were added to it.
       const how = route.params?.besideId ? 'popTo' : 'replace';
-      go('EntryDetail', { entryId: form.id }, how);
+      await go('EntryDetail', { entryId: form.id }, how);
     }
   }
 

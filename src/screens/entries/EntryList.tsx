@@ -38,7 +38,8 @@ const DRAW_AHEAD = 200;
 const STAY_AT_TOP = { disabled: true };
 
 export function EntryList(props: EntryListProps) {
-  const { grid, columns = 1, openId, onOpen } = props;
+  const { grid, columns = 1, openId, showDistance } = props;
+  const { onOpen, onMonthPress } = props;
   const { chosen, toggle } = props.selection ?? {};
   const list = useRef<FlashListRef<JournalRow>>(null);
   const go = useGo();
@@ -62,7 +63,7 @@ export function EntryList(props: EntryListProps) {
             entry={row.entry}
             today={today}
             thumbnailUri={thumbnail(row.entry.cover)}
-            distance={props.showDistance ? distanceTo(row.entry.place) : null}
+            distance={showDistance ? distanceTo(row.entry.place) : null}
             open={row.id === openId}
             ticked={chosen?.has(row.id)}
             onOpen={onOpen}
@@ -70,7 +71,7 @@ export function EntryList(props: EntryListProps) {
           />
         );
       case 'month':
-        return <MonthHeading {...row} onPress={() => props.onMonthPress?.()} />;
+        return <MonthHeading {...row} onPress={() => onMonthPress?.()} />;
       case 'meal':
         return (
           <MealCard

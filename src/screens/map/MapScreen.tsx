@@ -10,6 +10,7 @@ import { Sheet } from '@/components/modals/Sheet';
 import { IconButton } from '@/components/ui/IconButton';
 import { notePress } from '@/components/ui/lastPressed';
 import { useHomeMap } from '@/hooks/map/useHomeMap';
+import { useReadPin } from '@/hooks/map/usePins';
 import { useFindUser } from '@/hooks/usePosition';
 import { cameraAt, viewBounds } from '@/rules/map/viewport';
 import { pinChoice } from '@/rules/places/placeIdentity';
@@ -35,6 +36,7 @@ export function MapScreen() {
   const filter = useAtomValue(pinFilterAtom);
   const byArea = useAtomValue(mapByAreaAtom);
   const findUser = useFindUser();
+  const readPin = useReadPin();
   const wide = useIsWide();
   const [selected, setSelected] = useState<Pin & { venue?: PlaceSuggestion }>();
   const [wish, setWish] = useState<PlaceChoice | null>(null);
@@ -43,7 +45,8 @@ export function MapScreen() {
   const deselect = useCallback(() => setSelected(undefined), []);
   useFocusEffect(useCallback(() => deselect, [deselect]));
 
-  function open(pin: NonNullable<typeof selected>, zoom?: number) {
+  async function open(pin: NonNullable<typeof selected>, zoom?: number) {
+    await readPin(pin.id);
     setListing(false);
     setSearching(false);
     setSelected(pin);

@@ -1,4 +1,5 @@
 import type { Sql } from '@/db/sql';
+import { pause } from '@/utils/async';
 import type { Core } from '../core';
 import { createLiveQuery, type LiveQuery } from './liveQuery';
 
@@ -47,6 +48,15 @@ export function queryFor<T>(core: Core, reading: Reading<T>): LiveQuery<T> {
   query.prepare();
   return query;
 }
+
+const LONGEST_WAIT = 100;
+
+/** Resolves once a screen can open with these in its first render, or when that takes too long. */
+export const whenRead = (core: Core, readings: Reading<unknown>[]) =>
+  Promise.race([
+    Promise.all(readings.map(reading => queryFor(core, reading).refresh())),
+    pause(LONGEST_WAIT),
+  ]);
 
 /** What a reading gave, if that is at hand and up to date. A longer list goes on from it. */
 export const alreadyRead = <T>(core: Core, reading: Reading<T>) =>

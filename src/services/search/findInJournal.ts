@@ -31,13 +31,15 @@ export async function findInJournal(
     pages * PAGE_SIZE,
     earlier ?? undefined,
   );
-  const { text, corrected } = results.reading;
-  const places = (
-    await Promise.all([
-      findPlaces(journal, text, search),
-      findTips(journal, text, search),
-    ])
-  ).flat();
+  const { text, corrected, hopeless } = results.reading;
+  const places = hopeless
+    ? []
+    : (
+        await Promise.all([
+          findPlaces(journal, text, search),
+          findTips(journal, text, search),
+        ])
+      ).flat();
   return {
     ...results,
     search,

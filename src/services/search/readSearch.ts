@@ -3,6 +3,7 @@ import { tagsWithWords } from '@/db/search/clues';
 import type { Sql } from '@/db/sql';
 import { daysNamed } from '@/rules/search/dates';
 import { isInRun, runsOf, singular } from '@/rules/search/runs';
+import { findsOnlyText } from '@/rules/search/words';
 import type { SearchReading } from '@/types/search';
 import { uniqueBy } from '@/utils/collections';
 import { foldedWords } from '@/utils/fold';
@@ -68,10 +69,15 @@ export async function readSearch(
   if (!typed.length) {
     return EVERYTHING;
   }
-  const reading = await readWords(db, typed);
+  const [reading, unknown] = await Promise.all([
+    readWords(db, typed),
+    Promise.all(typed.map(word => isUnknown(db, word))),
+  ]);
   const meant = await Promise.all(
-    reading.words.map(async word =>
-      (await isUnknown(db, word)) ? respellWord(db, word.text) : word.text,
+    reading.words.map((word, index) =>
+      unknown[index] && findsOnlyText(word)
+        ? respellWord(db, word.text)
+        : word.text,
     ),
   );
   const hopeless = meant.includes(null);

@@ -11,15 +11,11 @@ import {
   likeliestWord,
   mayHaveMeant,
 } from '@/rules/search/spelling';
-import { findsOnlyText } from '@/rules/search/words';
 import { vocabularyOf } from '@/rules/search/searchText';
-import type { SearchWord } from '@/types/search';
 
-/** Whether the word is sure to find nothing. The vocabulary cannot tell for a short one. */
-export const isUnknown = async (db: Sql, word: SearchWord) =>
-  findsOnlyText(word) &&
-  vocabularyOf(word.text).has(word.text) &&
-  !(await isInVocabulary(db, word.text));
+/** Whether no text of the journal holds the word. The vocabulary cannot tell for a short one. */
+export const isUnknown = async (db: Sql, word: string) =>
+  vocabularyOf(word).has(word) && !(await isInVocabulary(db, word));
 
 /** "Wine" is spelt rightly, and is no slip for "wings". "Lasagna" may still mean "lasagne". */
 async function isAnotherDish(typed: string, meant: string) {

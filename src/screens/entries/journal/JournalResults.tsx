@@ -38,7 +38,7 @@ export const JournalResults = memo(function Results(
   const timeline = useTimeline();
   const yearAgo = useYearAgo();
   const setChoosingMonth = useSetAtom(choosingMonthAtom);
-  const found = search?.data;
+  const found = search?.data ?? null;
   const source = search && (found || search.failed) ? search : timeline;
   const { meals, months, upTo = null } = timeline.data ?? {};
   const rows = found

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { BlankState } from '@/components/feedback/BlankState';
 import { Pending } from '@/components/feedback/Pending';
 import { HeroPage } from '@/components/layout/HeroPage';
+import { Later } from '@/components/layout/Later';
 import { Page } from '@/components/layout/Page';
 import { HeartButton } from '@/components/places/HeartButton';
 import { PhotoTile } from '@/components/ui/PhotoTile';
@@ -24,6 +25,8 @@ interface PlaceDetailProps {
   /** Left out beside a list. */
   onBack?(): void;
 }
+
+const FILLS_THE_SCREEN = 4;
 
 export function PlaceDetail({ placeId, onBack }: PlaceDetailProps) {
   const go = useGo();
@@ -50,6 +53,7 @@ export function PlaceDetail({ placeId, onBack }: PlaceDetailProps) {
   }
 
   const { place, dishes, visits } = query.data;
+  const dishCount = dishes.again.count + dishes.fine.count + dishes.skip.count;
   const photo = full(place.cover);
   const openEntry = (entryId: string) => go('EntryDetail', { entryId }, 'push');
   const hero = (height: number) =>
@@ -92,15 +96,17 @@ export function PlaceDetail({ placeId, onBack }: PlaceDetailProps) {
         onOpen={openEntry}
         onMore={showMore}
       />
-      {visits.length > 0 && (
-        <PlaceVisits
-          visits={visits}
-          count={place.visitCount}
-          onOpen={openEntry}
-          onMore={() => showMore('visits')}
-        />
-      )}
-      <PlaceWhereabouts place={place} withMap={!!photo} />
+      <Later unless={dishCount < FILLS_THE_SCREEN}>
+        {visits.length > 0 && (
+          <PlaceVisits
+            visits={visits}
+            count={place.visitCount}
+            onOpen={openEntry}
+            onMore={() => showMore('visits')}
+          />
+        )}
+        <PlaceWhereabouts place={place} withMap={!!photo} />
+      </Later>
       <PlaceMenu
         place={place}
         tags={query.data.tags}
