@@ -107,7 +107,7 @@ async function live(seed, history) {
 
   const [a, b] = phones;
   for (let step = 1; step <= STEPS; step++) {
-    await act(`w${step}`);
+    await act(`w${String(step).padStart(2, '0')}`);
     if (step % MEETING_EVERY === 0) {
       for (const phone of [a, b, a, b, a]) {
         await sync(phone);

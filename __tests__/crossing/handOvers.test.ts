@@ -1,4 +1,5 @@
 import { findPlace } from '@/db/places/places';
+import { deleteEntry, restoreEntry } from '@/services/entries/deleteEntry';
 import { undoImport } from '@/services/import/undoImport';
 import { changePlace, mergePlaces } from '@/services/places/editPlace';
 import { removePlaces } from '@/services/places/removePlaces';
@@ -7,7 +8,7 @@ import { pinTip } from '@/services/tips/editTip';
 import { contents, idOf as idNamed, importFile } from '../import/support';
 import { addTip, idOf, PORTO, venue, wishFor } from '../places/support';
 import { logDish } from '../support/core';
-import { openPair, syncInTurn } from '../sync/devices';
+import { editEntry, openPair, problemOn, syncInTurn } from '../sync/devices';
 import { factsOn } from './facts';
 
 const meal = dish => `Name,Dish,Rating\nLost,${dish},4\n`;
@@ -105,6 +106,36 @@ describe.each(['A', 'B'])('when %s syncs first', first => {
       { tags: ['cheap', 'late'] },
     ]);
     expect(await contents(b)).toEqual(await contents(a));
+  });
+
+  test('undoing an import leaves an entry that was brought back here, with its edit from elsewhere', async () => {
+    const importId = await importFile(
+      a,
+      'a.csv',
+      'Name,Dish,Rating,Lat,Lng\nTasca,Soup,4,38.7,-9.1\n',
+    );
+    const id = await idNamed(a, 'Soup');
+    await cross(
+      () => editEntry(b, id, { notes: 'Mine' }),
+      async () => {
+        await deleteEntry(a, id);
+        await restoreEntry(a, id);
+        await undoImport(a, importId);
+      },
+    );
+    expect((await contents(a)).entries).toMatchObject([{ notes: 'Mine' }]);
+  });
+
+  test('a small journal that both have changed is not taken for an erased cloud', async () => {
+    await addTip(a, 'Lost');
+    await syncInTurn(a);
+    await cross(
+      // The second sync removes the file that the first has replaced.
+      () => addTip(b, 'Lost', { notes: 'w1' }).then(() => syncInTurn(b, b)),
+      () => addTip(a, 'Lost', { notes: 'w2' }),
+    );
+    expect(problemOn(a)).toBeNull();
+    expect((await contents(b)).tips).toMatchObject([{ notes: 'w2' }]);
   });
 
   test('a tip that is pinned comes back for notes typed on it meanwhile', async () => {

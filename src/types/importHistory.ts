@@ -28,8 +28,6 @@ export interface RowReceipt {
   mapKey?: string;
   town?: string;
   list?: string;
-  /** The journal had it already. */
-  isRepeat?: true;
 }
 
 /** Kept on a meal that an import has corrected, for Undo. */

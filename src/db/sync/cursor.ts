@@ -55,6 +55,18 @@ export const offerHome = (db: Sql, keys: readonly RecordKey[], batch: string) =>
     [batch, keysOf(keys)],
   );
 
+/** For a batch with other versions of these records, which shows that the cloud has not lost them. */
+export const noteAlsoIn = (
+  db: Sql,
+  keys: readonly RecordKey[],
+  batch: string,
+) =>
+  db.run(
+    `UPDATE sync_homes SET alsoIn = max(ifnull(alsoIn, ''), ?)
+     WHERE (id, type) IN (SELECT id, type FROM ${KEYS})`,
+    [batch, keysOf(keys)],
+  );
+
 /** Drops the queued changes that lost, and first uploads that the cloud turns out to have. */
 export const dropNeedlessChanges = (
   db: Sql,

@@ -110,7 +110,6 @@ export function receiptOf(
     mapKey: mapKeyOf(row),
     town: planned.town ?? earlier?.town,
     list,
-    isRepeat: !isNew || undefined,
   };
   return Object.fromEntries(
     Object.entries(receipt).filter(([, value]) => value !== undefined),

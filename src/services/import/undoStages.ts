@@ -28,14 +28,13 @@ const takeBackMeals: Stage = async (undoing, part, taken) => {
   const owners = await ownersOf(undoing, part);
   const { isTouched } = await examine(undoing, [...owners, ...meals.values()]);
   const adopted = new Set(owners.filter(isTouched).map(idOf));
-  const gone = rows.flatMap(({ entryId = '', placeId, isRepeat }) => {
+  const gone = rows.flatMap(({ entryId = '', placeId }) => {
     const meal = meals.get(entryId);
     if (!meal || held.has(entryId) || adopted.has(placeId) || isTouched(meal)) {
       return [];
     }
     const wasPinned = meal.type === 'entry' && meal.placeId !== placeId;
-    const wasRestored =
-      isRepeat && isTouchedByPerson(meal) && !format1Stamps.has(entryId);
+    const wasRestored = isTouchedByPerson(meal) && !format1Stamps.has(entryId);
     return wasPinned || wasRestored || !meals.delete(entryId) ? [] : meal;
   });
   await withdraw(undoing, taken, gone);

@@ -1,6 +1,7 @@
 import {
   dropNeedlessChanges,
   moveHomes,
+  noteAlsoIn,
   offerHome,
   rememberBatch,
 } from '@/db/sync/cursor';
@@ -10,6 +11,7 @@ import {
   parseBatch,
   UNREADABLE_BATCH,
 } from '@/rules/sync/batchFormat';
+import { keyOf } from '@/rules/versions';
 import type { CloudFile } from '@/types/cloud';
 import type { AnyRecord } from '@/types/records';
 import { letScreenUpdate } from '@/utils/async';
@@ -72,6 +74,9 @@ async function mergePart({ journal }: Core, part: Part) {
       await dropNeedlessChanges(writer, merged.adopted, merged.matched);
       await moveHomes(writer, merged.adopted, file.name);
       await offerHome(writer, merged.matched, file.name);
+      const homed = new Set([...merged.adopted, ...merged.matched].map(keyOf));
+      const others = records.filter(record => !homed.has(keyOf(record)));
+      await noteAlsoIn(writer, others, file.name);
     });
     if (chunks.length) {
       await letScreenUpdate();
