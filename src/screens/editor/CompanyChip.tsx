@@ -1,20 +1,17 @@
 import { type Ref, useImperativeHandle, useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 import { ActionButton } from '@/components/forms/ActionButton';
-import { TextField } from '@/components/forms/TextField';
-import { ChipWrap } from '@/components/layout/Stack';
 import { Sheet } from '@/components/modals/Sheet';
-import { NameChips } from '@/components/tags/NameChips';
 import { Chip } from '@/components/ui/Chip';
 import { useFormValue } from '@/hooks/editor/useEditorHints';
 import { useOpenForm } from '@/hooks/editor/useOpenForm';
 import { usePeople } from '@/hooks/tags/usePeople';
-import { ADDS_ON_ENTER } from '@/hooks/tags/useTagsField';
 import { companyOf } from '@/rules/editor/entryForm';
 import { typedTagsProblem } from '@/rules/formFields';
-import { nameOffers, withToggled, withTyped } from '@/rules/editor/nameOffers';
+import { nameOffers, withTyped } from '@/rules/editor/nameOffers';
 import { companyLabel } from '@/rules/meals/wording';
 import type { Table } from '@/types/drafts';
+import { NameChooser } from '../tags/NameChooser';
 
 const OFFERED_PEOPLE = 16;
 
@@ -76,7 +73,6 @@ function CompanyChooser({ ref, company, onDone }: CompanyChooserProps) {
   const input = useRef<TextInput>(null);
   const [choice, setChoice] = useState({ names: company, text: '' });
   const problem = typedTagsProblem(choice.text, 'person');
-  const { atHand, suggested } = nameOffers(choice, known, OFFERED_PEOPLE);
 
   const finish = () => problem ?? onDone(withTyped(choice, known).names);
   useImperativeHandle(ref, () => ({
@@ -86,28 +82,20 @@ function CompanyChooser({ ref, company, onDone }: CompanyChooserProps) {
 
   return (
     <>
-      <TextField
+      <NameChooser
         ref={input}
-        hideLabel
         label="Add a name"
-        placeholder="Add a name"
         icon="user-plus"
         hint="Only names that you type. Your contacts are never read."
         autoCapitalize="words"
         autoComplete="off"
         autoCorrect={false}
-        value={choice.text}
         error={problem}
-        {...ADDS_ON_ENTER}
-        onChangeText={text => setChoice({ ...choice, text })}
-        onSubmitEditing={() => problem ?? setChoice(withTyped(choice, known))}
+        choice={choice}
+        known={known}
+        offers={nameOffers(choice, known, OFFERED_PEOPLE)}
+        onChange={setChoice}
       />
-      <ChipWrap>
-        <NameChips
-          names={[...atHand, ...suggested]}
-          onToggle={name => setChoice(withToggled(choice, name))}
-        />
-      </ChipWrap>
       <ActionButton text="Done" onPress={finish} />
     </>
   );

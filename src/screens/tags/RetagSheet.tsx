@@ -2,22 +2,19 @@ import { useState } from 'react';
 import { Pending } from '@/components/feedback/Pending';
 import { ActionButton } from '@/components/forms/ActionButton';
 import { FieldFrame } from '@/components/forms/FieldFrame';
-import { TextField } from '@/components/forms/TextField';
 import { ChipWrap } from '@/components/layout/Stack';
 import { Sheet } from '@/components/modals/Sheet';
-import { NameChips } from '@/components/tags/NameChips';
 import { TagToggles } from '@/components/tags/TagToggles';
 import { COUNTED, type RetagTarget, useRetag } from '@/hooks/tags/useRetag';
 import { useTags } from '@/hooks/tags/useTags';
-import { ADDS_ON_ENTER } from '@/hooks/tags/useTagsField';
 import { typedTagsProblem } from '@/rules/formFields';
 import {
   type NameChoice,
   nameOffers,
-  withToggled,
   withTyped,
 } from '@/rules/editor/nameOffers';
 import { dotted, grouped } from '@/utils/text';
+import { NameChooser } from './NameChooser';
 
 interface RetagSheetProps extends RetagTarget {
   onClose(): void;
@@ -50,7 +47,6 @@ function Retagger({ onClose, ...target }: RetagSheetProps) {
     ({ key }) =>
       !removeKeys.includes(key) && !onAll.some(tag => tag.key === key),
   );
-  const { atHand, suggested } = nameOffers(choice, addable, OFFERED_TAGS);
   const problem = typedTagsProblem(choice.text);
   const addNames = withTyped(choice, known).names;
 
@@ -62,24 +58,16 @@ function Retagger({ onClose, ...target }: RetagSheetProps) {
   return (
     <>
       <FieldFrame label="Add">
-        <TextField
-          hideLabel
+        <NameChooser
           label="Add a tag"
-          placeholder="Add a tag"
           icon="tag"
           autoCapitalize="none"
-          value={choice.text}
           error={problem}
-          {...ADDS_ON_ENTER}
-          onChangeText={text => setChoice({ ...choice, text })}
-          onSubmitEditing={() => problem ?? setChoice(withTyped(choice, known))}
+          choice={choice}
+          known={known}
+          offers={nameOffers(choice, addable, OFFERED_TAGS)}
+          onChange={setChoice}
         />
-        <ChipWrap>
-          <NameChips
-            names={[...atHand, ...suggested]}
-            onToggle={name => setChoice(withToggled(choice, name))}
-          />
-        </ChipWrap>
       </FieldFrame>
       {present.data.length > 0 && (
         <FieldFrame label="Take off">
