@@ -1,4 +1,5 @@
 import './native';
+import { Platform } from 'react-native';
 import { platform } from '@/native/platform';
 import { launcherOf } from '@/services/launch';
 import { makeTestPhoto } from '../../dev/node/testPhoto';
@@ -6,11 +7,16 @@ import { removeRoot } from '../native/phoneFiles';
 import { pictureOf } from '../support/model';
 import { fillJournal } from './journal';
 import { person } from './native/media';
-import { hapticTap, sendToWatch } from './native/system';
+import {
+  dismissPicker,
+  hapticTap,
+  sendToWatch,
+  setCovered,
+} from './native/system';
 import { bootPhone } from './phone';
 import { allSheetSites } from './sheetSites';
 import { absentAt, toursAt } from './tours';
-import { faultsIn } from './views';
+import { faultsIn, isControl, nameOf, viewsIn } from './views';
 
 let phone;
 let core;
@@ -64,6 +70,33 @@ test('a dish that is photographed, identified and rated is stored, and reaches t
   });
 });
 
+test('the lock covers the app and puts the system’s date picker away, until the owner is back', async () => {
+  async function turnLock(on) {
+    await open('Settings');
+    (await phone.find('Lock the journal')).props.onChange({
+      nativeEvent: { value: on },
+    });
+    await phone.settle();
+    expect(setCovered).toHaveBeenLastCalledWith(on);
+  }
+  const hasPicker = () =>
+    Platform.OS === 'ios'
+      ? viewsIn(phone.views()[0]).some(view => view.type === 'Modal')
+      : !dismissPicker.mock.lastCall;
+
+  await turnLock(true);
+  for (const name of ['Journal', 'Filter and sort', 'From']) {
+    await phone.press(name);
+  }
+  expect(hasPicker()).toBe(true);
+  await phone.moveTo('background');
+  expect(phone.views().filter(isControl).map(nameOf)).toEqual(['Unlock']);
+  await phone.until('end to the picker', () => !hasPicker());
+  await phone.moveTo('active');
+  expect(phone.sheet()).toBe('Filter and sort');
+  await turnLock(false);
+});
+
 test('the check finds loose text and nested controls', () => {
   const button = (...children) => ({
     type: 'View',
@@ -110,12 +143,34 @@ describe.each([
     params = await fillJournal(core);
   });
 
-  test('every route opens', async () => {
+  /** Gives how many maps the screen has in a scrolling page. */
+  async function dragMaps() {
+    const mapIn = page =>
+      viewsIn(page).find(
+        ({ props }) => props.onTouchStart && props.pointerEvents === 'auto',
+      );
+    const pages = () =>
+      phone
+        .views()
+        .filter(view => view.type === 'RCTScrollView' && mapIn(view));
+    for (const [index, { props }] of pages().map(mapIn).entries()) {
+      props.onTouchStart();
+      await phone.settle();
+      expect(pages()[index].props.scrollEnabled).toBe(false);
+      props.onTouchEnd();
+    }
+    return pages().length;
+  }
+
+  test('every route opens, and stays still while a map in it is dragged', async () => {
+    let maps = 0;
     const { routeNames, routes } = phone.navigation().getState();
     expect(routes[0].state.routeNames).toEqual(TABS);
     for (const route of [...TABS, ...routeNames.slice(1)]) {
       await open(route, params[route]);
+      maps += await dragMaps();
     }
+    expect(maps).toBeGreaterThan(0);
   });
 
   test.each(

@@ -1,5 +1,5 @@
 import { Profiler } from 'react';
-import { AppRegistry, Dimensions } from 'react-native';
+import { AppRegistry, AppState, Dimensions } from 'react-native';
 import { create } from 'react-test-renderer';
 import { Sheet } from '@/components/modals/Sheet';
 import { pause } from '@/utils/async';
@@ -152,6 +152,13 @@ export function bootPhone() {
       const { props } = await find(name);
       props.onFocus?.({ nativeEvent: {} });
       props.onChangeText(text);
+      await settle();
+    },
+    views: () => views,
+    async moveTo(state) {
+      AppState.addEventListener.mock.calls.forEach(
+        ([event, listener]) => event === 'change' && listener(state),
+      );
       await settle();
     },
     sheet: () => sheet() && nameOf(sheet()),

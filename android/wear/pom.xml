@@ -8,6 +8,7 @@
   <properties>
     <kotlin.version>2.1.20</kotlin.version>
     <project.build.sourceEncoding>UTF-8</project.build.sourceEncoding>
+    <zip.writer>${project.basedir}/../../modules/zip-writer/android/src</zip.writer>
   </properties>
 
   <dependencies>
@@ -39,7 +40,24 @@
         <version>${kotlin.version}</version>
         <executions>
           <execution>
-            <goals><goal>compile</goal><goal>test-compile</goal></goals>
+            <id>compile</id>
+            <goals><goal>compile</goal></goals>
+            <configuration>
+              <sourceDirs>
+                <sourceDir>${project.build.sourceDirectory}</sourceDir>
+                <sourceDir>${zip.writer}/main/java/app/spoonmark/zipwriter/StoredZip.kt</sourceDir>
+              </sourceDirs>
+            </configuration>
+          </execution>
+          <execution>
+            <id>test-compile</id>
+            <goals><goal>test-compile</goal></goals>
+            <configuration>
+              <sourceDirs>
+                <sourceDir>${project.build.testSourceDirectory}</sourceDir>
+                <sourceDir>${zip.writer}/test/java</sourceDir>
+              </sourceDirs>
+            </configuration>
           </execution>
         </executions>
         <configuration>

@@ -1,7 +1,9 @@
+import { useAtomValue } from 'jotai';
 import { useState } from 'react';
 import { Platform } from 'react-native';
 import PickerDialog from 'react-native-modal-datetime-picker';
 import { wallClock } from '@/rules/meals/mealTime';
+import { lockedAtom } from '@/store/atoms/lock';
 import { DARK, LIGHT } from '@/theme/palettes';
 import type { DatePickerProps } from '@/types/platform';
 
@@ -18,6 +20,8 @@ export function DatePicker({
   // Android asks for the day, then the time. The library would join them in the local zone.
   const inTwoSteps = Platform.OS === 'android' && mode === 'datetime';
   const [chosenDay, setChosenDay] = useState<Date | null>(null);
+  // It is a window of the system's, which the lock screen cannot cover.
+  const locked = useAtomValue(lockedAtom);
   const step = chosenDay ? 'time' : 'date';
 
   function confirm(date: Date) {
@@ -38,7 +42,7 @@ export function DatePicker({
     <PickerDialog
       key={step}
       accessibilityLabel={title}
-      isVisible={visible}
+      isVisible={visible && !locked}
       mode={inTwoSteps ? step : mode}
       date={chosenDay ?? new Date(`${value}:00Z`)}
       timeZoneName="UTC"

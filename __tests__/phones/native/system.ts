@@ -5,7 +5,9 @@ import { expoModules, SILENT } from './bridge';
 /** At the door of a venue that even the starter list has. */
 export const HERE = { name: 'Cervejaria Ramiro', lat: 38.7202, lng: -9.1357 };
 
+export const dismissPicker = jest.fn(async () => {});
 export const hapticTap = jest.fn(async () => {});
+export const setCovered = jest.fn(async () => {});
 export const sendToWatch = jest.fn(async () => {});
 
 const granted = async () => ({ status: 'granted' });
@@ -17,7 +19,10 @@ const position = async () => ({
 Object.assign(expoModules, {
   ExpoCrypto: { randomUUID },
   ExpoHaptics: { impactAsync: hapticTap, performHapticsAsync: hapticTap },
-  ExpoLocalAuthentication: { getEnrolledLevelAsync: async () => 1 },
+  ExpoLocalAuthentication: {
+    getEnrolledLevelAsync: async () => 1,
+    authenticateAsync: async () => ({ success: true }),
+  },
   ExpoLocalization: {
     getLocales: () => [
       {
@@ -40,13 +45,13 @@ Object.assign(expoModules, {
     utcOffsetAt: () => 0,
     uptime: () => Math.round(performance.now()),
   },
-  SwitcherCover: { async setCovered() {} },
+  SwitcherCover: { setCovered },
   WearLink: { publish: sendToWatch },
 });
 
 const picker = {
-  open: async () => ({ action: 'dismissedAction' }),
-  async dismiss() {},
+  open: () => new Promise(() => {}),
+  dismiss: dismissPicker,
 };
 
 const modules = {

@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CORNER, GAP, READING_COLUMN, themedStyles, TOUCH_SIZE } from '@/theme';
@@ -7,6 +7,7 @@ import { BAR_PADDING } from '../navigation/TopBar';
 import { AppText } from '../ui/AppText';
 import { IconButton, type IconButtonProps } from '../ui/IconButton';
 import { Footer } from './Footer';
+import { PageScroll } from './PageScroll';
 
 interface HeroPageProps {
   title: string;
@@ -64,7 +65,7 @@ export function HeroPage({
           <IconButton key={action.label} {...action} look={look} />
         ))}
       </View>
-      <ScrollView
+      <PageScroll
         scrollEventThrottle={32}
         onScroll={event =>
           setSolid(event.nativeEvent.contentOffset.y > solidFrom)
@@ -73,7 +74,7 @@ export function HeroPage({
         <View style={[styles.panel, !footer && { paddingBottom: bottom }]}>
           <View style={styles.content}>{children}</View>
         </View>
-      </ScrollView>
+      </PageScroll>
       {footer ? <Footer>{footer}</Footer> : null}
     </View>
   );

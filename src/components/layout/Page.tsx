@@ -1,10 +1,10 @@
-import { type ReactNode, type Ref, useState } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { type ReactNode, type Ref } from 'react';
+import { KeyboardAvoidingView, type ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GAP, READING_COLUMN, themedStyles } from '@/theme';
 import { TopBar, type TopBarProps } from '../navigation/TopBar';
 import { Footer } from './Footer';
-import { ScrollHoldContext } from './scrollHold';
+import { PageScroll } from './PageScroll';
 
 interface PageProps extends TopBarProps {
   /** False when the content scrolls itself, as a list or map does. */
@@ -23,7 +23,6 @@ export function Page({
 }: PageProps) {
   const styles = useStyles();
   const { left, right, bottom } = useSafeAreaInsets();
-  const [isHeld, setHeld] = useState(false);
   const paddingBottom = GAP.lg + (footer ? 0 : bottom);
   return (
     <KeyboardAvoidingView
@@ -31,13 +30,12 @@ export function Page({
       style={[styles.page, { paddingLeft: left, paddingRight: right }]}>
       <TopBar {...bar} />
       {scroll ? (
-        <ScrollView
+        <PageScroll
           ref={scrollRef}
-          scrollEnabled={!isHeld}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, { paddingBottom }]}>
-          <ScrollHoldContext value={setHeld}>{children}</ScrollHoldContext>
-        </ScrollView>
+          {children}
+        </PageScroll>
       ) : (
         <View style={styles.page}>{children}</View>
       )}

@@ -1,7 +1,7 @@
 import { useContext } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import MapView, { type LatLng } from 'react-native-maps';
-import { ScrollHoldContext } from '@/components/layout/scrollHold';
+import { ScrollHoldContext } from '@/components/layout/PageScroll';
 import { DARK, LIGHT } from '@/theme/palettes';
 import type { Point } from '@/types/geo';
 import type { MapSurfaceProps } from '@/types/map';
