@@ -84,3 +84,7 @@ Object.defineProperties(
   NativeModules,
   Object.getOwnPropertyDescriptors(modules),
 );
+
+// React Native's idle callbacks are C++.
+globalThis.requestIdleCallback = work => setTimeout(work);
+globalThis.cancelIdleCallback = clearTimeout;
