@@ -50,13 +50,13 @@ export function EntryEditor({ start, ...on }: EntryEditorProps) {
     }
   }
 
-  const saveThen = (next: (saved: EntryForm) => unknown) => async () => {
+  async function saveThen(next: (saved: EntryForm) => unknown) {
     await photos.settled();
     await form.handleSubmit(
       async values => (await save(values)) && next(values),
       showErrors,
     )();
-  };
+  }
 
   const footer = (
     <>
@@ -68,14 +68,14 @@ export function EntryEditor({ start, ...on }: EntryEditorProps) {
             text="Save and add another"
             grow={1}
             disabled={photos.adding}
-            onPress={saveThen(on.onAddAnother)}
+            onPress={() => saveThen(on.onAddAnother)}
           />
         )}
         <ActionButton
           text="Save"
           grow={4}
           busy={photos.adding}
-          onPress={saveThen(on.onSaved)}
+          onPress={() => saveThen(on.onSaved)}
         />
       </ButtonRow>
     </>

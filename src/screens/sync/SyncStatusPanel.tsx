@@ -1,4 +1,5 @@
 import { useAtomValue } from 'jotai';
+import { StyleSheet } from 'react-native';
 import { Notice } from '@/components/feedback/Notice';
 import { ActionButton } from '@/components/forms/ActionButton';
 import { Column } from '@/components/layout/Stack';
@@ -25,7 +26,7 @@ export function SyncStatusPanel() {
   const { removeDamaged } = useSyncActions();
   const waitingForWifi = useAtomValue(waitingForWifiAtom);
   if (!status) {
-    return null;
+    return <Column style={styles.unread} />;
   }
   const { changes, photos, missingPhotos, damagedFiles, advice } = status;
   const look = LOOKS[status.standing];
@@ -128,3 +129,6 @@ function NextStep({ enabled, busy }: { enabled: boolean; busy: boolean }) {
     />
   );
 }
+
+// As tall as its usual row and button, so that Settings does not jump.
+const styles = StyleSheet.create({ unread: { height: 112 } });
