@@ -89,7 +89,7 @@ export async function openKnownPlaces(core: Core, pace: Pace) {
     find({ name, point, address }: ImportRow): Known | undefined {
       const key = name && !point && addressKey(name, address);
       return name && point
-        ? index.find({ ...point, name })
+        ? index.find({ name, ...point })
         : key
           ? byAddress.get(key)
           : undefined;

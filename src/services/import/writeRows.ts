@@ -71,11 +71,12 @@ export async function writeRows(
     const { place, outcome, tipId, spot } = planned;
     const id = place && (redirects.get(place.record.id) ?? place.record.id);
     return {
-      ...planned,
       owner: id
         ? { type: 'place', id }
         : { type: 'tip', id: tipId ?? tipIdOf(spot) },
       isNew: outcome !== 'duplicate' && outcome !== 'changed',
+      // Last, so that the rows share one shape.
+      ...planned,
     };
   });
   const fresh = rows.filter(row => row.isNew);

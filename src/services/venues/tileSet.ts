@@ -36,20 +36,24 @@ function keepingLatest<Key, Value>(
   capacity: number,
   load: (key: Key) => Promise<Value>,
 ) {
-  const kept = new Map<Key, Promise<Value>>();
+  const kept = new Map<Key, { value: Promise<Value>; usedAt: number }>();
+  let uses = 0;
   return (key: Key): Promise<Value> => {
-    const value =
-      kept.get(key) ??
-      load(key).catch(error => {
+    const answer = kept.get(key) ?? {
+      usedAt: 0,
+      value: load(key).catch(error => {
         kept.delete(key);
         throw error;
-      });
-    kept.delete(key);
-    kept.set(key, value);
-    if (kept.size > capacity) {
-      kept.delete(kept.keys().next().value as Key);
+      }),
+    };
+    answer.usedAt = uses++;
+    if (kept.set(key, answer).size > capacity) {
+      const [oldest] = [...kept].reduce((a, b) =>
+        a[1].usedAt < b[1].usedAt ? a : b,
+      );
+      kept.delete(oldest);
     }
-    return value;
+    return answer.value;
   };
 }
 
