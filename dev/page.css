@@ -48,6 +48,11 @@ body {
 [data-large-text='true'] #root {
   [dir='auto']:not(input, textarea, [style*='Feather']) {
     zoom: 2;
+
+    /* Their maxFontSizeMultiplier. */
+    &:is([role='tab'] *) {
+      zoom: 1.4;
+    }
   }
   input,
   textarea {

@@ -97,6 +97,9 @@ test('tags can be made, merged by renaming, opened and deleted', async ({
   await app.button('Save').click();
   await expect(app.text('You already have “cheap”.')).toBeVisible();
   await app.field('Tag name').fill('brunch');
+  await app.button('Close').click();
+  await expect(app.heading('Discard changes?')).toBeVisible();
+  await app.button('Cancel').click();
   await app.button('Save').click();
   await expect(app.button('brunch 0 entries')).toBeVisible();
 

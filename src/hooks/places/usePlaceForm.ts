@@ -7,18 +7,12 @@ import {
   type StringSchema,
 } from 'yup';
 import { NOTES_AND_TAGS, type NotesAndTags } from '@/rules/formFields';
+import { DISCARD_QUESTION } from '../useDiscardGuard';
 import { useFeedback } from '../useFeedback';
 
 interface PlaceForm extends NotesAndTags {
   name: string;
 }
-
-export const DISCARD_QUESTION = {
-  title: 'Discard changes?',
-  message: 'What you typed has not been saved.',
-  verb: 'Discard',
-  danger: true,
-};
 
 /** A place's name, notes and tags, with a way to close that asks before typing is lost. */
 export function usePlaceForm(

@@ -12,7 +12,7 @@ import { choiceAtLink } from '@/services/tips/findTip';
 import { placeChoicesAtom } from '@/store/atoms/places';
 import type { PlaceSuggestion } from '@/types/venues';
 import { usePlaceActions } from '../places/usePlaceActions';
-import { DISCARD_QUESTION } from '../places/usePlaceForm';
+import { DISCARD_QUESTION } from '../useDiscardGuard';
 import { useSameSpotQuestion } from '../places/useSameSpotQuestion';
 import { useCore } from '../useCore';
 import { useFeedback } from '../useFeedback';

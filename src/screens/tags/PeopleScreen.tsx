@@ -11,6 +11,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { useShowEntries } from '@/hooks/search/useJournalSearch';
 import { usePeople, usePersonActions } from '@/hooks/tags/usePeople';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { tagKey, tagNameProblem } from '@/rules/tags';
 import type { Person } from '@/types/journal';
 import type { ScreenProps } from '@/types/routes';
@@ -21,7 +22,7 @@ export function PeopleScreen({ navigation }: ScreenProps<'People'>) {
   const people = query.data;
   const showEntries = useShowEntries();
   const [editing, setEditing] = useState<Person | null>(null);
-  const close = () => setEditing(null);
+  const { cancel, done, onEdit } = useDiscardGuard(() => setEditing(null));
 
   const row = (person: Person) => (
     <ListRow
@@ -54,8 +55,13 @@ export function PeopleScreen({ navigation }: ScreenProps<'People'>) {
         <RowList items={people} keyOf={person => person.key} row={row} />
       )}
       {editing && (
-        <Sheet title={editing.name} onClose={close}>
-          <PersonForm person={editing} everyone={people ?? []} onDone={close} />
+        <Sheet title={editing.name} onClose={cancel}>
+          <PersonForm
+            person={editing}
+            everyone={people ?? []}
+            onEdit={onEdit}
+            onDone={done}
+          />
         </Sheet>
       )}
     </Page>
@@ -65,10 +71,11 @@ export function PeopleScreen({ navigation }: ScreenProps<'People'>) {
 interface PersonFormProps {
   person: Person;
   everyone: Person[];
+  onEdit(): void;
   onDone(): void;
 }
 
-function PersonForm({ person, everyone, onDone }: PersonFormProps) {
+function PersonForm({ person, everyone, onEdit, onDone }: PersonFormProps) {
   const { rename, merge, remove } = usePersonActions();
   const [name, setName] = useState(person.name);
   const problem = tagNameProblem(name, 'person');
@@ -93,7 +100,10 @@ function PersonForm({ person, everyone, onDone }: PersonFormProps) {
         autoComplete="off"
         value={name}
         error={problem}
-        onChangeText={setName}
+        onChangeText={text => {
+          setName(text);
+          onEdit();
+        }}
         onSubmitEditing={save}
       />
       <ButtonRow>

@@ -12,10 +12,11 @@ interface TagFormProps {
   /** Left out for a new tag. */
   tag?: TagUsage;
   allTags: TagUsage[];
+  onEdit(): void;
   onDone(): void;
 }
 
-export function TagForm({ tag, allTags, onDone }: TagFormProps) {
+export function TagForm({ tag, allTags, onEdit, onDone }: TagFormProps) {
   const actions = useTagActions();
   const [name, setName] = useState(tag?.name ?? '');
   const [color, setColor] = useState(tag?.color ?? nthTagColor(allTags.length));
@@ -53,6 +54,7 @@ export function TagForm({ tag, allTags, onDone }: TagFormProps) {
         onChangeText={text => {
           setName(text);
           setError(null);
+          onEdit();
         }}
         onSubmitEditing={save}
       />

@@ -9,6 +9,7 @@ import { Sheet } from '@/components/modals/Sheet';
 import { TagCard } from '@/components/tags/TagCard';
 import { IconButton } from '@/components/ui/IconButton';
 import { useShowEntries } from '@/hooks/search/useJournalSearch';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { usePhotoUris } from '@/hooks/usePhotoUris';
 import { useTagCards } from '@/hooks/tags/useTags';
 import type { TagUsage } from '@/types/journal';
@@ -22,7 +23,7 @@ export function TagsScreen() {
   const tags = query.data;
   const showEntries = useShowEntries();
   const [editing, setEditing] = useState<{ tag?: TagUsage } | null>(null);
-  const close = () => setEditing(null);
+  const { cancel, done, onEdit } = useDiscardGuard(() => setEditing(null));
 
   const { thumbnail } = usePhotoUris();
   const { width, fontScale } = useWindowDimensions();
@@ -77,8 +78,13 @@ export function TagsScreen() {
         />
       )}
       {editing && (
-        <Sheet title={editing.tag ? 'Edit tag' : 'New tag'} onClose={close}>
-          <TagForm tag={editing.tag} allTags={tags ?? []} onDone={close} />
+        <Sheet title={editing.tag ? 'Edit tag' : 'New tag'} onClose={cancel}>
+          <TagForm
+            tag={editing.tag}
+            allTags={tags ?? []}
+            onEdit={onEdit}
+            onDone={done}
+          />
         </Sheet>
       )}
     </Page>

@@ -6,30 +6,26 @@ import { Sheet } from '@/components/modals/Sheet';
 import { IconButton } from '@/components/ui/IconButton';
 import { MAX_NAME_LENGTH } from '@/constants/limits';
 import { useTripActions } from '@/hooks/trips/useTrips';
-import { useFeedback } from '@/hooks/useFeedback';
+import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { nameAfter } from '@/rules/trips/wording';
 import type { TripInFull } from '@/services/trips/readTrips';
 import { daysLabel } from '@/rules/insights/wording';
 import { counted, dotted, fitsLength, singleLine } from '@/utils/text';
 
-function RenameSheet({ trip, onClose }: { trip: TripInFull; onClose(): void }) {
+interface NameFormProps {
+  trip: TripInFull;
+  onEdit(): void;
+  onDone(): void;
+}
+
+function NameForm({ trip, onEdit, onDone }: NameFormProps) {
   const { rename } = useTripActions(trip);
-  const { confirm } = useFeedback();
   const [text, setText] = useState(trip.name ?? '');
   const name = singleLine(text);
   const fits = fitsLength(name, MAX_NAME_LENGTH);
-  const save = async () => fits && (await rename(name)) && onClose();
-  const cancel = async () =>
-    (name === (trip.name ?? '') ||
-      (await confirm({
-        title: 'Discard this name?',
-        message: 'The trip keeps the one that it has.',
-        verb: 'Discard',
-        danger: true,
-      }))) &&
-    onClose();
+  const save = async () => fits && (await rename(name)) && onDone();
   return (
-    <Sheet title="Rename this trip" onClose={cancel}>
+    <>
       <TextField
         label="Trip name"
         autoFocus
@@ -38,11 +34,14 @@ function RenameSheet({ trip, onClose }: { trip: TripInFull; onClose(): void }) {
         error={
           fits ? null : `Use at most ${counted(MAX_NAME_LENGTH, 'character')}.`
         }
-        onChangeText={setText}
+        onChangeText={typed => {
+          setText(typed);
+          onEdit();
+        }}
         onSubmitEditing={save}
       />
       <ActionButton text="Save" onPress={save} />
-    </Sheet>
+    </>
   );
 }
 
@@ -56,6 +55,7 @@ export function TripMenu({ trip, look, onDismissed }: TripMenuProps) {
   const actions = useTripActions(trip);
   const [open, setOpen] = useState(false);
   const [renaming, setRenaming] = useState(false);
+  const { cancel, done, onEdit } = useDiscardGuard(() => setRenaming(false));
   const { next } = trip;
   return (
     <>
@@ -66,7 +66,9 @@ export function TripMenu({ trip, look, onDismissed }: TripMenuProps) {
         onPress={() => setOpen(true)}
       />
       {renaming && (
-        <RenameSheet trip={trip} onClose={() => setRenaming(false)} />
+        <Sheet title="Rename this trip" onClose={cancel}>
+          <NameForm trip={trip} onEdit={onEdit} onDone={done} />
+        </Sheet>
       )}
       {open && (
         <MenuSheet
