@@ -3,9 +3,8 @@ import { useState } from 'react';
 import { FieldFrame } from '@/components/forms/FieldFrame';
 import { Segments } from '@/components/forms/Segments';
 import { ChipStrip, ChipWrap, Column, Row } from '@/components/layout/Stack';
-import { Sheet } from '@/components/modals/Sheet';
 import { TagToggles } from '@/components/tags/TagToggles';
-import { FilterButtons } from '@/components/search/FilterButtons';
+import { FilterFrame } from '@/components/search/FilterFrame';
 import { Chip } from '@/components/ui/Chip';
 import { usePeople } from '@/hooks/tags/usePeople';
 import { useIsLocated } from '@/hooks/usePosition';
@@ -57,28 +56,15 @@ export function FilterSheet({ onClose }: { onClose(): void }) {
   return (
     tags &&
     people && (
-      <Sheet
-        title="Filter and sort"
-        onClose={onClose}
-        footer={
-          <FilterButtons
-            onReset={() => setDraft(NO_FILTER)}
-            onApply={() => {
-              apply(draft);
-              onClose();
-            }}
-          />
-        }>
-        <FieldFrame label="Sort by">
-          <Segments
-            label="Sort by"
-            options={orders}
-            value={
-              orders.find(order => order.value === draft.order)?.value ?? 'date'
-            }
-            onChange={order => change({ order })}
-          />
-        </FieldFrame>
+      <FilterFrame
+        orders={orders}
+        order={
+          orders.find(order => order.value === draft.order)?.value ?? 'date'
+        }
+        onOrder={order => change({ order })}
+        onReset={() => setDraft(NO_FILTER)}
+        onApply={() => apply(draft)}
+        onClose={onClose}>
         <FieldFrame
           label="Minimum rating"
           hint={exact ? `Showing only ${starsLabel(draft.maxRating)}` : null}>
@@ -160,7 +146,7 @@ export function FilterSheet({ onClose }: { onClose(): void }) {
             </Chips>
           </FieldFrame>
         )}
-      </Sheet>
+      </FilterFrame>
     )
   );
 }

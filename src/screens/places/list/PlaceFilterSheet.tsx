@@ -1,10 +1,8 @@
 import { useState } from 'react';
 import { FieldFrame } from '@/components/forms/FieldFrame';
-import { Segments } from '@/components/forms/Segments';
 import { ChipStrip, ChipWrap } from '@/components/layout/Stack';
-import { Sheet } from '@/components/modals/Sheet';
 import { TagToggles } from '@/components/tags/TagToggles';
-import { FilterButtons } from '@/components/search/FilterButtons';
+import { FilterFrame } from '@/components/search/FilterFrame';
 import { Chip } from '@/components/ui/Chip';
 import { useCuisines } from '@/hooks/places/usePlaceList';
 import { useRoughPosition } from '@/hooks/usePosition';
@@ -46,31 +44,17 @@ export function PlaceFilterSheet({
   );
 
   return (
-    <Sheet
-      title="Filter and sort"
-      onClose={onClose}
-      footer={
-        <FilterButtons
-          onReset={() =>
-            change({ ...EVERY_PLACE, shelf: draft.shelf, text: draft.text })
-          }
-          onApply={() => {
-            onApply(draft);
-            onClose();
-          }}
-        />
-      }>
-      <FieldFrame label="Sort by">
-        <Segments
-          label="Sort by"
-          options={ORDERS.filter(
-            ({ value }) =>
-              orderInUse({ ...draft, origin, order: value }) === value,
-          )}
-          value={orderInUse({ ...draft, origin })}
-          onChange={order => change({ order })}
-        />
-      </FieldFrame>
+    <FilterFrame
+      orders={ORDERS.filter(
+        ({ value }) => orderInUse({ ...draft, origin, order: value }) === value,
+      )}
+      order={orderInUse({ ...draft, origin })}
+      onOrder={order => change({ order })}
+      onReset={() =>
+        change({ ...EVERY_PLACE, shelf: draft.shelf, text: draft.text })
+      }
+      onApply={() => onApply(draft)}
+      onClose={onClose}>
       {cuisines.length > 0 && (
         <FieldFrame label="Cuisine">
           <Chips>
@@ -106,6 +90,6 @@ export function PlaceFilterSheet({
           </Chips>
         </FieldFrame>
       )}
-    </Sheet>
+    </FilterFrame>
   );
 }
