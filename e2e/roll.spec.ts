@@ -77,7 +77,7 @@ test('meals can be split, joined, skipped and brought back', async ({
   await app.checkbox('Photo 2').click();
   await expectAccessible(page);
   await app.button('Split off').click();
-  await expect(app.button(`Place: ${TASCA.name}`)).toHaveCount(1);
+  await expect(app.button(`Place: ${TASCA.name} · Lisbon`)).toHaveCount(1);
   await meal(app, '12:20').rate(2);
   await meal(app, '2 Mar').rate(5);
 
@@ -162,7 +162,7 @@ test('a name for an unlisted spot is offered to the other meals there', async ({
   await expect(app.sheet()).toContainText('1 other meal');
   await app.button('Cancel').click();
   await app.button('Also at Stall?').click();
-  await expect(app.button('Place: Stall')).toHaveCount(2);
+  await expect(app.button('Place: Stall · Lisbon')).toHaveCount(2);
 });
 
 test('a photo that says nothing is saved only once its dish, place and date are given', async ({

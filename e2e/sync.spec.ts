@@ -261,3 +261,18 @@ test('a cloud out of reach shows in the Journal, and holds up neither Cancel nor
   await app.button('Erase').click();
   await expect(app.text('Erased from this device')).toBeVisible();
 });
+
+test('a new phone does not call the journal empty before it has looked in the cloud', async ({
+  app,
+  page,
+}) => {
+  await page.addInitScript(() =>
+    new MutationObserver(() => {
+      globalThis.calledEmpty ||=
+        document.body?.textContent.includes('No food pinned yet');
+    }).observe(document, { subtree: true, childList: true }),
+  );
+  await app.open({ settings: { cloud: 'hanging' } });
+  await app.text('Looking for your journal').waitFor();
+  expect(await page.evaluate(() => globalThis.calledEmpty)).toBe(false);
+});

@@ -10,7 +10,7 @@ import {
   syncWarning,
 } from '@/rules/sync/statusText';
 import { ofJournal } from '@/services/queries/sharedQueries';
-import { syncStatusAtom } from '@/store/atoms/sync';
+import { launchSyncDoneAtom, syncStatusAtom } from '@/store/atoms/sync';
 import { useCore } from '../useCore';
 import { usePreference } from '../usePreferences';
 import { useQuery } from '../useQuery';
@@ -51,8 +51,10 @@ export function useFirstSync() {
   const { cloud, cloudName } = useClouds();
   const { running, progress, problem } = useAtomValue(syncStatusAtom);
   const isFirst = usePreference('lastSyncAt') === null;
+  const isOn = usePreference('syncEnabled');
+  const isDue = !useAtomValue(launchSyncDoneAtom) && isOn;
   const trouble = problem !== 'signedOut' && problem;
-  if (!isFirst || !(progress || trouble || (running && !problem))) {
+  if (!isFirst || !(progress || trouble || ((running || isDue) && !problem))) {
     return null;
   }
   return {

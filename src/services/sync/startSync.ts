@@ -1,7 +1,7 @@
 import { SECOND } from '@/constants/time';
 import { hasRecords } from '@/db/sync/counts';
 import { networkAtom } from '@/store/atoms/network';
-import { syncStatusAtom } from '@/store/atoms/sync';
+import { launchSyncDoneAtom, syncStatusAtom } from '@/store/atoms/sync';
 import type { Unsubscribe } from '@/types/platform';
 import { logged } from '@/utils/log';
 import type { Core } from '../core';
@@ -70,7 +70,7 @@ export function startSync(core: Core): Unsubscribe {
     .errand(() => recordChoice(core))
     .then(() => showAccount(core))
     .catch(logged('sync.start'));
-  sync();
+  void sync().finally(() => store.set(launchSyncDoneAtom, true));
   return () => {
     runner.stopped = true;
     runner.turn?.end();

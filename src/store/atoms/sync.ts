@@ -18,6 +18,9 @@ export const syncStatusAtom = atom<SyncStatus>({
   account: null,
 });
 
+/** False until the sync that follows launch has ended. */
+export const launchSyncDoneAtom = atom(false);
+
 export const syncProblemAtom = atom(get => get(syncStatusAtom).problem);
 export const syncAccountAtom = atom(get => get(syncStatusAtom).account);
 
