@@ -174,3 +174,31 @@ test('on a tablet, a place in the side list opens even during a search', async (
   await expect(app.button('Open entry')).toBeVisible();
   await expect(app.field('Search the map')).toHaveValue('');
 });
+
+test('the preview’s map names the district or town at every zoom, also under a pin', async ({
+  app,
+  page,
+}) => {
+  await page.addInitScript(() => {
+    globalThis.written = new Set();
+    CanvasRenderingContext2D.prototype.fillText = text =>
+      globalThis.written.add(text);
+  });
+  const expectNamed = name =>
+    expect
+      .poll(() => page.evaluate(() => [...globalThis.written]))
+      .toContain(name);
+  await app.open({ places: THREE_PLACES });
+  await expectNamed('BAIXA');
+  await app.button(/^Adega/).hover();
+  for (const turn of [320, 160, 160, 160]) {
+    await page.mouse.wheel(0, turn);
+    await page.waitForTimeout(500);
+    // A new theme draws the names again, around the pins as they now are.
+    for (const colorScheme of ['dark', 'light']) {
+      await page.evaluate(() => globalThis.written.clear());
+      await page.emulateMedia({ colorScheme });
+      await expectNamed('Lisbon');
+    }
+  }
+});

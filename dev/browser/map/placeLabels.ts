@@ -110,13 +110,20 @@ function draw(
     const inked = (from: L.Point) =>
       L.bounds(from.subtract([0, 7]), from.add([width, 7]));
     const usual = at.add([kind === 'district' ? -width / 2 : 6, 0]);
-    const pin = [...pins].find(box => box.intersects(inked(usual)));
-    const aside =
-      kind !== 'venue' && pin && pins.delete(pin)
-        ? [pin.getTopRight().x + 2, pin.getTopLeft().x - 2 - width].map(x =>
-            L.point(x, at.y),
-          )
-        : [];
+    const over =
+      kind === 'venue'
+        ? []
+        : [...pins].filter(pin => pin.intersects(inked(usual)));
+    over.forEach(pin => pins.delete(pin));
+    const edges = over.flatMap(pin => [
+      pin.getTopLeft().x,
+      pin.getTopRight().x,
+    ]);
+    const aside = edges.length
+      ? [Math.max(...edges) + 2, Math.min(...edges) - 2 - width].map(x =>
+          L.point(x, at.y),
+        )
+      : [];
     const start = [usual, ...aside].find(
       from => !taken.some(other => other.intersects(inked(from))),
     );
