@@ -3,7 +3,7 @@ import { countEntries } from '@/db/entries';
 import { listTags } from '@/db/tags';
 import { cameraAt } from '@/rules/map/viewport';
 import { changePlace } from '@/services/places/editPlace';
-import { countMatches } from '@/services/places/mapView';
+import { citiesOutOfView, countMatches } from '@/services/places/mapView';
 import { idsInList, readPlaceList } from '@/services/places/placeList';
 import { removeHearts, removePlaces } from '@/services/places/removePlaces';
 import { changeTag } from '@/services/tags/editTags';
@@ -196,11 +196,16 @@ test('a map filter counts its matches, and knows the cities of those out of view
   expect(await count({ shelf: 'wish' })).toMatchObject({
     total: 2,
     unseen: 1,
-    cities: [{ name: 'Paris', count: 1 }],
   });
+  expect(
+    await citiesOutOfView(
+      core.journal,
+      { ...NO_PIN_FILTER, shelf: 'wish' },
+      viewport,
+    ),
+  ).toMatchObject([{ name: 'Paris', count: 1 }]);
   expect(await count({ shelf: 'wish', cuisine: 'Pizza' })).toEqual({
     total: 0,
     unseen: 0,
-    cities: [],
   });
 });

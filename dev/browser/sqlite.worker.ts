@@ -41,8 +41,12 @@ function rowsOf(statement: PreparedStatement, params: readonly SqlValue[]) {
     if (params.length) {
       statement.bind([...params]);
     }
+    let names;
     while (statement.step()) {
-      rows.push(statement.get({}));
+      names ??= statement.getColumnNames();
+      const row: Record<string, unknown> = {};
+      names.forEach((name, column) => (row[name] = statement.get(column)));
+      rows.push(row);
     }
     return rows;
   } finally {

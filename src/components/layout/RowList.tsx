@@ -19,6 +19,7 @@ interface RowListProps<Item> {
   onShown?(indexes: number[]): void;
 }
 
+export const DRAW_AHEAD = 200;
 const MOSTLY_SHOWN = { itemVisiblePercentThreshold: 60, minimumViewTime: 100 };
 
 /** Any number of rows, filling a page that does not scroll itself. */
@@ -49,6 +50,7 @@ export function RowList<Item>({
         ListHeaderComponent={header}
         ListHeaderComponentStyle={styles.header}
         onEndReached={onEndReached}
+        drawDistance={DRAW_AHEAD}
         viewabilityConfig={MOSTLY_SHOWN}
         onViewableItemsChanged={
           onShown &&

@@ -1,7 +1,7 @@
 import { cornersOf } from '@/rules/geo';
 import type { Bounds, Point } from '@/types/geo';
 import type { PinFilter, PinGroup } from '@/types/pins';
-import { citiesMatching, placesMatching } from '../places/placeLists';
+import { BY_CITY, citiesMatching, placesMatching } from '../places/placeLists';
 import {
   HAS_PIN,
   inBounds,
@@ -48,16 +48,16 @@ export async function pinCorners(db: Sql, filter: PinFilter): Promise<Point[]> {
   const where = pinned(filter);
   const bounds = await db.get<Bounds & { count: number }>(
     `SELECT count(*) AS count, min(lat) AS south, max(lat) AS north, min(lng) AS west, max(lng) AS east
-     FROM places WHERE ${where.sql}`,
+     FROM ${BY_CITY} WHERE ${where.sql}`,
     where.params,
   );
   return bounds?.count ? cornersOf(bounds) : [];
 }
 
-export function countPins(db: Sql, filter: PinFilter, bounds: Bounds) {
+export function countPins(db: Sql, filter: PinFilter, bounds?: Bounds) {
   const where = pinned(filter, bounds);
   return db.count(
-    `SELECT count(*) FROM places WHERE ${where.sql}`,
+    `SELECT count(*) FROM ${bounds ? 'places' : BY_CITY} WHERE ${where.sql}`,
     where.params,
   );
 }

@@ -17,7 +17,7 @@ import {
 } from './places';
 import { allOf, type Clause, clause, containing, type Sql } from '../sql';
 
-const BY_CITY = 'places INDEXED BY places_by_city';
+export const BY_CITY = 'places INDEXED BY places_by_city';
 const LATEST = 'coalesce(lastEatenAt, createdAt)';
 
 // Each shelf names its half of places_by_city, so that places to try never slow the other lists.
@@ -95,7 +95,7 @@ export async function listPlaceIds(
   const [where, order] = [placesMatching(listing), sorting(listing)];
   const [ids = '[]'] = await db.column<string>(
     `SELECT json_group_array(id) FROM (
-       SELECT id FROM places WHERE ${where.sql} ORDER BY metro NULLS LAST, countryCode, ${order.sql})`,
+       SELECT id FROM ${BY_CITY} WHERE ${where.sql} ORDER BY metro NULLS LAST, countryCode, ${order.sql})`,
     [...where.params, ...order.params],
   );
   return JSON.parse(ids);

@@ -102,7 +102,7 @@ export const PLACES: View = {
     ) STRICT`,
     // Holds all that clustering and the heat map read.
     `CREATE INDEX places_by_position
-      ON places (lat, lng, mapX, mapY, entryCount, ratingSum, wantToTry)`,
+      ON places (lat, lng, mapX, mapY, entryCount, visitCount, ratingSum, wantToTry)`,
     // Holds all that the lists count, sort and search by.
     `CREATE INDEX places_by_city ON places (entryCount > 0, metro, countryCode, round(lat), round(lng),
       lat, lng, entryCount, visitCount, wantToTry, isFavorite, closed, ratingSum, lastEatenAt, createdAt, searchText)`,

@@ -16,7 +16,7 @@ export const TIPS: View = {
       ${TIP_COLUMNS.declarations}
     ) STRICT`,
     'CREATE INDEX tips_by_name ON tips (nameKey)',
-    'CREATE INDEX tips_by_date ON tips (createdAt DESC, nameKey)',
+    'CREATE INDEX tips_by_date ON tips (createdAt DESC, nameKey, searchText, id)',
 
     // It holds tag records' ids, and is read through `tag_aliases`.
     `CREATE TABLE tip_tags (

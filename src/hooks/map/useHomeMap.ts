@@ -14,7 +14,11 @@ import {
   STREET_ZOOM,
 } from '@/rules/map/viewport';
 import { filtersPins } from '@/rules/places/listing';
-import { nearestPins, openingView } from '@/services/places/mapView';
+import {
+  citiesOutOfView,
+  nearestPins,
+  openingView,
+} from '@/services/places/mapView';
 import { isLocatedAtom, positionAtom } from '@/store/atoms/location';
 import {
   mapCentreAtom,
@@ -26,6 +30,7 @@ import {
 import type { Point } from '@/types/geo';
 import type { MapCamera } from '@/types/map';
 import type { PinFilter } from '@/types/pins';
+import type { CityCount } from '@/types/places';
 import { logged } from '@/utils/log';
 import { useCore } from '../useCore';
 import { useFeedback } from '../useFeedback';
@@ -135,6 +140,14 @@ export function useHomeMap() {
   return {
     ...map,
     showPins,
+
+    /** Hands over the cities of a filter's pins that are out of view. */
+    withUnseenCities: (filter: PinFilter, act: (cities: CityCount[]) => void) =>
+      attempt(
+        UNREADABLE,
+        async () =>
+          viewport && act(await citiesOutOfView(journal, filter, viewport)),
+      ),
 
     /** Filters the pins, and goes to the nearest matches if none is in view. */
     applyFilter(filter: PinFilter) {

@@ -3,6 +3,8 @@ import { IS_KEPT, searchPlaces } from '@/db/places/places';
 import type { Sql } from '@/db/sql';
 import { selectTips, tipsMatching } from '@/db/tips';
 import { metresBetween } from '@/rules/geo';
+import { ownCities } from '@/services/places/findCities';
+import { ofCore } from '@/services/queries/sharedQueries';
 import { venueSuggestions } from '@/services/places/suggestPlaces';
 import { roughPositionAtom } from '@/store/atoms/location';
 import { mapCentreAtom } from '@/store/atoms/map';
@@ -10,18 +12,28 @@ import type { Point } from '@/types/geo';
 import { uniqueBy } from '@/utils/collections';
 import { foldText } from '@/utils/fold';
 import { useCitySearch } from '../places/useCitySearch';
-import { useCuisines } from '../places/usePlaceList';
+import { useCuisines, useCuisinesAhead } from '../places/usePlaceList';
 import { useCoreQuery, useJournalQuery } from '../useQuery';
+import { useReadAhead } from '../useReadAhead';
 
 const FEW = 3;
 const SEVERAL = 5;
 
-const findOwn = async (db: Sql, text: string, near?: Point) => ({
-  places: text
-    ? await searchPlaces(db, { text, near, among: IS_KEPT, limit: SEVERAL })
-    : [],
-  tips: text ? await selectTips(db, tipsMatching({ text }), FEW) : [],
-});
+async function findOwn(db: Sql, text: string, near?: Point) {
+  const [places, tips] = await Promise.all([
+    text
+      ? searchPlaces(db, { text, near, among: IS_KEPT, limit: SEVERAL })
+      : [],
+    text ? selectTips(db, tipsMatching({ text }), FEW) : [],
+  ]);
+  return { places, tips };
+}
+
+/** Both go through every place, and the search opens with them. */
+export function useMapSearchAhead(): void {
+  useReadAhead(ofCore(ownCities));
+  useCuisinesAhead();
+}
 
 /** Everything that the text may mean. With no text, the user's own cities and cuisines. */
 export function useMapSearch(text: string) {

@@ -3,14 +3,18 @@ import { useAtomValue } from 'jotai';
 import { listCuisines } from '@/db/places/placeLists';
 import { listTitle } from '@/rules/places/listing';
 import { idsInList, readPlaceList } from '@/services/places/placeList';
+import { ofJournal } from '@/services/queries/sharedQueries';
 import { roughPositionAtom } from '@/store/atoms/location';
 import type { PlaceChoices } from '@/types/places';
 import { useCore } from '../useCore';
 import { useFeedback } from '../useFeedback';
 import { usePaging } from '../usePaging';
 import { useJournalQuery } from '../useQuery';
+import { useReadAhead } from '../useReadAhead';
 
 export const useCuisines = () => useJournalQuery(listCuisines);
+
+export const useCuisinesAhead = () => useReadAhead(ofJournal(listCuisines));
 
 /** A list of places, a page at a time, with what can be done to the whole of it. */
 export function usePlaceList(choices: PlaceChoices) {

@@ -4,6 +4,7 @@ import { type ReactElement, useLayoutEffect, useRef } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { EntryCard } from '@/components/entries/EntryCard';
 import { EntryTile } from '@/components/entries/EntryTile';
+import { DRAW_AHEAD } from '@/components/layout/RowList';
 import { MealCard } from '@/components/meals/MealCard';
 import { MonthHeading } from '@/components/timeline/MonthHeading';
 import { usePhotoUris } from '@/hooks/usePhotoUris';
@@ -34,7 +35,6 @@ export interface EntryListProps {
 
 const idOf = (row: JournalRow) => row.id;
 const kindOf = (row: JournalRow) => row.kind;
-const DRAW_AHEAD = 200;
 const STAY_AT_TOP = { disabled: true };
 
 export function EntryList(props: EntryListProps) {

@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { TagToggles } from '@/components/tags/TagToggles';
 import { Chip } from '@/components/ui/Chip';
 import type { HomeMap } from '@/hooks/map/useHomeMap';
+import { useMapSearchAhead } from '@/hooks/map/useMapSearch';
 import { useTonightAhead } from '@/hooks/places/useTonight';
 import { useTags } from '@/hooks/tags/useTags';
 import { useGo } from '@/hooks/useGo';
@@ -23,6 +24,7 @@ export function MapChips({ map, filter, hasWishes }: MapChipsProps) {
   const go = useGo();
   const store = useStore();
   useTonightAhead();
+  useMapSearchAhead();
   const [byArea, setByArea] = useAtom(mapByAreaAtom);
   const change = (changes: Partial<PinFilter>) =>
     map.applyFilter({ ...filter, ...changes });

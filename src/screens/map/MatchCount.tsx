@@ -6,7 +6,7 @@ import { useMatches } from '@/hooks/map/usePins';
 import { cityTitle } from '@/rules/places/cities';
 import { NO_PIN_FILTER } from '@/store/atoms/map';
 import type { PinFilter, Viewport } from '@/types/pins';
-import type { CityArea } from '@/types/places';
+import type { CityArea, CityCount } from '@/types/places';
 import { counted, grouped } from '@/utils/text';
 
 interface MatchCountProps {
@@ -19,18 +19,20 @@ const NEAREST_CITIES = 30;
 
 /** How many places a filter matches, and the way to those out of view. */
 export function MatchCount({ map, viewport, filter }: MatchCountProps) {
-  const [choosing, setChoosing] = useState(false);
+  const [cities, setCities] = useState<CityCount[]>();
   const { data } = useMatches(filter, viewport);
   if (!data) {
     return null;
   }
-  const { total, unseen, cities } = data;
+  const { total, unseen } = data;
   const show = (city?: CityArea) => map.showPins({ ...filter, city });
   const action = total
     ? unseen > 0 && {
         text: `${grouped(unseen)} out of view`,
         onPress: () =>
-          cities.length > 1 ? setChoosing(true) : show(cities[0]),
+          map.withUnseenCities(filter, found =>
+            found.length > 1 ? setCities(found) : show(found[0]),
+          ),
       }
     : { text: 'Clear filters', onPress: () => map.applyFilter(NO_PIN_FILTER) };
 
@@ -44,10 +46,10 @@ export function MatchCount({ map, viewport, filter }: MatchCountProps) {
         }
         action={action}
       />
-      {choosing && (
+      {cities && (
         <MenuSheet
           title="Out of view"
-          onClose={() => setChoosing(false)}
+          onClose={() => setCities(undefined)}
           items={cities.slice(0, NEAREST_CITIES).map(city => ({
             icon: 'map',
             title: cityTitle(city),

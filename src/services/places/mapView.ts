@@ -63,18 +63,26 @@ export async function openingView(
     cameraFitting([user, ...close], size, STREET_ZOOM, margins);
 }
 
-/** How many pins a filter has, and the cities of those out of view, nearest first. */
+/** How many pins a filter has, and how many of them are out of view. */
 export async function countMatches(
   db: Sql,
   filter: PinFilter,
   viewport: Viewport,
 ) {
-  const bounds = viewBounds(viewport);
-  const cities = await citiesOutside(db, filter, bounds);
-  const unseen = cities.reduce((sum, city) => sum + city.count, 0);
-  return {
-    unseen,
-    total: unseen + (await countPins(db, filter, bounds)),
-    cities: orderCities(cities, { order: 'distance', origin: viewport.camera }),
-  };
+  const [total, seen] = await Promise.all([
+    countPins(db, filter),
+    countPins(db, filter, viewBounds(viewport)),
+  ]);
+  return { total, unseen: total - seen };
 }
+
+/** The cities of a filter's pins that are out of view, nearest first. */
+export const citiesOutOfView = async (
+  db: Sql,
+  filter: PinFilter,
+  viewport: Viewport,
+) =>
+  orderCities(await citiesOutside(db, filter, viewBounds(viewport)), {
+    order: 'distance',
+    origin: viewport.camera,
+  });

@@ -6,6 +6,7 @@ import { ChipStrip, Column, Row } from '@/components/layout/Stack';
 import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
 import { useTags } from '@/hooks/tags/useTags';
+import { useCuisinesAhead } from '@/hooks/places/usePlaceList';
 import { countPlaceFilters, SHELF_NAMES } from '@/rules/places/listing';
 import { GAP, READING_COLUMN } from '@/theme';
 import type { PlaceChoices } from '@/types/places';
@@ -25,6 +26,7 @@ const SHELVES = (['been', 'wish', 'favourite'] as const).map(value => ({
 /** The search field, the filters and the choice of list. */
 export function PlaceControls({ choices, onChange }: PlaceControlsProps) {
   const [filtering, setFiltering] = useState(false);
+  useCuisinesAhead();
   return (
     <View style={styles.controls}>
       <Row gap="xs" style={styles.search}>
