@@ -1,8 +1,10 @@
+import { DAY } from '@/constants/time';
 import { findPlace } from '@/db/places/places';
 import { deleteEntry, restoreEntry } from '@/services/entries/deleteEntry';
 import { undoImport } from '@/services/import/undoImport';
 import { changePlace, mergePlaces } from '@/services/places/editPlace';
 import { removePlaces } from '@/services/places/removePlaces';
+import { purgeExpired } from '@/services/purge';
 import { retag } from '@/services/tags/retag';
 import { pinTip } from '@/services/tips/editTip';
 import { contents, idOf as idNamed, importFile } from '../import/support';
@@ -146,6 +148,19 @@ describe.each(['A', 'B'])('when %s syncs first', first => {
     );
     expect(await factsOn(a)).toContain('notes word w1');
     expect(await contents(b)).toEqual(await contents(a));
+  });
+
+  test('also a month later', async () => {
+    const id = await addTip(a, 'Lost');
+    await cross(
+      () => addTip(b, 'Lost', { notes: 'w1' }),
+      async () => {
+        await pinTip(a, id, venue('Tasca'));
+        clock.advance(31 * DAY);
+        await purgeExpired(a);
+      },
+    );
+    expect(await factsOn(a)).toContain('notes word w1');
   });
 
   test('and for a tag', async () => {

@@ -5,17 +5,24 @@ import { BARE_MARKER } from './sync/outgoing';
 
 /**
  * Cuts what was deleted by `cutoff` down to bare markers, except the place of an entry
- * that can still be restored. Gives the photos whose files can go.
+ * that can still be restored, and with `spareQueued` a tip whose pinning is unsent.
+ * Gives the photos whose files can go.
  */
-export async function eraseDeleted(db: Sql, cutoff: number) {
+export async function eraseDeleted(
+  db: Sql,
+  cutoff: number,
+  spareQueued: boolean,
+) {
   const erased = await db.column<string>(
     `UPDATE records SET body = ${BARE_MARKER},
        deletedAt = NULL, ownerId = NULL, targetId = NULL, folded = NULL
      WHERE deletedAt <= ? AND NOT EXISTS (
        SELECT 1 FROM records entry INDEXED BY records_by_owner
        WHERE entry.ownerId = records.id AND entry.type = 'entry' AND entry.deletedAt > ?)
+       AND NOT (? AND type = 'tip' AND body ->> 'placeId' IS NOT NULL
+         AND EXISTS (SELECT 1 FROM outbox WHERE entityId = records.id))
      RETURNING id`,
-    [cutoff, cutoff],
+    [cutoff, cutoff, Number(spareQueued)],
   );
   const ids = listOf(erased);
   await db.run(`DELETE FROM replaced_texts WHERE id IN ${LIST}`, [ids]);

@@ -19,12 +19,12 @@ export async function purgeExpired(core: Core): Promise<void> {
     const now = journal.steadyTime();
     await saveDeviceState(writer, 'clock', now);
     const cutoff = provenTime(now) - KEEP_DELETED_DAYS * DAY;
-    const freed = await eraseDeleted(writer, cutoff);
 
-    // An unsent edit of a place may matter to a device that still has an entry there.
+    // An unsent change to a place or tip may yet meet another device's entries or notes.
     const syncing =
       store.get(preferencesAtom).syncEnabled &&
       (await readSyncState(writer)).account !== null;
+    const freed = await eraseDeleted(writer, cutoff, syncing);
     const unused = await unusedPlaces(writer, cutoff, syncing);
     // The lowest stamp that wins, so that a heart set elsewhere meanwhile beats it.
     const markers = [
