@@ -92,7 +92,10 @@ test('a long press saves a place to try, until a dish is logged there', async ({
 }) => {
   await app.open({ places: THREE_PLACES, settings: { venues: 'empty' } });
   await expect(pins(app)).toHaveCount(3);
-  await page.mouse.click(100, 650, { delay: 900 });
+  await page.mouse.move(100, 650);
+  await page.mouse.down();
+  await app.sheet().waitFor();
+  await page.mouse.up();
   await app.field('Place name').fill('Brasa');
   await app.field('Notes').fill('Charcoal sardines');
   await app.button('Save').click();
@@ -144,7 +147,7 @@ test('a place can be hearted, renamed, closed and merged', async ({ app }) => {
   };
   await app.open({ places: THREE_PLACES });
   await app.fromMapMenu('Insights');
-  await app.button(/^Adega/).click();
+  await app.button(/^Adega 1 visit/).click();
   await app.checkbox('Favourite').click();
   await menu(/^Edit place/);
   await app.field('Place name').fill('Adega Nova');
