@@ -167,6 +167,7 @@ test('a person is renamed everywhere, and stays out of Tags', async ({
   await expectAccessible(page);
   await app.button('Edit Anna').click();
   await app.field('Name').fill('Ana');
+  await expectAccessible(page);
   await app.button('Save').click();
   await app.button('Ana 1 entry').click();
   await expect(app.button(/^Soup.*with Ana and Rui/)).toBeVisible();

@@ -1,11 +1,14 @@
 import { test as base, expect } from '@playwright/test';
+import { watchDatabase, withPatientTaps } from './taps';
 
 export { expect };
 
 /** Drives one previewed device as a person would: by role and name. */
 export function appOn(page, device = 'first') {
   const byRole = role => name =>
-    page.getByRole(role, { name, exact: typeof name === 'string' });
+    withPatientTaps(
+      page.getByRole(role, { name, exact: typeof name === 'string' }),
+    );
   const app = {
     page,
     button: byRole('button'),
@@ -104,6 +107,7 @@ export function appOn(page, device = 'first') {
 export const test = base.extend({
   async context({ context, baseURL }, run) {
     const faults = [];
+    await context.addInitScript(watchDatabase);
     context.on('weberror', error => faults.push(error.error().stack));
     context.on('request', request => {
       if (

@@ -6,8 +6,9 @@ import { readInsights } from '@/services/insights/readInsights';
 import { readYear } from '@/services/insights/readYear';
 import { ofJournal } from '@/services/queries/sharedQueries';
 import type { EntryScope, Year } from '@/types/insights';
-import { scopeOfYear } from '@/rules/insights/figures';
+import { scopeOfYear, yearToLookBackOn } from '@/rules/insights/figures';
 import { dotted } from '@/utils/text';
+import { useMonths } from '../timeline/useTimeline';
 import { usePaging } from '../usePaging';
 import { useJournalQuery, useQuery } from '../useQuery';
 import { useReadAhead } from '../useReadAhead';
@@ -20,6 +21,13 @@ export const useInsightsAhead = (wanted: boolean) =>
 
 export const yearReading = (year: string) => ofJournal(readYear, year);
 export const useYearInFood = (year: string) => useQuery(yearReading(year));
+
+/** Null while the journal is empty. */
+export function useYearToLookBackOn(): string | null {
+  const months = useMonths().data?.map(({ month }) => month) ?? [];
+  const years = new Set(months.map(month => month.slice(0, 4)));
+  return yearToLookBackOn([...years], months[0]);
+}
 
 /** Gives a function that opens the entries behind one of a year's figures. */
 export function useOpenFigure(year: Year) {

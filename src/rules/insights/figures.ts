@@ -43,3 +43,7 @@ export function strongestTastes<Row extends Totals>(
     .filter(row => meanOf(row) > meanOf(all))
     .sort((a, b) => lift(b) - lift(a));
 }
+
+/** The first of these years, unless it has barely begun. */
+export const yearToLookBackOn = (years: string[], lastMonth = '') =>
+  years[Number(/-0[12]$/.test(lastMonth))] ?? years[0] ?? null;

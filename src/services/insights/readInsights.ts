@@ -17,6 +17,7 @@ import {
   scopeOfYear,
   strongestTastes,
   sumOf,
+  yearToLookBackOn,
 } from '@/rules/insights/figures';
 import { RATINGS } from '@/rules/rating';
 import { dishKey } from '@/rules/search/searchText';
@@ -110,9 +111,7 @@ export async function readInsights(db: Sql, year: Year) {
     yearsWithEntries(db),
     tagTotals(db, year),
   ]);
-  // A year that has barely begun has little to look back on.
-  const isYoung = /-0[12]$/.test(totals.months.at(-1)?.month ?? '');
-  const pageYear = year ?? years[Number(isYoung)] ?? years[0] ?? null;
+  const pageYear = year ?? yearToLookBackOn(years, totals.months.at(-1)?.month);
   const currency = totals.spending[0]?.currency;
   const [tastes, bargains, yearCover] = await Promise.all([
     readTastes(db, year, totals),

@@ -4,6 +4,8 @@ import { useState } from 'react';
 import { MenuSheet } from '@/components/modals/MenuSheet';
 import { IconButton } from '@/components/ui/IconButton';
 import { useShowEntries } from '@/hooks/search/useJournalSearch';
+import { useYearToLookBackOn } from '@/hooks/insights/useInsights';
+import { useGo } from '@/hooks/useGo';
 import { choosingMonthAtom } from '@/store/atoms/timeline';
 import { useExportEntries } from '@/hooks/lists/useExportEntries';
 import { useSelectResults } from '@/hooks/selection/useSelectResults';
@@ -13,6 +15,8 @@ export function JournalMenu({ onSelect }: { onSelect(): void }) {
   const exportResults = useSelectResults({ select: useExportEntries() });
   const showEntries = useShowEntries();
   const setChoosingMonth = useSetAtom(choosingMonthAtom);
+  const year = useYearToLookBackOn();
+  const go = useGo();
   const [open, setOpen] = useState(false);
   return (
     <>
@@ -34,6 +38,12 @@ export function JournalMenu({ onSelect }: { onSelect(): void }) {
                 showEntries();
                 setChoosingMonth(true);
               },
+            },
+            year !== null && {
+              icon: 'award',
+              title: `Your ${year} in food`,
+              subtitle: 'The best of the year, on one page',
+              onPress: () => go('Year', { year }),
             },
             {
               icon: 'check-circle',
