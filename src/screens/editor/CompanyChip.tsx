@@ -32,7 +32,7 @@ export function CompanyChip({ table }: { table: Table | null }) {
       <Chip
         icon="users"
         text={companyLabel(company) || 'With'}
-        label={`With: ${company.join(', ') || 'nobody yet'}`}
+        label={`With: ${companyLabel(company) || 'nobody yet'}`}
         onPress={() => setOpen(true)}
       />
       {open && (

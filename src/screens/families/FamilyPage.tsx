@@ -132,7 +132,7 @@ export function FamilyPage({ familyKey, onBack }: FamilyPageProps) {
                       ? `Directions to no. ${destination.rank}`
                       : 'Directions'
                   }
-                  label={`Directions to ${destination.name}`}
+                  label={`Directions to ${destination.rank > 1 ? `no. ${destination.rank}, ` : ''}${destination.name}`}
                   grow={1}
                   onPress={() => openDirections(destination)}
                 />
