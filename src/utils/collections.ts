@@ -46,3 +46,12 @@ export function createPool() {
     return copies.get(key) as T;
   };
 }
+
+/**
+ * `{ ...base, ...over }` for what runs once a record. V8 can give each object that starts with a
+ * spread a shape of its own, and a large import then piles up 200 MB of them between collections.
+ */
+export const overlaid = <Base extends object, Over extends object>(
+  base: Base,
+  over: Over,
+): Base & Over => ({ __proto__: Object.prototype, ...base, ...over });

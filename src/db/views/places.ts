@@ -6,6 +6,7 @@ import { placeSearchText } from '@/rules/search/searchText';
 import { areaNames } from '@/rules/venues/areaNames';
 import type { JournalRecord } from '@/types/records';
 import type { Spot } from '@/types/venues';
+import { overlaid } from '@/utils/collections';
 import { foldText } from '@/utils/fold';
 import { fieldColumns } from '../recordColumns';
 import { liveRecords } from '../records';
@@ -61,8 +62,7 @@ function rowOf(
     stale.reworded.place.add(place.id);
   }
   return [
-    // V8 gives each `{ ...place, more }` a shape of its own, which lingers: 2 KB a place.
-    ...PLACE_COLUMNS.toRow(Object.assign({}, place, area)),
+    ...PLACE_COLUMNS.toRow(overlaid(place, area)),
     ...unitVector(place),
     ...toGrid(place),
     placeSearchText(place, names),

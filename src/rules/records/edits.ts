@@ -1,4 +1,5 @@
 import type { AnyRecord, RecordKey } from '@/types/records';
+import { overlaid } from '@/utils/collections';
 import { canonicalJson } from '../versions';
 import { definitionOf } from './registry';
 import {
@@ -18,7 +19,7 @@ const isSame = (a: unknown, b: unknown) =>
 /** The fields, in their groups, to which `after` gives another value. One that it leaves out is unchanged. */
 export function changedParts(type: string, before: object, after: object) {
   const { parts, defaults } = definitionOf(type);
-  const old: Values = { ...defaults, ...before };
+  const old: Values = overlaid(defaults, before);
   return parts.filter(part =>
     part.some(name => {
       const value = (after as Values)[name];
@@ -64,7 +65,9 @@ export function editedVersion(
 ): AnyRecord | null {
   const updatedAt = editStamp(now, previous);
   const fields = applyChanges(input, previous, () => updatedAt);
-  return fields && versionOf({ ...input, updatedAt, deleted: false }, fields);
+  return (
+    fields && versionOf(overlaid(input, { updatedAt, deleted: false }), fields)
+  );
 }
 
 /** The app's own doing, with the lowest stamps that take effect. It leaves alone what a person has set. */
@@ -78,7 +81,9 @@ export function madeVersion(
   const updatedAt = previous?.deleted
     ? stampAbove(previous.updatedAt)
     : (previous?.updatedAt ?? 0);
-  return fields && versionOf({ ...input, updatedAt, deleted: false }, fields);
+  return (
+    fields && versionOf(overlaid(input, { updatedAt, deleted: false }), fields)
+  );
 }
 
 /** The same content, deleted or live. With no `updatedAt` it takes the lowest that wins, as suits the app's own doing. */

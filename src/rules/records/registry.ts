@@ -1,4 +1,5 @@
 import type { AnyRecord, RecordKey, RecordType } from '@/types/records';
+import { overlaid } from '@/utils/collections';
 import { hasContent } from '../versions';
 import type { Definition } from './definition';
 import { ENTRY } from './entry';
@@ -71,10 +72,8 @@ export const definitionOf = (type: string) =>
 export type OpenRecord = AnyRecord & Record<string, unknown>;
 
 /** For reading only: a default has no stamp, so it must not go into a stored version. */
-export const withDefaults = (record: AnyRecord): OpenRecord => ({
-  ...definitionOf(record.type).defaults,
-  ...record,
-});
+export const withDefaults = (record: AnyRecord): OpenRecord =>
+  overlaid(definitionOf(record.type).defaults, record);
 
 const keyIn = (record: RecordKey, field: string, type: RecordType) => ({
   type,
