@@ -10,7 +10,7 @@ import type {
 } from '@/types/search';
 import { findAsMeant } from './readSearch';
 
-export const PAGE_SIZE = 24;
+export const PAGE_SIZE = 12;
 const NO_LIMIT = -1;
 
 async function foundEntries(
