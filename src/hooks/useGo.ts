@@ -11,11 +11,13 @@ import { deletedReadings, entryReading } from './entries/useEntry';
 import { rankingReading } from './families/useRanking';
 import { insightsReading, yearReading } from './insights/useInsights';
 import { historyReading } from './places/usePlaceHistory';
+import { cityReadings } from './places/usePlaceList';
 import { tonightReading } from './places/useTonight';
 import { leavingScreens } from './screenPatience';
 import { useCore } from './useCore';
 
 type Route =
+  | 'City'
   | 'EntryDetail'
   | 'EntryEditor'
   | 'Family'
@@ -28,6 +30,7 @@ type Route =
 const FIRST_READINGS: {
   [Name in Route]: (params: RootRoutes[Name], core: Core) => Reading<unknown>[];
 } = {
+  City: (choices, core) => cityReadings(core, choices),
   EntryDetail: ({ entryId }) => [entryReading(entryId)],
   EntryEditor: target => editorReadings(target),
   Family: ({ familyKey }) => [rankingReading(familyKey)],

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-const FIRST_PAGE = 16;
+export const FIRST_PAGE = 16;
 
 /** How many rows of a list to read. It doubles on request, and starts again when `key` changes. */
 export function usePaging(key = '') {

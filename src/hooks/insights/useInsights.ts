@@ -16,8 +16,8 @@ import { useReadAhead } from '../useReadAhead';
 export const insightsReading = (year: Year) => ofJournal(readInsights, year);
 export const useInsights = (year: Year) => useQuery(insightsReading(year));
 
-export const useInsightsAhead = (wanted: boolean) =>
-  useReadAhead(wanted ? insightsReading(null) : null);
+export const useInsightsAhead = (wanted: boolean, year: Year = null) =>
+  useReadAhead(wanted ? insightsReading(year) : null);
 
 export const yearReading = (year: string) => ofJournal(readYear, year);
 export const useYearInFood = (year: string) => useQuery(yearReading(year));

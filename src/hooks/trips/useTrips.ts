@@ -1,14 +1,22 @@
+import { ofJournal } from '@/services/queries/sharedQueries';
 import { changeTrip, type TripChanges } from '@/services/trips/changeTrip';
 import { listTrips, readTrip } from '@/services/trips/readTrips';
 import type { TripDays } from '@/types/trips';
 import { useCore } from '../useCore';
 import { useFeedback } from '../useFeedback';
-import { usePaging } from '../usePaging';
-import { useJournalQuery } from '../useQuery';
+import { FIRST_PAGE, usePaging } from '../usePaging';
+import { useJournalQuery, useQuery } from '../useQuery';
+import { useReadAhead } from '../useReadAhead';
+
+const tripsReading = (text = '', dismissed = false, limit = FIRST_PAGE) =>
+  ofJournal(listTrips, { text, dismissed }, limit / 2);
+
+/** Finding them goes through every day of the journal. */
+export const useTripsAhead = () => useReadAhead(tripsReading());
 
 export function useTripList(text: string, dismissed: boolean) {
   const { limit, showMore } = usePaging(text + dismissed);
-  const query = useJournalQuery(listTrips, { text, dismissed }, limit / 2);
+  const query = useQuery(tripsReading(text, dismissed, limit));
   return {
     ...query,
     loadMore: () => query.data?.hasMore && !query.outdated && showMore(),

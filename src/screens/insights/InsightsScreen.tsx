@@ -6,7 +6,7 @@ import { Page } from '@/components/layout/Page';
 import { ChipStrip, Column } from '@/components/layout/Stack';
 import { Chip } from '@/components/ui/Chip';
 import { MIN_ENTRIES_FOR_INSIGHTS } from '@/constants/limits';
-import { useInsights } from '@/hooks/insights/useInsights';
+import { useInsights, useInsightsAhead } from '@/hooks/insights/useInsights';
 import { useGo } from '@/hooks/useGo';
 import type { Year } from '@/types/insights';
 import type { ScreenProps } from '@/types/routes';
@@ -18,6 +18,7 @@ import { Tastes, TotalsStrip } from './Overview';
 /** After a change of year, this follows the first screenful. */
 function Below(props: ComponentProps<typeof Breakdowns>) {
   const insights = useDeferredValue(props.insights);
+  useInsightsAhead(true, insights.pageYear);
   return (
     <>
       <HeatMap year={insights.year} areas={insights.areas} />

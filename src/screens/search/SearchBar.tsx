@@ -7,6 +7,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
 import { usePeople } from '@/hooks/tags/usePeople';
+import { useTripsAhead } from '@/hooks/trips/useTrips';
 import { useIsLocated } from '@/hooks/usePosition';
 import { useTags } from '@/hooks/tags/useTags';
 import {
@@ -65,6 +66,7 @@ export function SearchBar({ selecting, onOpenFilters }: SearchBarProps) {
   const [text, setText] = useAtom(searchTextAtom);
   const [view, setView] = useAtom(journalViewAtom);
   const filter = useAtomValue(entryFilterAtom);
+  useTripsAhead();
   const unplaced = !useIsLocated() && filter.order === 'distance';
   const order = unplaced ? 'date' : filter.order;
   const ofEntries = selecting || view === 'entries';

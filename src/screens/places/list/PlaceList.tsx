@@ -7,6 +7,7 @@ import { SectionHeading } from '@/components/layout/SectionHeading';
 import { AppText } from '@/components/ui/AppText';
 import { Tappable } from '@/components/ui/Tappable';
 import type { PlaceListState } from '@/hooks/places/usePlaceList';
+import { useGo } from '@/hooks/useGo';
 import type { Selection } from '@/hooks/selection/useSelection';
 import { cityAreaKey, cityTitle } from '@/rules/places/cities';
 import { ORDER_NAMES, orderInUse } from '@/rules/places/listing';
@@ -47,6 +48,7 @@ export function PlaceList({
   onOpen,
 }: PlaceListProps) {
   const navigation = useNavigation();
+  const go = useGo();
   if (!list.query.data) {
     return <Pending query={list.query} />;
   }
@@ -60,7 +62,7 @@ export function PlaceList({
     ) : (
       <Tappable
         style={styles.heading}
-        onPress={() => navigation.navigate('City', { ...listing, ...section })}>
+        onPress={() => go('City', { ...listing, ...section })}>
         {content}
       </Tappable>
     );
