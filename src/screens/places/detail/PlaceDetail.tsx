@@ -26,7 +26,7 @@ interface PlaceDetailProps {
   onBack?(): void;
 }
 
-const FILLS_THE_SCREEN = 4;
+const SECTIONS_IN_A_SCREEN = 2;
 
 export function PlaceDetail({ placeId, onBack }: PlaceDetailProps) {
   const go = useGo();
@@ -53,7 +53,7 @@ export function PlaceDetail({ placeId, onBack }: PlaceDetailProps) {
   }
 
   const { place, dishes, visits } = query.data;
-  const dishCount = dishes.again.count + dishes.fine.count + dishes.skip.count;
+  const sections = Object.values(dishes).filter(({ count }) => count).length;
   const photo = full(place.cover);
   const openEntry = (entryId: string) => go('EntryDetail', { entryId }, 'push');
   const hero = (height: number) =>
@@ -96,7 +96,7 @@ export function PlaceDetail({ placeId, onBack }: PlaceDetailProps) {
         onOpen={openEntry}
         onMore={showMore}
       />
-      <Later unless={dishCount < FILLS_THE_SCREEN}>
+      <Later unless={sections < SECTIONS_IN_A_SCREEN}>
         {visits.length > 0 && (
           <PlaceVisits
             visits={visits}
