@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process';
-import { mkdtempSync, rmSync } from 'node:fs';
+import { cpSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { basename, join } from 'node:path';
 import { expect, test } from './support/app';
@@ -17,6 +17,7 @@ const savedAt = (name, metres) => ({
 let starter;
 test.beforeAll(() => {
   starter = mkdtempSync(join(tmpdir(), 'spoonmark-starter-'));
+  cpSync('assets/bundled/cities', join(starter, 'cities'), { recursive: true });
   execFileSync('npm', ['run', '-s', 'venues:ensure', '--', '--out', starter], {
     stdio: 'ignore',
   });
