@@ -35,6 +35,8 @@ export default defineConfig(({ mode }) => ({
   },
   optimizeDeps: {
     entries: ['index.html', '**/*.worker.ts'],
+    // The compiler adds this import after the scan.
+    include: ['react/compiler-runtime'],
     exclude: ['@sqlite.org/sqlite-wasm', 'onnxruntime-web'],
     rolldownOptions: {
       ...forReactNative,

@@ -52,7 +52,11 @@
       width: 136px;
       min-height: 32px;
     }
-    input {
+    input[type='number'] {
+      width: 112px;
+    }
+
+    input[type='checkbox'] {
       width: 17px;
       height: 17px;
     }
