@@ -52,7 +52,7 @@ const ACTIONS = {
   replace: StackActions.replace,
 };
 
-/** Gives a function that opens a screen with its data read, so that it renders once and never blank. */
+/** Gives a function that opens a screen once its data is read, unless that is slow. */
 export function useGo() {
   const core = useCore();
   const navigation = useNavigation();

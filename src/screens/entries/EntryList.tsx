@@ -19,7 +19,6 @@ export interface EntryListProps {
   rows: JournalRow[];
   /** The list goes back to its top when this changes. */
   subject?: string;
-  /** The search text, to show where it matched. */
   grid?: boolean;
   columns?: number;
   showDistance?: boolean;
