@@ -1,7 +1,7 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, useEffect, useRef } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { GAP } from '@/theme';
+import { LongList } from './LongList';
 import { ReadingColumn } from './Stack';
 
 interface RowListProps<Item> {
@@ -19,7 +19,6 @@ interface RowListProps<Item> {
   onShown?(indexes: number[]): void;
 }
 
-export const DRAW_AHEAD = 200;
 const MOSTLY_SHOWN = { itemVisiblePercentThreshold: 60, minimumViewTime: 100 };
 
 /** Any number of rows, filling a page that does not scroll itself. */
@@ -34,14 +33,10 @@ export function RowList<Item>({
   onEndReached,
   onShown,
 }: RowListProps<Item>) {
-  const list = useRef<FlashListRef<Item>>(null);
-  useEffect(() => {
-    list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [listKey]);
   return (
     <ReadingColumn>
-      <FlashList
-        ref={list}
+      <LongList
+        subject={listKey}
         data={items}
         getItemType={kindOf}
         ListEmptyComponent={empty}
@@ -50,15 +45,12 @@ export function RowList<Item>({
         ListHeaderComponent={header}
         ListHeaderComponentStyle={styles.header}
         onEndReached={onEndReached}
-        drawDistance={DRAW_AHEAD}
         viewabilityConfig={MOSTLY_SHOWN}
         onViewableItemsChanged={
           onShown &&
           (({ viewableItems }) =>
             onShown(viewableItems.flatMap(({ index }) => index ?? [])))
         }
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.content}
       />
     </ReadingColumn>

@@ -1,10 +1,8 @@
-import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, useLayoutEffect, useRef } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { EntryCard } from '@/components/entries/EntryCard';
 import { EntryTile } from '@/components/entries/EntryTile';
-import { DRAW_AHEAD } from '@/components/layout/RowList';
+import { LongList } from '@/components/layout/LongList';
 import { MealCard } from '@/components/meals/MealCard';
 import { MonthHeading } from '@/components/timeline/MonthHeading';
 import { usePhotoUris } from '@/hooks/usePhotoUris';
@@ -34,22 +32,15 @@ export interface EntryListProps {
 
 const idOf = (row: JournalRow) => row.id;
 const kindOf = (row: JournalRow) => row.kind;
-const STAY_AT_TOP = { disabled: true };
 
 export function EntryList(props: EntryListProps) {
   const { grid, columns = 1, openId, showDistance } = props;
   const { onOpen, onMonthPress } = props;
   const { chosen, toggle } = props.selection ?? {};
-  const list = useRef<FlashListRef<JournalRow>>(null);
   const go = useGo();
   const { thumbnail } = usePhotoUris();
   const distanceTo = useDistanceLabel();
   const today = useToday();
-  useScrollToTop(list);
-  useLayoutEffect(
-    () => list.current?.scrollToOffset({ offset: 0, animated: false }),
-    [props.subject],
-  );
 
   const openPlace = (placeId: string) => go('Place', { placeId });
 
@@ -88,8 +79,8 @@ export function EntryList(props: EntryListProps) {
   }
 
   return (
-    <FlashList
-      ref={list}
+    <LongList
+      subject={props.subject}
       key={`${grid} ${columns}`}
       data={props.rows}
       numColumns={columns}
@@ -110,13 +101,9 @@ export function EntryList(props: EntryListProps) {
       )}
       onEndReached={props.onEndReached}
       onEndReachedThreshold={1.5}
-      drawDistance={DRAW_AHEAD}
       ListHeaderComponent={props.header}
       ListHeaderComponentStyle={grid ? styles.tile : styles.header}
       ListEmptyComponent={props.empty}
-      maintainVisibleContentPosition={STAY_AT_TOP}
-      keyboardShouldPersistTaps="handled"
-      onScrollBeginDrag={Keyboard.dismiss}
       contentContainerStyle={grid ? styles.tiles : styles.cards}
     />
   );

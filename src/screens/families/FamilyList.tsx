@@ -1,10 +1,8 @@
-import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useLayoutEffect, useRef } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { FamilyCard } from '@/components/families/FamilyCard';
 import { BlankState } from '@/components/feedback/BlankState';
 import { Pending } from '@/components/feedback/Pending';
+import { LongList } from '@/components/layout/LongList';
 import { ChipStrip } from '@/components/layout/Stack';
 import { AppText } from '@/components/ui/AppText';
 import { Chip } from '@/components/ui/Chip';
@@ -23,18 +21,11 @@ interface FamilyListProps {
 const CARD_WIDTH = 170;
 const CARD_MARGIN = 6;
 const keyOf = (family: FamilySummary) => family.key;
-const STAY_AT_TOP = { disabled: true };
 
 export function FamilyList({ width, selectedKey, onOpen }: FamilyListProps) {
-  const list = useRef<FlashListRef<FamilySummary>>(null);
   const { query, text, loadMore, searchEntries } = useFamilyList();
   const { thumbnail } = usePhotoUris();
   const columns = Math.max(2, Math.floor(width / CARD_WIDTH));
-  useScrollToTop(list);
-  useLayoutEffect(
-    () => list.current?.scrollToOffset({ offset: 0, animated: false }),
-    [text],
-  );
 
   if (!query.data) {
     return <Pending query={query} />;
@@ -61,8 +52,8 @@ export function FamilyList({ width, selectedKey, onOpen }: FamilyListProps) {
     );
   }
   return (
-    <FlashList
-      ref={list}
+    <LongList
+      subject={text}
       key={columns}
       data={families}
       numColumns={columns}
@@ -101,9 +92,6 @@ export function FamilyList({ width, selectedKey, onOpen }: FamilyListProps) {
       onEndReached={loadMore}
       onEndReachedThreshold={1}
       drawDistance={120}
-      maintainVisibleContentPosition={STAY_AT_TOP}
-      keyboardShouldPersistTaps="handled"
-      onScrollBeginDrag={Keyboard.dismiss}
       contentContainerStyle={styles.cards}
     />
   );

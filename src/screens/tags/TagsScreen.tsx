@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { BlankState } from '@/components/feedback/BlankState';
 import { Pending } from '@/components/feedback/Pending';
+import { LongList } from '@/components/layout/LongList';
 import { Page } from '@/components/layout/Page';
 import { Sheet } from '@/components/modals/Sheet';
 import { TagCard } from '@/components/tags/TagCard';
@@ -60,12 +60,11 @@ export function TagsScreen() {
         />
       )}
       {!!tags?.length && (
-        <FlashList
+        <LongList
           key={columns}
           data={tags}
           numColumns={columns}
           keyExtractor={tag => tag.key}
-          maintainVisibleContentPosition={{ disabled: true }}
           contentContainerStyle={styles.grid}
           renderItem={({ item: tag }) => (
             <TagCard
