@@ -10,6 +10,15 @@ module.exports = {
     '/node_modules/(?!(@?react-native|@react-navigation|standard-navigation|@?expo|uuid|pbf|country-to-currency|@rapideditor|any-ascii))',
     '/node_modules/(react-native-worklets/plugin|@react-native/babel-preset)/',
   ],
+  // Looking a global up is slow inside Jest's sandbox.
+  sandboxInjectedGlobals: [
+    'Array',
+    'Math',
+    'Number',
+    'Object',
+    'Promise',
+    'Symbol',
+  ],
   testTimeout: 120_000,
   // Jest would leave one of two cores idle.
   maxWorkers: '100%',
