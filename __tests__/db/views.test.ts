@@ -96,7 +96,7 @@ test('a screen reads between the steps of a long write, and hears when it is rol
 
   await expect(write).rejects.toThrow('Cancelled at 5');
   expect(await committed).toBe(0);
-  expect(heard.mock.calls[0][0].topics).toContain('rating_totals');
+  expect(heard.mock.calls[0][0].topics).toContain('year_totals');
 });
 
 test('the favourite rule uses the mean as it is shown', async () => {

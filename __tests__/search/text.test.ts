@@ -92,10 +92,9 @@ describe('typos', () => {
       entries: [],
       correction: null,
     });
-    expect(await core.journal.column('SELECT word FROM vocabulary')).toEqual([
-      'tasca',
-      'tortilla',
-    ]);
+    expect(
+      await core.journal.column('SELECT word FROM vocabulary ORDER BY word'),
+    ).toEqual(['tasca', 'tortilla']);
   });
 });
 

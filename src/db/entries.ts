@@ -1,19 +1,64 @@
 import type { TimedDish } from '@/rules/meals/redate';
-import type { DeletedEntry, Entry, EntrySummary } from '@/types/journal';
-import { groupedBy } from '@/utils/collections';
+import type {
+  DeletedEntry,
+  Entry,
+  EntrySummary,
+  TagKind,
+} from '@/types/journal';
 import { photosOfEntries } from './photos/photos';
 import { findPlace } from './places/places';
-import { fieldSql } from './recordColumns';
 import { readRecord } from './records';
-import { LIST, listOf, type Sql } from './sql';
+import { type Clause, clause, LIST, listOf, type Sql } from './sql';
 import { tagsOfEntries } from './tags';
 
-type SummaryRow = Omit<EntrySummary, 'place' | 'cover' | 'tags' | 'people'> &
-  Omit<EntrySummary['place'], 'id'> & { placeId: string };
+const SUMMARY = `entries.id, dishName, rating, eatenAt, utcOffset, priceAmount, currency, loggedAt AS createdAt,
+  placeId, name, city, lat, lng,
+  (SELECT json_object('id', id, 'width', width, 'height', height, 'fingerprint', fingerprint, 'localUri', localUri)
+   FROM photos LEFT JOIN photo_files USING (id) WHERE entryId = entries.id ORDER BY position, id) AS cover,
+  (SELECT json_group_array(json_array(searchText, kind, key, name, color))
+   FROM entry_tags CROSS JOIN tags ON key = tagKey WHERE entryId = entries.id) AS links`;
 
-const FROM_RECORD = (['notes', 'priceAmount', 'currency', 'createdAt'] as const)
-  .map(name => `${fieldSql('entry', name)} AS ${name}`)
-  .join();
+type SummaryRow = Omit<EntrySummary, 'place' | 'cover' | 'tags' | 'people'> &
+  Omit<EntrySummary['place'], 'id'> & {
+    placeId: string;
+    cover: string | null;
+    links: string;
+    more: string | null;
+  };
+
+type Link = [
+  order: string,
+  kind: string,
+  key: string,
+  name: string,
+  color: string,
+];
+
+function summaryOf(row: SummaryRow): EntrySummary {
+  const links = (JSON.parse(row.links) as Link[]).sort((one, other) =>
+    one[0] < other[0] ? -1 : 1,
+  );
+  const ofKind = (kind: TagKind) =>
+    links
+      .filter(link => link[1] === kind)
+      .map(([, , key, name, color]) => ({ key, name, color }));
+  const { id, dishName, rating, eatenAt, utcOffset, createdAt } = row;
+  const { priceAmount, currency, name, city, lat, lng } = row;
+  return {
+    id,
+    dishName,
+    rating,
+    eatenAt,
+    utcOffset,
+    createdAt,
+    priceAmount,
+    currency,
+    place: { id: row.placeId, name, city, lat, lng },
+    cover: row.cover ? JSON.parse(row.cover) : null,
+    tags: ofKind('tag'),
+    people: ofKind('person'),
+  };
+}
 
 export async function findEntry(db: Sql, id: string): Promise<Entry | null> {
   const record = await readRecord(db, 'entry', id);
@@ -28,35 +73,34 @@ export async function findEntry(db: Sql, id: string): Promise<Entry | null> {
   return place && { ...record, place, photos, ...tagsOf(id) };
 }
 
+/**
+ * What lists show of the `entries` in `from`, in its order and in one statement. `more` is SQL
+ * for anything else of an entry or its place.
+ */
+export async function selectSummaries(
+  db: Sql,
+  from: Clause,
+  more = clause('NULL'),
+) {
+  const rows = await db.all<SummaryRow>(
+    `SELECT ${SUMMARY}, ${more.sql} AS more FROM ${from.sql} CROSS JOIN places ON places.id = placeId`,
+    [...more.params, ...from.params],
+  );
+  return rows.map(row => ({ entry: summaryOf(row), more: row.more }));
+}
+
 /** What lists show of these entries, in the order given. */
 export async function entrySummaries(
   db: Sql,
   ids: readonly string[],
 ): Promise<EntrySummary[]> {
-  if (!ids.length) {
-    return [];
-  }
-  const [rows, photos, tagsOf] = await Promise.all([
-    db.all<SummaryRow>(
-      `SELECT entries.id, dishName, rating, eatenAt, utcOffset, ${FROM_RECORD},
-         placeId, name, city, lat, lng
-       FROM json_each(?) wanted
-       CROSS JOIN entries ON entries.id = wanted.value
-       CROSS JOIN places ON places.id = placeId
-       CROSS JOIN records ON records.id = entries.id AND records.type = 'entry'
-       ORDER BY wanted.key`,
-      [listOf(ids)],
-    ),
-    photosOfEntries(db, ids),
-    tagsOfEntries(db, ids),
-  ]);
-  const photosByEntry = groupedBy(photos, photo => photo.entryId);
-  return rows.map(({ placeId, name, city, lat, lng, ...entry }) => ({
-    ...entry,
-    place: { id: placeId, name, city, lat, lng },
-    cover: photosByEntry.get(entry.id)?.[0] ?? null,
-    ...tagsOf(entry.id),
-  }));
+  const from = clause(
+    'json_each(?) wanted CROSS JOIN entries ON entries.id = wanted.value',
+    listOf(ids),
+  );
+  return ids.length
+    ? (await selectSummaries(db, from)).map(row => row.entry)
+    : [];
 }
 
 export const entryTimes = (db: Sql, ids: readonly string[]) =>
@@ -67,7 +111,7 @@ export const entryTimes = (db: Sql, ids: readonly string[]) =>
   );
 
 export const countEntries = (db: Sql): Promise<number> =>
-  db.count('SELECT sum(entryCount) FROM rating_totals');
+  db.count("SELECT sum(entryCount) FROM year_totals WHERE kind = 'rating'");
 
 export const bestEntryAt = (db: Sql, placeId: string) =>
   db.get<Pick<EntrySummary, 'id' | 'dishName' | 'rating'>>(

@@ -1,3 +1,4 @@
+import { rareEnd } from '@/rules/search/letters';
 import type { SqlDriver, SqlValue } from '@/types/sql';
 import { chunked } from '@/utils/collections';
 
@@ -66,18 +67,6 @@ export function allOf(clauses: (Clause | null | undefined | false)[]): Clause {
     sql: present.map(part => `(${part.sql})`).join(' AND ') || 'TRUE',
     params: present.flatMap(part => part.params),
   };
-}
-
-const COMMONEST_LAST = 'qxjzkvwbyfgpmucdlhrsniotae ';
-const SHORTEST_PROBE = 3;
-
-/** The end of a word, from its rarest letter on. */
-function rareEnd(word: string): string {
-  const letters = [...word];
-  const ranks = letters
-    .slice(0, 1 - SHORTEST_PROBE)
-    .map(letter => COMMONEST_LAST.indexOf(letter));
-  return letters.slice(Math.max(0, ranks.indexOf(Math.min(...ranks)))).join('');
 }
 
 /**

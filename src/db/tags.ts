@@ -3,24 +3,26 @@ import { groupedBy } from '@/utils/collections';
 import { HAS_PIN } from './places/places';
 import { LIST, listOf, type Sql } from './sql';
 
+const totalOf = (column: 'entryCount' | 'ratingSum') =>
+  `(SELECT coalesce(sum(${column}), 0) FROM year_totals WHERE kind = 'tag' AND key = tags.key) AS ${column}`;
+
 /** Every tag, most used first. */
 export const listTags = (db: Sql): Promise<TagUsage[]> =>
   db.all(
-    `SELECT key, name, color, coalesce(entryCount, 0) AS entryCount,
-       coalesce(ratingSum, 0) AS ratingSum,
+    `SELECT key, name, color, ${totalOf('entryCount')}, ${totalOf('ratingSum')},
        (SELECT count(*) FROM place_tags link CROSS JOIN places ON places.id = placeId
         WHERE link.tagKey = key AND own = 1 AND (${HAS_PIN.sql}))
        + (SELECT count(DISTINCT tipId) FROM tag_aliases alias CROSS JOIN tip_tags ON tagId = alias.id
           WHERE alias.tagKey = key) AS placeCount
-     FROM tags LEFT JOIN tag_totals ON tagKey = key WHERE kind = 'tag'
+     FROM tags WHERE kind = 'tag'
      ORDER BY 4 DESC, searchText`,
   );
 
 /** Most used first. It counts no places, so it is quick however many there are. */
 export const listOfKind = (db: Sql, kind: TagKind): Promise<Person[]> =>
   db.all(
-    `SELECT key, name, color, coalesce(entryCount, 0) AS entryCount
-     FROM tags LEFT JOIN tag_totals ON tagKey = key WHERE kind = ?
+    `SELECT key, name, color, ${totalOf('entryCount')}
+     FROM tags WHERE kind = ?
      ORDER BY 4 DESC, searchText`,
     [kind],
   );

@@ -8,7 +8,7 @@ import type { Sql } from './sql';
 /** The months that have entries, latest first. */
 export const listMonths = (db: Sql) =>
   db.all<MonthCount>(
-    'SELECT month, entryCount FROM month_totals ORDER BY month DESC',
+    "SELECT key AS month, entryCount FROM year_totals WHERE kind = 'month' ORDER BY key DESC",
   );
 
 /** Where `mealPage` starts so as to begin with a month's last meal. Undefined if nothing is that old. */

@@ -59,7 +59,6 @@ export interface EntrySummary extends MealTime {
   id: string;
   dishName: string;
   rating: Rating;
-  notes: string;
   place: Point & { id: string; name: string; city: string | null };
   priceAmount: number | null;
   currency: string | null;

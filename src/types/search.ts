@@ -41,6 +41,9 @@ export interface FoundTag extends Pick<Tag, 'key' | 'name'> {
   onPlaces: number;
 }
 
+/** What leads from a word to a record that has it: an entry's `eatenAt`, or any other record's id. */
+export type WordHolder = number | string;
+
 /** One folded word of a search, with all that it finds besides text. */
 export interface SearchWord {
   text: string;
@@ -48,6 +51,8 @@ export interface SearchWord {
   tags: FoundTag[];
   /** The meals' days that it names, as a pattern for `LIKE`. */
   days: string | null;
+  /** No other record has the text. Null when many may. */
+  holders: WordHolder[] | null;
 }
 
 /** Some of a search's words, from `start` up to `end`. */
@@ -74,6 +79,8 @@ export interface MatchClues
   words: SearchWord[];
   family: string;
   cuisine: string | null;
+  /** Empty unless they hold a word that the dish's name lacks. */
+  notes: string;
   address: string | null;
   placeCuisine: string | null;
   placeNotes: string;

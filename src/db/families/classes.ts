@@ -1,6 +1,5 @@
 import type { ClassKind, ClassName } from '@/types/families';
-import type { FoundClass } from '@/types/search';
-import { type Clause, clause, listOf, type Sql } from '../sql';
+import { type Clause, clause, type Sql } from '../sql';
 
 /** The entries of a family or cuisine, and of all those within it. */
 export const inClass = (
@@ -43,31 +42,3 @@ export const listGroups = (db: Sql) =>
      JOIN family_totals ON family = memberKey WHERE kind = 'family'
      GROUP BY key HAVING count(*) > 1 ORDER BY sum(entryCount) DESC, name`,
   );
-
-export interface ClassHit extends FoundClass {
-  /** The index of the phrase that names it. */
-  asked: number;
-  /** The name that matched, in full. */
-  phrase: string;
-}
-
-/** The journal's families and cuisines that have a name, in any script, starting with one of the phrases. */
-export async function classesNamed(
-  db: Sql,
-  phrases: string[],
-): Promise<ClassHit[]> {
-  const rows = await db.all<Omit<ClassHit, 'members'> & { members: string }>(
-    `SELECT asked.key AS asked, phrase, classes.kind, classes.key, name,
-       (SELECT json_group_array(memberKey) FROM class_members
-        WHERE kind = classes.kind AND class_members.key = classes.key) AS members
-     FROM json_each(?) asked
-     CROSS JOIN class_names known ON phrase BETWEEN asked.value AND asked.value || char(1114111)
-       AND length(asked.value) >= shortest
-     CROSS JOIN classes ON classes.kind = known.kind AND classes.key = known.key`,
-    [listOf(phrases)],
-  );
-  return rows.map(row => ({
-    ...row,
-    members: JSON.parse(row.members) as string[],
-  }));
-}

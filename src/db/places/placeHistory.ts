@@ -78,11 +78,10 @@ export async function visitsTo(
   limit: number,
 ): Promise<Visit[]> {
   const rows = await db.all<VisitDish & { day: string }>(
-    `SELECT entries.id, day, dishName, rating, body ->> 'priceAmount' AS priceAmount,
-       body ->> 'currency' AS currency
-     FROM ${AT_PLACE} ${WITH_RECORD} WHERE placeId = ? AND day IN (
+    `SELECT entries.id, day, dishName, rating, priceAmount, currency
+     FROM ${AT_PLACE} WHERE placeId = ? AND day IN (
        SELECT DISTINCT day FROM ${AT_PLACE} WHERE placeId = ? ORDER BY eatenAt DESC LIMIT ?)
-     ORDER BY day DESC, eatenAt, body ->> 'createdAt'`,
+     ORDER BY day DESC, eatenAt, loggedAt`,
     [placeId, placeId, limit],
   );
   return [...groupedBy(rows, row => row.day)].map(([day, dishes]) => ({

@@ -57,8 +57,8 @@ export async function dishCuisines(db: Sql): Promise<RatedCuisine[]> {
     entryCount: number;
     ratingSum: number;
   }>(
-    `SELECT name, entryCount, ratingSum FROM cuisine_totals
-     CROSS JOIN classes ON kind = 'cuisine' AND key = cuisine`,
+    `SELECT name, sum(entryCount) AS entryCount, sum(ratingSum) AS ratingSum
+     FROM classes CROSS JOIN year_totals USING (kind, key) WHERE kind = 'cuisine' GROUP BY key`,
   );
   return rows.map(row => ({
     ...row,

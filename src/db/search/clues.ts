@@ -1,41 +1,26 @@
-import type { FoundTag, MatchClues, SearchWord } from '@/types/search';
-import { clause, LIST, listOf, type Sql } from '../sql';
+import type { SearchWord } from '@/types/search';
+import { fieldSql } from '../recordColumns';
+import { clause } from '../sql';
 
-/** The tags and people with one of the words in their name. */
-export const tagsWithWords = (db: Sql, words: string[]) =>
-  db.all<FoundTag>(
-    `SELECT key, name, kind, searchText,
-       EXISTS (SELECT 1 FROM place_tags WHERE tagKey = tags.key AND own = 1) AS onPlaces
-     FROM tags WHERE ${words.map(() => 'instr(searchText, ?)').join(' OR ')}`,
-    words,
-  );
+const OWN_TAGS =
+  'json((SELECT json_group_array(tagKey) FROM place_tags WHERE placeId = places.id AND own))';
 
-type CluesRow = Omit<MatchClues, 'words' | 'placeTagKeys'> & {
-  id: string;
-  placeTagKeys: string;
-};
+const CLUES = `'family', family, 'cuisine', entries.cuisine, 'address', address, 'city', city, 'metro', metro,
+  'district', district, 'borough', borough, 'countryCode', countryCode, 'latinName', latinName,
+  'spellings', spellings, 'placeCuisine', places.cuisine, 'placeNotes', places.notes`;
 
-/** What a search can match on these entries, beyond what a list shows of them. */
-export async function cluesOf(
-  db: Sql,
-  entryIds: string[],
-  words: SearchWord[],
-) {
-  const placeTags = words.some(word => word.tags.some(tag => tag.onPlaces))
-    ? '(SELECT json_group_array(tagKey) FROM place_tags WHERE placeId = places.id AND own)'
-    : "'[]'";
-  const rows = await db.all<CluesRow>(
-    `SELECT entries.id, family, entries.cuisine, address, city, metro, district, borough, countryCode,
-       latinName, spellings, places.cuisine AS placeCuisine, places.notes AS placeNotes,
-       ${placeTags} AS placeTagKeys
-     FROM entries CROSS JOIN places ON places.id = entries.placeId WHERE entries.id IN ${LIST}`,
-    [listOf(entryIds)],
-  );
-  return new Map(
-    rows.map(({ id, ...row }) => [
-      id,
-      { ...row, placeTagKeys: JSON.parse(row.placeTagKeys) as string[] },
-    ]),
+const FIRST_IN_NOTES =
+  'instr(entries.searchText, ?) BETWEEN length(dishKey) + 1 AND ownTextLength';
+const NOTES = `(SELECT ${fieldSql('entry', 'notes')} FROM records WHERE id = entries.id AND type = 'entry')`;
+
+/** What a search can match on an entry beyond what a list shows of it: its `MatchClues` but for the words, as JSON. */
+export function cluesFor(words: SearchWord[]) {
+  const inNotes = words.map(() => FIRST_IN_NOTES).join(' OR ');
+  const onPlaces = words.some(word => word.tags.some(tag => tag.onPlaces));
+  return clause(
+    `json_object(${CLUES}, 'notes', iif(${inNotes}, ${NOTES}, ''),
+       'placeTagKeys', ${onPlaces ? OWN_TAGS : 'json_array()'})`,
+    ...words.map(word => word.text),
   );
 }
 

@@ -1,9 +1,10 @@
 import { countFilters, limitsRating } from '@/rules/search/entryFilter';
-import { membersFound } from '@/rules/search/words';
-import type { EntrySearch, SearchWord } from '@/types/search';
+import { findsOnlyText, membersFound } from '@/rules/search/words';
+import type { EntrySearch, FoundEntry, SearchWord } from '@/types/search';
 import { inClass } from '../families/classes';
 import { entryTagged, nearestFirst } from '../places/places';
-import { inCity } from './clues';
+import { selectSummaries } from '../entries';
+import { cluesFor, inCity } from './clues';
 import { onEntriesAlone } from '../tags';
 import {
   allOf,
@@ -46,7 +47,9 @@ function hasWord(word: SearchWord): Clause {
     word.tags.filter(tag => tag.onPlaces).map(tag => tag.key),
   );
   return anyOf([
-    containing('entries.searchText', word.text),
+    word.holders?.length === 0
+      ? clause('FALSE')
+      : containing('entries.searchText', word.text),
     !!word.days && clause('day LIKE ?', word.days),
     among(`entries.family IN ${LIST}`, membersFound(word, 'family')),
     among(`entries.cuisine IN ${LIST}`, membersFound(word, 'cuisine')),
@@ -57,6 +60,19 @@ function hasWord(word: SearchWord): Clause {
     ),
     places && atPlaces('SELECT placeId FROM place_tags', places),
   ]);
+}
+
+/** Takes the date index straight to the few entries that may have a rare word. */
+function heldBy(word: SearchWord) {
+  const list = word.holders && findsOnlyText(word) && listOf(word.holders);
+  return (
+    !!list &&
+    clause(
+      `entries.eatenAt IN (SELECT coalesce(there.eatenAt, value)
+         FROM json_each(?) LEFT JOIN entries there ON there.placeId = value)`,
+      list,
+    )
+  );
 }
 
 function conditions(search: EntryQuery): Clause {
@@ -74,6 +90,7 @@ function conditions(search: EntryQuery): Clause {
     family && inClass('family', family.key),
     cuisine && inClass('cuisine', cuisine.key),
     !!city && atPlaces('SELECT id FROM places', inCity(city)),
+    ...search.words.map(heldBy),
     ...search.words.map(hasWord),
     ...search.tagKeys.map(entryTagged),
   ]);
@@ -118,18 +135,59 @@ function plan(
   return { from: clause(source), order: clause(NEWEST) };
 }
 
-export async function searchEntryIds(
+async function selection(
   db: Sql,
+  column: string,
   search: EntryQuery,
   limit: number,
-  offset = 0,
+  offset: number,
 ) {
   const [tagKey] = await onEntriesAlone(db, search.tagKeys);
   const { from, order } = plan(search, offset + limit, tagKey);
   const where = conditions(search);
-  return db.column<string>(
-    `SELECT entries.id FROM ${from.sql} WHERE ${where.sql} ORDER BY ${order.sql} LIMIT ? OFFSET ?`,
-    [...from.params, ...where.params, ...order.params, limit, offset],
+  return clause(
+    `SELECT ${column} FROM ${from.sql} WHERE ${where.sql} ORDER BY ${order.sql} LIMIT ? OFFSET ?`,
+    ...[...from.params, ...where.params, ...order.params, limit, offset],
+  );
+}
+
+export async function searchEntryIds(
+  db: Sql,
+  search: EntryQuery,
+  limit: number,
+) {
+  const { sql, params } = await selection(db, 'entries.id', search, limit, 0);
+  return db.column<string>(sql, params);
+}
+
+export async function findEntries(
+  db: Sql,
+  search: EntryQuery,
+  limit: number,
+  offset: number,
+): Promise<FoundEntry[]> {
+  const { words } = search;
+  const page = await selection(
+    db,
+    'entries.rowid AS found',
+    search,
+    limit,
+    offset,
+  );
+  const rows = await selectSummaries(
+    db,
+    clause(
+      `(${page.sql}) CROSS JOIN entries ON entries.rowid = found`,
+      ...page.params,
+    ),
+    words.length ? cluesFor(words) : undefined,
+  );
+  return rows.map(({ entry, more }) =>
+    more
+      ? Object.assign(entry, {
+          clues: Object.assign(JSON.parse(more), { words }),
+        })
+      : entry,
   );
 }
 

@@ -1,59 +1,48 @@
-import { listOf, type Sql } from '../sql';
+import { letterBits } from '@/rules/search/letters';
+import type { KnownWord } from '@/rules/search/spelling';
+import { SHORTEST_MENDED } from '@/rules/search/words';
+import type { Sql } from '../sql';
+import { LAST_LETTER } from './holders';
 
 const SHORTLIST = 60;
-const LAST_LETTER = '\u{10FFFF}';
 
 /** The names of the journal's dishes, families and cuisines, folded. */
 const DISH_NAMES = `(
-  SELECT spelling AS name FROM class_names WHERE spelling IS NOT NULL
-  UNION ALL SELECT dishKey FROM dish_totals)`;
+  SELECT key AS name FROM classes UNION ALL SELECT dishKey FROM dish_totals)`;
 
-/** Whether any of the journal's words holds this one. Most searches are for a word's start, which is quick. */
-export const isInVocabulary = async (db: Sql, word: string) =>
-  !!(await db.get(
-    `SELECT 1 FROM vocabulary WHERE word BETWEEN ? AND ?
-     UNION ALL SELECT 1 FROM vocabulary WHERE instr(word, ?) LIMIT 1`,
-    [word, word + LAST_LETTER, word],
-  ));
+const butLowest = (bits: string) => `(${bits} & ${bits} - 1)`;
+
+const RESEMBLING = `
+  SELECT json_group_array(json_object('word', word, 'ofDish', inDishes OR instr(
+    (SELECT replace(' ' || group_concat(key, ' ') || ' ', '-', ' ') FROM classes), ' ' || word || ' '))) AS words
+  FROM (
+    SELECT word, inDishes FROM (
+      SELECT word, uses, inDishes FROM vocabulary WHERE length(word) >= ${SHORTEST_MENDED} AND word IN (
+        SELECT word FROM (SELECT word, letters & ? AS extra, ? & ~letters AS missing FROM vocabulary)
+        WHERE NOT ${butLowest('extra')} AND NOT ${butLowest(butLowest('missing'))}
+        UNION ALL SELECT word FROM vocabulary WHERE word BETWEEN ? AND ?)
+      UNION ALL SELECT key, 1, 1 FROM classes)
+    WHERE length(word) BETWEEN ? AND ? AND word NOT GLOB ? OR word BETWEEN ? AND ?
+    ORDER BY length(trim(word, ?)) + abs(length(word) - ?) > 2,
+      substr(word, 1, 2) <> substr(?, 1, 2) AND substr(word, -2) <> substr(?, -2), uses DESC LIMIT ${SHORTLIST})`;
 
 /**
  * The journal's words that may be a slip or two from this one, nearest and most used first.
  * One that is a slip away has at most one letter that was not typed. So have many others, but
  * a slip also leaves the word's start or end as it was. Like them, `word` has no punctuation.
  */
-export function wordsResembling(db: Sql, word: string): Promise<string[]> {
+export async function wordsResembling(db: Sql, word: string) {
   const { length } = [...word];
   const start = [...word].slice(0, 3).join('');
-  return db.column(
-    `SELECT word FROM (
-       SELECT word, uses FROM vocabulary
-       UNION ALL SELECT spelling, 1 FROM class_names WHERE spelling IS NOT NULL)
-     WHERE length(word) BETWEEN ? AND ? AND word NOT GLOB ? OR word BETWEEN ? AND ?
-     ORDER BY length(trim(word, ?)) + abs(length(word) - ?) > 2,
-       substr(word, 1, 2) <> substr(?, 1, 2) AND substr(word, -2) <> substr(?, -2), uses DESC LIMIT ?`,
-    [
-      length - 2,
-      length + 2,
-      `*[^${word}]*[^${word}]*`,
-      start,
-      start + LAST_LETTER,
-      word,
-      length,
-      word,
-      word,
-      SHORTLIST,
-    ],
-  );
+  const sameStart = [start, start + LAST_LETTER];
+  const bits = letterBits(word);
+  const [words = ''] = await db.column<string>(RESEMBLING, [
+    ...[~bits, bits, ...sameStart],
+    ...[length - 2, length + 2, `*[^${word}]*[^${word}]*`, ...sameStart],
+    ...[word, length, word, word],
+  ]);
+  return JSON.parse(words) as KnownWord[];
 }
-
-/** Those of the words that are in the name of a dish, a family or a cuisine. */
-export const dishWordsAmong = (db: Sql, words: string[]) =>
-  db.column<string>(
-    `SELECT value FROM json_each(?) WHERE EXISTS (
-       SELECT 1 FROM ${DISH_NAMES}
-       WHERE instr(name, value) AND ' ' || name || ' ' GLOB '*[^a-z]' || value || '[^a-z]*')`,
-    [listOf(words)],
-  );
 
 /** The names of dishes, families and cuisines with a word after `first`, or one before `second`. */
 export const dishNamesWith = (db: Sql, first: string, second: string) =>

@@ -1,17 +1,18 @@
 import { LIST, listOf, type Sql } from '../sql';
 import { kindsOfEntries } from './families';
 import { addAll, type StaleSet, type View } from './stale';
-import { runningTotals } from './totals';
+import { entryTotals } from './totals';
 
 const INSERT_ENTRIES = `
   INSERT INTO entries (id, placeId, dishName, dishKey, rating, eatenAt, utcOffset, day,
-    searchText, ownTextLength, family, cuisine)
+    searchText, ownTextLength, family, cuisine, priceAmount, currency, loggedAt)
   SELECT entry.id, places.id, entry.body ->> 'dishName',
     substr(entry.folded, 1, instr(entry.folded, char(10)) - 1),
     entry.body ->> 'rating', entry.body ->> 'eatenAt', entry.body ->> 'utcOffset',
     date((entry.body ->> 'eatenAt') / 1000 + (entry.body ->> 'utcOffset') * 60, 'unixepoch'),
     entry.folded || char(10) || places.searchText, length(entry.folded) + 1,
-    kind.value ->> 0, kind.value ->> 1
+    kind.value ->> 0, kind.value ->> 1,
+    entry.body ->> 'priceAmount', entry.body ->> 'currency', entry.body ->> 'createdAt'
   FROM json_each(?) kind CROSS JOIN records entry ON entry.id = kind.key AND entry.type = 'entry'
   LEFT JOIN place_redirects redirect ON redirect.id = entry.ownerId
   CROSS JOIN places ON places.id = coalesce(redirect.targetId, entry.ownerId)
@@ -57,9 +58,11 @@ export const ENTRIES: View = {
       eatenAt INTEGER NOT NULL,
       utcOffset INTEGER NOT NULL,
       day TEXT NOT NULL,
-      month TEXT AS (substr(day, 1, 7)),
       family TEXT NOT NULL,
       cuisine TEXT,
+      priceAmount REAL,
+      currency TEXT,
+      loggedAt INTEGER NOT NULL,
       ownTextLength INTEGER NOT NULL,
       searchText TEXT NOT NULL
     ) STRICT`,
@@ -79,7 +82,7 @@ export const ENTRIES: View = {
       height INTEGER NOT NULL,
       fingerprint TEXT
     ) STRICT`,
-    'CREATE INDEX photos_by_entry ON photos (entryId)',
+    'CREATE INDEX photos_by_entry ON photos (entryId, position, id)',
     'CREATE INDEX photos_by_fingerprint ON photos (fingerprint) WHERE fingerprint IS NOT NULL',
     // Every photo that shows has a row there, so that two small indexes find those still to move.
     `CREATE TRIGGER photo_files_expect AFTER INSERT ON photos
@@ -97,10 +100,7 @@ export const ENTRIES: View = {
     ) STRICT, WITHOUT ROWID`,
     'CREATE INDEX entry_tags_by_tag ON entry_tags (tagKey, eatenAt)',
 
-    ...runningTotals('entries', 'dish_totals', 'dishKey', 'TEXT'),
-    ...runningTotals('entries', 'month_totals', 'month', 'TEXT'),
-    ...runningTotals('entries', 'rating_totals', 'rating', 'INTEGER'),
-    ...runningTotals('entry_tags', 'tag_totals', 'tagKey', 'TEXT'),
+    ...entryTotals('dish_totals', 'dishKey'),
   ],
 
   async refresh(db, stale) {

@@ -5,7 +5,7 @@ import { loadFamilyTable } from '../families/loadFamilyTable';
 import { fieldSql } from '../recordColumns';
 import { LIST, listOf, runForRows, type Sql } from '../sql';
 import type { View } from './stale';
-import { runningTotals } from './totals';
+import { entryTotals } from './totals';
 
 /** JSON that gives `[family, cuisine]` for the id of each live entry among `ids`. */
 export async function kindsOfEntries(db: Sql, ids: Set<string>) {
@@ -52,7 +52,6 @@ async function addClasses(
         name.phrase,
         kind,
         one.key,
-        name.spelling,
         name.shortest,
       ]),
     ),
@@ -74,8 +73,7 @@ async function dropClasses(db: Sql, kind: ClassKind, keys: string[]) {
 /** The part of the family table that the journal uses, so that reading never has to load it. */
 export const FAMILIES: View = {
   schema: [
-    ...runningTotals('entries', 'family_totals', 'family', 'TEXT'),
-    ...runningTotals('entries', 'cuisine_totals', 'cuisine', 'TEXT'),
+    ...entryTotals('family_totals', 'family'),
     `CREATE TABLE classes (
       kind TEXT NOT NULL,
       key TEXT NOT NULL,
@@ -94,7 +92,6 @@ export const FAMILIES: View = {
       phrase TEXT NOT NULL,
       kind TEXT NOT NULL,
       key TEXT NOT NULL,
-      spelling TEXT,
       shortest INTEGER NOT NULL,
       PRIMARY KEY (phrase, kind, key)
     ) STRICT, WITHOUT ROWID`,
@@ -107,10 +104,10 @@ export const FAMILIES: View = {
     const { classes } = await loadFamilyTable();
     for (const kind of ['family', 'cuisine'] as const) {
       const changes = await db.all<{ key: string; eaten: number }>(
-        `SELECT value AS key, EXISTS (SELECT 1 FROM ${kind}_totals WHERE ${kind} = value) AS eaten
+        `SELECT value AS key, EXISTS (SELECT 1 FROM year_totals WHERE kind = ? AND key = value) AS eaten
          FROM json_each(?)
          WHERE eaten != EXISTS (SELECT 1 FROM class_members WHERE kind = ? AND memberKey = value)`,
-        [listOf(classes[kind].keys()), kind],
+        [kind, listOf(classes[kind].keys()), kind],
       );
       const added = changes.flatMap(
         ({ key, eaten }) => (eaten && classes[kind].get(key)) || [],

@@ -1,7 +1,7 @@
 import { SQUARE_SQL } from '@/rules/trips/squares';
-import { fieldSql } from '../recordColumns';
 import { LIST, listOf } from '../sql';
 import type { View } from './stale';
+import { counting } from './totals';
 
 /** Prices are held in ten-thousandths, so that adding and taking away leaves no crumbs. */
 export const PRICE_UNITS = 10_000;
@@ -18,54 +18,17 @@ const KEYS = {
 
 export type TotalKind = keyof typeof KEYS | 'tag';
 
-type Columns = Record<string, string>;
-
-/** Triggers that keep a row of `table` for each key that `source` has, with its `entryCount` and other sums. */
-function counting(
-  name: string,
-  source: string,
-  table: string,
-  keys: Columns,
-  sums: Columns = {},
-) {
-  const all = Object.entries({ entryCount: '1', ...sums });
-  const thatRow = Object.entries(keys)
-    .map(([column, sql]) => `${column} = ${sql}`)
-    .join(' AND ');
-  const trigger = (event: string, row: string, body: string) =>
-    `CREATE TRIGGER ${name}_${row} AFTER ${event} ON ${source}
-     WHEN ${Object.values(keys).at(-1)} IS NOT NULL BEGIN ${body} END`.replaceAll(
-      '$.',
-      `${row}.`,
-    );
-  return [
-    trigger(
-      'INSERT',
-      'new',
-      `INSERT INTO ${table} (${Object.keys(keys)}, ${all.map(([column]) => column)})
-       VALUES (${Object.values(keys)}, ${all.map(([, sql]) => sql)})
-       ON CONFLICT DO UPDATE SET ${all.map(([column]) => `${column} = ${column} + excluded.${column}`)};`,
-    ),
-    trigger(
-      'DELETE',
-      'old',
-      `DELETE FROM ${table} WHERE ${thatRow} AND entryCount = 1;
-       UPDATE ${table} SET ${all.map(([column, sql]) => `${column} = ${column} - (${sql})`)} WHERE ${thatRow};`,
-    ),
-  ];
-}
-
 const YEAR = 'substr($.day, 1, 4)';
+const ONLY_DISH_THAT_DAY = `NOT EXISTS (SELECT 1 FROM entry_facts
+  WHERE placeId = $.placeId AND day = $.day AND rowid <> $.rowid)`;
 const WHEREABOUTS = `${SQUARE_SQL}, isHome, coalesce(places.countryCode, ''), coalesce(places.metro, '')`;
 
 const INSERT_FACTS = `
   INSERT INTO entry_facts
   SELECT entries.id, placeId, day, eatenAt, rating, family, entries.cuisine,
-    iif(${fieldSql('entry', 'priceAmount')} IS NULL, NULL, coalesce(${fieldSql('entry', 'currency')}, '')),
-    coalesce(round(${fieldSql('entry', 'priceAmount')} * ${PRICE_UNITS}), 0),
+    iif(priceAmount IS NULL, NULL, coalesce(currency, '')), coalesce(round(priceAmount * ${PRICE_UNITS}), 0),
     EXISTS (SELECT 1 FROM photos WHERE entryId = entries.id), ${WHEREABOUTS}
   FROM entries CROSS JOIN places ON places.id = placeId
-  CROSS JOIN records ON records.id = entries.id AND records.type = 'entry'
   WHERE entries.id IN ${LIST}`;
 
 // One row tells whether a place has moved, so hearting a busy one recounts nothing.
@@ -115,20 +78,18 @@ export const FIGURES: View = {
       year TEXT NOT NULL,
       entryCount INTEGER NOT NULL,
       ratingSum INTEGER NOT NULL,
-      spent REAL NOT NULL DEFAULT 0,
+      spent REAL NOT NULL,
       PRIMARY KEY (kind, key, year)
     ) STRICT, WITHOUT ROWID`,
-    ...Object.entries({ ...KEYS, tag: '$.tagKey' }).flatMap(([kind, key]) =>
-      counting(
-        `count_${kind}`,
-        kind === 'tag' ? 'tag_facts' : 'entry_facts',
-        'year_totals',
-        { kind: `'${kind}'`, year: YEAR, key },
-        {
-          ratingSum: '$.rating',
-          ...(kind === 'currency' && { spent: '$.price' }),
-        },
-      ),
+    ...counting(
+      'year_totals',
+      ['kind', 'key', 'year'],
+      ['entryCount', 'ratingSum', 'spent'],
+      {
+        entry_facts: `SELECT *, ${YEAR}, ±1, ±$.rating, ±$.price * (column1 = 'currency')
+        FROM (VALUES ${Object.entries(KEYS).map(([kind, key]) => `('${kind}', ${key})`)}) WHERE column2 NOTNULL`,
+        tag_facts: `VALUES ('tag', $.tagKey, ${YEAR}, ±1, ±$.rating, 0)`,
+      },
     ),
 
     `CREATE TABLE place_years (
@@ -141,14 +102,11 @@ export const FIGURES: View = {
     ) STRICT, WITHOUT ROWID`,
     'CREATE INDEX place_years_by_visits ON place_years (year, visitCount, entryCount)',
     ...counting(
-      'count_place',
-      'entry_facts',
       'place_years',
-      { year: YEAR, placeId: '$.placeId' },
+      ['year', 'placeId'],
+      ['entryCount', 'ratingSum', 'visitCount'],
       {
-        ratingSum: '$.rating',
-        visitCount: `NOT EXISTS (SELECT 1 FROM entry_facts other
-          WHERE other.placeId = $.placeId AND other.day = $.day AND other.rowid <> $.rowid)`,
+        entry_facts: `VALUES (${YEAR}, $.placeId, ±1, ±$.rating, ±(${ONLY_DISH_THAT_DAY}))`,
       },
     ),
 
@@ -159,10 +117,8 @@ export const FIGURES: View = {
       entryCount INTEGER NOT NULL,
       PRIMARY KEY (square, atHome, dayNumber)
     ) STRICT, WITHOUT ROWID`,
-    ...counting('count_stay', 'entry_facts', 'stays', {
-      square: '$.square',
-      atHome: '$.atHome',
-      dayNumber: 'unixepoch($.day) / 86400',
+    ...counting('stays', ['square', 'atHome', 'dayNumber'], ['entryCount'], {
+      entry_facts: 'VALUES ($.square, $.atHome, unixepoch($.day) / 86400, ±1)',
     }),
   ],
 

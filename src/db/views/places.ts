@@ -57,9 +57,12 @@ function rowOf(
   const area = areaOf(place, JSON.parse(foundTown ?? 'null'));
   const names = areaNames(area);
   const areaText = foldText(names.join('\n'));
-  countWords(stale, areaText, 1);
-  if (before && before.areaText !== areaText) {
-    stale.reworded.place.add(place.id);
+  if (before?.areaText !== areaText) {
+    countWords(stale, 'place', place.id, before?.areaText, -1);
+    countWords(stale, 'place', place.id, areaText, 1);
+    if (before) {
+      stale.reworded.place.add(place.id);
+    }
   }
   return [
     ...PLACE_COLUMNS.toRow(overlaid(place, area)),
@@ -125,7 +128,6 @@ export const PLACES: View = {
       `SELECT id, areaText, foundTown, townBasis, townEdition FROM places WHERE id IN ${LIST}`,
       [listOf(changed.place)],
     );
-    rows.forEach(row => countWords(stale, row.areaText, -1));
     const before = new Map(rows.map(row => [row.id, row]));
     await runForRows(
       db,
@@ -138,6 +140,9 @@ export const PLACES: View = {
     );
     const gone = new Set(changed.place);
     places.forEach(place => gone.delete(place.id));
+    gone.forEach(id =>
+      countWords(stale, 'place', id, before.get(id)?.areaText, -1),
+    );
     if (gone.size) {
       await db.run(`DELETE FROM places WHERE id IN ${LIST}`, [listOf(gone)]);
     }

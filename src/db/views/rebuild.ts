@@ -109,7 +109,8 @@ export async function rebuildViews(db: Sql, { now, onProgress }: Rebuild) {
   for (const type of types) {
     await inSteps(
       db,
-      `SELECT rowid, id, folded FROM records NOT INDEXED WHERE type = '${type}' AND NOT deleted`,
+      `SELECT rowid, id, folded, body ->> 'eatenAt' AS eatenAt
+       FROM records NOT INDEXED WHERE type = '${type}' AND NOT deleted`,
       async rows => {
         const stale = createStaleSet();
         rows.forEach(row => markLive(stale, type, row));

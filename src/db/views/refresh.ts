@@ -25,9 +25,9 @@ export const VIEWS: readonly View[] = [
   ENTRIES,
   PLACE_SUMMARIES,
   TIPS,
+  FIGURES,
   FAMILIES,
   VERDICTS,
-  FIGURES,
   VOCABULARY,
 ];
 

@@ -1,6 +1,7 @@
 import { parentOf, RECORD_TYPES } from '@/rules/records/registry';
-import { vocabularyOf } from '@/rules/search/searchText';
+import { dishKeyIn, vocabularyOf } from '@/rules/search/searchText';
 import type { AnyRecord, RecordType } from '@/types/records';
+import type { WordHolder } from '@/types/search';
 import { type RecordColumns, recordColumns } from '../recordColumns';
 import type { Sql } from '../sql';
 
@@ -9,6 +10,16 @@ const setForEachType = () =>
     RecordType,
     Set<string>
   >;
+
+/** Words that a record has gained (step 1) or lost (step -1). */
+interface Wording {
+  type: RecordType;
+  holder: WordHolder;
+  step: number;
+  words: string[];
+  /** How many of the first are in a dish's name. */
+  dishWords: number;
+}
 
 /** What a transaction has made out of date, as ids by type. Each view adds what follows from its own work. */
 export const createStaleSet = () => ({
@@ -20,7 +31,7 @@ export const createStaleSet = () => ({
   reworded: setForEachType(),
   /** Places that an entry row has left or joined. */
   visitedPlaces: new Set<string>(),
-  wordUses: new Map<string, number>(),
+  wordings: [] as Wording[],
 });
 
 export type StaleSet = ReturnType<typeof createStaleSet>;
@@ -35,14 +46,24 @@ export const addAll = (set: Set<string>, ids: Iterable<string>) =>
   [...ids].forEach(id => set.add(id));
 
 export function countWords(
-  { wordUses }: StaleSet,
+  { wordings }: StaleSet,
+  type: RecordType,
+  holder: WordHolder,
   folded: string | undefined,
   step: number,
 ) {
-  for (const word of vocabularyOf(folded ?? '')) {
-    wordUses.set(word, (wordUses.get(word) ?? 0) + step);
+  if (folded) {
+    const words = [...vocabularyOf(folded)];
+    const dishWords =
+      type === 'entry' ? vocabularyOf(dishKeyIn(folded)).size : 0;
+    wordings.push({ type, holder, step, words, dishWords });
   }
 }
+
+const holderOf = (
+  type: RecordType,
+  { id, eatenAt }: { id: string; eatenAt?: unknown },
+) => (type === 'entry' ? Number(eatenAt) : id);
 
 export function markStale(
   stale: StaleSet,
@@ -65,12 +86,17 @@ export function markStale(
   if (!before || !after || before.targetId !== after.targetId) {
     stale.relinked[type].add(record.id);
   }
-  if (before?.folded !== after?.folded) {
-    countWords(stale, before?.folded, -1);
-    countWords(stale, after?.folded, 1);
-    if (before && after) {
-      stale.reworded[type].add(record.id);
-    }
+  const isReworded = before?.folded !== after?.folded;
+  if (isReworded && before && after) {
+    stale.reworded[type].add(record.id);
+  }
+  const [was, is] = [
+    holderOf(type, previous ?? record),
+    holderOf(type, record),
+  ];
+  if (isReworded || was !== is) {
+    countWords(stale, type, was, before?.folded, -1);
+    countWords(stale, type, is, after?.folded, 1);
   }
 }
 
@@ -78,8 +104,8 @@ export function markStale(
 export function markLive(
   stale: StaleSet,
   type: RecordType,
-  { id, folded }: { id: string; folded?: string },
+  row: { id: string; folded?: string; eatenAt?: number },
 ): void {
-  stale.changed[type].add(id);
-  countWords(stale, folded, 1);
+  stale.changed[type].add(row.id);
+  countWords(stale, type, holderOf(type, row), row.folded, 1);
 }

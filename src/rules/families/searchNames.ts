@@ -5,11 +5,10 @@ import { isUnspaced, phraseKeys } from './nameWords';
 /** How many letters of a name find it. A foreign one needs more, as there are so many of them. */
 const ENOUGH = { english: 4, local: 5, unspaced: 2 };
 
-/** The names by which search finds a family or cuisine. Typos are corrected only to one with a `spelling`. */
-export const searchNamesOf = ({ key, name, localNames }: DishClass) =>
+/** The names by which search finds a family or cuisine. */
+export const searchNamesOf = ({ name, localNames }: DishClass) =>
   phraseKeys([name, ...localNames]).map((phrase, index) => ({
     phrase,
-    spelling: index ? null : key,
     shortest: Math.min(
       (index ? phrase : singular(phrase)).length,
       ENOUGH[isUnspaced(phrase) ? 'unspaced' : index ? 'local' : 'english'],

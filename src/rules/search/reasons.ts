@@ -26,7 +26,7 @@ function reasonFor(entry: FoundEntry, clues: MatchClues, word: SearchWord) {
     saying('A kind of ', classOf('family')) ??
     saying('Tagged ', tagAmong(entry.tags.map(tag => tag.key))) ??
     saying('With ', tagAmong(entry.people.map(person => person.key))) ??
-    snippetOf(entry.notes, word.text) ??
+    snippetOf(clues.notes, word.text) ??
     saying('', classOf('cuisine'), ' cuisine') ??
     saying('Place tagged ', tagAmong(clues.placeTagKeys)) ??
     saying('In ', nameAmong(areaNames(clues))) ??

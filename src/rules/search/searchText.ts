@@ -11,6 +11,9 @@ export const dishKey = (dishName: string): string =>
 export const entrySearchText = (entry: EntryFields): string =>
   `${dishKey(entry.dishName)}\n${foldText(entry.notes)}`;
 
+export const dishKeyIn = (entryText: string): string =>
+  entryText.slice(0, entryText.indexOf('\n'));
+
 export const placeSearchText = (
   place: PlaceFields,
   areaNames: string[],
@@ -28,11 +31,12 @@ export const placeSearchText = (
       .join('\n'),
   );
 
-const WORD = /[^\s!-@[-`{-~“”„«»…–—。、，！？]+/g;
+const WORD = /[^\s!-@[-`{-~“”„«»…–—。、，！？]{3,}/g;
 
-/** Shorter words are too easily mistaken for others. */
-const MIN_WORD_LENGTH = 4;
-
-/** The words of folded text that a typo may be corrected to. */
+/** The runs of three letters or more in folded text, in the order that they first come. */
 export const vocabularyOf = (folded: string): Set<string> =>
-  new Set(folded.match(WORD)?.filter(word => word.length >= MIN_WORD_LENGTH));
+  new Set(folded.match(WORD));
+
+export const longestWordIn = (folded: string): string | null =>
+  folded.match(WORD)?.sort((one, other) => other.length - one.length)[0] ??
+  null;

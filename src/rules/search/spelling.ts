@@ -46,9 +46,6 @@ function doubt(typed: string, { word, ofDish }: KnownWord): number {
 /** People search for dishes, so another word has to be clearly nearer. */
 const NOT_A_DISH = 0.75;
 
-export const mayHaveMeant = (typed: string, word: string): boolean =>
-  doubt(typed, { word, ofDish: true }) < Infinity;
-
 /** The likeliest of `known`, which come most used first, or null when none is near. */
 export function likeliestWord(typed: string, known: KnownWord[]) {
   const [best] = known

@@ -1,4 +1,5 @@
 import { countFilters } from '@/rules/search/entryFilter';
+import { isOnlyInEntries } from '@/rules/search/words';
 import type { Place } from '@/types/journal';
 import type { EntryResults, EntrySearch } from '@/types/search';
 import type { Tip } from '@/types/tips';
@@ -31,15 +32,17 @@ export async function findInJournal(
     pages * PAGE_SIZE,
     earlier ?? undefined,
   );
-  const { text, corrected, hopeless } = results.reading;
-  const places = hopeless
-    ? []
-    : (
-        await Promise.all([
-          findPlaces(journal, text, search),
-          findTips(journal, text, search),
-        ])
-      ).flat();
+  const { text, corrected, words } = results.reading;
+  // With a tag, a place is also found by its dishes.
+  const places =
+    !search.tagKeys.length && words.some(isOnlyInEntries)
+      ? []
+      : (
+          await Promise.all([
+            findPlaces(journal, text, search),
+            findTips(journal, text, search),
+          ])
+        ).flat();
   return {
     ...results,
     search,

@@ -1,13 +1,12 @@
-import { classesNamed } from '@/db/families/classes';
-import { tagsWithWords } from '@/db/search/clues';
+import { lookUpWords } from '@/db/search/words';
 import type { Sql } from '@/db/sql';
 import { daysNamed } from '@/rules/search/dates';
 import { isInRun, runsOf, singular } from '@/rules/search/runs';
-import { findsOnlyText } from '@/rules/search/words';
+import { isUnknown } from '@/rules/search/words';
 import type { SearchReading } from '@/types/search';
 import { uniqueBy } from '@/utils/collections';
 import { foldedWords } from '@/utils/fold';
-import { isUnknown, respellPair, respellWord } from './respell';
+import { respellPair, respellWord } from './respell';
 
 const EVERYTHING: SearchReading = {
   text: '',
@@ -20,13 +19,11 @@ const EVERYTHING: SearchReading = {
 /** Looks up what each word stands for in this journal. */
 async function readWords(db: Sql, texts: string[]) {
   const runs = runsOf(texts);
-  const [hits, tags] = await Promise.all([
-    classesNamed(
-      db,
-      runs.map(run => singular(run.phrase)),
-    ),
-    tagsWithWords(db, texts),
-  ]);
+  const [hits, tags, holders] = await lookUpWords(
+    db,
+    texts,
+    runs.map(run => singular(run.phrase)),
+  );
   const found = hits.flatMap(({ asked, phrase, ...hit }) => {
     const run = runs[asked];
     const whole = !!run && singular(run.phrase) === singular(phrase);
@@ -44,6 +41,7 @@ async function readWords(db: Sql, texts: string[]) {
       ),
       tags: tags.filter(tag => tag.searchText.includes(text)),
       days: daysNamed(texts, index),
+      holders: holders[index] ?? null,
     })),
     named: found
       .filter(hit => hit.whole)
@@ -69,15 +67,10 @@ export async function readSearch(
   if (!typed.length) {
     return EVERYTHING;
   }
-  const [reading, unknown] = await Promise.all([
-    readWords(db, typed),
-    Promise.all(typed.map(word => isUnknown(db, word))),
-  ]);
+  const reading = await readWords(db, typed);
   const meant = await Promise.all(
-    reading.words.map((word, index) =>
-      unknown[index] && findsOnlyText(word)
-        ? respellWord(db, word.text)
-        : word.text,
+    reading.words.map(word =>
+      isUnknown(word) ? respellWord(db, word.text) : word.text,
     ),
   );
   const hopeless = meant.includes(null);

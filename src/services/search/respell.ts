@@ -1,21 +1,7 @@
 import { loadFamilyTable } from '@/db/families/loadFamilyTable';
-import {
-  dishNamesWith,
-  dishWordsAmong,
-  isInVocabulary,
-  wordsResembling,
-} from '@/db/search/spelling';
+import { dishNamesWith, wordsResembling } from '@/db/search/spelling';
 import type { Sql } from '@/db/sql';
-import {
-  likeliestPair,
-  likeliestWord,
-  mayHaveMeant,
-} from '@/rules/search/spelling';
-import { vocabularyOf } from '@/rules/search/searchText';
-
-/** Whether no text of the journal holds the word. The vocabulary cannot tell for a short one. */
-export const isUnknown = async (db: Sql, word: string) =>
-  vocabularyOf(word).has(word) && !(await isInVocabulary(db, word));
+import { likeliestPair, likeliestWord } from '@/rules/search/spelling';
 
 /** "Wine" is spelt rightly, and is no slip for "wings". "Lasagna" may still mean "lasagne". */
 async function isAnotherDish(typed: string, meant: string) {
@@ -28,14 +14,7 @@ async function isAnotherDish(typed: string, meant: string) {
 
 /** The word of the journal that was most likely meant, or null. */
 export async function respellWord(db: Sql, typed: string) {
-  const near = (await wordsResembling(db, typed)).filter(word =>
-    mayHaveMeant(typed, word),
-  );
-  const ofDishes = near.length ? await dishWordsAmong(db, near) : [];
-  const meant = likeliestWord(
-    typed,
-    near.map(word => ({ word, ofDish: ofDishes.includes(word) })),
-  );
+  const meant = likeliestWord(typed, await wordsResembling(db, typed));
   return meant && !(await isAnotherDish(typed, meant)) ? meant : null;
 }
 

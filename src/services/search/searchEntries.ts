@@ -1,32 +1,10 @@
-import { entrySummaries } from '@/db/entries';
-import { searchEntryIds } from '@/db/search/entrySearch';
-import { cluesOf } from '@/db/search/clues';
+import { findEntries, searchEntryIds } from '@/db/search/entrySearch';
 import type { Sql } from '@/db/sql';
-import type {
-  EntryResults,
-  EntrySearch,
-  FoundEntry,
-  SearchReading,
-} from '@/types/search';
+import type { EntryResults, EntrySearch, SearchReading } from '@/types/search';
 import { findAsMeant } from './readSearch';
 
 export const PAGE_SIZE = 12;
 const NO_LIMIT = -1;
-
-async function foundEntries(
-  db: Sql,
-  ids: string[],
-  { words }: SearchReading,
-): Promise<FoundEntry[]> {
-  const [entries, clues] = await Promise.all([
-    entrySummaries(db, ids),
-    ids.length && words.length ? cluesOf(db, ids, words) : null,
-  ]);
-  return entries.map(entry => {
-    const own = clues?.get(entry.id);
-    return own ? { ...entry, clues: { ...own, words } } : entry;
-  });
-}
 
 /** The first `count` results. Given `earlier` ones for the same search, it reads only the rest. */
 export async function searchEntries(
@@ -37,19 +15,17 @@ export async function searchEntries(
 ): Promise<EntryResults> {
   const shown = earlier?.entries ?? [];
   const wanted = Math.max(0, count - shown.length);
-  const nextIds = ({ words }: SearchReading) =>
-    searchEntryIds(db, { ...search, words }, wanted + 1, shown.length);
-  const { reading, rows: ids } =
+  const next = ({ words }: SearchReading) =>
+    findEntries(db, { ...search, words }, wanted + 1, shown.length);
+  const { reading, rows } =
     earlier && shown.length
-      ? { reading: earlier.reading, rows: await nextIds(earlier.reading) }
-      : await findAsMeant(db, search.text, nextIds);
-  const entries = shown.concat(
-    await foundEntries(db, ids.slice(0, wanted), reading),
-  );
+      ? { reading: earlier.reading, rows: await next(earlier.reading) }
+      : await findAsMeant(db, search.text, next);
+  const entries = shown.concat(rows.slice(0, wanted));
   return {
     entries,
     reading,
-    hasMore: ids.length > wanted,
+    hasMore: rows.length > wanted,
     correction: reading.corrected && entries.length ? reading.text : null,
   };
 }
