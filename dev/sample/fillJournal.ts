@@ -6,48 +6,50 @@ import { offsetAtPlace } from '@/rules/places/timeZones';
 import { type Core, openCore } from '@/services/core';
 import { updatePreferences } from '@/services/preferences';
 import { saveEntry } from '@/services/entries/saveEntry';
-import {
-  photoUri,
-  storePhoto,
-  thumbnailUri,
-} from '@/services/photos/photoFiles';
+import { photoUri, thumbnailUri } from '@/services/photos/photoFiles';
 import { changePlace, saveWish } from '@/services/places/editPlace';
 import { saveTip } from '@/services/tips/editTip';
 import { findTowns } from '@/services/places/towns';
 import type { Photo } from '@/types/journal';
 import type { Device } from '@/types/platform';
 import type { MealTime } from '@/types/records';
+import type { SqlDriver } from '@/types/sql';
 import { showHostNotice } from '../browser/notices';
 import { generateJournal } from '../generator/generateJournal';
 import type { Errand } from '../settings';
-import { drawPicture, type PictureName } from './pictures';
+import { drawPicture, PICTURE_SIZE, type PictureName } from './pictures';
 import { SAMPLE_PLACES, SAMPLE_TIPS } from './samplePlaces';
 import type { SampleDish, SamplePlace } from './types';
 
 const TABLECLOTHS_PER_PICTURE = 2;
 
-/** Gives a function that makes a photo. Drawing is slow, so it copies those that it has drawn. */
+/** Makes photos, whose files are written in the background. Drawing is slow, so pictures are used again. */
 function createPhotographer({ device }: Core) {
-  const drawn = new Map<string, Photo>();
+  const drawn = new Map<string, ReturnType<typeof drawPicture>>();
   const uses = new Map<PictureName, number>();
-  return async (entryId: string, name: PictureName): Promise<Photo> => {
-    const id = idFromName(`${entryId}/${name}`);
-    const file = { id, fingerprint: null, localUri: photoFileName(id) };
+  const writes: Promise<void>[] = [];
+  async function develop(id: string, name: PictureName) {
     const use = uses.get(name) ?? 0;
     uses.set(name, use + 1);
     const key = `${name} ${use % TABLECLOTHS_PER_PICTURE}`;
-    const earlier = drawn.get(key);
-    if (earlier) {
-      for (const uriOf of [photoUri, thumbnailUri]) {
-        await device.files.copy(uriOf(device, earlier.id), uriOf(device, id));
-      }
-      return { ...earlier, ...file };
-    }
-    const uri = await drawPicture(name, drawn.size);
-    const photo = { ...file, ...(await storePhoto(device, id, uri)) };
-    await device.files.remove(uri);
-    drawn.set(key, photo);
-    return photo;
+    const picture = drawn.get(key) ?? drawPicture(name, drawn.size);
+    drawn.set(key, picture);
+    const { photo, thumbnail } = await picture;
+    await device.files.writeBytes(photoUri(device, id), photo);
+    await device.files.writeBytes(thumbnailUri(device, id), thumbnail);
+  }
+  return {
+    take(entryId: string, name: PictureName): Photo {
+      const id = idFromName(`${entryId}/${name}`);
+      writes.push(develop(id, name));
+      return {
+        id,
+        ...PICTURE_SIZE,
+        fingerprint: null,
+        localUri: photoFileName(id),
+      };
+    },
+    finish: () => Promise.all(writes),
   };
 }
 
@@ -74,7 +76,7 @@ function timeOf(
 }
 
 async function addPlaces(core: Core, samples: SamplePlace[]) {
-  const photograph = createPhotographer(core);
+  const photographer = createPhotographer(core);
   for (const sample of samples) {
     const hide = showHostNotice(
       `Filling the journal: place ${samples.indexOf(sample) + 1} of ${samples.length}`,
@@ -103,9 +105,7 @@ async function addPlaces(core: Core, samples: SamplePlace[]) {
         caloriesEstimate: dish.kcal ?? null,
         caloriesSource: dish.kcal ? 'user' : 'none',
         ...timeOf(core, sample, dish),
-        photos: await Promise.all(
-          (dish.pictures ?? []).map(name => photograph(id, name)),
-        ),
+        photos: (dish.pictures ?? []).map(name => photographer.take(id, name)),
       });
     }
     if (!sample.dishes.length) {
@@ -119,6 +119,27 @@ async function addPlaces(core: Core, samples: SamplePlace[]) {
     }
     hide();
   }
+  await photographer.finish();
+}
+
+/** A commit is slow in a browser, so all the writes share one, on closing. */
+function committingOnce(driver: SqlDriver): SqlDriver {
+  let hasBegun = false;
+  return {
+    async execute(sql, params) {
+      const begins = sql.startsWith('BEGIN');
+      if (sql === 'COMMIT' || (begins && hasBegun)) {
+        return [];
+      }
+      hasBegun ||= begins;
+      return driver.execute(sql, params);
+    },
+    async close() {
+      if (hasBegun) {
+        await driver.execute('COMMIT', []);
+      }
+    },
+  };
 }
 
 /** Adds to the journal through the app's own services, before the app opens it. */
@@ -127,12 +148,12 @@ export async function fillJournal(
   errand: Exclude<Errand, { kind: 'reset' | 'mishap' }>,
 ) {
   const hide = showHostNotice('Filling the journal…', { stay: true });
-  const core = await openCore(device);
+  const core = await openCore({
+    ...device,
+    openDatabase: () => device.openDatabase().then(committingOnce),
+  });
   // As a first launch would, or the app takes the journal for one from a phone's backup.
   await updatePreferences(core, {});
-  // Waiting for the disk after every entry is slow, and nothing here is precious.
-  await core.journal.run('PRAGMA synchronous = OFF');
-  await core.journal.run('PRAGMA journal_mode = MEMORY');
   if (errand.kind === 'generate') {
     await generateJournal(core.journal, errand);
     await findTowns(core);
@@ -144,8 +165,6 @@ export async function fillJournal(
       await saveTip(core, tip);
     }
   }
-  await core.journal.run('PRAGMA synchronous = FULL');
-  await core.journal.run('PRAGMA journal_mode = DELETE');
   await core.journal.close();
   hide();
 }

@@ -39,7 +39,10 @@ import wrap from '@iconify-icons/noto/stuffed-flatbread';
 import sushi from '@iconify-icons/noto/sushi';
 import taco from '@iconify-icons/noto/taco';
 import wine from '@iconify-icons/noto/wine-glass';
-import { saveAsJpeg } from '../browser/images';
+import { toByteArray } from 'base64-js';
+import { PHOTO_QUALITY, THUMBNAIL_LONG_EDGE } from '@/constants/limits';
+import { shrinkTo } from '@/rules/photos/photoFiles';
+import type { Size } from '@/types/geo';
 
 // Google's Noto emoji, under the Apache 2.0 licence.
 // prettier-ignore
@@ -62,28 +65,57 @@ const CLOTHS = [
   '#6B4E71',
   '#D9A5A0',
 ];
-const WIDTH = 1000;
-const HEIGHT = 860;
+export const PICTURE_SIZE = { width: 1000, height: 860 };
+const CHECK = 70;
 
-/** Draws a dish on a plate on a checked tablecloth, and gives its URI. */
-export async function drawPicture(
-  name: PictureName,
-  variant: number,
-): Promise<string> {
+const penFor = (size: Size) =>
+  Object.assign(document.createElement('canvas'), size).getContext('2d', {
+    alpha: false,
+    willReadFrequently: true,
+  }) as CanvasRenderingContext2D;
+
+const pen = penFor(PICTURE_SIZE);
+const smallPen = penFor(shrinkTo(THUMBNAIL_LONG_EDGE, PICTURE_SIZE));
+
+function layTable(variant: number) {
+  const reach = PICTURE_SIZE.width + PICTURE_SIZE.height;
+  pen.fillStyle = CLOTHS[variant % CLOTHS.length] as string;
+  pen.fillRect(0, 0, reach, reach);
+  pen.rotate(variant * 0.3);
+  pen.fillStyle = '#FFFFFF17';
+  for (let at = -reach; at < reach; at += 2 * CHECK) {
+    pen.fillRect(at, -reach, CHECK, 2 * reach);
+    pen.fillRect(-reach, at, 2 * reach, CHECK);
+  }
+  pen.resetTransform();
+  for (const [color, x, y, radius] of [
+    ['#0000002E', 510, 426, 302],
+    ['#FBF8F3', 500, 410, 300],
+    ['#F1ECE3', 500, 410, 242],
+  ] as const) {
+    pen.fillStyle = color;
+    pen.beginPath();
+    pen.arc(x, y, radius, 0, 2 * Math.PI);
+    pen.fill();
+  }
+}
+
+function jpegOf({ canvas }: CanvasRenderingContext2D) {
+  const url = canvas.toDataURL('image/jpeg', PHOTO_QUALITY);
+  return toByteArray(url.slice(url.indexOf(',') + 1));
+}
+
+/** Draws a dish on a plate on a checked tablecloth, as a JPEG and its thumbnail. */
+export async function drawPicture(name: PictureName, variant: number) {
   const { body, width, height } = ART[name];
-  const image = new Image();
-  image.src = `data:image/svg+xml,${encodeURIComponent(`
-    <svg xmlns="http://www.w3.org/2000/svg" width="${WIDTH}" height="${HEIGHT}">
-      <pattern id="check" width="140" height="140" patternUnits="userSpaceOnUse" patternTransform="rotate(${variant * 17})">
-        <rect width="70" height="140" fill="#FFF" opacity=".09"/><rect width="140" height="70" fill="#FFF" opacity=".09"/>
-      </pattern>
-      <rect width="100%" height="100%" fill="${CLOTHS[variant % CLOTHS.length]}"/>
-      <rect width="100%" height="100%" fill="url(#check)"/>
-      <circle cx="510" cy="426" r="302" opacity=".18"/>
-      <circle cx="500" cy="410" r="300" fill="#FBF8F3"/>
-      <circle cx="500" cy="410" r="242" fill="#F1ECE3"/>
-      <svg x="300" y="205" width="400" height="400" viewBox="0 0 ${width} ${height}">${body}</svg>
-    </svg>`)}`;
-  await image.decode();
-  return saveAsJpeg(image, { width: WIDTH, height: HEIGHT }, 0.95);
+  const dish = new Image();
+  dish.src = `data:image/svg+xml,${encodeURIComponent(
+    `<svg xmlns="http://www.w3.org/2000/svg" width="400" height="400" viewBox="0 0 ${width} ${height}">${body}</svg>`,
+  )}`;
+  await dish.decode();
+  layTable(variant);
+  pen.drawImage(dish, 300, 205);
+  const small = smallPen.canvas;
+  smallPen.drawImage(pen.canvas, 0, 0, small.width, small.height);
+  return { photo: jpegOf(pen), thumbnail: jpegOf(smallPen) };
 }
