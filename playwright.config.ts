@@ -20,7 +20,10 @@ export default defineConfig({
     timezoneId: 'Europe/Lisbon',
     actionTimeout: 20_000,
     contextOptions: { reducedMotion: 'reduce' },
-    launchOptions: chromiumOptions(),
+    // A test's page does not live long enough to repay the optimising compilers.
+    launchOptions: chromiumOptions(
+      '--js-flags=--no-opt --no-maglev --no-wasm-tier-up --no-wasm-dynamic-tiering',
+    ),
   },
   webServer: running
     ? undefined

@@ -1,6 +1,7 @@
 import { expect, test } from './support/app';
 import { expectAccessible } from './support/axe';
 import { dishesAt, HERE, THREE_PLACES } from './support/places';
+import { settled } from './support/taps';
 
 const PLACES = [
   ...THREE_PLACES,
@@ -29,7 +30,7 @@ async function visit(app, ...steps) {
     await (typeof step === 'function'
       ? step()
       : app.button(step).first().click());
-    await app.page.waitForTimeout(250);
+    await settled(app.page);
     if (closesSheet) {
       await expect(app.page.locator('#root :focus')).toHaveCount(1);
     } else if (!WAYS_BACK.includes(step)) {

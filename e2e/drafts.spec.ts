@@ -1,5 +1,5 @@
 import { expect, test } from './support/app';
-import { photoFile, shownWidths } from './support/photos';
+import { holdPictures, photoFile, shownWidths } from './support/photos';
 
 test('leaving asks first, and a kept draft waits in the Journal without a pin', async ({
   app,
@@ -23,14 +23,17 @@ test('leaving asks first, and a kept draft waits in the Journal without a pin', 
 
 test('a draft kept while its photos are still arriving has them all', async ({
   app,
+  page,
 }) => {
-  const photo = await photoFile({ width: 4032, height: 3024 });
+  const photo = await photoFile();
   await app.open();
+  const release = await holdPictures(page);
   await app.button('Add entry').click();
   await app.pick(app.button('Choose photos'), Array(6).fill(photo));
   await expect(app.button('Save')).toBeDisabled();
   await app.button('Cancel').click();
   await app.button('Keep as a draft').click();
+  await release();
   await app.tab('Journal');
   await app.button(/^Unnamed dish/).click();
   await expect(app.button(/^Photo \d/)).toHaveCount(6);
@@ -59,8 +62,9 @@ test('photos that were being added when the app was killed carry on, and a lost 
   app,
   page,
 }) => {
-  const photo = await photoFile({ width: 4032, height: 3024 });
+  const photo = await photoFile();
   await app.open();
+  await holdPictures(page, 3);
   await app.button('Add entry').click();
   await app.pick(app.button('Choose photos'), Array(6).fill(photo));
   await app.button(/^Photo 1/).waitFor();

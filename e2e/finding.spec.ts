@@ -158,11 +158,11 @@ test('a tablet shows the detail beside the list, and places beside the map', asy
 
 test('a date range keeps the meals inside it', async ({ app, page }) => {
   await app.button('Filter and sort').click();
-  for (const [end, daysAgo] of Object.entries({ From: 40, To: 10 })) {
+  for (const [end, day] of Object.entries({
+    From: '2026-12-11',
+    To: '2027-01-10',
+  })) {
     await app.button(`${end}: Any date`).click();
-    const day = new Date(Date.now() - daysAgo * 86_400_000)
-      .toISOString()
-      .slice(0, 10);
     await page.locator('dialog input').fill(day);
     await app.button('OK').click();
   }

@@ -37,7 +37,7 @@ test('taps: the whole want-to-try list in 2, and its places can be removed toget
   expect(await taps()).toBe(2);
   await expectAccessible(page);
 
-  await wishes.first().click({ delay: 900 });
+  await app.holdToSelect(wishes.first());
   await app.button('Select all').click();
   await app.heading('2 selected').waitFor();
   await app.button('Remove').click();

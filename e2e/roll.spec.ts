@@ -1,7 +1,7 @@
 import { FIXED_VENUES } from '../dev/fakes/placeSearch';
 import { expect, test } from './support/app';
 import { expectAccessible } from './support/axe';
-import { photoFile } from './support/photos';
+import { holdPictures, photoFile } from './support/photos';
 import { dishesAt, NORTH } from './support/places';
 
 const settings = { food: 'fixed', venues: 'fixed' };
@@ -243,10 +243,12 @@ test('200 photos show their progress, and stopping keeps the meals so far', asyn
   page,
 }) => {
   await app.open({ settings });
+  const release = await holdPictures(page, 10);
   await addFromPhotos(app, oneADay(200));
   await meal(app, '· 1 Mar').card.waitFor({ timeout: 90_000 });
   await expect(app.text(/^\d+ of 200 photos/)).toBeVisible();
   await app.button('Stop').click();
+  await release();
   const report = await app.text(/^You stopped/).textContent();
   const kept = 200 - Number(/\d+/.exec(report));
   await expect(app.button(`Save 0 of ${kept}`)).toBeVisible();

@@ -2,13 +2,22 @@ import { expect, test } from './support/app';
 import { expectAccessible } from './support/axe';
 import { dishesAt, NORTH, THREE_PLACES } from './support/places';
 
-async function doubleTap(page, control) {
+/** The page times the pause itself, so a busy machine cannot stretch it into two separate taps. */
+async function doubleTap(control) {
   await control.hover();
-  for (const pause of [0, 150]) {
-    await page.waitForTimeout(pause);
-    await page.mouse.down();
-    await page.mouse.up();
-  }
+  await control.evaluate(async element => {
+    const { x, y, width, height } = element.getBoundingClientRect();
+    const [clientX, clientY] = [x + width / 2, y + height / 2];
+    const tap = () =>
+      document
+        .elementFromPoint(clientX, clientY)
+        .dispatchEvent(
+          new MouseEvent('click', { bubbles: true, clientX, clientY }),
+        );
+    tap();
+    await new Promise(resolve => setTimeout(resolve, 150));
+    tap();
+  });
 }
 
 test('taps: retagging 30 search results takes at most six, and one undoes it', async ({
@@ -49,7 +58,7 @@ test('entries picked by a long press or the menu are moved, redated and deleted'
 }) => {
   await app.open({ places: THREE_PLACES, settings: { venues: 'fixed' } });
   await app.tab('Journal');
-  await app.button(/^Lunch/).click({ delay: 800 });
+  await app.holdToSelect(app.button(/^Lunch/));
   await app.checkbox(/^Tiramisu/).click();
   await app.button('Move').click();
   await app
@@ -66,7 +75,7 @@ test('entries picked by a long press or the menu are moved, redated and deleted'
   await app.sheet().getByLabel('New date').fill('2025-04-03');
   await app.button('OK').click();
 
-  await app.button(/^Padaria Azul Lunch · 3 Apr 2025/).click({ delay: 800 });
+  await app.holdToSelect(app.button(/^Padaria Azul Lunch · 3 Apr 2025/));
   await app.button('Delete').click();
   await expect(app.heading('Delete 2 entries?')).toBeVisible();
   await app.button('Delete').click();
@@ -82,14 +91,14 @@ test('a double tap is one action, on Delete and on Restore', async ({
   for (const dish of [/^Lunch/, /^Tiramisu/]) {
     await app.button(dish).click();
     await app.button('Delete').click();
-    await doubleTap(page, app.sheet().getByRole('button', { name: 'Delete' }));
+    await doubleTap(app.sheet().getByRole('button', { name: 'Delete' }));
     expect(await page.getByText('The maps app opens').count()).toBe(0);
     await expect(app.heading('Journal')).toBeVisible();
   }
 
   await app.tab('Settings');
   await app.button(/^Recently deleted/).click();
-  await doubleTap(page, app.button('Restore Tiramisu'));
+  await doubleTap(app.button('Restore Tiramisu'));
   await app.button('Back').click();
   await app.tab('Journal');
   await expect(app.button(/ stars/)).toHaveCount(2);

@@ -1,6 +1,7 @@
 import { STAND_IN_PATH, tokenFor, WIPE_PATH } from '../dev/cloud/standIn';
 import { appOn, expect, test } from './support/app';
 import { expectAccessible } from './support/axe';
+import { shiftCalendar } from './support/calendar';
 import { photoFile } from './support/photos';
 
 const expectSynced = app => expect(app.text(/^Synced$/)).toBeVisible();
@@ -174,7 +175,7 @@ test('it asks before uploading to another account or to an emptied cloud', async
   await expect(
     app.text('Google Drive is not showing your journal'),
   ).toBeVisible();
-  await page.clock.setSystemTime(Date.now() + 6 * 60_000);
+  await page.evaluate(shiftCalendar, 6 * 60_000);
   await app.button('Sync now').click();
   await expect(app.sheet()).toContainText(
     'The copy in Google Drive was erased',

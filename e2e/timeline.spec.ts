@@ -8,8 +8,9 @@ const on = (day, dish) => ({
   daysAgo: (Date.parse(TODAY) - Date.parse(day)) / 86_400_000,
 });
 
-test.beforeEach(async ({ app, page }) => {
-  await page.clock.setSystemTime(`${TODAY}T12:00Z`);
+test.use({ startsAt: `${TODAY}T12:00Z` });
+
+test.beforeEach(async ({ app }) => {
   await app.open({
     places: [
       dishesAt(

@@ -20,8 +20,8 @@ const PLACES = [
   placeAt(2500, 'Marisqueira', ['Amêijoas', 5]),
 ];
 
-async function openStudio({ page, open }, places?) {
-  await open({ settings: { position: HERE }, places });
+async function openStudio({ page, prepare }, places?) {
+  await prepare({ settings: { position: HERE }, places });
   await page.goto('/');
   const phone = appOn(page.frameLocator('iframe[title=Phone]'));
   await phone.button('Add entry').waitFor({ timeout: 90_000 });

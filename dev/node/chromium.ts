@@ -10,7 +10,7 @@ const NAMES = [
 ];
 
 /** How Playwright starts the system's Chromium: from `CHROMIUM_PATH`, or else from PATH. */
-export function chromiumOptions() {
+export function chromiumOptions(...args: string[]) {
   const folders: string[] = process.env.PATH?.split(delimiter) ?? [];
   const executablePath =
     process.env.CHROMIUM_PATH ??
@@ -22,5 +22,5 @@ export function chromiumOptions() {
       'Chromium is not on PATH. Install it, or set CHROMIUM_PATH.',
     );
   }
-  return { executablePath, args: ['--disable-gpu', '--disable-quic'] };
+  return { executablePath, args: ['--disable-gpu', '--disable-quic', ...args] };
 }

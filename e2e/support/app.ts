@@ -1,4 +1,5 @@
 import { test as base, expect } from '@playwright/test';
+import { shiftCalendar } from './calendar';
 import { watchDatabase, withPatientTaps } from './taps';
 
 export { expect };
@@ -25,8 +26,8 @@ export function appOn(page, device = 'first') {
         .filter({ visible: true }),
     tab: name => byRole('tab')(name).click(),
 
-    /** Starts the app with preview `settings`, after adding `places` or running another errand. */
-    async open({
+    /** For the next start: preview `settings`, and `places` to add or another errand to run. */
+    async prepare({
       settings = {},
       places,
       errand = places && { kind: 'places', places },
@@ -41,6 +42,10 @@ export function appOn(page, device = 'first') {
           item,
         );
       }
+    },
+
+    async open(preparation) {
+      await app.prepare(preparation);
       await page.goto(`/?device=${device}`);
       await byRole('tab')('Map').waitFor({ timeout: 90_000 });
     },
@@ -63,6 +68,14 @@ export function appOn(page, device = 'first') {
         control.click(),
       ]);
       await chooser.setFiles(files);
+    },
+
+    /** Presses and holds a control until selecting has begun. */
+    async holdToSelect(control) {
+      await control.hover();
+      await page.mouse.down();
+      await app.heading(/^\d+ selected/).waitFor();
+      await page.mouse.up();
     },
 
     async fromMapMenu(item) {
@@ -105,8 +118,14 @@ export function appOn(page, device = 'first') {
 
 /** Every test also fails on an uncaught error, or a request to an outside host. */
 export const test = base.extend({
-  async context({ context, baseURL }, run) {
+  // What passes today must pass on any day, at any hour.
+  startsAt: ['2027-01-20T12:00Z', { option: true }],
+  async context({ context, baseURL, startsAt }, run) {
     const faults = [];
+    await context.addInitScript(
+      shiftCalendar,
+      Date.parse(startsAt) - Date.now(),
+    );
     await context.addInitScript(watchDatabase);
     context.on('weberror', error => faults.push(error.error().stack));
     context.on('request', request => {

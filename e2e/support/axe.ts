@@ -1,25 +1,32 @@
 import { expect } from '@playwright/test';
-import axe from 'axe-core';
+import { settled } from './taps';
+
+// The themes differ in colour alone, so the other rules run once.
+const RULES = {
+  dark: { runOnly: ['color-contrast', 'link-in-text-block'] },
+  light: {},
+};
 
 /** Fails on any serious or critical fault in what is showing, in either theme. */
 export async function expectAccessible(page) {
   if (!(await page.evaluate(() => 'axe' in globalThis))) {
-    await page.evaluate(axe.source);
+    await page.addScriptTag({ path: require.resolve('axe-core/axe.min.js') });
   }
-  for (const colorScheme of ['dark', 'light']) {
+  for (const [colorScheme, rules] of Object.entries(RULES)) {
     await page.emulateMedia({ colorScheme });
+    await settled(page);
     // Polled, so that a sheet that is still sliding in is judged once it rests.
     await expect
-      .poll(() => page.evaluate(findFaults), { message: `axe, ${colorScheme}` })
+      .poll(() => page.evaluate(findFaults, rules), {
+        message: `axe, ${colorScheme}`,
+      })
       .toEqual([]);
   }
 }
 
-async function findFaults() {
-  await new Promise(resolve =>
-    requestAnimationFrame(() => setTimeout(resolve)),
-  );
+async function findFaults(rules) {
   const { violations } = await globalThis.axe.run({
+    ...rules,
     resultTypes: ['violations'],
   });
   return violations

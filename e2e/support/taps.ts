@@ -25,6 +25,17 @@ async function untilRead() {
   }
 }
 
+/** Waits until the page has drawn two frames in a row with nothing left to read. */
+export const settled = page =>
+  page.evaluate(async () => {
+    for (let quiet = 0; quiet < 2;) {
+      await new Promise(resolve =>
+        requestAnimationFrame(() => setTimeout(resolve)),
+      );
+      quiet = globalThis.unanswered ? 0 : quiet + 1;
+    }
+  });
+
 /**
  * A tap reads for up to 100 ms before it opens a screen. This locator's taps wait for that,
  * so that the next step cannot find a namesake on the screen that is being left.
