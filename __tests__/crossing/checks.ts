@@ -37,9 +37,11 @@ export async function expectScreensToAgree(core) {
       journal,
       listing({ shelf: 'wish', tagKeys }),
     );
-    expect(await countPins(journal, { ...ALL_PINS, tagKeys }, WORLD)).toBe(
-      visited.size + wishes.length,
-    );
+    for (const bounds of [WORLD, undefined]) {
+      expect(await countPins(journal, { ...ALL_PINS, tagKeys }, bounds)).toBe(
+        visited.size + wishes.length,
+      );
+    }
   }
 
   const entries = await shownEntries(core);

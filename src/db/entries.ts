@@ -5,6 +5,7 @@ import type {
   EntrySummary,
   TagKind,
 } from '@/types/journal';
+import { PHOTO_JSON, photoFrom } from './photos/covers';
 import { photosOfEntries } from './photos/photos';
 import { findPlace } from './places/places';
 import { readRecord } from './records';
@@ -13,8 +14,7 @@ import { tagsOfEntries } from './tags';
 
 const SUMMARY = `entries.id, dishName, rating, eatenAt, utcOffset, priceAmount, currency, loggedAt AS createdAt,
   placeId, name, city, lat, lng,
-  (SELECT json_object('id', id, 'width', width, 'height', height, 'fingerprint', fingerprint, 'localUri', localUri)
-   FROM photos LEFT JOIN photo_files USING (id) WHERE entryId = entries.id ORDER BY position, id) AS cover,
+  (SELECT ${PHOTO_JSON} FROM photos WHERE entryId = entries.id ORDER BY position, id) AS cover,
   (SELECT json_group_array(json_array(searchText, kind, key, name, color))
    FROM entry_tags CROSS JOIN tags ON key = tagKey WHERE entryId = entries.id) AS links`;
 
@@ -54,7 +54,7 @@ function summaryOf(row: SummaryRow): EntrySummary {
     priceAmount,
     currency,
     place: { id: row.placeId, name, city, lat, lng },
-    cover: row.cover ? JSON.parse(row.cover) : null,
+    cover: photoFrom(row.cover),
     tags: ofKind('tag'),
     people: ofKind('person'),
   };

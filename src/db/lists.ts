@@ -12,21 +12,21 @@ import { selectTips, tagsOfTips } from './tips';
 
 const DISHES_NAMED = 3;
 
-const WITH_PLACE = {
-  places: 'CROSS JOIN places ON places.id = value',
-  entries:
-    'CROSS JOIN entries ON entries.id = value CROSS JOIN places ON places.id = placeId',
+const PLACE_ID = {
+  places: 'value',
+  entries: '(SELECT placeId FROM entries WHERE entries.id = value)',
 };
 
 /** Those of a list that are at home, and those at a dropped pin, which may be someone else's. */
 export async function privateAmong(db: Sql, { of, ids }: ListToExport) {
   const row = await db.get<{ home: string; dropped: string }>(
-    `SELECT json_group_array(value) FILTER (WHERE places.isHome) AS home,
-       json_group_array(value) FILTER (WHERE externalId IS NULL AND NOT places.isHome) AS dropped
-     FROM json_each(?) ${WITH_PLACE[of]}`,
+    `SELECT json_group_array(key) FILTER (WHERE isHome) AS home, json_group_array(key) FILTER (WHERE NOT isHome) AS dropped
+     FROM json_each(?) CROSS JOIN places INDEXED BY private_places ON places.id = ${PLACE_ID[of]}
+     WHERE isHome OR externalId IS NULL`,
     [listOf(ids)],
   );
-  const setOf = (json = '[]') => new Set<string>(JSON.parse(json));
+  const setOf = (json = '[]') =>
+    new Set((JSON.parse(json) as number[]).map(index => ids[index] ?? ''));
   return { home: setOf(row?.home), dropped: setOf(row?.dropped) };
 }
 
@@ -34,14 +34,17 @@ export async function listedPlaces(
   db: Sql,
   ids: readonly string[],
 ): Promise<ListedPlace[]> {
-  const rows = await db.all<{ id: string; dishes: string }>(
-    `SELECT id, ${dishesToOrder(DISHES_NAMED)} AS dishes FROM places WHERE id IN ${LIST} AND entryCount`,
-    [listOf(ids)],
-  );
+  const [rows, places] = await Promise.all([
+    db.all<{ id: string; dishes: string }>(
+      `SELECT id, ${dishesToOrder(DISHES_NAMED)} AS dishes FROM places WHERE id IN ${LIST} AND entryCount`,
+      [listOf(ids)],
+    ),
+    placesWithTagNames(db, ids),
+  ]);
   const dishes = new Map(
     rows.map(row => [row.id, JSON.parse(row.dishes) as { dishName: string }[]]),
   );
-  return (await placesWithTagNames(db, ids)).map(place => ({
+  return places.map(place => ({
     ...place,
     kind: 'place',
     toOrder: dishes.get(place.id)?.map(dish => dish.dishName) ?? [],

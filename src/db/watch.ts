@@ -16,7 +16,7 @@ export const latestWhereabouts = (db: Sql): Promise<Point | null> =>
 export function nearestFavouriteIds(db: Sql, centre: Point, limit: number) {
   const order = nearestFirst(centre);
   return db.column<string>(
-    `SELECT id FROM places WHERE ${ON_WATCH} ORDER BY ${order.sql}, id LIMIT ?`,
+    `SELECT id FROM places INDEXED BY places_by_position WHERE ${ON_WATCH} ORDER BY ${order.sql}, id LIMIT ?`,
     [...order.params, limit],
   );
 }

@@ -80,14 +80,15 @@ export async function placesWithTagNames(
   ids: readonly string[],
 ): Promise<(Place & { tagNames: string[] })[]> {
   const list = listOf(ids);
-  const tags = await db.all<{ placeId: string; name: string }>(
-    `SELECT placeId, name FROM place_tags CROSS JOIN tags ON key = tagKey
-     WHERE placeId IN ${LIST} AND kind = 'tag' ORDER BY searchText`,
-    [list],
-  );
+  const [tags, places] = await Promise.all([
+    db.all<{ placeId: string; name: string }>(
+      `SELECT placeId, name FROM place_tags CROSS JOIN tags ON key = tagKey
+       WHERE placeId IN ${LIST} AND kind = 'tag' ORDER BY searchText`,
+      [list],
+    ),
+    selectPlaces(db, clause(`id IN ${LIST}`, list), clause('name, id')),
+  ]);
   const byPlace = groupedBy(tags, tag => tag.placeId);
-  const where = clause(`id IN ${LIST}`, list);
-  const places = await selectPlaces(db, where, clause('name, id'));
   return places.map(place => ({
     ...place,
     tagNames: byPlace.get(place.id)?.map(tag => tag.name) ?? [],

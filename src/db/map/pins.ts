@@ -1,7 +1,12 @@
 import { cornersOf } from '@/rules/geo';
 import type { Bounds, Point } from '@/types/geo';
 import type { PinFilter, PinGroup } from '@/types/pins';
-import { BY_CITY, citiesMatching, placesMatching } from '../places/placeLists';
+import {
+  BY_CITY,
+  citiesMatching,
+  placesMatching,
+  storedCells,
+} from '../places/placeLists';
 import {
   HAS_PIN,
   inBounds,
@@ -18,6 +23,9 @@ const pinned = (filter: PinFilter, bounds?: Bounds) =>
     placesMatching(filter),
   ]);
 
+const sourceIn = ({ city }: PinFilter, bounds?: Bounds) =>
+  bounds && !city ? 'places INDEXED BY places_by_position' : BY_CITY;
+
 /** The pins in `bounds`, grouped by squares that are `cell` grid steps wide. */
 export async function pinGroups(
   db: Sql,
@@ -32,7 +40,7 @@ export async function pinGroups(
      FROM (
        SELECT count(*) AS count, min(rowid) AS sample, avg(lat) AS lat, avg(lng) AS lng,
          min(lat) AS south, max(lat) AS north, min(lng) AS west, max(lng) AS east
-       FROM places WHERE ${where.sql} GROUP BY mapX / ?, mapY / ?
+       FROM ${sourceIn(filter, bounds)} WHERE ${where.sql} GROUP BY (mapX / ? << 32) + mapY / ?
      ) cells CROSS JOIN places ON places.rowid = sample`,
     [...where.params, cell, cell],
   );
@@ -56,10 +64,13 @@ export async function pinCorners(db: Sql, filter: PinFilter): Promise<Point[]> {
 
 export function countPins(db: Sql, filter: PinFilter, bounds?: Bounds) {
   const where = pinned(filter, bounds);
-  return db.count(
-    `SELECT count(*) FROM ${bounds ? 'places' : BY_CITY} WHERE ${where.sql}`,
-    where.params,
-  );
+  const stored = !bounds && storedCells(filter);
+  return stored
+    ? db.count(`SELECT sum(count) FROM (${stored.sql})`)
+    : db.count(
+        `SELECT count(*) FROM ${sourceIn(filter, bounds)} WHERE ${where.sql}`,
+        where.params,
+      );
 }
 
 export function citiesOutside(db: Sql, filter: PinFilter, bounds: Bounds) {

@@ -4,6 +4,13 @@ import { LIST, listOf, type Sql } from '../sql';
 const PHOTO = 'photos.id, width, height, fingerprint, localUri';
 const WITH_FILE = 'LEFT JOIN photo_files ON photo_files.id = photos.id';
 
+/** SQL for the `Photo` that a row of `photos` is, as JSON. */
+export const PHOTO_JSON = `json_object('id', photos.id, 'width', width, 'height', height, 'fingerprint', fingerprint,
+  'localUri', (SELECT localUri FROM photo_files WHERE id = photos.id))`;
+
+export const photoFrom = (json: string | null): Photo | null =>
+  json ? JSON.parse(json) : null;
+
 /** Gives each row the photo that its `photoId` names. */
 export async function withCovers<Row extends { photoId: string | null }>(
   db: Sql,

@@ -10,7 +10,7 @@ import type {
   VisitDish,
 } from '@/types/places';
 import { groupedBy } from '@/utils/collections';
-import { withCovers } from '../photos/covers';
+import { PHOTO_JSON, photoFrom } from '../photos/covers';
 import { LIST, listOf, type Sql } from '../sql';
 
 const BILLS_AVERAGED = 20;
@@ -46,20 +46,20 @@ export async function gatherDishes(
   const shown = [...all].flatMap(([verdict, dishes]) =>
     dishes.slice(0, limits[verdict]),
   );
-  const dishes = await withCovers(
-    db,
-    await db.all<Omit<GatheredDish, 'cover'> & { photoId: string | null }>(
-      `SELECT entries.id, dishName, coalesce(body ->> 'notes', '') AS notes,
+  const rows = shown.length
+    ? await db.all<Omit<GatheredDish, 'cover'> & { cover: string | null }>(
+        `SELECT entries.id, dishName, coalesce(body ->> 'notes', '') AS notes,
          value ->> 'timesHad' AS timesHad, value ->> 'mean' AS mean,
-         (SELECT photos.id FROM entries same INDEXED BY entries_by_place
+         (SELECT ${PHOTO_JSON} FROM entries same INDEXED BY entries_by_place
           CROSS JOIN photos ON entryId = same.id
           WHERE same.placeId = entries.placeId AND same.dishKey = entries.dishKey
-          ORDER BY same.eatenAt DESC, position LIMIT 1) AS photoId
+          ORDER BY same.eatenAt DESC, position LIMIT 1) AS cover
        FROM json_each(?) shown CROSS JOIN entries ON entries.rowid = value ->> 'latest'
        ${WITH_RECORD} ORDER BY shown.key`,
-      [JSON.stringify(shown)],
-    ),
-  );
+        [JSON.stringify(shown)],
+      )
+    : [];
+  const dishes = rows.map(row => ({ ...row, cover: photoFrom(row.cover) }));
   const section = (verdict: Verdict) => ({
     count: all.get(verdict)?.length ?? 0,
     dishes: dishes.filter(dish => verdictOn(dish.mean) === verdict),
@@ -102,32 +102,34 @@ export async function withGlances(
   db: Sql,
   places: readonly Place[],
 ): Promise<PlaceGlance[]> {
-  const rows = places.length
+  const visited = places.flatMap(place => (place.entryCount ? place.id : []));
+  const rows = visited.length
     ? await db.all<{
+        id: string;
         toOrder: string;
-        lastDay: string | null;
-        photoId: string | null;
+        lastDay: string;
+        cover: string | null;
       }>(
-        `SELECT ${dishesToOrder(1)} AS toOrder,
+        `SELECT id, ${dishesToOrder(1)} AS toOrder,
            (SELECT day FROM ${AT_PLACE} WHERE placeId = places.id ORDER BY eatenAt DESC LIMIT 1) AS lastDay,
-           (SELECT photos.id FROM entries CROSS JOIN photos ON entryId = entries.id
-            WHERE placeId = places.id ORDER BY rating DESC, eatenAt DESC, position LIMIT 1) AS photoId
-         FROM (SELECT key, value AS id FROM json_each(?)) places ORDER BY key`,
-        [listOf(places.map(place => place.id))],
+           (SELECT ${PHOTO_JSON} FROM entries CROSS JOIN photos ON entryId = entries.id
+            WHERE placeId = places.id ORDER BY rating DESC, eatenAt DESC, position LIMIT 1) AS cover
+         FROM (SELECT value AS id FROM json_each(?)) places`,
+        [listOf(visited)],
       )
     : [];
-  const extras = await withCovers(db, rows);
-  return places.map((place, index) => {
+  const byId = new Map(rows.map(row => [row.id, row]));
+  return places.map(place => {
     const {
       toOrder = '[]',
       lastDay = null,
       cover = null,
-    } = extras[index] ?? {};
+    } = byId.get(place.id) ?? {};
     return {
       ...place,
       toOrder: JSON.parse(toOrder)[0] ?? null,
       lastDay,
-      cover,
+      cover: photoFrom(cover),
     };
   });
 }

@@ -1,33 +1,38 @@
 import { type CityCell, citiesOf } from '@/rules/places/cities';
-import { orderInUse } from '@/rules/places/listing';
+import { isNarrowed, orderInUse } from '@/rules/places/listing';
 import { meanRating } from '@/rules/rating';
 import { cuisinesOf } from '@/rules/venues/venueDetails';
 import type { CityArea, PlaceListing, PlaceShelf } from '@/types/places';
 import type { PinFilter } from '@/types/pins';
 import { groupedBy } from '@/utils/collections';
+import { allOf, type Clause, clause, containing, type Sql } from '../sql';
+import { LATEST, STANDING, standingSql } from '../views/places';
+import { DEGREE_UNITS } from '../views/placeSummaries';
 import {
   COUNTS_AS_FAVOURITE,
   HAS_PIN,
   inBounds,
-  IS_WISH,
   nearestFirst,
   placeTagged,
   selectPlaces,
-  withWords,
+  withRowids,
 } from './places';
-import { allOf, type Clause, clause, containing, type Sql } from '../sql';
+import { withWords } from './placeWords';
 
 export const BY_CITY = 'places INDEXED BY places_by_city';
-const LATEST = 'coalesce(lastEatenAt, createdAt)';
 
-// Each shelf names its half of places_by_city, so that places to try never slow the other lists.
-const VISITED = '(entryCount > 0)';
-const EITHER = clause(`${VISITED} IN (0, 1)`);
+/** A filter may bring what `fewWithWords` gave for its text, and then no other place is read. */
+export type Narrowed<Filter> = Filter & { few?: number[] | null };
 
-const SHELVES: Record<PlaceShelf, Clause> = {
-  been: clause(`${VISITED} = 1`),
-  wish: clause(`${VISITED} = 0 AND (${IS_WISH.sql}) IS TRUE`),
-  favourite: allOf([EITHER, COUNTS_AS_FAVOURITE]),
+const sourceOf = ({ few }: Narrowed<PinFilter>) =>
+  few ? 'places NOT INDEXED' : BY_CITY;
+
+// Each shelf names its part of places_by_city, so that places to try never slow the list of those visited.
+const STANDINGS: Record<PlaceShelf | 'pinned', number[]> = {
+  been: [STANDING.been],
+  wish: [STANDING.wish],
+  pinned: [STANDING.wish, STANDING.been],
+  favourite: Object.values(STANDING),
 };
 
 const inCity = ({ name, countryCode, bounds }: CityArea) =>
@@ -43,10 +48,13 @@ export const placesMatching = ({
   cuisine,
   text = '',
   tagKeys,
-}: PinFilter): Clause =>
+  few,
+}: Narrowed<PinFilter>): Clause =>
   allOf([
     city && inCity(city),
-    shelf ? SHELVES[shelf] : HAS_PIN,
+    few && withRowids(few),
+    clause(`${standingSql()} IN (${STANDINGS[shelf ?? 'pinned']})`),
+    shelf === 'favourite' && COUNTS_AS_FAVOURITE,
     !!cuisine && containing("', ' || places.cuisine || ','", `, ${cuisine},`),
     withWords(text),
     placeTagged(tagKeys),
@@ -64,22 +72,48 @@ function sorting(listing: PlaceListing): Clause {
   return clause(`${best}${LATEST} DESC, rowid`);
 }
 
-export async function citiesMatching(db: Sql, where: Clause) {
+export async function citiesMatching(db: Sql, where: Clause, source = BY_CITY) {
   return citiesOf(
     await db.all<CityCell>(
       `SELECT metro AS name, countryCode, count(*) AS count, max(${LATEST}) AS latest,
          avg(lat) AS lat, avg(lng) AS lng
-       FROM ${BY_CITY} WHERE ${where.sql}
+       FROM ${source} WHERE ${where.sql}
        GROUP BY metro, countryCode, round(places.lat), round(places.lng)`,
       where.params,
     ),
   );
 }
 
-export function listPlaces(db: Sql, listing: PlaceListing, limit: number) {
+/** A query for the `CityCell`s of a filter, from the stored totals. Null when they do not cover it. */
+export function storedCells(filter: PinFilter): Clause | null {
+  if (isNarrowed(filter) || filter.shelf === 'favourite' || filter.city) {
+    return null;
+  }
+  return clause(
+    `SELECT cell ->> 0 AS name, cell ->> 1 AS countryCode, sum(count) AS count,
+       total(latSum) / sum(count) / ${DEGREE_UNITS} AS lat, total(lngSum) / sum(count) / ${DEGREE_UNITS} AS lng,
+       max((SELECT ${LATEST} FROM ${BY_CITY}
+         WHERE ${standingSql()} = +standing AND metro IS cell ->> 0 AND places.countryCode IS cell ->> 1
+           AND round(places.lat) = cell ->> 2 AND round(places.lng) = cell ->> 3 ORDER BY 1 DESC)) AS latest
+     FROM city_totals WHERE standing IN (${STANDINGS[filter.shelf ?? 'pinned']}) GROUP BY cell ORDER BY 1, 2`,
+  );
+}
+
+export async function citiesIn(db: Sql, filter: Narrowed<PinFilter>) {
+  const stored = storedCells(filter);
+  return stored
+    ? citiesOf(await db.all<CityCell>(stored.sql))
+    : citiesMatching(db, placesMatching(filter), sourceOf(filter));
+}
+
+export function listPlaces(
+  db: Sql,
+  listing: Narrowed<PlaceListing>,
+  limit: number,
+) {
   const [where, order] = [placesMatching(listing), sorting(listing)];
   const first = clause(
-    `rowid IN (SELECT rowid FROM ${BY_CITY} WHERE ${where.sql} ORDER BY ${order.sql} LIMIT ?)`,
+    `rowid IN (SELECT rowid FROM ${sourceOf(listing)} WHERE ${where.sql} ORDER BY ${order.sql} LIMIT ?)`,
     ...where.params,
     ...order.params,
     limit,

@@ -2,17 +2,9 @@ import { boundsAround, metresBetween, unitVector } from '@/rules/geo';
 import { FAVOURITE_MEAN, meanRating } from '@/rules/rating';
 import type { Bounds, Point } from '@/types/geo';
 import type { Place } from '@/types/journal';
-import { foldedWords } from '@/utils/fold';
-import {
-  allOf,
-  type Clause,
-  clause,
-  containing,
-  LIST,
-  listOf,
-  type Sql,
-} from '../sql';
+import { allOf, type Clause, clause, LIST, listOf, type Sql } from '../sql';
 import { PLACE_COLUMNS } from '../views/places';
+import { fewWithWords, withWords } from './placeWords';
 
 /** A place has a pin while it has entries or is one to try. */
 export const HAS_PIN = clause('entryCount > 0 OR wantToTry');
@@ -73,23 +65,8 @@ export function placeTagged(tagKeys: readonly string[]): Clause {
   ]);
 }
 
-/** Each word is in the place's own text, or in one of its tags or dishes. An index has the rowid but not the id. */
-export const withWords = (text: string): Clause =>
-  allOf(
-    foldedWords(text).map(word => {
-      const own = containing('places.searchText', word);
-      const tag = containing('tags.searchText', word);
-      const dish = containing('dish_totals.dishKey', word);
-      return clause(
-        `${own.sql} OR places.rowid IN (SELECT other.rowid FROM places other WHERE other.id IN (
-           SELECT placeId FROM tags CROSS JOIN place_tags ON tagKey = key WHERE ${tag.sql} UNION ALL
-           SELECT placeId FROM dish_totals CROSS JOIN entries USING (dishKey) WHERE ${dish.sql}))`,
-        ...own.params,
-        ...tag.params,
-        ...dish.params,
-      );
-    }),
-  );
+export const withRowids = (rowids: number[]): Clause =>
+  clause(`places.rowid IN ${LIST}`, listOf(rowids));
 
 /** Pinned, with one of the tags on the place itself. */
 export const ownTagged = (tagKeys: string[]): Clause =>
@@ -169,11 +146,22 @@ interface PlaceQuery {
   limit: number;
 }
 
-export function searchPlaces(
+export async function searchPlaces(
   db: Sql,
   { text, tagKeys = [], among, near, limit }: PlaceQuery,
 ) {
   const where = allOf([among, withWords(text), placeTagged(tagKeys)]);
+  const few = await fewWithWords(db, text, among);
+  if (few) {
+    // `IS TRUE` makes SQLite go by the rowids.
+    const those = allOf([
+      withRowids(few),
+      { ...where, sql: `(${where.sql}) IS TRUE` },
+    ]);
+    return few.length
+      ? selectPlaces(db, those, near && nearestFirst(near), limit)
+      : [];
+  }
   return near
     ? nearestPlaces(db, near, where, limit)
     : selectPlaces(db, where, undefined, limit);

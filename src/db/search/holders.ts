@@ -11,11 +11,12 @@ const MAX_HOLDERS = 100;
 /**
  * SQL for a JSON list with a `WordHolder` for every record that has `text`, or NULL when many may.
  * Most searches are for the start of a common word, which shows without going through the vocabulary.
+ * Null for a text with too few letters to look up.
  */
-export function holdersOf(text: string, type?: RecordType): Clause {
+export function holdersOf(text: string, type?: RecordType): Clause | null {
   const part = longestWordIn(text);
   if (!part) {
-    return clause('NULL');
+    return null;
   }
   const bits = letterBits(part);
   const ofType = type ? `AND type = '${type}'` : '';

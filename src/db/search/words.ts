@@ -1,5 +1,5 @@
 import type { FoundClass, FoundTag, WordHolder } from '@/types/search';
-import { listOf, type Sql } from '../sql';
+import { clause, listOf, type Sql } from '../sql';
 import { holdersOf } from './holders';
 
 const CLASSES = `
@@ -33,7 +33,7 @@ type Meanings = [
 /** All that the journal knows of a search's words, in one statement. */
 export async function lookUpWords(db: Sql, words: string[], phrases: string[]) {
   const named = words.map(() => 'instr(searchText, ?)').join(' OR ');
-  const holders = words.map(word => holdersOf(word));
+  const holders = words.map(word => holdersOf(word) ?? clause('NULL'));
   const [meanings = ''] = await db.column<string>(
     `SELECT json_array(json((${CLASSES})), json((${TAGS} WHERE ${named})),
        json_array(${holders.map(({ sql }) => `json(${sql})`)})) AS meanings`,

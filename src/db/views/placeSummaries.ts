@@ -1,6 +1,8 @@
 import { DAY } from '@/constants/time';
 import { LIST, listOf, type Sql } from '../sql';
+import { standingSql } from './places';
 import type { View } from './stale';
+import { counting, countRow } from './totals';
 
 /** One local day, at any two offsets, spans less than this. */
 const DAY_SPAN = 3 * DAY;
@@ -13,6 +15,15 @@ const count = (row: 'new' | 'old', sign: '+' | '-') => `
   UPDATE places SET entryCount = entryCount ${sign} 1, ratingSum = ratingSum ${sign} ${row}.rating,
     visitCount = visitCount ${sign} (${onlyDishThatDay(row)})
   WHERE id = ${row}.placeId;`;
+
+/** Positions are summed as whole numbers, so that adding and taking away leaves no crumbs. */
+export const DEGREE_UNITS = 1e9;
+
+const CITY_SUMS: [string, ...string[]] = ['count', 'latSum', 'lngSum'];
+const CITY_ROW = `VALUES (${standingSql('$.')}, json_array($.metro, $.countryCode, round($.lat), round($.lng)),
+  ±1, ±round($.lat * ${DEGREE_UNITS}), ±round($.lng * ${DEGREE_UNITS}))`;
+const whereabouts = (row: string) =>
+  `(${standingSql(row)}, ${row}metro, ${row}countryCode, ${row}lat, ${row}lng)`;
 
 async function refreshOwnTags(db: Sql, placeIds: Set<string>) {
   const list = [listOf(placeIds)];
@@ -39,6 +50,24 @@ export const PLACE_SUMMARIES: View = {
   schema: [
     `CREATE TRIGGER places_count_up AFTER INSERT ON entries BEGIN ${count('new', '+')} END`,
     `CREATE TRIGGER places_count_down AFTER DELETE ON entries BEGIN ${count('old', '-')} END`,
+
+    // The places of each city, by standing. A `cell` is its name and country, and the nearest whole degrees.
+    `CREATE TABLE city_totals (
+      standing INTEGER NOT NULL,
+      cell TEXT NOT NULL,
+      count INTEGER NOT NULL,
+      latSum INTEGER NOT NULL,
+      lngSum INTEGER NOT NULL,
+      PRIMARY KEY (standing, cell)
+    ) STRICT, WITHOUT ROWID`,
+    ...counting('city_totals', ['standing', 'cell'], CITY_SUMS, {
+      places: CITY_ROW,
+    }),
+    `CREATE TRIGGER city_totals_move AFTER UPDATE OF entryCount, wantToTry, metro, countryCode, lat, lng ON places
+     WHEN ${whereabouts('old.')} IS NOT ${whereabouts('new.')} BEGIN
+      ${countRow('city_totals', CITY_SUMS, CITY_ROW, 'old')}
+      ${countRow('city_totals', CITY_SUMS, CITY_ROW, 'new')}
+    END`,
 
     // A place's own tags (own = 1) together with those of its entries.
     `CREATE TABLE place_tags (

@@ -16,6 +16,14 @@ import { countWords, type StaleSet, type View } from './stale';
 
 export const PLACE_COLUMNS = fieldColumns('place', ['mergedInto']);
 
+export const STANDING = { offTheMap: 0, wish: 1, been: 2 };
+
+/** SQL for a place's `STANDING`. `row` is what goes before its columns' names. */
+export const standingSql = (row = '') =>
+  `iif(${row}entryCount, ${STANDING.been}, ${row}wantToTry)`;
+
+export const LATEST = 'coalesce(lastEatenAt, createdAt)';
+
 const OWN_COLUMNS = [
   ...PLACE_COLUMNS.names,
   ...['x', 'y', 'z', 'mapX', 'mapY', 'searchText', 'worthKeeping'],
@@ -105,10 +113,12 @@ export const PLACES: View = {
     ) STRICT`,
     // Holds all that clustering and the heat map read.
     `CREATE INDEX places_by_position
-      ON places (lat, lng, mapX, mapY, entryCount, visitCount, ratingSum, wantToTry)`,
+      ON places (lat, lng, mapX, mapY, entryCount, visitCount, ratingSum, wantToTry, isFavorite)`,
     // Holds all that the lists count, sort and search by.
-    `CREATE INDEX places_by_city ON places (entryCount > 0, metro, countryCode, round(lat), round(lng),
-      lat, lng, entryCount, visitCount, wantToTry, isFavorite, closed, ratingSum, lastEatenAt, createdAt, searchText)`,
+    `CREATE INDEX places_by_city ON places (${standingSql()}, metro, countryCode, round(lat), round(lng),
+      ${LATEST} DESC, lat, lng, mapX, mapY, entryCount, wantToTry, isFavorite, closed, ratingSum,
+      lastEatenAt, createdAt, searchText, id)`,
+    'CREATE INDEX private_places ON places (id, isHome) WHERE isHome OR externalId IS NULL',
     `CREATE INDEX places_by_cuisine ON places (cuisine, entryCount, ratingSum, wantToTry)
       WHERE cuisine IS NOT NULL`,
     'CREATE INDEX places_by_venue ON places (externalId) WHERE externalId IS NOT NULL',

@@ -4,34 +4,34 @@ export const dropAtZero = (table: string, keys: string[], count: string) =>
     DELETE FROM ${table} WHERE (${keys}) = (${keys.map(key => `new.${key}`)});
   END`;
 
+type Row = 'new' | 'old';
+
+/** SQL that adds to `table` what the new row brings, or takes away what the old one brought. */
+export const countRow = (
+  table: string,
+  sums: string[],
+  rows: string,
+  row: Row,
+) =>
+  `INSERT INTO ${table} ${rows.replaceAll('$', row).replaceAll('±', row === 'old' ? '-' : '')}
+   ON CONFLICT DO UPDATE SET ${sums.map(sum => `${sum} = ${sum} + excluded.${sum}`)};`;
+
 /**
- * Triggers that keep the `sums` of `table` by its `keys`. The first sum is the count. `sources` gives
- * the rows to add for a row `$` of each table, with `±` before each sum.
+ * Triggers that keep the `sums` of `table` by its `keys`, as rows come and go. The first sum is the
+ * count. `sources` gives the rows to add for a row `$` of each table, with `±` before each sum.
  */
-export function counting(
+export const counting = (
   table: string,
   keys: string[],
   sums: [string, ...string[]],
   sources: Record<string, string>,
-) {
-  const add = sums.map(sum => `${sum} = ${sum} + excluded.${sum}`);
-  const trigger = (
-    source: string,
-    rows: string,
-    event: string,
-    row: string,
-    sign: string,
-  ) =>
-    `CREATE TRIGGER ${table}_${row}_${source} AFTER ${event} ON ${source} BEGIN
-      INSERT INTO ${table} ${rows.replaceAll('$', row).replaceAll('±', sign)} ON CONFLICT DO UPDATE SET ${add};
-    END`;
-  return Object.entries(sources)
-    .flatMap(([source, rows]) => [
-      trigger(source, rows, 'INSERT', 'new', ''),
-      trigger(source, rows, 'DELETE', 'old', '-'),
-    ])
-    .concat(dropAtZero(table, keys, sums[0]));
-}
+) => [
+  ...Object.entries(sources).flatMap(([source, rows]) => [
+    `CREATE TRIGGER ${table}_up_${source} AFTER INSERT ON ${source} BEGIN ${countRow(table, sums, rows, 'new')} END`,
+    `CREATE TRIGGER ${table}_down_${source} AFTER DELETE ON ${source} BEGIN ${countRow(table, sums, rows, 'old')} END`,
+  ]),
+  dropAtZero(table, keys, sums[0]),
+];
 
 /** A table of entry counts and rating sums by a column of `entries`. */
 export const entryTotals = (table: string, key: string) => [

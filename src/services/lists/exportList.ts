@@ -1,4 +1,5 @@
 import { listedEntries, listedPlaces, listedTips } from '@/db/lists';
+import type { Sql } from '@/db/sql';
 import { LIST_WRITERS, listFileName } from '@/rules/lists/listFiles';
 import { preferencesAtom } from '@/store/atoms/preferences';
 import type { ListItem, ListOptions, ListToExport } from '@/types/lists';
@@ -9,6 +10,14 @@ const PAGE_SIZE = 500;
 
 /** Android cannot hand another app much more than this as text, so a longer list goes as a text file. */
 const MAX_MESSAGE_LENGTH = 50_000;
+
+async function placesAndTips(db: Sql, ids: readonly string[]) {
+  const places = await listedPlaces(db, ids);
+  return [
+    ...places,
+    ...(places.length < ids.length ? await listedTips(db, ids) : []),
+  ];
+}
 
 /** Every preview and file is made from these, so this is the one place that keeps things back. */
 export async function listItems(
@@ -27,10 +36,9 @@ export async function listItems(
             photos: [],
             caloriesEstimate: hideCalories ? null : entry.caloriesEstimate,
           }))
-      : [
-          ...(await listedPlaces(journal, ids)).filter(place => !place.isHome),
-          ...(await listedTips(journal, ids)),
-        ];
+      : (await placesAndTips(journal, ids)).filter(
+          item => item.kind === 'tip' || !item.isHome,
+        );
   const byId = groupedBy(items, item => item.id);
   return ids
     .flatMap(id => byId.get(id) ?? [])

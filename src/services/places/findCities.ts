@@ -1,5 +1,4 @@
-import { citiesMatching } from '@/db/places/placeLists';
-import { HAS_PIN } from '@/db/places/places';
+import { citiesIn } from '@/db/places/placeLists';
 import type { CityCount } from '@/types/places';
 import { foldText } from '@/utils/fold';
 import { logged } from '@/utils/log';
@@ -7,7 +6,7 @@ import type { Core } from '../core';
 
 /** The cities where the user has places, the fullest first. */
 export const ownCities = async ({ journal }: Core) =>
-  (await citiesMatching(journal, HAS_PIN))
+  (await citiesIn(journal, { shelf: null, tagKeys: [], cuisine: null }))
     .filter(city => city.name)
     .sort((a, b) => b.count - a.count);
 

@@ -1,10 +1,11 @@
 import { withGlances } from '@/db/places/placeHistory';
 import {
-  citiesMatching,
+  citiesIn,
   listPlaceIds,
   listPlaces,
-  placesMatching,
+  type Narrowed,
 } from '@/db/places/placeLists';
+import { fewWithWords } from '@/db/places/placeWords';
 import type { Sql } from '@/db/sql';
 import { countTips, selectTips, tipIds, tipsMatching } from '@/db/tips';
 import { isInCity, orderCities } from '@/rules/places/cities';
@@ -24,30 +25,42 @@ function shareOf(
   return whole || count <= FIRST_FEW + 1 ? count : FIRST_FEW;
 }
 
+interface Section {
+  city: CityCount;
+  /** How many of its places to read. */
+  count: number;
+  leadsOn: boolean;
+}
+
 async function cityRows(
   db: Sql,
-  listing: PlaceListing,
-  city: CityCount,
-  share: number,
-  limit: number,
-): Promise<PlaceListRow[]> {
-  const places = await listPlaces(
-    db,
-    { ...listing, city },
-    Math.min(share, limit),
+  listing: Narrowed<PlaceListing>,
+  sections: Section[],
+) {
+  const lists = await Promise.all(
+    sections.map(({ city, count }) =>
+      listPlaces(db, { ...listing, city }, count),
+    ),
   );
-  const isLocal = isInCity(city, listing.origin);
-  return [
-    { kind: 'city', city },
-    ...(await withGlances(db, places)).map(place => ({
-      kind: 'place' as const,
-      place,
-      isLocal,
-    })),
-    ...(share < city.count && share <= limit
-      ? [{ kind: 'wholeCity' as const, city }]
-      : []),
-  ];
+  const places = await withGlances(db, lists.flat());
+  return sections.flatMap(({ city, leadsOn }, index): PlaceListRow[] => {
+    const isLocal = isInCity(city, listing.origin);
+    return [
+      { kind: 'city', city },
+      ...places
+        .splice(0, lists[index]?.length)
+        .map(place => ({ kind: 'place' as const, place, isLocal })),
+      ...(leadsOn ? [{ kind: 'wholeCity' as const, city }] : []),
+    ];
+  });
+}
+
+async function findCities(db: Sql, listing: PlaceListing) {
+  const few = listing.tipsOnly ? [] : await fewWithWords(db, listing.text);
+  return {
+    few,
+    found: few?.length === 0 ? [] : await citiesIn(db, { ...listing, few }),
+  };
 }
 
 /** The first `limit` places of a list under their cities, and then its tips. */
@@ -57,22 +70,23 @@ export async function readPlaceList(
   limit: number,
 ) {
   const tipFilter = tipsMatching(listing);
-  const [found, tipCount] = await Promise.all([
-    listing.tipsOnly ? [] : citiesMatching(db, placesMatching(listing)),
+  const [{ few, found }, tipCount] = await Promise.all([
+    findCities(db, listing),
     listing.shelf === 'wish' && !listing.city ? countTips(db, tipFilter) : 0,
   ]);
   const cities = orderCities(found, listing);
 
   let left = limit;
-  const sections: Promise<PlaceListRow[]>[] = [];
+  const sections: Section[] = [];
   for (const city of cities) {
     const share = shareOf(city, cities, listing);
     if (left > 0) {
-      sections.push(cityRows(db, listing, city, share, left));
+      const leadsOn = share < city.count && share <= left;
+      sections.push({ city, count: Math.min(share, left), leadsOn });
     }
     left -= share;
   }
-  const rows = (await Promise.all(sections)).flat();
+  const rows = await cityRows(db, { ...listing, few }, sections);
   if (tipCount && left > 0) {
     const tips = await selectTips(db, tipFilter, left);
     rows.push(
