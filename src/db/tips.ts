@@ -65,8 +65,11 @@ export const tipIds = (db: Sql, where: Clause) =>
 export const findTip = async (db: Sql, id: string): Promise<Tip | null> =>
   (await selectTips(db, clause('id = ?', id)))[0] ?? null;
 
+export const withNameKeys = (nameKeys: readonly string[]) =>
+  clause(`nameKey IN ${LIST}`, listOf(nameKeys));
+
 export const tipsWithKeys = (db: Sql, nameKeys: readonly string[]) =>
-  selectTips(db, clause(`nameKey IN ${LIST}`, listOf(nameKeys)));
+  selectTips(db, withNameKeys(nameKeys));
 
 export const tagsOfTips = (db: Sql, ids: readonly string[]) =>
   db.all<Tag & { tipId: string }>(

@@ -1,3 +1,4 @@
+import type { Bounds } from '@/types/geo';
 import type { AnyRecord, JournalRecord } from '@/types/records';
 import { IS_KEPT, selectPlaces } from '../places/places';
 import { fieldSql } from '../recordColumns';
@@ -7,8 +8,31 @@ import { clause, LIST, listOf, type Sql } from '../sql';
 export const allPlaceIds = (db: Sql) =>
   db.column<string>('SELECT id FROM places');
 
+export interface PlaceLeads {
+  ids?: string[];
+  nameKeys?: string[];
+  externalIds?: string[];
+  areas?: Bounds[];
+}
+
+/** The ids of the places that any of these leads to. */
+export const placeIdsFrom = (
+  db: Sql,
+  { ids = [], nameKeys = [], externalIds = [], areas = [] }: PlaceLeads,
+) =>
+  db.column<string>(
+    `WITH area (south, north, west, east) AS MATERIALIZED (
+       SELECT value ->> 'south', value ->> 'north', value ->> 'west', value ->> 'east' FROM json_each(?))
+     SELECT id FROM area CROSS JOIN places
+     WHERE lat BETWEEN south AND north AND iif(west <= east, lng BETWEEN west AND east, lng >= west OR lng <= east)
+     UNION SELECT id FROM places WHERE id IN ${LIST}
+     UNION SELECT id FROM places WHERE nameKey IN ${LIST}
+     UNION SELECT id FROM places WHERE externalId IN ${LIST} AND externalId IS NOT NULL`,
+    [JSON.stringify(areas), ...[ids, nameKeys, externalIds].map(listOf)],
+  );
+
 export const placesWithIds = (db: Sql, ids: Iterable<string>) =>
-  selectPlaces(db, clause(`id IN ${LIST}`, listOf(ids)));
+  selectPlaces(db, clause(`id IN ${LIST}`, listOf(ids)), clause('id'));
 
 /** The tags of these places, and of their entries. */
 export const tagKeysAt = (db: Sql, placeIds: Iterable<string>) =>
@@ -34,8 +58,7 @@ export const entryIdsAt = (db: Sql, placeIds: Iterable<string>) =>
 
 export const loggedMeals = (db: Sql, ids: Iterable<string>) =>
   db.all<LoggedMeal & { id: string }>(
-    `SELECT entries.id, placeId, dishKey, day, rating, ${fieldSql('entry', 'notes')} AS notes,
-       ${fieldSql('entry', 'priceAmount')} AS priceAmount
+    `SELECT entries.id, placeId, dishKey, day, rating, ${fieldSql('entry', 'notes')} AS notes, priceAmount
      FROM entries CROSS JOIN records ON records.id = entries.id AND type = 'entry'
      WHERE entries.id IN ${LIST}`,
     [listOf(ids)],

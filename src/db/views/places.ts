@@ -3,6 +3,7 @@ import { toGrid } from '@/rules/map/mercator';
 import { areaOf } from '@/rules/places/placeArea';
 import { PLACE } from '@/rules/records/place';
 import { placeSearchText } from '@/rules/search/searchText';
+import { tipKey } from '@/rules/tips/tips';
 import { areaNames } from '@/rules/venues/areaNames';
 import type { JournalRecord } from '@/types/records';
 import type { Spot } from '@/types/venues';
@@ -26,7 +27,7 @@ export const LATEST = 'coalesce(lastEatenAt, createdAt)';
 
 const OWN_COLUMNS = [
   ...PLACE_COLUMNS.names,
-  ...['x', 'y', 'z', 'mapX', 'mapY', 'searchText', 'worthKeeping'],
+  ...['x', 'y', 'z', 'mapX', 'mapY', 'nameKey', 'searchText', 'worthKeeping'],
   ...[
     'metro',
     'district',
@@ -76,6 +77,7 @@ function rowOf(
     ...PLACE_COLUMNS.toRow(overlaid(place, area)),
     ...unitVector(place),
     ...toGrid(place),
+    tipKey(place.name),
     placeSearchText(place, names),
     Number(PLACE.worthKeeping?.(place)),
     ...[area.metro, area.district, area.borough, areaText],
@@ -95,6 +97,7 @@ export const PLACES: View = {
       z REAL NOT NULL,
       mapX INTEGER NOT NULL,
       mapY INTEGER NOT NULL,
+      nameKey TEXT NOT NULL,
       searchText TEXT NOT NULL,
       worthKeeping INTEGER NOT NULL,
       metro TEXT,
@@ -121,6 +124,7 @@ export const PLACES: View = {
     'CREATE INDEX private_places ON places (id, isHome) WHERE isHome OR externalId IS NULL',
     `CREATE INDEX places_by_cuisine ON places (cuisine, entryCount, ratingSum, wantToTry)
       WHERE cuisine IS NOT NULL`,
+    'CREATE INDEX places_by_name ON places (nameKey)',
     'CREATE INDEX places_by_venue ON places (externalId) WHERE externalId IS NOT NULL',
     'CREATE INDEX places_by_town_edition ON places (townEdition)',
     'CREATE INDEX places_by_visits ON places (visitCount, lastEatenAt)',

@@ -1,7 +1,5 @@
-import { allPlaceIds, placesWithIds } from '@/db/import/lookups';
+import { placesWithIds } from '@/db/import/lookups';
 import { liveRecords } from '@/db/records';
-import { clause } from '@/db/sql';
-import { tipIds } from '@/db/tips';
 import { metresBetween } from '@/rules/geo';
 import { mealTimeOf } from '@/rules/import/dates';
 import type { SearchArea } from '@/rules/import/venueMatch';
@@ -14,9 +12,10 @@ import type { ImportPlace, ImportRow, PlannedRow } from '@/types/imports';
 import type { PlaceChoice } from '@/types/journal';
 import { createPool } from '@/utils/collections';
 import { foldText } from '@/utils/fold';
-import { inSteps, type Pace, stretch } from '@/utils/pace';
+import { inSteps, nthStretch, type Pace } from '@/utils/pace';
 import type { Core } from '../core';
 import { placeFromChoice, placeIdFor } from '../places/ensurePlace';
+import { candidatesForRows, candidatesForVenue } from './candidates';
 
 /** More namesakes than this are a chain, and which of them are listed no longer matters. */
 const MOST_NAMESAKES = 200;
@@ -29,14 +28,16 @@ const addressKey = (name: string, address: string | null) =>
 
 const tipIdentity = (...facts: (string | null)[]) => foldText(facts.join('\n'));
 
-/** The journal's places and tips, and those that the import has made so far. */
-export async function openKnownPlaces(core: Core, pace: Pace) {
+/** The journal's places and tips that the rows may repeat, and those that the import has made so far. */
+export function createKnownPlaces(core: Core) {
+  const { journal } = core;
   const byId = new Map<string, Known>();
   const byAddress = new Map<string, Known>();
   const byName = new Map<string, Known[]>();
   const index = createSamePlaceIndex<Known>();
   const visited = new Set<string>();
   const made = new Map<string, ImportPlace>();
+  const tips = new Map<string, string>();
   const shared = createPool();
 
   function addName(known: Known, isOffered: boolean) {
@@ -48,8 +49,11 @@ export async function openKnownPlaces(core: Core, pace: Pace) {
     }
   }
 
-  await inSteps(await allPlaceIds(core.journal), pace, async ids => {
-    for (const place of await placesWithIds(core.journal, ids)) {
+  async function readPlaces(ids: string[]) {
+    const unread = ids.filter(id => !byId.has(id));
+    for (const place of unread.length
+      ? await placesWithIds(journal, unread)
+      : []) {
       const known = { ...savedChoice(place), placeId: place.id };
       byId.set(place.id, known);
       index.add(known);
@@ -58,32 +62,47 @@ export async function openKnownPlaces(core: Core, pace: Pace) {
         visited.add(place.id);
       }
     }
-  });
+  }
 
-  const tips = new Map<string, string>();
-  await inSteps(
-    await tipIds(core.journal, clause('TRUE')),
-    stretch(pace, 1, 1),
-    async ids => {
-      for (const { id, name, town, address, link } of await liveRecords(
-        core.journal,
-        'tip',
-        'id',
-        ids,
-      )) {
-        tips.set(tipIdentity(name, town, address, link), id);
-      }
-    },
-  );
+  async function readTips(ids: string[]) {
+    for (const tip of await liveRecords(journal, 'tip', 'id', ids)) {
+      tips.set(tipIdentity(tip.name, tip.town, tip.address, tip.link), tip.id);
+    }
+  }
+
+  /** The place that a venue already is, if any. */
+  async function asKnown(given: PlaceChoice) {
+    if (given.placeId || !given.externalId) {
+      return given;
+    }
+    await readPlaces(
+      await candidatesForVenue(journal, given, given.externalId),
+    );
+    return index.find(given) ?? given;
+  }
 
   return {
+    /** `tipFor`, `find` and `named` answer only for rows that were handed in here. */
+    async readFor(rows: readonly PlannedRow[], pace: Pace) {
+      const ids = await candidatesForRows(
+        journal,
+        rows,
+        nthStretch(pace, 0, 3),
+      );
+      await inSteps(ids.places, nthStretch(pace, 1, 3), readPlaces);
+      await inSteps(ids.tips, nthStretch(pace, 2, 3), readTips);
+    },
+
     /** The tip that says just what a row says of its place. */
     tipFor(planned: PlannedRow) {
       const { name, address, link } = planned.row;
       return tips.get(tipIdentity(name, townText(planned), address, link));
     },
 
-    withId: (id: string) => byId.get(id),
+    async withId(id: string) {
+      await readPlaces([id]);
+      return byId.get(id);
+    },
 
     /** The place that a row repeats: by its name and position, or its name and address. */
     find({ name, point, address }: ImportRow): Known | undefined {
@@ -107,14 +126,14 @@ export async function openKnownPlaces(core: Core, pace: Pace) {
       row: ImportRow,
       idForPin: string,
     ): Promise<ImportPlace> {
-      const choice =
-        (!given.placeId && given.externalId && index.find(given)) || given;
+      const choice = await asKnown(given);
       // Two devices that import one file make the same places.
-      const id = (await placeIdFor(core.journal, choice)) ?? idForPin;
+      const id = (await placeIdFor(journal, choice)) ?? idForPin;
       const ready = made.get(id);
       if (ready) {
         return ready;
       }
+      await readPlaces(id === idForPin ? [] : [id]);
       const named = { ...choice, name: choice.name || (row.name ?? '') };
       const record = await placeFromChoice(core, named, rowTitle(row));
       record.id = id;

@@ -1,4 +1,4 @@
-import { mealsWithIds } from '@/db/import/lookups';
+import { mealsWithIds, placeIdsFrom } from '@/db/import/lookups';
 import { storedVersions } from '@/db/records';
 import { metresBetween } from '@/rules/geo';
 import { newOutcome } from '@/rules/import/review';
@@ -19,14 +19,17 @@ type Location = Partial<
 
 /** Finds out which of the earlier imports' tips still wait, and where the others were pinned. */
 export async function followTips(
-  { core, history, places, currentId, openTips, pinnedTips }: Planning,
+  { core, history, currentId, openTips, pinnedTips }: Planning,
   pace: Pace,
 ) {
   const receipts = [...history.byPlace.values()];
   await inSteps(receipts, pace, async step => {
+    const placed = new Set(
+      await placeIdsFrom(core.journal, { ids: step.flat().map(currentId) }),
+    );
     const unplaced = step
       .flat()
-      .filter(receipt => !places.withId(currentId(receipt)));
+      .filter(receipt => !placed.has(currentId(receipt)));
     const tips = await storedVersions(
       core.journal,
       unplaced.map(({ placeId }) => ({ type: 'tip', id: placeId })),
@@ -107,7 +110,7 @@ async function recall(
     return {};
   }
   return {
-    before: places.withId(currentId(earlier)),
+    before: await places.withId(currentId(earlier)),
     tipId: openTips.has(earlier.placeId) ? earlier.placeId : undefined,
     isTownNew: !!town && town !== earlier.town,
   };

@@ -112,11 +112,12 @@ export async function planImport(
 ): Promise<PlannedRow[]> {
   const whole = createPace(job);
   const pace = (from: number, to: number) => stretch(whole, from, to);
-  const planning = await startPlanning(core, pace(0, 0.05));
-  const plan = await readParts(planning, parts, answersOf, pace(0.05, 0.3));
+  const planning = await startPlanning(core, pace(0, 0.03));
+  const plan = await readParts(planning, parts, answersOf, pace(0.03, 0.27));
 
   // Each stage fills in more of the rows.
   const rows = plan.filter(({ row }) => !row.skipped);
+  await planning.places.readFor(rows, pace(0.27, 0.3));
   await followTips(planning, pace(0.3, 0.32));
   await findEarlierRows(planning, rows, pace(0.32, 0.35));
   await locateRows(planning, rows, pace(0.35, 0.9));

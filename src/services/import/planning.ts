@@ -1,16 +1,16 @@
 import { storedRedirects } from '@/db/views/redirects';
 import type { RowReceipt } from '@/types/importHistory';
 import type { PlannedRow } from '@/types/imports';
-import { type Pace, stretch } from '@/utils/pace';
+import type { Pace } from '@/utils/pace';
 import type { Core } from '../core';
 import { readHistory } from './history';
-import { openKnownPlaces } from './knownPlaces';
+import { createKnownPlaces } from './knownPlaces';
 import { createTowns, type StatedTown } from './towns';
 
 /** What the stages of a plan share. */
 export async function startPlanning(core: Core, pace: Pace) {
-  const history = await readHistory(core.journal, stretch(pace, 0, 0.5));
-  const places = await openKnownPlaces(core, stretch(pace, 0.5, 1));
+  const history = await readHistory(core.journal, pace);
+  const places = createKnownPlaces(core);
   const redirects = await storedRedirects(core.journal);
   const towns = createTowns(core.device);
   /** By a row's `town`. */
@@ -34,7 +34,7 @@ export async function startPlanning(core: Core, pace: Pace) {
     ) {
       return true;
     }
-    const place = places.withId(currentId(receipt));
+    const place = await places.withId(currentId(receipt));
     return place ? towns.holds(town, place) : !receipt.town;
   }
 
