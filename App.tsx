@@ -1,7 +1,7 @@
 import { Provider } from 'jotai';
 import { useMemo } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
-import { StatusBar } from 'react-native';
+import { StatusBar, useWindowDimensions } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import {
   initialWindowMetrics,
@@ -19,7 +19,7 @@ import { useAppPalette, useLaunch } from '@/hooks/useLaunch';
 import { useLock } from '@/hooks/useLock';
 import { RootNavigation } from '@/navigation/RootNavigation';
 import { launcherOf } from '@/services/launch';
-import { PaletteContext } from '@/theme';
+import { LARGE_TEXT_SCALE, LargeTextContext, PaletteContext } from '@/theme';
 import type { Platform } from '@/types/platform';
 import { logged } from '@/utils/log';
 
@@ -43,6 +43,7 @@ export default function App({ platform }: AppProps) {
 }
 
 function Spoonmark({ platform: { device, views } }: AppProps) {
+  const { fontScale } = useWindowDimensions();
   const palette = useAppPalette(device);
   const { core, progress, trouble, exportLog } = useLaunch(device);
   const host = useMemo(() => core && { core, views }, [core, views]);
@@ -66,7 +67,9 @@ function Spoonmark({ platform: { device, views } }: AppProps) {
               fallbackRender={crashed}
               onError={logged('screen.render')}>
               <HapticTapContext value={device.hapticTap}>
-                {SCREENS}
+                <LargeTextContext value={fontScale > LARGE_TEXT_SCALE}>
+                  {SCREENS}
+                </LargeTextContext>
               </HapticTapContext>
             </ErrorBoundary>
           </Inert>

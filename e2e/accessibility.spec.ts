@@ -139,6 +139,27 @@ test('places out of view, a trip’s sheets, and the entries behind a figure', a
   await visit(app, 'Trip menu', 'Rename', 'Close', /^\d dishes/);
 });
 
+test('a ranking’s cities, and several places at one spot', async ({ app }) => {
+  const spots = [
+    [38.7107, -9.1395],
+    [38.7107, -9.1395],
+    [41.15, -8.61],
+    [48.86, 2.35],
+    [40.42, -3.7],
+    [41.9, 12.5],
+  ];
+  await app.open({
+    places: spots.map(([lat, lng], index) =>
+      dishesAt(`Bar ${index}`, { lat, lng }, { dish: 'Ramen' }),
+    ),
+  });
+  await visit(app, '2 places here', 'Close');
+  await app.tab('Journal');
+  await app.radio('Dishes').click();
+  await app.button(/^Ramen 6 dishes/).click();
+  await visit(app, 'More cities', 'Close');
+});
+
 test('tags and settings', async ({ app }) => {
   await app.open({ places: PLACES });
   await visit(
@@ -211,7 +232,24 @@ test('the map’s sheets give the focus back to the pin, or else to the map', as
   await expect(page.getByLabel('Map of your places')).toBeFocused();
 });
 
-test('the largest text on the smallest phone leaves every tab and the map’s chips in reach', async ({
+/** For the page: the words that begin on one line and end on the next. */
+function brokenWords() {
+  const range = document.createRange();
+  return [...document.querySelectorAll('#root [dir=auto]:not([inert] *)')]
+    .flatMap(element => [...element.childNodes])
+    .flatMap(node =>
+      [...(node.data ?? '').matchAll(/\p{L}+/gu)].flatMap(
+        ({ 0: word, index }) => {
+          range.setStart(node, index);
+          range.setEnd(node, index + word.length);
+          const tops = [...range.getClientRects()].map(({ top }) => top);
+          return tops.at(-1) > tops[0] ? word : [];
+        },
+      ),
+    );
+}
+
+test('the largest text on the smallest phone leaves every tab and the map’s chips in reach, and breaks no word', async ({
   app,
   page,
 }) => {
@@ -224,4 +262,15 @@ test('the largest text on the smallest phone leaves every tab and the map’s ch
   }
   await app.button('Tonight').click({ position: { x: 30, y: 8 } });
   await expect(app.heading('Tonight')).toBeVisible();
+  await app.button('Back').click();
+
+  for (const [control, shown] of [
+    [page.getByRole('tab', { name: 'Journal' }), /^Tiramisu Cantina/],
+    [app.radio('Dishes'), /^Tiramisu 1 dish/],
+    [app.button(/^Tiramisu/), /^1 Tiramisu/],
+  ]) {
+    await control.click();
+    await app.button(shown).waitFor();
+    await expect.poll(() => page.evaluate(brokenWords)).toEqual([]);
+  }
 });

@@ -1,5 +1,6 @@
 import { expect, test } from './support/app';
 import { THREE_PLACES } from './support/places';
+import { settled } from './support/taps';
 
 /** The dishes listed, top to bottom. The list recycles its rows, so their order in the page says nothing. */
 const expectDishes = (app, dishes) =>
@@ -93,6 +94,7 @@ test('tags can be made, merged by renaming, opened and deleted', async ({
 }) => {
   await app.tab('Tags');
   await app.button('New tag').click();
+  await expect(app.field('Tag name')).toBeFocused();
   await app.field('Tag name').fill('CHEAP');
   await app.button('Save').click();
   await expect(app.text('You already have “cheap”.')).toBeVisible();
@@ -132,6 +134,13 @@ test('a delete can be undone from its toast, or later from Recently deleted', as
   await deleteOctopus();
   await app.button('Undo').click();
   await deleteOctopus();
+
+  // The toast would lie over the sheet's rows.
+  await app.button('Journal menu').click();
+  await app.sheet().waitFor();
+  await settled(app.page);
+  expect(await app.button('Undo').count()).toBe(0);
+  await app.button('Close').click();
 
   await app.tab('Settings');
   await app.button(/^Recently deleted/).click();

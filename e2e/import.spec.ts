@@ -34,6 +34,7 @@ test('a spreadsheet is matched, asked about and reviewed, and going back loses n
   await expect(app.button('RESTAURANT: Place name')).toBeVisible();
   await expectAccessible(page);
   await app.button('Best bit: Leave out').click();
+  await expectAccessible(page);
   await app.radio('Dish').click();
   await app.button('Continue').click();
 

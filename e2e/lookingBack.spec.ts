@@ -16,6 +16,7 @@ test('the sample journal can be looked back on by trip, figure and year', async 
   await expectAccessible(app.page);
 
   await menu('Rename');
+  await expect(app.field('Trip name')).toBeFocused();
   await app.field('Trip name').fill('Spring in Italy');
   await app.button('Save').click();
   await expect(app.heading('Spring in Italy')).toBeVisible();

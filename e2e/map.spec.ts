@@ -133,10 +133,10 @@ test('Tonight picks from your own places, with a reason and directions', async (
 test('each row of Insights leads to its entries', async ({ app }) => {
   await app.open({ places: THREE_PLACES });
   await app.fromMapMenu('Insights');
-  await app.button('cheap 2 entries 3.5 stars on average').click();
+  await app.button('cheap 2 dishes 3.5 stars on average').click();
   await expect(app.button(/ stars /)).toHaveText([/Lunch/, /Tiramisu/]);
   await app.button('Back').click();
-  await app.button('4 stars 1 entry').click();
+  await app.button('4 stars 1 dish').click();
   await expect(app.button(/ stars /)).toHaveText([/Tiramisu/]);
 });
 

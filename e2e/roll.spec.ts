@@ -99,6 +99,7 @@ test('meals can be split, joined, skipped and brought back', async ({
   await expect(app.button('Save 2 of 3')).toBeEnabled();
 
   await app.button('Photos menu').click();
+  await expectAccessible(page);
   await app.button('Discard them all').click();
   await app.button('Discard').click();
   await app.button('Choose photos').waitFor();

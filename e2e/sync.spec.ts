@@ -253,6 +253,7 @@ test('a cloud out of reach shows in the Journal, and holds up neither Cancel nor
   await app.button(/^Erase the cloud copy/).click();
   await app.button('Erase').click();
   await app.text('Removing your journal').waitFor();
+  await expectAccessible(page);
   await app.button('Cancel').click();
   await expect(app.text('Cancelled, so nothing was erased.')).toBeVisible();
 

@@ -118,6 +118,15 @@ test.each([
   expect(findCurrencies(text)[0].code).toBe(code);
 });
 
+test('the currency in use heads the list, however rare, and an unknown one is passed over', () => {
+  const first = current =>
+    findCurrencies('', current)
+      .slice(0, 2)
+      .map(({ code }) => code);
+  expect(first('IDR')).toEqual(['IDR', 'EUR']);
+  expect(first('ZZZ')).toEqual(['EUR', 'USD']);
+});
+
 describe('validation', () => {
   test('dish, rating and place are required, and spaces are no name', async () => {
     expect(await wrongFields({ ...blank, dishName: '  ' })).toEqual([

@@ -7,12 +7,14 @@ import {
   createStackNavigator,
   type StackNavigationOptions,
 } from '@react-navigation/stack';
+import { useSetAtom } from 'jotai';
 import { useMemo } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { SheetHost } from '@/components/modals/SheetHost';
 import { TapShield } from '@/components/ui/TapShield';
 import { usePalette } from '@/theme';
 import type { RootRoutes } from '@/types/routes';
+import { currentToastAtom } from '@/store/atoms/feedback';
 import { focusedOnly } from './FocusedOnly';
 import { HomeTabs } from './HomeTabs';
 import { later } from './later';
@@ -32,6 +34,7 @@ const PANS_SIDEWAYS: StackNavigationOptions = { gestureEnabled: false };
 
 export function RootNavigation() {
   const palette = usePalette();
+  const setToast = useSetAtom(currentToastAtom);
   const still = useReducedMotion();
   const theme = useMemo(() => {
     const base = palette.dark ? DarkTheme : DefaultTheme;
@@ -41,7 +44,7 @@ export function RootNavigation() {
   return (
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
       <TapShield>
-        <SheetHost>
+        <SheetHost onOpen={() => setToast(null)}>
           <Stack.Navigator
             screenLayout={focusedOnly}
             screenOptions={still ? { ...OPTIONS, animation: 'none' } : OPTIONS}>

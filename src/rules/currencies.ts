@@ -13,16 +13,18 @@ const OTHER_NAMES: Partial<Record<string, string>> = {
 
 /**
  * The currencies in use, by code, name, symbol or country. Whole words come before their
- * starts, and common currencies before the rest. With no text, the common ones.
+ * starts, and common currencies before the rest. With no text, `current` and the common ones.
  */
-export function findCurrencies(text: string) {
+export function findCurrencies(text: string, current?: string | null) {
   const typed = text.trim();
   const wanted = foldedWords(typed);
   const users = groupedBy(
     Object.entries(countryToCurrency),
     ([, code]): string => code,
   );
-  return [...new Set([...COMMON, ...(typed ? users.keys() : [])])]
+  const chosen = current && current in currencies ? [current] : [];
+  const codes = typed ? [...COMMON, ...users.keys()] : [...chosen, ...COMMON];
+  return [...new Set(codes)]
     .flatMap(code => {
       const { name, native, symbol } =
         currencies[code as keyof typeof currencies];

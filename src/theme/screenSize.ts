@@ -1,4 +1,12 @@
+import { createContext, useContext } from 'react';
 import { useWindowDimensions } from 'react-native';
 
 export const useIsWide = (): boolean => useWindowDimensions().width >= 800;
 export const useIsShort = (): boolean => useWindowDimensions().height < 700;
+
+/** Text may grow this much where it has no room to wrap. Beyond it, layouts stack what they put side by side. */
+export const LARGE_TEXT_SCALE = 1.4;
+
+/** Every row of a list asks, which a context makes cheaper than the window's dimensions. */
+export const LargeTextContext = createContext(false);
+export const useHasLargeText = (): boolean => useContext(LargeTextContext);

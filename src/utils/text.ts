@@ -32,6 +32,9 @@ export function counted(count: number, one: string, many = `${one}s`): string {
 export const countedEntries = (count: number): string =>
   counted(count, 'entry', 'entries');
 
+export const countedDishes = (count: number): string =>
+  counted(count, 'dish', 'dishes');
+
 /** Joins the parts that are there with a middle dot. */
 export const dotted = (...parts: (string | null | undefined | false)[]) =>
   parts.filter(Boolean).join(' · ');

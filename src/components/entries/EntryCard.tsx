@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { companyAt } from '@/rules/meals/wording';
 import { localDay } from '@/rules/meals/mealTime';
-import { GAP } from '@/theme';
+import { GAP, useHasLargeText } from '@/theme';
 import type { EntrySummary } from '@/types/journal';
 import { recentDayLabel } from '@/rules/labels';
 import { dotted } from '@/utils/text';
@@ -43,6 +43,8 @@ export const entryGestures = ({
 export const EntryCard = memo(function SplitCard(props: EntryCardProps) {
   const { entry, thumbnailUri, distance, ticked } = props;
   const card = useCardStyles();
+  const large = useHasLargeText();
+  const lines = large ? 2 : 1;
   const { name, city } = entry.place;
   const subtitle = dotted(name, city && !name.endsWith(city) && city);
   const company = companyAt([entry]);
@@ -55,13 +57,17 @@ export const EntryCard = memo(function SplitCard(props: EntryCardProps) {
           {entry.dishName}
         </AppText>
 
-        <AppText kind="detail" ink="muted" numberOfLines={1}>
+        <AppText kind="detail" ink="muted" numberOfLines={lines}>
           {subtitle}
         </AppText>
 
         <MatchReasons entry={entry} />
         <Stars rating={entry.rating} size={18} />
-        <AppText kind="small" ink="muted" numberOfLines={1} style={styles.foot}>
+        <AppText
+          kind="small"
+          ink="muted"
+          numberOfLines={lines}
+          style={styles.foot}>
           {dotted(
             recentDayLabel(localDay(entry), props.today),
             distance,
@@ -70,7 +76,10 @@ export const EntryCard = memo(function SplitCard(props: EntryCardProps) {
           )}
         </AppText>
       </View>
-      <PhotoTile uri={thumbnailUri} style={styles.photo} />
+      <PhotoTile
+        uri={thumbnailUri}
+        style={large ? styles.slimPhoto : styles.photo}
+      />
       {ticked !== undefined && (
         <SelectMark ticked={ticked} style={styles.mark} />
       )}
@@ -89,4 +98,5 @@ const styles = StyleSheet.create({
   foot: { marginTop: 'auto' },
   mark: { position: 'absolute', top: GAP.sm, right: GAP.sm },
   photo: { width: 120, maxWidth: '36%' },
+  slimPhoto: { width: '22%' },
 });

@@ -4,7 +4,7 @@ import { dishKey } from '@/rules/search/searchText';
 import { GAP } from '@/theme';
 import type { FamilySummary } from '@/types/families';
 import { starsLabel } from '@/rules/labels';
-import { capitalised, counted } from '@/utils/text';
+import { capitalised, countedDishes } from '@/utils/text';
 import { useCardStyles } from '../layout/Card';
 import { AppText } from '../ui/AppText';
 import { PhotoTile } from '../ui/PhotoTile';
@@ -35,7 +35,7 @@ export const FamilyCard = memo(function FamilyTile({
           {capitalised(name)}
         </AppText>
         <AppText kind="small" ink="muted" numberOfLines={1}>
-          {counted(entryCount, 'dish', 'dishes')}
+          {countedDishes(entryCount)}
         </AppText>
         <View style={styles.best}>
           <View

@@ -1,5 +1,12 @@
 import { View } from 'react-native';
-import { CORNER, GAP, LIFT, themedStyles, TOUCH_SIZE } from '@/theme';
+import {
+  CORNER,
+  GAP,
+  LIFT,
+  themedStyles,
+  TOUCH_SIZE,
+  useHasLargeText,
+} from '@/theme';
 import { AppText } from '../ui/AppText';
 import { Tappable } from '../ui/Tappable';
 import { useAnnouncement } from './useAnnouncement';
@@ -12,9 +19,10 @@ interface MapNoticeProps {
 /** One line that floats over a map. */
 export function MapNotice({ text, action }: MapNoticeProps) {
   const styles = useStyles();
+  const large = useHasLargeText();
   useAnnouncement(text);
   return (
-    <View style={styles.pill}>
+    <View style={[styles.pill, large && styles.stacked]}>
       <AppText
         role="status"
         kind="label"
@@ -46,11 +54,11 @@ const useStyles = themedStyles(palette => ({
     backgroundColor: palette.card,
     boxShadow: LIFT.floating,
   },
+  stacked: { flexDirection: 'column', gap: 0, paddingVertical: GAP.xs },
   words: { flexShrink: 1 },
   action: {
     minWidth: TOUCH_SIZE,
     minHeight: TOUCH_SIZE,
-    flexShrink: 1,
     justifyContent: 'center',
   },
 }));

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { CORNER, GAP, LIFT, themedStyles } from '@/theme';
+import { CORNER, GAP, LIFT, themedStyles, useHasLargeText } from '@/theme';
 import type { ToastMessage } from '@/types/feedback';
 import { ActionButton } from '../forms/ActionButton';
 import { AppText } from '../ui/AppText';
@@ -39,6 +39,7 @@ export function ToastCard({
   onDone,
 }: ToastCardProps) {
   const styles = useStyles();
+  const large = useHasLargeText();
   const aboveKeyboard = useKeyboardHeight() + CLEARANCE / 2;
   const bottom =
     useSafeAreaInsets().bottom + Math.max(CLEARANCE, aboveKeyboard);
@@ -46,7 +47,7 @@ export function ToastCard({
   return (
     <View style={[styles.lane, { bottom }]}>
       <View role={tone === 'danger' ? 'alert' : 'status'} style={styles.card}>
-        <View style={styles.message}>
+        <View style={[styles.message, large && styles.alone]}>
           <GlyphCircle name={TONE_ICONS[tone]} tone={tone} size={32} />
           <AppText kind="label" style={styles.text}>
             {text}
@@ -79,6 +80,8 @@ const useStyles = themedStyles(palette => ({
     width: '100%',
     maxWidth: 480,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
     alignItems: 'center',
     paddingHorizontal: 12,
     borderWidth: 1,
@@ -96,5 +99,6 @@ const useStyles = themedStyles(palette => ({
     paddingVertical: 12,
     pointerEvents: 'none',
   },
+  alone: { minWidth: '100%' },
   text: { flex: 1, minWidth: 0 },
 }));

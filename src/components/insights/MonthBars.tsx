@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { CORNER, GAP, themedStyles } from '@/theme';
 import { dayLabel } from '@/rules/labels';
-import { counted, grouped } from '@/utils/text';
+import { countedDishes, grouped } from '@/utils/text';
 import { AppText } from '../ui/AppText';
 import { Tappable } from '../ui/Tappable';
 
@@ -23,7 +23,7 @@ export function MonthBars({ months, onOpen }: MonthBarsProps) {
         return (
           <Tappable
             key={month}
-            aria-label={`${name}, ${counted(count, 'dish', 'dishes')}`}
+            aria-label={`${name}, ${countedDishes(count)}`}
             onPress={() => onOpen(month, name)}
             style={styles.month}>
             {count > 0 && most < 1000 && (

@@ -2,7 +2,14 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { CORNER, GAP, READING_COLUMN, themedStyles, TOUCH_SIZE } from '@/theme';
+import {
+  CORNER,
+  GAP,
+  LARGE_TEXT_SCALE,
+  READING_COLUMN,
+  themedStyles,
+  TOUCH_SIZE,
+} from '@/theme';
 import { BAR_PADDING } from '../navigation/TopBar';
 import { AppText } from '../ui/AppText';
 import { IconButton, type IconButtonProps } from '../ui/IconButton';
@@ -57,7 +64,11 @@ export function HeroPage({
             onPress={onBack}
           />
         )}
-        <AppText kind="heading" numberOfLines={1} style={styles.title}>
+        <AppText
+          kind="heading"
+          numberOfLines={1}
+          maxFontSizeMultiplier={LARGE_TEXT_SCALE}
+          style={styles.title}>
           {solid ? title : ''}
         </AppText>
         {control?.(look)}

@@ -3,7 +3,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { companyAt, mealTotal, occasionOf } from '@/rules/meals/wording';
 import { localDay } from '@/rules/meals/mealTime';
-import { CORNER, GAP, TOUCH_SIZE } from '@/theme';
+import { CORNER, GAP, TOUCH_SIZE, useHasLargeText } from '@/theme';
 import type { EntrySummary, Meal, Photo } from '@/types/journal';
 import { recentDayLabel } from '@/rules/labels';
 import { counted, dotted } from '@/utils/text';
@@ -45,6 +45,8 @@ export const MealCard = memo(function TableCard(props: MealCardProps) {
   const company = companyAt(dishes);
   const shown = dishes.slice(0, limit);
   const pictured = shown.some(dish => dish.cover);
+  const large = useHasLargeText();
+  const across = large || [2, 4].includes(shown.length) ? 2 : ACROSS;
   const ids = dishes.map(dish => dish.id);
   const ticked = chosen ? ids.every(id => chosen.has(id)) : undefined;
   const toggleAll = () => onToggle?.(ids);
@@ -93,7 +95,8 @@ export const MealCard = memo(function TableCard(props: MealCardProps) {
             key={index}
             {...props}
             dish={dish}
-            across={pictured ? ([2, 4].includes(shown.length) ? 2 : ACROSS) : 0}
+            across={pictured ? across : 0}
+            lines={pictured && !large ? 1 : 2}
           />
         ))}
       </View>
@@ -116,9 +119,10 @@ interface DishProps extends MealCardProps {
   dish: EntrySummary;
   /** How many photos share a row; 0 for a line of the menu. */
   across: number;
+  lines: number;
 }
 
-function Dish({ dish, across, chosen, ...props }: DishProps) {
+function Dish({ dish, across, lines, chosen, ...props }: DishProps) {
   const card = useCardStyles();
   const ticked = chosen?.has(dish.id);
   return (
@@ -139,7 +143,7 @@ function Dish({ dish, across, chosen, ...props }: DishProps) {
       <AppText
         kind="label"
         ink={dish.id === props.openId ? 'accent' : 'text'}
-        numberOfLines={across ? 1 : 2}
+        numberOfLines={lines}
         style={across ? styles.caption : styles.words}>
         {dish.dishName}
       </AppText>

@@ -1,4 +1,11 @@
-import { createContext, type ReactNode, useMemo, useState } from 'react';
+import {
+  createContext,
+  type ReactNode,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import { Inert } from '../layout/Inert';
 import { type SheetContent, SheetFrame } from './SheetFrame';
 import { useFocusReturn } from './useFocusReturn';
@@ -20,7 +27,13 @@ export const SheetRegistryContext = createContext<SheetRegistry | null>(null);
  * Draws every sheet over the whole app and lets only the top one take focus. They are
  * not native modals, because iOS cannot show a second one, or a picker, as one closes.
  */
-export function SheetHost({ children }: { children: ReactNode }) {
+export function SheetHost({
+  children,
+  onOpen,
+}: {
+  children: ReactNode;
+  onOpen(): void;
+}) {
   const [layers, setLayers] = useState<Layer[]>([]);
 
   const registry = useMemo<SheetRegistry>(
@@ -45,6 +58,13 @@ export function SheetHost({ children }: { children: ReactNode }) {
   const open = layers.filter(layer => !layer.closing);
   const top = open.at(-1);
   useFocusReturn(open.length);
+  const wereOpen = useRef(0);
+  useEffect(() => {
+    if (open.length > wereOpen.current) {
+      onOpen();
+    }
+    wereOpen.current = open.length;
+  });
   const remove = (id: string) =>
     setLayers(current =>
       current.filter(layer => layer.id !== id || !layer.closing),

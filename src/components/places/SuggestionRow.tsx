@@ -51,8 +51,7 @@ export function SuggestionRow({
       otherTitle={place.latinName ?? (reading ? `Perhaps “${reading}”` : null)}
       subtitle={dotted(
         saved?.closed && 'Closed',
-        standing ?? categoryLabel(category),
-        !pinned && place.cuisine !== categoryLabel(category) && place.cuisine,
+        standing ?? place.cuisine ?? categoryLabel(category),
         metres !== null && distanceLabel(metres, unit),
         address,
         city && !address?.includes(city) && city,

@@ -7,7 +7,8 @@ interface TagTogglesProps {
   tags: Tag[];
   /** How many show, beside the selected ones, until the user asks for more. */
   firstFew: number;
-  more?: string;
+  /** People have no colours. */
+  people?: boolean;
   selected: string[];
   look?: 'floating';
   onChange(keys: string[]): void;
@@ -16,7 +17,7 @@ interface TagTogglesProps {
 export function TagToggles({
   tags,
   firstFew,
-  more = 'More tags',
+  people,
   selected,
   look,
   onChange,
@@ -31,7 +32,7 @@ export function TagToggles({
         <Chip
           key={key}
           text={name}
-          dot={color}
+          {...(people ? { icon: 'user' } : { dot: color })}
           look={look}
           selected={selected.includes(key)}
           onPress={() => onChange(toggled(selected, key))}
@@ -39,7 +40,7 @@ export function TagToggles({
       ))}
       {shown.length < tags.length && (
         <Chip
-          text={more}
+          text={people ? 'More people' : 'More tags'}
           look={look ?? 'tinted'}
           onPress={() => setLimit(limit * 4)}
         />

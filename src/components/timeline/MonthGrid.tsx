@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { type MonthCount, monthsOfYear } from '@/rules/timeline/months';
 import { CORNER, GAP, themedStyles } from '@/theme';
 import { monthName } from '@/rules/labels';
-import { counted } from '@/utils/text';
+import { countedDishes } from '@/utils/text';
 import { AppText } from '../ui/AppText';
 import { Tappable } from '../ui/Tappable';
 
@@ -36,7 +36,7 @@ export function MonthGrid({ year, months, current, onChoose }: MonthGridProps) {
               {monthName(month)}
             </AppText>
             <AppText kind="small" ink={ink}>
-              {count ? counted(count, 'dish', 'dishes') : 'None'}
+              {count ? countedDishes(count) : 'None'}
             </AppText>
           </Tappable>
         );

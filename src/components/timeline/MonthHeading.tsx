@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import type { MonthCount } from '@/rules/timeline/months';
 import { GAP, TOUCH_SIZE } from '@/theme';
 import { monthAndYearLabel } from '@/rules/labels';
-import { counted } from '@/utils/text';
+import { countedDishes } from '@/utils/text';
 import { AppText } from '../ui/AppText';
 import { Glyph } from '../ui/Glyph';
 import { Tappable } from '../ui/Tappable';
@@ -25,7 +25,7 @@ export function MonthHeading({
         <Glyph name="chevron-down" ink="coral" />
       </Tappable>
       <AppText kind="small" ink="muted">
-        {counted(entryCount, 'dish', 'dishes')}
+        {countedDishes(entryCount)}
       </AppText>
     </View>
   );

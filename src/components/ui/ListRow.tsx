@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GAP } from '@/theme';
+import { GAP, useHasLargeText } from '@/theme';
 import type { Tone } from '@/types/feedback';
 import { AppText } from './AppText';
 import { Glyph, type GlyphName } from './Glyph';
@@ -42,9 +42,12 @@ export function ListRow({
   choice,
   onPress,
 }: ListRowProps) {
+  const large = useHasLargeText();
   const content = (
     <>
-      {icon ? <GlyphCircle name={icon} tone={tone} /> : leading}
+      {icon
+        ? !(large && control) && <GlyphCircle name={icon} tone={tone} />
+        : leading}
       <View style={styles.words}>
         <AppText
           kind="item"
@@ -62,8 +65,9 @@ export function ListRow({
             {subtitle}
           </AppText>
         ) : null}
+        {large && detail}
       </View>
-      {detail}
+      {!large && detail}
       {choice && (
         <Glyph
           name={CHOICE_GLYPHS[choice.role][choice.checked ? 'on' : 'off']}

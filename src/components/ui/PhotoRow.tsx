@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CORNER, GAP } from '@/theme';
+import { CORNER, GAP, useHasLargeText } from '@/theme';
 import { selectable, SelectMark } from '../selection/SelectMark';
 import { AppText } from './AppText';
 import { PhotoTile } from './PhotoTile';
@@ -13,7 +13,7 @@ export interface PhotoRowProps {
   picture?: ReactNode;
   title: string;
   subtitle?: string | null;
-  /** Its position in a ranking, from 1. */
+  /** Its position in a ranking, from 1. With large text it stands for the photo. */
   rank?: number;
   /** Something to read at the end of the row, such as stars. */
   detail?: ReactNode;
@@ -37,6 +37,7 @@ export function PhotoRow({
   onPress,
   onLongPress,
 }: PhotoRowProps) {
+  const large = useHasLargeText();
   return (
     <Tappable
       {...selectable(checked)}
@@ -52,7 +53,8 @@ export function PhotoRow({
           {rank}
         </AppText>
       )}
-      {picture ?? <PhotoTile uri={uri} markSize={24} style={ROW_PHOTO} />}
+      {!(large && rank) &&
+        (picture ?? <PhotoTile uri={uri} markSize={24} style={ROW_PHOTO} />)}
       <View style={styles.words}>
         <AppText kind="strong" numberOfLines={2}>
           {title}
@@ -62,8 +64,9 @@ export function PhotoRow({
             {subtitle}
           </AppText>
         ) : null}
+        {large && detail}
       </View>
-      {detail}
+      {!large && detail}
       {checked !== undefined && <SelectMark ticked={checked} />}
     </Tappable>
   );

@@ -6,7 +6,7 @@ import type { Viewport } from '@/types/pins';
 import type { Clock } from '@/types/platform';
 import { uniqueBy } from '@/utils/collections';
 import { monthLabel, starsLabel, tenthsLabel } from '@/rules/labels';
-import { counted } from '@/utils/text';
+import { counted, countedDishes } from '@/utils/text';
 import { metresBetween } from '../geo';
 import { isWellInView } from '../map/viewport';
 import { localDay, mealTimeAt } from '../meals/mealTime';
@@ -119,7 +119,7 @@ export const likedCuisines = (cuisines: readonly RatedCuisine[]) =>
     );
 
 export const reasonToTry = ({ name, mean, entryCount }: RatedCuisine): string =>
-  `${name} averages ${tenthsLabel(mean ?? 0)} stars over your ${counted(entryCount, 'dish', 'dishes')}. You have not logged anything here.`;
+  `${name} averages ${tenthsLabel(mean ?? 0)} stars over your ${countedDishes(entryCount)}. You have not logged anything here.`;
 
 /** From the map, Tonight is about what the map shows, unless the user is on it or close by. */
 export function originOfView(

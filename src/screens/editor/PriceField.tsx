@@ -61,7 +61,7 @@ function CurrencyChoices({
   onChoose(code: string): void;
 }) {
   const [text, setText] = useState('');
-  const found = findCurrencies(text).slice(0, SHOWN_CURRENCIES);
+  const found = findCurrencies(text, current).slice(0, SHOWN_CURRENCIES);
   return (
     <>
       <SearchField

@@ -8,7 +8,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Chip } from '@/components/ui/Chip';
 import { useFamilyList } from '@/hooks/families/useFamilyList';
 import { usePhotoUris } from '@/hooks/usePhotoUris';
-import { GAP } from '@/theme';
+import { GAP, useHasLargeText } from '@/theme';
 import type { FamilySummary } from '@/types/families';
 import { capitalised } from '@/utils/text';
 
@@ -25,30 +25,36 @@ const keyOf = (family: FamilySummary) => family.key;
 export function FamilyList({ width, selectedKey, onOpen }: FamilyListProps) {
   const { query, text, loadMore, searchEntries } = useFamilyList();
   const { thumbnail } = usePhotoUris();
-  const columns = Math.max(2, Math.floor(width / CARD_WIDTH));
+  const fitting = Math.max(2, Math.floor(width / CARD_WIDTH));
+  const columns = useHasLargeText() ? Math.floor(fitting / 2) : fitting;
 
   if (!query.data) {
     return <Pending query={query} />;
   }
   const { families, groups, correction, searched } = query.data;
   if (!families.length) {
-    return searched ? (
-      <BlankState
-        icon="search"
-        title="No such dish"
-        message="Places, notes and tags are searched under Entries."
-        action={{
-          text: 'Search entries',
-          kind: 'outlined',
-          onPress: searchEntries,
-        }}
-      />
-    ) : (
-      <BlankState
-        icon="award"
-        title="No dishes yet"
-        message="What you log is gathered here by kind, with the best of each on top."
-      />
+    // At the top, as under Entries and Trips.
+    return (
+      <View>
+        {searched ? (
+          <BlankState
+            icon="search"
+            title="No such dish"
+            message="Places, notes and tags are searched under Entries."
+            action={{
+              text: 'Search entries',
+              kind: 'outlined',
+              onPress: searchEntries,
+            }}
+          />
+        ) : (
+          <BlankState
+            icon="award"
+            title="No dishes yet"
+            message="What you log is gathered here by kind, with the best of each on top."
+          />
+        )}
+      </View>
     );
   }
   return (

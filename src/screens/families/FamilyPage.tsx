@@ -17,7 +17,7 @@ import { useDistanceLabel } from '@/hooks/usePosition';
 import { useGo } from '@/hooks/useGo';
 import { useIsShort } from '@/theme';
 import type { ScreenProps } from '@/types/routes';
-import { counted } from '@/utils/text';
+import { counted, countedDishes } from '@/utils/text';
 import { AreaChips } from './AreaChips';
 import { ChoiceSheet } from './ChoiceSheet';
 import { RankedRow } from './RankedRow';
@@ -148,7 +148,7 @@ export function FamilyPage({ familyKey, onBack }: FamilyPageProps) {
           </AppText>
           <AppText kind="detail" ink="muted">
             {entryCount
-              ? `${counted(entryCount, 'dish', 'dishes')} at ${counted(placeCount, 'place')}`
+              ? `${countedDishes(entryCount)} at ${counted(placeCount, 'place')}`
               : `None ${nearMe ? 'near you' : 'there'} yet`}
           </AppText>
         </Column>

@@ -9,7 +9,7 @@ import { RATINGS } from '@/rules/rating';
 import type { Insights } from '@/services/insights/readInsights';
 import type { EntryScope, Totals, Year } from '@/types/insights';
 import { starsLabel } from '@/rules/labels';
-import { countedEntries } from '@/utils/text';
+import { countedDishes } from '@/utils/text';
 
 interface TotalBarsProps {
   title: string;
@@ -40,7 +40,7 @@ export function TotalBars({ title, aside, year, rows, by }: TotalBarsProps) {
               <AppText kind="item" numberOfLines={2}>
                 {row.name}
                 <AppText kind="small" ink="muted">
-                  {`  ${countedEntries(row.entryCount)}`}
+                  {`  ${countedDishes(row.entryCount)}`}
                 </AppText>
               </AppText>
             </Column>
@@ -67,7 +67,7 @@ export function RatingBars({
           onPress={() => open(starsLabel(rating), { rating })}>
           <Stars rating={rating} />
           <AppText kind="detail" ink="muted">
-            {countedEntries(count)}
+            {countedDishes(count)}
           </AppText>
         </BarRow>
       ))}

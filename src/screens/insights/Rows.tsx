@@ -9,7 +9,7 @@ import type { JournalTotals } from '@/services/insights/readInsights';
 import type { EntryScope, Spending } from '@/types/insights';
 import type { EntrySummary } from '@/types/journal';
 import { priceLabel } from '@/rules/labels';
-import { counted, countedEntries, dotted } from '@/utils/text';
+import { counted, countedDishes, dotted } from '@/utils/text';
 
 export function DishRow({
   entry,
@@ -45,7 +45,7 @@ export function VisitedRow({
       title={place.name}
       subtitle={dotted(
         counted(place.visitCount, 'visit'),
-        countedEntries(place.entryCount),
+        countedDishes(place.entryCount),
         place.city,
       )}
       detail={<MeanStars mean={meanOf(place)} />}
@@ -70,7 +70,7 @@ export function SpendingRows({ spending, onOpen }: SpendingRowsProps) {
             key={currency}
             icon="credit-card"
             title={priceLabel(amount, currency || null)}
-            subtitle={`${counted(entryCount, 'dish', 'dishes')} with a price`}
+            subtitle={`${countedDishes(entryCount)} with a price`}
             onPress={() =>
               onOpen(currency ? `Paid in ${currency}` : 'With a price', {
                 currency,

@@ -17,7 +17,7 @@ import { localDay } from '@/rules/meals/mealTime';
 import type { YearInFood } from '@/services/insights/readYear';
 import type { ScreenProps } from '@/types/routes';
 import { dayLabel, distanceLabel } from '@/rules/labels';
-import { capitalised, counted, dotted } from '@/utils/text';
+import { capitalised, countedDishes, dotted } from '@/utils/text';
 import { TotalsStrip } from './Overview';
 import { DishRow, SpendingRows, VisitedRow } from './Rows';
 
@@ -30,7 +30,7 @@ function Firsts({ review }: { review: YearInFood }) {
         title="Firsts"
         aside={
           newDishCount
-            ? `${counted(newDishCount, 'dish', 'dishes')} new to your journal`
+            ? `${countedDishes(newDishCount)} new to your journal`
             : 'New to your journal'
         }>
         <ChipWrap>
@@ -77,7 +77,7 @@ function YearSections({ review }: { review: YearInFood }) {
             Your {year} in food
           </AppText>
           <AppText kind="detail" ink="muted">
-            {counted(entryCount, 'dish', 'dishes') + where + soFar}
+            {countedDishes(entryCount) + where + soFar}
           </AppText>
         </Column>
         <TotalsStrip totals={review} />

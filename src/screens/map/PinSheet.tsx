@@ -15,7 +15,7 @@ import { useDistanceLabel } from '@/hooks/usePosition';
 import { useToday } from '@/hooks/useToday';
 import { useGo } from '@/hooks/useGo';
 import { placeRemark, placeStanding } from '@/rules/places/listing';
-import { CORNER, GAP, TOUCH_SIZE, useIsShort } from '@/theme';
+import { CORNER, GAP, TOUCH_SIZE, useHasLargeText, useIsShort } from '@/theme';
 import { dotted } from '@/utils/text';
 import { PlaceButtons } from '../places/PlaceButtons';
 
@@ -31,6 +31,7 @@ export function PinSheet({
   const { change } = usePlaceActions();
   const distanceTo = useDistanceLabel();
   const [today, short] = [useToday(), useIsShort()];
+  const large = useHasLargeText();
   const { data } = usePinSummary(placeId);
   useEffect(() => (data === null ? onClose() : undefined), [data, onClose]);
   if (!data) {
@@ -84,8 +85,11 @@ export function PinSheet({
             ))}
           </Row>
         )}
-        <Row gap="sm">
-          <AppText kind="detail" numberOfLines={2} style={styles.words}>
+        <Row gap="sm" style={large && styles.stacked}>
+          <AppText
+            kind="detail"
+            numberOfLines={2}
+            style={!large && styles.words}>
             {onlyEntry?.dishName ?? placeRemark(place, today, true)}
           </AppText>
           <Tappable
@@ -108,6 +112,7 @@ export function PinSheet({
 const styles = StyleSheet.create({
   body: { marginTop: -GAP.sm, gap: 2 },
   words: { flex: 1 },
+  stacked: { flexDirection: 'column', alignItems: 'stretch', gap: 0 },
   photos: { paddingTop: 10 },
   photo: { height: 96, borderRadius: CORNER.tile },
   low: { height: 64 },

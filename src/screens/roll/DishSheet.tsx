@@ -1,4 +1,4 @@
-import { type Ref, useRef, useState } from 'react';
+import { type Ref, useState } from 'react';
 import { StyleSheet, type TextInput } from 'react-native';
 import { ActionButton } from '@/components/forms/ActionButton';
 import { TextField } from '@/components/forms/TextField';
@@ -20,6 +20,7 @@ import { optionalName } from '@/rules/formFields';
 import { estimateLabel } from '@/rules/roll/wording';
 import { CORNER, TOUCH_SIZE } from '@/theme';
 import type { RollDish } from '@/types/roll';
+import { useFocusOnShown } from '@/components/modals/useFocusOnShown';
 
 export interface DishSheetProps {
   dish: RollDish;
@@ -27,10 +28,7 @@ export interface DishSheetProps {
 }
 
 export function DishSheet(props: DishSheetProps) {
-  const field = useRef<TextInput>(null);
-  // The sheet's last step is drawn a frame later, and focusing a field off screen scrolls to it.
-  const focus = () =>
-    requestAnimationFrame(() => setTimeout(() => field.current?.focus(), 0));
+  const [field, focus] = useFocusOnShown();
   return (
     <Sheet title="What did you have?" onClose={props.onClose} onShown={focus}>
       <DishForm {...props} field={field} />

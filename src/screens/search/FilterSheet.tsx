@@ -127,7 +127,7 @@ export function FilterSheet({ onClose }: { onClose(): void }) {
               <TagToggles
                 tags={people}
                 firstFew={6}
-                more="More people"
+                people
                 selected={draft.tagKeys}
                 onChange={tagKeys => change({ tagKeys })}
               />

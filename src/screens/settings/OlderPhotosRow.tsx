@@ -3,7 +3,7 @@ import { ActionButton } from '@/components/forms/ActionButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { Meter } from '@/components/ui/Meter';
 import { useOlderPhotos } from '@/hooks/food/useOlderPhotos';
-import { counted } from '@/utils/text';
+import { counted, countedDishes } from '@/utils/text';
 
 const TITLE = 'Learn from older photos';
 
@@ -42,7 +42,7 @@ export function OlderPhotosRow() {
         subtitle={
           result?.failed === waiting
             ? `${counted(waiting, 'photo')} could not be read. Tap to try again.`
-            : `Identify has not seen ${counted(waiting, 'dish', 'dishes')} of yours`
+            : `Identify has not seen ${countedDishes(waiting)} of yours`
         }
         onPress={start}
       />

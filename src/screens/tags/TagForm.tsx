@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { type Ref, useState } from 'react';
+import type { TextInput } from 'react-native';
 import { ActionButton } from '@/components/forms/ActionButton';
 import { FieldFrame } from '@/components/forms/FieldFrame';
 import { TextField } from '@/components/forms/TextField';
@@ -12,11 +13,12 @@ interface TagFormProps {
   /** Left out for a new tag. */
   tag?: TagUsage;
   allTags: TagUsage[];
+  field: Ref<TextInput>;
   onEdit(): void;
   onDone(): void;
 }
 
-export function TagForm({ tag, allTags, onEdit, onDone }: TagFormProps) {
+export function TagForm({ tag, allTags, field, onEdit, onDone }: TagFormProps) {
   const actions = useTagActions();
   const [name, setName] = useState(tag?.name ?? '');
   const [color, setColor] = useState(tag?.color ?? nthTagColor(allTags.length));
@@ -47,6 +49,7 @@ export function TagForm({ tag, allTags, onEdit, onDone }: TagFormProps) {
   return (
     <>
       <TextField
+        ref={field}
         label="Tag name"
         autoCapitalize="none"
         value={name}

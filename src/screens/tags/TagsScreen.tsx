@@ -13,6 +13,8 @@ import { useDiscardGuard } from '@/hooks/useDiscardGuard';
 import { usePhotoUris } from '@/hooks/usePhotoUris';
 import { useTagCards } from '@/hooks/tags/useTags';
 import type { TagUsage } from '@/types/journal';
+import { useFocusOnShown } from '@/components/modals/useFocusOnShown';
+import { LARGE_TEXT_SCALE } from '@/theme';
 import { TagForm } from './TagForm';
 
 const CARD_WIDTH = 200;
@@ -24,11 +26,12 @@ export function TagsScreen() {
   const showEntries = useShowEntries();
   const [editing, setEditing] = useState<{ tag?: TagUsage } | null>(null);
   const { cancel, done, onEdit } = useDiscardGuard(() => setEditing(null));
+  const [field, focus] = useFocusOnShown();
 
   const { thumbnail } = usePhotoUris();
   const { width, fontScale } = useWindowDimensions();
   const columns = Math.max(
-    fontScale > 1.4 ? 1 : 2,
+    fontScale > LARGE_TEXT_SCALE ? 1 : 2,
     Math.floor(width / (CARD_WIDTH * fontScale)),
   );
 
@@ -77,9 +80,13 @@ export function TagsScreen() {
         />
       )}
       {editing && (
-        <Sheet title={editing.tag ? 'Edit tag' : 'New tag'} onClose={cancel}>
+        <Sheet
+          title={editing.tag ? 'Edit tag' : 'New tag'}
+          onClose={cancel}
+          onShown={editing.tag ? undefined : focus}>
           <TagForm
             tag={editing.tag}
+            field={field}
             allTags={tags ?? []}
             onEdit={onEdit}
             onDone={done}

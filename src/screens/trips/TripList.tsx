@@ -12,7 +12,7 @@ import { usePhotoUris } from '@/hooks/usePhotoUris';
 import { searchTextAtom } from '@/store/atoms/search';
 import type { TripDays } from '@/types/trips';
 import { daysLabel } from '@/rules/insights/wording';
-import { counted, dotted } from '@/utils/text';
+import { countedDishes, dotted } from '@/utils/text';
 
 export function TripList({ onOpen }: { onOpen(trip: TripDays): void }) {
   const text = useAtomValue(searchTextAtom);
@@ -62,10 +62,7 @@ export function TripList({ onOpen }: { onOpen(trip: TripDays): void }) {
         <PhotoCard
           uri={full(cover)}
           title={title}
-          caption={dotted(
-            daysLabel(fromDay, toDay),
-            counted(entryCount, 'dish', 'dishes'),
-          )}
+          caption={dotted(daysLabel(fromDay, toDay), countedDishes(entryCount))}
           style={[styles.card, cover && styles.withPhoto]}
           onPress={() => onOpen({ fromDay, toDay })}
         />

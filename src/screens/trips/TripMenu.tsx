@@ -1,4 +1,5 @@
-import { useState } from 'react';
+import { type Ref, useState } from 'react';
+import type { TextInput } from 'react-native';
 import { ActionButton } from '@/components/forms/ActionButton';
 import { TextField } from '@/components/forms/TextField';
 import { MenuSheet } from '@/components/modals/MenuSheet';
@@ -11,14 +12,16 @@ import { nameAfter } from '@/rules/trips/wording';
 import type { TripInFull } from '@/services/trips/readTrips';
 import { daysLabel } from '@/rules/insights/wording';
 import { counted, dotted, fitsLength, singleLine } from '@/utils/text';
+import { useFocusOnShown } from '@/components/modals/useFocusOnShown';
 
 interface NameFormProps {
   trip: TripInFull;
+  field: Ref<TextInput>;
   onEdit(): void;
   onDone(): void;
 }
 
-function NameForm({ trip, onEdit, onDone }: NameFormProps) {
+function NameForm({ trip, field, onEdit, onDone }: NameFormProps) {
   const { rename } = useTripActions(trip);
   const [text, setText] = useState(trip.name ?? '');
   const name = singleLine(text);
@@ -28,7 +31,7 @@ function NameForm({ trip, onEdit, onDone }: NameFormProps) {
     <>
       <TextField
         label="Trip name"
-        autoFocus
+        ref={field}
         placeholder={nameAfter(trip.cities)}
         value={text}
         error={
@@ -56,6 +59,7 @@ export function TripMenu({ trip, look, onDismissed }: TripMenuProps) {
   const [open, setOpen] = useState(false);
   const [renaming, setRenaming] = useState(false);
   const { cancel, done, onEdit } = useDiscardGuard(() => setRenaming(false));
+  const [field, focus] = useFocusOnShown();
   const { next } = trip;
   return (
     <>
@@ -66,8 +70,8 @@ export function TripMenu({ trip, look, onDismissed }: TripMenuProps) {
         onPress={() => setOpen(true)}
       />
       {renaming && (
-        <Sheet title="Rename this trip" onClose={cancel}>
-          <NameForm trip={trip} onEdit={onEdit} onDone={done} />
+        <Sheet title="Rename this trip" onClose={cancel} onShown={focus}>
+          <NameForm trip={trip} field={field} onEdit={onEdit} onDone={done} />
         </Sheet>
       )}
       {open && (

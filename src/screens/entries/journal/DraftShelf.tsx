@@ -7,7 +7,7 @@ import { useKeptDrafts } from '@/hooks/editor/useDrafts';
 import { usePhotoUris } from '@/hooks/usePhotoUris';
 import { useGo } from '@/hooks/useGo';
 import { mealDateLabel } from '@/rules/labels';
-import { counted, dotted } from '@/utils/text';
+import { counted, countedDishes, dotted } from '@/utils/text';
 
 const FIRST_DRAFTS = 3;
 
@@ -49,7 +49,7 @@ function UnfinishedRoll() {
   const { thumbnail } = usePhotoUris();
   const { tally = {}, dishes, wanted, cover } = useRollSummary() ?? {};
   const subtitle = dotted(
-    !!wanted && `${counted(wanted, 'dish', 'dishes')} to review`,
+    !!wanted && `${countedDishes(wanted)} to review`,
     !wanted && !!tally.aside && `${counted(tally.aside, 'photo')} set aside`,
     !!tally.waiting && `${counted(tally.waiting, 'photo')} to prepare`,
   );

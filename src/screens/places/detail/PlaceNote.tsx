@@ -10,6 +10,7 @@ import { usePlaceActions } from '@/hooks/places/usePlaceActions';
 import { usePlaceForm } from '@/hooks/places/usePlaceForm';
 import { optionalName } from '@/rules/formFields';
 import type { Place } from '@/types/journal';
+import { useHasLargeText } from '@/theme';
 import { NotesField } from '../../tags/NotesAndTagsFields';
 import { NoteText } from '../NoteText';
 
@@ -46,12 +47,13 @@ export function PlaceNote({ place }: { place: Place }) {
   const [editing, setEditing] = useState(false);
   const [unfolded, setUnfolded] = useState(false);
   const folded = !unfolded && place.notes.length > FOLDED.beyond;
+  const large = useHasLargeText();
   const edit = () => setEditing(true);
   return (
     <>
       {place.notes ? (
         <Row style={styles.note}>
-          <GlyphCircle name="edit-3" />
+          {!large && <GlyphCircle name="edit-3" />}
           <Column fill style={styles.words}>
             <NoteText
               text={place.notes}
