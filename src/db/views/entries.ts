@@ -1,7 +1,9 @@
 import { LIST, listOf, type Sql } from '../sql';
 import { kindsOfEntries } from './families';
-import { addAll, type StaleSet, type View } from './stale';
+import type { EntryRow, View } from './stale';
 import { entryTotals } from './totals';
+
+const RETURNING_ROW = 'RETURNING placeId, family, cuisine';
 
 const INSERT_ENTRIES = `
   INSERT INTO entries (id, placeId, dishName, dishKey, rating, eatenAt, utcOffset, day,
@@ -16,7 +18,7 @@ const INSERT_ENTRIES = `
   FROM json_each(?) kind CROSS JOIN records entry ON entry.id = kind.key AND entry.type = 'entry'
   LEFT JOIN place_redirects redirect ON redirect.id = entry.ownerId
   CROSS JOIN places ON places.id = coalesce(redirect.targetId, entry.ownerId)
-  RETURNING placeId`;
+  ${RETURNING_ROW}`;
 
 const INSERT_TAGS = `
   INSERT INTO entry_tags
@@ -34,16 +36,23 @@ const INSERT_PHOTOS = `
   WHERE entries.id IN ${LIST} AND photo.type = 'photo' AND NOT photo.deleted`;
 
 /** Rows are deleted and inserted, never updated but for their search text, so totals need just two triggers. */
-async function remakeRows(db: Sql, stale: StaleSet) {
-  const list = [listOf(stale.changed.entry)];
-  await db.run(`DELETE FROM entry_tags WHERE entryId IN ${LIST}`, list);
-  await db.run(`DELETE FROM photos WHERE entryId IN ${LIST}`, list);
-  const left = `DELETE FROM entries WHERE id IN ${LIST} RETURNING placeId`;
-  addAll(stale.visitedPlaces, await db.column<string>(left, list));
-  const kinds = await kindsOfEntries(db, stale.changed.entry);
-  addAll(stale.visitedPlaces, await db.column<string>(INSERT_ENTRIES, [kinds]));
-  await db.run(INSERT_TAGS, list);
-  await db.run(INSERT_PHOTOS, list);
+async function remakeRows(db: Sql, ids: Set<string>) {
+  const list = [listOf(ids)];
+  const removed = await db.all<EntryRow>(
+    `DELETE FROM entries WHERE id IN ${LIST} ${RETURNING_ROW}`,
+    list,
+  );
+  if (removed.length) {
+    await db.run(`DELETE FROM entry_tags WHERE entryId IN ${LIST}`, list);
+    await db.run(`DELETE FROM photos WHERE entryId IN ${LIST}`, list);
+  }
+  const kinds = await kindsOfEntries(db, ids);
+  const added = kinds ? await db.all<EntryRow>(INSERT_ENTRIES, [kinds]) : [];
+  if (added.length) {
+    await db.run(INSERT_TAGS, list);
+    await db.run(INSERT_PHOTOS, list);
+  }
+  return { removed, added };
 }
 
 export const ENTRIES: View = {
@@ -114,7 +123,7 @@ export const ENTRIES: View = {
       );
     }
     if (stale.changed.entry.size) {
-      await remakeRows(db, stale);
+      stale.entryRows = await remakeRows(db, stale.changed.entry);
     }
   },
 };

@@ -7,7 +7,7 @@ import { LIST, listOf, runForRows, type Sql } from '../sql';
 import type { View } from './stale';
 import { entryTotals } from './totals';
 
-/** JSON that gives `[family, cuisine]` for the id of each live entry among `ids`. */
+/** JSON that gives `[family, cuisine]` for the id of each live entry among `ids`, or null if none is. */
 export async function kindsOfEntries(db: Sql, ids: Set<string>) {
   const [table, entries] = await Promise.all([
     loadFamilyTable(),
@@ -25,7 +25,7 @@ export async function kindsOfEntries(db: Sql, ids: Set<string>) {
       [family, cuisine],
     ]);
   });
-  return JSON.stringify(Object.fromEntries(kinds));
+  return kinds.length ? JSON.stringify(Object.fromEntries(kinds)) : null;
 }
 
 async function addClasses(
@@ -97,17 +97,24 @@ export const FAMILIES: View = {
     ) STRICT, WITHOUT ROWID`,
   ],
 
-  async refresh(db, { changed }) {
-    if (!changed.entry.size) {
+  async refresh(db, { entryRows }) {
+    const rows = [...entryRows.removed, ...entryRows.added];
+    if (!rows.length) {
       return;
     }
     const { classes } = await loadFamilyTable();
     for (const kind of ['family', 'cuisine'] as const) {
+      const keys = [...new Set(rows.map(row => row[kind] ?? ''))].filter(key =>
+        classes[kind].has(key),
+      );
+      if (!keys.length) {
+        continue;
+      }
       const changes = await db.all<{ key: string; eaten: number }>(
         `SELECT value AS key, EXISTS (SELECT 1 FROM year_totals WHERE kind = ? AND key = value) AS eaten
          FROM json_each(?)
          WHERE eaten != EXISTS (SELECT 1 FROM class_members WHERE kind = ? AND memberKey = value)`,
-        [kind, listOf(classes[kind].keys()), kind],
+        [kind, listOf(keys), kind],
       );
       const added = changes.flatMap(
         ({ key, eaten }) => (eaten && classes[kind].get(key)) || [],

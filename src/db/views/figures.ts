@@ -122,14 +122,16 @@ export const FIGURES: View = {
     }),
   ],
 
-  async refresh(db, { changed }) {
+  async refresh(db, { changed, entryRows: { removed, added } }) {
     const moved = changed.place.size
       ? await db.column<string>(AT_MOVED_PLACES, [listOf(changed.place)])
       : [];
-    if (changed.entry.size || moved.length) {
-      const list = [listOf([...changed.entry, ...moved])];
+    const list = [listOf([...changed.entry, ...moved])];
+    if (removed.length || moved.length) {
       await db.run(`DELETE FROM entry_facts WHERE entryId IN ${LIST}`, list);
       await db.run(`DELETE FROM tag_facts WHERE entryId IN ${LIST}`, list);
+    }
+    if (added.length || moved.length) {
       await db.run(INSERT_FACTS, list);
       await db.run(
         `INSERT INTO tag_facts SELECT entryId, tagKey, day, entry_facts.rating

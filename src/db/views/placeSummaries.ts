@@ -90,17 +90,18 @@ export const PLACE_SUMMARIES: View = {
     END`,
   ],
 
-  async refresh(db, { changed, visitedPlaces }, now) {
+  async refresh(db, { changed, entryRows }, now) {
     if (changed.place.size) {
       await refreshOwnTags(db, changed.place);
     }
-    if (visitedPlaces.size) {
+    const rows = [...entryRows.removed, ...entryRows.added];
+    if (rows.length) {
       await db.run(
         `UPDATE places SET emptySince = iif(entryCount, NULL, coalesce(emptySince, ?)),
            bestRating = (SELECT max(rating) FROM entries WHERE placeId = places.id),
            lastEatenAt = (SELECT max(eatenAt) FROM entries WHERE placeId = places.id)
          WHERE id IN ${LIST}`,
-        [now, listOf(visitedPlaces)],
+        [now, listOf(new Set(rows.map(row => row.placeId)))],
       );
     }
   },

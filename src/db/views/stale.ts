@@ -21,6 +21,12 @@ interface Wording {
   dishWords: number;
 }
 
+export interface EntryRow {
+  placeId: string;
+  family: string;
+  cuisine: string | null;
+}
+
 /** What a transaction has made out of date, as ids by type. Each view adds what follows from its own work. */
 export const createStaleSet = () => ({
   /** Records that changed in any way, and those that a changed one is a part of. */
@@ -29,8 +35,8 @@ export const createStaleSet = () => ({
   relinked: setForEachType(),
   /** Records that stayed, with other words for search. */
   reworded: setForEachType(),
-  /** Places that an entry row has left or joined. */
-  visitedPlaces: new Set<string>(),
+  /** The rows of `entries` that were taken out, and those that were put in. */
+  entryRows: { removed: [] as EntryRow[], added: [] as EntryRow[] },
   wordings: [] as Wording[],
 });
 

@@ -24,3 +24,7 @@ export const currencyOfForm = async (
   form.currency ??
   (await tableOf(core.journal, form))?.currency ??
   currencyFor(core, form.place && (await loadBorders()).countryAt(form.place));
+
+/** The currency that the form's price is read in. With no price, nothing is looked up. */
+export const currencyOfPrice = (core: Core, form: EntryValues) =>
+  form.price ? currencyOfForm(core, form) : null;

@@ -23,7 +23,7 @@ import type { Core } from '../core';
 import { learnFromEntry } from '../food/learning';
 import { removeUnusedPhotos } from '../photos/sweep';
 import { updatePreferences } from '../preferences';
-import { currencyOfForm } from './currency';
+import { currencyOfPrice } from './currency';
 import { correctMeal, type MealCorrection } from './mealCorrection';
 import { saveEntry } from '../entries/saveEntry';
 import { tableOf } from './table';
@@ -146,7 +146,7 @@ export async function saveForm(
     time: timeAtPlace(typed, core.device.clock),
     companions: companyOf(typed, await tableOf(core.journal, typed)),
   };
-  const entry = entryOfForm(form, await currencyOfForm(core, form));
+  const entry = entryOfForm(form, await currencyOfPrice(core, form));
   if (!entry) {
     throw new ExplainedError('An entry needs a dish, a rating and a place.');
   }
