@@ -155,3 +155,34 @@ test('a further page keeps the rows above it, and a write reads them all afresh'
   await wait();
   expect(names()).toEqual(['Bifana', 'Dish 31', ...older]);
 });
+
+test('another tab reads again only once it is chosen', async () => {
+  let choose;
+  const tab = mount(ofJournal(dishes), {
+    isFocused: () => false,
+    getState: () => ({ type: 'tab', routes: [{ key: 'Map' }], index: 0 }),
+    addListener(_focus, listener) {
+      choose = listener;
+    },
+  });
+  await wait();
+  await logDish(core, { dishName: 'Pho' });
+  await wait(100 * LULL);
+  expect(dishes).toHaveBeenCalledTimes(1);
+  void choose();
+  await wait();
+  expect(tab.now().data).toEqual(['Bifana', 'Pho']);
+});
+
+test('answers that are close together come at once, and a slow one holds up no other for long', async () => {
+  const after = (_core, time) =>
+    new Promise(resolve => setTimeout(resolve, time, time));
+  const screens = [5, 15, 500].map(time => mount(ofCore(after, time)));
+  const shown = () => screens.map(screen => screen.now().data);
+  await wait(10);
+  expect(shown()).toEqual([undefined, undefined, undefined]);
+  await wait(40);
+  expect(shown()).toEqual([5, 15, undefined]);
+  await wait(450);
+  expect(shown()).toEqual([5, 15, 500]);
+});

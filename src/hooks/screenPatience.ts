@@ -4,7 +4,7 @@ import { LULL } from '@/constants/time';
 /** Screens that are about to open another, and so no longer count as in front. */
 export const leavingScreens = new WeakSet<object>();
 
-/** After a write the screen in front reads first, then those behind it, and then the other tabs. */
+/** After a write the screen in front reads first, then those behind it. Another tab waits until it is chosen. */
 export function screenPatience(
   screen?: NavigationProp<ParamListBase>,
   routeKey?: string,
@@ -13,5 +13,5 @@ export function screenPatience(
     return 0;
   }
   const { type, routes, index } = screen.getState();
-  return type === 'tab' && routes[index]?.key !== routeKey ? 4 * LULL : LULL;
+  return type === 'tab' && routes[index]?.key !== routeKey ? Infinity : LULL;
 }

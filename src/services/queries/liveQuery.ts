@@ -2,6 +2,7 @@ import { SECOND } from '@/constants/time';
 import { keepUnchanged } from '@/utils/keepUnchanged';
 import { logError } from '@/utils/log';
 import type { Core } from '../core';
+import type { AnswerBatch } from './answerBatch';
 
 const LONGEST_HOLD = 2 * SECOND;
 
@@ -27,6 +28,7 @@ type Timer = ReturnType<typeof setTimeout>;
 export function createLiveQuery<T>(
   core: Core,
   read: (core: Core) => Promise<T>,
+  inBatch: AnswerBatch,
   onEnd: () => void,
 ) {
   const watchers = new Set<Watcher<T>>();
@@ -54,12 +56,16 @@ export function createLiveQuery<T>(
         )
         .then(result => {
           if (turn === started) {
-            const answer = keepUnchanged(latest, result);
-            latest = thisRun.answer = answer;
-            watchers.forEach(watcher => watcher.onAnswer?.(answer));
+            latest = thisRun.answer = keepUnchanged(latest, result);
           }
         }),
     };
+    inBatch(thisRun.done, () => {
+      const { answer } = thisRun;
+      if (answer && answer === latest) {
+        watchers.forEach(watcher => watcher.onAnswer?.(answer));
+      }
+    });
     return thisRun;
   }
 
@@ -73,7 +79,7 @@ export function createLiveQuery<T>(
       );
       if (!wait) {
         void refresh();
-      } else if (watchers.size) {
+      } else if (wait < Infinity) {
         rerun = setTimeout(() => watchers.size && refresh(), wait);
       }
     });

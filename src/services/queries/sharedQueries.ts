@@ -1,6 +1,7 @@
 import type { Sql } from '@/db/sql';
 import { pause } from '@/utils/async';
 import type { Core } from '../core';
+import { createAnswerBatch } from './answerBatch';
 import { createLiveQuery, type LiveQuery } from './liveQuery';
 
 /** Something to read. Two with the same function and arguments, compared as JSON, are the same. */
@@ -33,18 +34,27 @@ export const ofJournal = <T, Args extends unknown[]>(
   read: core => load(core.journal, ...args),
 });
 
-const byApp = new WeakMap<Core['store'], Map<string, LiveQuery<unknown>>>();
+const createShared = () => ({
+  queries: new Map<string, unknown>(),
+  inBatch: createAnswerBatch(),
+});
+
+const byApp = new WeakMap<Core['store'], ReturnType<typeof createShared>>();
 
 const findQuery = <T>({ store }: Core, { key }: Reading<T>) =>
-  byApp.get(store)?.get(key) as LiveQuery<T> | undefined;
+  byApp.get(store)?.queries.get(key) as LiveQuery<T> | undefined;
 
 /** The one query for a reading, whichever screens ask. It has started by the time this returns. */
 export function queryFor<T>(core: Core, reading: Reading<T>): LiveQuery<T> {
-  const queries = byApp.get(core.store) ?? new Map();
+  const shared = byApp.get(core.store) ?? createShared();
+  const { queries, inBatch } = shared;
   const query =
     findQuery(core, reading) ??
-    createLiveQuery(core, reading.read, () => queries.delete(reading.key));
-  byApp.set(core.store, queries.set(reading.key, query));
+    createLiveQuery(core, reading.read, inBatch, () =>
+      queries.delete(reading.key),
+    );
+  queries.set(reading.key, query);
+  byApp.set(core.store, shared);
   query.prepare();
   return query;
 }
