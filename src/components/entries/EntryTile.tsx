@@ -1,15 +1,15 @@
-import { StyleSheet, View } from 'react-native';
+import { memo } from 'react';
+import { StyleSheet } from 'react-native';
 import { CORNER, GAP, themedStyles } from '@/theme';
 import { starsLabel } from '@/rules/labels';
 import { SelectMark } from '../selection/SelectMark';
 import { AppText } from '../ui/AppText';
 import { PhotoTile } from '../ui/PhotoTile';
-import { StarShapes } from '../ui/Stars';
 import { Tappable } from '../ui/Tappable';
 import { type EntryCardProps, entryGestures } from './EntryCard';
 
 /** An entry in the photo grid. One with no photo shows its name instead. */
-export function EntryTile(props: EntryCardProps) {
+export const EntryTile = memo(function Tile(props: EntryCardProps) {
   const { entry, thumbnailUri, ticked } = props;
   const styles = useStyles();
   return (
@@ -24,21 +24,19 @@ export function EntryTile(props: EntryCardProps) {
           {entry.dishName}
         </AppText>
       )}
-      <View style={styles.badge}>
-        <StarShapes filled={1} total={1} size={12} />
-        <AppText kind="small" ink="onPhoto">
-          {entry.rating}
-        </AppText>
-      </View>
+      <AppText kind="small" ink="onPhoto" style={styles.badge}>
+        {`★ ${entry.rating}`}
+      </AppText>
       {ticked !== undefined && (
         <SelectMark ticked={ticked} style={styles.mark} />
       )}
     </Tappable>
   );
-}
+});
 
 const useStyles = themedStyles(palette => ({
   tile: {
+    flex: 1,
     aspectRatio: 1,
     borderRadius: CORNER.control,
     backgroundColor: palette.coralTint,
@@ -50,9 +48,8 @@ const useStyles = themedStyles(palette => ({
     alignSelf: 'flex-start',
     margin: 6,
     marginTop: 'auto',
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 2,
+    overflow: 'hidden',
+    flexShrink: 0,
     paddingHorizontal: 6,
     paddingVertical: 2,
     borderRadius: CORNER.round,

@@ -10,8 +10,9 @@ import { useDistanceLabel } from '@/hooks/usePosition';
 import type { Selection } from '@/hooks/selection/useSelection';
 import { useToday } from '@/hooks/useToday';
 import { useGo } from '@/hooks/useGo';
-import type { JournalRow } from '@/rules/meals/journalRows';
+import { inLinesOf, type JournalRow } from '@/rules/meals/journalRows';
 import { GAP } from '@/theme';
+import type { EntrySummary } from '@/types/journal';
 
 export interface EntryListProps {
   rows: JournalRow[];
@@ -44,21 +45,28 @@ export function EntryList(props: EntryListProps) {
 
   const openPlace = (placeId: string) => go('Place', { placeId });
 
+  const about = (entry: EntrySummary) => ({
+    entry,
+    today,
+    thumbnailUri: thumbnail(entry.cover),
+    distance: showDistance ? distanceTo(entry.place) : null,
+    open: entry.id === openId,
+    ticked: chosen?.has(entry.id),
+    onOpen,
+    onToggle: toggle,
+  });
+
   function draw(row: JournalRow) {
-    const Cell = grid ? EntryTile : EntryCard;
     switch (row.kind) {
       case 'dish':
-        return (
-          <Cell
-            entry={row.entry}
-            today={today}
-            thumbnailUri={thumbnail(row.entry.cover)}
-            distance={showDistance ? distanceTo(row.entry.place) : null}
-            open={row.id === openId}
-            ticked={chosen?.has(row.id)}
-            onOpen={onOpen}
-            onToggle={toggle}
-          />
+        return <EntryCard {...about(row.entry)} />;
+      case 'tiles':
+        return Array.from({ length: columns }, (_, index) =>
+          row.entries[index] ? (
+            <EntryTile key={index} {...about(row.entries[index])} />
+          ) : (
+            <View key={index} style={styles.noTile} />
+          ),
         );
       case 'month':
         return <MonthHeading {...row} onPress={() => onMonthPress?.()} />;
@@ -78,22 +86,24 @@ export function EntryList(props: EntryListProps) {
     }
   }
 
+  // The grid's lines are rows of one column, so the same list can show either.
+  const cardColumns = grid ? 1 : columns;
   return (
     <LongList
-      subject={props.subject}
-      key={`${grid} ${columns}`}
-      data={props.rows}
-      numColumns={columns}
-      masonry={!grid && columns > 1}
+      key={cardColumns}
+      subject={`${grid} ${props.subject}`}
+      data={grid ? inLinesOf(columns, props.rows) : props.rows}
+      numColumns={cardColumns}
+      masonry={cardColumns > 1}
       keyExtractor={idOf}
       getItemType={kindOf}
       overrideItemLayout={(layout, row) => {
-        layout.span = row.kind === 'month' ? columns : 1;
+        layout.span = row.kind === 'month' ? cardColumns : 1;
       }}
       renderItem={({ item }) => (
         <View
           style={[
-            grid ? styles.tile : styles.card,
+            item.kind === 'tiles' ? styles.tiles : styles.card,
             item.kind === 'month' && styles.month,
           ]}>
           {draw(item)}
@@ -102,21 +112,25 @@ export function EntryList(props: EntryListProps) {
       onEndReached={props.onEndReached}
       onEndReachedThreshold={1.5}
       ListHeaderComponent={props.header}
-      ListHeaderComponentStyle={grid ? styles.tile : styles.header}
+      ListHeaderComponentStyle={styles.header}
       ListEmptyComponent={props.empty}
-      contentContainerStyle={grid ? styles.tiles : styles.cards}
+      contentContainerStyle={styles.cards}
     />
   );
 }
 
 const CARD_MARGIN = 6;
-const TILE_MARGIN = 2;
 
 const styles = StyleSheet.create({
   cards: { paddingHorizontal: GAP.md - CARD_MARGIN, paddingBottom: 88 },
   card: { flexGrow: 1, padding: CARD_MARGIN },
   month: { paddingTop: GAP.xs, paddingBottom: 0 },
   header: { paddingHorizontal: CARD_MARGIN },
-  tiles: { paddingHorizontal: GAP.md - TILE_MARGIN, paddingBottom: 88 },
-  tile: { padding: TILE_MARGIN },
+  tiles: {
+    flexDirection: 'row',
+    gap: GAP.xs,
+    paddingHorizontal: CARD_MARGIN,
+    paddingVertical: GAP.xs / 2,
+  },
+  noTile: { flex: 1 },
 });
