@@ -4,7 +4,7 @@ import { createBrowserDevice } from './browser/device';
 import { dragToScroll } from './browser/dragToScroll';
 import { MapSurface } from './browser/map/MapSurface';
 import { harmDatabase } from './browser/mishaps';
-import type { OpenStorage } from './browser/openStorage';
+import { isEmpty, type OpenStorage } from './browser/openStorage';
 import { followTextSize } from './browser/textSize';
 import { offerSample } from './sample/offerSample';
 
@@ -31,7 +31,11 @@ function keepClippedViewsStill({ target }: Event) {
 }
 
 /** The real app, with the browser's stand-ins handed in. */
-export async function startPreviewApp({ errand, driver }: OpenStorage) {
+export async function startPreviewApp({
+  errand,
+  driver,
+  wasEmpty,
+}: OpenStorage) {
   followTextSize();
   addEventListener('keydown', closeSheetOnEscape, true);
   addEventListener('scroll', keepClippedViewsStill, true);
@@ -44,14 +48,11 @@ export async function startPreviewApp({ errand, driver }: OpenStorage) {
     const { fillJournal } = await import('./sample/fillJournal');
     await fillJournal(device, errand);
   }
-  if (!new URLSearchParams(location.search).has('device')) {
-    // Before the first launch there is no table to ask.
-    const rows = await driver
-      .execute('SELECT 1 FROM records LIMIT 1', [])
-      .catch(() => []);
-    if (!rows.length) {
-      offerSample();
-    }
+  if (
+    !new URLSearchParams(location.search).has('device') &&
+    (await (wasEmpty || isEmpty(driver)))
+  ) {
+    offerSample();
   }
   return <App platform={{ device, views: { MapSurface, DatePicker } }} />;
 }

@@ -41,12 +41,18 @@ body {
 
 /* Like a phone, spend nothing on a screen that is behind another. */
 [data-covered='true'] {
-  content-visibility: hidden;
+  visibility: hidden;
+  pointer-events: none;
+
+  /* Not on a tab: its list mounts unseen, and would be laid out afresh for each row that it measures. */
+  &:not([data-covered] *) {
+    content-visibility: hidden;
+  }
 }
 
 /* A phone's largest text size. Icons stay as they are. */
 [data-large-text='true'] #root {
-  [dir='auto']:not(input, textarea, [style*='Feather']) {
+  [dir='auto']:not(input, textarea, [data-icon]) {
     zoom: 2;
 
     /* Their maxFontSizeMultiplier. */

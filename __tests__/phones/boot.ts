@@ -15,7 +15,7 @@ import {
 } from './native/system';
 import { bootPhone } from './phone';
 import { allSheetSites } from './sheetSites';
-import { absentAt, toursAt } from './tours';
+import { ABSENT, toursAt } from './tours';
 import { faultsIn, isControl, nameOf, viewsIn } from './views';
 
 let phone;
@@ -187,7 +187,7 @@ describe.each([
 
   test('the tours have opened every sheet in the source', () => {
     expect(allSheetSites().filter(site => !phone.opened.has(site))).toEqual(
-      absentAt(size).map(file => expect.stringContaining(file)),
+      ABSENT.map(file => expect.stringContaining(file)),
     );
   });
 });

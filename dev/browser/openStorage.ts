@@ -1,7 +1,14 @@
 import { takeErrand } from '../settings';
 import { serveDeviceFiles } from './files';
-import { createBrowserDriver } from './sqlite';
+import { type BrowserDriver, createBrowserDriver } from './sqlite';
 import { claimStorage, wipeStorage } from './storage';
+
+// Before the first launch there is no table to ask.
+export const isEmpty = (driver: BrowserDriver) =>
+  driver.execute('SELECT 1 FROM records LIMIT 1', []).then(
+    rows => !rows.length,
+    () => true,
+  );
 
 /** It imports none of the app, so that SQLite can start while that loads. */
 export async function openStorage() {
@@ -10,7 +17,8 @@ export async function openStorage() {
   if (errand?.kind === 'reset') {
     await wipeStorage();
   }
-  return { errand, driver: createBrowserDriver() };
+  const driver = createBrowserDriver();
+  return { errand, driver, wasEmpty: !errand && isEmpty(driver) };
 }
 
 export type OpenStorage = Awaited<ReturnType<typeof openStorage>>;

@@ -1,21 +1,19 @@
 import { createContext, useContext } from 'react';
 import { StyleSheet, type TextStyle } from 'react-native';
-import { type Ink, LIGHT, type Palette } from './palettes';
+import { DARK, type Ink, LIGHT, type Palette } from './palettes';
 
 export const PaletteContext = createContext(LIGHT);
 
 export const usePalette = (): Palette => useContext(PaletteContext);
 
-/** Gives a hook that returns the styles for the current palette, built once for each. */
+/** Gives a hook that returns the styles for the current palette. */
 export function themedStyles<T extends StyleSheet.NamedStyles<T>>(
   build: (palette: Palette) => T,
 ): () => T {
-  const sheets = new Map<Palette, T>();
+  const light = StyleSheet.create(build(LIGHT));
+  const dark = StyleSheet.create(build(DARK));
   return function useStyles() {
-    const palette = usePalette();
-    const sheet = sheets.get(palette) ?? StyleSheet.create(build(palette));
-    sheets.set(palette, sheet);
-    return sheet;
+    return usePalette().dark ? dark : light;
   };
 }
 

@@ -6,6 +6,9 @@ declare module 'react-native' {
     inert?: boolean;
     dataSet?: Record<string, unknown>;
   }
+  interface TextProps {
+    dataSet?: Record<string, unknown>;
+  }
   interface SwitchProps {
     activeThumbColor?: string;
   }

@@ -1,11 +1,5 @@
 import L from 'leaflet';
-import {
-  useEffect,
-  useEffectEvent,
-  useImperativeHandle,
-  useRef,
-  useState,
-} from 'react';
+import { useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react';
 import type { MapSurfaceProps } from '@/types/map';
 import { areaLayer } from './areaLayer';
 import { GroundLayer } from './groundLayer';
@@ -76,9 +70,8 @@ function show(map: L.Map, layer: L.Layer) {
 export function MapSurface(props: MapSurfaceProps) {
   const { ref, label, markers, areas, userPosition, dark, interactive } = props;
   const element = useRef<HTMLDivElement>(null);
-  const [surface, setSurface] = useState<ReturnType<typeof createMap>>();
+  const surface = useRef<ReturnType<typeof createMap>>(undefined);
   const latestProps = useEffectEvent(() => props);
-  const map = surface?.map;
 
   useEffect(() => {
     const host = element.current as HTMLElement;
@@ -87,7 +80,7 @@ export function MapSurface(props: MapSurfaceProps) {
       () => host.clientWidth && created.map.invalidateSize(),
     );
     resizing.observe(host);
-    setSurface(created);
+    surface.current = created;
     return () => {
       resizing.disconnect();
       created.map.off().remove();
@@ -96,36 +89,46 @@ export function MapSurface(props: MapSurfaceProps) {
 
   useImperativeHandle(ref, () => ({
     moveTo(camera, options) {
+      const map = surface.current?.map;
       if (options?.animated && map?.getSize().x) {
         map.flyTo(inView(map, camera), camera.zoom, { duration: 0.4 });
       } else {
         map?.setView(inView(map, camera), camera.zoom, { animate: false });
       }
     },
-    focus: id => map && focusPin(map, id),
+    focus: id => surface.current && focusPin(surface.current.map, id),
   }));
 
-  useEffect(() => map && show(map, new GroundLayer(dark)), [map, dark]);
+  useEffect(
+    () => surface.current && show(surface.current.map, new GroundLayer(dark)),
+    [dark],
+  );
 
-  useEffect(() => map && showPlaceLabels(map, dark), [map, dark]);
+  useEffect(
+    () => surface.current && showPlaceLabels(surface.current.map, dark),
+    [dark],
+  );
 
   useEffect(() => {
-    const place = () => surface?.showPins(markers);
+    const { map, showPins } = surface.current ?? {};
+    const place = () => showPins?.(markers);
     place();
-    surface?.map.on('moveend', place);
+    map?.on('moveend', place);
     return () => {
-      surface?.map.off('moveend', place);
+      map?.off('moveend', place);
     };
-  }, [surface, markers]);
+  }, [markers]);
 
   useEffect(() => {
+    const map = surface.current?.map;
     if (map && areas) {
       const press = (id: string) => latestProps().onAreaPress?.(id);
       return show(map, areaLayer(map, areas, press));
     }
-  }, [map, areas]);
+  }, [areas]);
 
   useEffect(() => {
+    const map = surface.current?.map;
     if (map && userPosition) {
       const icon = L.divIcon({
         className: 'user-position',
@@ -139,7 +142,7 @@ export function MapSurface(props: MapSurfaceProps) {
       };
       return show(map, L.marker(inView(map, userPosition), options));
     }
-  }, [map, userPosition]);
+  }, [userPosition]);
 
   return (
     <div

@@ -201,8 +201,9 @@ export function showPlaceLabels(map: L.Map, dark: boolean): () => void {
     layerremove: pinsChanged,
   };
   map.on(events);
-  void refresh();
+  const first = requestIdleCallback(refresh, { timeout: 1000 });
   return () => {
+    cancelIdleCallback(first);
     clear();
     map.off(events);
     canvas.remove();

@@ -54,7 +54,7 @@ export function PhotoStage(props: PhotoStageProps) {
 
   if (!photos.length) {
     return (
-      <View onLayout={measure} style={styles.blank}>
+      <View key="blank" style={styles.blank}>
         {busy
           ? spinner(palette.coral)
           : [...buttons, ...(alternative ? [alternative] : [])].map(way => (
@@ -62,7 +62,7 @@ export function PhotoStage(props: PhotoStageProps) {
                 key={way.label}
                 onPress={way.onPress}
                 style={styles.way}>
-                <GlyphCircle name={way.icon} size={44} />
+                <GlyphCircle name={way.icon} size={48} />
                 <AppText kind="label" centred>
                   {way.label}
                 </AppText>
@@ -133,7 +133,7 @@ const useStyles = themedStyles(palette => ({
     alignItems: 'center',
     gap: 6,
     paddingHorizontal: GAP.sm,
-    paddingTop: 20,
+    paddingTop: 18,
     paddingBottom: 12,
   },
   stage: { borderRadius: CORNER.card, overflow: 'hidden' },

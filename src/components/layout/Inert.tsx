@@ -1,5 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
+
+/** A browser would style everything inside afresh for `pointerEvents`, and phones have no `inert`. */
+export const untouchable = (when: boolean): ViewProps =>
+  Platform.OS === 'web'
+    ? { inert: when }
+    : { pointerEvents: when ? 'none' : 'auto' };
 
 /** Fills its parent. While `when` holds, what is inside takes no touch, focus or screen reader. */
 export function Inert({
@@ -16,12 +22,10 @@ export function Inert({
     <View
       collapsable={false}
       aria-hidden={when}
-      inert={when}
+      {...untouchable(when)}
       dataSet={{ covered: covered && when }}
-      style={[StyleSheet.absoluteFill, when && styles.untouchable]}>
+      style={StyleSheet.absoluteFill}>
       {children}
     </View>
   );
 }
-
-const styles = StyleSheet.create({ untouchable: { pointerEvents: 'none' } });

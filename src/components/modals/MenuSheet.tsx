@@ -1,33 +1,48 @@
-import { Column } from '../layout/Stack';
+import { View } from 'react-native';
 import { ListRow, type ListRowProps } from '../ui/ListRow';
 import { Sheet } from './Sheet';
 
-interface MenuSheetProps {
-  title: string;
-  items: (ListRowProps | false)[];
+export interface MenuItem extends ListRowProps {
+  /** Whether the sheet stays open once this is picked. */
+  stays?: boolean;
+}
+
+interface MenuRowsProps {
+  items: (MenuItem | false)[];
   onClose(): void;
 }
 
-/** A sheet of actions or choices. Picking one closes it. */
-export function MenuSheet({ title, items, onClose }: MenuSheetProps) {
+export function MenuRows({ items, onClose }: MenuRowsProps) {
   return (
-    <Sheet title={title} onClose={onClose}>
-      <Column>
-        {items.map(
-          (item, index) =>
-            item && (
-              <ListRow
-                key={index}
-                detail={null}
-                {...item}
-                onPress={() => {
+    <View>
+      {items.map(
+        (item, index) =>
+          item && (
+            <ListRow
+              key={index}
+              detail={null}
+              {...item}
+              onPress={() => {
+                if (!item.stays) {
                   onClose();
-                  item.onPress?.();
-                }}
-              />
-            ),
-        )}
-      </Column>
+                }
+                item.onPress?.();
+              }}
+            />
+          ),
+      )}
+    </View>
+  );
+}
+
+/** A sheet of actions or choices. Picking one closes it. */
+export function MenuSheet({
+  title,
+  ...menu
+}: MenuRowsProps & { title: string }) {
+  return (
+    <Sheet title={title} onClose={menu.onClose}>
+      <MenuRows {...menu} />
     </Sheet>
   );
 }

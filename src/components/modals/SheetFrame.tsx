@@ -89,21 +89,33 @@ export function SheetFrame({
       };
     }
     Keyboard.dismiss();
-    dialog.current?.focus();
     if (Platform.OS === 'android') {
       return BackHandler.addEventListener('hardwareBackPress', () => back())
         .remove;
     }
   }, [closing]);
 
-  const moved = useLatestCallback((index: number) => {
-    if (index !== 0) {
-      return;
-    }
-    if (heading.current && Platform.OS !== 'web') {
+  const isShown = useRef(false);
+  const announce = useLatestCallback(() => {
+    if (isShown.current && heading.current && Platform.OS !== 'web') {
       AccessibilityInfo.sendAccessibilityEvent(heading.current, 'focus');
     }
-    onShown?.();
+  });
+
+  // A new title is a new page, which has taken away the control that led to it.
+  useEffect(() => {
+    if (!closing) {
+      dialog.current?.focus();
+      announce();
+    }
+  }, [closing, title, announce]);
+
+  const moved = useLatestCallback((index: number) => {
+    isShown.current = index === 0;
+    if (isShown.current) {
+      announce();
+      onShown?.();
+    }
   });
 
   // The owner may keep a sheet that was dragged away, to ask about unsaved typing.

@@ -1,4 +1,5 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { memo } from 'react';
 import { Platform, View } from 'react-native';
 import { READING_WIDTH, themedStyles } from '@/theme';
 import type { TabRoutes } from '@/types/routes';
@@ -14,23 +15,26 @@ const ICONS: Record<keyof TabRoutes, GlyphName> = {
   Settings: 'settings',
 };
 
-interface TabProps extends Pick<BottomTabBarProps, 'navigation'> {
+interface TabProps {
   name: keyof TabRoutes;
   target: string;
   active: boolean;
+  onChoose(name: string, target: string): void;
 }
 
-function Tab({ name, target, active, navigation }: TabProps) {
+const Tab = memo(function TabButton({
+  name,
+  target,
+  active,
+  onChoose,
+}: TabProps) {
   return (
     <Tappable
       // VoiceOver has no trait for a tab.
       role={Platform.OS === 'ios' ? 'button' : 'tab'}
       aria-selected={active}
       style={useStyles().tab}
-      onPress={() => {
-        navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
-        navigation.navigate(name);
-      }}>
+      onPress={() => onChoose(name, target)}>
       <Glyph name={ICONS[name]} size={24} ink={active ? 'coral' : 'muted'} />
       <AppText
         kind="small"
@@ -41,10 +45,14 @@ function Tab({ name, target, active, navigation }: TabProps) {
       </AppText>
     </Tappable>
   );
-}
+});
 
 export function BottomTabs({ state, navigation, insets }: BottomTabBarProps) {
   const styles = useStyles();
+  function choose(name: string, target: string) {
+    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+    navigation.navigate(name);
+  }
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {state.routes.map(({ key, name }, index) => (
@@ -53,7 +61,7 @@ export function BottomTabs({ state, navigation, insets }: BottomTabBarProps) {
           name={name as keyof TabRoutes}
           target={key}
           active={index === state.index}
-          navigation={navigation}
+          onChoose={choose}
         />
       ))}
     </View>

@@ -2,7 +2,6 @@ import { StyleSheet, View } from 'react-native';
 import { CORNER, GAP } from '@/theme';
 import { ActionButton } from '../forms/ActionButton';
 import { useCardStyles } from '../layout/Card';
-import { Column, Row } from '../layout/Stack';
 import { AppText } from '../ui/AppText';
 import { PhotoTile } from '../ui/PhotoTile';
 import { MeanStars } from '../ui/Stars';
@@ -33,7 +32,7 @@ export function PickCard({
   return (
     <View style={useCardStyles().card}>
       <Tappable onPress={onOpen} style={styles.main}>
-        <Column fill gap="xs">
+        <View style={styles.words}>
           <AppText kind="heading" numberOfLines={2}>
             {name}
           </AppText>
@@ -45,11 +44,11 @@ export function PickCard({
           <AppText kind="detail" ink="muted" numberOfLines={5}>
             {reason}
           </AppText>
-        </Column>
+        </View>
         <PhotoTile uri={thumbnailUri} style={styles.photo} />
       </Tappable>
-      <Row style={styles.foot}>
-        <Row gap="sm">
+      <View style={styles.foot}>
+        <View style={styles.facts}>
           {typeof standing === 'number' ? (
             <MeanStars mean={standing} />
           ) : (
@@ -58,14 +57,14 @@ export function PickCard({
           <AppText kind="detail" ink="muted">
             {distance}
           </AppText>
-        </Row>
+        </View>
         <ActionButton
           kind="text"
           icon="navigation"
           text="Directions"
           onPress={onDirections}
         />
-      </Row>
+      </View>
     </View>
   );
 }
@@ -73,7 +72,11 @@ export function PickCard({
 const styles = StyleSheet.create({
   main: { flexDirection: 'row', gap: 12, padding: 14, paddingBottom: 0 },
   photo: { width: 88, height: 88, borderRadius: CORNER.tile },
+  words: { flex: 1, gap: GAP.xs },
+  facts: { flexDirection: 'row', alignItems: 'center', gap: GAP.sm },
   foot: {
+    flexDirection: 'row',
+    alignItems: 'center',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
     paddingLeft: 14,

@@ -1,11 +1,10 @@
-import { StyleSheet, View } from 'react-native';
-import { CORNER, styleFor, TONES, usePalette } from '@/theme';
+import { CORNER, themedStyles, TONES } from '@/theme';
 import type { Tone } from '@/types/feedback';
 import { Glyph, type GlyphName } from './Glyph';
 
 interface GlyphCircleProps {
   name: GlyphName;
-  size?: number;
+  size?: 32 | 40 | 48 | 80;
   tone?: Tone;
 }
 
@@ -14,22 +13,40 @@ export function GlyphCircle({
   size = 40,
   tone = 'accent',
 }: GlyphCircleProps) {
-  const { ink, tint } = TONES[tone];
-  const backgroundColor = usePalette()[tint];
+  const styles = useStyles();
   return (
-    <View style={[styles.circle, sized(size), filled(backgroundColor)]}>
-      <Glyph name={name} size={size / 2} ink={ink} />
-    </View>
+    <Glyph
+      name={name}
+      ink={TONES[tone].ink}
+      style={[styles[size], styles[tone]]}
+    />
   );
 }
 
-const sized = styleFor((size: number) => ({ width: size, height: size }));
-const filled = styleFor((backgroundColor: string) => ({ backgroundColor }));
-
-const styles = StyleSheet.create({
-  circle: {
-    alignItems: 'center',
-    justifyContent: 'center',
+const circle = (size: number) =>
+  ({
+    width: size,
+    height: size,
+    lineHeight: size,
+    fontSize: size / 2,
+    flexShrink: 0,
+    textAlign: 'center',
     borderRadius: CORNER.round,
-  },
+    overflow: 'hidden',
+  }) as const;
+
+const useStyles = themedStyles(palette => {
+  const filled = (tone: Tone) => ({
+    backgroundColor: palette[TONES[tone].tint],
+  });
+  return {
+    32: circle(32),
+    40: circle(40),
+    48: circle(48),
+    80: circle(80),
+    accent: filled('accent'),
+    success: filled('success'),
+    warning: filled('warning'),
+    danger: filled('danger'),
+  };
 });

@@ -20,10 +20,12 @@ interface PhotoCardProps {
   title: string;
   /** A leading "★ 4.5" is spoken as stars. */
   caption?: string | null;
-  /** Its size. Left out, it suits a `ChipStrip`. */
+  /** Its size. Left out, it suits a `CardStrip`. */
   style?: StyleProp<ViewStyle>;
   onPress(): void;
 }
+
+export const STRIP_CARD_WIDTH = 144;
 
 /** Dark enough behind the words that white keeps its contrast on a white photo. */
 function Shade() {
@@ -51,7 +53,9 @@ export function PhotoCard({
   onPress,
 }: PhotoCardProps) {
   const styles = useStyles();
-  const width = 144 * Math.min(2, Math.max(1, useWindowDimensions().fontScale));
+  const width =
+    STRIP_CARD_WIDTH *
+    Math.min(2, Math.max(1, useWindowDimensions().fontScale));
   const [stars = ''] = /^★ \S+/.exec(caption ?? '') ?? [];
   const ink = uri ? 'onPhoto' : 'text';
   return (

@@ -10,8 +10,12 @@ import { useCoreQuery, useJournalQuery } from '../useQuery';
 
 const REMEMBERED_DISHES = 3;
 
+/** With `compute`, a copy of the same value renders nothing. */
 export const useFormValue = <Name extends keyof EntryForm>(name: Name) =>
-  useWatch<EntryForm, Name>({ name });
+  useWatch<EntryForm, Name, EntryForm, EntryForm[Name]>({
+    name,
+    compute: value => value as EntryForm[Name],
+  });
 
 const usePlaceId = () => useFormValue('place')?.placeId ?? null;
 

@@ -2,10 +2,11 @@ import { yupResolver } from '@hookform/resolvers/yup';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 import { LULL } from '@/constants/time';
 import { loadFamilyTable } from '@/db/families/loadFamilyTable';
 import { ENTRY_SCHEMA, hasChanged } from '@/rules/editor/entryForm';
-import { currencyOfForm } from '@/services/editor/currency';
+import { currencyOfPrice } from '@/services/editor/currency';
 import {
   autosaveDraft,
   discardDraft,
@@ -65,7 +66,7 @@ export function useEntryForm(start: EditorStart) {
       validate(
         values,
         {
-          currency: await currencyOfForm(core, values),
+          currency: await currencyOfPrice(core, values),
           now: core.device.clock.now(),
         },
         options,
@@ -154,6 +155,8 @@ export function useEntryForm(start: EditorStart) {
       return false;
     }
     phase.current = 'saving';
+    // What was typed from here on would not be saved.
+    Keyboard.dismiss();
     setSaving(true);
     const saved = await store(values).catch(error => {
       logError('entry.save', error);

@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useAtom, useAtomValue } from 'jotai';
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { LULL } from '@/constants/time';
 import { pinCorners } from '@/db/map/pins';
 import { metresBetween } from '@/rules/geo';
 import {
@@ -43,6 +42,22 @@ const UNREADABLE = 'Your pins could not be read.';
 /** The search field, the chips and a filter's count; the corner buttons; a pin's sheet. */
 const COVERED = { top: 156, right: 44, sheet: 300 };
 
+/** It is read while the first screen renders, and again when `occasion` changes. */
+function useOpeningView(occasion: string) {
+  const { journal, store } = useCore();
+  function read() {
+    const db = journal.reader(new Set());
+    const view = openingView(db, NO_PIN_FILTER, store.get(positionAtom));
+    view.catch(logged('map.opening'));
+    return { occasion, view };
+  }
+  const [opening, setOpening] = useState(read);
+  if (opening.occasion !== occasion) {
+    setOpening(read());
+  }
+  return opening.view;
+}
+
 /** Where the home map looks, and every reason that it moves by itself. */
 export function useHomeMap() {
   const { journal, store } = useCore();
@@ -59,21 +74,12 @@ export function useHomeMap() {
   const camera = viewport?.camera ?? null;
   const opened = useRef<MapCamera>(null);
   const isDirected = useRef(false);
-  const [newPin, setNewPin] = useAtom(newPinAtom);
   const [wanted, setWanted] = useAtom(wantedPinsAtom);
   const located = useAtomValue(isLocatedAtom);
 
   const kinds = usePinKinds();
   const isEmpty = !!kinds && !kinds.hasRated && !kinds.hasWishes;
-  const opening = useRef<ReturnType<typeof openingView>>(null);
-  useEffect(() => {
-    opening.current = openingView(
-      journal,
-      NO_PIN_FILTER,
-      store.get(positionAtom),
-    );
-    opening.current.catch(logged('map.opening'));
-  }, [journal, store, located, isEmpty]);
+  const view = useOpeningView(`${located} ${isEmpty}`);
 
   // A late first fix, or a journal that arrives whole, moves the map only if nothing else has.
   const open = useEffectEvent(() => {
@@ -81,8 +87,7 @@ export function useHomeMap() {
       !camera ||
       !opened.current ||
       metresBetween(camera, opened.current) < UNMOVED_METRES;
-    const view = opening.current;
-    if (size && view && unmoved) {
+    if (size && unmoved) {
       void attempt(UNREADABLE, async () => {
         opened.current = (await view)(size, margins);
         if (!camera || !isDirected.current) {
@@ -92,10 +97,15 @@ export function useHomeMap() {
     }
   });
   const measured = !!size;
-  useEffect(() => open(), [measured, located, isEmpty]);
+  useEffect(() => open(), [measured, view]);
 
-  const reveal = useEffectEvent((pin: Point) => {
-    setNewPin(null);
+  const navigation = useNavigation();
+  const reveal = useEffectEvent(() => {
+    const pin = store.get(newPinAtom);
+    if (!pin || !navigation.isFocused()) {
+      return;
+    }
+    store.set(newPinAtom, null);
     isDirected.current = true;
     store.set(pinFilterAtom, NO_PIN_FILTER);
     if (
@@ -108,20 +118,13 @@ export function useHomeMap() {
       fit([pin], { animated: false });
     }
   });
-  const navigation = useNavigation();
   useEffect(() => {
-    if (newPin) {
-      const timer = setTimeout(
-        () => reveal(newPin),
-        navigation.isFocused() ? 0 : LULL,
-      );
-      const stop = navigation.addListener('focus', () => reveal(newPin));
-      return () => {
-        clearTimeout(timer);
-        stop();
-      };
-    }
-  }, [navigation, newPin]);
+    const stops = [
+      store.sub(newPinAtom, () => reveal()),
+      navigation.addListener('focus', () => reveal()),
+    ];
+    return () => stops.forEach(stop => stop());
+  }, [navigation, store]);
 
   const showPins = (filter: PinFilter) =>
     attempt(UNREADABLE, async () =>
@@ -130,6 +133,7 @@ export function useHomeMap() {
 
   const obey = useEffectEvent(({ city, ...filter }: PinFilter) => {
     setWanted(null);
+    store.set(newPinAtom, null);
     store.set(pinFilterAtom, filter);
     void showPins({ ...filter, city });
   });

@@ -2,19 +2,21 @@ import { useMemo, useRef, useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { cameraFitting, PIN_ROOM } from '@/rules/map/viewport';
-import type { Point, Size } from '@/types/geo';
+import type { Point } from '@/types/geo';
 import type { MapCamera, MapHandle } from '@/types/map';
+import type { Viewport } from '@/types/pins';
+import { keepUnchanged } from '@/utils/keepUnchanged';
 
-/** Where a map looks. It has no viewport until it has been laid out and moved somewhere. */
-export function useMapCamera(margins = PIN_ROOM) {
+/** Where a map looks. It has no viewport until it has been laid out and moved somewhere, unless one is `expected`. */
+export function useMapCamera(margins = PIN_ROOM, expected?: Viewport) {
   const handle = useRef<MapHandle>(null);
-  const [size, setSize] = useState<Size | null>(null);
-  const [camera, setCamera] = useState<MapCamera | null>(null);
+  const [size, setSize] = useState(expected?.size ?? null);
+  const [camera, setCamera] = useState(expected?.camera ?? null);
   const smooth = !useReducedMotion();
 
   function moveTo(target: MapCamera, animated = smooth) {
     if (!animated || !camera) {
-      setCamera(target);
+      setCamera(known => keepUnchanged(known, target));
     }
     handle.current?.moveTo(target, { animated });
   }
@@ -25,7 +27,8 @@ export function useMapCamera(margins = PIN_ROOM) {
     viewport: useMemo(() => camera && size && { camera, size }, [camera, size]),
     onLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
       if (layout.width && layout.height) {
-        setSize({ width: layout.width, height: layout.height });
+        const { width, height } = layout;
+        setSize(known => keepUnchanged(known, { width, height }));
       }
     },
     onCameraChange: setCamera,

@@ -12,7 +12,8 @@ import { firstScreenDrawnAtom } from '@/store/atoms/launch';
 import type { Bounds } from '@/types/geo';
 import type { PinFilter, Viewport } from '@/types/pins';
 import { useCore } from '../useCore';
-import { useJournalQuery } from '../useQuery';
+import { useJournalQuery, useQuery } from '../useQuery';
+import { useReadAhead } from '../useReadAhead';
 
 const PHOTOS_SHOWN = 3;
 
@@ -59,5 +60,16 @@ export const useMatches = (filter: PinFilter, viewport: Viewport) =>
 export const usePinCorners = (filter: PinFilter) =>
   useJournalQuery(pinCorners, filter);
 
-export const usePlacesIn = (filter: PinFilter, bounds: Bounds, limit: number) =>
-  useJournalQuery(bestPinsIn, filter, bounds, limit);
+interface Area {
+  filter: PinFilter;
+  bounds: Bounds;
+}
+
+const placesIn = ({ filter, bounds }: Area, limit: number) =>
+  ofJournal(bestPinsIn, filter, bounds, limit);
+
+export const usePlacesIn = (area: Area, limit: number) =>
+  useQuery(placesIn(area, limit));
+
+export const usePlacesInAhead = (area: Area | null, limit: number) =>
+  useReadAhead(area && placesIn(area, limit));

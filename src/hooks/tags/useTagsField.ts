@@ -1,4 +1,4 @@
-import { useController, useFormContext } from 'react-hook-form';
+import { useFormContext, useWatch } from 'react-hook-form';
 import { type NotesAndTags, typedTagsProblem } from '@/rules/formFields';
 import {
   type NameChoice,
@@ -19,20 +19,19 @@ export const ADDS_ON_ENTER = {
 
 /** The tags of the surrounding form. The `likely` ones are offered first. */
 export function useTagsField(likely?: string[]) {
-  const { trigger, clearErrors } = useFormContext<NotesAndTags>();
-  const names = useController<NotesAndTags, 'tagNames'>({
-    name: 'tagNames',
-  }).field;
-  const text = useController<NotesAndTags, 'tagText'>({
-    name: 'tagText',
-  }).field;
+  const { control, setValue, trigger, clearErrors } =
+    useFormContext<NotesAndTags>();
+  const choice = useWatch({
+    control,
+    name: ['tagNames', 'tagText'],
+    compute: ([names, text]) => ({ names, text }),
+  });
   const known = useTags().data ?? [];
-  const choice = { names: names.value, text: text.value };
 
   function adopt(next: NameChoice) {
     clearErrors('tagText');
-    names.onChange(next.names);
-    text.onChange(next.text);
+    setValue('tagNames', next.names, { shouldDirty: true });
+    setValue('tagText', next.text, { shouldDirty: true });
   }
 
   function addTyped() {

@@ -1,10 +1,11 @@
 import { useEffect, useRef, useState } from 'react';
 import { type FieldErrors, FormProvider } from 'react-hook-form';
-import { Keyboard, type ScrollView, StyleSheet } from 'react-native';
+import { Keyboard, type ScrollView } from 'react-native';
 import { PastDishes } from '@/components/editor/PastDishes';
 import { Notice } from '@/components/feedback/Notice';
 import { useAnnouncement } from '@/components/feedback/useAnnouncement';
 import { ActionButton } from '@/components/forms/ActionButton';
+import { untouchable } from '@/components/layout/Inert';
 import { Page } from '@/components/layout/Page';
 import { ButtonRow, Column } from '@/components/layout/Stack';
 import { IconButton } from '@/components/ui/IconButton';
@@ -88,7 +89,7 @@ export function EntryEditor({ start, ...on }: EntryEditorProps) {
         left={<IconButton icon="x" label="Cancel" onPress={on.onCancel} />}
         scrollRef={scroller}
         footer={footer}>
-        <Column gap="sm" inert={saving} style={saving && styles.untouchable}>
+        <Column gap="sm" {...untouchable(saving)}>
           <PhotosField
             {...photos}
             onAddFromPhotos={isEdit ? undefined : on.onAddFromPhotos}
@@ -140,5 +141,3 @@ function useSavedNote(dishName?: string) {
   }, []);
   return note;
 }
-
-const styles = StyleSheet.create({ untouchable: { pointerEvents: 'none' } });

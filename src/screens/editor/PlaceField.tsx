@@ -25,10 +25,10 @@ interface PlaceFieldProps {
 
 export function PlaceField({ start, table }: PlaceFieldProps) {
   const form = useOpenForm();
-  const { field, fieldState } = useController<EntryForm, 'place'>({
+  const { fieldState } = useController<EntryForm, 'place'>({
     name: 'place',
   });
-  const place = field.value;
+  const place = useFormValue('place');
   const placeSetBy = useFormValue('placeSetBy');
   const fix = useFormValue('fix');
   const looking = useEditorFix(start.resumed) && placeSetBy === 'default';

@@ -27,10 +27,10 @@ export function TimeField({ start, onFollowPhoto }: TimeFieldProps) {
   const form = useOpenForm();
   const today = useToday();
   const [picking, setPicking] = useState(false);
-  const { field, fieldState } = useController<EntryForm, 'time'>({
+  const { fieldState } = useController<EntryForm, 'time'>({
     name: 'time',
   });
-  const time = field.value;
+  const time = useFormValue('time');
   const timeSetBy = useFormValue('timeSetBy');
   const { earlierVisit, resumed } = start;
   const { original } = start.form;

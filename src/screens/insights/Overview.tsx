@@ -1,5 +1,5 @@
 import { Group } from '@/components/layout/Group';
-import { ChipStrip } from '@/components/layout/Stack';
+import { CardStrip } from '@/components/layout/CardStrip';
 import { AppText } from '@/components/ui/AppText';
 import { countFigure, FigureStrip } from '@/components/ui/FigureStrip';
 import { PhotoCard } from '@/components/ui/PhotoCard';
@@ -41,7 +41,7 @@ export function Tastes({ insights }: { insights: Insights }) {
           : null
       }>
       {insights.tastes.length ? (
-        <ChipStrip>
+        <CardStrip>
           {insights.tastes.map(taste => {
             const name = capitalised(taste.name);
             const mean = meanLabel(meanOf(taste));
@@ -56,7 +56,7 @@ export function Tastes({ insights }: { insights: Insights }) {
               />
             );
           })}
-        </ChipStrip>
+        </CardStrip>
       ) : (
         <AppText kind="detail" ink="muted">
           Nothing stands out yet. A cuisine or kind of dish shows here once you

@@ -3,13 +3,13 @@ import { BlankState } from '@/components/feedback/BlankState';
 import { Pending } from '@/components/feedback/Pending';
 import { ActionButton } from '@/components/forms/ActionButton';
 import { Column } from '@/components/layout/Stack';
-import { usePlacesIn } from '@/hooks/map/usePins';
+import { usePlacesIn, usePlacesInAhead } from '@/hooks/map/usePins';
 import { useIsWide } from '@/theme';
 import type { Bounds } from '@/types/geo';
 import type { Pin, PinFilter } from '@/types/pins';
 import { PlaceRows } from '../places/PlaceRows';
 
-interface AreaPlacesProps {
+export interface AreaPlacesProps {
   bounds: Bounds;
   filter: PinFilter;
   onOpen(place: Pin): void;
@@ -18,10 +18,13 @@ interface AreaPlacesProps {
 const FIRST_FEW = { sheet: 6, side: 12 };
 const MORE = 24;
 
+export const useAreaPlacesAhead = (area: AreaPlacesProps | null) =>
+  usePlacesInAhead(area, FIRST_FEW.sheet + 1);
+
 /** The pins in an area, best first. */
 export function AreaPlaces({ bounds, filter, onOpen }: AreaPlacesProps) {
   const [limit, setLimit] = useState(FIRST_FEW[useIsWide() ? 'side' : 'sheet']);
-  const query = usePlacesIn(filter, bounds, limit + 1);
+  const query = usePlacesIn({ filter, bounds }, limit + 1);
   if (!query.data) {
     return <Pending query={query} />;
   }

@@ -1,64 +1,94 @@
 import { useNavigation } from '@react-navigation/native';
 import { useSetAtom } from 'jotai';
 import { useState } from 'react';
-import { MenuSheet } from '@/components/modals/MenuSheet';
+import { MenuRows } from '@/components/modals/MenuSheet';
+import { useSheet } from '@/components/modals/Sheet';
 import { IconButton } from '@/components/ui/IconButton';
 import { useInsightsAhead } from '@/hooks/insights/useInsights';
 import { useGo } from '@/hooks/useGo';
 import { mapByAreaAtom } from '@/store/atoms/map';
+import {
+  AreaPlaces,
+  type AreaPlacesProps,
+  useAreaPlacesAhead,
+} from './AreaPlaces';
 
-export function MapMenu({ onListPlaces }: { onListPlaces?(): void }) {
+/** `area` is null where the places in view are listed beside the map. */
+export function MapMenu({ area }: { area: AreaPlacesProps | null }) {
   const navigation = useNavigation();
   const go = useGo();
   const setByArea = useSetAtom(mapByAreaAtom);
-  const [open, setOpen] = useState(false);
-  useInsightsAhead(open);
-  return (
-    <>
-      <IconButton
-        icon="menu"
-        look="floating"
-        label="Map menu"
-        onPress={() => setOpen(true)}
+  const [page, setPage] = useState<'menu' | 'area'>();
+  const close = () => setPage(undefined);
+  useAreaPlacesAhead(page ? area : null);
+  useInsightsAhead(page === 'menu');
+
+  const menu = {
+    title: 'Your map',
+    onClose: close,
+    children: (
+      <MenuRows
+        onClose={close}
+        items={[
+          {
+            icon: 'bar-chart-2',
+            title: 'Insights',
+            subtitle: 'What you like, and where',
+            onPress: () => go('Insights'),
+          },
+          {
+            icon: 'target',
+            title: 'Rating by area',
+            subtitle: 'Your average stars, in place of the pins',
+            onPress: () => setByArea(true),
+          },
+          !!area && {
+            icon: 'list',
+            title: 'Places in this area',
+            subtitle: 'Everything in view, best first',
+            stays: true,
+            onPress: () => setPage('area'),
+          },
+          {
+            icon: 'bookmark',
+            title: 'Save a place to try',
+            subtitle: 'Or press and hold the map',
+            onPress: () => navigation.navigate('TipEditor'),
+          },
+          {
+            icon: 'layers',
+            title: 'Add from photos',
+            subtitle: 'Turn a holiday’s photos into entries',
+            onPress: () => navigation.navigate('RollReview'),
+          },
+        ]}
       />
-      {open && (
-        <MenuSheet
-          title="Your map"
-          onClose={() => setOpen(false)}
-          items={[
-            {
-              icon: 'bar-chart-2',
-              title: 'Insights',
-              subtitle: 'What you like, and where',
-              onPress: () => go('Insights'),
-            },
-            {
-              icon: 'target',
-              title: 'Rating by area',
-              subtitle: 'Your average stars, in place of the pins',
-              onPress: () => setByArea(true),
-            },
-            !!onListPlaces && {
-              icon: 'list',
-              title: 'Places in this area',
-              subtitle: 'Everything in view, best first',
-              onPress: onListPlaces,
-            },
-            {
-              icon: 'bookmark',
-              title: 'Save a place to try',
-              subtitle: 'Or press and hold the map',
-              onPress: () => navigation.navigate('TipEditor'),
-            },
-            {
-              icon: 'layers',
-              title: 'Add from photos',
-              subtitle: 'Turn a holiday’s photos into entries',
-              onPress: () => navigation.navigate('RollReview'),
-            },
-          ]}
-        />
-      )}
-    </>
+    ),
+  };
+  const places = area && {
+    title: 'In this area',
+    onClose: close,
+    children: (
+      <AreaPlaces
+        {...area}
+        onOpen={place => {
+          close();
+          area.onOpen(place);
+        }}
+      />
+    ),
+  };
+  const show = useSheet(page ? { menu, area: places }[page] : null);
+
+  return (
+    <IconButton
+      icon="menu"
+      look="floating"
+      label="Map menu"
+      onPress={() => {
+        setPage('menu');
+        show(menu);
+      }}
+    />
   );
 }

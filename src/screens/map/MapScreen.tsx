@@ -6,7 +6,6 @@ import { Corner } from '@/components/layout/Corner';
 import { Inert } from '@/components/layout/Inert';
 import { Page } from '@/components/layout/Page';
 import { SplitView } from '@/components/layout/SplitView';
-import { Sheet } from '@/components/modals/Sheet';
 import { IconButton } from '@/components/ui/IconButton';
 import { notePress } from '@/components/ui/lastPressed';
 import { useHomeMap } from '@/hooks/map/useHomeMap';
@@ -40,14 +39,12 @@ export function MapScreen() {
   const wide = useIsWide();
   const [selected, setSelected] = useState<Pin & { venue?: PlaceSuggestion }>();
   const [wish, setWish] = useState<PlaceChoice | null>(null);
-  const [listing, setListing] = useState(false);
   const [searching, setSearching] = useState(false);
   const deselect = useCallback(() => setSelected(undefined), []);
   useFocusEffect(useCallback(() => deselect, [deselect]));
 
   async function open(pin: NonNullable<typeof selected>, zoom?: number) {
     await readPin(pin.id);
-    setListing(false);
     setSearching(false);
     setSelected(pin);
     map.showAboveSheet(pin, zoom);
@@ -70,13 +67,11 @@ export function MapScreen() {
     }
   }
 
-  const inView = map.viewport && (
-    <AreaPlaces
-      bounds={viewBounds(map.viewport)}
-      filter={filter}
-      onOpen={open}
-    />
-  );
+  const inView = map.viewport && {
+    bounds: viewBounds(map.viewport),
+    filter,
+    onOpen: open,
+  };
 
   const main = (
     <View style={StyleSheet.absoluteFill} onLayout={map.onLayout}>
@@ -120,9 +115,7 @@ export function MapScreen() {
         map={map}
         active={searching}
         onActive={setSearching}
-        menu={
-          <MapMenu onListPlaces={wide ? undefined : () => setListing(true)} />
-        }
+        menu={<MapMenu area={wide ? null : inView} />}
         onLeave={deselect}
         onPlace={pin => {
           map.applyFilter(NO_PIN_FILTER);
@@ -138,17 +131,18 @@ export function MapScreen() {
           }}
         />
       )}
-      {listing && (
-        <Sheet title="In this area" onClose={() => setListing(false)}>
-          {inView}
-        </Sheet>
-      )}
     </View>
   );
 
   return (
     <SplitView
-      side={wide && <Page title="In this area">{inView}</Page>}
+      side={
+        wide && (
+          <Page title="In this area">
+            {inView && <AreaPlaces {...inView} />}
+          </Page>
+        )
+      }
       main={main}
     />
   );

@@ -4,7 +4,7 @@ import { notePress } from '@/components/ui/lastPressed';
 import type { MapCameraState } from '@/hooks/map/useMapCamera';
 import { useRatedAreas } from '@/hooks/insights/useRatedAreas';
 import { useHostViews } from '@/hooks/useCore';
-import { useFix } from '@/hooks/usePosition';
+import { useRoughPosition } from '@/hooks/usePosition';
 import { usePinGroups } from '@/hooks/map/usePins';
 import { cornersOf, metresBetween } from '@/rules/geo';
 import { namedMarkers } from '@/rules/map/captions';
@@ -88,7 +88,7 @@ export function PinMap({
         initialCamera={viewport.camera}
         markers={byArea ? [] : markers}
         {...useRatedAreas(byArea ? viewport : null)}
-        userPosition={useFix()}
+        userPosition={useRoughPosition()}
         onCameraChange={map.onCameraChange}
         onMarkerPress={press}
         onPress={onPress}

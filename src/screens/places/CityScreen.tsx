@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SplitView } from '@/components/layout/SplitView';
 import { ChipWrap, Column } from '@/components/layout/Stack';
@@ -12,7 +12,7 @@ import { useSelection } from '@/hooks/selection/useSelection';
 import { useGo } from '@/hooks/useGo';
 import { cityTitle } from '@/rules/places/cities';
 import { NOT_ON_THE_MAP } from '@/rules/tips/tips';
-import { CORNER, useIsShort, useIsWide } from '@/theme';
+import { CORNER, GAP, READING_WIDTH, useIsShort, useIsWide } from '@/theme';
 import type { ScreenProps } from '@/types/routes';
 import { CityMap } from '../map/CityMap';
 import { PlaceListPage } from './list/PlaceListPage';
@@ -28,11 +28,23 @@ export function CityScreen({ navigation, route }: ScreenProps<'City'>) {
   const paddingBottom = useSafeAreaInsets().bottom;
   const { city } = choices;
   const open = (placeId: string) => go('Place', { placeId }, 'push');
-  const map = city && <CityMap filter={{ ...choices, city }} onOpen={open} />;
+  const size = {
+    width: Math.min(useWindowDimensions().width, READING_WIDTH) - 2 * GAP.md,
+    height: short ? 168 : 240,
+  };
+  const map = city && (
+    <CityMap
+      filter={{ ...choices, city }}
+      size={wide ? undefined : size}
+      onOpen={open}
+    />
+  );
 
   const header = city ? (
     <Column gap="xs">
-      {!wide && <View style={[styles.map, short && styles.low]}>{map}</View>}
+      {!wide && (
+        <View style={[styles.map, { height: size.height }]}>{map}</View>
+      )}
       <ChipWrap>
         {city.name ? (
           <Chip
@@ -93,6 +105,5 @@ export function CityScreen({ navigation, route }: ScreenProps<'City'>) {
 }
 
 const styles = StyleSheet.create({
-  map: { height: 240, borderRadius: CORNER.card, overflow: 'hidden' },
-  low: { height: 168 },
+  map: { borderRadius: CORNER.card, overflow: 'hidden' },
 });

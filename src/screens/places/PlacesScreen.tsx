@@ -30,7 +30,7 @@ function Shortcuts({
   tipCount,
   listing,
 }: NonNullable<PlaceListState['query']['data']>) {
-  const { navigate } = useNavigation();
+  const go = useGo();
   const [limit, setLimit] = useState(FIRST_CITIES);
   return (
     <ChipStrip>
@@ -38,14 +38,14 @@ function Shortcuts({
         <Chip
           look="tinted"
           text={dotted(NOT_ON_THE_MAP, grouped(tipCount))}
-          onPress={() => navigate('City', { ...listing, tipsOnly: true })}
+          onPress={() => go('City', { ...listing, tipsOnly: true })}
         />
       )}
       {cities.slice(0, limit).map(city => (
         <Chip
           key={cityAreaKey(city)}
           text={dotted(cityTitle(city), grouped(city.count))}
-          onPress={() => navigate('City', { ...listing, city })}
+          onPress={() => go('City', { ...listing, city })}
         />
       ))}
       {cities.length > limit && (

@@ -47,7 +47,7 @@ function Standing(standing: RecoveryStanding) {
   return (
     <>
       <Column gap="sm">
-        <GlyphCircle name="life-buoy" size={56} />
+        <GlyphCircle name="life-buoy" size={48} />
         <AppText kind="title" role="heading">
           {title}
         </AppText>

@@ -1,6 +1,6 @@
 import { ActionButton } from '@/components/forms/ActionButton';
 import { Group } from '@/components/layout/Group';
-import { ChipStrip } from '@/components/layout/Stack';
+import { CardStrip } from '@/components/layout/CardStrip';
 import { PhotoCard } from '@/components/ui/PhotoCard';
 import { PhotoRow } from '@/components/ui/PhotoRow';
 import { MeanStars, Stars } from '@/components/ui/Stars';
@@ -76,10 +76,10 @@ export function PlaceDishes({
       count > 0 && (
         <Group title={title}>
           {asCards ? (
-            <ChipStrip>
+            <CardStrip>
               {shown.map(card)}
               {more}
-            </ChipStrip>
+            </CardStrip>
           ) : (
             <>
               {shown.map(row)}

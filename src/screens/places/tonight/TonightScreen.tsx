@@ -72,7 +72,7 @@ export function TonightScreen({ navigation, route }: ScreenProps<'Tonight'>) {
               />
               <TagToggles
                 tags={tags}
-                firstFew={8}
+                firstFew={5}
                 selected={choice.tagKeys}
                 onChange={tagKeys =>
                   setChoice({ ...choice, tagKeys, round: 0 })
