@@ -37,6 +37,23 @@ test('after renames, merges and deletes the derived tables equal a rebuild', asy
   await expectViewsToEqualRebuild(core);
 });
 
+test('totals are kept on a connection that did not make the tables, even after its first write fails', async () => {
+  const path = `${mkdtempSync(`${tmpdir()}/spoonmark-`)}/journal.sqlite`;
+  const core = await openTestCore({
+    openDatabase: async () => createNodeDriver(path),
+  });
+  await generateJournal(core.journal, { entries: 20, seed: 1 });
+  await core.journal.reopen(async () => undefined);
+
+  await expect(
+    core.journal.write(() => Promise.reject(new Error('Refused'))),
+  ).rejects.toThrow('Refused');
+  await generateJournal(core.journal, { entries: 30, seed: 2 });
+
+  expect(await countEntries(core.journal)).toBe(50);
+  await expectViewsToEqualRebuild(core);
+});
+
 test('derived tables of another version are rebuilt at launch, with progress', async () => {
   const path = `${mkdtempSync(`${tmpdir()}/spoonmark-`)}/journal.sqlite`;
   const { journal, device } = await openTestCore({

@@ -8,6 +8,7 @@ import { type Sql, sqlOver } from './sql';
 import { startSteadyClock } from './steadyClock';
 import { readTriggers, topicsRead, topicsWritten } from './topics';
 import { createTurns } from './turns';
+import { createTriggers } from './views/rebuild';
 import { createWriter, type Writer } from './writer';
 
 export interface JournalChange {
@@ -74,6 +75,15 @@ export async function openJournal(
   const transaction: Journal['transaction'] = work =>
     inTurn(() => atomically(work));
 
+  const withTriggers: Journal['transaction'] = work =>
+    inTurn(async () => {
+      if (!followTriggers) {
+        await createTriggers(direct);
+        followTriggers = await readTriggers(direct);
+      }
+      return atomically(work);
+    });
+
   const tell = (change: JournalChange) =>
     listeners.forEach(listener => listener(change));
 
@@ -86,8 +96,7 @@ export async function openJournal(
     let queued = false;
     let isVisible = false;
     try {
-      const outcome = await transaction(async () => {
-        followTriggers ??= await readTriggers(direct);
+      const outcome = await withTriggers(async () => {
         const { writer, finish } = createWriter(db, {
           clock,
           newId,
@@ -112,6 +121,7 @@ export async function openJournal(
 
   async function connect() {
     driver = await device.openDatabase();
+    followTriggers = undefined;
     try {
       await setPageCache(direct, 'usual');
       await direct.run('PRAGMA temp_store = MEMORY');

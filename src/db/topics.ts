@@ -43,7 +43,7 @@ export const topicsWritten = (sql: string, params: readonly SqlValue[]) =>
 export async function readTriggers(db: Sql) {
   const triggers = groupedBy(
     await db.all<{ source: string; sql: string }>(
-      "SELECT tbl_name AS source, sql FROM sqlite_schema WHERE type = 'trigger'",
+      "SELECT tbl_name AS source, sql FROM sqlite_temp_schema WHERE type = 'trigger'",
     ),
     trigger => trigger.source,
   );

@@ -10,7 +10,13 @@ import { createStaleSet, markLive } from './stale';
 const ROWS_PER_STEP = 2000;
 /** Making a record's rows takes about this many times as long as checking its columns. */
 const VIEW_WORK = 8;
-const SCHEMA = VIEWS.flatMap(view => view.schema);
+// SQLite parses all that a file declares before it reads a row, and only writes need the triggers.
+const SCHEMA = VIEWS.flatMap(view => view.schema).map(statement =>
+  statement.replace(/^CREATE TRIGGER/, 'CREATE TEMP TRIGGER'),
+);
+const TRIGGERS = SCHEMA.filter(statement =>
+  statement.startsWith('CREATE TEMP TRIGGER'),
+);
 const TABLES = SCHEMA.flatMap(
   statement => /^CREATE TABLE (\w+)/.exec(statement)?.[1] ?? [],
 );
@@ -32,6 +38,16 @@ export const areViewsCurrent = async (db: Sql): Promise<boolean> =>
 
 export const derivedTables = async (db: Sql): Promise<string[]> =>
   (await storedMark(db)) ? db.column('SELECT name FROM derived') : [];
+
+/** Triggers last only as long as a connection. Call it outside a transaction, since a rollback would undo it. */
+export async function createTriggers(db: Sql) {
+  const made = await db.count(
+    "SELECT count(*) FROM sqlite_temp_schema WHERE type = 'trigger'",
+  );
+  for (const statement of TRIGGERS.slice(made)) {
+    await db.run(statement);
+  }
+}
 
 type Row = Required<RecordColumns> & { rowid: number; id: string };
 
