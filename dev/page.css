@@ -56,7 +56,7 @@ body {
     zoom: 2;
 
     /* Their maxFontSizeMultiplier. */
-    &:is([role='tab'] *) {
+    &[data-capped] {
       zoom: 1.4;
     }
   }

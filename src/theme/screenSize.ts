@@ -7,6 +7,12 @@ export const useIsShort = (): boolean => useWindowDimensions().height < 700;
 /** Text may grow this much where it has no room to wrap. Beyond it, layouts stack what they put side by side. */
 export const LARGE_TEXT_SCALE = 1.4;
 
+/** The props of such text. A browser knows no limit, so the preview finds it by its mark. */
+export const CAPPED_TEXT = {
+  maxFontSizeMultiplier: LARGE_TEXT_SCALE,
+  dataSet: { capped: true },
+};
+
 /** Every row of a list asks, which a context makes cheaper than the window's dimensions. */
 export const LargeTextContext = createContext(false);
 export const useHasLargeText = (): boolean => useContext(LargeTextContext);

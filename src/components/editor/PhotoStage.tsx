@@ -5,7 +5,14 @@ import {
   ScrollView,
   View,
 } from 'react-native';
-import { CORNER, GAP, themedStyles, useIsShort, usePalette } from '@/theme';
+import {
+  CAPPED_TEXT,
+  CORNER,
+  GAP,
+  themedStyles,
+  useIsShort,
+  usePalette,
+} from '@/theme';
 import type { PhotoSource } from '@/types/photos';
 import { AppText } from '../ui/AppText';
 import { Glyph } from '../ui/Glyph';
@@ -63,7 +70,7 @@ export function PhotoStage(props: PhotoStageProps) {
                 onPress={way.onPress}
                 style={styles.way}>
                 <GlyphCircle name={way.icon} size={48} />
-                <AppText kind="label" centred>
+                <AppText kind="label" centred {...CAPPED_TEXT}>
                   {way.label}
                 </AppText>
               </Tappable>

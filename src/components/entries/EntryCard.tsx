@@ -51,7 +51,12 @@ export const EntryCard = memo(function SplitCard(props: EntryCardProps) {
   return (
     <Tappable
       {...entryGestures(props)}
-      style={[card.card, styles.card, (ticked ?? props.open) && card.selected]}>
+      style={[
+        card.card,
+        styles.card,
+        large && styles.stacked,
+        (ticked ?? props.open) && card.selected,
+      ]}>
       <View style={styles.words}>
         <AppText kind="strong" numberOfLines={2}>
           {entry.dishName}
@@ -78,7 +83,7 @@ export const EntryCard = memo(function SplitCard(props: EntryCardProps) {
       </View>
       <PhotoTile
         uri={thumbnailUri}
-        style={large ? styles.slimPhoto : styles.photo}
+        style={large ? styles.photoAbove : styles.photo}
       />
       {ticked !== undefined && (
         <SelectMark ticked={ticked} style={styles.mark} />
@@ -94,9 +99,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     overflow: 'hidden',
   },
-  words: { flex: 1, gap: GAP.xs, padding: 14 },
+  words: { flexGrow: 1, flexShrink: 1, gap: GAP.xs, padding: 14 },
   foot: { marginTop: 'auto' },
   mark: { position: 'absolute', top: GAP.sm, right: GAP.sm },
   photo: { width: 120, maxWidth: '36%' },
-  slimPhoto: { width: '22%' },
+  stacked: { flexDirection: 'column-reverse' },
+  photoAbove: { height: 128 },
 });

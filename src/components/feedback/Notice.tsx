@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { CORNER, GAP, TONES, usePalette } from '@/theme';
+import { CORNER, GAP, TONES, useHasLargeText, usePalette } from '@/theme';
 import type { Tone } from '@/types/feedback';
 import { ActionButton } from '../forms/ActionButton';
 import { AppText } from '../ui/AppText';
@@ -23,12 +23,13 @@ export const TONE_ICONS: Record<Tone, GlyphName> = {
 export function Notice({ text, tone = 'accent', icon, action }: NoticeProps) {
   const { ink, tint } = TONES[tone];
   const backgroundColor = usePalette()[tint];
+  const large = useHasLargeText();
   useAnnouncement(tone === 'danger' && text);
   return (
     <View
       role={tone === 'danger' ? 'alert' : undefined}
       style={[styles.notice, { backgroundColor }]}>
-      <View style={styles.message}>
+      <View style={[styles.message, large && styles.alone]}>
         <Glyph name={icon ?? TONE_ICONS[tone]} ink={ink} />
         <AppText kind="detail" style={styles.text}>
           {text}
@@ -57,5 +58,6 @@ const styles = StyleSheet.create({
     gap: 12,
     paddingVertical: 12,
   },
+  alone: { flexBasis: '100%' },
   text: { flex: 1, minWidth: 0 },
 });

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { CORNER, GAP, themedStyles } from '@/theme';
+import { CAPPED_TEXT, CORNER, GAP, themedStyles } from '@/theme';
 import { dayLabel } from '@/rules/labels';
 import { countedDishes, grouped } from '@/utils/text';
 import { AppText } from '../ui/AppText';
@@ -31,6 +31,7 @@ export function MonthBars({ months, onOpen }: MonthBarsProps) {
                 kind="small"
                 ink="muted"
                 numberOfLines={1}
+                {...CAPPED_TEXT}
                 maxFontSizeMultiplier={1}>
                 {grouped(count)}
               </AppText>

@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import {
+  CAPPED_TEXT,
   CORNER,
   GAP,
-  LARGE_TEXT_SCALE,
   READING_COLUMN,
   themedStyles,
   TOUCH_SIZE,
@@ -67,7 +67,7 @@ export function HeroPage({
         <AppText
           kind="heading"
           numberOfLines={1}
-          maxFontSizeMultiplier={LARGE_TEXT_SCALE}
+          {...CAPPED_TEXT}
           style={styles.title}>
           {solid ? title : ''}
         </AppText>

@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { memo } from 'react';
 import { Platform, View } from 'react-native';
-import { READING_WIDTH, themedStyles } from '@/theme';
+import { CAPPED_TEXT, READING_WIDTH, themedStyles } from '@/theme';
 import type { TabRoutes } from '@/types/routes';
 import { AppText } from '../ui/AppText';
 import { Glyph, type GlyphName } from '../ui/Glyph';
@@ -40,7 +40,7 @@ const Tab = memo(function TabButton({
         kind="small"
         ink={active ? 'accent' : 'muted'}
         numberOfLines={1}
-        maxFontSizeMultiplier={1.4}>
+        {...CAPPED_TEXT}>
         {name}
       </AppText>
     </Tappable>

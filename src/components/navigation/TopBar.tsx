@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { LARGE_TEXT_SCALE, themedStyles, TOUCH_SIZE } from '@/theme';
+import { CAPPED_TEXT, themedStyles, TOUCH_SIZE } from '@/theme';
 import { AppText } from '../ui/AppText';
 import { IconButton } from '../ui/IconButton';
 
@@ -32,7 +32,7 @@ export function TopBar({ title, onBack, left, right }: TopBarProps) {
         kind="heading"
         centred
         numberOfLines={1}
-        maxFontSizeMultiplier={LARGE_TEXT_SCALE}
+        {...CAPPED_TEXT}
         style={styles.title}>
         {title}
       </AppText>

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { CORNER, GAP } from '@/theme';
+import { CORNER, GAP, useHasLargeText } from '@/theme';
 import { ActionButton } from '../forms/ActionButton';
 import { useCardStyles } from '../layout/Card';
 import { AppText } from '../ui/AppText';
@@ -29,9 +29,10 @@ export function PickCard({
   onOpen,
   onDirections,
 }: PickCardProps) {
+  const large = useHasLargeText();
   return (
     <View style={useCardStyles().card}>
-      <Tappable onPress={onOpen} style={styles.main}>
+      <Tappable onPress={onOpen} style={[styles.main, large && styles.stacked]}>
         <View style={styles.words}>
           <AppText kind="heading" numberOfLines={2}>
             {name}
@@ -45,7 +46,10 @@ export function PickCard({
             {reason}
           </AppText>
         </View>
-        <PhotoTile uri={thumbnailUri} style={styles.photo} />
+        <PhotoTile
+          uri={thumbnailUri}
+          style={large ? styles.photoAbove : styles.photo}
+        />
       </Tappable>
       <View style={styles.foot}>
         <View style={styles.facts}>
@@ -72,7 +76,9 @@ export function PickCard({
 const styles = StyleSheet.create({
   main: { flexDirection: 'row', gap: 12, padding: 14, paddingBottom: 0 },
   photo: { width: 88, height: 88, borderRadius: CORNER.tile },
-  words: { flex: 1, gap: GAP.xs },
+  stacked: { flexDirection: 'column-reverse' },
+  photoAbove: { height: 128, borderRadius: CORNER.tile },
+  words: { flexGrow: 1, flexShrink: 1, gap: GAP.xs },
   facts: { flexDirection: 'row', alignItems: 'center', gap: GAP.sm },
   foot: {
     flexDirection: 'row',

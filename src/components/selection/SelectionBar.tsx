@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { GAP, themedStyles } from '@/theme';
+import { CAPPED_TEXT, GAP, themedStyles } from '@/theme';
 import { grouped } from '@/utils/text';
 import { ActionButton } from '../forms/ActionButton';
 import type { TopBarProps } from '../navigation/TopBar';
@@ -30,7 +30,11 @@ export function SelectionBar({ count, actions }: SelectionBarProps) {
           onPress={onPress}
           style={styles.action}>
           <Glyph name={icon} ink={danger ? 'danger' : 'text'} />
-          <AppText kind="label" ink={danger ? 'danger' : 'text'} centred>
+          <AppText
+            kind="label"
+            ink={danger ? 'danger' : 'text'}
+            centred
+            {...CAPPED_TEXT}>
             {text}
           </AppText>
         </Tappable>

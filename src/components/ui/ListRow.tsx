@@ -45,9 +45,7 @@ export function ListRow({
   const large = useHasLargeText();
   const content = (
     <>
-      {icon
-        ? !(large && control) && <GlyphCircle name={icon} tone={tone} />
-        : leading}
+      {!large && (icon ? <GlyphCircle name={icon} tone={tone} /> : leading)}
       <View style={styles.words}>
         <AppText
           kind="item"
