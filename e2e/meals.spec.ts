@@ -205,14 +205,26 @@ test('Hide calories takes them off every screen and keeps them', async ({
   await expect(app.text('420 kcal')).toBeVisible();
 });
 
-test('one Back leaves a meal that was logged dish by dish', async ({ app }) => {
-  await app.open();
+test('an unnamed pin invites a name, the next dish’s venue takes the meal, and one Back leaves it', async ({
+  app,
+}) => {
+  await app.open({ settings: { venues: 'fixed' } });
   await app.logDish({ dish: 'Soup' });
+  await app.button(/^Soup in Lisbon/).click();
+  await app.button('Name it').click();
+  await expect(app.field('Place name')).toHaveValue('Soup in Lisbon');
+  await app.button('Close').click();
+  await app.button('Back').click();
   await app.button('Add another dish here').click();
   await app.field('Dish name').fill('Flan');
   await app.radio('4 stars').click();
+  await app.checkbox('Tasca do Largo').click();
   await app.button('Save').click();
+  await app.button('The whole meal').click();
   await app.heading('Flan').waitFor();
   await app.button('Back').click();
   await expect(app.button('Map menu')).toBeVisible();
+  await expect(app.button(/best rating|places here/)).toHaveText([
+    'Tasca do Largo',
+  ]);
 });

@@ -4,10 +4,12 @@ import { findEntry } from '@/db/entries';
 import { mealPage } from '@/db/meals';
 import { placeSource } from '@/rules/editor/sources';
 import { pinChoice } from '@/rules/places/placeIdentity';
-import { keepDraft } from '@/services/editor/drafts';
+import { keepDraft, saveForm } from '@/services/editor/drafts';
 import { guessSetting, takeFix } from '@/services/editor/guessSetting';
 import { tableOf } from '@/services/editor/table';
 import { changePlace } from '@/services/places/editPlace';
+import { mealCorrectionOf } from '@/services/editor/mealCorrection';
+import { deleteEntry } from '@/services/entries/deleteEntry';
 import { LISBON, logDish, openTestCore } from '../support/core';
 import { openEditor, placeNames, plus, stepped, venueAt } from './support';
 
@@ -51,6 +53,60 @@ test('"+" follows a dish that was corrected from its pin, and never goes back to
   expect((await plus(core)).read().place.name).toBe('Ramen bar');
   clock.advance(DAY);
   expect((await plus(core)).read().place).toEqual(pinChoice(LISBON));
+});
+
+describe('a pin that was left unnamed', () => {
+  const rename = async (entryId, dishName) =>
+    (await openEditor(core, { entryId })).save({ dishName });
+  const secondDish = async (first, place) => ({
+    ...(await first.next()).read(),
+    ...chosen(place),
+    dishName: 'Flan',
+    rating: 4,
+  });
+
+  test('follows the dish that it is named after, until a person names it', async () => {
+    const first = await (await plus(core)).save({ dishName: 'Herring' });
+    const second = await (await plus(core)).save();
+    await rename(first.id, 'Ceviche');
+    await rename(second.id, 'Dumplings');
+    expect(await placeNames(core)).toEqual(['Ceviche']);
+
+    const { place } = await findEntry(core.journal, first.id);
+    await changePlace(core, place.id, { name: 'The stall' });
+    await rename(first.id, 'Tiradito');
+    expect(await placeNames(core)).toEqual(['The stall']);
+  });
+
+  test('can move, with its company, to the place that the next dish is given', async () => {
+    const first = await plus(core);
+    await first.save({ companions: ['Ana'] });
+    const form = await secondDish(first, ramenBar);
+    await saveForm(core, form, await mealCorrectionOf(core.journal, form));
+    expect(await findEntry(core.journal, form.id)).toMatchObject({
+      place: { name: 'Ramen bar', entryCount: 2 },
+      people: [{ name: 'Ana' }],
+    });
+  });
+
+  test('is asked about once, and neither for a distant place nor once it has a name', async () => {
+    const correction = async (after, place) =>
+      mealCorrectionOf(core.journal, await secondDish(after, place));
+    const first = await plus(core);
+    const { id } = await first.save();
+    expect(await correction(first, venueAt('Far', stepped(900)))).toBeNull();
+
+    const second = await first.next();
+    await second.save(chosen(ramenBar));
+    expect(
+      await mealCorrectionOf(core.journal, (await second.next()).read()),
+    ).toBeNull();
+
+    await deleteEntry(core, second.read().id);
+    const { place } = await findEntry(core.journal, id);
+    await changePlace(core, place.id, { name: 'The stall' });
+    expect(await correction(first, ramenBar)).toBeNull();
+  });
 });
 
 test('an old fix places nothing', async () => {

@@ -68,7 +68,7 @@ export interface PhotoClue extends Omit<PhotoOrigin, 'fingerprint'> {
 export type Table = Pick<
   EntryValues,
   'dishName' | 'currency' | 'companions' | 'tagNames'
->;
+> & { isUnnamed: boolean };
 
 /** A dish's time and place and, if this phone logged it lately, where the phone then was. */
 export interface Sitting {

@@ -36,6 +36,16 @@ export const savedChoice = (place: Place): PlaceChoice => ({
 export const isDroppedPin = (choice: PlaceChoice): boolean =>
   !choice.placeId && !choice.externalId;
 
+/** What a pin that was left blank is called. */
+export const pinName = (dish: string, city: string | null): string =>
+  [dish, city].filter(Boolean).join(' in ');
+
+/** Whether a place has no name but that of one of its dishes. */
+export const isUnnamed = (
+  { name, city }: { name: string; city: string | null },
+  dishes: readonly { dishName: string }[],
+): boolean => dishes.some(({ dishName }) => name === pinName(dishName, city));
+
 /** The same for two choices of one saved place or venue. It is not a place's id: see `placeIdFor`. */
 export const choiceKey = ({
   placeId,

@@ -57,7 +57,9 @@ export function PlaceField({ start, table }: PlaceFieldProps) {
     }
   }
 
-  const seated = !!start.table && place?.placeId === start.form.place?.placeId;
+  const seated =
+    start.table?.isUnnamed === false &&
+    place?.placeId === start.form.place?.placeId;
   const unplaced = looking ? 'Finding where you are…' : 'Choose a place';
   const stillThere =
     !!position &&

@@ -144,7 +144,10 @@ export async function saveForm(
   const form = {
     ...typed,
     time: timeAtPlace(typed, core.device.clock),
-    companions: companyOf(typed, await tableOf(core.journal, typed)),
+    companions: companyOf(
+      typed,
+      correction?.table ?? (await tableOf(core.journal, typed)),
+    ),
   };
   const entry = entryOfForm(form, await currencyOfPrice(core, form));
   if (!entry) {

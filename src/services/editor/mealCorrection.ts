@@ -4,25 +4,56 @@ import type { Sql } from '@/db/sql';
 import type { Writer } from '@/db/writer';
 import { findEntry } from '@/db/entries';
 import { movedAlong } from '@/rules/meals/redate';
-import { choiceKey } from '@/rules/places/placeIdentity';
-import type { EntryForm } from '@/types/drafts';
+import { choiceKey, isUnnamed } from '@/rules/places/placeIdentity';
+import type { EntryForm, Table } from '@/types/drafts';
 import type { MealTime } from '@/types/records';
+import { metresBetween } from '@/rules/geo';
+import { NEAR_METRES } from '@/rules/editor/preselect';
+import type { PlaceChoice } from '@/types/journal';
 import { changeEntries } from '../entries/editMany';
+import { placeOfRecentDish, tableOf } from './table';
 
-/** What an edit puts right that is as wrong on the rest of the dish's meal. */
+/** What a save puts right that is as wrong on the rest of the dish's meal. */
 export interface MealCorrection {
   otherIds: string[];
   place: boolean;
   /** The time that the dish had, if that changes. */
   formerTime: MealTime | null;
+  /** For a new dish that joins the meal. */
+  table?: Table | null;
+}
+
+/** A meal that began at an unnamed pin, beside the place that a new dish of it was given. */
+async function mealNamedLate(db: Sql, place: PlaceChoice, time: MealTime) {
+  const pin = await placeOfRecentDish(
+    db,
+    time.eatenAt,
+    sitting => metresBetween(sitting.place, place) <= NEAR_METRES,
+  );
+  const meal =
+    pin?.placeId && pin.placeId !== place.placeId
+      ? await mealAt(db, pin.placeId, time.eatenAt)
+      : null;
+  return meal &&
+    isUnnamed(meal.dishes[0].place, meal.dishes) &&
+    !(await tableOf(db, { place, time }))
+    ? {
+        otherIds: meal.dishes.map(dish => dish.id),
+        place: true,
+        formerTime: null,
+        table: await tableOf(db, { place: pin, time }),
+      }
+    : null;
 }
 
 export async function mealCorrectionOf(
   db: Sql,
-  { id, original, place, time }: EntryForm,
+  { id, original, place, placeSetBy, time }: EntryForm,
 ): Promise<MealCorrection | null> {
   if (!original?.place || !place) {
-    return null;
+    return place?.name && placeSetBy === 'user'
+      ? mealNamedLate(db, place, time)
+      : null;
   }
   const moved = choiceKey(place) !== choiceKey(original.place);
   const retimed = time.eatenAt !== original.time.eatenAt;

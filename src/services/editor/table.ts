@@ -3,7 +3,7 @@ import { dishesAround } from '@/db/meals';
 import { findPlace } from '@/db/places/places';
 import { sittingsAround } from '@/db/editor/sittings';
 import type { Sql } from '@/db/sql';
-import { savedChoice } from '@/rules/places/placeIdentity';
+import { isUnnamed, savedChoice } from '@/rules/places/placeIdentity';
 import type { EntryValues, Sitting, Table } from '@/types/drafts';
 import type { PlaceChoice } from '@/types/journal';
 
@@ -27,6 +27,7 @@ export async function tableOf(
         currency: lastLoggedFirst.find(dish => dish.currency)?.currency ?? null,
         companions: last.people.map(person => person.name),
         tagNames: last.tags.map(tag => tag.name),
+        isUnnamed: isUnnamed(last.place, lastLoggedFirst),
       }
     : null;
 }

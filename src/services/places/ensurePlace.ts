@@ -4,7 +4,7 @@ import { storedVersions } from '@/db/records';
 import type { Sql } from '@/db/sql';
 import { storedRedirects } from '@/db/views/redirects';
 import type { Subject, Writer } from '@/db/writer';
-import { idFromName } from '@/rules/places/placeIdentity';
+import { idFromName, pinName } from '@/rules/places/placeIdentity';
 import { knownDetails } from '@/rules/venues/venueDetails';
 import { keyOf } from '@/rules/versions';
 import type { NewPlace, PlaceChoice } from '@/types/journal';
@@ -62,7 +62,7 @@ export async function placeFromChoice(
   return {
     type: 'place',
     id: (await placeIdFor(core.journal, choice)) ?? core.device.newId(),
-    name: singleLine(choice.name) || [dish, city].filter(Boolean).join(' in '),
+    name: singleLine(choice.name) || pinName(dish, city),
     lat,
     lng,
     address,

@@ -89,7 +89,7 @@ export function PlaceDetail({ placeId, onBack }: PlaceDetailProps) {
       ]}
       footer={<PlaceButtons place={place} />}
       onBack={onBack}>
-      <PlaceSummary {...query.data} />
+      <PlaceSummary {...query.data} onEdit={() => setSheet('edit')} />
       <PlaceDishes
         dishes={dishes}
         atHome={place.isHome}

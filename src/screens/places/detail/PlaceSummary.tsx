@@ -8,11 +8,18 @@ import { categoryLabel } from '@/rules/venues/venueCategory';
 import { meanLabel } from '@/rules/insights/wording';
 import { priceLabel } from '@/rules/labels';
 import { dotted } from '@/utils/text';
+import { isUnnamed } from '@/rules/places/placeIdentity';
 import { ReplacedTexts } from '../../sync/ReplacedTexts';
 import { TagLinks } from '../../tags/TagLinks';
 import { PlaceNote } from './PlaceNote';
 
-export function PlaceSummary({ place, tags, usualBill }: PlaceHistory) {
+export function PlaceSummary({
+  place,
+  tags,
+  visits,
+  usualBill,
+  onEdit,
+}: PlaceHistory & { onEdit(): void }) {
   const distanceTo = useDistanceLabel();
   return (
     <Column gap="md">
@@ -31,6 +38,14 @@ export function PlaceSummary({ place, tags, usualBill }: PlaceHistory) {
           )}
         </AppText>
       </Column>
+      {!place.externalId &&
+        visits.some(visit => isUnnamed(place, visit.dishes)) && (
+          <Notice
+            icon="map-pin"
+            text="This pin is named after a dish."
+            action={{ text: 'Name it', onPress: onEdit }}
+          />
+        )}
       {place.closed && (
         <Notice
           tone="warning"
