@@ -1,4 +1,5 @@
-import type { AnyRecord } from '@/types/records';
+import type { AnyRecord, RecordKey } from '@/types/records';
+import { keyOf } from '@/rules/versions';
 import { IS_KEPT } from './places/places';
 import { LIST, listOf, type Sql } from './sql';
 import { BARE_MARKER } from './sync/outgoing';
@@ -13,7 +14,7 @@ export async function eraseDeleted(
   cutoff: number,
   spareQueued: boolean,
 ) {
-  const erased = await db.column<string>(
+  const erased = await db.all<RecordKey>(
     `UPDATE records SET body = ${BARE_MARKER},
        deletedAt = NULL, ownerId = NULL, targetId = NULL, folded = NULL
      WHERE deletedAt <= ? AND NOT EXISTS (
@@ -21,16 +22,21 @@ export async function eraseDeleted(
        WHERE entry.ownerId = records.id AND entry.type = 'entry' AND entry.deletedAt > ?)
        AND NOT (? AND type = 'tip' AND body ->> 'placeId' IS NOT NULL
          AND EXISTS (SELECT 1 FROM outbox WHERE entityId = records.id))
-     RETURNING id`,
+     RETURNING type, id`,
     [cutoff, cutoff, Number(spareQueued)],
   );
-  const ids = listOf(erased);
-  await db.run(`DELETE FROM replaced_texts WHERE id IN ${LIST}`, [ids]);
+  // An id alone is no key: a pinned meal lives on as an entry with the same one.
+  const idsOf = (wanted: string) =>
+    listOf(erased.flatMap(({ type, id }) => (type === wanted ? id : [])));
+  await db.run(
+    `DELETE FROM replaced_texts WHERE type || '/' || id IN ${LIST}`,
+    [listOf(erased.map(keyOf))],
+  );
   return db.column<string>(
     `DELETE FROM photo_files WHERE id IN ${LIST} OR id IN (
        SELECT id FROM records WHERE type = 'photo' AND ownerId IN ${LIST} AND ownerId IS NOT NULL)
      RETURNING id`,
-    [ids, ids],
+    [idsOf('photo'), idsOf('entry')],
   );
 }
 
