@@ -7,11 +7,14 @@ import { removePlaces } from '@/services/places/removePlaces';
 import { purgeExpired } from '@/services/purge';
 import { retag } from '@/services/tags/retag';
 import { pinTip } from '@/services/tips/editTip';
+import { findEntry } from '@/db/entries';
+import { moveEntries } from '@/services/entries/editMany';
 import { contents, idOf as idNamed, importFile } from '../import/support';
 import { addTip, idOf, PORTO, venue, wishFor } from '../places/support';
 import { logDish } from '../support/core';
 import { editEntry, openPair, problemOn, syncInTurn } from '../sync/devices';
 import { factsOn } from './facts';
+import { newPhoto } from '../archive/support';
 
 const meal = dish => `Name,Dish,Rating\nLost,${dish},4\n`;
 
@@ -198,5 +201,43 @@ describe.each(['A', 'B'])('when %s syncs first', first => {
       [],
       [],
     ]);
+  });
+});
+
+test('a meal that waited on a tip keeps its photos and offered notes when the wait is purged', async () => {
+  const { a, b, clock } = await openPair();
+  await importFile(a, 'a.csv', meal('Soup'));
+  await pinTip(a, await idNamed(a, 'Lost'), venue('Tasca'));
+  await syncInTurn(a, b);
+  const [id] = await a.journal.column('SELECT id FROM entries');
+  const photo = await newPhoto(a);
+  await editEntry(a, id, { notes: 'w1', photos: [photo] });
+  clock.advance(1000);
+  await editEntry(b, id, { notes: 'w2' });
+  await syncInTurn(b, a);
+
+  // The tip goes after one month, and its meals after another.
+  for (let month = 0; month < 2; month++) {
+    clock.advance(31 * DAY);
+    await purgeExpired(a);
+  }
+  expect([...(await factsOn(a))]).toEqual(
+    expect.arrayContaining([`${id} photo ${photo.id}`, `${id} word w1`]),
+  );
+});
+
+test('Undo of a move brings back the place that was taken away meanwhile', async () => {
+  const { a } = await openPair();
+  const importId = await importFile(
+    a,
+    'a.csv',
+    'Name,Dish,Rating,Lat,Lng\nAdega,Soup,4,38.7,-9.1\n',
+  );
+  const ids = await a.journal.column('SELECT id FROM entries');
+  const move = await moveEntries(a, ids, venue('Gazela', PORTO), {});
+  await undoImport(a, importId);
+  await move.undo({});
+  expect(await findEntry(a.journal, ids[0])).toMatchObject({
+    place: { name: 'Adega' },
   });
 });

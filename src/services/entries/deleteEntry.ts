@@ -6,18 +6,12 @@ import { ExplainedError } from '@/utils/errors';
 import { itself, type Step, writeInBulk } from '../bulk';
 import type { Core } from '../core';
 import { reviveUndoneTags } from '../import/tags';
-import { ensurePlaces } from '../places/ensurePlace';
+import { withPlacesBack } from '../places/ensurePlace';
 
 /** Photos and tags come back too, since deleting only hid them. Gives how many entries did. */
 async function bringBack(writer: Writer, ids: string[]): Promise<number> {
   const entries = await readRecords(writer, 'entry', ids);
-  const entryAt = new Map(entries.map(entry => [entry.placeId, entry.id]));
-  const places = await ensurePlaces(
-    writer,
-    place => entryAt.get(place.id) ?? null,
-    await readRecords(writer, 'place', entryAt.keys()),
-  );
-  const whole = entries.filter(entry => places.has(entry.placeId));
+  const whole = await withPlacesBack(writer, entries);
   await writer.save(itself, whole);
   await reviveUndoneTags(writer, whole.map(itself));
   return whole.length;

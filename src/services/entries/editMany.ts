@@ -10,7 +10,11 @@ import type { EntryFields } from '@/types/records';
 import { ExplainedError } from '@/utils/errors';
 import { type BulkOutcome, itself, type Step, writeInBulk } from '../bulk';
 import type { Core } from '../core';
-import { ensurePlace, placeFromChoice } from '../places/ensurePlace';
+import {
+  ensurePlace,
+  placeFromChoice,
+  withPlacesBack,
+} from '../places/ensurePlace';
 
 type Changes = Partial<EntryFields>;
 
@@ -28,9 +32,11 @@ export async function changeEntries(
   const edits = (await liveRecords(writer, 'entry', 'id', ids))
     .map(entry => ({ entry, changes: changesOf(entry) ?? {} }))
     .filter(({ entry, changes }) => !holds(entry, changes));
+  const edited = edits.map(({ entry, changes }) => ({ ...entry, ...changes }));
+  const moves = edits.some(({ changes }) => changes.placeId);
   await writer.save(
     itself,
-    edits.map(({ entry, changes }) => ({ ...entry, ...changes })),
+    moves ? await withPlacesBack(writer, edited) : edited,
   );
   const made = new Map(
     edits.map(({ entry, changes }) => {

@@ -1,6 +1,6 @@
 import { placesOfVenues } from '@/db/places/placeMatches';
 import { findPlace } from '@/db/places/places';
-import { storedVersions } from '@/db/records';
+import { readRecords, storedVersions } from '@/db/records';
 import type { Sql } from '@/db/sql';
 import { storedRedirects } from '@/db/views/redirects';
 import type { Subject, Writer } from '@/db/writer';
@@ -102,3 +102,16 @@ export const ensurePlace = async (
   subject: Subject,
   place: RecordInput<'place'>,
 ) => (await ensurePlaces(writer, subject, [place])).get(place.id) ?? place.id;
+
+/** Brings back the places of these entries that were removed. Gives the entries whose place is there. */
+export async function withPlacesBack<
+  Entry extends { id: string; placeId: string },
+>(writer: Writer, entries: Entry[]) {
+  const entryAt = new Map(entries.map(entry => [entry.placeId, entry.id]));
+  const places = await ensurePlaces(
+    writer,
+    place => entryAt.get(place.id) ?? null,
+    await readRecords(writer, 'place', entryAt.keys()),
+  );
+  return entries.filter(entry => places.has(entry.placeId));
+}
