@@ -102,6 +102,23 @@ test('taps: the best of a city is exported as text in 5, after being shown', asy
   expect(await taps()).toBe(5);
 });
 
+test('a list that is longer than its first page is exported whole', async ({
+  app,
+}) => {
+  const names = Array.from({ length: 70 }, (_, index) => `Tasca ${index}`);
+  await app.open({
+    places: names.map((name, index) =>
+      dishesAt(name, { ...NORTH, lng: NORTH.lng - index / 5000 }),
+    ),
+  });
+  await app.tab('Places');
+  await app.radio('Want to try').click();
+  await app.button(/^Lisbon 70 places/).click();
+  await app.button('Export this list').click();
+  const text = await exported(app, 'Export 70 places');
+  expect(text.match(/^Tasca \d+/gm).sort()).toEqual(names.sort());
+});
+
 test('notes and dropped pins are exported only once they are ticked', async ({
   app,
 }) => {

@@ -2,7 +2,7 @@ import { metresBetween } from '@/rules/geo';
 import { idFromName, pinChoice } from '@/rules/places/placeIdentity';
 import { EVERY_PLACE } from '@/rules/places/listing';
 import { saveWish } from '@/services/places/editPlace';
-import { readPlaceList } from '@/services/places/placeList';
+import { countTipsIn, readPlaceList } from '@/services/places/placeList';
 import { saveTip } from '@/services/tips/editTip';
 import { LISBON, openTestCore } from '../support/core';
 
@@ -76,12 +76,13 @@ const WORDS = {
   city: ({ city }) => `# ${city.name} ${city.count}`,
   wholeCity: () => '…',
   place: ({ place }) => place.name,
-  tips: ({ count }) => `# Tips ${count}`,
+  tips: (_row, count) => `# Tips ${count}`,
   tip: ({ tip }) => tip.name,
 };
 
 /** A list's rows, in a word or two each. */
-export const rowsOf = async (core, choices, limit = 99) =>
-  (await readPlaceList(core.journal, listing(choices), limit)).rows.map(row =>
-    WORDS[row.kind](row),
-  );
+export const rowsOf = async (core, choices, limit = 99) => {
+  const { rows } = await readPlaceList(core.journal, listing(choices), limit);
+  const tipCount = await countTipsIn(core.journal, listing(choices));
+  return rows.map(row => WORDS[row.kind](row, tipCount));
+};

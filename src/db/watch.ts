@@ -2,10 +2,9 @@ import { meanRating } from '@/rules/rating';
 import { watchPlaceOf } from '@/rules/watch/watchList';
 import type { Point } from '@/types/geo';
 import type { WatchPlace } from '@/types/watch';
-import { COUNTS_AS_FAVOURITE, nearestFirst } from './places/places';
+import { nearestFirst } from './places/places';
 import { listOf, type Sql } from './sql';
-
-const ON_WATCH = `NOT closed AND NOT isHome AND (${COUNTS_AS_FAVOURITE.sql})`;
+import { ON_WATCH } from './views/places';
 
 /** Where the latest meal was or, with no meals, the newest place. */
 export const latestWhereabouts = (db: Sql): Promise<Point | null> =>
@@ -16,7 +15,7 @@ export const latestWhereabouts = (db: Sql): Promise<Point | null> =>
 export function nearestFavouriteIds(db: Sql, centre: Point, limit: number) {
   const order = nearestFirst(centre);
   return db.column<string>(
-    `SELECT id FROM places INDEXED BY places_by_position WHERE ${ON_WATCH} ORDER BY ${order.sql}, id LIMIT ?`,
+    `SELECT id FROM places INDEXED BY watch_places WHERE ${ON_WATCH} ORDER BY ${order.sql}, id LIMIT ?`,
     [...order.params, limit],
   );
 }

@@ -1,4 +1,5 @@
 import type { Entry, Place } from './journal';
+import type { PlaceListing } from './places';
 import type { Tip } from './tips';
 
 /** A list on its way out of the app. A list of places may hold tips. */
@@ -6,6 +7,8 @@ export interface ListToExport {
   title: string;
   of: 'places' | 'entries';
   ids: readonly string[];
+  /** The list of places to export, of which `ids` are the first to show. */
+  startOf?: PlaceListing;
 }
 
 export type ListFormat = 'text' | 'map' | 'spreadsheet';

@@ -75,7 +75,7 @@ export interface CityCount extends CityArea {
 export type PlaceListRow =
   | { kind: 'city' | 'wholeCity'; city: CityCount }
   | { kind: 'place'; place: PlaceGlance; isLocal: boolean }
-  | { kind: 'tips'; count: number }
+  | { kind: 'tips' }
   | { kind: 'tip'; tip: Tip };
 
 /** The part of a listing that the user chooses. */

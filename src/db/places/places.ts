@@ -1,9 +1,9 @@
 import { boundsAround, metresBetween, unitVector } from '@/rules/geo';
-import { FAVOURITE_MEAN, meanRating } from '@/rules/rating';
+import { meanRating } from '@/rules/rating';
 import type { Bounds, Point } from '@/types/geo';
 import type { Place } from '@/types/journal';
 import { allOf, type Clause, clause, LIST, listOf, type Sql } from '../sql';
-import { PLACE_COLUMNS } from '../views/places';
+import { FAVOURITE, PLACE_COLUMNS } from '../views/places';
 import { fewWithWords, withWords } from './placeWords';
 
 /** A place has a pin while it has entries or is one to try. */
@@ -12,10 +12,7 @@ export const HAS_PIN = clause('entryCount > 0 OR wantToTry');
 /** While a place to try has entries, it shows as an ordinary place. */
 export const IS_WISH = clause('visitCount = 0 AND wantToTry');
 
-/** Hearted, or with a mean that shows as the favourite's or more. */
-export const COUNTS_AS_FAVOURITE = clause(
-  `isFavorite OR entryCount > 0 AND 20 * ratingSum >= ${20 * FAVOURITE_MEAN - 1} * entryCount`,
-);
+export const COUNTS_AS_FAVOURITE = clause(FAVOURITE);
 
 /** Something leads to it, or it says something itself. No other place is exported, found or spared by the purge. */
 export const IS_KEPT = clause(

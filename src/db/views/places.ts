@@ -1,6 +1,7 @@
 import { unitVector } from '@/rules/geo';
 import { toGrid } from '@/rules/map/mercator';
 import { areaOf } from '@/rules/places/placeArea';
+import { FAVOURITE_MEAN } from '@/rules/rating';
 import { PLACE } from '@/rules/records/place';
 import { placeSearchText } from '@/rules/search/searchText';
 import { tipKey } from '@/rules/tips/tips';
@@ -22,6 +23,11 @@ export const STANDING = { offTheMap: 0, wish: 1, been: 2 };
 /** SQL for a place's `STANDING`. `row` is what goes before its columns' names. */
 export const standingSql = (row = '') =>
   `iif(${row}entryCount, ${STANDING.been}, ${row}wantToTry)`;
+
+/** Hearted, or with a mean that shows as the favourite's or more. */
+export const FAVOURITE = `isFavorite OR entryCount > 0 AND 20 * ratingSum >= ${20 * FAVOURITE_MEAN - 1} * entryCount`;
+
+export const ON_WATCH = `NOT closed AND NOT isHome AND (${FAVOURITE})`;
 
 export const LATEST = 'coalesce(lastEatenAt, createdAt)';
 
@@ -121,6 +127,7 @@ export const PLACES: View = {
     `CREATE INDEX places_by_city ON places (${standingSql()}, metro, countryCode, round(lat), round(lng),
       ${LATEST} DESC, lat, lng, mapX, mapY, entryCount, wantToTry, isFavorite, closed, ratingSum,
       lastEatenAt, createdAt, searchText, id)`,
+    `CREATE INDEX watch_places ON places (x, y, z, id) WHERE ${ON_WATCH}`,
     'CREATE INDEX private_places ON places (id, isHome) WHERE isHome OR externalId IS NULL',
     `CREATE INDEX places_by_cuisine ON places (cuisine, entryCount, ratingSum, wantToTry)
       WHERE cuisine IS NOT NULL`,

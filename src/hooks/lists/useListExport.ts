@@ -1,12 +1,21 @@
 import { useMemo, useState } from 'react';
 import { privateAmong } from '@/db/lists';
+import type { Sql } from '@/db/sql';
 import { exportList, listItems } from '@/services/lists/exportList';
 import type { ListOptions, ListToExport } from '@/types/lists';
+import type { PlaceListing } from '@/types/places';
+import { idsInList } from '@/services/places/placeList';
 import { ofJournal } from '@/services/queries/sharedQueries';
 import { useCore } from '../useCore';
 import { useFeedback } from '../useFeedback';
 import { usePaging } from '../usePaging';
 import { useCoreQuery, useQuery } from '../useQuery';
+
+async function membersOf(db: Sql, list: ListToExport, whole?: PlaceListing) {
+  const ids = whole ? await idsInList(db, whole) : list.ids;
+  const isWhole = !!whole || !list.startOf;
+  return { ids, isWhole, ...(await privateAmong(db, { ...list, ids })) };
+}
 
 /** A list with the user's choices of what goes. Notes and dropped pins start unticked. */
 export function useListExport(list: ListToExport) {
@@ -20,12 +29,12 @@ export function useListExport(list: ListToExport) {
   const [busy, setBusy] = useState(false);
   const { limit, showMore } = usePaging();
 
-  const privacy = useQuery(ofJournal(privateAmong, list));
-  const { home, dropped } = privacy.data ?? {};
-  const offered = useMemo(
-    () => list.ids.filter(id => !home?.has(id)),
-    [list, home],
+  const [isStartShown, setStartShown] = useState(false);
+  const privacy = useQuery(
+    ofJournal(membersOf, list, isStartShown ? list.startOf : undefined),
   );
+  const { ids = list.ids, home, dropped, isWhole } = privacy.data ?? {};
+  const offered = useMemo(() => ids.filter(id => !home?.has(id)), [ids, home]);
   const ticked = useMemo(
     () =>
       new Set(
@@ -38,18 +47,26 @@ export function useListExport(list: ListToExport) {
     { ...list, ids: offered.slice(0, limit) },
     options.withNotes,
   );
+  if (!isStartShown && privacy.data && preview.data) {
+    setStartShown(true);
+  }
 
   return {
     query: privacy.data ? preview : privacy,
-    items: privacy.data && preview.data,
+    items:
+      (isWhole || preview.data?.length) && privacy.data
+        ? preview.data
+        : undefined,
+    /** False while only the first of a long list are known, which must not pass for all. */
+    isWhole,
     loadMore: () => limit < offered.length && !preview.outdated && showMore(),
     options,
     change: (changes: Partial<ListOptions>) =>
       setOptions({ ...options, ...changes }),
     ticked,
     droppedIds: useMemo(() => [...(dropped ?? [])], [dropped]),
-    tick: (ids: string[], on: boolean) =>
-      setTicks(new Map([...ticks, ...ids.map(id => [id, on] as const)])),
+    tick: (some: string[], on: boolean) =>
+      setTicks(new Map([...ticks, ...some.map(id => [id, on] as const)])),
     busy,
     async send() {
       setBusy(true);

@@ -39,6 +39,9 @@ export function ExportListScreen({
   const amount = (count: number) =>
     list.of === 'entries' ? countedEntries(count) : counted(count, 'place');
   const allPins = droppedIds.every(id => ticked.has(id));
+  const wanted = ticked.size
+    ? `Export ${amount(ticked.size)}`
+    : 'Tick what to export';
 
   const header = (
     <Column gap="sm">
@@ -63,7 +66,7 @@ export function ExportListScreen({
           <ListRow
             icon="map-pin"
             title="Dropped pins"
-            subtitle={`${amount(droppedIds.length)}. A pin may be someone’s home.`}
+            subtitle={`${exporting.isWhole ? amount(droppedIds.length) : 'Counting'}. A pin may be someone’s home.`}
             choice={{ role: 'checkbox', checked: allPins }}
             onPress={() => tick(droppedIds, !allPins)}
           />
@@ -100,13 +103,9 @@ export function ExportListScreen({
         !!items?.length && (
           <ActionButton
             icon="share"
-            text={
-              ticked.size
-                ? `Export ${amount(ticked.size)}`
-                : 'Tick what to export'
-            }
+            text={exporting.isWhole ? wanted : 'Export'}
             disabled={!ticked.size}
-            busy={exporting.busy}
+            busy={exporting.busy || !exporting.isWhole}
             onPress={exporting.send}
           />
         )

@@ -82,7 +82,7 @@ export function CityScreen({ navigation, route }: ScreenProps<'City'>) {
             bar={{
               title: city ? cityTitle(city) : NOT_ON_THE_MAP,
               onBack: navigation.goBack,
-              right: !!list.query.data?.count && (
+              right: !!list.query.data?.rows.length && (
                 <IconButton
                   icon="share"
                   label="Export this list"

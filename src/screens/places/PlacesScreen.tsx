@@ -9,7 +9,11 @@ import { MenuSheet } from '@/components/modals/MenuSheet';
 import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
-import { type PlaceListState, usePlaceList } from '@/hooks/places/usePlaceList';
+import {
+  type PlaceListData,
+  usePlaceList,
+  useTipCount,
+} from '@/hooks/places/usePlaceList';
 import { useSelection } from '@/hooks/selection/useSelection';
 import { useGo } from '@/hooks/useGo';
 import { cityAreaKey, cityTitle } from '@/rules/places/cities';
@@ -25,19 +29,17 @@ import { PlaceListPage } from './list/PlaceListPage';
 const FIRST_CITIES = 5;
 
 /** Leads straight to a city, or to the tips, from the top of a long list. */
-function Shortcuts({
-  cities,
-  tipCount,
-  listing,
-}: NonNullable<PlaceListState['query']['data']>) {
+function Shortcuts({ list }: { list: PlaceListData }) {
+  const { cities, hasTips, listing } = list;
+  const tipCount = useTipCount(list);
   const go = useGo();
   const [limit, setLimit] = useState(FIRST_CITIES);
   return (
     <ChipStrip>
-      {tipCount > 0 && (
+      {hasTips && (
         <Chip
           look="tinted"
-          text={dotted(NOT_ON_THE_MAP, grouped(tipCount))}
+          text={dotted(NOT_ON_THE_MAP, tipCount !== null && grouped(tipCount))}
           onPress={() => go('City', { ...listing, tipsOnly: true })}
         />
       )}
@@ -71,7 +73,7 @@ export function PlacesScreen() {
   const list = usePlaceList(choices);
   const selection = useSelection();
   const { data } = list.query;
-  const hasAny = !!data?.count;
+  const hasAny = !!data?.rows.length;
   const firstId = data?.rows.find(row => row.kind === 'place')?.place.id;
   if (wide && !openId && firstId) {
     setOpenId(firstId);
@@ -95,7 +97,7 @@ export function PlacesScreen() {
         </>
       )}
       {data.listing.shelf === 'wish' && data.rows.length > ROWS_IN_VIEW && (
-        <Shortcuts {...data} />
+        <Shortcuts list={data} />
       )}
     </Column>
   );

@@ -63,16 +63,17 @@ async function findCities(db: Sql, listing: PlaceListing) {
   };
 }
 
+const listsTips = ({ shelf, city }: PlaceListing) => shelf === 'wish' && !city;
+
 /** The first `limit` places of a list under their cities, and then its tips. */
 export async function readPlaceList(
   db: Sql,
   listing: PlaceListing,
   limit: number,
 ) {
-  const tipFilter = tipsMatching(listing);
-  const [{ few, found }, tipCount] = await Promise.all([
+  const [{ few, found }, tips] = await Promise.all([
     findCities(db, listing),
-    listing.shelf === 'wish' && !listing.city ? countTips(db, tipFilter) : 0,
+    listsTips(listing) ? selectTips(db, tipsMatching(listing), limit + 1) : [],
   ]);
   const cities = orderCities(found, listing);
 
@@ -87,22 +88,25 @@ export async function readPlaceList(
     left -= share;
   }
   const rows = await cityRows(db, { ...listing, few }, sections);
-  if (tipCount && left > 0) {
-    const tips = await selectTips(db, tipFilter, left);
+  if (tips.length && left > 0) {
     rows.push(
-      { kind: 'tips', count: tipCount },
-      ...tips.map(tip => ({ kind: 'tip' as const, tip })),
+      { kind: 'tips' },
+      ...tips.slice(0, left).map(tip => ({ kind: 'tip' as const, tip })),
     );
   }
   return {
     listing,
     rows,
     cities,
-    tipCount,
-    count: cities.reduce((sum, city) => sum + city.count, tipCount),
-    hasMore: left < tipCount,
+    hasTips: tips.length > 0,
+    placeCount: cities.reduce((sum, city) => sum + city.count, 0),
+    hasMore: left < tips.length,
   };
 }
+
+/** It goes through every tip, so the rows do not wait for it. */
+export const countTipsIn = (db: Sql, listing: PlaceListing) =>
+  countTips(db, tipsMatching(listing));
 
 /** The ids of every place and tip in a list. */
 export const idsInList = async (
@@ -110,7 +114,5 @@ export const idsInList = async (
   listing: PlaceListing,
 ): Promise<string[]> => [
   ...(listing.tipsOnly ? [] : await listPlaceIds(db, listing)),
-  ...(listing.shelf === 'wish' && !listing.city
-    ? await tipIds(db, tipsMatching(listing))
-    : []),
+  ...(listsTips(listing) ? await tipIds(db, tipsMatching(listing)) : []),
 ];

@@ -1,5 +1,6 @@
 import { ActionButton } from '@/components/forms/ActionButton';
 import { Group } from '@/components/layout/Group';
+import { Later } from '@/components/layout/Later';
 import { CardStrip } from '@/components/layout/CardStrip';
 import { PhotoCard } from '@/components/ui/PhotoCard';
 import { PhotoRow } from '@/components/ui/PhotoRow';
@@ -17,6 +18,8 @@ interface PlaceDishesProps {
   onOpen(entryId: string): void;
   onMore(verdict: Verdict): void;
 }
+
+const DISHES_IN_A_SCREEN = 4;
 
 const repeats = ({ timesHad }: GatheredDish) =>
   timesHad > 1 &&
@@ -94,8 +97,10 @@ export function PlaceDishes({
   return (
     <>
       {section('again', atHome ? 'Have again' : 'Order again')}
-      {section('fine', 'Just fine')}
-      {section('skip', 'Skip')}
+      <Later unless={dishes.again.count < DISHES_IN_A_SCREEN}>
+        {section('fine', 'Just fine')}
+        {section('skip', 'Skip')}
+      </Later>
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { BlankState } from '@/components/feedback/BlankState';
 import { ActionButton } from '@/components/forms/ActionButton';
-import { usePlaceList } from '@/hooks/places/usePlaceList';
+import { usePlaceList, useTipCount } from '@/hooks/places/usePlaceList';
 import { useFirstSync } from '@/hooks/sync/useSyncStatus';
 import { useGo } from '@/hooks/useGo';
 import { isNarrowed, SHELF_NAMES } from '@/rules/places/listing';
@@ -19,7 +19,9 @@ function NoMatches({ choices, onChange }: EmptyPlacesProps) {
     ...choices,
     shelf: choices.shelf === 'been' ? 'wish' : 'been',
   };
-  const elsewhere = usePlaceList(other).query.data?.count;
+  const { data } = usePlaceList(other).query;
+  const tipCount = useTipCount(data);
+  const elsewhere = data && tipCount !== null && data.placeCount + tipCount;
   return (
     <BlankState
       icon="search"

@@ -6,7 +6,7 @@ import { RowList } from '@/components/layout/RowList';
 import { SectionHeading } from '@/components/layout/SectionHeading';
 import { AppText } from '@/components/ui/AppText';
 import { Tappable } from '@/components/ui/Tappable';
-import type { PlaceListState } from '@/hooks/places/usePlaceList';
+import { type PlaceListState, useTipCount } from '@/hooks/places/usePlaceList';
 import { useGo } from '@/hooks/useGo';
 import type { Selection } from '@/hooks/selection/useSelection';
 import { cityAreaKey, cityTitle } from '@/rules/places/cities';
@@ -49,6 +49,8 @@ export function PlaceList({
 }: PlaceListProps) {
   const navigation = useNavigation();
   const go = useGo();
+  const tipCount = useTipCount(list.query.data);
+  const tips = tipCount === null ? 'Tips' : counted(tipCount, 'tip');
   if (!list.query.data) {
     return <Pending query={list.query} />;
   }
@@ -106,15 +108,9 @@ export function PlaceList({
         return link(
           { tipsOnly: true },
           isSection ? (
-            <SectionHeading
-              title={counted(row.count, 'tip')}
-              aside={ORDER_NAMES.date}
-            />
+            <SectionHeading title={tips} aside={ORDER_NAMES.date} />
           ) : (
-            <SectionHeading
-              title={NOT_ON_THE_MAP}
-              aside={counted(row.count, 'tip')}
-            />
+            <SectionHeading title={NOT_ON_THE_MAP} aside={tips} />
           ),
         );
       case 'tip':
