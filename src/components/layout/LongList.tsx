@@ -7,6 +7,7 @@ import {
 import { useScrollToTop } from '@react-navigation/native';
 import { type ComponentProps, useLayoutEffect, useRef } from 'react';
 import { Keyboard, View } from 'react-native';
+import { useIsDrawn } from './Later';
 
 interface LongListProps<Item> extends FlashListProps<Item> {
   /** The list goes back to its top when this changes. */
@@ -28,6 +29,9 @@ function Cell({
   );
 }
 
+const DRAW_AHEAD = 200;
+/** Each pass of a new list is a layout, and by default adds two rows. */
+const FEW_PASSES = { initialDrawBatchSize: 12 };
 const STAY_AT_TOP = { disabled: true };
 
 /** Any number of rows, of which only those near the screen are mounted. */
@@ -42,7 +46,8 @@ export function LongList<Item>({ subject, ...rest }: LongListProps<Item>) {
     <FlashList
       ref={list}
       CellRendererComponent={Cell}
-      drawDistance={200}
+      overrideProps={FEW_PASSES}
+      drawDistance={useIsDrawn(subject) ? DRAW_AHEAD : 0}
       maintainVisibleContentPosition={STAY_AT_TOP}
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={Keyboard.dismiss}

@@ -15,7 +15,7 @@ const GLYPHS: Record<Look, { ink: Ink; size: number }> = {
   plain: { ink: 'text', size: 24 },
   quiet: { ink: 'muted', size: 20 },
   floating: { ink: 'text', size: 20 },
-  overPhoto: { ink: 'onPhoto', size: 22 },
+  overPhoto: { ink: 'onPhoto', size: 20 },
   primary: { ink: 'onAccent', size: 28 },
 };
 

@@ -35,7 +35,6 @@ export function useDeletedEntries() {
   };
 }
 
-/** Each verb says whether it was carried out. */
 export function useEntryDeletion() {
   const core = useCore();
   const { attempt, confirm, toast } = useFeedback();
@@ -46,20 +45,25 @@ export function useEntryDeletion() {
       toast({ text: 'Entry restored' });
     });
 
-  const remove = async ({ id, dishName }: Entry) =>
-    (await confirm({
+  /** Once the user agrees, `leave` takes the entry off the screen while it is deleted. */
+  async function remove({ id, dishName }: Entry, leave: () => void) {
+    const agreed = await confirm({
       title: `Delete “${dishName}”?`,
       message: `You can bring it back from Recently deleted in Settings for ${KEEP_DELETED_DAYS} days.`,
       verb: 'Delete',
       danger: true,
-    })) &&
-    attempt('The entry could not be deleted.', async () => {
-      await deleteEntry(core, id);
-      toast({
-        text: 'Entry deleted',
-        action: { text: 'Undo', onPress: () => restore(id) },
-      });
     });
+    if (agreed) {
+      leave();
+      await attempt('The entry could not be deleted.', async () => {
+        await deleteEntry(core, id);
+        toast({
+          text: 'Entry deleted',
+          action: { text: 'Undo', onPress: () => restore(id) },
+        });
+      });
+    }
+  }
 
   return { remove, restore };
 }

@@ -97,7 +97,6 @@ export function FamilyList({ width, selectedKey, onOpen }: FamilyListProps) {
       ListHeaderComponentStyle={styles.header}
       onEndReached={loadMore}
       onEndReachedThreshold={1}
-      drawDistance={120}
       contentContainerStyle={styles.cards}
     />
   );

@@ -171,7 +171,9 @@ export async function saveForm(
       }
     },
   });
-  learnFromEntry(core, form.id).catch(logged('food.learn'));
+  if (form.photos.length || form.original) {
+    learnFromEntry(core, form.id).catch(logged('food.learn'));
+  }
   if (!form.original) {
     core.store.set(newPinAtom, entry.place);
   }
