@@ -12,15 +12,21 @@ const DISH_NAMES = `(
 
 const butLowest = (bits: string) => `(${bits} & ${bits} - 1)`;
 
+/** A quick first cut by `letterBits`: at most one letter extra and two missing, or else the same start. */
+const ROUGHLY_ALIKE = `
+  SELECT word FROM (SELECT word, letters & ? AS extra, ? & ~letters AS missing FROM vocabulary)
+  WHERE NOT ${butLowest('extra')} AND NOT ${butLowest(butLowest('missing'))}
+  UNION ALL SELECT word FROM vocabulary WHERE word BETWEEN ? AND ?`;
+
+const CLASS_WORDS =
+  "(SELECT replace(' ' || group_concat(key, ' ') || ' ', '-', ' ') FROM classes)";
+
 const RESEMBLING = `
-  SELECT json_group_array(json_object('word', word, 'ofDish', inDishes OR instr(
-    (SELECT replace(' ' || group_concat(key, ' ') || ' ', '-', ' ') FROM classes), ' ' || word || ' '))) AS words
+  SELECT json_group_array(json_object(
+    'word', word, 'ofDish', inDishes OR instr(${CLASS_WORDS}, ' ' || word || ' '))) AS words
   FROM (
     SELECT word, inDishes FROM (
-      SELECT word, uses, inDishes FROM vocabulary WHERE length(word) >= ${SHORTEST_MENDED} AND word IN (
-        SELECT word FROM (SELECT word, letters & ? AS extra, ? & ~letters AS missing FROM vocabulary)
-        WHERE NOT ${butLowest('extra')} AND NOT ${butLowest(butLowest('missing'))}
-        UNION ALL SELECT word FROM vocabulary WHERE word BETWEEN ? AND ?)
+      SELECT word, uses, inDishes FROM vocabulary WHERE length(word) >= ${SHORTEST_MENDED} AND word IN (${ROUGHLY_ALIKE})
       UNION ALL SELECT key, 1, 1 FROM classes)
     WHERE length(word) BETWEEN ? AND ? AND word NOT GLOB ? OR word BETWEEN ? AND ?
     ORDER BY length(trim(word, ?)) + abs(length(word) - ?) > 2,
