@@ -4,7 +4,8 @@ import type { Point } from '@/types/geo';
 import type { WatchPlace } from '@/types/watch';
 import { showHostNotice } from '../browser/notices';
 import { onSettingsChange, readSettings } from '../settings';
-import { decodeList, storedPayload } from './listStore';
+import { lastSent } from './link';
+import { decodeList, offerList, storedPayload } from './listStore';
 import { Mark } from './marks';
 import { nearby } from './nearby';
 import { NearbyFace, PlaceFace } from './screens';
@@ -19,10 +20,11 @@ const startDirections = (place: WatchPlace) =>
 
 /** Stands in for the watchOS and Wear OS apps, showing the list that the phone really sent. */
 export function WatchPreview({ position }: { position: Point | null }) {
-  const payload = useSyncExternalStore(onSettingsChange, () =>
-    storedPayload(localStorage),
-  );
-  const list = useMemo(() => decodeList(payload), [payload]);
+  const payload = useSyncExternalStore(onSettingsChange, lastSent);
+  const list = useMemo(() => {
+    offerList(localStorage, payload);
+    return decodeList(storedPayload(localStorage));
+  }, [payload]);
   const [opened, setOpened] = useState<WatchPlace | null>(null);
   const place = list?.places.find(
     ({ name, lat, lng }) =>
