@@ -12,7 +12,7 @@ const ROWS_PER_STEP = 2000;
 const VIEW_WORK = 8;
 // SQLite parses all that a file declares before it reads a row, and only writes need the triggers.
 const SCHEMA = VIEWS.flatMap(view => view.schema).map(statement =>
-  statement.replace(/^CREATE TRIGGER/, 'CREATE TEMP TRIGGER'),
+  statement.replace(/^CREATE TRIGGER/, 'CREATE TEMP TRIGGER IF NOT EXISTS'),
 );
 const TRIGGERS = SCHEMA.filter(statement =>
   statement.startsWith('CREATE TEMP TRIGGER'),
@@ -40,14 +40,8 @@ export const derivedTables = async (db: Sql): Promise<string[]> =>
   (await storedMark(db)) ? db.column('SELECT name FROM derived') : [];
 
 /** Triggers last only as long as a connection. Call it outside a transaction, since a rollback would undo it. */
-export async function createTriggers(db: Sql) {
-  const made = await db.count(
-    "SELECT count(*) FROM sqlite_temp_schema WHERE type = 'trigger'",
-  );
-  for (const statement of TRIGGERS.slice(made)) {
-    await db.run(statement);
-  }
-}
+export const createTriggers = (db: Sql) =>
+  Promise.all(TRIGGERS.map(statement => db.run(statement)));
 
 type Row = Required<RecordColumns> & { rowid: number; id: string };
 
