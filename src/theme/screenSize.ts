@@ -1,8 +1,11 @@
 import { createContext, useContext } from 'react';
 import { useWindowDimensions } from 'react-native';
+import type { Size } from '@/types/geo';
 
-export const useIsWide = (): boolean => useWindowDimensions().width >= 800;
-export const useIsShort = (): boolean => useWindowDimensions().height < 700;
+export const isWide = ({ width }: Size) => width >= 800;
+export const isShort = ({ height }: Size) => height < 700;
+export const useIsWide = () => isWide(useWindowDimensions());
+export const useIsShort = () => isShort(useWindowDimensions());
 
 /** Text may grow this much where it has no room to wrap. Beyond it, layouts stack what they put side by side. */
 export const LARGE_TEXT_SCALE = 1.4;

@@ -1,5 +1,5 @@
 import { createContext, useContext } from 'react';
-import { StyleSheet, type TextStyle } from 'react-native';
+import { Appearance, StyleSheet, type TextStyle } from 'react-native';
 import { DARK, type Ink, LIGHT, type Palette } from './palettes';
 
 export const PaletteContext = createContext(LIGHT);
@@ -10,10 +10,16 @@ export const usePalette = (): Palette => useContext(PaletteContext);
 export function themedStyles<T extends StyleSheet.NamedStyles<T>>(
   build: (palette: Palette) => T,
 ): () => T {
-  const light = StyleSheet.create(build(LIGHT));
-  const dark = StyleSheet.create(build(DARK));
+  const sheets = new Map<Palette, T>();
+  function sheetFor(palette: Palette) {
+    const sheet = sheets.get(palette) ?? StyleSheet.create(build(palette));
+    sheets.set(palette, sheet);
+    return sheet;
+  }
+  // The likely one is built now, so that no tap waits for it.
+  sheetFor(Appearance.getColorScheme() === 'dark' ? DARK : LIGHT);
   return function useStyles() {
-    return usePalette().dark ? dark : light;
+    return sheetFor(usePalette());
   };
 }
 

@@ -2,7 +2,7 @@ import { useSetAtom } from 'jotai';
 import { useEffect } from 'react';
 import { latestPhotosAt } from '@/db/photos/covers';
 import { bestEntryAt } from '@/db/entries';
-import { bestPinsIn, pinCorners, pinKinds } from '@/db/map/pins';
+import { bestPinsIn, pinKinds } from '@/db/map/pins';
 import { withGlances } from '@/db/places/placeHistory';
 import { findPlace } from '@/db/places/places';
 import type { Sql } from '@/db/sql';
@@ -56,9 +56,6 @@ export function usePinGroups(filter: PinFilter, viewport: Viewport) {
 
 export const useMatches = (filter: PinFilter, viewport: Viewport) =>
   useJournalQuery(countMatches, filter, viewport);
-
-export const usePinCorners = (filter: PinFilter) =>
-  useJournalQuery(pinCorners, filter);
 
 interface Area {
   filter: PinFilter;

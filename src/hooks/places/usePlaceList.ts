@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { useAtomValue } from 'jotai';
-import { pinCorners } from '@/db/map/pins';
 import { listCuisines } from '@/db/places/placeLists';
 import { listTitle } from '@/rules/places/listing';
 import type { Core } from '@/services/core';
@@ -12,6 +11,7 @@ import {
 import { ofJournal } from '@/services/queries/sharedQueries';
 import { roughPositionAtom } from '@/store/atoms/location';
 import type { PlaceChoices, PlaceListing, PlaceListRow } from '@/types/places';
+import { cityMapReading } from '../map/cityMap';
 import { useCore } from '../useCore';
 import { useFeedback } from '../useFeedback';
 import { FIRST_PAGE, usePaging } from '../usePaging';
@@ -30,7 +30,7 @@ const idIn = (row: PlaceListRow) =>
 
 export const cityReadings = ({ store }: Core, choices: PlaceChoices) => [
   listReading({ ...choices, origin: store.get(roughPositionAtom) }),
-  ...(choices.city ? [ofJournal(pinCorners, choices)] : []),
+  ...(choices.city ? [cityMapReading({ ...choices, city: choices.city })] : []),
 ];
 
 export type PlaceListData = Awaited<ReturnType<typeof readPlaceList>>;

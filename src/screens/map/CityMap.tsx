@@ -1,24 +1,22 @@
 import { useEffect, useEffectEvent } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useMapCamera } from '@/hooks/map/useMapCamera';
-import { usePinCorners } from '@/hooks/map/usePins';
+import { type CityFilter, cityMapReading } from '@/hooks/map/cityMap';
+import { useQuery } from '@/hooks/useQuery';
 import { cameraFitting, PIN_ROOM } from '@/rules/map/viewport';
 import type { Size } from '@/types/geo';
-import type { PinFilter } from '@/types/pins';
-import type { CityArea } from '@/types/places';
 import { PinMap } from './PinMap';
 
 interface CityMapProps {
-  filter: PinFilter & { city: CityArea };
-  /** Its size, where that is known. Its pins are then read while it is laid out. */
+  filter: CityFilter;
+  /** Where this is known, it opens with its pins. */
   size?: Size;
   onOpen(placeId: string): void;
 }
 
 /** The pins of one city's list. It fills its parent. */
 export function CityMap({ filter, size, onOpen }: CityMapProps) {
-  const corners = usePinCorners(filter).data;
-  const points = corners?.length === 0 ? [filter.city] : corners;
+  const points = useQuery(cityMapReading(filter)).data;
   const map = useMapCamera(
     PIN_ROOM,
     size && points && { size, camera: cameraFitting(points, size) },
@@ -26,7 +24,7 @@ export function CityMap({ filter, size, onOpen }: CityMapProps) {
   const fit = useEffectEvent(
     () => points && map.fit(points, { animated: false }),
   );
-  const [extent, measured] = [JSON.stringify(corners), !!map.size];
+  const [extent, measured] = [JSON.stringify(points), !!map.size];
   useEffect(() => fit(), [extent, measured]);
   return (
     <View style={StyleSheet.absoluteFill} onLayout={map.onLayout}>

@@ -6,13 +6,14 @@ import { ChipWrap, Column } from '@/components/layout/Stack';
 import { AppText } from '@/components/ui/AppText';
 import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
+import { cityMapSize } from '@/hooks/map/cityMap';
 import { useShowOnMap } from '@/hooks/map/useShowOnMap';
 import { usePlaceList } from '@/hooks/places/usePlaceList';
 import { useSelection } from '@/hooks/selection/useSelection';
 import { useGo } from '@/hooks/useGo';
 import { cityTitle } from '@/rules/places/cities';
 import { NOT_ON_THE_MAP } from '@/rules/tips/tips';
-import { CORNER, GAP, READING_WIDTH, useIsShort, useIsWide } from '@/theme';
+import { CORNER, useIsWide } from '@/theme';
 import type { ScreenProps } from '@/types/routes';
 import { CityMap } from '../map/CityMap';
 import { PlaceListPage } from './list/PlaceListPage';
@@ -24,27 +25,18 @@ export function CityScreen({ navigation, route }: ScreenProps<'City'>) {
   const list = usePlaceList(choices);
   const selection = useSelection();
   const showOnMap = useShowOnMap();
-  const [wide, short] = [useIsWide(), useIsShort()];
+  const wide = useIsWide();
   const paddingBottom = useSafeAreaInsets().bottom;
   const { city } = choices;
   const open = (placeId: string) => go('Place', { placeId }, 'push');
-  const size = {
-    width: Math.min(useWindowDimensions().width, READING_WIDTH) - 2 * GAP.md,
-    height: short ? 168 : 240,
-  };
+  const size = cityMapSize(useWindowDimensions());
   const map = city && (
-    <CityMap
-      filter={{ ...choices, city }}
-      size={wide ? undefined : size}
-      onOpen={open}
-    />
+    <CityMap filter={{ ...choices, city }} size={size} onOpen={open} />
   );
 
   const header = city ? (
     <Column gap="xs">
-      {!wide && (
-        <View style={[styles.map, { height: size.height }]}>{map}</View>
-      )}
+      {size && <View style={[styles.map, { height: size.height }]}>{map}</View>}
       <ChipWrap>
         {city.name ? (
           <Chip
