@@ -212,6 +212,8 @@ test('an iPhone switches to Google Drive, meets the Android phone, erases the ol
   page,
 }) => {
   await app.open({ settings: { iphone: true } });
+  // A first sync that carried the entry would let the next one end the wait.
+  await app.text('No food pinned yet').waitFor();
   await logPho(app);
   await expect(app.text('Waiting for iCloud')).toBeVisible();
   await syncNow(app);

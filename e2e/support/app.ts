@@ -1,6 +1,6 @@
 import { test as base, expect } from '@playwright/test';
 import { shiftCalendar } from './calendar';
-import { watchDatabase, withPatientTaps } from './taps';
+import { settled, watchDatabase, withPatientTaps } from './taps';
 
 export { expect };
 
@@ -24,7 +24,12 @@ export function appOn(page, device = 'first') {
         .getByText(text)
         .locator('xpath=self::*[not(ancestor::*[@aria-hidden="true"])]')
         .filter({ visible: true }),
-    tab: name => byRole('tab')(name).click(),
+    /** A tab shows what it last read until it has caught up, so this waits for that. */
+    async tab(name) {
+      const tab = byRole('tab')(name);
+      await tab.click();
+      await settled(tab.page());
+    },
 
     /** For the next start: preview `settings`, and `places` to add or another errand to run. */
     async prepare({
