@@ -42,11 +42,18 @@ body {
 /* Like a phone, spend nothing on a screen that is behind another. */
 [data-covered='true'] {
   visibility: hidden;
-  pointer-events: none;
+  content-visibility: hidden;
+}
 
-  /* Not on a tab: its list mounts unseen, and would be laid out afresh for each row that it measures. */
-  &:not([data-covered] *) {
-    content-visibility: hidden;
+/* A tab's list mounts unseen, and would then be laid out afresh for each row that it measures. */
+[data-covered] [data-covered] {
+  animation: measurable 3s;
+}
+
+@keyframes measurable {
+  from,
+  to {
+    content-visibility: visible;
   }
 }
 

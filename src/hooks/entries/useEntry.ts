@@ -35,6 +35,7 @@ export function useDeletedEntries() {
   };
 }
 
+/** Each verb says whether it was carried out. */
 export function useEntryDeletion() {
   const core = useCore();
   const { attempt, confirm, toast } = useFeedback();
@@ -45,25 +46,20 @@ export function useEntryDeletion() {
       toast({ text: 'Entry restored' });
     });
 
-  /** Once the user agrees, `leave` takes the entry off the screen while it is deleted. */
-  async function remove({ id, dishName }: Entry, leave: () => void) {
-    const agreed = await confirm({
+  const remove = async ({ id, dishName }: Entry) =>
+    (await confirm({
       title: `Delete “${dishName}”?`,
       message: `You can bring it back from Recently deleted in Settings for ${KEEP_DELETED_DAYS} days.`,
       verb: 'Delete',
       danger: true,
-    });
-    if (agreed) {
-      leave();
-      await attempt('The entry could not be deleted.', async () => {
-        await deleteEntry(core, id);
-        toast({
-          text: 'Entry deleted',
-          action: { text: 'Undo', onPress: () => restore(id) },
-        });
+    })) &&
+    attempt('The entry could not be deleted.', async () => {
+      await deleteEntry(core, id);
+      toast({
+        text: 'Entry deleted',
+        action: { text: 'Undo', onPress: () => restore(id) },
       });
-    }
-  }
+    });
 
   return { remove, restore };
 }

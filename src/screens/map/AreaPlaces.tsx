@@ -12,7 +12,7 @@ import { PlaceRows } from '../places/PlaceRows';
 export interface AreaPlacesProps {
   bounds: Bounds;
   filter: PinFilter;
-  onOpen(place: Pin): void;
+  onOpen(place: Pin): void | Promise<void>;
 }
 
 const FIRST_FEW = { sheet: 6, side: 12 };

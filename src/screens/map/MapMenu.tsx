@@ -71,9 +71,9 @@ export function MapMenu({ area }: { area: AreaPlacesProps | null }) {
     children: (
       <AreaPlaces
         {...area}
-        onOpen={place => {
+        onOpen={async place => {
+          await area.onOpen(place);
           close();
-          area.onOpen(place);
         }}
       />
     ),

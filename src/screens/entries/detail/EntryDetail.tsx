@@ -80,7 +80,7 @@ export function EntryDetail({ entryId, onBack, onDeleted }: EntryDetailProps) {
         {
           icon: 'trash-2',
           label: 'Delete',
-          onPress: () => remove(entry, onDeleted),
+          onPress: async () => (await remove(entry)) && onDeleted(),
         },
       ]}
       footer={
