@@ -51,6 +51,8 @@ test('a zeroed page is repaired when it is met, the loss is counted, and the log
 }) => {
   await logPhoThenGoOffline(app);
   await relaunchAfter(page, 'zero');
+  await app.tab('Journal');
+  await app.button(/^Phở/).click();
 
   await expect(app.text('Your journal has been repaired')).toBeVisible();
   await expect(app.text('1 entry lost any notes')).toBeVisible();
@@ -59,6 +61,8 @@ test('a zeroed page is repaired when it is met, the loss is counted, and the log
   await app.change({ airplane: false });
   await expect(app.text('Entries to check')).toBeHidden();
   await app.button('Continue').click();
+  await app.heading('Phở').waitFor();
+  await app.button('Back').click();
 
   await app.tab('Settings');
   const [download] = await Promise.all([
