@@ -69,6 +69,8 @@ async function live(seed, history) {
       kept.undos.set(core, {
         run: () => outcome.undo({}),
         takes: without(after, before),
+        // The other device's tag of that name may hide the loss until it is undone too.
+        voids: matching(without(after, before), ['notes label']),
         gives: matching(without(before, after), ['* word', '* mark']),
       });
     }

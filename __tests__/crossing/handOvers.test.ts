@@ -241,3 +241,19 @@ test('Undo of a move brings back the place that was taken away meanwhile', async
     place: { name: 'Adega' },
   });
 });
+
+test('an entry that is restored after the other device has purged it gets its photo there at once', async () => {
+  const { a, b, clock } = await openPair();
+  const photo = await newPhoto(a);
+  const { id } = await logDish(a, { photos: [photo] });
+  await syncInTurn(a, b);
+  await deleteEntry(a, id);
+  await syncInTurn(a, b);
+  clock.advance(31 * DAY);
+  await purgeExpired(b);
+  await syncInTurn(a, b);
+
+  await restoreEntry(a, id);
+  await syncInTurn(a, b);
+  expect(await factsOn(b)).toContain(`${id} photo ${photo.id}`);
+});

@@ -3,6 +3,7 @@ import { liveRecords, readRecords } from '@/db/records';
 import type { Writer } from '@/db/writer';
 import type { Job } from '@/types/job';
 import { ExplainedError } from '@/utils/errors';
+import { updateSyncState } from '@/db/sync/state';
 import { itself, type Step, writeInBulk } from '../bulk';
 import type { Core } from '../core';
 import { reviveUndoneTags } from '../import/tags';
@@ -40,4 +41,6 @@ export const restoreEntry = ({ journal }: Core, id: string) =>
     if (!(await bringBack(writer, [id]))) {
       throw new ExplainedError('That entry has been erased for good.');
     }
+    // Another device may have purged its photos from the cloud, so the next sync looks.
+    await updateSyncState(writer, { photosCheckedAt: null });
   });
