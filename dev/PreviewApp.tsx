@@ -48,11 +48,8 @@ export async function startPreviewApp({
     const { fillJournal } = await import('./sample/fillJournal');
     await fillJournal(device, errand);
   }
-  if (
-    !new URLSearchParams(location.search).has('device') &&
-    (await (wasEmpty || isEmpty(driver)))
-  ) {
-    offerSample();
+  if (!new URLSearchParams(location.search).has('device')) {
+    void (wasEmpty || isEmpty(driver)).then(empty => empty && offerSample());
   }
   return <App platform={{ device, views: { MapSurface, DatePicker } }} />;
 }

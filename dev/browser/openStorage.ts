@@ -12,12 +12,14 @@ export const isEmpty = (driver: BrowserDriver) =>
 
 /** It imports none of the app, so that SQLite can start while that loads. */
 export async function openStorage() {
+  let driver = createBrowserDriver();
   await Promise.all([claimStorage(), serveDeviceFiles()]);
   const errand = takeErrand();
   if (errand?.kind === 'reset') {
+    driver.end();
     await wipeStorage();
+    driver = createBrowserDriver();
   }
-  const driver = createBrowserDriver();
   return { errand, driver, wasEmpty: !errand && isEmpty(driver) };
 }
 

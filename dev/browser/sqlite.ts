@@ -11,9 +11,10 @@ export interface BrowserDriver extends SqlDriver {
   /** Null removes it. */
   replaceFile(bytes: Uint8Array | null): Promise<void>;
   moveTo(uri: string): Promise<void>;
+  end(): void;
 }
 
-/** Real SQLite in a worker, which answers in order and lives as long as the page. */
+/** Real SQLite in a worker, which answers in order. */
 export function createBrowserDriver(): BrowserDriver {
   const worker = new Worker(new URL('./sqlite.worker.ts', import.meta.url), {
     name: `${DEVICE_NAME}/database`,
@@ -39,6 +40,7 @@ export function createBrowserDriver(): BrowserDriver {
       return ask<SqlRow[]>({ sql, params });
     },
     async close() {},
+    end: () => worker.terminate(),
     readFile: () => ask({ file: 'read' }),
     replaceFile: file => ask({ file }),
     async moveTo(uri) {

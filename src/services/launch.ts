@@ -58,7 +58,10 @@ function afterFirstScreen({ store, journal }: Core, work: () => void) {
   const stopWaiting = () => store.set(firstScreenDrawnAtom, true);
   setTimeout(stopWaiting, LONGEST_LAUNCH);
   // An empty journal's first screen depends on this work.
-  hasRecords(journal).then(has => has || stopWaiting(), stopWaiting);
+  hasRecords(journal.reader(new Set())).then(
+    has => has || stopWaiting(),
+    stopWaiting,
+  );
 }
 
 function startBackgroundWork(core: Core): Core {

@@ -37,12 +37,17 @@ export function FigureStrip({
         }
         const { value, caption, starred, onPress } = figure;
         const key = `${value} ${caption}`;
+        const number = <AppText kind="figure">{value}</AppText>;
         const content = (
           <>
-            <View style={styles.value}>
-              {starred && <StarShapes filled={1} total={1} size={20} />}
-              <AppText kind="figure">{value}</AppText>
-            </View>
+            {starred ? (
+              <View style={styles.value}>
+                <StarShapes filled={1} total={1} size={20} />
+                {number}
+              </View>
+            ) : (
+              number
+            )}
             <AppText kind="small" ink="muted" centred>
               {caption}
             </AppText>

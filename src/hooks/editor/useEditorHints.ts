@@ -17,7 +17,11 @@ export const useFormValue = <Name extends keyof EntryForm>(name: Name) =>
     compute: value => value as EntryForm[Name],
   });
 
-const usePlaceId = () => useFormValue('place')?.placeId ?? null;
+export const usePlaceId = () =>
+  useWatch<EntryForm, 'place', EntryForm, string | null>({
+    name: 'place',
+    compute: place => place?.placeId ?? null,
+  });
 
 export function useDishNames(): string[] {
   const name = useFormValue('dishName');
@@ -51,7 +55,7 @@ export function useCalorieEstimate(): number | null {
 export function useTable(known: Table | null = null): Table | null {
   const place = useFormValue('place');
   const { data } = useJournalQuery(tableOf, {
-    place: useFormValue('original') ? null : place,
+    place: useFormValue('original') || !place?.placeId ? null : place,
     time: useFormValue('time'),
   });
   return data === undefined ? known : data;

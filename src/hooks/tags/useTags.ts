@@ -1,14 +1,22 @@
 import { tagsWithCovers } from '@/db/photos/covers';
 import type { Sql } from '@/db/sql';
-import { hiddenUsesOfTag, listOfKind, listTags } from '@/db/tags';
+import { hiddenUsesOfTag, listOfKind, listPeople, listTags } from '@/db/tags';
 import { tagDeletionMessage } from '@/rules/tags';
+import { ofJournal } from '@/services/queries/sharedQueries';
 import { changeTag, createTag, deleteTag } from '@/services/tags/editTags';
 import type { Tag, TagUsage } from '@/types/journal';
 import { useCore } from '../useCore';
 import { useFeedback } from '../useFeedback';
 import { useJournalQuery } from '../useQuery';
+import { useReadAhead } from '../useReadAhead';
 
 export const useTags = () => useJournalQuery(listOfKind, 'tag');
+
+/** The Journal's filters and the editor open with these. */
+export function useTagsAndPeopleAhead(): void {
+  useReadAhead(ofJournal(listOfKind, 'tag'));
+  useReadAhead(ofJournal(listPeople));
+}
 
 const tagCards = async (db: Sql) => tagsWithCovers(db, await listTags(db));
 

@@ -3,7 +3,7 @@ import { PhotoStage } from '@/components/editor/PhotoStage';
 import { Notice } from '@/components/feedback/Notice';
 import { MenuSheet } from '@/components/modals/MenuSheet';
 import { Chip } from '@/components/ui/Chip';
-import { useFormValue } from '@/hooks/editor/useEditorHints';
+import { useFormValue, usePlaceId } from '@/hooks/editor/useEditorHints';
 import { useFoodGuess } from '@/hooks/editor/useFoodGuess';
 import type { useFormPhotos } from '@/hooks/editor/useFormPhotos';
 import { useOpenForm } from '@/hooks/editor/useOpenForm';
@@ -36,7 +36,7 @@ export function PhotosField({
   const openIndex = photos.findIndex(photo => photo.id === openId);
   const opened = photos[openIndex];
   const coverId = photos[0]?.localUri ? photos[0].id : null;
-  const guess = useFoodGuess(coverId, useFormValue('place')?.placeId ?? null);
+  const guess = useFoodGuess(coverId, usePlaceId());
 
   function accept({ dish, kcal }: DishSuggestion) {
     form.change(renamedDish(form.read(), dish));

@@ -9,7 +9,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { usePeople } from '@/hooks/tags/usePeople';
 import { useTripsAhead } from '@/hooks/trips/useTrips';
 import { useIsLocated } from '@/hooks/usePosition';
-import { useTags } from '@/hooks/tags/useTags';
+import { useTags, useTagsAndPeopleAhead } from '@/hooks/tags/useTags';
 import {
   countFilters,
   limitsRating,
@@ -67,6 +67,7 @@ export function SearchBar({ selecting, onOpenFilters }: SearchBarProps) {
   const [view, setView] = useAtom(journalViewAtom);
   const filter = useAtomValue(entryFilterAtom);
   useTripsAhead();
+  useTagsAndPeopleAhead();
   const unplaced = !useIsLocated() && filter.order === 'distance';
   const order = unplaced ? 'date' : filter.order;
   const ofEntries = selecting || view === 'entries';

@@ -11,8 +11,10 @@ import {
   timeAtPlace,
   valuesOfEntry,
 } from '@/rules/editor/entryForm';
+import { isFresh } from '@/rules/editor/preselect';
 import { mealTimeAt } from '@/rules/meals/mealTime';
 import { savedChoice } from '@/rules/places/placeIdentity';
+import { positionAtom } from '@/store/atoms/location';
 import { newPinAtom } from '@/store/atoms/map';
 import type { EntryForm, OpenForm, Table } from '@/types/drafts';
 import type { MealTime } from '@/types/records';
@@ -40,10 +42,14 @@ export interface EditorStart {
   justSaved?: string;
 }
 
-const newForm = ({ device: { newId, clock } }: Core): EntryForm => ({
-  ...blankForm(newId(), mealTimeAt(clock.now(), clock.utcOffsetAt)),
-  keepsCompany: true,
-});
+function newForm({ device: { newId, clock }, store }: Core): EntryForm {
+  const fix = store.get(positionAtom);
+  return {
+    ...blankForm(newId(), mealTimeAt(clock.now(), clock.utcOffsetAt)),
+    keepsCompany: true,
+    fix: fix && isFresh(fix, clock.now()) ? fix : null,
+  };
+}
 
 /** A new entry with no place, for which nothing has to be read. */
 export const startBlank = (core: Core): EditorStart => ({
@@ -57,8 +63,10 @@ export async function startEditing(
   { entryId, placeId, besideId, place: given }: EditorTarget,
 ): Promise<EditorStart | null> {
   if (entryId) {
-    const draft = await findDraft(core.journal, entryId);
-    const entry = await findEntry(core.journal, entryId);
+    const [draft, entry] = await Promise.all([
+      findDraft(core.journal, entryId),
+      findEntry(core.journal, entryId),
+    ]);
     const [form] = draft
       ? await withCurrentPlaces(core.journal, [draft])
       : [entry && formOfEntry(entry)];

@@ -72,7 +72,7 @@ export function TonightScreen({ navigation, route }: ScreenProps<'Tonight'>) {
               />
               <TagToggles
                 tags={tags}
-                firstFew={5}
+                firstFew={4}
                 selected={choice.tagKeys}
                 onChange={tagKeys =>
                   setChoice({ ...choice, tagKeys, round: 0 })
