@@ -17,12 +17,24 @@ function byTagOrDish(word: string): Clause {
   );
 }
 
-/** Each word is in the place's own text, or in one of its tags or dishes. */
-export const withWords = (text: string): Clause =>
+/** `byTagOrDish` for the one place at hand. */
+function byOwnTagOrDish(word: string): Clause {
+  const tag = containing('tags.searchText', word);
+  const dish = containing('dishKey', word);
+  return clause(
+    `SELECT placeId FROM place_tags CROSS JOIN tags ON key = tagKey WHERE placeId = places.id AND ${tag.sql} UNION ALL
+     SELECT placeId FROM entries INDEXED BY entries_by_place WHERE placeId = places.id AND ${dish.sql} LIMIT 1`,
+    ...tag.params,
+    ...dish.params,
+  );
+}
+
+/** Each word is in the place's own text, or in one of its tags or dishes. `amongFew` is quicker when few places are tested. */
+export const withWords = (text: string, { amongFew = false } = {}): Clause =>
   allOf(
     foldedWords(text).map(word => {
       const own = containing('places.searchText', word);
-      const other = byTagOrDish(word);
+      const other = (amongFew ? byOwnTagOrDish : byTagOrDish)(word);
       return clause(
         `${own.sql} OR places.id IN (${other.sql})`,
         ...own.params,

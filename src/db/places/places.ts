@@ -147,7 +147,11 @@ export async function searchPlaces(
   db: Sql,
   { text, tagKeys = [], among, near, limit }: PlaceQuery,
 ) {
-  const where = allOf([among, withWords(text), placeTagged(tagKeys)]);
+  const where = allOf([
+    among,
+    withWords(text, { amongFew: true }),
+    placeTagged(tagKeys),
+  ]);
   const few = await fewWithWords(db, text, among);
   if (few) {
     // `IS TRUE` makes SQLite go by the rowids.

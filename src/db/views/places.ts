@@ -128,6 +128,8 @@ export const PLACES: View = {
       ${LATEST} DESC, lat, lng, mapX, mapY, entryCount, wantToTry, isFavorite, closed, ratingSum,
       lastEatenAt, createdAt, searchText, id)`,
     `CREATE INDEX watch_places ON places (x, y, z, id) WHERE ${ON_WATCH}`,
+    `CREATE INDEX unvisited_places ON places (visitCount, name, entryCount, worthKeeping, searchText, id)
+      WHERE visitCount = 0`,
     'CREATE INDEX private_places ON places (id, isHome) WHERE isHome OR externalId IS NULL',
     `CREATE INDEX places_by_cuisine ON places (cuisine, entryCount, ratingSum, wantToTry)
       WHERE cuisine IS NOT NULL`,

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
-import { LULL } from '@/constants/time';
+import { BLINK, LULL } from '@/constants/time';
 import { loadFamilyTable } from '@/db/families/loadFamilyTable';
 import { ENTRY_SCHEMA, hasChanged } from '@/rules/editor/entryForm';
 import { currencyOfPrice } from '@/services/editor/currency';
@@ -94,6 +94,8 @@ export function useEntryForm(start: EditorStart) {
 
   useEffect(() => followTagEdits(core, open), [core, open]);
 
+  useEffect(() => (saving ? Keyboard.dismiss() : undefined), [saving]);
+
   // Save needs it, and should not wait for it.
   useEffect(() => {
     const timer = setTimeout(() => requestIdleCallback(loadFamilyTable), LULL);
@@ -155,9 +157,8 @@ export function useEntryForm(start: EditorStart) {
       return false;
     }
     phase.current = 'saving';
-    // What was typed from here on would not be saved.
-    Keyboard.dismiss();
-    setSaving(true);
+    // What was changed during a slow save would be lost.
+    const freeze = setTimeout(() => setSaving(true), BLINK);
     const saved = await store(values).catch(error => {
       logError('entry.save', error);
       setFailure(
@@ -166,7 +167,10 @@ export function useEntryForm(start: EditorStart) {
       return false;
     });
     phase.current = saved ? 'over' : 'editing';
-    setSaving(saved);
+    if (!saved) {
+      clearTimeout(freeze);
+      setSaving(false);
+    }
     return saved;
   }
 

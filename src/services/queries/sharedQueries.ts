@@ -1,3 +1,4 @@
+import { BLINK } from '@/constants/time';
 import type { Sql } from '@/db/sql';
 import { pause } from '@/utils/async';
 import type { Core } from '../core';
@@ -59,13 +60,11 @@ export function queryFor<T>(core: Core, reading: Reading<T>): LiveQuery<T> {
   return query;
 }
 
-const LONGEST_WAIT = 100;
-
 /** Resolves once a screen can open with these in its first render, or when that takes too long. */
 export const whenRead = (core: Core, readings: Reading<unknown>[]) =>
   Promise.race([
     Promise.all(readings.map(reading => queryFor(core, reading).refresh())),
-    pause(LONGEST_WAIT),
+    pause(BLINK),
   ]);
 
 /** What a reading gave, if that is at hand and up to date. A longer list goes on from it. */
