@@ -42,3 +42,22 @@ test('a row may report its size after its list has got shorter', async ({
   expect(await page.evaluate(() => sendSizeReports())).toBeGreaterThan(0);
   await expect(app.button(/^Ramen/)).toBeVisible();
 });
+
+test('a search shows three places above its entries, and the rest on request or with no entries', async ({
+  app,
+}) => {
+  const wishes = [...'ABCDEF'].map(name =>
+    dishesAt(`Ramen shop ${name}`, NORTH),
+  );
+  await app.open({
+    places: [...wishes, dishesAt('Bar', NORTH, { dish: 'Ramen' })],
+  });
+  await app.tab('Journal');
+  const shops = app.button(/^Ramen shop/);
+  await app.field('Search').fill('shop');
+  await expect(shops).toHaveCount(6);
+  await app.field('Search').fill('ramen');
+  await expect(shops).toHaveCount(3);
+  await app.button('More places').click();
+  await expect(shops).toHaveCount(6);
+});

@@ -5,6 +5,3 @@ export const DAY = 24 * HOUR;
 
 /** How long work that is out of sight lets the screen in front go first. */
 export const LULL = 300;
-
-/** How long a tap can go unanswered without seeming slow. */
-export const BLINK = 100;

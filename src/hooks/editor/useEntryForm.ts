@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
-import { BLINK, LULL } from '@/constants/time';
+import { LULL } from '@/constants/time';
 import { loadFamilyTable } from '@/db/families/loadFamilyTable';
 import { ENTRY_SCHEMA, hasChanged } from '@/rules/editor/entryForm';
 import { currencyOfPrice } from '@/services/editor/currency';
@@ -158,7 +158,7 @@ export function useEntryForm(start: EditorStart) {
     }
     phase.current = 'saving';
     // What was changed during a slow save would be lost.
-    const freeze = setTimeout(() => setSaving(true), BLINK);
+    const freeze = setTimeout(() => setSaving(true), LULL);
     const saved = await store(values).catch(error => {
       logError('entry.save', error);
       setFailure(

@@ -1,27 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { ActionButton } from '@/components/forms/ActionButton';
+import {
+  type JournalFinds,
+  useFoundPlaces,
+} from '@/hooks/search/useFoundPlaces';
 import { useGo } from '@/hooks/useGo';
-import type { Place } from '@/types/journal';
-import type { Tip } from '@/types/tips';
 import { PlaceRows } from '../places/PlaceRows';
 import { TipRow } from '../tips/TipRow';
 
-const FIRST_PLACES = 3;
-
 /** The places and tips that a search finds beside its entries. */
-export function FoundPlaces({
-  places,
-  alone,
-}: {
-  places: (Place | Tip)[];
-  alone: boolean;
-}) {
+export function FoundPlaces({ found }: { found: JournalFinds }) {
   const navigation = useNavigation();
   const go = useGo();
-  const [expanded, setExpanded] = useState(false);
-  const all = alone || expanded;
-  const shown = all ? places : places.slice(0, FIRST_PLACES);
+  const { places: shown, showMore } = useFoundPlaces(found);
   return (
     <>
       <PlaceRows
@@ -38,12 +29,8 @@ export function FoundPlaces({
           />
         ),
       )}
-      {!all && places.length > FIRST_PLACES && (
-        <ActionButton
-          kind="text"
-          text="More places"
-          onPress={() => setExpanded(true)}
-        />
+      {showMore && (
+        <ActionButton kind="text" text="More places" onPress={showMore} />
       )}
     </>
   );

@@ -1,4 +1,3 @@
-import { BLINK } from '@/constants/time';
 import type { Sql } from '@/db/sql';
 import { pause } from '@/utils/async';
 import type { Core } from '../core';
@@ -60,11 +59,13 @@ export function queryFor<T>(core: Core, reading: Reading<T>): LiveQuery<T> {
   return query;
 }
 
+const LONGEST_WAIT = 100;
+
 /** Resolves once a screen can open with these in its first render, or when that takes too long. */
 export const whenRead = (core: Core, readings: Reading<unknown>[]) =>
   Promise.race([
     Promise.all(readings.map(reading => queryFor(core, reading).refresh())),
-    pause(BLINK),
+    pause(LONGEST_WAIT),
   ]);
 
 /** What a reading gave, if that is at hand and up to date. A longer list goes on from it. */

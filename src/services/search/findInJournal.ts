@@ -5,8 +5,11 @@ import type { EntryResults, EntrySearch } from '@/types/search';
 import type { Tip } from '@/types/tips';
 import type { Core } from '../core';
 import { alreadyRead, ofCore } from '../queries/sharedQueries';
-import { findPlaces, findTips } from './findPlaces';
+import { findPlacesAndTips } from './findPlaces';
 import { PAGE_SIZE, searchEntries } from './searchEntries';
+
+/** How many places show above the entries until the user asks for more. */
+export const FIRST_PLACES = 3;
 
 export interface JournalFinds extends EntryResults {
   search: EntrySearch;
@@ -37,12 +40,12 @@ export async function findInJournal(
   const places =
     !search.tagKeys.length && words.some(isOnlyInEntries)
       ? []
-      : (
-          await Promise.all([
-            findPlaces(journal, text, search),
-            findTips(journal, text, search),
-          ])
-        ).flat();
+      : await findPlacesAndTips(
+          journal,
+          text,
+          search,
+          results.entries.length ? FIRST_PLACES + 1 : undefined,
+        );
   return {
     ...results,
     search,

@@ -12,24 +12,36 @@ const applies = (text: string, filter: EntryFilter) =>
   (text || filter.tagKeys.length) &&
   countFilters(filter) === filter.tagKeys.length;
 
-export const findTips = async (db: Sql, text: string, filter: EntryFilter) =>
-  applies(text, filter)
-    ? selectTips(
-        db,
-        tipsMatching({ text, tagKeys: filter.tagKeys }),
-        MAX_PLACES,
-      )
-    : [];
-
 /** The places that match but have no entry to show it, such as those to try, or that have a filter's tag themselves. */
-export async function findPlaces(db: Sql, text: string, filter: EntryFilter) {
+export async function findPlaces(
+  db: Sql,
+  text: string,
+  filter: EntryFilter,
+  limit = MAX_PLACES,
+) {
   const { tagKeys } = filter;
   return applies(text, filter)
     ? searchPlaces(db, {
         text,
         tagKeys,
         among: tagKeys.length ? ownTagged(tagKeys) : UNVISITED,
-        limit: MAX_PLACES,
+        limit,
       })
     : [];
+}
+
+/** Those places and then the tips that match, with up to `limit` of each. */
+export async function findPlacesAndTips(
+  db: Sql,
+  text: string,
+  filter: EntryFilter,
+  limit = MAX_PLACES,
+) {
+  const [places, tips] = await Promise.all([
+    findPlaces(db, text, filter, limit),
+    applies(text, filter)
+      ? selectTips(db, tipsMatching({ text, tagKeys: filter.tagKeys }), limit)
+      : [],
+  ]);
+  return [...places, ...tips];
 }

@@ -57,7 +57,7 @@ export const JournalResults = memo(function Results(
           text={`Showing results for “${found.correction}”`}
         />
       ) : null}
-      <FoundPlaces places={found.places} alone={!rows.length} />
+      <FoundPlaces found={found} />
       {rows.length > 0 && (
         <SearchSummary
           results={found}
