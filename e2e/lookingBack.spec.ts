@@ -8,7 +8,7 @@ test('the sample journal can be looked back on by trip, figure and year', async 
     await app.button('Trip menu').click();
     await app.button(item).click();
   };
-  await app.open({ errand: { kind: 'sample' } });
+  await app.open({ errand: { kind: 'sample' }, settings: { airplane: true } });
   await app.tab('Journal');
   await app.radio('Trips').click();
   await app.button(/^Rome and Bologna/).click();
