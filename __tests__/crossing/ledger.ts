@@ -50,6 +50,10 @@ export function createLedger() {
       expect({
         lost: without(lost, excused).filter(fact => owed.includes(fact)),
       }).toEqual({ lost: [] });
+      // So may what an import has corrected.
+      if (!takes.includes('*')) {
+        lost.forEach(fact => takenBefore.add(fact));
+      }
     },
     expectAllAmong: facts =>
       expect({ onNoDevice: without(owed, facts) }).toEqual({ onNoDevice: [] }),

@@ -36,12 +36,14 @@ async function handOver(writer: Writer, fromId: string, toId: string) {
 
 /**
  * Merging two places hands over what one device knew. This passes on what another added meanwhile,
- * and gives the records that it changed. Notes are offered, where the two edits `crossed`.
+ * and gives the records that it changed. Notes are offered, where the two edits `crossed`, or where
+ * the merge had lapsed because the kept place was removed.
  */
 export async function followMerges(
   writer: Writer,
   met: readonly AnyRecord[],
   crossed: readonly AnyRecord[],
+  before: ReadonlyMap<string, AnyRecord>,
 ) {
   const placeIds = met.flatMap(record =>
     record.type === 'place' || record.type === 'placeTag'
@@ -55,8 +57,17 @@ export async function followMerges(
   const redirects = resolveRedirects(next);
   const atStake = new Set(placeIds.map(id => redirects.get(id) ?? id));
 
-  for (const record of crossed) {
-    const keptId = record.type === 'place' && redirects.get(record.id);
+  const resumed = [...redirects].flatMap(([goneId, keptId]) =>
+    before.get(keyOf(placeKey(keptId)))?.deleted ? placeKey(goneId) : [],
+  );
+  for (const record of [
+    ...crossed,
+    ...(await storedVersions(writer, resumed)).values(),
+  ]) {
+    // The offer waits on a kept place that is removed, in case it comes back.
+    const keptId =
+      record.type === 'place' &&
+      (redirects.get(record.id) ?? textIn(record, 'mergedInto'));
     const kept = keptId && (await storedPlace(writer, keptId));
     const notes = textIn(record, 'notes');
     if (kept && !textIn(kept, 'notes').includes(notes)) {

@@ -115,7 +115,12 @@ export async function mergeRecords(
   ];
   const mended = [
     ...remade,
-    ...(await followMerges(writer, met, [...unsent.values()])),
+    ...(await followMerges(
+      writer,
+      [...met, ...remade],
+      [...unsent.values()],
+      before,
+    )),
     ...(await reopenTips(writer, met, before)),
     ...(await remakeTags(writer, met)),
   ];
