@@ -4,6 +4,7 @@ import init, {
   type SAHPoolUtil,
 } from '@sqlite.org/sqlite-wasm';
 import type { SqlValue } from '@/types/sql';
+import { columnReader } from './sqliteColumns';
 
 export type DatabaseRequest =
   | { sql: string; params: readonly SqlValue[] }
@@ -16,8 +17,12 @@ const opening = new Promise<void>(resolve => {
   void navigator.locks.request(self.name, () => new Promise(() => resolve()));
 })
   .then(() => init())
-  .then(sqlite => sqlite.installOpfsSAHPoolVfs({ directory: self.name }));
+  .then(sqlite => {
+    readColumn = columnReader(sqlite);
+    return sqlite.installOpfsSAHPoolVfs({ directory: self.name });
+  });
 
+let readColumn: ReturnType<typeof columnReader>;
 let database: Database | null = null;
 
 const KEPT_STATEMENTS = 200;
@@ -41,11 +46,14 @@ function rowsOf(statement: PreparedStatement, params: readonly SqlValue[]) {
     if (params.length) {
       statement.bind([...params]);
     }
+    const { pointer } = statement;
     let names;
     while (statement.step()) {
       names ??= statement.getColumnNames();
       const row: Record<string, unknown> = {};
-      names.forEach((name, column) => (row[name] = statement.get(column)));
+      names.forEach(
+        (name, column) => (row[name] = readColumn(pointer, column)),
+      );
       rows.push(row);
     }
     return rows;

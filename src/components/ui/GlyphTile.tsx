@@ -8,7 +8,7 @@ export function GlyphTile({ name, grey }: { name: GlyphName; grey?: boolean }) {
   const styles = useStyles();
   return (
     <View style={[styles.tile, grey && styles.grey]}>
-      <Glyph name={name} size={22} ink={grey ? 'muted' : 'coral'} />
+      <Glyph name={name} size={24} ink={grey ? 'muted' : 'coral'} />
     </View>
   );
 }

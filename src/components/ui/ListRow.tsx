@@ -70,7 +70,7 @@ export function ListRow({
         <Glyph
           name={CHOICE_GLYPHS[choice.role][choice.checked ? 'on' : 'off']}
           ink={choice.checked ? 'accent' : 'fieldLine'}
-          size={22}
+          size={24}
         />
       )}
       {onPress && detail === undefined && !control && !choice && (
