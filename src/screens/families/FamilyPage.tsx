@@ -1,9 +1,10 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { BlankState } from '@/components/feedback/BlankState';
 import { Notice } from '@/components/feedback/Notice';
 import { Pending } from '@/components/feedback/Pending';
 import { ActionButton } from '@/components/forms/ActionButton';
 import { HeroPage } from '@/components/layout/HeroPage';
+import { useIsDrawn } from '@/components/layout/Later';
 import { Page } from '@/components/layout/Page';
 import { ButtonRow, Column } from '@/components/layout/Stack';
 import { AppText } from '@/components/ui/AppText';
@@ -42,7 +43,7 @@ export function FamilyPage({ familyKey, onBack }: FamilyPageProps) {
   const uris = usePhotoUris();
   const short = useIsShort();
   const ranking = query.data;
-  const isDrawn = useDeferredValue(!!ranking);
+  const isDrawn = useIsDrawn(ranking?.name);
 
   if (!ranking) {
     return (

@@ -91,10 +91,10 @@ export async function readRanking(
     readTiers(db, { family: key, area }, count),
     citiesOf(db, key),
   ]);
-  const entries = await entrySummaries(
-    db,
-    tiers.flatMap(inOrder).slice(0, count),
-  );
+  const [entries, choice] = await Promise.all([
+    entrySummaries(db, tiers.flatMap(inOrder).slice(0, count)),
+    choiceFor(db, firstQuestion(tiers)),
+  ]);
   const places = entries.map(({ place }, index) => ({
     ...place,
     rank: index + 1,
@@ -109,7 +109,7 @@ export async function readRanking(
       ...counts,
       entries,
       cities,
-      choice: await choiceFor(db, firstQuestion(tiers)),
+      choice,
       closedIds: skipped.flatMap(place => (place.closed ? place.id : [])),
       /** The best place that one can go to. */
       destination: places.find(place =>
