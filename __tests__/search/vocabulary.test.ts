@@ -21,7 +21,7 @@ describe('in a generated journal', () => {
 
   test('any piece of an entry’s text finds what reading every entry would, rare or common', async () => {
     const all = await core.journal.all(
-      'SELECT id, searchText FROM entries ORDER BY eatenAt DESC, id DESC',
+      'SELECT id, searchText FROM entry_texts ORDER BY eatenAt DESC, id DESC',
     );
     const random = createRandom(1);
     const tried = { rare: 0, common: 0 };

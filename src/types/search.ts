@@ -23,7 +23,6 @@ export interface EntryFilter {
 
 export interface EntrySearch extends EntryFilter {
   text: string;
-  placeId?: string;
   /** Where distance is measured from. Without it, that order falls back to date. */
   origin?: Point | null;
 }

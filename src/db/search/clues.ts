@@ -10,7 +10,9 @@ const CLUES = `'family', family, 'cuisine', entries.cuisine, 'address', address,
   'spellings', spellings, 'placeCuisine', places.cuisine, 'placeNotes', places.notes`;
 
 const FIRST_IN_NOTES =
-  'instr(entries.searchText, ?) BETWEEN length(dishKey) + 1 AND ownTextLength';
+  'instr(searchText, ?) BETWEEN length(dishKey) + 1 AND ownTextLength';
+const OWN_TEXT =
+  'entry_texts own WHERE own.eatenAt = entries.eatenAt AND own.id = entries.id';
 const NOTES = `(SELECT ${fieldSql('entry', 'notes')} FROM records WHERE id = entries.id AND type = 'entry')`;
 
 /** What a search can match on an entry beyond what a list shows of it: its `MatchClues` but for the words, as JSON. */
@@ -18,7 +20,7 @@ export function cluesFor(words: SearchWord[]) {
   const inNotes = words.map(() => FIRST_IN_NOTES).join(' OR ');
   const onPlaces = words.some(word => word.tags.some(tag => tag.onPlaces));
   return clause(
-    `json_object(${CLUES}, 'notes', iif(${inNotes}, ${NOTES}, ''),
+    `json_object(${CLUES}, 'notes', iif((SELECT ${inNotes} FROM ${OWN_TEXT}), ${NOTES}, ''),
        'placeTagKeys', ${onPlaces ? OWN_TAGS : 'json_array()'})`,
     ...words.map(word => word.text),
   );

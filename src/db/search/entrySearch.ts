@@ -17,17 +17,13 @@ import {
 } from '../sql';
 
 const NEWEST = 'entries.eatenAt DESC, entries.id DESC';
-const IN_DATE_ORDER = 'entries INDEXED BY entries_by_date';
+const IN_DATE_ORDER = 'entry_texts entries';
 
 /** A search whose text has been read. */
 export type EntryQuery = Omit<EntrySearch, 'text'> & { words: SearchWord[] };
 
-/** The date index lacks the place, but like every index it has the row's id. */
 const atPlaces = (select: string, where: Clause) =>
-  clause(
-    `+entries.rowid IN (SELECT there.rowid FROM entries there WHERE there.placeId IN (${select} WHERE ${where.sql}))`,
-    ...where.params,
-  );
+  clause(`entries.placeId IN (${select} WHERE ${where.sql})`, ...where.params);
 
 const among = (sql: string, keys: string[]) =>
   keys.length > 0 && clause(sql, listOf(keys));
@@ -62,7 +58,7 @@ function hasWord(word: SearchWord): Clause {
   ]);
 }
 
-/** Takes the date index straight to the few entries that may have a rare word. */
+/** Goes straight to the few entries that may have a rare word. */
 function heldBy(word: SearchWord) {
   const list = word.holders && findsOnlyText(word) && listOf(word.holders);
   return (
@@ -76,9 +72,8 @@ function heldBy(word: SearchWord) {
 }
 
 function conditions(search: EntryQuery): Clause {
-  const { placeId, fromDay, toDay, family, cuisine, city } = search;
+  const { fromDay, toDay, family, cuisine, city } = search;
   return allOf([
-    !!placeId && clause('placeId = ?', placeId),
     limitsRating(search) &&
       clause(
         'entries.rating BETWEEN ? AND ?',
@@ -104,7 +99,7 @@ function plan(
   tagKey?: string,
 ): { from: Clause; order: Clause } {
   const narrowed = search.words.length > 0 || countFilters(search) > 0;
-  const source = narrowed && !search.placeId ? IN_DATE_ORDER : 'entries';
+  const source = narrowed ? IN_DATE_ORDER : 'entries';
 
   if (search.order === 'distance' && search.origin) {
     const near = nearestFirst(search.origin);
@@ -169,7 +164,7 @@ export async function findEntries(
   const { words } = search;
   const page = await selection(
     db,
-    'entries.rowid AS found',
+    'entries.eatenAt AS foundAt, entries.id AS foundId',
     search,
     limit,
     offset,
@@ -177,7 +172,8 @@ export async function findEntries(
   const rows = await selectSummaries(
     db,
     clause(
-      `(${page.sql}) CROSS JOIN entries ON entries.rowid = found`,
+      `(${page.sql}) CROSS JOIN entries INDEXED BY entries_by_date
+       ON entries.eatenAt = foundAt AND entries.id = foundId`,
       ...page.params,
     ),
     words.length ? cluesFor(words) : undefined,

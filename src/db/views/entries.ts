@@ -7,12 +7,11 @@ const RETURNING_ROW = 'RETURNING placeId, family, cuisine';
 
 const INSERT_ENTRIES = `
   INSERT INTO entries (id, placeId, dishName, dishKey, rating, eatenAt, utcOffset, day,
-    searchText, ownTextLength, family, cuisine, priceAmount, currency, loggedAt)
+    family, cuisine, priceAmount, currency, loggedAt)
   SELECT entry.id, places.id, entry.body ->> 'dishName',
     substr(entry.folded, 1, instr(entry.folded, char(10)) - 1),
     entry.body ->> 'rating', entry.body ->> 'eatenAt', entry.body ->> 'utcOffset',
     date((entry.body ->> 'eatenAt') / 1000 + (entry.body ->> 'utcOffset') * 60, 'unixepoch'),
-    entry.folded || char(10) || places.searchText, length(entry.folded) + 1,
     kind.value ->> 0, kind.value ->> 1,
     entry.body ->> 'priceAmount', entry.body ->> 'currency', entry.body ->> 'createdAt'
   FROM json_each(?) kind CROSS JOIN records entry ON entry.id = kind.key AND entry.type = 'entry'
@@ -35,7 +34,7 @@ const INSERT_PHOTOS = `
   FROM entries CROSS JOIN records photo ON photo.ownerId = entries.id
   WHERE entries.id IN ${LIST} AND photo.type = 'photo' AND NOT photo.deleted`;
 
-/** Rows are deleted and inserted, never updated but for their search text, so totals need just two triggers. */
+/** Rows are deleted and inserted, never updated, so totals need just two triggers. */
 async function remakeRows(db: Sql, ids: Set<string>) {
   const list = [listOf(ids)];
   const removed = await db.all<EntryRow>(
@@ -57,7 +56,6 @@ async function remakeRows(db: Sql, ids: Set<string>) {
 
 export const ENTRIES: View = {
   schema: [
-    // `searchText` is the entry's own words, `ownTextLength` long, then those of its place.
     `CREATE TABLE entries (
       id TEXT PRIMARY KEY,
       placeId TEXT NOT NULL,
@@ -71,12 +69,9 @@ export const ENTRIES: View = {
       cuisine TEXT,
       priceAmount REAL,
       currency TEXT,
-      loggedAt INTEGER NOT NULL,
-      ownTextLength INTEGER NOT NULL,
-      searchText TEXT NOT NULL
+      loggedAt INTEGER NOT NULL
     ) STRICT`,
-    // Holds all that a search tests, so the search reads it straight through.
-    'CREATE INDEX entries_by_date ON entries (eatenAt, id, rating, day, family, cuisine, searchText)',
+    'CREATE INDEX entries_by_date ON entries (eatenAt, id, rating, day)',
     'CREATE INDEX entries_by_rating ON entries (rating, eatenAt, id)',
     'CREATE INDEX entries_by_family ON entries (family, rating, eatenAt, id, placeId)',
     'CREATE INDEX entries_by_dish ON entries (dishKey)',
@@ -113,15 +108,6 @@ export const ENTRIES: View = {
   ],
 
   async refresh(db, stale) {
-    if (stale.reworded.place.size) {
-      await db.run(
-        `UPDATE entries INDEXED BY entries_by_place
-         SET searchText = substr(searchText, 1, ownTextLength) ||
-           (SELECT searchText FROM places WHERE places.id = placeId)
-         WHERE placeId IN (SELECT id FROM places WHERE id IN ${LIST})`,
-        [listOf(stale.reworded.place)],
-      );
-    }
     if (stale.changed.entry.size) {
       stale.entryRows = await remakeRows(db, stale.changed.entry);
     }

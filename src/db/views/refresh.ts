@@ -1,5 +1,6 @@
 import type { Sql } from '../sql';
 import { ENTRIES } from './entries';
+import { ENTRY_TEXTS } from './entryTexts';
 import { FAMILIES } from './families';
 import { FIGURES } from './figures';
 import { PLACE_SUMMARIES } from './placeSummaries';
@@ -23,6 +24,7 @@ export const VIEWS: readonly View[] = [
   REDIRECTS,
   PLACES,
   ENTRIES,
+  ENTRY_TEXTS,
   PLACE_SUMMARIES,
   TIPS,
   FIGURES,
