@@ -19,7 +19,13 @@ import { useAppPalette, useLaunch } from '@/hooks/useLaunch';
 import { useLock } from '@/hooks/useLock';
 import { RootNavigation } from '@/navigation/RootNavigation';
 import { launcherOf } from '@/services/launch';
-import { LARGE_TEXT_SCALE, LargeTextContext, PaletteContext } from '@/theme';
+import {
+  LARGE_TEXT_SCALE,
+  LargeTextContext,
+  PaletteContext,
+  StillContext,
+  useSystemStillness,
+} from '@/theme';
 import type { Platform } from '@/types/platform';
 import { logged } from '@/utils/log';
 
@@ -44,6 +50,7 @@ export default function App({ platform }: AppProps) {
 
 function Spoonmark({ platform: { device, views } }: AppProps) {
   const { fontScale } = useWindowDimensions();
+  const still = useSystemStillness();
   const palette = useAppPalette(device);
   const { core, progress, trouble, exportLog } = useLaunch(device);
   const host = useMemo(() => core && { core, views }, [core, views]);
@@ -68,7 +75,7 @@ function Spoonmark({ platform: { device, views } }: AppProps) {
               onError={logged('screen.render')}>
               <HapticTapContext value={device.hapticTap}>
                 <LargeTextContext value={fontScale > LARGE_TEXT_SCALE}>
-                  {SCREENS}
+                  <StillContext value={still}>{SCREENS}</StillContext>
                 </LargeTextContext>
               </HapticTapContext>
             </ErrorBoundary>

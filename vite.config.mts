@@ -53,6 +53,12 @@ export default defineConfig(({ mode }) => ({
     chunkSizeWarningLimit: 2500,
     rolldownOptions: {
       ...forReactNative,
+      // Launch needs only its root view, so the rest can load with the sheets.
+      treeshake: {
+        moduleSideEffects: [
+          { test: /react-native-gesture-handler/, sideEffects: false },
+        ],
+      },
       checks: { eval: false, pluginTimings: false },
     },
   },

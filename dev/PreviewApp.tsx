@@ -1,3 +1,4 @@
+import type { RegionFormats } from '@/types/platform';
 import App from '../App';
 import { DatePicker } from './browser/DatePicker';
 import { createBrowserDevice } from './browser/device';
@@ -31,17 +32,16 @@ function keepClippedViewsStill({ target }: Event) {
 }
 
 /** The real app, with the browser's stand-ins handed in. */
-export async function startPreviewApp({
-  errand,
-  driver,
-  wasEmpty,
-}: OpenStorage) {
+export async function startPreviewApp(
+  { errand, driver, wasEmpty }: OpenStorage,
+  formats: RegionFormats,
+) {
   followTextSize();
   addEventListener('keydown', closeSheetOnEscape, true);
   addEventListener('scroll', keepClippedViewsStill, true);
   addEventListener('mousedown', dragToScroll, true);
 
-  const device = createBrowserDevice(driver);
+  const device = createBrowserDevice(driver, formats);
   if (errand?.kind === 'mishap') {
     await harmDatabase(driver, errand);
   } else if (errand && errand.kind !== 'reset') {

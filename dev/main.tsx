@@ -1,5 +1,6 @@
 import icon from '../assets/icon.svg';
 import { openStorage } from './browser/openStorage';
+import { browserFormats } from './browser/region';
 import './page.css';
 
 document.querySelector('link[rel=icon]')?.setAttribute('href', icon);
@@ -16,11 +17,13 @@ async function content() {
     const { Studio } = await import('./studio/Studio');
     return <Studio />;
   }
-  const [storage, { startPreviewApp }] = await Promise.all([
+  const [storage, { startPreviewApp }, formats] = await Promise.all([
     openStorage(),
     import('./PreviewApp'),
+    // The first use of Intl is slow, so it happens while the app's code is on its way.
+    browserFormats(),
   ]);
-  return startPreviewApp(storage);
+  return startPreviewApp(storage, formats);
 }
 
 void Promise.all([content(), import('react-dom/client')]).then(

@@ -6,7 +6,7 @@ const visitSites = (file, visit) => ({
   JSXOpeningElement({ node }) {
     const { name = '' } = node.name;
     const isTitled = node.attributes.some(each => each.name?.name === 'title');
-    if (/^Sheet(Frame)?$/.test(name) || (/Sheet$/.test(name) && isTitled)) {
+    if (/^Sheet(Slot)?$/.test(name) || (/Sheet$/.test(name) && isTitled)) {
       visit(`${relative('.', file)}:${node.loc.start.line}`, node);
     }
   },

@@ -1,6 +1,6 @@
 import { createGazetteer } from '@/services/venues/gazetteer';
 import { createVenueSearch } from '@/services/venues/venueSearch';
-import type { Device } from '@/types/platform';
+import type { Device, RegionFormats } from '@/types/platform';
 import { createPreviewClouds } from '../cloud/previewCloud';
 import { createFakePlaceSearch } from '../fakes/placeSearch';
 import { changeSettings, readSettings } from '../settings';
@@ -12,7 +12,6 @@ import { browserImages } from './images';
 import { browserLock } from './lock';
 import { browserDocuments, browserPhotoInput } from './pickers';
 import type { BrowserDriver } from './sqlite';
-import { browserFormats } from './region';
 import { browserSettings } from './storage';
 import {
   browserLinks,
@@ -24,7 +23,10 @@ import {
 } from './surroundings';
 import { browserZip } from './zip';
 
-export function createBrowserDevice(driver: BrowserDriver): Device {
+export function createBrowserDevice(
+  driver: BrowserDriver,
+  formats: RegionFormats,
+): Device {
   const gazetteer = createGazetteer(browserBundle);
   const bundledVenues = createVenueSearch(browserBundle, gazetteer);
 
@@ -44,7 +46,7 @@ export function createBrowserDevice(driver: BrowserDriver): Device {
       utcOffsetAt: zoneOffset,
     },
     newId: () => crypto.randomUUID(),
-    region: { currency: 'EUR', distanceUnit: 'km', formats: browserFormats() },
+    region: { currency: 'EUR', distanceUnit: 'km', formats },
     lock: browserLock,
     hapticTap() {},
     applyAppearance(appearance) {

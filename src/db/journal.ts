@@ -123,10 +123,12 @@ export async function openJournal(
     driver = await device.openDatabase();
     followTriggers = undefined;
     try {
-      await setPageCache(direct, 'usual');
-      await direct.run('PRAGMA temp_store = MEMORY');
-      await direct.run('PRAGMA secure_delete = ON');
-      steadyTime = await startSteadyClock(direct, clock);
+      [, , , steadyTime] = await Promise.all([
+        setPageCache(direct, 'usual'),
+        direct.run('PRAGMA temp_store = MEMORY'),
+        direct.run('PRAGMA secure_delete = ON'),
+        startSteadyClock(direct, clock),
+      ]);
       await migrate(direct, atomically, migrations, {
         now: steadyTime().steady,
         onProgress,

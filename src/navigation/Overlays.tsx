@@ -1,9 +1,11 @@
-import { useAtom, useAtomValue } from 'jotai';
-import { useEffect } from 'react';
+import { useAtom, useAtomValue, useSetAtom } from 'jotai';
+import { type ReactNode, useEffect } from 'react';
 import { ToastCard } from '@/components/feedback/ToastCard';
 import { QuestionSheet } from '@/components/modals/QuestionSheet';
+import { SheetHost } from '@/components/modals/SheetHost';
 import { SECOND } from '@/constants/time';
 import { currentToastAtom, openQuestionAtom } from '@/store/atoms/feedback';
+import { firstScreenDrawnAtom } from '@/store/atoms/launch';
 
 export function CurrentToast() {
   const [toast, setToast] = useAtom(currentToastAtom);
@@ -17,7 +19,19 @@ export function CurrentToast() {
   return toast && <ToastCard {...toast} onDone={() => setToast(null)} />;
 }
 
-export function OpenQuestion() {
+function OpenQuestion() {
   const question = useAtomValue(openQuestionAtom);
   return question && <QuestionSheet {...question} />;
+}
+
+export function WithSheets({ children }: { children: ReactNode }) {
+  const setToast = useSetAtom(currentToastAtom);
+  return (
+    <SheetHost
+      ahead={useAtomValue(firstScreenDrawnAtom)}
+      onOpen={() => setToast(null)}>
+      {children}
+      <OpenQuestion />
+    </SheetHost>
+  );
 }

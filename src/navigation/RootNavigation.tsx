@@ -7,18 +7,14 @@ import {
   createStackNavigator,
   type StackNavigationOptions,
 } from '@react-navigation/stack';
-import { useSetAtom } from 'jotai';
 import { useMemo } from 'react';
-import { useReducedMotion } from 'react-native-reanimated';
-import { SheetHost } from '@/components/modals/SheetHost';
 import { TapShield } from '@/components/ui/TapShield';
-import { usePalette } from '@/theme';
+import { useIsStill, usePalette } from '@/theme';
 import type { RootRoutes } from '@/types/routes';
-import { currentToastAtom } from '@/store/atoms/feedback';
 import { focusedOnly } from './FocusedOnly';
 import { HomeTabs } from './HomeTabs';
 import { later } from './later';
-import { CurrentToast, OpenQuestion } from './Overlays';
+import { CurrentToast, WithSheets } from './Overlays';
 
 const Stack = createStackNavigator<RootRoutes>();
 
@@ -34,8 +30,7 @@ const PANS_SIDEWAYS: StackNavigationOptions = { gestureEnabled: false };
 
 export function RootNavigation() {
   const palette = usePalette();
-  const setToast = useSetAtom(currentToastAtom);
-  const still = useReducedMotion();
+  const still = useIsStill();
   const theme = useMemo(() => {
     const base = palette.dark ? DarkTheme : DefaultTheme;
     return { ...base, colors: { ...base.colors, background: palette.page } };
@@ -44,7 +39,7 @@ export function RootNavigation() {
   return (
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
       <TapShield>
-        <SheetHost onOpen={() => setToast(null)}>
+        <WithSheets>
           <Stack.Navigator
             screenLayout={focusedOnly}
             screenOptions={still ? { ...OPTIONS, animation: 'none' } : OPTIONS}>
@@ -91,8 +86,7 @@ export function RootNavigation() {
             <Stack.Screen name="Sync" component={later('Sync')} />
             <Stack.Screen name="Import" component={later('Import')} />
           </Stack.Navigator>
-          <OpenQuestion />
-        </SheetHost>
+        </WithSheets>
         <CurrentToast />
       </TapShield>
     </NavigationContainer>

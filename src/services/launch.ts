@@ -100,6 +100,8 @@ function createLauncher(host: Device) {
     );
     return opening;
   }
+  // The journal opens while the app mounts. A failure is logged, and `useLaunch` meets it again.
+  open().catch(() => undefined);
   return { store, open, unlock: () => unlock({ device, store }) };
 }
 

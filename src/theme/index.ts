@@ -3,3 +3,4 @@ export * from './scales';
 export * from './screenSize';
 export * from './themedStyles';
 export * from './type';
+export * from './motion';

@@ -1,6 +1,6 @@
 import { useContext, useId, useLayoutEffect, useRef } from 'react';
-import type { SheetContent } from './SheetFrame';
 import { SheetRegistryContext } from './SheetHost';
+import type { SheetContent } from './SheetPage';
 
 /** Keeps a sheet open while it has content. A tap may give it ahead to the function returned, which saves a render. */
 export function useSheet(content: SheetContent | null) {

@@ -1,12 +1,5 @@
-import GorhomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import {
-  type ReactNode,
-  useEffect,
-  useEffectEvent,
-  useReducer,
-  useRef,
-  useState,
-} from 'react';
+import GorhomSheet from '@gorhom/bottom-sheet';
+import { useEffect, useEffectEvent, useReducer, useRef, useState } from 'react';
 import {
   AccessibilityInfo,
   BackHandler,
@@ -25,43 +18,29 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import useLatestCallback from 'use-latest-callback';
-import { CORNER, GAP, READING_COLUMN, themedStyles, TOUCH_SIZE } from '@/theme';
-import { AppText } from '../ui/AppText';
-import { IconButton } from '../ui/IconButton';
+import { CORNER, GAP, READING_COLUMN, themedStyles } from '@/theme';
+import { untouchable } from '../layout/Inert';
+import { type SheetContent, SheetPage } from './SheetPage';
 
-export interface SheetContent {
-  title: string;
-  /** Left out while the sheet must stay, as during work that cannot stop. */
-  onClose?(): void;
-  /** Called once it has slid in, which is when a field in it can take the focus. */
-  onShown?(): void;
-  /** Stays in view below content that scrolls. */
-  footer?: ReactNode;
-  children: ReactNode;
-}
-
-interface SheetFrameProps extends SheetContent {
+export interface SheetFrameProps {
+  /** Until it has some, the frame waits out of sight. */
+  content: SheetContent | null;
   /** Leaves what is behind it in use, and sits on the tab bar. */
   docked?: boolean;
-  /** Beside the title. */
-  control?: ReactNode;
-  closing: boolean;
-  onGone(): void;
+  closing?: boolean;
+  onGone?(): void;
 }
 
 const SLIDE = { duration: 220 };
 
 export function SheetFrame({
-  title,
-  onClose,
-  onShown,
+  content,
   docked,
-  control,
   closing,
   onGone,
-  footer,
-  children,
 }: SheetFrameProps) {
+  const { title, footer, onClose, onShown } = content ?? {};
+  const isOpen = !!content && !closing;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const sheet = useRef<GorhomSheet>(null);
@@ -72,7 +51,7 @@ export function SheetFrame({
   const position = useSharedValue(-1);
   const fade = useAnimatedStyle(() => ({ opacity: position.get() + 1 }));
 
-  const gone = useEffectEvent(onGone);
+  const gone = useEffectEvent(() => onGone?.());
   const back = useEffectEvent(() => {
     onClose?.();
     return true;
@@ -88,12 +67,17 @@ export function SheetFrame({
         frame?.expand();
       };
     }
-    Keyboard.dismiss();
-    if (Platform.OS === 'android') {
-      return BackHandler.addEventListener('hardwareBackPress', () => back())
-        .remove;
-    }
   }, [closing]);
+
+  useEffect(() => {
+    if (isOpen) {
+      Keyboard.dismiss();
+      if (Platform.OS === 'android') {
+        return BackHandler.addEventListener('hardwareBackPress', () => back())
+          .remove;
+      }
+    }
+  }, [isOpen]);
 
   const isShown = useRef(false);
   const announce = useLatestCallback(() => {
@@ -104,11 +88,11 @@ export function SheetFrame({
 
   // A new title is a new page, which has taken away the control that led to it.
   useEffect(() => {
-    if (!closing) {
+    if (isOpen) {
       dialog.current?.focus();
       announce();
     }
-  }, [closing, title, announce]);
+  }, [isOpen, title, announce]);
 
   const moved = useLatestCallback((index: number) => {
     isShown.current = index === 0;
@@ -135,9 +119,14 @@ export function SheetFrame({
   return (
     <View
       ref={dialog}
-      role="dialog"
-      aria-modal={!docked}
-      accessibilityViewIsModal={!docked}
+      collapsable={false}
+      {...(content
+        ? {
+            role: 'dialog',
+            'aria-modal': !docked,
+            accessibilityViewIsModal: !docked,
+          }
+        : { 'aria-hidden': true, ...untouchable(true) })}
       aria-label={title}
       tabIndex={-1}
       onAccessibilityEscape={onClose}
@@ -172,35 +161,9 @@ export function SheetFrame({
             accessibilityLabel={null}
             backgroundComponent={null}
             handleComponent={Grip}>
-            <BottomSheetScrollView
-              keyboardShouldPersistTaps="handled"
-              style={styles.surface}>
-              <View
-                style={[
-                  styles.content,
-                  {
-                    paddingBottom:
-                      (docked || footer ? 0 : insets.bottom) + GAP.md,
-                  },
-                ]}>
-                <View style={styles.heading}>
-                  <AppText
-                    ref={heading}
-                    role="heading"
-                    aria-level={2}
-                    kind="heading"
-                    numberOfLines={3}
-                    style={styles.title}>
-                    {title}
-                  </AppText>
-                  {control}
-                  {onClose && (
-                    <IconButton icon="x" label="Close" onPress={onClose} />
-                  )}
-                </View>
-                {children}
-              </View>
-            </BottomSheetScrollView>
+            {content && (
+              <SheetPage {...content} docked={docked} headingRef={heading} />
+            )}
           </GorhomSheet>
         </View>
         {footer && (
@@ -258,18 +221,9 @@ const useStyles = themedStyles(palette => ({
     borderRadius: 2,
     backgroundColor: palette.track,
   },
-  content: { gap: GAP.md, paddingHorizontal: GAP.md },
   footer: {
     paddingTop: GAP.sm,
     paddingHorizontal: GAP.md,
     backgroundColor: palette.card,
   },
-  heading: {
-    minHeight: TOUCH_SIZE,
-    flexDirection: 'row',
-    alignItems: 'center',
-    marginRight: -10,
-    marginBottom: -GAP.sm,
-  },
-  title: { flex: 1, minWidth: 0 },
 }));

@@ -7,14 +7,19 @@ import {
   useState,
 } from 'react';
 import { Inert } from '../layout/Inert';
-import { type SheetContent, SheetFrame } from './SheetFrame';
+import type { SheetContent } from './SheetPage';
+import { SheetSlot } from './SheetSlot';
 import { useFocusReturn } from './useFocusReturn';
 
 interface Layer {
   id: string;
-  content: SheetContent;
+  /** Its key among the layers. The first sheet takes that of the empty frame. */
+  slot: string;
+  content: SheetContent | null;
   closing: boolean;
 }
+
+const EMPTY: Layer = { id: '', slot: 'first', content: null, closing: false };
 
 interface SheetRegistry {
   show(id: string, content: SheetContent): void;
@@ -29,9 +34,12 @@ export const SheetRegistryContext = createContext<SheetRegistry | null>(null);
  */
 export function SheetHost({
   children,
+  ahead,
   onOpen,
 }: {
   children: ReactNode;
+  /** Whether to keep a frame ready. */
+  ahead: boolean;
   onOpen(): void;
 }) {
   const [layers, setLayers] = useState<Layer[]>([]);
@@ -41,9 +49,12 @@ export function SheetHost({
       show: (id, content) =>
         setLayers(current => {
           const shown = { id, content, closing: false };
+          const slot = current.length ? id : EMPTY.slot;
           return current.some(layer => layer.id === id)
-            ? current.map(layer => (layer.id === id ? shown : layer))
-            : [...current, shown];
+            ? current.map(layer =>
+                layer.id === id ? { ...layer, ...shown } : layer,
+              )
+            : [...current, { ...shown, slot }];
         }),
       hide: id =>
         setLayers(current =>
@@ -73,10 +84,11 @@ export function SheetHost({
   return (
     <SheetRegistryContext value={registry}>
       <Inert when={!!top}>{children}</Inert>
-      {layers.map(layer => (
-        <Inert key={layer.id} when={layer !== top}>
-          <SheetFrame
-            {...layer.content}
+      {(layers.length ? layers : [EMPTY]).map(layer => (
+        <Inert key={layer.slot} when={layer !== top}>
+          <SheetSlot
+            ahead={ahead}
+            content={layer.content}
             closing={layer.closing}
             onGone={() => remove(layer.id)}
           />

@@ -1,7 +1,7 @@
 import { useMemo, useRef, useState } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 import { cameraFitting, PIN_ROOM } from '@/rules/map/viewport';
+import { useIsStill } from '@/theme';
 import type { Point } from '@/types/geo';
 import type { MapCamera, MapHandle } from '@/types/map';
 import type { Viewport } from '@/types/pins';
@@ -12,7 +12,7 @@ export function useMapCamera(margins = PIN_ROOM, expected?: Viewport) {
   const handle = useRef<MapHandle>(null);
   const [size, setSize] = useState(expected?.size ?? null);
   const [camera, setCamera] = useState(expected?.camera ?? null);
-  const smooth = !useReducedMotion();
+  const smooth = !useIsStill();
 
   function moveTo(target: MapCamera, animated = smooth) {
     if (!animated || !camera) {

@@ -30,9 +30,13 @@ async function summarise(db: Sql, placeId: string) {
   return place ? { place, photos, onlyEntry } : null;
 }
 
-/** Its data is null when there is no such place. */
-export const usePinSummary = (placeId: string) =>
-  useJournalQuery(summarise, placeId);
+export type PinSummary = NonNullable<Awaited<ReturnType<typeof summarise>>>;
+
+/** Null when there is no such place. */
+export function usePinSummary(placeId?: string) {
+  const query = useQuery(placeId ? ofJournal(summarise, placeId) : null);
+  return query.outdated ? undefined : query.data;
+}
 
 /** Gives a function that resolves when a pin's sheet can open whole. */
 export function useReadPin() {

@@ -107,9 +107,10 @@ export function MapScreen() {
             onClose={closeSheet}
           />
         )}
-        {selected && !selected.venue && (
-          <PinSheet placeId={selected.id} onClose={closeSheet} />
-        )}
+        <PinSheet
+          placeId={selected?.venue ? undefined : selected?.id}
+          onClose={closeSheet}
+        />
       </Inert>
       <MapSearch
         map={map}

@@ -1,6 +1,6 @@
 import { ActionButton } from '@/components/forms/ActionButton';
 import { ButtonRow, Column } from '@/components/layout/Stack';
-import { SheetFrame } from '@/components/modals/SheetFrame';
+import { SheetSlot } from '@/components/modals/SheetSlot';
 import { AppText } from '@/components/ui/AppText';
 import { useDistanceLabel } from '@/hooks/usePosition';
 import { useGo } from '@/hooks/useGo';
@@ -19,13 +19,8 @@ interface VenueSheetProps {
 export function VenueSheet({ venue, onWish, onClose }: VenueSheetProps) {
   const go = useGo();
   const distanceTo = useDistanceLabel();
-  return (
-    <SheetFrame
-      docked
-      closing={false}
-      title={venue.name}
-      onClose={onClose}
-      onGone={onClose}>
+  const children = (
+    <>
       <AppText kind="detail" ink="muted">
         {dotted(
           venue.latinName,
@@ -52,6 +47,9 @@ export function VenueSheet({ venue, onWish, onClose }: VenueSheetProps) {
           <DirectionsButton place={venue} />
         </ButtonRow>
       </Column>
-    </SheetFrame>
+    </>
+  );
+  return (
+    <SheetSlot docked content={{ title: venue.name, onClose, children }} />
   );
 }
