@@ -5,22 +5,25 @@ import {
   BackHandler,
   Keyboard,
   KeyboardAvoidingView,
+  type LayoutChangeEvent,
   Platform,
   Pressable,
   StyleSheet,
   type Text,
-  useWindowDimensions,
   View,
 } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
 } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import {
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
 import useLatestCallback from 'use-latest-callback';
 import { CORNER, GAP, READING_COLUMN, themedStyles } from '@/theme';
 import { untouchable } from '../layout/Inert';
-import { type SheetContent, SheetPage } from './SheetPage';
+import { type SheetContent, SheetContentContext, SheetPage } from './SheetPage';
 
 export interface SheetFrameProps {
   /** Until it has some, the frame waits out of sight. */
@@ -40,14 +43,21 @@ export function SheetFrame({
   onGone,
 }: SheetFrameProps) {
   const { title, footer, onClose, onShown } = content ?? {};
+  const mayClose = !content || !!onClose;
+  const close = useLatestCallback(() => onClose?.());
   const isOpen = !!content && !closing;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const sheet = useRef<GorhomSheet>(null);
   const dialog = useRef<View>(null);
   const heading = useRef<Text>(null);
-  const fullRoom = useWindowDimensions().height - insets.top;
+  const fullRoom = useSafeAreaFrame().height - insets.top;
   const [room, setRoom] = useState(fullRoom);
+  const measure = useLatestCallback(({ nativeEvent }: LayoutChangeEvent) => {
+    if (nativeEvent.layout.height !== room) {
+      setRoom(nativeEvent.layout.height);
+    }
+  });
   const position = useSharedValue(-1);
   const fade = useAnimatedStyle(() => ({ opacity: position.get() + 1 }));
 
@@ -136,47 +146,47 @@ export function SheetFrame({
           <Pressable
             aria-hidden
             tabIndex={-1}
-            onPress={onClose}
+            onPress={close}
             style={styles.dialog}
           />
         </Animated.View>
       )}
-      <KeyboardAvoidingView behavior="padding" style={styles.column}>
-        <View
-          style={[styles.column, { marginTop: insets.top }]}
-          onLayout={event => setRoom(event.nativeEvent.layout.height)}>
-          <GorhomSheet
-            ref={sheet}
-            style={docked && styles.lifted}
-            // The library ignores a move to the very top, such as the keyboard can call for.
-            maxDynamicContentSize={room - GAP.lg}
-            animatedIndex={position}
-            animationConfigs={SLIDE}
-            enablePanDownToClose={!!onClose}
-            enableContentPanningGesture={false}
-            onClose={draggedAway}
-            onChange={moved}
-            accessible={false}
-            accessibilityRole={null}
-            accessibilityLabel={null}
-            backgroundComponent={null}
-            handleComponent={Grip}>
-            {content && (
-              <SheetPage {...content} docked={docked} headingRef={heading} />
-            )}
-          </GorhomSheet>
-        </View>
-        {footer && (
-          <Animated.View
-            style={[
-              styles.footer,
-              { paddingBottom: insets.bottom + GAP.md },
-              fade,
-            ]}>
-            {footer}
-          </Animated.View>
-        )}
-      </KeyboardAvoidingView>
+      <SheetContentContext value={content}>
+        <KeyboardAvoidingView behavior="padding" style={styles.column}>
+          <View
+            style={[styles.column, { marginTop: insets.top }]}
+            onLayout={measure}>
+            <GorhomSheet
+              ref={sheet}
+              style={docked && styles.lifted}
+              // The library ignores a move to the very top, such as the keyboard can call for.
+              maxDynamicContentSize={room - GAP.lg}
+              animatedIndex={position}
+              animationConfigs={SLIDE}
+              enablePanDownToClose={mayClose}
+              enableContentPanningGesture={false}
+              onClose={draggedAway}
+              onChange={moved}
+              accessible={false}
+              accessibilityRole={null}
+              accessibilityLabel={null}
+              backgroundComponent={null}
+              handleComponent={Grip}>
+              <SheetPage docked={docked} headingRef={heading} />
+            </GorhomSheet>
+          </View>
+          {footer && (
+            <Animated.View
+              style={[
+                styles.footer,
+                { paddingBottom: insets.bottom + GAP.md },
+                fade,
+              ]}>
+              {footer}
+            </Animated.View>
+          )}
+        </KeyboardAvoidingView>
+      </SheetContentContext>
     </View>
   );
 }

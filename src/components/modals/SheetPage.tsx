@@ -1,5 +1,5 @@
 import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import type { ReactNode, Ref } from 'react';
+import { createContext, type ReactNode, type Ref, useContext } from 'react';
 import { type Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GAP, themedStyles, TOUCH_SIZE } from '@/theme';
@@ -19,23 +19,23 @@ export interface SheetContent {
   children: ReactNode;
 }
 
-interface SheetPageProps extends SheetContent {
+/** As a prop, new content would render the library's whole frame again. */
+export const SheetContentContext = createContext<SheetContent | null>(null);
+
+interface SheetPageProps {
   docked?: boolean;
   headingRef: Ref<Text>;
 }
 
 /** The part of a sheet that scrolls. The frame slides in once this has a height. */
-export function SheetPage({
-  title,
-  control,
-  footer,
-  onClose,
-  children,
-  docked,
-  headingRef,
-}: SheetPageProps) {
+export function SheetPage({ docked, headingRef }: SheetPageProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const content = useContext(SheetContentContext);
+  if (!content) {
+    return null;
+  }
+  const { title, control, footer, onClose, children } = content;
   return (
     <BottomSheetScrollView
       keyboardShouldPersistTaps="handled"

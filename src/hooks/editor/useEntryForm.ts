@@ -1,7 +1,7 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { type SubmitErrorHandler, useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { LULL } from '@/constants/time';
 import { loadFamilyTable } from '@/db/families/loadFamilyTable';
@@ -60,17 +60,14 @@ export function useEntryForm(start: EditorStart) {
   const [saving, setSaving] = useState(false);
   const phase = useRef<'editing' | 'saving' | 'over'>('editing');
 
+  const contextOf = async (values: EntryForm) => ({
+    currency: await currencyOfPrice(core, values),
+    now: core.device.clock.now(),
+  });
   const methods = useForm<EntryForm>({
     defaultValues: start.form,
     resolver: async (values, _context, options) =>
-      validate(
-        values,
-        {
-          currency: await currencyOfPrice(core, values),
-          now: core.device.clock.now(),
-        },
-        options,
-      ),
+      validate(values, await contextOf(values), options),
   });
 
   // Each field follows its own state. The form's as a whole would render them all again.
@@ -174,5 +171,17 @@ export function useEntryForm(start: EditorStart) {
     return saved;
   }
 
-  return { form, photos, save, saving, failure };
+  /** The form's values, or null once it shows what is wrong with them. */
+  async function checked(onErrors: SubmitErrorHandler<EntryForm>) {
+    const values = form.getValues();
+    const context = await contextOf(values);
+    // `handleSubmit` renders every field again, which a sound form need not wait for.
+    if (await ENTRY_SCHEMA.isValid(values, { context })) {
+      return values;
+    }
+    await form.handleSubmit(() => undefined, onErrors)();
+    return null;
+  }
+
+  return { form, photos, checked, save, saving, failure };
 }

@@ -17,13 +17,17 @@ const NOT_UPDATED = 'The date and place could not be updated.';
 function useAllowedSources() {
   const { device } = useCore();
   const [sources, setSources] = useState(SOURCES);
+  const allow = useEffectEvent((allowed: PhotoSource[]) => {
+    if (allowed.join() !== sources.join()) {
+      setSources(allowed);
+    }
+  });
   useEffect(() => {
     async function check() {
       const denied = await Promise.all(
         SOURCES.map(source => device.photoInput.isDenied(source)),
       );
-      const allowed = SOURCES.filter((_, index) => !denied[index]);
-      setSources(allowed.length < SOURCES.length ? allowed : SOURCES);
+      allow(SOURCES.filter((_, index) => !denied[index]));
     }
     void check();
     return device.onForeground(check);

@@ -5,7 +5,7 @@ import type { Core } from '@/services/core';
 import { pinsInView } from '@/services/places/mapView';
 import { ofCore, ofJournal, whenRead } from '@/services/queries/sharedQueries';
 import { GAP, isShort, isWide, READING_WIDTH } from '@/theme';
-import type { Size } from '@/types/geo';
+import type { Point, Size } from '@/types/geo';
 import type { PinFilter } from '@/types/pins';
 import type { CityArea } from '@/types/places';
 
@@ -20,14 +20,22 @@ export const cityMapSize = (window: Size): Size | undefined =>
         height: isShort(window) ? 168 : 240,
       };
 
+/** The pins that a city's map opens with. Null where its size is not known ahead. */
+export function cityPinsReading(filter: CityFilter, points: Point[]) {
+  const size = cityMapSize(Dimensions.get('window'));
+  return size
+    ? ofJournal(pinsInView, filter, {
+        camera: cameraFitting(points, size),
+        size,
+      })
+    : null;
+}
+
 async function pointsToShow(core: Core, filter: CityFilter) {
   const corners = await pinCorners(core.journal, filter);
   const points = corners.length ? corners : [filter.city];
-  const size = cityMapSize(Dimensions.get('window'));
-  if (size) {
-    const viewport = { camera: cameraFitting(points, size), size };
-    await whenRead(core, [ofJournal(pinsInView, filter, viewport)]);
-  }
+  const pins = cityPinsReading(filter, points);
+  await whenRead(core, pins ? [pins] : []);
   return points;
 }
 

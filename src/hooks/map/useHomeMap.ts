@@ -30,6 +30,7 @@ import type { Point } from '@/types/geo';
 import type { MapCamera } from '@/types/map';
 import type { PinFilter } from '@/types/pins';
 import type { CityCount } from '@/types/places';
+import { letScreenUpdate } from '@/utils/async';
 import { logged } from '@/utils/log';
 import { useCore } from '../useCore';
 import { useFeedback } from '../useFeedback';
@@ -158,7 +159,13 @@ export function useHomeMap() {
       store.set(pinFilterAtom, filter);
       if (viewport && filtersPins(filter)) {
         void attempt(UNREADABLE, async () => {
-          const pins = await nearestPins(journal, filter, viewport.camera);
+          // The filter's own pins and count are read first.
+          await letScreenUpdate();
+          const pins = await nearestPins(
+            journal.reader(new Set()),
+            filter,
+            viewport.camera,
+          );
           if (!pins.some(pin => isWellInView(viewport, pin, margins))) {
             fit(pins);
           }

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useAtomValue } from 'jotai';
 import { listCuisines } from '@/db/places/placeLists';
 import { listTitle } from '@/rules/places/listing';
@@ -11,7 +11,11 @@ import {
 import { ofJournal } from '@/services/queries/sharedQueries';
 import { roughPositionAtom } from '@/store/atoms/location';
 import type { PlaceChoices, PlaceListing, PlaceListRow } from '@/types/places';
-import { cityMapReading } from '../map/cityMap';
+import {
+  type CityFilter,
+  cityMapReading,
+  cityPinsReading,
+} from '../map/cityMap';
 import { useCore } from '../useCore';
 import { useFeedback } from '../useFeedback';
 import { FIRST_PAGE, usePaging } from '../usePaging';
@@ -32,6 +36,14 @@ export const cityReadings = ({ store }: Core, choices: PlaceChoices) => [
   listReading({ ...choices, origin: store.get(roughPositionAtom) }),
   ...(choices.city ? [cityMapReading({ ...choices, city: choices.city })] : []),
 ];
+
+export function useCityAhead(choices: PlaceListing & CityFilter) {
+  const { data, outdated } = useQuery(
+    useIsFocused() ? cityMapReading(choices) : null,
+  );
+  useReadAhead(data && !outdated ? cityPinsReading(choices, data) : null);
+  useReadAhead(listReading(choices));
+}
 
 export type PlaceListData = Awaited<ReturnType<typeof readPlaceList>>;
 

@@ -32,7 +32,7 @@ interface EntryEditorProps {
 }
 
 export function EntryEditor({ start, ...on }: EntryEditorProps) {
-  const { form, photos, save, saving, failure } = useEntryForm(start);
+  const { form, photos, checked, save, saving, failure } = useEntryForm(start);
   const hideCalories = usePreference('hideCalories');
   const savedNote = useSavedNote(start.justSaved);
   const scroller = useRef<ScrollView>(null);
@@ -53,10 +53,10 @@ export function EntryEditor({ start, ...on }: EntryEditorProps) {
 
   async function saveThen(next: (saved: EntryForm) => unknown) {
     await photos.settled();
-    await form.handleSubmit(
-      async values => (await save(values)) && next(values),
-      showErrors,
-    )();
+    const values = await checked(showErrors);
+    if (values && (await save(values))) {
+      await next(values);
+    }
   }
 
   const footer = (

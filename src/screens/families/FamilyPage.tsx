@@ -29,8 +29,8 @@ interface FamilyPageProps {
   onBack?(): void;
 }
 
-/** The rest are mostly below the fold, and follow a frame later. */
-const FIRST_ROWS = 5;
+/** The rest are below a phone's fold, and follow a frame later. */
+const FIRST_ROWS = 7;
 
 export function FamilyPage({ familyKey, onBack }: FamilyPageProps) {
   const go = useGo();

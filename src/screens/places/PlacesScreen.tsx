@@ -3,6 +3,7 @@ import { useAtom } from 'jotai';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card } from '@/components/layout/Card';
+import { Later } from '@/components/layout/Later';
 import { SplitView } from '@/components/layout/SplitView';
 import { ChipStrip, Column } from '@/components/layout/Stack';
 import { MenuSheet } from '@/components/modals/MenuSheet';
@@ -23,6 +24,7 @@ import { placeChoicesAtom } from '@/store/atoms/places';
 import { useIsWide } from '@/theme';
 import { dotted, grouped } from '@/utils/text';
 import { TipOfferCard } from '../tips/TipOffer';
+import { CityAhead } from './CityAhead';
 import { PlaceDetail } from './detail/PlaceDetail';
 import { PlaceListPage } from './list/PlaceListPage';
 
@@ -73,6 +75,7 @@ export function PlacesScreen() {
   const list = usePlaceList(choices);
   const selection = useSelection();
   const { data } = list.query;
+  const firstCity = data?.cities[0];
   const hasAny = !!data?.rows.length;
   const firstId = data?.rows.find(row => row.kind === 'place')?.place.id;
   if (wide && !openId && firstId) {
@@ -136,6 +139,11 @@ export function PlacesScreen() {
         }
         main={wide && openId && <PlaceDetail key={openId} placeId={openId} />}
       />
+      {data && firstCity && !isNarrowed(data.listing) && (
+        <Later key={data.listing.shelf}>
+          <CityAhead choices={{ ...data.listing, city: firstCity }} />
+        </Later>
+      )}
       {menu && (
         <MenuSheet
           title="Your places"
