@@ -20,6 +20,8 @@ const Stack = createStackNavigator<RootRoutes>();
 
 const OPTIONS: StackNavigationOptions = {
   headerShown: false,
+  // Otherwise each screen has a container for the header that it lacks.
+  headerMode: 'float',
   cardStyle: { flex: 1 },
   // A detached FlashList has no height, and would mount every row.
   detachPreviousScreen: false,

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import {
+  countDrafts,
   keepOpenDrafts,
   keptDrafts,
   removeOrphanedDrafts,
@@ -18,6 +19,10 @@ export function useInterruptedDraft(): void {
   const { attempt } = useFeedback();
   useEffect(() => {
     void attempt('Your draft could not be reopened.', async () => {
+      // Writing would hold up the first screen's reads.
+      if (!(await countDrafts(journal.reader(new Set())))) {
+        return;
+      }
       await removeOrphanedDrafts(journal);
       const [entryId] = await keepOpenDrafts(journal);
       if (entryId) {

@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { takeFix } from '@/services/editor/guessSetting';
 import { locate } from '@/services/location';
 import { positionAtom } from '@/store/atoms/location';
@@ -8,25 +8,28 @@ import { useOpenForm } from './useOpenForm';
 
 /**
  * Tells a new entry where the device is: from a recent fix at once, then from a fresh one.
- * Says whether it is still looking. A draft may be resumed anywhere, so it is left alone.
+ * Says whether its first place is still to come. A draft may be resumed anywhere, so it is left alone.
  */
-export function useEditorFix(resumed: boolean): boolean {
+export function useEditorFix(resumed: boolean, hasPlace: boolean): boolean {
   const core = useCore();
   const form = useOpenForm();
-  const [looking, setLooking] = useState(
-    () => !resumed && !form.read().original,
-  );
+  const [isWanted] = useState(() => !resumed && !form.read().original);
+  const [looking, setLooking] = useState(isWanted);
+  if (looking && hasPlace) {
+    setLooking(false);
+  }
+  const giveUp = useEffectEvent(() => looking && setLooking(false));
 
   useEffect(() => {
-    if (looking) {
+    if (isWanted) {
       const ask = form.read().placeSetBy === 'default';
       void takeFix(core, form, core.store.get(positionAtom))
         .then(() => locate(core, { ask }))
         .then(fix => takeFix(core, form, fix))
         .catch(logged('editor.preselect'))
-        .then(() => setLooking(false));
+        .then(() => giveUp());
     }
-  }, [core, form, looking]);
+  }, [core, form, isWanted]);
 
   return looking;
 }

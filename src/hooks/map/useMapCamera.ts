@@ -1,8 +1,9 @@
-import { useMemo, useRef, useState } from 'react';
-import type { LayoutChangeEvent } from 'react-native';
+import { useLayoutEffect, useMemo, useRef, useState } from 'react';
+import type { LayoutChangeEvent, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { cameraFitting, PIN_ROOM } from '@/rules/map/viewport';
 import { useIsStill } from '@/theme';
-import type { Point } from '@/types/geo';
+import type { Point, Size } from '@/types/geo';
 import type { MapCamera, MapHandle } from '@/types/map';
 import type { Viewport } from '@/types/pins';
 import { keepUnchanged } from '@/utils/keepUnchanged';
@@ -13,6 +14,19 @@ export function useMapCamera(margins = PIN_ROOM, expected?: Viewport) {
   const [size, setSize] = useState(expected?.size ?? null);
   const [camera, setCamera] = useState(expected?.camera ?? null);
   const smooth = !useIsStill();
+
+  const frame = useRef<View>(null);
+  const resize = useLatestCallback(({ width, height }: Size) => {
+    if (width && height && (width !== size?.width || height !== size.height)) {
+      setSize({ width, height });
+    }
+  });
+  // `onLayout` comes a frame or two later, and the pins wait for the size.
+  useLayoutEffect(() => {
+    frame.current?.measure((_x, _y, width, height) =>
+      resize({ width, height }),
+    );
+  }, [resize]);
 
   function moveTo(target: MapCamera, animated = smooth) {
     if (!animated || !camera) {
@@ -25,11 +39,10 @@ export function useMapCamera(margins = PIN_ROOM, expected?: Viewport) {
     handle,
     size,
     viewport: useMemo(() => camera && size && { camera, size }, [camera, size]),
-    onLayout({ nativeEvent: { layout } }: LayoutChangeEvent) {
-      if (layout.width && layout.height) {
-        const { width, height } = layout;
-        setSize(known => keepUnchanged(known, { width, height }));
-      }
+    /** The props of the view that the map fills. */
+    frame: {
+      ref: frame,
+      onLayout: (event: LayoutChangeEvent) => resize(event.nativeEvent.layout),
     },
     onCameraChange: setCamera,
     moveTo,

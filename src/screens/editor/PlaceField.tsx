@@ -31,7 +31,8 @@ export function PlaceField({ start, table }: PlaceFieldProps) {
   const place = useFormValue('place');
   const placeSetBy = useFormValue('placeSetBy');
   const fix = useFormValue('fix');
-  const looking = useEditorFix(start.resumed) && placeSetBy === 'default';
+  const looking =
+    useEditorFix(start.resumed, !!place) && placeSetBy === 'default';
   const position = useRoughPosition();
   const pickPlace = usePlacePicker();
   const town = useTownAt(place?.name ? null : place);

@@ -27,7 +27,7 @@ export function CityMap({ filter, size, onOpen }: CityMapProps) {
   const [extent, measured] = [JSON.stringify(points), !!map.size];
   useEffect(() => fit(), [extent, measured]);
   return (
-    <View style={StyleSheet.absoluteFill} onLayout={map.onLayout}>
+    <View style={StyleSheet.absoluteFill} {...map.frame}>
       {map.viewport && (
         <PinMap
           map={map}

@@ -5,22 +5,23 @@ import { Chip } from '@/components/ui/Chip';
 import type { HomeMap } from '@/hooks/map/useHomeMap';
 import { useMapSearchAhead } from '@/hooks/map/useMapSearch';
 import { useTonightAhead } from '@/hooks/places/useTonight';
-import { useTags } from '@/hooks/tags/useTags';
 import { useGo } from '@/hooks/useGo';
 import { SHELF_NAMES } from '@/rules/places/listing';
 import { originOfView } from '@/rules/places/tonight';
 import { positionAtom } from '@/store/atoms/location';
 import { mapByAreaAtom } from '@/store/atoms/map';
 import { GAP } from '@/theme';
+import type { Tag } from '@/types/journal';
 import type { PinFilter } from '@/types/pins';
 
 interface MapChipsProps {
   map: HomeMap;
   filter: PinFilter;
+  tags: Tag[];
   hasWishes: boolean;
 }
 
-export function MapChips({ map, filter, hasWishes }: MapChipsProps) {
+export function MapChips({ map, filter, tags, hasWishes }: MapChipsProps) {
   const go = useGo();
   const store = useStore();
   useTonightAhead();
@@ -88,7 +89,7 @@ export function MapChips({ map, filter, hasWishes }: MapChipsProps) {
       )}
       <TagToggles
         look="floating"
-        tags={useTags().data ?? []}
+        tags={tags}
         firstFew={8}
         selected={filter.tagKeys}
         onChange={tagKeys => change({ tagKeys })}

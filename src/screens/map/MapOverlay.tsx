@@ -11,6 +11,7 @@ import { useCardStyles } from '@/components/layout/Card';
 import type { HomeMap } from '@/hooks/map/useHomeMap';
 import { useLinks } from '@/hooks/useLinks';
 import { usePinKinds } from '@/hooks/map/usePins';
+import { useTags } from '@/hooks/tags/useTags';
 import { filtersPins } from '@/rules/places/listing';
 import { locationAccessAtom } from '@/store/atoms/location';
 import { pinFilterAtom } from '@/store/atoms/map';
@@ -35,6 +36,7 @@ export function MapOverlay({ map, quiet }: MapOverlayProps) {
   const { card } = useCardStyles();
   const filter = useAtomValue(pinFilterAtom);
   const kinds = usePinKinds();
+  const tags = useTags().data ?? [];
   const access = useAtomValue(locationAccessAtom);
   const { openSettings } = useLinks();
 
@@ -47,7 +49,12 @@ export function MapOverlay({ map, quiet }: MapOverlayProps) {
         { top: top + GAP.sm + fieldHeight + GAP.xs, right },
       ]}>
       {kinds && !isEmpty && (
-        <MapChips map={map} filter={filter} hasWishes={kinds.hasWishes} />
+        <MapChips
+          map={map}
+          filter={filter}
+          tags={tags}
+          hasWishes={kinds.hasWishes}
+        />
       )}
       {!quiet && !isEmpty && map.viewport && filtersPins(filter) && (
         <MatchCount map={map} viewport={map.viewport} filter={filter} />

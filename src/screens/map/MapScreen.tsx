@@ -74,7 +74,7 @@ export function MapScreen() {
   };
 
   const main = (
-    <View style={StyleSheet.absoluteFill} onLayout={map.onLayout}>
+    <View style={StyleSheet.absoluteFill} {...map.frame}>
       <Inert when={searching}>
         {map.viewport && (
           <PinMap
