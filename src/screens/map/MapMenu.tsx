@@ -7,6 +7,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { useInsightsAhead } from '@/hooks/insights/useInsights';
 import { useGo } from '@/hooks/useGo';
 import { mapByAreaAtom } from '@/store/atoms/map';
+import { ADD_FROM_PHOTOS } from '../roll/menuRow';
 import {
   AreaPlaces,
   type AreaPlacesProps,
@@ -56,9 +57,7 @@ export function MapMenu({ area }: { area: AreaPlacesProps | null }) {
             onPress: () => navigation.navigate('TipEditor'),
           },
           {
-            icon: 'layers',
-            title: 'Add from photos',
-            subtitle: 'Turn a holiday’s photos into entries',
+            ...ADD_FROM_PHOTOS,
             onPress: () => navigation.navigate('RollReview'),
           },
         ]}

@@ -22,11 +22,12 @@ import type { ScreenProps } from '@/types/routes';
 import { toggled } from '@/utils/collections';
 import { counted, countedEntries, dotted, grouped } from '@/utils/text';
 import { AsideGrid } from './AsideGrid';
+import { ADD_FROM_PHOTOS } from './menuRow';
 import { MealList } from './MealList';
 import { RollStatus } from './RollStatus';
 import { RollTags } from './RollTags';
 
-const TITLE = 'Add from photos';
+const TITLE = ADD_FROM_PHOTOS.title;
 /** With more to save, the list makes way, or it would be read again after each entry. */
 const SAVED_IN_VIEW = 20;
 

@@ -9,6 +9,7 @@ import { useGo } from '@/hooks/useGo';
 import { choosingMonthAtom } from '@/store/atoms/timeline';
 import { useExportEntries } from '@/hooks/lists/useExportEntries';
 import { useSelectResults } from '@/hooks/selection/useSelectResults';
+import { ADD_FROM_PHOTOS } from '../../roll/menuRow';
 
 export function JournalMenu({ onSelect }: { onSelect(): void }) {
   const navigation = useNavigation();
@@ -61,9 +62,7 @@ export function JournalMenu({ onSelect }: { onSelect(): void }) {
               onPress: exportResults,
             },
             {
-              icon: 'layers',
-              title: 'Add from photos',
-              subtitle: 'Turn a holiday’s photos into entries',
+              ...ADD_FROM_PHOTOS,
               onPress: () => navigation.navigate('RollReview'),
             },
             {
