@@ -38,6 +38,33 @@ test('the lock covers an open sheet and a fresh launch, and gives the app back a
   await expect(app.text('Your journal is locked')).toBeVisible();
 });
 
+test('turning the device shows no part of a closed sheet, and the next opens at the bottom', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 700, height: 390 });
+  await app.open();
+  await app.button('Map menu').click();
+  await app.button('Close').click();
+  const grips = page.getByTestId('sheet-grip');
+  await expect(app.sheet()).toHaveCount(0);
+  await expect(grips).toHaveCount(2);
+
+  await page.setViewportSize({ width: 390, height: 844 });
+  const tops = () =>
+    grips.evaluateAll(all =>
+      all.map(grip => grip.getBoundingClientRect().top >= 844),
+    );
+  await expect.poll(tops).toEqual([true, true]);
+
+  await app.button('Map menu').click();
+  const last = app.button(/^Add from photos/);
+  await expect
+    .poll(async () => (await last.boundingBox()).y)
+    .toBeGreaterThan(744);
+  await expect(last).toBeInViewport({ ratio: 1 });
+});
+
 test.describe('an American phone with motion on', () => {
   test.use({
     locale: 'en-US',

@@ -195,7 +195,7 @@ function Grip() {
   const styles = useStyles();
   return (
     <View style={[styles.surface, styles.top]}>
-      <View style={styles.grip} />
+      <View testID="sheet-grip" style={styles.grip} />
     </View>
   );
 }

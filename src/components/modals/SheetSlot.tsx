@@ -1,4 +1,5 @@
 import { lazy, Suspense, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useIsDrawn } from '../layout/Later';
 import type { SheetFrameProps } from './SheetFrame';
 
@@ -18,9 +19,11 @@ interface SheetSlotProps extends SheetFrameProps {
 /** Shows one sheet after another, each in a new frame. */
 export function SheetSlot({ ahead, ...props }: SheetSlotProps) {
   const isFilled = !!props.content;
-  const [last, setLast] = useState({ frame: 0, isFilled });
-  if (last.isFilled !== isFilled) {
-    setLast({ frame: last.frame + Number(!isFilled), isFilled });
+  // An empty frame waits just below the window as it was, so it cannot outlast a turn of the device.
+  const { height } = useWindowDimensions();
+  const [last, setLast] = useState({ frame: 0, isFilled, height });
+  if (last.isFilled !== isFilled || last.height !== height) {
+    setLast({ frame: last.frame + Number(!isFilled), isFilled, height });
   }
   return (
     (ahead || isFilled) && (
