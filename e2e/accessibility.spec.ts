@@ -225,6 +225,12 @@ test('the map’s sheets give the focus back to the pin, or else to the map', as
   await expect(app.sheet()).toHaveCount(0);
   await expect(app.button(/^Adega/)).toBeFocused();
 
+  await app.fromMapMenu('Places in this area');
+  await app.sheet().getByRole('button', { name: /Adega/ }).click();
+  await app.text('In this area').waitFor({ state: 'detached' });
+  await expect(page.getByRole('dialog', { name: /^Adega/ })).toBeFocused();
+  await page.keyboard.press('Escape');
+
   await app.field('Search the map').fill('Ramiro');
   await visit(app, /^Cervejaria Ramiro/);
   await expect(app.sheet()).toBeFocused();

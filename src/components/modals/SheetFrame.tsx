@@ -24,6 +24,7 @@ import useLatestCallback from 'use-latest-callback';
 import { CORNER, GAP, READING_COLUMN, themedStyles } from '@/theme';
 import { untouchable } from '../layout/Inert';
 import { type SheetContent, SheetContentContext, SheetPage } from './SheetPage';
+import { inheritFocus } from './useFocusReturn';
 
 export interface SheetFrameProps {
   /** Until it has some, the frame waits out of sight. */
@@ -99,10 +100,16 @@ export function SheetFrame({
   // A new title is a new page, which has taken away the control that led to it.
   useEffect(() => {
     if (isOpen) {
-      dialog.current?.focus();
-      announce();
+      const focus = () => {
+        dialog.current?.focus();
+        announce();
+      };
+      focus();
+      if (docked) {
+        inheritFocus(focus);
+      }
     }
-  }, [isOpen, title, announce]);
+  }, [isOpen, docked, title, announce]);
 
   const moved = useLatestCallback((index: number) => {
     isShown.current = index === 0;
