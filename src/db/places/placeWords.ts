@@ -5,12 +5,16 @@ import { allOf, type Clause, clause, containing, type Sql } from '../sql';
 /** With more, one pass through an index is about as quick as going to each. */
 const FEW = 1000;
 
-/** The ids of the places with the word in one of their tags or dishes. */
-function byTagOrDish(word: string): Clause {
+/** The ids of the places with the word in one of their tags or dishes. `uneaten` places have no dishes to go through. */
+function byTagOrDish(word: string, uneaten = false): Clause {
   const tag = containing('tags.searchText', word);
+  const tagged = `SELECT placeId FROM tags CROSS JOIN place_tags ON tagKey = key WHERE ${tag.sql}`;
+  if (uneaten) {
+    return clause(`${tagged} AND place_tags.own = 1`, ...tag.params);
+  }
   const dish = containing('dish_totals.dishKey', word);
   return clause(
-    `SELECT placeId FROM tags CROSS JOIN place_tags ON tagKey = key WHERE ${tag.sql} UNION ALL
+    `${tagged} UNION ALL
      SELECT placeId FROM dish_totals CROSS JOIN entries USING (dishKey) WHERE ${dish.sql}`,
     ...tag.params,
     ...dish.params,
@@ -47,10 +51,10 @@ export const withWords = (text: string, { amongFew = false } = {}): Clause =>
 export async function fewWithWords(
   db: Sql,
   text: string,
-  among = clause('TRUE'),
+  { among = clause('TRUE'), uneaten = false } = {},
 ): Promise<number[] | null> {
   const lists = foldedWords(text).flatMap(word => {
-    const [own, other] = [holdersOf(word, 'place'), byTagOrDish(word)];
+    const [own, other] = [holdersOf(word, 'place'), byTagOrDish(word, uneaten)];
     return own
       ? clause(
           `(WITH own (ids) AS MATERIALIZED (SELECT ${own.sql})

@@ -139,20 +139,22 @@ interface PlaceQuery {
   text: string;
   tagKeys?: string[];
   among: Clause;
+  /** Whether none of those has an entry. */
+  uneaten?: boolean;
   near?: Point;
   limit: number;
 }
 
 export async function searchPlaces(
   db: Sql,
-  { text, tagKeys = [], among, near, limit }: PlaceQuery,
+  { text, tagKeys = [], among, uneaten, near, limit }: PlaceQuery,
 ) {
   const where = allOf([
     among,
     withWords(text, { amongFew: true }),
     placeTagged(tagKeys),
   ]);
-  const few = await fewWithWords(db, text, among);
+  const few = await fewWithWords(db, text, { among, uneaten });
   if (few) {
     // `IS TRUE` makes SQLite go by the rowids.
     const those = allOf([

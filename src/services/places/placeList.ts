@@ -56,7 +56,11 @@ async function cityRows(
 }
 
 async function findCities(db: Sql, listing: PlaceListing) {
-  const few = listing.tipsOnly ? [] : await fewWithWords(db, listing.text);
+  const few = listing.tipsOnly
+    ? []
+    : await fewWithWords(db, listing.text, {
+        uneaten: listing.shelf === 'wish',
+      });
   return {
     few,
     found: few?.length === 0 ? [] : await citiesIn(db, { ...listing, few }),

@@ -25,6 +25,7 @@ export async function findPlaces(
         text,
         tagKeys,
         among: tagKeys.length ? ownTagged(tagKeys) : UNVISITED,
+        uneaten: !tagKeys.length,
         limit,
       })
     : [];
