@@ -12,6 +12,7 @@ import type { World } from './world';
  * from when they changed them. It never looks at a field's stamp or history.
  */
 
+const HEARTED = '[true]';
 const STANDING = { app: 0, formatOne: 1, person: 2 };
 
 export interface FieldEdit {
@@ -74,27 +75,51 @@ const byAge = (a: FieldEdit, b: FieldEdit) =>
   a.standing - b.standing || a.at - b.at;
 
 /** Hearting a place and merging it into this one, in either order, hearts this one. */
-function heartsByMerge(world: World, phone: Phone, kept: AnyRecord) {
-  const keys = phone
-    .records()
-    .map(withDefaults)
-    .filter(place => place.mergedInto === kept.id && place.isFavorite)
-    .map(keyOf);
+function heartsByMerge(world: World, sources: AnyRecord[]) {
+  const keys = sources.map(keyOf);
   return world.edits
     .filter(
-      ({ key, part }) =>
+      ({ key, part, after }) =>
         keys.includes(key) &&
-        ['isFavorite', 'mergedInto'].includes(part.join()),
+        (part.join() === 'mergedInto' ||
+          (part.join() === 'isFavorite' && after === HEARTED)),
     )
-    .map(edit => ({ ...edit, after: '[true]' }));
+    .map(edit => ({ ...edit, after: HEARTED }));
+}
+
+const newestOf = (edits: FieldEdit[]) =>
+  edits.filter(a => edits.every(b => byAge(a, b) >= 0));
+
+/** A heart that was taken off a place while that was being merged may have been passed on already. */
+function newestHearts(
+  world: World,
+  phone: Phone,
+  kept: AnyRecord,
+  own: FieldEdit[],
+) {
+  const merged = phone
+    .records()
+    .map(withDefaults)
+    .filter(place => place.mergedInto === kept.id);
+  const once = merged.filter(place =>
+    world.edits.some(
+      ({ key, part, after }) =>
+        key === keyOf(place) &&
+        part.join() === 'isFavorite' &&
+        after === HEARTED,
+    ),
+  );
+  const still = merged.filter(place => place.isFavorite);
+  return [still, [...still, ...once]].flatMap(sources =>
+    newestOf([...own, ...heartsByMerge(world, sources)]),
+  );
 }
 
 export function checkFields(world: World, phone: Phone) {
   for (const { name, edits, record, part } of fieldsToCheck(world, phone)) {
-    const all = part.includes('isFavorite')
-      ? [...edits, ...heartsByMerge(world, phone, record)]
-      : edits;
-    const newest = all.filter(a => all.every(b => byAge(a, b) >= 0));
+    const newest = part.includes('isFavorite')
+      ? newestHearts(world, phone, record, edits)
+      : newestOf(edits);
     if (!newest.some(edit => edit.after === valuesOf(record, part))) {
       const detail = `The ${name} is not at its newest edit`;
       world.faults.push({ kind: 'lost write', detail });
