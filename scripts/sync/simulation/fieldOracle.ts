@@ -148,7 +148,14 @@ export async function checkTypedText(
           .map(({ text }) => JSON.stringify([text])),
       ]);
       const typed = edits.filter(edit => edit.standing === STANDING.person);
-      if (typed.some(edit => !accountedFor.has(edit.after))) {
+      // Text that a merge handed over is followed on the place that was kept.
+      const handedOver = world.edits
+        .filter(({ key }) => key === `place/${redirects.get(record.id)}`)
+        .map(edit => edit.after)
+        .join();
+      const isLost = ({ after }: FieldEdit) =>
+        !accountedFor.has(after) && !handedOver.includes(after.slice(2, -2));
+      if (typed.some(isLost)) {
         const detail = `Text typed as the ${name} vanished unseen`;
         world.faults.push({ kind: 'lost write', detail });
       }
