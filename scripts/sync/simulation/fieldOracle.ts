@@ -97,10 +97,14 @@ function newestHearts(
   kept: AnyRecord,
   own: FieldEdit[],
 ) {
+  // Of two that were merged into each other, one still shows and hands nothing over.
+  const hidden = phone.database
+    .query('SELECT id FROM place_redirects')
+    .map(row => row.id);
   const merged = phone
     .records()
     .map(withDefaults)
-    .filter(place => place.mergedInto === kept.id);
+    .filter(place => place.mergedInto === kept.id && hidden.includes(place.id));
   const once = merged.filter(place =>
     world.edits.some(
       ({ key, part, after }) =>
