@@ -5,7 +5,7 @@ import { join, resolve } from 'node:path';
 const COPIED = ['src', 'dev', 'scripts/sync', 'tsconfig.json'];
 
 /** Each safeguard: its file under src, its code, and what takes its place. */
-const SAFEGUARDS: Record<string, [string, string, string]> = {
+export const SAFEGUARDS: Record<string, [string, string, string]> = {
   'An edit outranks the version before it': [
     'rules/records/edits.ts',
     'const updatedAt = editStamp(now, previous);',
@@ -38,8 +38,8 @@ const SAFEGUARDS: Record<string, [string, string, string]> = {
   ],
   'Deletion markers are kept for ever': [
     'db/purge.ts',
-    'const ids = listOf(erased);',
-    "const ids = listOf(erased); await db.run('DELETE FROM records WHERE id IN' + LIST, [ids]);",
+    'const idsOf =',
+    "await db.run('DELETE FROM records WHERE id IN' + LIST, [listOf(erased.map(key => key.id))]); const idsOf =",
   ],
   'A live entry makes its place again': [
     'services/sync/merge.ts',
