@@ -97,14 +97,14 @@ function newestHearts(
   kept: AnyRecord,
   own: FieldEdit[],
 ) {
-  // Of two that were merged into each other, one still shows and hands nothing over.
+  // Of two that were merged into each other, one still shows and need hand nothing over.
   const hidden = phone.database
     .query('SELECT id FROM place_redirects')
     .map(row => row.id);
   const merged = phone
     .records()
     .map(withDefaults)
-    .filter(place => place.mergedInto === kept.id && hidden.includes(place.id));
+    .filter(place => place.mergedInto === kept.id);
   const once = merged.filter(place =>
     world.edits.some(
       ({ key, part, after }) =>
@@ -113,7 +113,9 @@ function newestHearts(
         after === HEARTED,
     ),
   );
-  const still = merged.filter(place => place.isFavorite);
+  const still = merged.filter(
+    place => place.isFavorite && hidden.includes(place.id),
+  );
   return [still, [...still, ...once]].flatMap(sources =>
     newestOf([...own, ...heartsByMerge(world, sources)]),
   );
