@@ -179,8 +179,10 @@ export function useEntryForm(start: EditorStart) {
     if (await ENTRY_SCHEMA.isValid(values, { context })) {
       return values;
     }
-    await form.handleSubmit(() => undefined, onErrors)();
-    return null;
+    // What was missing, such as the place, may have come in the meantime.
+    let mended: EntryForm | null = null;
+    await form.handleSubmit(now => (mended = now), onErrors)();
+    return mended;
   }
 
   return { form, photos, checked, save, saving, failure };

@@ -15,7 +15,7 @@ const placeKey = (id: string) => ({ type: 'place' as const, id });
 const storedPlace = async (writer: Writer, id: string) =>
   (await storedVersions(writer, [placeKey(id)])).get(keyOf(placeKey(id)));
 
-/** Marks and tags keep their stamps, so every device gets the same result, and one that was taken off later stays off. */
+/** Marks and tags keep their stamps, so every device gets the same result, and one that was later taken off the kept place stays off. */
 async function handOver(writer: Writer, fromId: string, toId: string) {
   const from = await storedPlace(writer, fromId);
   const to = await storedPlace(writer, toId);
