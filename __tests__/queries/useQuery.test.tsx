@@ -4,6 +4,7 @@ import { memo } from 'react';
 import { LULL } from '@/constants/time';
 import { HostContext } from '@/hooks/useCore';
 import { useQuery } from '@/hooks/useQuery';
+import { purgeExpired } from '@/services/purge';
 import { ofCore, ofJournal, queryFor } from '@/services/queries/sharedQueries';
 import { createTag } from '@/services/tags/editTags';
 import { readTimeline } from '@/services/timeline/readTimeline';
@@ -77,6 +78,15 @@ test('a write renders again only if it changed the answer', async () => {
   await logDish(core, { dishName: 'Pho', rating: 5 });
   await wait();
   expect(screen.now().data).toEqual(['Bifana', 'Pho']);
+});
+
+test('a purge with nothing to erase has no screen read again', async () => {
+  const timeline = jest.fn(readTimeline);
+  mount(ofCore(timeline, null, 1));
+  await wait();
+  await purgeExpired(core);
+  await wait();
+  expect(timeline).toHaveBeenCalledTimes(1);
 });
 
 test('the last answer stays until new arguments have theirs, and while nothing is asked', async () => {

@@ -14,6 +14,14 @@ export async function eraseDeleted(
   cutoff: number,
   spareQueued: boolean,
 ) {
+  // Even an UPDATE of no rows has every screen read again.
+  if (
+    !(await db.get('SELECT 1 FROM records WHERE deletedAt <= ? LIMIT 1', [
+      cutoff,
+    ]))
+  ) {
+    return [];
+  }
   const erased = await db.all<RecordKey>(
     `UPDATE records SET body = ${BARE_MARKER},
        deletedAt = NULL, ownerId = NULL, targetId = NULL, folded = NULL
