@@ -1,6 +1,13 @@
 import { DAY } from '@/constants/time';
-import { gatherDishes, usualBillAt, visitsTo } from '@/db/places/placeHistory';
+import { findEntry, onlyEntryAt } from '@/db/entries';
+import {
+  gatherDishes,
+  readPlaceWith,
+  usualBillAt,
+  visitsTo,
+} from '@/db/places/placeHistory';
 import { splitAtLinks } from '@/rules/webLinks';
+import { mergePlaces } from '@/services/places/editPlace';
 import { logDish } from '../support/core';
 import { idOf, openWorld, venue } from './support';
 
@@ -80,4 +87,23 @@ test.each([
   const parts = splitAtLinks(note);
   expect(parts.flatMap(part => part.url ?? [])).toEqual(urls);
   expect(parts.map(part => part.text).join('')).toBe(note);
+});
+
+test('a place that was merged away reads as the one that was kept, as do its entries', async () => {
+  const core = await openWorld();
+  const soup = await logDish(core, { place: venue('Cais'), dishName: 'Soup' });
+  const read = name =>
+    readPlaceWith(core.journal, idOf(name), async id => ({
+      only: await onlyEntryAt(core.journal, id),
+    }));
+  expect(await read('Cais')).toMatchObject({ only: { dishName: 'Soup' } });
+
+  await logDish(core, { place: venue('Doca'), dishName: 'Cake', rating: 5 });
+  await mergePlaces(core, idOf('Cais'), idOf('Doca'));
+  expect(await read('Cais')).toMatchObject({
+    place: { name: 'Doca', entryCount: 2, toOrder: { dishName: 'Cake' } },
+    only: null,
+  });
+  expect((await findEntry(core.journal, soup.id)).place.name).toBe('Doca');
+  expect(await read('Nowhere')).toBeNull();
 });

@@ -1,5 +1,4 @@
 import { DAY } from '@/constants/time';
-import { bestEntryAt } from '@/db/entries';
 import { eraseDevice } from '@/services/archive/eraseDevice';
 import { updatePreferences } from '@/services/preferences';
 import { positionAtom } from '@/store/atoms/location';
@@ -65,7 +64,10 @@ test('the best dish is the one that the phone calls best', async () => {
     ['Phở', 5],
     ['Tea', 4],
   ]);
-  const best = await bestEntryAt(phone.core.journal, place.placeId);
+  const best = await phone.core.journal.get(
+    'SELECT dishName, rating FROM entries WHERE placeId = ? ORDER BY rating DESC, eatenAt DESC',
+    [place.placeId],
+  );
   expect([(await phone.latest()).places[0].dish, best.dishName]).toEqual([
     'Phở',
     'Phở',

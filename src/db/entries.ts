@@ -61,16 +61,18 @@ function summaryOf(row: SummaryRow): EntrySummary {
 }
 
 export async function findEntry(db: Sql, id: string): Promise<Entry | null> {
-  const record = await readRecord(db, 'entry', id);
-  if (!record || record.deleted) {
-    return null;
-  }
-  const [place, photos, tagsOf] = await Promise.all([
-    findPlace(db, record.placeId),
+  const [record, place, photos, tagsOf] = await Promise.all([
+    readRecord(db, 'entry', id),
+    findPlace(
+      db,
+      clause("SELECT ownerId FROM records WHERE id = ? AND type = 'entry'", id),
+    ),
     photosOfEntries(db, [id]),
     tagsOfEntries(db, [id]),
   ]);
-  return place && { ...record, place, photos, ...tagsOf(id) };
+  return record && !record.deleted && place
+    ? { ...record, place, photos, ...tagsOf(id) }
+    : null;
 }
 
 /**
@@ -113,9 +115,11 @@ export const entryTimes = (db: Sql, ids: readonly string[]) =>
 export const countEntries = (db: Sql): Promise<number> =>
   db.count("SELECT sum(entryCount) FROM year_totals WHERE kind = 'rating'");
 
-export const bestEntryAt = (db: Sql, placeId: string) =>
-  db.get<Pick<EntrySummary, 'id' | 'dishName' | 'rating'>>(
-    'SELECT id, dishName, rating FROM entries WHERE placeId = ? ORDER BY rating DESC, eatenAt DESC LIMIT 1',
+/** Null unless the place has exactly one. */
+export const onlyEntryAt = (db: Sql, placeId: string) =>
+  db.get<Pick<EntrySummary, 'id' | 'dishName'>>(
+    `SELECT entries.id, dishName FROM places CROSS JOIN entries ON placeId = places.id
+     WHERE places.id = ? AND entryCount = 1`,
     [placeId],
   );
 

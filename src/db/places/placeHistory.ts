@@ -12,6 +12,7 @@ import type {
 import { groupedBy } from '@/utils/collections';
 import { PHOTO_JSON, photoFrom } from '../photos/covers';
 import { LIST, listOf, type Sql } from '../sql';
+import { findPlace } from './places';
 
 const BILLS_AVERAGED = 20;
 
@@ -97,17 +98,13 @@ export const dishesToOrder = (limit: number) => `(
     HAVING 20 * sum(entries.rating) >= ${20 * GOOD_MEAN - 1} * count(*)
     ORDER BY avg(entries.rating) DESC, count(*) DESC, avg(eatenAt) DESC LIMIT ${limit}))`;
 
-/** Adds what rows and cards say of these places. The cover is that of the best dish with a photo. */
-export async function withGlances(
-  db: Sql,
-  places: readonly Place[],
-): Promise<PlaceGlance[]> {
-  const visited = places.flatMap(place => (place.entryCount ? place.id : []));
-  const rows = visited.length
+/** Gives a function that adds what rows and cards say of these places. The cover is that of the best dish with a photo. */
+async function readGlances(db: Sql, ids: readonly string[]) {
+  const rows = ids.length
     ? await db.all<{
         id: string;
         toOrder: string;
-        lastDay: string;
+        lastDay: string | null;
         cover: string | null;
       }>(
         `SELECT id, ${dishesToOrder(1)} AS toOrder,
@@ -115,11 +112,11 @@ export async function withGlances(
            (SELECT ${PHOTO_JSON} FROM entries CROSS JOIN photos ON entryId = entries.id
             WHERE placeId = places.id ORDER BY rating DESC, eatenAt DESC, position LIMIT 1) AS cover
          FROM (SELECT value AS id FROM json_each(?)) places`,
-        [listOf(visited)],
+        [listOf(ids)],
       )
     : [];
   const byId = new Map(rows.map(row => [row.id, row]));
-  return places.map(place => {
+  return (place: Place): PlaceGlance => {
     const {
       toOrder = '[]',
       lastDay = null,
@@ -131,7 +128,29 @@ export async function withGlances(
       lastDay,
       cover: photoFrom(cover),
     };
-  });
+  };
+}
+
+export async function withGlances(db: Sql, places: readonly Place[]) {
+  const visited = places.flatMap(place => (place.entryCount ? place.id : []));
+  return places.map(await readGlances(db, visited));
+}
+
+/** A place, or the one that it was merged into, with whatever `more` reads of it, all asked for at once. */
+export async function readPlaceWith<More extends object>(
+  db: Sql,
+  id: string,
+  more: (id: string) => Promise<More>,
+): Promise<(More & { place: PlaceGlance }) | null> {
+  const [place, withGlance, rest] = await Promise.all([
+    findPlace(db, id),
+    readGlances(db, [id]),
+    more(id),
+  ]);
+  if (place && place.id !== id) {
+    return readPlaceWith(db, place.id, more);
+  }
+  return place && { ...rest, place: withGlance(place) };
 }
 
 export const entryIdsAt = (db: Sql, placeIds: readonly string[]) =>

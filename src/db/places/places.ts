@@ -97,10 +97,18 @@ export async function selectPlaces(
   }));
 }
 
-/** The place with this id, or the one that it was merged into. */
-export async function findPlace(db: Sql, id: string): Promise<Place | null> {
-  const shownAs = '(SELECT targetId FROM place_redirects WHERE id = ?)';
-  const where = clause(`id = coalesce(${shownAs}, ?)`, id, id);
+/** The place with this id, which may be SQL for one, or the place that it was merged into. */
+export async function findPlace(
+  db: Sql,
+  id: string | Clause,
+): Promise<Place | null> {
+  const { sql, params } = typeof id === 'string' ? clause('?', id) : id;
+  const shownAs = `(SELECT targetId FROM place_redirects WHERE id = (${sql}))`;
+  const where = clause(
+    `id = coalesce(${shownAs}, (${sql}))`,
+    ...params,
+    ...params,
+  );
   return (await selectPlaces(db, where))[0] ?? null;
 }
 

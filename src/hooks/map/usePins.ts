@@ -1,10 +1,9 @@
 import { useSetAtom } from 'jotai';
 import { useEffect } from 'react';
 import { latestPhotosAt } from '@/db/photos/covers';
-import { bestEntryAt } from '@/db/entries';
+import { onlyEntryAt } from '@/db/entries';
 import { bestPinsIn, pinKinds } from '@/db/map/pins';
-import { withGlances } from '@/db/places/placeHistory';
-import { findPlace } from '@/db/places/places';
+import { readPlaceWith } from '@/db/places/placeHistory';
 import type { Sql } from '@/db/sql';
 import { countMatches, pinsInView } from '@/services/places/mapView';
 import { ofJournal, whenRead } from '@/services/queries/sharedQueries';
@@ -17,18 +16,14 @@ import { useReadAhead } from '../useReadAhead';
 
 const PHOTOS_SHOWN = 3;
 
-async function summarise(db: Sql, placeId: string) {
-  const found = await findPlace(db, placeId);
-  if (!found) {
-    return null;
-  }
-  const [[place], photos, onlyEntry] = await Promise.all([
-    withGlances(db, [found]),
-    latestPhotosAt(db, found.id, PHOTOS_SHOWN),
-    found.entryCount === 1 ? bestEntryAt(db, found.id) : null,
-  ]);
-  return place ? { place, photos, onlyEntry } : null;
-}
+const summarise = (db: Sql, placeId: string) =>
+  readPlaceWith(db, placeId, async id => {
+    const [photos, onlyEntry] = await Promise.all([
+      latestPhotosAt(db, id, PHOTOS_SHOWN),
+      onlyEntryAt(db, id),
+    ]);
+    return { photos, onlyEntry };
+  });
 
 export type PinSummary = NonNullable<Awaited<ReturnType<typeof summarise>>>;
 

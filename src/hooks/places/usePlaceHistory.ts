@@ -3,9 +3,8 @@ import {
   gatherDishes,
   usualBillAt,
   visitsTo,
-  withGlances,
+  readPlaceWith,
 } from '@/db/places/placeHistory';
-import { findPlace } from '@/db/places/places';
 import type { Sql } from '@/db/sql';
 import { tagsOfPlace } from '@/db/tags';
 import { ofJournal } from '@/services/queries/sharedQueries';
@@ -13,20 +12,16 @@ import { useQuery } from '../useQuery';
 
 const FIRST_FEW = { again: 5, fine: 2, skip: 3, visits: 3 };
 
-async function readHistory(db: Sql, placeId: string, limits: typeof FIRST_FEW) {
-  const found = await findPlace(db, placeId);
-  if (!found) {
-    return null;
-  }
-  const [[place], tags, dishes, visits, usualBill] = await Promise.all([
-    withGlances(db, [found]),
-    tagsOfPlace(db, found.id),
-    gatherDishes(db, found.id, limits),
-    visitsTo(db, found.id, limits.visits),
-    usualBillAt(db, found.id),
-  ]);
-  return place ? { place, tags, dishes, visits, usualBill } : null;
-}
+const readHistory = (db: Sql, placeId: string, limits: typeof FIRST_FEW) =>
+  readPlaceWith(db, placeId, async id => {
+    const [dishes, tags, visits, usualBill] = await Promise.all([
+      gatherDishes(db, id, limits),
+      tagsOfPlace(db, id),
+      visitsTo(db, id, limits.visits),
+      usualBillAt(db, id),
+    ]);
+    return { dishes, tags, visits, usualBill };
+  });
 
 export type PlaceHistory = NonNullable<Awaited<ReturnType<typeof readHistory>>>;
 
