@@ -22,6 +22,8 @@ async function content() {
     import('./PreviewApp'),
     // The first use of Intl is slow, so it happens while the app's code is on its way.
     browserFormats(),
+    // Phones have it from the start. Arriving late, it would resize the map.
+    document.fonts.load('1px Feather'),
   ]);
   return startPreviewApp(storage, formats);
 }

@@ -13,14 +13,13 @@ export type DatabaseRequest =
 const FILE = '/journal.sqlite';
 
 // The worker's name is its database's folder. The lock lasts as long as the worker.
-const opening = new Promise<void>(resolve => {
+const locking = new Promise<void>(resolve => {
   void navigator.locks.request(self.name, () => new Promise(() => resolve()));
-})
-  .then(() => init())
-  .then(sqlite => {
-    readColumn = columnReader(sqlite);
-    return sqlite.installOpfsSAHPoolVfs({ directory: self.name });
-  });
+});
+const opening = Promise.all([init(), locking]).then(([sqlite]) => {
+  readColumn = columnReader(sqlite);
+  return sqlite.installOpfsSAHPoolVfs({ directory: self.name });
+});
 
 let readColumn: ReturnType<typeof columnReader>;
 let database: Database | null = null;

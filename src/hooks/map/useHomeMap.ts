@@ -3,6 +3,7 @@ import { useAtom, useAtomValue } from 'jotai';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import useLatestCallback from 'use-latest-callback';
 import { pinCorners } from '@/db/map/pins';
 import { metresBetween } from '@/rules/geo';
 import {
@@ -13,6 +14,7 @@ import {
   STREET_ZOOM,
 } from '@/rules/map/viewport';
 import { filtersPins } from '@/rules/places/listing';
+import { originOfView } from '@/rules/places/tonight';
 import {
   citiesOutOfView,
   nearestPins,
@@ -142,9 +144,34 @@ export function useHomeMap() {
 
   useEffect(() => store.set(mapCentreAtom, camera), [store, camera]);
 
+  // These two stay the same as the map moves, so the chips are not drawn again.
+  const applyFilter = useLatestCallback((filter: PinFilter) => {
+    store.set(pinFilterAtom, filter);
+    if (viewport && filtersPins(filter)) {
+      void attempt(UNREADABLE, async () => {
+        // The filter's own pins and count are read first.
+        await letScreenUpdate();
+        const pins = await nearestPins(
+          journal.reader(new Set()),
+          filter,
+          viewport.camera,
+        );
+        if (!pins.some(pin => isWellInView(viewport, pin, margins))) {
+          fit(pins);
+        }
+      });
+    }
+  });
+  const tonightOrigin = useLatestCallback(() =>
+    viewport ? originOfView(viewport, store.get(positionAtom)) : undefined,
+  );
+
   return {
     ...map,
     showPins,
+    /** Filters the pins, and goes to the nearest matches if none is in view. */
+    applyFilter,
+    tonightOrigin,
 
     /** Hands over the cities of a filter's pins that are out of view. */
     withUnseenCities: (filter: PinFilter, act: (cities: CityCount[]) => void) =>
@@ -153,25 +180,6 @@ export function useHomeMap() {
         async () =>
           viewport && act(await citiesOutOfView(journal, filter, viewport)),
       ),
-
-    /** Filters the pins, and goes to the nearest matches if none is in view. */
-    applyFilter(filter: PinFilter) {
-      store.set(pinFilterAtom, filter);
-      if (viewport && filtersPins(filter)) {
-        void attempt(UNREADABLE, async () => {
-          // The filter's own pins and count are read first.
-          await letScreenUpdate();
-          const pins = await nearestPins(
-            journal.reader(new Set()),
-            filter,
-            viewport.camera,
-          );
-          if (!pins.some(pin => isWellInView(viewport, pin, margins))) {
-            fit(pins);
-          }
-        });
-      }
-    },
 
     /** Brings a pin between the controls and its sheet: by the smallest pan, or afresh at `zoom`. */
     showAboveSheet(pin: Point, zoom?: number) {

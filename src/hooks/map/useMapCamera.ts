@@ -23,9 +23,9 @@ export function useMapCamera(margins = PIN_ROOM, expected?: Viewport) {
   });
   // `onLayout` comes a frame or two later, and the pins wait for the size.
   useLayoutEffect(() => {
-    frame.current?.measure((_x, _y, width, height) =>
-      resize({ width, height }),
-    );
+    if (frame.current) {
+      resize(frame.current.getBoundingClientRect());
+    }
   }, [resize]);
 
   function moveTo(target: MapCamera, animated = smooth) {

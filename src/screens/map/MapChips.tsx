@@ -1,4 +1,4 @@
-import { useAtom, useStore } from 'jotai';
+import { useAtom } from 'jotai';
 import { ScrollView, StyleSheet } from 'react-native';
 import { TagToggles } from '@/components/tags/TagToggles';
 import { Chip } from '@/components/ui/Chip';
@@ -7,28 +7,30 @@ import { useMapSearchAhead } from '@/hooks/map/useMapSearch';
 import { useTonightAhead } from '@/hooks/places/useTonight';
 import { useGo } from '@/hooks/useGo';
 import { SHELF_NAMES } from '@/rules/places/listing';
-import { originOfView } from '@/rules/places/tonight';
-import { positionAtom } from '@/store/atoms/location';
 import { mapByAreaAtom } from '@/store/atoms/map';
 import { GAP } from '@/theme';
 import type { Tag } from '@/types/journal';
 import type { PinFilter } from '@/types/pins';
 
-interface MapChipsProps {
-  map: HomeMap;
+interface MapChipsProps extends Pick<HomeMap, 'applyFilter' | 'tonightOrigin'> {
   filter: PinFilter;
   tags: Tag[];
   hasWishes: boolean;
 }
 
-export function MapChips({ map, filter, tags, hasWishes }: MapChipsProps) {
+export function MapChips({
+  filter,
+  tags,
+  hasWishes,
+  applyFilter,
+  tonightOrigin,
+}: MapChipsProps) {
   const go = useGo();
-  const store = useStore();
   useTonightAhead();
   useMapSearchAhead();
   const [byArea, setByArea] = useAtom(mapByAreaAtom);
   const change = (changes: Partial<PinFilter>) =>
-    map.applyFilter({ ...filter, ...changes });
+    applyFilter({ ...filter, ...changes });
   const wishesOnly = filter.shelf === 'wish';
 
   const applied = (
@@ -69,14 +71,7 @@ export function MapChips({ map, filter, tags, hasWishes }: MapChipsProps) {
         look="floating"
         icon="moon"
         text="Tonight"
-        onPress={() =>
-          go(
-            'Tonight',
-            map.viewport
-              ? { from: originOfView(map.viewport, store.get(positionAtom)) }
-              : undefined,
-          )
-        }
+        onPress={() => go('Tonight', { from: tonightOrigin() })}
       />
       {(hasWishes || wishesOnly) && (
         <Chip

@@ -50,7 +50,8 @@ export function MapOverlay({ map, quiet }: MapOverlayProps) {
       ]}>
       {kinds && !isEmpty && (
         <MapChips
-          map={map}
+          applyFilter={map.applyFilter}
+          tonightOrigin={map.tonightOrigin}
           filter={filter}
           tags={tags}
           hasWishes={kinds.hasWishes}
