@@ -58,6 +58,26 @@ test('a draft and its photos come back after the app is killed', async ({
   await expect.poll(() => shownWidths(page)).toEqual([800]);
 });
 
+test('an edit that outlives the app ends on its entry', async ({
+  app,
+  page,
+}) => {
+  await app.open();
+  await app.logDish({ dish: 'Soup' });
+  await app.button('Edit').click();
+  await app.field('Dish name').fill('Bacalha');
+  await app
+    .button(/^Bacalhau/)
+    .first()
+    .waitFor();
+
+  await page.reload();
+  await app.button('Save').click();
+  await expect(app.heading('Bacalha')).toBeVisible();
+  await app.button('Back').click();
+  await expect(app.button('Map menu')).toBeVisible();
+});
+
 test('photos that were being added when the app was killed carry on, and a lost camera shot is owned up to', async ({
   app,
   page,

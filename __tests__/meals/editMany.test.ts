@@ -6,7 +6,8 @@ import { NO_FILTER } from '@/rules/search/entryFilter';
 import { fromWallClock, wallClock } from '@/rules/meals/mealTime';
 import { pinChoice } from '@/rules/places/placeIdentity';
 import { deleteEntries, deleteEntry } from '@/services/entries/deleteEntry';
-import { keepDraft } from '@/services/editor/drafts';
+import { keepDraft, saveForm } from '@/services/editor/drafts';
+import { mealCorrectionOf } from '@/services/editor/mealCorrection';
 import { moveEntries, redateEntries } from '@/services/entries/editMany';
 import { matchingEntryIds } from '@/services/search/searchEntries';
 import { retag } from '@/services/tags/retag';
@@ -101,6 +102,44 @@ test('redating keeps each time of day, through summer time, and a meal that ran 
   await expect(redateEntries(core, ids, '2099-01-01', {})).rejects.toThrow(
     'in the future',
   );
+});
+
+describe('a meal that is corrected to a place in another time zone', () => {
+  const ginza = venueAt('Ginza', { lat: 35.67, lng: 139.76 });
+  const clocks = () =>
+    Promise.all(
+      ids.slice(0, 2).map(async id => {
+        const entry = await findEntry(core.journal, id);
+        return [wallClock(entry), entry.utcOffset];
+      }),
+    );
+  const at = offset => [
+    ['2025-01-10T23:30', offset],
+    ['2025-01-11T00:15', offset],
+  ];
+
+  test('in the editor, keeps its times by the clock there', async () => {
+    const editor = await openEditor(core, { entryId: ids[0] });
+    const form = { ...editor.read(), place: ginza };
+    const correction = await mealCorrectionOf(core.journal, form);
+    expect(correction).toMatchObject({ place: true, date: false });
+    await saveForm(core, form, correction);
+    expect(await clocks()).toEqual(at(540));
+  });
+
+  test('from a selection, does too, until that is undone', async () => {
+    const { undo } = await moveEntries(core, ids, ginza, {});
+    expect(await clocks()).toEqual(at(540));
+    await undo({});
+    expect(await clocks()).toEqual(at(0));
+  });
+
+  test('stays as it is if it was already timed by that zone', async () => {
+    const time = fromWallClock('2025-02-01T12:00', () => 540);
+    const { id } = await logDish(core, { ...time, place: tasca });
+    await moveEntries(core, [id], ginza, {});
+    expect(await findEntry(core.journal, id)).toMatchObject(time);
+  });
 });
 
 test('Undo keeps what was edited since', async () => {

@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { DAY, HOUR, MINUTE } from '@/constants/time';
 import { findEntry } from '@/db/entries';
 import { mealPage } from '@/db/meals';
+import { companyOnMoving } from '@/rules/editor/entryForm';
 import { placeSource } from '@/rules/editor/sources';
 import { pinChoice } from '@/rules/places/placeIdentity';
 import { keepDraft, saveForm } from '@/services/editor/drafts';
@@ -10,6 +11,7 @@ import { tableOf } from '@/services/editor/table';
 import { changePlace } from '@/services/places/editPlace';
 import { mealCorrectionOf } from '@/services/editor/mealCorrection';
 import { deleteEntry } from '@/services/entries/deleteEntry';
+import { moveEntries } from '@/services/entries/editMany';
 import { LISBON, logDish, openTestCore } from '../support/core';
 import { openEditor, placeNames, plus, stepped, venueAt } from './support';
 
@@ -76,6 +78,23 @@ describe('a pin that was left unnamed', () => {
     await changePlace(core, place.id, { name: 'The stall' });
     await rename(first.id, 'Tiradito');
     expect(await placeNames(core)).toEqual(['The stall']);
+  });
+
+  test.each([
+    ['deleted', id => deleteEntry(core, id)],
+    [
+      'moved',
+      async id =>
+        (await openEditor(core, { entryId: id })).save(chosen(ramenBar)),
+    ],
+    ['moved with others', id => moveEntries(core, [id], ramenBar, {})],
+  ])('takes another dish’s name when its own is %s', async (_, takeAway) => {
+    const first = await (await plus(core)).save({ dishName: 'Herring' });
+    const second = await (await plus(core)).save({ dishName: 'Coffee' });
+    await takeAway(first.id);
+    expect((await findEntry(core.journal, second.id)).place.name).toBe(
+      'Coffee',
+    );
   });
 
   test('can move, with its company, to the place that the next dish is given', async () => {
@@ -150,6 +169,25 @@ describe('the next dish', () => {
       });
     },
   );
+
+  test('keeps its company at a venue next door, but not at a distant one', async () => {
+    const first = await plus(core);
+    await first.save(dinner);
+    const editor = await first.next();
+    async function choose(place) {
+      const table = await tableOf(core.journal, editor.read());
+      const companions = companyOnMoving(editor.read(), table, place);
+      editor.change({ ...chosen(place), companions });
+      return companions;
+    }
+    expect(await choose(venueAt('Next door', stepped(50)))).toEqual(['Ana']);
+    expect(await choose(venueAt('Far', stepped(900)))).toEqual([]);
+    await choose(editor.start.form.place);
+    await choose(venueAt('Next door', stepped(50)));
+    expect(
+      await findEntry(core.journal, (await editor.save()).id),
+    ).toMatchObject({ people: [{ name: 'Ana' }] });
+  });
 
   test('can be eaten alone', async () => {
     await (await plus(core)).save(dinner);

@@ -7,8 +7,9 @@ import { localDay, wallClock } from './meals/mealTime';
 import { priceFormat } from './price';
 import type { DistanceUnit } from '@/types/geo';
 import type { MealTime } from '@/types/records';
+import type { Venue } from '@/types/venues';
 import { regionFormats, withRegionMarks } from '@/utils/region';
-import { counted, grouped } from '@/utils/text';
+import { counted, dotted, grouped } from '@/utils/text';
 
 const FEET_PER_MILE = 5280;
 
@@ -115,3 +116,7 @@ export function distanceLabel(metres: number, unit: DistanceUnit): string {
     ? `${tenthsLabel(tenths)} ${unit}`
     : `${grouped(Math.round(large))} ${unit}`;
 }
+
+/** A name in another script has its Latin one beside it. */
+export const placeLabel = (place: Pick<Venue, 'name' | 'latinName'>): string =>
+  dotted(place.name, place.latinName);

@@ -15,8 +15,8 @@ export function useSaveQuestions() {
   const { ask } = useFeedback();
   const confirmPin = useSameSpotQuestion();
 
-  function askAbout({ otherIds, place, formerTime }: MealCorrection) {
-    const what = [place && 'place', formerTime && 'date']
+  function askAbout({ otherIds, place, date }: MealCorrection) {
+    const what = [place && 'place', date && 'date']
       .filter(Boolean)
       .join(' and ');
     return ask({

@@ -2,6 +2,7 @@ import { type AnyObjectSchema, mixed, object, string } from 'yup';
 import { MAX_CALORIES } from '@/constants/limits';
 import type { EntryForm, EntryValues, Table } from '@/types/drafts';
 import type { Entry, EntryInput } from '@/types/journal';
+import type { Point } from '@/types/geo';
 import type { Clock } from '@/types/platform';
 import type { MealTime } from '@/types/records';
 import { grouped, singleLine } from '@/utils/text';
@@ -19,6 +20,9 @@ import {
 import { savedChoice } from '../places/placeIdentity';
 import { parsePrice, priceProblem, priceText } from '../price';
 import { canonicalJson } from '../versions';
+import { metresBetween } from '../geo';
+import { NEAR_METRES } from './preselect';
+import { rezoned } from '../meals/redate';
 import { offsetAtPlace } from '../places/timeZones';
 
 const parseCalories = (text: string) => parsePrice(text, null);
@@ -112,9 +116,19 @@ export const companyOf = (
 ): string[] =>
   form.keepsCompany && table ? table.companions : form.companions;
 
+/** The company that a dish took from its table goes along to a place next door, and no further. */
+export function companyOnMoving(
+  form: EntryForm,
+  table: Table | null,
+  to: Point,
+): string[] {
+  const isNextDoor = form.place && metresBetween(form.place, to) <= NEAR_METRES;
+  return form.keepsCompany && !isNextDoor ? [] : companyOf(form, table);
+}
+
 /**
  * A time that was typed, or read from a photo that names no zone, is what the clock showed at
- * the place, whichever of the two was chosen first. "Now" and a saved time never move.
+ * the place, whichever of the two was chosen first. So is a saved time. "Now" never moves.
  */
 export function timeAtPlace(form: EntryForm, clock: Clock): MealTime {
   const { time, timeSetBy, original, place } = form;
@@ -124,8 +138,11 @@ export function timeAtPlace(form: EntryForm, clock: Clock): MealTime {
     timeSetBy === 'photo' &&
     form.placeSetBy === 'user' &&
     time.utcOffset === clock.utcOffsetAt(time.eatenAt);
-  return (typed || zoneless) && zone(time.eatenAt) !== time.utcOffset
-    ? fromWallClock(wallClock(time), zone)
+  if ((typed || zoneless) && zone(time.eatenAt) !== time.utcOffset) {
+    return fromWallClock(wallClock(time), zone);
+  }
+  return original
+    ? rezoned(time, offsetAtPlace(clock, original.place), zone)
     : time;
 }
 

@@ -1,7 +1,7 @@
 import { DAY, MINUTE } from '@/constants/time';
 import type { MealTime } from '@/types/records';
 
-type OffsetAt = (instant: number) => number;
+export type OffsetAt = (instant: number) => number;
 
 /** What the clock on the wall read, as `YYYY-MM-DDTHH:mm`. */
 export const wallClock = ({ eatenAt, utcOffset }: MealTime): string =>

@@ -1,7 +1,7 @@
 import { MINUTE } from '@/constants/time';
 import type { Point } from '@/types/geo';
 import type { MealTime } from '@/types/records';
-import { fromWallClock, localDay } from './mealTime';
+import { fromWallClock, localDay, type OffsetAt } from './mealTime';
 import { mealsOf } from './grouping';
 
 export type TimedDish = MealTime & Point & { id: string; placeId: string };
@@ -10,7 +10,7 @@ export type TimedDish = MealTime & Point & { id: string; placeId: string };
 export function redated(
   dishes: readonly TimedDish[],
   day: string,
-  zoneOf: (place: Point) => (instant: number) => number,
+  zoneOf: (place: Point) => OffsetAt,
 ): Map<string, MealTime> {
   const times = new Map<string, MealTime>();
   for (const meal of mealsOf(dishes, dish => dish.placeId)) {
@@ -33,3 +33,16 @@ export const movedAlong = (
   eatenAt: dish.eatenAt + to.eatenAt - from.eatenAt,
   utcOffset: to.utcOffset,
 });
+
+/** A time by the clock at one place reads the same at the place that it is corrected to. */
+export function rezoned(
+  { eatenAt, utcOffset }: MealTime,
+  from: OffsetAt,
+  to: OffsetAt,
+): MealTime {
+  const offset = from(eatenAt) === utcOffset ? to(eatenAt) : utcOffset;
+  return {
+    eatenAt: eatenAt + (utcOffset - offset) * MINUTE,
+    utcOffset: offset,
+  };
+}

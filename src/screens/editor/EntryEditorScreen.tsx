@@ -15,11 +15,12 @@ export function EntryEditorScreen({
   const { start, startNext, ...query } = useEditorStart(route.params);
 
   async function showSaved(form: EntryForm) {
-    if (form.original) {
+    // A resumed edit may have no entry behind it, as after a launch.
+    if (form.original && !start?.resumed) {
       navigation.goBack();
     } else {
       // One Back then leaves a meal, however many dishes were added to it.
-      const how = route.params?.besideId ? 'popTo' : 'replace';
+      const how = form.original || route.params?.besideId ? 'popTo' : 'replace';
       await go('EntryDetail', { entryId: form.id }, how);
     }
   }

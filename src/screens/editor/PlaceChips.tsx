@@ -4,6 +4,7 @@ import type { GlyphName } from '@/components/ui/Glyph';
 import { useLastTable } from '@/hooks/editor/useEditorHints';
 import { useHome } from '@/hooks/places/useHome';
 import { useNearbyPlaces } from '@/hooks/places/useNearbyPlaces';
+import { placeLabel } from '@/rules/labels';
 import {
   choiceKey,
   pinChoice,
@@ -11,7 +12,6 @@ import {
 } from '@/rules/places/placeIdentity';
 import type { Point } from '@/types/geo';
 import type { Place, PlaceChoice } from '@/types/journal';
-import { dotted } from '@/utils/text';
 import { uniqueBy } from '@/utils/collections';
 
 interface PlaceChipsProps {
@@ -61,7 +61,7 @@ export function PlaceChips({ near, chosen, onChoose }: PlaceChipsProps) {
           return (
             <Chip
               key={key}
-              text={text ?? dotted(choice.name, choice.latinName)}
+              text={text ?? placeLabel(choice)}
               icon={icon}
               selected={selected}
               onPress={() =>

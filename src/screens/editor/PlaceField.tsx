@@ -8,14 +8,15 @@ import { useOpenForm } from '@/hooks/editor/useOpenForm';
 import { usePlacePicker } from '@/hooks/places/usePlacePicker';
 import { useTownAt } from '@/hooks/places/useTownAt';
 import { useRoughPosition } from '@/hooks/usePosition';
+import { companyOnMoving } from '@/rules/editor/entryForm';
 import { NEAR_METRES } from '@/rules/editor/preselect';
 import { newPlaceLabel, placeSource } from '@/rules/editor/sources';
 import { metresBetween } from '@/rules/geo';
+import { placeLabel } from '@/rules/labels';
 import type { EditorStart } from '@/services/editor/drafts';
 import type { EntryForm, Table } from '@/types/drafts';
 import type { Point } from '@/types/geo';
 import type { PlaceChoice } from '@/types/journal';
-import { dotted } from '@/utils/text';
 import { PlaceChips } from './PlaceChips';
 
 interface PlaceFieldProps {
@@ -44,7 +45,12 @@ export function PlaceField({ start, table }: PlaceFieldProps) {
 
   function choose(choice: PlaceChoice, inPicker: boolean) {
     setChipsAround(inPicker ? null : near);
-    form.change({ placeSetBy: 'user', pinConfirmed: inPicker, place: choice });
+    form.change({
+      placeSetBy: 'user',
+      pinConfirmed: inPicker,
+      place: choice,
+      companions: companyOnMoving(form.read(), table, choice),
+    });
   }
 
   async function openPicker() {
@@ -72,11 +78,7 @@ export function PlaceField({ start, table }: PlaceFieldProps) {
       <RowField
         label="Place"
         icon="map-pin"
-        value={
-          place
-            ? dotted(place.name, place.latinName) || newPlaceLabel(town)
-            : unplaced
-        }
+        value={place ? placeLabel(place) || newPlaceLabel(town) : unplaced}
         detail={placeSource({
           place,
           placeSetBy,

@@ -17,7 +17,8 @@ import { placeOfRecentDish, tableOf } from './table';
 export interface MealCorrection {
   otherIds: string[];
   place: boolean;
-  /** The time that the dish had, if that changes. */
+  date: boolean;
+  /** The time that a saved dish had. A place in another zone changes it too. */
   formerTime: MealTime | null;
   /** For a new dish that joins the meal. */
   table?: Table | null;
@@ -40,6 +41,7 @@ async function mealNamedLate(db: Sql, place: PlaceChoice, time: MealTime) {
     ? {
         otherIds: meal.dishes.map(dish => dish.id),
         place: true,
+        date: false,
         formerTime: null,
         table: await tableOf(db, { place: pin, time }),
       }
@@ -65,7 +67,8 @@ export async function mealCorrectionOf(
           .map(dish => dish.id)
           .filter(other => other !== id),
         place: moved,
-        formerTime: retimed ? entry : null,
+        date: retimed,
+        formerTime: entry,
       }
     : null;
 }
@@ -78,9 +81,10 @@ export async function correctMeal(
 ): Promise<void> {
   const saved = await readRecord(writer, 'entry', entryId);
   if (saved) {
+    const hasShifted = formerTime && formerTime.eatenAt !== saved.eatenAt;
     await changeEntries(writer, otherIds, other => ({
       ...(place && { placeId: saved.placeId }),
-      ...(formerTime && movedAlong(other, formerTime, saved)),
+      ...(hasShifted && movedAlong(other, formerTime, saved)),
     }));
   }
 }

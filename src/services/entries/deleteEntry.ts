@@ -8,6 +8,7 @@ import { itself, type Step, writeInBulk } from '../bulk';
 import type { Core } from '../core';
 import { reviveUndoneTags } from '../import/tags';
 import { withPlacesBack } from '../places/ensurePlace';
+import { renamePins } from '../places/renamePins';
 
 /** Photos and tags come back too, since deleting only hid them. Gives how many entries did. */
 async function bringBack(writer: Writer, ids: string[]): Promise<number> {
@@ -26,6 +27,7 @@ export async function removeWithDrafts(
   const gone = entries.map(itself);
   await writer.remove(itself, entries);
   await removeDrafts(writer, gone);
+  await renamePins(writer, entries);
   return { changed: gone.length, undo: later => bringBack(later, gone) };
 }
 

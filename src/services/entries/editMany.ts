@@ -1,9 +1,10 @@
 import { entryTimes } from '@/db/entries';
 import { liveRecords } from '@/db/records';
 import type { Writer } from '@/db/writer';
-import { redated } from '@/rules/meals/redate';
+import { redated, rezoned } from '@/rules/meals/redate';
 import { FUTURE_MEAL, isFutureMeal } from '@/rules/meals/mealTime';
 import { offsetAtPlace } from '@/rules/places/timeZones';
+import type { Point } from '@/types/geo';
 import type { Job } from '@/types/job';
 import type { PlaceChoice } from '@/types/journal';
 import type { EntryFields } from '@/types/records';
@@ -15,6 +16,7 @@ import {
   placeFromChoice,
   withPlacesBack,
 } from '../places/ensurePlace';
+import { renamePins } from '../places/renamePins';
 
 type Changes = Partial<EntryFields>;
 
@@ -38,6 +40,12 @@ export async function changeEntries(
     itself,
     moves ? await withPlacesBack(writer, edited) : edited,
   );
+  if (moves) {
+    await renamePins(
+      writer,
+      edits.map(({ entry }) => entry),
+    );
+  }
   const made = new Map(
     edits.map(({ entry, changes }) => {
       const before: Changes = Object.fromEntries(
@@ -73,9 +81,20 @@ export async function moveEntries(
     choice,
     first?.dishName ?? 'A meal',
   );
+  const zoneOf = (point: Point) => offsetAtPlace(core.device.clock, point);
+  const zone = zoneOf(place);
   return writeInBulk(core, ids, job, async (writer, step) => {
     const placeId = await ensurePlace(writer, step[0] ?? null, place);
-    return changeEntries(writer, step, () => ({ placeId }));
+    const times = new Map(
+      (await entryTimes(writer, step)).flatMap(dish => {
+        const time = rezoned(dish, zoneOf(dish), zone);
+        return time.eatenAt === dish.eatenAt ? [] : [[dish.id, time]];
+      }),
+    );
+    return changeEntries(writer, step, ({ id }) => ({
+      placeId,
+      ...times.get(id),
+    }));
   });
 }
 

@@ -5,10 +5,10 @@ import type { Writer } from '@/db/writer';
 import { rebaseList } from '@/rules/records/rebase';
 import { tagKey } from '@/rules/tags';
 import type { EntryInput, Photo, Tag } from '@/types/journal';
-import { pinName } from '@/rules/places/placeIdentity';
 import type { Core } from '../core';
 import { familyAfterRenaming } from '../families/correctFamily';
 import { ensurePlace, placeFromChoice } from '../places/ensurePlace';
+import { renamePins } from '../places/renamePins';
 import { setTags } from '../tags/tagging';
 
 async function setPhotos(writer: Writer, entryId: string, photos: Photo[]) {
@@ -34,24 +34,6 @@ async function setPhotos(writer: Writer, entryId: string, photos: Photo[]) {
     writer,
     photos.filter(photo => photo.localUri).map(photo => photo.id),
   );
-}
-
-/** A pin that is named after a dish follows its correction. */
-async function renamePin(
-  writer: Writer,
-  placeId: string,
-  from: string,
-  to: string,
-) {
-  const pin = await readRecord(writer, 'place', placeId);
-  if (
-    pin &&
-    !pin.deleted &&
-    !pin.externalId &&
-    pin.name === pinName(from, pin.city)
-  ) {
-    await writer.make(placeId, [{ ...pin, name: pinName(to, pin.city) }]);
-  }
 }
 
 const rebaseNames = (
@@ -95,13 +77,8 @@ export async function saveEntry(
       ...original,
       ...(original?.place.placeId && { placeId: original.place.placeId }),
     });
-    if (original && original.dishName !== entry.dishName) {
-      await renamePin(
-        writer,
-        record.placeId,
-        original.dishName,
-        entry.dishName,
-      );
+    if (previous) {
+      await renamePins(writer, [previous]);
     }
     await setPhotos(
       writer,
