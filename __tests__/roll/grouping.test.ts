@@ -1,5 +1,7 @@
 import { MINUTE } from '@/constants/time';
+import { fromWallClock } from '@/rules/meals/mealTime';
 import { centralPosition, mealOfShot, mealsOf } from '@/rules/roll/grouping';
+import { placeAroundThen } from '@/rules/roll/places';
 import { north } from './support';
 
 const at = (minutes, metres = null) => ({
@@ -44,4 +46,17 @@ test('one stray fix does not move a meal', () => {
     north(5),
   );
   expect(centralPosition([at(0)])).toBeNull();
+});
+
+test('a photo with no position or zone is looked for where the roll was by the clock on the wall', () => {
+  const dish = (reading, offset, place) => ({
+    time: fromWallClock(reading, () => offset),
+    place,
+  });
+  expect(
+    placeAroundThen(dish('2026-01-08T20:00', 0), [
+      dish('2026-01-08T13:00', 540, 'Kyoto'),
+      dish('2026-01-09T08:10', 540, 'Tokyo'),
+    ]),
+  ).toBe('Kyoto');
 });

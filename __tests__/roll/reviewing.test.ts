@@ -338,7 +338,7 @@ describe('a meal', () => {
 });
 
 describe('saving', () => {
-  test('saves what is complete once, drops what is skipped and keeps the rest', async () => {
+  test('saves what is complete once, and keeps what is skipped until the last dish is done', async () => {
     const { core, dishes, set, needs } = await review([...LUNCH, DINNER, {}]);
     const [lunch, dinner] = dishes;
     for (const dish of dishes) {
@@ -357,8 +357,11 @@ describe('saving', () => {
       eatenAt: Date.UTC(2026, 2, 1, 13),
       photos: lunch.photos.map(({ id }) => ({ id })),
     });
-    expect(await needs()).toEqual(['Still needs a place and a date.']);
-    expect((await fileCounts(core)).photos).toBe(4);
+    expect(await needs()).toEqual([null, 'Still needs a place and a date.']);
+
+    await set(dishes[2], { skipped: true });
+    expect(await saveReadyDishes(core)).toEqual({ saved: 0, finished: true });
+    expect((await fileCounts(core)).photos).toBe(lunch.photos.length);
   });
 
   test.each([

@@ -1,4 +1,5 @@
 import { NEXT_DOOR_METRES } from '@/constants/roll';
+import { MINUTE } from '@/constants/time';
 import type { PlaceChoice } from '@/types/journal';
 import type { RollDish, RollMeal } from '@/types/roll';
 import { metresBetween } from '../geo';
@@ -39,8 +40,10 @@ export function placeOffers(meals: readonly RollMeal[]) {
 
 /** Where the roll was at the nearest time: a start for looking, never the dish's place. */
 export function placeAroundThen(dish: RollDish, dishes: readonly RollDish[]) {
-  const apart = ({ time }: RollDish) =>
-    Math.abs(time.eatenAt - dish.time.eatenAt);
+  // By the clock on the wall, since a photo with no position may have no zone either.
+  const reading = ({ time }: RollDish) =>
+    time.eatenAt + time.utcOffset * MINUTE;
+  const apart = (other: RollDish) => Math.abs(reading(other) - reading(dish));
   const placed = dishes.filter(other => other.place);
   return placed.sort((a, b) => apart(a) - apart(b))[0]?.place ?? null;
 }

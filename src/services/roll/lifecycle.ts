@@ -70,11 +70,11 @@ function formToSave(core: Core, dish: RollDish, tagNames: string[]): EntryForm {
 }
 
 /**
- * Saves every complete dish and drops the skipped ones. Each save is one
+ * Saves every complete dish, and with the last of them drops the skipped ones. Each save is one
  * transaction, so after a failure a dish is either an entry or still in the roll.
  */
 export async function saveReadyDishes(core: Core, job: Job = {}) {
-  await discardSkipped(core);
+  await core.journal.write(forgetPicks);
   const saved = await core.store.get(reviewQueueAtom)(async () => {
     const roll = await readRoll(core.journal);
     const ready = dishesToSave(roll, core.device.clock.now());
@@ -90,7 +90,10 @@ export async function saveReadyDishes(core: Core, job: Job = {}) {
     return ready.length;
   });
   const { dishes, tally } = await readRoll(core.journal);
-  const finished = !dishes.length && !tally.waiting && !leftOutReport(tally);
+  const finished =
+    dishes.every(dish => dish.skipped) &&
+    !tally.waiting &&
+    !leftOutReport(tally);
   if (finished) {
     await discardRoll(core);
   }
