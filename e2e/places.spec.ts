@@ -80,6 +80,14 @@ test('taps: a tip for another city is saved in 4, or in 3 if it cannot be placed
   await app.button(/^zzyzx.example/).click();
   await expect(app.text(/https:\/\/zzyzx.example\/menu/)).toBeVisible();
   await expectAccessible(page);
+
+  await app.button('Remove').click();
+  await app.tab('Settings');
+  await app.button(/^Recently deleted/).click();
+  await app.button('Restore Chez Zzyzx').click();
+  await app.button('Back').click();
+  await app.tab('Places');
+  await expect(app.button(/^Chez Zzyzx/)).toBeVisible();
 });
 
 test('taps: the best of a city is exported as text in 5, after being shown', async ({

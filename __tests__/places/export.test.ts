@@ -114,3 +114,15 @@ test('the files have safe names, keep text as text, and give a tip no position',
     JSON.parse(map.text).features.map(({ geometry }) => geometry?.type),
   ).toEqual(['Point', 'Point', undefined]);
 });
+
+test.each(['text', 'map', 'spreadsheet'])(
+  'a place’s Latin name goes into its %s',
+  async format => {
+    const { core, send } = await journalWithSecrets();
+    await changePlace(core, idOf('=Cais'), {
+      name: '一蘭',
+      latinName: 'Ichiran',
+    });
+    expect((await send('places', format)).text).toContain('Ichiran');
+  },
+);

@@ -1,10 +1,16 @@
 import { findPlace, selectPlaces } from '@/db/places/places';
 import { clause } from '@/db/sql';
 import { tagsOfPlace } from '@/db/tags';
-import { findTip, tagsOfTips } from '@/db/tips';
+import { deletedTips, findTip, tagsOfTips } from '@/db/tips';
 import { pinChoice } from '@/rules/places/placeIdentity';
 import { readTip, wishNews } from '@/rules/tips/tips';
-import { changeTip, declineVenue, pinTip } from '@/services/tips/editTip';
+import { removePlaces } from '@/services/places/removePlaces';
+import {
+  changeTip,
+  declineVenue,
+  pinTip,
+  restoreTip,
+} from '@/services/tips/editTip';
 import { choiceAtLink, offerNear } from '@/services/tips/findTip';
 import { LISBON, logDish } from '../support/core';
 import { expectViewsToEqualRebuild } from '../support/views';
@@ -95,6 +101,37 @@ test('a pinned tip becomes a place to try, with its name, link, notes and tags',
     '# Lisbon 1',
     'Brasa',
   ]);
+});
+
+test('a venue in another script is offered by its reading, and takes the name that was typed', async () => {
+  const sushi = venue('寿司大', north(50), { spellings: 'sushidai' });
+  const core = await openWorld([sushi]);
+  const id = await addTip(core, 'Sushi Dai');
+  const offer = await offerNear(core, LISBON);
+  expect(await pinTip(core, id, offer.venue)).toMatchObject({
+    name: '寿司大',
+    latinName: 'Sushi Dai',
+  });
+  const other = await addTip(core, 'The prawn place');
+  expect((await pinTip(core, other, venue('Ramiro'))).latinName).toBeNull();
+});
+
+test('a removed tip waits in Recently deleted and comes back whole, but a pinned one does not wait', async () => {
+  const core = await openWorld();
+  const id = await addTip(core, 'Brasa', {
+    notes: 'Sardines',
+    tagNames: ['fish'],
+  });
+  await pinTip(core, await addTip(core, 'Cais'), pinChoice(LISBON));
+  await removePlaces(core, [id], {});
+  expect(await deletedTips(core.journal, 9)).toMatchObject([
+    { id, name: 'Brasa' },
+  ]);
+
+  await restoreTip(core, id);
+  expect((await findTip(core.journal, id)).notes).toBe('Sardines');
+  expect(await tagsOfTips(core.journal, [id])).toHaveLength(1);
+  expect(await deletedTips(core.journal, 9)).toEqual([]);
 });
 
 test('a link that marks a venue of that name saves the venue, and any other a pin', async () => {

@@ -13,7 +13,7 @@ import { type Clause, clause, LIST, listOf, type Sql } from './sql';
 import { tagsOfEntries } from './tags';
 
 const SUMMARY = `entries.id, dishName, rating, eatenAt, utcOffset, priceAmount, currency, loggedAt AS createdAt,
-  placeId, name, city, lat, lng,
+  placeId, name, latinName, city, lat, lng,
   (SELECT ${PHOTO_JSON} FROM photos WHERE entryId = entries.id ORDER BY position, id) AS cover,
   (SELECT json_group_array(json_array(searchText, kind, key, name, color))
    FROM entry_tags CROSS JOIN tags ON key = tagKey WHERE entryId = entries.id) AS links`;
@@ -43,7 +43,7 @@ function summaryOf(row: SummaryRow): EntrySummary {
       .filter(link => link[1] === kind)
       .map(([, , key, name, color]) => ({ key, name, color }));
   const { id, dishName, rating, eatenAt, utcOffset, createdAt } = row;
-  const { priceAmount, currency, name, city, lat, lng } = row;
+  const { priceAmount, currency, name, latinName, city, lat, lng } = row;
   return {
     id,
     dishName,
@@ -53,7 +53,7 @@ function summaryOf(row: SummaryRow): EntrySummary {
     createdAt,
     priceAmount,
     currency,
-    place: { id: row.placeId, name, city, lat, lng },
+    place: { id: row.placeId, name, latinName, city, lat, lng },
     cover: photoFrom(row.cover),
     tags: ofKind('tag'),
     people: ofKind('person'),

@@ -76,3 +76,13 @@ export const tagsOfTips = (db: Sql, ids: readonly string[]) =>
     `SELECT DISTINCT tipId, key, name, color FROM ${TAGGED} WHERE tipId IN ${LIST} ORDER BY searchText`,
     [listOf(ids)],
   );
+
+/** Those that were removed rather than put on the map, latest first. */
+export const deletedTips = (db: Sql, limit: number) =>
+  db.all<Pick<Tip, 'id' | 'name' | 'town'> & { deletedAt: number }>(
+    `SELECT id, deletedAt, body ->> 'name' AS name, body ->> 'town' AS town
+     FROM records INDEXED BY records_by_deletion
+     WHERE deletedAt IS NOT NULL AND type = 'tip' AND body ->> 'name' IS NOT NULL AND body ->> 'placeId' IS NULL
+     ORDER BY deletedAt DESC LIMIT ?`,
+    [limit],
+  );

@@ -5,6 +5,7 @@ export const DISCARD_QUESTION = {
   title: 'Discard changes?',
   message: 'What you typed has not been saved.',
   verb: 'Discard',
+  refusal: 'Keep editing',
   danger: true,
 };
 

@@ -8,6 +8,7 @@ import { logError } from '@/utils/log';
 interface Confirmation extends Pick<Question, 'title' | 'message'> {
   /** The text of the button that goes ahead. */
   verb: string;
+  refusal?: string;
   danger?: boolean;
 }
 
@@ -32,11 +33,16 @@ export function useFeedback() {
         });
       });
 
-    const confirm = async ({ verb, danger, ...words }: Confirmation) =>
+    const confirm = async ({
+      verb,
+      refusal = 'Cancel',
+      danger,
+      ...words
+    }: Confirmation) =>
       !!(await ask({
         ...words,
         answers: [
-          { text: 'Cancel', kind: 'quiet', value: null },
+          { text: refusal, kind: 'quiet', value: null },
           { text: verb, kind: danger ? 'danger' : 'filled', value: 'yes' },
         ],
       }));

@@ -59,7 +59,7 @@ export interface EntrySummary extends MealTime {
   id: string;
   dishName: string;
   rating: Rating;
-  place: Point & { id: string; name: string; city: string | null };
+  place: Pick<Place, 'id' | 'name' | 'latinName' | 'city' | 'lat' | 'lng'>;
   priceAmount: number | null;
   currency: string | null;
   createdAt: number;

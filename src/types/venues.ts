@@ -86,6 +86,7 @@ export interface PlaceSuggestion extends PlaceChoice {
   metres: number | null;
   /** Null for a venue so close that its city goes without saying. */
   city: string | null;
+  district?: string | null;
   /** Null for a venue that is not in the journal. */
   saved: Place | null;
 }

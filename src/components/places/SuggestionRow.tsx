@@ -15,6 +15,8 @@ interface SuggestionRowProps {
   unit: DistanceUnit;
   /** Gives the guessed reading of a name that has no Latin one, to say why it was found. */
   showReading?: boolean;
+  /** True or false makes it a checkbox. */
+  checked?: boolean;
   onPress(): void;
   /** Gives a venue a bookmark. */
   onWish?(): void;
@@ -35,6 +37,7 @@ export function SuggestionRow({
   place,
   unit,
   showReading,
+  checked,
   onPress,
   onWish,
 }: SuggestionRowProps) {
@@ -53,7 +56,7 @@ export function SuggestionRow({
         saved?.closed && 'Closed',
         standing ?? place.cuisine ?? categoryLabel(category),
         metres !== null && distanceLabel(metres, unit),
-        address,
+        address ?? place.district,
         city && !address?.includes(city) && city,
       )}
       icon={pinned ? undefined : (CATEGORY_ICONS.get(category) ?? 'map-pin')}
@@ -72,6 +75,7 @@ export function SuggestionRow({
           />
         )
       }
+      choice={checked === undefined ? undefined : { role: 'checkbox', checked }}
       onPress={onPress}
     />
   );

@@ -1,7 +1,5 @@
-import { useState } from 'react';
 import { KEEP_DELETED_DAYS } from '@/constants/limits';
-import { deletedEntries, findEntry } from '@/db/entries';
-import { listUndoneImports } from '@/db/import/imports';
+import { findEntry } from '@/db/entries';
 import { mealAt } from '@/db/meals';
 import { deleteEntry, restoreEntry } from '@/services/entries/deleteEntry';
 import { ofJournal } from '@/services/queries/sharedQueries';
@@ -17,23 +15,6 @@ export const useEntry = (id: string) => useQuery(entryReading(id));
 
 export const useMealOf = (entry: Entry) =>
   useJournalQuery(mealAt, entry.place.id, entry.eatenAt).data;
-
-const DELETED_PAGE = 50;
-
-export const deletedReadings = () => [
-  ofJournal(deletedEntries, DELETED_PAGE),
-  ofJournal(listUndoneImports),
-];
-
-export function useDeletedEntries() {
-  const [limit, setLimit] = useState(DELETED_PAGE);
-  const query = useJournalQuery(deletedEntries, limit);
-  const showMore = () => setLimit((query.data?.length ?? 0) + DELETED_PAGE);
-  return {
-    ...query,
-    showMore: query.data?.length === limit ? showMore : undefined,
-  };
-}
 
 /** Each verb says whether it was carried out. */
 export function useEntryDeletion() {

@@ -7,6 +7,7 @@ import { finishTip, TIP_FORM, type TipForm } from '@/rules/tips/tipForm';
 import { isDroppedPin } from '@/rules/places/placeIdentity';
 import { EVERY_PLACE } from '@/rules/places/listing';
 import { NOT_ON_THE_MAP, notesWithLink } from '@/rules/tips/tips';
+import { alsoCalled } from '@/rules/venues/venueDetails';
 import { changeTip, saveTip, type TipInput } from '@/services/tips/editTip';
 import { choiceAtLink } from '@/services/tips/findTip';
 import { placeChoicesAtom } from '@/store/atoms/places';
@@ -64,7 +65,10 @@ export function useTipForm(opened?: SavedTip) {
       const place = isDroppedPin(choice) ? await confirmPin(choice) : choice;
       return (
         !!place &&
-        wish(place, { notes: notesWithLink(tip), tagNames: tip.tagNames })
+        wish(alsoCalled(place, tip.name), {
+          notes: notesWithLink(tip),
+          tagNames: tip.tagNames,
+        })
       );
     }
     const tipId = await saveTip(core, tip);

@@ -1,7 +1,8 @@
 import { useAtomValue } from 'jotai';
 import type { Sql } from '@/db/sql';
 import { findTip, tagsOfTips } from '@/db/tips';
-import { declineVenue, pinTip } from '@/services/tips/editTip';
+import { NOT_ON_THE_MAP } from '@/rules/tips/tips';
+import { declineVenue, pinTip, restoreTip } from '@/services/tips/editTip';
 import { offerNear, venuesForTip, whereToLook } from '@/services/tips/findTip';
 import { ofCore } from '@/services/queries/sharedQueries';
 import { firstScreenDrawnAtom } from '@/store/atoms/launch';
@@ -60,6 +61,11 @@ export function useTipActions() {
       });
       return !!choice && pinAt(tip, choice);
     },
+    restore: (id: string) =>
+      attempt('The tip could not be restored.', async () => {
+        await restoreTip(core, id);
+        toast({ text: `Tip restored to “${NOT_ON_THE_MAP}”` });
+      }),
     decline: ({ tip, venue }: TipOffer) =>
       attempt(UNSAVED, () =>
         declineVenue(core, tip.id, venue.externalId ?? ''),

@@ -18,6 +18,7 @@ export const featureLine = (point: Point | null, properties: object): string =>
 export const placeLine = (place: Place & { tagNames: string[] }): string =>
   featureLine(place, {
     name: place.name,
+    latinName: place.latinName ?? undefined,
     address: place.address,
     city: place.city,
     country: place.countryCode,

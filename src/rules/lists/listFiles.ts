@@ -40,11 +40,13 @@ const PLACES_CSV = csvWriter<ListedPlace | ListedTip>({
   Closed: pinned(place => (place.closed ? 'Closed' : null)),
   Tags: item => textCell(item.tagNames.join('; ')),
   Notes: item => textCell(item.notes),
+  'In Latin letters': pinned(place => textCell(place.latinName)),
 });
 
 const entryFeature = ({ place, ...entry }: ListedEntry) =>
   featureLine(place, {
     name: place.name,
+    latinName: place.latinName ?? undefined,
     address: place.address,
     city: place.city,
     country: place.countryCode,

@@ -2,7 +2,7 @@ import type { Venue, VenueDetails } from '@/types/venues';
 import { uniqueBy } from '@/utils/collections';
 import { foldText } from '@/utils/fold';
 import { singleLine } from '@/utils/text';
-import { unspaced } from './names';
+import { isLatin, unspaced } from './names';
 
 export const VENUE_DETAILS = [
   'cuisine',
@@ -49,6 +49,15 @@ export const otherNames = ({
     ),
   ),
 ];
+
+/** A venue that is signed only in another script takes the name that the user typed for it. */
+export const alsoCalled = <Named extends Pick<Venue, 'name' | 'latinName'>>(
+  venue: Named,
+  typed: string,
+): Named =>
+  venue.latinName || isLatin(venue.name) || !isLatin(typed)
+    ? venue
+    : { ...venue, latinName: typed };
 
 /** Keeps the words that a venue was found by, so that they find it in the journal too. */
 export function knownAs(venue: Venue, words: string[]): Venue {

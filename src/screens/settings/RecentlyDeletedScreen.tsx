@@ -10,12 +10,14 @@ import { KEEP_DELETED_DAYS } from '@/constants/limits';
 import { DAY } from '@/constants/time';
 import { useUndoneImports } from '@/hooks/import/usePastImports';
 import { useCore } from '@/hooks/useCore';
-import { useDeletedEntries, useEntryDeletion } from '@/hooks/entries/useEntry';
+import { useEntryDeletion } from '@/hooks/entries/useEntry';
+import { useRecentlyDeleted } from '@/hooks/entries/useRecentlyDeleted';
+import { useTipActions } from '@/hooks/tips/useTips';
 import { countsLabel } from '@/rules/import/wording';
 import type { ScreenProps } from '@/types/routes';
 import { counted, dotted } from '@/utils/text';
 
-const POLICY = `Deleted entries and undone imports wait here for ${KEEP_DELETED_DAYS} days. Then they and their photos are erased.`;
+const POLICY = `Deleted entries, removed tips and undone imports wait here for ${KEEP_DELETED_DAYS} days. Then they and their photos are erased.`;
 
 interface Deleted {
   id: string;
@@ -28,9 +30,12 @@ interface Deleted {
 export function RecentlyDeletedScreen({
   navigation,
 }: ScreenProps<'RecentlyDeleted'>) {
-  const query = useDeletedEntries();
-  const entries = query.data;
-  const deletion = useEntryDeletion();
+  const query = useRecentlyDeleted();
+  const deleted = query.data;
+  const restorers = {
+    entry: useEntryDeletion().restore,
+    tip: useTipActions().restore,
+  };
   const undone = useUndoneImports();
   const items: Deleted[] = [
     ...(undone.imports ?? []).map(past => ({
@@ -39,12 +44,7 @@ export function RecentlyDeletedScreen({
       about: dotted('Undone import', countsLabel(past.undone)),
       restore: undone.restore,
     })),
-    ...(entries ?? []).map(entry => ({
-      ...entry,
-      title: entry.dishName,
-      about: entry.placeName,
-      restore: deletion.restore,
-    })),
+    ...(deleted ?? []).map(one => ({ ...one, restore: restorers[one.kind] })),
   ];
   const now = useCore().journal.steadyTime().steady;
 
@@ -71,11 +71,11 @@ export function RecentlyDeletedScreen({
 
   return (
     <Page title="Recently deleted" scroll={false} onBack={navigation.goBack}>
-      {!entries && <Pending query={query} />}
-      {entries && undone.imports && !items.length && (
+      {!deleted && <Pending query={query} />}
+      {deleted && undone.imports && !items.length && (
         <BlankState icon="trash-2" title="Nothing deleted" message={POLICY} />
       )}
-      {entries && items.length > 0 && (
+      {deleted && items.length > 0 && (
         <RowList
           items={items}
           keyOf={item => item.id}

@@ -2,15 +2,14 @@ import { useWatch } from 'react-hook-form';
 import { Notice } from '@/components/feedback/Notice';
 import { FieldFrame } from '@/components/forms/FieldFrame';
 import { Column } from '@/components/layout/Stack';
-import { ListRow } from '@/components/ui/ListRow';
-import { useDistanceLabel } from '@/hooks/usePosition';
+import { SuggestionRow } from '@/components/places/SuggestionRow';
+import { usePreference } from '@/hooks/usePreferences';
 import { useTipVenues } from '@/hooks/tips/useTips';
 import type { TipForm } from '@/rules/tips/tipForm';
 import { choiceKey } from '@/rules/places/placeIdentity';
 import { NOT_ON_THE_MAP, readTip } from '@/rules/tips/tips';
-import { categoryLabel } from '@/rules/venues/venueCategory';
+import { isLatin } from '@/rules/venues/names';
 import type { PlaceSuggestion } from '@/types/venues';
-import { dotted } from '@/utils/text';
 
 interface TipVenuesProps {
   chosen: PlaceSuggestion | null;
@@ -23,7 +22,7 @@ export function TipVenues({ chosen, onChoose }: TipVenuesProps) {
     name: ['name', 'town'],
   });
   const { name, point } = readTip(text);
-  const distanceTo = useDistanceLabel();
+  const unit = usePreference('distanceUnit');
   const found = useTipVenues(point ? '' : name, town).data ?? [];
   const isChosen = (venue: PlaceSuggestion) =>
     !!chosen && choiceKey(chosen) === choiceKey(venue);
@@ -53,18 +52,12 @@ export function TipVenues({ chosen, onChoose }: TipVenuesProps) {
       }>
       <Column>
         {venues.map(venue => (
-          <ListRow
+          <SuggestionRow
             key={choiceKey(venue)}
-            icon="map-pin"
-            title={venue.name}
-            otherTitle={venue.latinName}
-            subtitle={dotted(
-              !!venue.saved?.entryCount && 'You have been',
-              venue.cuisine ?? categoryLabel(venue.category),
-              venue.address,
-              venue.city ?? distanceTo(venue),
-            )}
-            choice={{ role: 'checkbox', checked: isChosen(venue) }}
+            place={venue}
+            unit={unit}
+            showReading={isLatin(name)}
+            checked={isChosen(venue)}
             onPress={() => onChoose(isChosen(venue) ? null : venue)}
           />
         ))}

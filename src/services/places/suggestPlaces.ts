@@ -14,12 +14,11 @@ import { nameWords } from '@/rules/venues/names';
 import { matchSavedPlaces } from '@/rules/venues/savedVenues';
 import type { Point } from '@/types/geo';
 import type { Place } from '@/types/journal';
-import type { PlaceQuery, PlaceSuggestion, Venue } from '@/types/venues';
+import type { PlaceQuery, PlaceSuggestion, Spot, Venue } from '@/types/venues';
 import { withTimeout } from '@/utils/async';
 import { uniqueBy } from '@/utils/collections';
 import { logged } from '@/utils/log';
 import type { Core } from '../core';
-import { areaAt } from './ensurePlace';
 
 const SAVED_NEARBY = { metres: 2000, limit: 6 };
 // More would push the venue that the user is sitting in out of view.
@@ -35,6 +34,12 @@ const suggestSaved = (place: Place, near: Point | null): PlaceSuggestion => ({
   saved: place,
 });
 
+/** The district tells branches apart where they have no address. */
+export async function whereabouts({ device }: Core, venue: Spot) {
+  const town = await device.gazetteer.cityAt(venue).catch(logged('towns.find'));
+  return { city: town?.name ?? null, district: town?.district };
+}
+
 async function suggestVenue(
   core: Core,
   venue: Venue,
@@ -42,8 +47,8 @@ async function suggestVenue(
 ): Promise<PlaceSuggestion> {
   const metres = near && metresBetween(near, venue);
   const isLocal = metres !== null && metres <= SAME_CITY_METRES;
-  const city = isLocal ? null : (await areaAt(core, venue)).city;
-  return { ...venueChoice(venue), metres, city, saved: null };
+  const area = isLocal ? { city: null } : await whereabouts(core, venue);
+  return { ...venueChoice(venue), ...area, metres, saved: null };
 }
 
 export async function savedSuggestions(

@@ -7,6 +7,7 @@ import { rebaseList } from '@/rules/records/rebase';
 import { isDroppedPin } from '@/rules/places/placeIdentity';
 import { tagKey } from '@/rules/tags';
 import { notesWithLink, tipKey } from '@/rules/tips/tips';
+import { alsoCalled } from '@/rules/venues/venueDetails';
 import type { PlaceChoice } from '@/types/journal';
 import type { JournalRecord } from '@/types/records';
 import type { Tip } from '@/types/tips';
@@ -14,6 +15,7 @@ import { ExplainedError } from '@/utils/errors';
 import { foldText } from '@/utils/fold';
 import type { Core } from '../core';
 import { addWaitingMeals } from '../import/meals';
+import { reviveUndoneTags } from '../import/tags';
 import { addRemarks, joinRemarks } from '../places/editPlace';
 import { ensurePlace, placeFromChoice } from '../places/ensurePlace';
 import { setTags } from '../tags/tagging';
@@ -79,6 +81,13 @@ export const changeTip = (
     );
   });
 
+/** Its tags and waiting meals come back too, since removing only hid them. */
+export const restoreTip = ({ journal }: Core, id: string) =>
+  journal.write(async writer => {
+    await writer.save(id, [await recordOf(writer, id)]);
+    await reviveUndoneTags(writer, [id]);
+  });
+
 export const declineVenue = (
   { journal }: Core,
   id: string,
@@ -120,7 +129,7 @@ export async function pinTip(core: Core, id: string, choice: PlaceChoice) {
     }
     const { address, category, createdAt } = tip;
     const target = await ensurePlace(writer, id, {
-      ...chosen,
+      ...alsoCalled(chosen, tip.name),
       ...(isDroppedPin(choice) && {
         name: choice.name.trim() ? chosen.name : tip.name,
         address,

@@ -11,7 +11,11 @@ import type { PlaceChoice } from '@/types/journal';
 import type { Tip, TipOffer } from '@/types/tips';
 import { logged } from '@/utils/log';
 import type { Core } from '../core';
-import { suggestPlaces, venueSuggestions } from '../places/suggestPlaces';
+import {
+  suggestPlaces,
+  venueSuggestions,
+  whereabouts,
+} from '../places/suggestPlaces';
 
 const NEAR_METRES = 1000;
 
@@ -40,13 +44,9 @@ export async function choiceAtLink(
   return findSamePlace(pin, suggestions) ?? pin;
 }
 
-const namesOf = ({
-  name,
-  latinName,
-}: {
-  name: string;
-  latinName?: string | null;
-}) => (latinName ? [name, latinName] : [name]);
+/** The guessed readings count too, since the user is asked. */
+const namesOf = ({ name, latinName, spellings }: PlaceChoice) =>
+  [name, latinName ?? [], spellings?.split(', ') ?? []].flat();
 
 /** The nearest venue that goes by a tip's name, unless the tip is for another town. */
 export async function offerNear(
@@ -95,14 +95,21 @@ export async function venuesForTip(
   if (!name || name.length > MAX_NAME_LENGTH) {
     return [];
   }
-  const [near = null] = town.trim()
-    ? await whereToLook(core, { near: null, town })
-    : [here];
-  return town.trim() && !near
-    ? []
-    : (await suggestPlaces(core, { near, query: name })).suggestions
-        .filter(
-          ({ metres }) => !town.trim() || (metres ?? 0) <= VENUE_SEARCH_METRES,
-        )
-        .slice(0, OFFERED_VENUES);
+  const around = async (near: Point | null) =>
+    (await suggestPlaces(core, { near, query: name })).suggestions;
+  if (!town.trim()) {
+    return (await around(here)).slice(0, OFFERED_VENUES);
+  }
+  const [centre] = await whereToLook(core, { near: null, town });
+  return Promise.all(
+    (centre ? await around(centre) : [])
+      .filter(({ metres }) => (metres ?? 0) <= VENUE_SEARCH_METRES)
+      .slice(0, OFFERED_VENUES)
+      // A distance from the town's centre would be read as one from the user.
+      .map(async venue => ({
+        ...venue,
+        ...(await whereabouts(core, venue)),
+        metres: null,
+      })),
+  );
 }
