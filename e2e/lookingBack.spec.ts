@@ -13,6 +13,14 @@ test('the sample journal can be looked back on by trip, figure and year', async 
   await app.radio('Trips').click();
   await app.button(/^Rome and Bologna/).click();
   await app.heading('The best of it').waitFor();
+  await app
+    .button(/places here/)
+    .first()
+    .click();
+  await app
+    .button(/best rating/)
+    .first()
+    .waitFor();
   await expectAccessible(app.page);
 
   await menu('Rename');
@@ -44,6 +52,8 @@ test('the sample journal can be looked back on by trip, figure and year', async 
     .click();
   await expect(app.button(/ stars /).first()).toContainText('Rome');
   await app.button('Back').click();
+  await app.button(/^January \d{4}/).scrollIntoViewIfNeeded();
+  await expectAccessible(app.page);
   await app.button(/^Your \d{4} in food/).click();
   await app.heading('Dishes of the year').waitFor();
   await expectAccessible(app.page);

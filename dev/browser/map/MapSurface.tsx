@@ -1,5 +1,12 @@
 import L from 'leaflet';
-import { useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react';
+import {
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useRef,
+} from 'react';
+import { ScrollHoldContext } from '@/components/layout/PageScroll';
 import type { MapSurfaceProps } from '@/types/map';
 import { areaLayer } from './areaLayer';
 import { GroundLayer } from './groundLayer';
@@ -98,6 +105,13 @@ export function MapSurface(props: MapSurfaceProps) {
     },
     focus: id => surface.current && focusPin(surface.current.map, id),
   }));
+
+  const isInPage = !!useContext(ScrollHoldContext);
+  useEffect(() => {
+    if (isInPage) {
+      surface.current?.map.scrollWheelZoom.disable();
+    }
+  }, [isInPage]);
 
   useEffect(
     () => surface.current && show(surface.current.map, new GroundLayer(dark)),

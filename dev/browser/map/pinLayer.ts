@@ -34,6 +34,7 @@ function showCaption(pin: HTMLElement, { caption, look, selected }: MapMarker) {
     const { height, anchor } = pinFrame(look, selected);
     const name = L.DomUtil.create('span', 'pin-caption', pin);
     name.textContent = caption.text;
+    name.dir = 'auto';
     name.style.cssText = `top: ${height * anchor.y}px; width: ${caption.width}px;
       font-size: ${CAPTION.fontSize}px; line-height: ${CAPTION.height}px`;
   }

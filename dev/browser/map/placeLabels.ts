@@ -26,6 +26,8 @@ const INKS = {
 };
 
 const PINS_SETTLE = 150;
+/** Pixels between a name and its spot. Further off, it would name somewhere else. */
+const FURTHEST_ASIDE = 36;
 
 const pixelOf = (map: L.Map, label: Label) =>
   map.latLngToContainerPoint(inView(map, label));
@@ -42,10 +44,10 @@ async function labelsInView(map: L.Map): Promise<Label[]> {
           metresBetween(centre, view.getSouthEast()),
         );
   const size = map.getSize();
-  // The edges are under the search field and buttons, and the very middle is under a pin.
-  const middle = L.bounds(size.multiplyBy(0.2), size.multiplyBy(0.8));
-  const belowPin = pointOf(
-    map.containerPointToLatLng([size.x / 2, size.y * 0.7]),
+  // The top is under the search field, the foot under a pin's sheet and the very middle under a pin.
+  const middle = L.bounds(size.multiplyBy(0.2), [size.x * 0.8, size.y * 0.55]);
+  const abovePin = pointOf(
+    map.containerPointToLatLng([size.x / 2, size.y * 0.26]),
   );
   const labels = await labelsAround(centre, metres, zoom);
   const isNamed =
@@ -53,7 +55,7 @@ async function labelsInView(map: L.Map): Promise<Label[]> {
     labels.some(
       label => label.kind !== 'venue' && middle.contains(pixelOf(map, label)),
     );
-  return isNamed ? labels : [...(await labelAt(belowPin)), ...labels];
+  return isNamed ? labels : [...(await labelAt(abovePin)), ...labels];
 }
 
 /** What each pin and its name cover. */
@@ -119,11 +121,11 @@ function draw(
       pin.getTopLeft().x,
       pin.getTopRight().x,
     ]);
-    const aside = edges.length
-      ? [Math.max(...edges) + 2, Math.min(...edges) - 2 - width].map(x =>
-          L.point(x, at.y),
-        )
-      : [];
+    const aside = [Math.max(...edges) + 2, Math.min(...edges) - 2 - width]
+      .filter(
+        x => x - at.x < FURTHEST_ASIDE && at.x - x - width < FURTHEST_ASIDE,
+      )
+      .map(x => L.point(x, at.y));
     const start = [usual, ...aside].find(
       from => !taken.some(other => other.intersects(inked(from))),
     );

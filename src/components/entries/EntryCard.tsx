@@ -4,7 +4,7 @@ import { companyAt } from '@/rules/meals/wording';
 import { localDay } from '@/rules/meals/mealTime';
 import { GAP, useHasLargeText } from '@/theme';
 import type { EntrySummary } from '@/types/journal';
-import { recentDayLabel } from '@/rules/labels';
+import { placeLabel, recentDayLabel } from '@/rules/labels';
 import { dotted } from '@/utils/text';
 import { useCardStyles } from '../layout/Card';
 import { selectable, SelectMark } from '../selection/SelectMark';
@@ -46,7 +46,10 @@ export const EntryCard = memo(function SplitCard(props: EntryCardProps) {
   const large = useHasLargeText();
   const lines = large ? 2 : 1;
   const { name, city } = entry.place;
-  const subtitle = dotted(name, city && !name.endsWith(city) && city);
+  const subtitle = dotted(
+    placeLabel(entry.place),
+    city && !name.endsWith(city) && city,
+  );
   const company = companyAt([entry]);
   return (
     <Tappable

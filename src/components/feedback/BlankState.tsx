@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GAP, useIsShort } from '@/theme';
+import { GAP, useHasLargeText, useIsShort } from '@/theme';
 import { ActionButton, type ActionButtonProps } from '../forms/ActionButton';
 import { AppText } from '../ui/AppText';
 import type { GlyphName } from '../ui/Glyph';
@@ -22,9 +22,10 @@ export function BlankState({
   children,
 }: BlankStateProps) {
   const short = useIsShort();
+  const large = useHasLargeText();
   return (
-    <View style={[styles.state, short && styles.tight]}>
-      <GlyphCircle name={icon} size={short ? 48 : 80} />
+    <View style={[styles.state, (short || large) && styles.tight]}>
+      {!large && <GlyphCircle name={icon} size={short ? 48 : 80} />}
       <View style={styles.words}>
         <AppText kind="strong" centred>
           {title}

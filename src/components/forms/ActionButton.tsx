@@ -1,5 +1,7 @@
+import { useContext } from 'react';
 import { ActivityIndicator } from 'react-native';
 import {
+  CAPPED_TEXT,
   CONTROL_HEIGHT,
   CORNER,
   GAP,
@@ -9,6 +11,7 @@ import {
   usePalette,
 } from '@/theme';
 import type { ButtonKind } from '@/types/feedback';
+import { InFooterContext } from '../layout/Footer';
 import { AppText } from '../ui/AppText';
 import { Glyph, type GlyphName } from '../ui/Glyph';
 import { Tappable } from '../ui/Tappable';
@@ -46,6 +49,7 @@ export function ActionButton({
 }: ActionButtonProps) {
   const styles = useStyles();
   const palette = usePalette();
+  const isInBar = useContext(InFooterContext);
   const ink = INKS[kind];
   return (
     <Tappable
@@ -63,7 +67,12 @@ export function ActionButton({
       ) : (
         icon && <Glyph name={icon} size={18} ink={ink} />
       )}
-      <AppText kind="strong" ink={ink} centred style={styles.words}>
+      <AppText
+        kind="strong"
+        ink={ink}
+        centred
+        {...(isInBar && CAPPED_TEXT)}
+        style={styles.words}>
         {text}
       </AppText>
     </Tappable>

@@ -21,33 +21,34 @@ export function MonthBars({ months, onOpen }: MonthBarsProps) {
       {months.map(({ month, count }) => {
         const name = dayLabel(`${month}-01`, 'MMMM yyyy');
         return (
-          <Tappable
-            key={month}
-            aria-label={`${name}, ${countedDishes(count)}`}
-            onPress={() => onOpen(month, name)}
-            style={styles.month}>
-            {count > 0 && most < 1000 && (
-              <AppText
-                kind="small"
-                ink="muted"
-                numberOfLines={1}
-                {...CAPPED_TEXT}
-                maxFontSizeMultiplier={1}>
-                {grouped(count)}
-              </AppText>
-            )}
-            <View
-              style={[
-                styles.bar,
-                count < most && styles.lesser,
-                !count && styles.empty,
-                { height: 3 + (TALLEST * count) / most },
-              ]}
-            />
-            <AppText kind="small" ink="muted">
+          <View key={month} style={styles.column}>
+            <Tappable
+              aria-label={`${name}, ${countedDishes(count)}`}
+              onPress={() => onOpen(month, name)}
+              style={styles.month}>
+              {count > 0 && most < 1000 && (
+                <AppText
+                  kind="small"
+                  ink="muted"
+                  numberOfLines={1}
+                  {...CAPPED_TEXT}
+                  maxFontSizeMultiplier={1}>
+                  {grouped(count)}
+                </AppText>
+              )}
+              <View
+                style={[
+                  styles.bar,
+                  count < most && styles.lesser,
+                  !count && styles.empty,
+                  { height: 3 + (TALLEST * count) / most },
+                ]}
+              />
+            </Tappable>
+            <AppText aria-hidden kind="small" ink="muted" centred>
               {name.charAt(0)}
             </AppText>
-          </Tappable>
+          </View>
         );
       })}
     </View>
@@ -56,8 +57,9 @@ export function MonthBars({ months, onOpen }: MonthBarsProps) {
 
 const useStyles = themedStyles(palette => ({
   chart: { flexDirection: 'row' },
+  column: { flex: 1, gap: GAP.xs },
   month: {
-    flex: 1,
+    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'flex-end',
     gap: GAP.xs,

@@ -1,7 +1,9 @@
-import type { ReactNode } from 'react';
+import { createContext, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GAP, READING_COLUMN, themedStyles } from '@/theme';
+
+export const InFooterContext = createContext(false);
 
 /** Buttons pinned at the foot of a screen, clear of the home bar. */
 export function Footer({ children }: { children: ReactNode }) {
@@ -9,7 +11,9 @@ export function Footer({ children }: { children: ReactNode }) {
   const paddingBottom = Math.max(12, useSafeAreaInsets().bottom);
   return (
     <View style={[styles.footer, { paddingBottom }]}>
-      <View style={styles.content}>{children}</View>
+      <View style={styles.content}>
+        <InFooterContext value>{children}</InFooterContext>
+      </View>
     </View>
   );
 }

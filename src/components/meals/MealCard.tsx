@@ -5,7 +5,7 @@ import { companyAt, mealTotal, occasionOf } from '@/rules/meals/wording';
 import { localDay } from '@/rules/meals/mealTime';
 import { CORNER, GAP, TOUCH_SIZE, useHasLargeText } from '@/theme';
 import type { EntrySummary, Meal, Photo } from '@/types/journal';
-import { recentDayLabel } from '@/rules/labels';
+import { placeLabel, recentDayLabel } from '@/rules/labels';
 import { counted, dotted } from '@/utils/text';
 import { ActionButton } from '../forms/ActionButton';
 import { useCardStyles } from '../layout/Card';
@@ -62,7 +62,7 @@ export const MealCard = memo(function TableCard(props: MealCardProps) {
         style={styles.head}>
         <View style={[styles.headLine, styles.wrapping]}>
           <AppText kind="strong" numberOfLines={2} style={styles.name}>
-            {name}
+            {placeLabel(first.place)}
           </AppText>
           {total && <AppText kind="strong">{total.text}</AppText>}
           {ticked !== undefined && (
@@ -96,7 +96,6 @@ export const MealCard = memo(function TableCard(props: MealCardProps) {
             {...props}
             dish={dish}
             across={pictured ? across : 0}
-            lines={pictured && !large ? 1 : 2}
           />
         ))}
       </View>
@@ -119,11 +118,11 @@ interface DishProps extends MealCardProps {
   dish: EntrySummary;
   /** How many photos share a row; 0 for a line of the menu. */
   across: number;
-  lines: number;
 }
 
-function Dish({ dish, across, lines, chosen, ...props }: DishProps) {
+function Dish({ dish, across, chosen, ...props }: DishProps) {
   const card = useCardStyles();
+  const large = useHasLargeText();
   const ticked = chosen?.has(dish.id);
   return (
     <Tappable
@@ -131,7 +130,7 @@ function Dish({ dish, across, lines, chosen, ...props }: DishProps) {
       style={
         across
           ? [styles.plate, { width: `${Math.floor(10_000 / across) / 100}%` }]
-          : [styles.line, card.ruled]
+          : [large ? styles.tall : styles.line, card.ruled]
       }>
       {across > 0 && (
         <PhotoTile
@@ -143,13 +142,16 @@ function Dish({ dish, across, lines, chosen, ...props }: DishProps) {
       <AppText
         kind="label"
         ink={dish.id === props.openId ? 'accent' : 'text'}
-        numberOfLines={lines}
-        style={across ? styles.caption : styles.words}>
+        numberOfLines={across && !large ? 1 : 2}
+        style={across ? styles.caption : !large && styles.words}>
         {dish.dishName}
       </AppText>
       <Stars rating={dish.rating} size={across ? 14 : 16} />
       {ticked !== undefined && (
-        <SelectMark ticked={ticked} style={across > 0 && styles.mark} />
+        <SelectMark
+          ticked={ticked}
+          style={(across > 0 || large) && styles.mark}
+        />
       )}
     </Tappable>
   );
@@ -175,5 +177,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: GAP.sm,
   },
+  tall: { paddingVertical: GAP.sm, paddingRight: GAP.xl, gap: GAP.xs },
   mark: { position: 'absolute', top: 6, right: 10 },
 });

@@ -40,6 +40,16 @@ type Pinned = Pick<
   'id' | 'name' | 'lat' | 'lng' | 'bestRating' | 'isFavorite' | 'closed'
 >;
 
+export const groupOfOne = ({ id, ...place }: Pinned): PinGroup => ({
+  ...place,
+  placeId: id,
+  count: 1,
+  south: place.lat,
+  north: place.lat,
+  west: place.lng,
+  east: place.lng,
+});
+
 export function placeMarker(place: Pinned): MapMarker {
   const { id, name, lat, lng, bestRating, isFavorite, closed } = place;
   const heart = isFavorite ? 'heart' : undefined;

@@ -6,9 +6,9 @@ import { Sheet } from '@/components/modals/Sheet';
 import { AppText } from '@/components/ui/AppText';
 import { PhotoCard } from '@/components/ui/PhotoCard';
 import { usePhotoUris } from '@/hooks/usePhotoUris';
-import { useIsShort } from '@/theme';
+import { useHasLargeText, useIsShort } from '@/theme';
 import type { Choice } from '@/types/families';
-import { mealDateLabel, starsLabel } from '@/rules/labels';
+import { mealDateLabel, placeLabel, starsLabel } from '@/rules/labels';
 
 interface ChoiceSheetProps {
   choice: Choice;
@@ -27,6 +27,7 @@ export function ChoiceSheet({
   const { entry, rival, atMost } = choice;
   const { thumbnail } = usePhotoUris();
   const short = useIsShort();
+  const large = useHasLargeText();
   useAnnouncement(`${entry.dishName}, or ${rival.dishName}?`);
 
   return (
@@ -37,14 +38,14 @@ export function ChoiceSheet({
           ? `At most ${atMost} questions for this dish.`
           : 'Tap the one you preferred.'}
       </AppText>
-      <Row gap="sm" style={styles.pair}>
+      <Row gap="sm" style={[styles.pair, large && styles.stacked]}>
         {[entry, rival].map(one => (
           <PhotoCard
             key={one.id}
             uri={thumbnail(one.cover)}
             title={one.dishName}
-            caption={`${mealDateLabel(one)}\n${one.place.name}`}
-            style={[styles.card, short && styles.low]}
+            caption={`${mealDateLabel(one)}\n${placeLabel(one.place)}`}
+            style={large ? styles.low : [styles.card, short && styles.low]}
             onPress={() => onAnswer(one.id)}
           />
         ))}
@@ -72,6 +73,7 @@ export function ChoiceSheet({
 
 const styles = StyleSheet.create({
   pair: { alignItems: 'stretch' },
+  stacked: { flexDirection: 'column' },
   card: { flex: 1, minHeight: 200 },
   low: { minHeight: 140 },
 });

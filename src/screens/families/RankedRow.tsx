@@ -6,7 +6,7 @@ import { Stars } from '@/components/ui/Stars';
 import { usePhotoUris } from '@/hooks/usePhotoUris';
 import { TOUCH_SIZE } from '@/theme';
 import type { EntrySummary } from '@/types/journal';
-import { mealDateLabel, starsLabel } from '@/rules/labels';
+import { mealDateLabel, placeLabel, starsLabel } from '@/rules/labels';
 import { isUnnamed } from '@/rules/places/placeIdentity';
 import { dotted } from '@/utils/text';
 
@@ -41,7 +41,7 @@ export function RankedRow({
       subtitle={dotted(
         moves && starsLabel(entry.rating),
         dated && mealDateLabel(entry),
-        !isUnnamed(entry.place, [entry]) && entry.place.name,
+        !isUnnamed(entry.place, [entry]) && placeLabel(entry.place),
         !moves && whereabouts,
       )}
       detail={!moves && <Stars rating={entry.rating} size={14} />}

@@ -94,7 +94,7 @@ export function Breakdowns({ insights }: { insights: Insights }) {
         </Group>
       )}
       <TotalBars
-        title="Company"
+        title="People"
         year={year}
         by="count"
         rows={insights.company.map(person => ({

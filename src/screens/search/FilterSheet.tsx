@@ -122,7 +122,7 @@ export function FilterSheet({ onClose }: { onClose(): void }) {
           </FieldFrame>
         )}
         {people.length > 0 && (
-          <FieldFrame label="Eaten with">
+          <FieldFrame label="With">
             <ChipStrip>
               <TagToggles
                 tags={people}

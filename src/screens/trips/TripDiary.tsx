@@ -10,7 +10,7 @@ import { occasionOf } from '@/rules/meals/wording';
 import { localDay } from '@/rules/meals/mealTime';
 import type { EntrySummary, Meal } from '@/types/journal';
 import { groupedBy } from '@/utils/collections';
-import { dayLabel } from '@/rules/labels';
+import { dayLabel, placeLabel } from '@/rules/labels';
 import { dotted, listed } from '@/utils/text';
 
 function MealRow({ dishes }: Pick<Meal, 'dishes'>) {
@@ -23,7 +23,7 @@ function MealRow({ dishes }: Pick<Meal, 'dishes'>) {
   return (
     <PhotoRow
       uri={usePhotoUris().thumbnail(dishes.find(dish => dish.cover)?.cover)}
-      title={first.place.name}
+      title={placeLabel(first.place)}
       subtitle={dotted(
         occasionOf(first),
         others.length ? `${dishes.length} dishes` : first.dishName,

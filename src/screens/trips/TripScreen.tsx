@@ -1,4 +1,3 @@
-import { useMemo, useState } from 'react';
 import { BlankState } from '@/components/feedback/BlankState';
 import { Pending } from '@/components/feedback/Pending';
 import { ActionButton } from '@/components/forms/ActionButton';
@@ -6,62 +5,26 @@ import { Group } from '@/components/layout/Group';
 import { HeroPage } from '@/components/layout/HeroPage';
 import { Page } from '@/components/layout/Page';
 import { ChipStrip, Column } from '@/components/layout/Stack';
-import { MAP_FRAME, MapFrame } from '@/components/places/MapFrame';
 import { AppText } from '@/components/ui/AppText';
 import { countFigure, FigureStrip } from '@/components/ui/FigureStrip';
 import { PhotoCard } from '@/components/ui/PhotoCard';
 import { PhotoTile } from '@/components/ui/PhotoTile';
 import { useOpenFigure } from '@/hooks/insights/useInsights';
 import { useTrip } from '@/hooks/trips/useTrips';
-import { useHostViews } from '@/hooks/useCore';
 import { usePhotoUris } from '@/hooks/usePhotoUris';
 import { useGo } from '@/hooks/useGo';
-import { placeMarker } from '@/rules/map/clusters';
-import { cameraFitting } from '@/rules/map/viewport';
 import type { TripInFull } from '@/services/trips/readTrips';
-import { usePalette } from '@/theme';
 import type { EntryScope } from '@/types/insights';
 import type { ScreenProps } from '@/types/routes';
 import type { TripDays } from '@/types/trips';
 import { daysLabel } from '@/rules/insights/wording';
 import { priceLabel } from '@/rules/labels';
-import { dotted } from '@/utils/text';
+import { countedDishes, dotted } from '@/utils/text';
 import { SpendingRows } from '../insights/Rows';
 import { ReplacedTexts } from '../sync/ReplacedTexts';
 import { TripDiary } from './TripDiary';
+import { TripMap } from './TripMap';
 import { TripMenu } from './TripMenu';
-
-const MAX_PINS = 60;
-
-function TripMap({ places, title }: Pick<TripInFull, 'places' | 'title'>) {
-  const { MapSurface } = useHostViews();
-  const go = useGo();
-  const [camera] = useState(() => cameraFitting(places, MAP_FRAME));
-  const markers = useMemo(
-    () =>
-      [...places]
-        .sort((a, b) => (b.meanRating ?? 0) - (a.meanRating ?? 0))
-        .slice(0, MAX_PINS)
-        .map(place => placeMarker(place)),
-    [places],
-  );
-  return (
-    <Group
-      title="Where you ate"
-      aside={places.length > MAX_PINS ? `The best ${MAX_PINS} places` : null}>
-      <MapFrame>
-        <MapSurface
-          interactive
-          label={`Map of ${title}`}
-          dark={usePalette().dark}
-          initialCamera={camera}
-          markers={markers}
-          onMarkerPress={placeId => go('Place', { placeId })}
-        />
-      </MapFrame>
-    </Group>
-  );
-}
 
 function TripSections({ trip, onMore }: { trip: TripInFull; onMore(): void }) {
   const {
@@ -86,7 +49,9 @@ function TripSections({ trip, onMore }: { trip: TripInFull; onMore(): void }) {
     ...spending.slice(0, spending.length === 1 ? 1 : 0).map(paid => ({
       value: priceLabel(paid.amount, paid.currency || null),
       caption:
-        paid.entryCount < entryCount ? `spent on ${paid.entryCount}` : 'spent',
+        paid.entryCount < entryCount
+          ? `on ${countedDishes(paid.entryCount)}`
+          : 'spent',
     })),
   ];
   return (
