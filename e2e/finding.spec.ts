@@ -101,7 +101,7 @@ test('tags can be made, merged by renaming, opened and deleted', async ({
   await app.field('Tag name').fill('brunch');
   await app.button('Close').click();
   await expect(app.heading('Discard changes?')).toBeVisible();
-  await app.button('Cancel').click();
+  await app.button('Keep editing').click();
   await app.button('Save').click();
   await expect(app.button('brunch 0 entries')).toBeVisible();
 
@@ -144,7 +144,7 @@ test('a delete can be undone from its toast, or later from Recently deleted', as
 
   await app.tab('Settings');
   await app.button(/^Recently deleted/).click();
-  await expect(app.text('Adega · 30 days left')).toBeVisible();
+  await expect(app.text(/^Adega · \d+ \w+ \d{4} · 30 days left/)).toBeVisible();
   await app.button('Restore Octopus').click();
   await app.button('Back').click();
   await app.tab('Journal');

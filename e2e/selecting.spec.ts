@@ -80,6 +80,22 @@ test('entries picked by a long press or the menu are moved, redated and deleted'
   await expect(app.heading('Delete 2 entries?')).toBeVisible();
   await app.button('Delete').click();
   await expect(app.button(/ stars/)).toHaveText([/^Octopus/]);
+
+  await app.tab('Settings');
+  await app.button(/^Recently deleted/).click();
+  await app.button('Restore All 2 entries').click();
+  await expect(app.text('Nothing deleted')).toBeVisible();
+});
+
+test('selecting from the menu keeps the search', async ({ app }) => {
+  await app.open({ places: THREE_PLACES });
+  await app.tab('Journal');
+  await app.field('Search').fill('octopus');
+  await app.text('1 match').waitFor();
+  await app.button('Journal menu').click();
+  await app.button(/^Select entries/).click();
+  await app.button('Select all').click();
+  await expect(app.heading('1 selected')).toBeVisible();
 });
 
 test('a double tap is one action, on Delete and on Restore', async ({

@@ -7,12 +7,22 @@ import { exportJournal } from '@/services/archive/exportJournal';
 import { STAGES } from '@/services/archive/job';
 import { clearArchiveFiles } from '@/services/archive/workspace';
 import { deleteEntry } from '@/services/entries/deleteEntry';
-import { saveWish } from '@/services/places/editPlace';
+import { changePlace, saveWish } from '@/services/places/editPlace';
 import { updatePreferences } from '@/services/preferences';
 import { syncNow } from '@/services/sync/engine';
 import { createCloudSpace } from '../../dev/fakes/cloud';
 import { LISBON, logDish } from '../support/core';
-import { exportOf, filesUnder, newPhoto, openPhone } from './support';
+import { exportOf, filesUnder, newPhoto, openPhone, review } from './support';
+
+test('export and restore count the same places', async () => {
+  const core = await openPhone();
+  const { id } = await logDish(core);
+  const { place } = await findEntry(core.journal, id);
+  await changePlace(core, place.id, { notes: 'Cash only' });
+  await deleteEntry(core, id);
+  const made = await exportOf(core);
+  expect([made.places, (await review(core, made.uri)).places]).toEqual([1, 1]);
+});
 
 test('the zip holds the three files and each photo, and nothing of this device', async () => {
   const core = await openPhone();

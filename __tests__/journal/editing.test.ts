@@ -167,6 +167,27 @@ describe('tags', () => {
     expect(await tagCounts(core)).toEqual([['Spicy', 2]]);
   });
 
+  test('a sheet that was open during a merge leaves the other tag alone', async () => {
+    const hot = (await listTags(core.journal)).find(tag => tag.name === 'hot');
+    await changeTag(core, hot.key, { ...hot, name: 'Spicy' });
+    const refusal = '“hot” has since become “Spicy”';
+    await expect(deleteTag(core, hot.key, hot)).rejects.toThrow(refusal);
+    await expect(
+      changeTag(core, hot.key, { ...hot, name: 'fiery' }, hot),
+    ).rejects.toThrow(refusal);
+    expect(await tagCounts(core)).toEqual([['Spicy', 2]]);
+  });
+
+  test('a new colour keeps a rename that came meanwhile', async () => {
+    const [hot] = await listTags(core.journal);
+    await changeTag(core, hot.key, { ...hot, name: 'fiery' });
+    await changeTag(core, hot.key, { ...hot, color: '#112233' }, hot);
+    expect((await listTags(core.journal))[0]).toMatchObject({
+      name: 'fiery',
+      color: '#112233',
+    });
+  });
+
   test('deleting takes it off every entry, and the name starts afresh', async () => {
     await deleteTag(core, await keyOfTag(core, 'hot'));
     await logDish(core, { tagNames: ['hot'] });

@@ -1,11 +1,20 @@
 import { DAY, HOUR } from '@/constants/time';
 import { findDraft, keptDrafts } from '@/db/editor/drafts';
-import { countEntries, findEntry } from '@/db/entries';
+import {
+  countEntries,
+  deletedEntries,
+  deletedTogether,
+  findEntry,
+} from '@/db/entries';
 import { listTags, tagsAmong } from '@/db/tags';
 import { NO_FILTER } from '@/rules/search/entryFilter';
 import { fromWallClock, wallClock } from '@/rules/meals/mealTime';
 import { pinChoice } from '@/rules/places/placeIdentity';
-import { deleteEntries, deleteEntry } from '@/services/entries/deleteEntry';
+import {
+  deleteEntries,
+  deleteEntry,
+  restoreEntries,
+} from '@/services/entries/deleteEntry';
 import { keepDraft, saveForm } from '@/services/editor/drafts';
 import { mealCorrectionOf } from '@/services/editor/mealCorrection';
 import { moveEntries, redateEntries } from '@/services/entries/editMany';
@@ -140,6 +149,18 @@ describe('a meal that is corrected to a place in another time zone', () => {
     await moveEntries(core, [id], ginza, {});
     expect(await findEntry(core.journal, id)).toMatchObject(time);
   });
+});
+
+test('entries that were deleted together are restored together, without one deleted earlier', async () => {
+  await deleteEntry(core, ids[2]);
+  core.device.clock.advance(1000);
+  await deleteEntries(core, ids.slice(0, 2), {});
+  const together = await deletedTogether(core.journal, 9);
+  expect(together).toMatchObject([{ count: 2 }]);
+  await restoreEntries(core, together[0].occasion, {});
+  expect(await deletedEntries(core.journal, 9)).toMatchObject([
+    { id: ids[2], ...winter('2025-01-20T13:00') },
+  ]);
 });
 
 test('Undo keeps what was edited since', async () => {

@@ -6,6 +6,7 @@ import {
   usualBillAt,
   visitsTo,
 } from '@/db/places/placeHistory';
+import { stillListed } from '@/db/lists';
 import { splitAtLinks } from '@/rules/webLinks';
 import { mergePlaces } from '@/services/places/editPlace';
 import { logDish } from '../support/core';
@@ -106,4 +107,18 @@ test('a place that was merged away reads as the one that was kept, as do its ent
   });
   expect((await findEntry(core.journal, soup.id)).place.name).toBe('Doca');
   expect(await read('Nowhere')).toBeNull();
+});
+
+test('merging a place that has been merged meanwhile leaves the kept one alone', async () => {
+  const core = await openWorld();
+  for (const name of ['Cais', 'Doca', 'Porto']) {
+    await logDish(core, { place: venue(name) });
+  }
+  await mergePlaces(core, idOf('Cais'), idOf('Doca'));
+  await expect(mergePlaces(core, idOf('Cais'), idOf('Porto'))).rejects.toThrow(
+    'merged into “Doca”',
+  );
+  expect(
+    await stillListed(core.journal, ['Cais', 'Doca', 'Porto'].map(idOf)),
+  ).toEqual([idOf('Doca'), idOf('Porto')]);
 });

@@ -184,3 +184,28 @@ test('choices made on two devices all hold, through new and deleted entries', as
   await changeTrip(a, rome, { joinedUntil: null });
   expect(await spansOn(a)).toHaveLength(3);
 });
+
+test('a trip gets its own name back after a join that was renamed', async () => {
+  const { a: core } = await openPair();
+  await live(core, {
+    Lisbon: every(20, 0, 200),
+    Rome: [44, 45],
+    Bologna: [55, 56],
+  });
+  const [rome, bologna] = await allTrips(core.journal);
+  const names = async () =>
+    (await allTrips(core.journal)).map(trip => trip.name);
+  for (const [trip, changes] of [
+    [rome, { name: 'With Mum' }],
+    [bologna, { name: 'Honeymoon' }],
+    [rome, { joinedUntil: bologna.toDay }],
+    [rome, { name: 'Italy' }],
+    [rome, { dismissed: true }],
+  ]) {
+    core.device.clock.advance(1000);
+    await changeTrip(core, trip, changes);
+  }
+  expect(await names()).toEqual(['Italy']);
+  await changeTrip(core, rome, { joinedUntil: null });
+  expect(await names()).toEqual(['Italy', 'Honeymoon']);
+});

@@ -8,6 +8,7 @@ import type {
 import { PHOTO_JSON, photoFrom } from './photos/covers';
 import { photosOfEntries } from './photos/photos';
 import { findPlace } from './places/places';
+import { fieldSql } from './recordColumns';
 import { readRecord } from './records';
 import { type Clause, clause, LIST, listOf, type Sql } from './sql';
 import { tagsOfEntries } from './tags';
@@ -123,13 +124,32 @@ export const onlyEntryAt = (db: Sql, placeId: string) =>
     [placeId],
   );
 
+const RESTORABLE = `records entry INDEXED BY records_by_deletion
+  WHERE entry.deletedAt IS NOT NULL AND entry.type = 'entry' AND entry.ownerId IS NOT NULL`;
+
 /** Deleted entries that still have their content, latest deletion first. */
 export const deletedEntries = (db: Sql, limit: number) =>
   db.all<DeletedEntry>(
     `SELECT entry.id, entry.deletedAt, entry.body ->> 'dishName' AS dishName,
-       (SELECT body ->> 'name' FROM records WHERE id = entry.ownerId AND type = 'place') AS placeName
-     FROM records entry INDEXED BY records_by_deletion
-     WHERE entry.deletedAt IS NOT NULL AND entry.type = 'entry' AND entry.ownerId IS NOT NULL
-     ORDER BY entry.deletedAt DESC LIMIT ?`,
+       entry.body ->> 'eatenAt' AS eatenAt, ${fieldSql('entry', 'utcOffset')} AS utcOffset,
+       (SELECT body ->> 'name' FROM records WHERE type = 'place' AND id = coalesce(
+         (SELECT targetId FROM place_redirects WHERE place_redirects.id = entry.ownerId), entry.ownerId)) AS placeName
+     FROM ${RESTORABLE} ORDER BY entry.deletedAt DESC LIMIT ?`,
     [limit],
   );
+
+/** One sync may bring many deletions at once, so their stamps tell them apart. */
+const OCCASION = "deletedAt || ' ' || updatedAt";
+
+/** The latest occasions on which several of those were deleted. */
+export const deletedTogether = (db: Sql, limit: number) =>
+  db.all<{ occasion: string; deletedAt: number; count: number }>(
+    `SELECT ${OCCASION} AS occasion, deletedAt, count(*) AS count FROM ${RESTORABLE}
+     GROUP BY deletedAt, updatedAt HAVING count > 1 ORDER BY deletedAt DESC LIMIT ?`,
+    [limit],
+  );
+
+export const entryIdsDeletedOn = (db: Sql, occasion: string) =>
+  db.column<string>(`SELECT id FROM ${RESTORABLE} AND ${OCCASION} = ?`, [
+    occasion,
+  ]);

@@ -7,6 +7,7 @@ import type {
 import { groupedBy } from '@/utils/collections';
 import { entriesInFull, placesWithTagNames } from './archive/archive';
 import { dishesToOrder } from './places/placeHistory';
+import { HAS_PIN } from './places/places';
 import { clause, LIST, listOf, type Sql } from './sql';
 import { selectTips, tagsOfTips } from './tips';
 
@@ -74,3 +75,13 @@ export const listedEntries = async (
     kind: 'entry',
     tagNames: entry.tags.map(tag => tag.name),
   }));
+
+/** Those of these entries, places and tips that a list can still show. */
+export const stillListed = (db: Sql, ids: Iterable<string>) =>
+  db.column<string>(
+    `SELECT value FROM json_each(?) wanted
+     WHERE EXISTS (SELECT 1 FROM entries WHERE entries.id = value)
+       OR EXISTS (SELECT 1 FROM places WHERE places.id = value AND (${HAS_PIN.sql}))
+       OR EXISTS (SELECT 1 FROM tips WHERE tips.id = value)`,
+    [listOf(ids)],
+  );

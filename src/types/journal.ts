@@ -113,7 +113,7 @@ export interface EntryInput extends Omit<
   companions?: string[];
 }
 
-export interface DeletedEntry {
+export interface DeletedEntry extends MealTime {
   id: string;
   dishName: string;
   placeName: string | null;

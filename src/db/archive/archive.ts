@@ -6,7 +6,7 @@ import type { AnyRecord, RecordKey, RecordType } from '@/types/records';
 import { groupedBy } from '@/utils/collections';
 import { isKeptSql } from '../kept';
 import { photosOfEntries } from '../photos/photos';
-import { HAS_PIN, selectPlaces } from '../places/places';
+import { HAS_PIN, IS_KEPT, selectPlaces } from '../places/places';
 import { forReading, recordsWhere } from '../records';
 import { clause, LIST, listOf, type Sql } from '../sql';
 import { tagsOfEntries } from '../tags';
@@ -70,6 +70,10 @@ export async function entriesInFull(
     }));
   });
 }
+
+/** As a restore counts them, which includes those that are kept only for a note. */
+export const countKeptPlaces = (db: Sql): Promise<number> =>
+  db.count(`SELECT count(*) FROM places WHERE ${IS_KEPT.sql}`);
 
 export const pinnedPlaceIds = (db: Sql): Promise<string[]> =>
   db.column(`SELECT id FROM places WHERE ${HAS_PIN.sql} ORDER BY name, id`);

@@ -6,7 +6,7 @@ import { useJob } from '../useJob';
 const aftermath = 'Nothing was changed.';
 
 /** Edits a selection with progress, and offers one Undo. Show `job` in a `JobSheet`. */
-export function useBulkEdit(onDone: () => void) {
+export function useBulkEdit(onDone?: () => void) {
   const job = useJob();
   const { toast } = useFeedback();
 
@@ -32,7 +32,7 @@ export function useBulkEdit(onDone: () => void) {
       { doing, failure: 'That could not be saved.', aftermath },
       async running => {
         const outcome = await work(running);
-        onDone();
+        onDone?.();
         toast(
           outcome.changed
             ? {

@@ -1,8 +1,13 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
 import { BackHandler, Keyboard, Platform } from 'react-native';
+import { stillListed } from '@/db/lists';
+import { logged } from '@/utils/log';
+import { useCore } from '../useCore';
 
-/** The ids ticked in a list. `chosen` is null until selecting starts. */
+const LISTED = ['entries', 'places', 'tips'];
+
+/** The ids ticked in a list, less any that sync takes away. `chosen` is null until selecting starts. */
 export function useSelection() {
   const [chosen, setChosen] = useState<ReadonlySet<string> | null>(null);
   const active = chosen !== null;
@@ -30,6 +35,22 @@ export function useSelection() {
       Keyboard.dismiss();
     }
   }, [active]);
+  const { journal } = useCore();
+  useEffect(() => {
+    async function dropGone(ticked: ReadonlySet<string>) {
+      const left = await stillListed(journal, ticked);
+      if (left.length < ticked.size) {
+        setChosen(current => (current === ticked ? new Set(left) : current));
+      }
+    }
+    if (chosen?.size) {
+      return journal.subscribe(({ topics }) => {
+        if (LISTED.some(table => topics.has(table))) {
+          dropGone(chosen).catch(logged('selection.follow'));
+        }
+      });
+    }
+  }, [journal, chosen]);
   useFocusEffect(
     useCallback(() => {
       if (active && Platform.OS === 'android') {

@@ -12,9 +12,9 @@ export function usePersonActions() {
   const core = useCore();
   const { attempt, confirm } = useFeedback();
 
-  const rename = ({ key, color }: Person, name: string) =>
+  const rename = (person: Person, name: string) =>
     attempt('The name could not be saved.', () =>
-      changeTag(core, key, { name, color }),
+      changeTag(core, person.key, { ...person, name }, person),
     );
 
   return {
@@ -34,7 +34,7 @@ export function usePersonActions() {
         danger: true,
       })) &&
       attempt('The name could not be removed.', () =>
-        deleteTag(core, person.key),
+        deleteTag(core, person.key, person),
       ),
   };
 }

@@ -29,7 +29,7 @@ export function useTagActions() {
 
   const change = (tag: Tag, look: Omit<Tag, 'key'>) =>
     attempt('The tag could not be saved.', () =>
-      changeTag(core, tag.key, look),
+      changeTag(core, tag.key, look, tag),
     );
 
   return {
@@ -56,7 +56,7 @@ export function useTagActions() {
           verb: 'Delete',
           danger: true,
         });
-        return agreed && deleteTag(core, tag.key);
+        return agreed && deleteTag(core, tag.key, tag);
       });
       return done && agreed;
     },

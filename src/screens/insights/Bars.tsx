@@ -1,3 +1,5 @@
+import { useState } from 'react';
+import { ActionButton } from '@/components/forms/ActionButton';
 import { BarRow } from '@/components/insights/BarRow';
 import { Group } from '@/components/layout/Group';
 import { Column } from '@/components/layout/Stack';
@@ -9,24 +11,37 @@ import { RATINGS } from '@/rules/rating';
 import type { Insights } from '@/services/insights/readInsights';
 import type { EntryScope, Totals, Year } from '@/types/insights';
 import { starsLabel } from '@/rules/labels';
-import { countedDishes } from '@/utils/text';
+import { countedDishes, grouped } from '@/utils/text';
 
 interface TotalBarsProps {
   title: string;
-  aside?: string;
   year: Year;
   rows: (Totals & { name: string; color?: string; scope: EntryScope })[];
   /** What a bar's length shows. */
   by: 'mean' | 'count';
+  /** How many it starts with. */
+  few?: number;
 }
 
-export function TotalBars({ title, aside, year, rows, by }: TotalBarsProps) {
+const MORE = 20;
+
+export function TotalBars({
+  title,
+  year,
+  rows,
+  by,
+  few = Infinity,
+}: TotalBarsProps) {
   const open = useOpenFigure(year);
+  const [limit, setLimit] = useState(few);
+  const hasMore = rows.length > limit;
   const most = Math.max(...rows.map(row => row.entryCount));
   return (
     rows.length > 0 && (
-      <Group title={title} aside={aside}>
-        {rows.map(row => (
+      <Group
+        title={title}
+        aside={hasMore ? `${limit} of ${grouped(rows.length)}` : null}>
+        {rows.slice(0, limit).map(row => (
           <BarRow
             key={JSON.stringify(row.scope)}
             fraction={
@@ -47,6 +62,14 @@ export function TotalBars({ title, aside, year, rows, by }: TotalBarsProps) {
             <MeanStars mean={meanOf(row)} />
           </BarRow>
         ))}
+        {hasMore && (
+          <ActionButton
+            kind="text"
+            text="Show more"
+            label={`Show more ${title.toLowerCase()}`}
+            onPress={() => setLimit(limit + MORE)}
+          />
+        )}
       </Group>
     )
   );

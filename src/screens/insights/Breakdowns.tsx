@@ -10,14 +10,11 @@ import { scopeOfMonth } from '@/rules/insights/figures';
 import { countryName } from '@/rules/venues/areaNames';
 import type { Insights } from '@/services/insights/readInsights';
 import { dayLabel, priceLabel } from '@/rules/labels';
-import { dotted, grouped } from '@/utils/text';
+import { dotted } from '@/utils/text';
 import { RatingBars, TotalBars } from './Bars';
 import { DishRow, SpendingRows, VisitedRow } from './Rows';
 
 const TOP = 5;
-
-const topOf = (all: unknown[]) =>
-  all.length > TOP ? `${TOP} of ${grouped(all.length)}` : undefined;
 
 export function Breakdowns({ insights }: { insights: Insights }) {
   const {
@@ -41,10 +38,10 @@ export function Breakdowns({ insights }: { insights: Insights }) {
     <>
       <TotalBars
         title="Cities"
-        aside={topOf(cities)}
+        few={TOP}
         year={year}
         by="count"
-        rows={cities.slice(0, TOP).map(({ metro, countryCode, ...totals }) => ({
+        rows={cities.map(({ metro, countryCode, ...totals }) => ({
           ...totals,
           name: metro,
           scope: { metro, countryCode },
@@ -53,10 +50,10 @@ export function Breakdowns({ insights }: { insights: Insights }) {
       {countries.length > 1 && (
         <TotalBars
           title="Countries"
-          aside={topOf(countries)}
+          few={TOP}
           year={year}
           by="count"
-          rows={countries.slice(0, TOP).map(({ countryCode, ...totals }) => ({
+          rows={countries.map(({ countryCode, ...totals }) => ({
             ...totals,
             name: countryName(countryCode) ?? countryCode,
             scope: { countryCode },

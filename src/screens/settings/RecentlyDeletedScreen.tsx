@@ -8,61 +8,37 @@ import { AppText } from '@/components/ui/AppText';
 import { ListRow } from '@/components/ui/ListRow';
 import { KEEP_DELETED_DAYS } from '@/constants/limits';
 import { DAY } from '@/constants/time';
-import { useUndoneImports } from '@/hooks/import/usePastImports';
+import {
+  type Deleted,
+  useRecentlyDeleted,
+} from '@/hooks/entries/useRecentlyDeleted';
 import { useCore } from '@/hooks/useCore';
-import { useEntryDeletion } from '@/hooks/entries/useEntry';
-import { useRecentlyDeleted } from '@/hooks/entries/useRecentlyDeleted';
-import { useTipActions } from '@/hooks/tips/useTips';
-import { countsLabel } from '@/rules/import/wording';
 import type { ScreenProps } from '@/types/routes';
 import { counted, dotted } from '@/utils/text';
 
 const POLICY = `Deleted entries, removed tips and undone imports wait here for ${KEEP_DELETED_DAYS} days. Then they and their photos are erased.`;
 
-interface Deleted {
-  id: string;
-  title: string;
-  about: string | null;
-  deletedAt: number;
-  restore(id: string): void;
-}
-
 export function RecentlyDeletedScreen({
   navigation,
 }: ScreenProps<'RecentlyDeleted'>) {
-  const query = useRecentlyDeleted();
-  const deleted = query.data;
-  const restorers = {
-    entry: useEntryDeletion().restore,
-    tip: useTipActions().restore,
-  };
-  const undone = useUndoneImports();
-  const items: Deleted[] = [
-    ...(undone.imports ?? []).map(past => ({
-      ...past,
-      title: past.fileName,
-      about: dotted('Undone import', countsLabel(past.undone)),
-      restore: undone.restore,
-    })),
-    ...(deleted ?? []).map(one => ({ ...one, restore: restorers[one.kind] })),
-  ];
+  const { query, items, job, restore, showMore } = useRecentlyDeleted();
   const now = useCore().journal.steadyTime().steady;
 
-  function row({ id, title, about, deletedAt, restore }: Deleted) {
+  function row(item: Deleted) {
     const daysLeft = Math.max(
       1,
-      KEEP_DELETED_DAYS - Math.floor(Math.max(0, now - deletedAt) / DAY),
+      KEEP_DELETED_DAYS - Math.floor(Math.max(0, now - item.deletedAt) / DAY),
     );
     return (
       <ListRow
-        title={title}
-        subtitle={dotted(about, `${counted(daysLeft, 'day')} left`)}
+        title={item.title}
+        subtitle={dotted(item.about, `${counted(daysLeft, 'day')} left`)}
         control={
           <ActionButton
             kind="text"
             text="Restore"
-            label={`Restore ${title}`}
-            onPress={() => restore(id)}
+            label={`Restore ${item.title}`}
+            onPress={() => restore(item)}
           />
         }
       />
@@ -71,11 +47,11 @@ export function RecentlyDeletedScreen({
 
   return (
     <Page title="Recently deleted" scroll={false} onBack={navigation.goBack}>
-      {!deleted && <Pending query={query} />}
-      {deleted && undone.imports && !items.length && (
+      {!items && <Pending query={query} />}
+      {items?.length === 0 && (
         <BlankState icon="trash-2" title="Nothing deleted" message={POLICY} />
       )}
-      {deleted && items.length > 0 && (
+      {!!items?.length && (
         <RowList
           items={items}
           keyOf={item => item.id}
@@ -85,10 +61,10 @@ export function RecentlyDeletedScreen({
               {POLICY}
             </AppText>
           }
-          onEndReached={query.showMore}
+          onEndReached={showMore}
         />
       )}
-      <JobSheet title="Restore" job={undone.job} />
+      <JobSheet title="Restore" job={job} />
     </Page>
   );
 }

@@ -1,6 +1,7 @@
 import { ENTRIES_FILE, JOURNAL_FILE, PLACES_FILE } from '@/constants/archive';
 import {
   backupRows,
+  countKeptPlaces,
   entriesInFull,
   entryIdsByDate,
   pinnedPlaceIds,
@@ -69,7 +70,7 @@ export const writeTextFiles = (
     ]);
     return {
       entries: entryIds.length,
-      places: placeIds.length,
+      places: await countKeptPlaces(db),
       photoIds: await shownPhotoIds(db),
     };
   });

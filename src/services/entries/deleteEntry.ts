@@ -1,4 +1,5 @@
 import { removeDrafts } from '@/db/editor/drafts';
+import { entryIdsDeletedOn } from '@/db/entries';
 import { liveRecords, readRecords } from '@/db/records';
 import type { Writer } from '@/db/writer';
 import type { Job } from '@/types/job';
@@ -38,11 +39,29 @@ export async function deleteEntry({ journal }: Core, id: string) {
 export const deleteEntries = (core: Core, ids: string[], job: Job) =>
   writeInBulk(core, ids, job, removeWithDrafts);
 
+/** Another device may have purged them from the cloud, so the next sync looks. */
+const lookForPhotos = (writer: Writer) =>
+  updateSyncState(writer, { photosCheckedAt: null });
+
 export const restoreEntry = ({ journal }: Core, id: string) =>
   journal.write(async writer => {
     if (!(await bringBack(writer, [id]))) {
       throw new ExplainedError('That entry has been erased for good.');
     }
-    // Another device may have purged its photos from the cloud, so the next sync looks.
-    await updateSyncState(writer, { photosCheckedAt: null });
+    await lookForPhotos(writer);
   });
+
+/** Brings back the entries that were deleted on one occasion. */
+export const restoreEntries = async (core: Core, occasion: string, job: Job) =>
+  writeInBulk(
+    core,
+    await entryIdsDeletedOn(core.journal, occasion),
+    job,
+    async (writer, ids) => {
+      await lookForPhotos(writer);
+      return {
+        changed: await bringBack(writer, ids),
+        undo: later => removeWithDrafts(later, ids),
+      };
+    },
+  );

@@ -111,6 +111,11 @@ export const mergePlaces = (
     if (!merged || !kept || merged.id === kept.id) {
       throw gone();
     }
+    if (merged.id !== goneId) {
+      throw new ExplainedError(
+        `That place has since been merged into “${merged.name}”, so nothing was changed.`,
+      );
+    }
     await change(writer, merged.id, { mergedInto: kept.id });
     await change(writer, kept.id, {
       mergedInto: null,

@@ -1,8 +1,9 @@
 import { liveRecords } from '@/db/records';
 import { nameKeyOfTag } from '@/db/tags';
 import type { Writer } from '@/db/writer';
-import { cleanTagName, nameKeyOf } from '@/rules/tags';
+import { cleanTagName, nameKeyOf, tagKey } from '@/rules/tags';
 import type { Tag } from '@/types/journal';
+import { ExplainedError } from '@/utils/errors';
 import type { Core } from '../core';
 
 type TagLook = Pick<Tag, 'name' | 'color'>;
@@ -33,22 +34,45 @@ export const createTag = ({ journal }: Core, { name, color }: TagLook) =>
     ]);
   });
 
-/** Giving a tag another's name merges the two, since records that share a name are one tag. */
+/** A key outlives a merge, so by now it may lead to a tag that the user never meant. */
+async function requireName(writer: Writer, key: string, seen?: TagLook) {
+  const [tag] = seen ? await recordsOf(writer, key) : [];
+  if (seen && tag && tagKey(tag.name) !== tagKey(seen.name)) {
+    throw new ExplainedError(
+      `“${seen.name}” has since become “${tag.name}”, so nothing was changed.`,
+    );
+  }
+}
+
+/**
+ * Giving a tag another's name merges the two, since records that share a name are one tag.
+ * Given the look that the user has `seen`, it saves only what differs from that.
+ */
 export const changeTag = (
   { journal }: Core,
   key: string,
   { name, color }: TagLook,
+  seen?: TagLook,
 ) =>
   journal.write(async writer => {
-    const records = await recordsOf(writer, key, name);
+    const isRenamed = name !== seen?.name;
+    if (isRenamed) {
+      await requireName(writer, key, seen);
+    }
+    const changes = {
+      ...(isRenamed && { name: cleanTagName(name) }),
+      ...(color !== seen?.color && { color }),
+    };
+    const records = await recordsOf(writer, key, changes.name);
     await writer.save(
       records[0]?.id ?? null,
-      records.map(record => ({ ...record, name: cleanTagName(name), color })),
+      records.map(record => ({ ...record, ...changes })),
     );
   });
 
-export const deleteTag = ({ journal }: Core, key: string) =>
+export const deleteTag = ({ journal }: Core, key: string, seen?: TagLook) =>
   journal.write(async writer => {
+    await requireName(writer, key, seen);
     const records = await recordsOf(writer, key);
     await writer.remove(records[0]?.id ?? null, records);
   });

@@ -32,8 +32,12 @@ export const changeTrip = (
             toDay,
           },
         ];
+    // The later trips of a join keep their own names, for when they are separated.
+    const firstEnd = choices.map(choice => choice.toDay).sort()[0] ?? toDay;
     await writer.save(
       `trip-${fromDay}`,
-      choices.map(choice => ({ ...choice, ...changes })),
+      choices
+        .filter(choice => !changes.name || choice.fromDay <= firstEnd)
+        .map(choice => ({ ...choice, ...changes })),
     );
   });

@@ -50,10 +50,7 @@ export function JournalMenu({ onSelect }: { onSelect(): void }) {
               icon: 'check-circle',
               title: 'Select entries',
               subtitle: 'Tag, move, redate or delete several at once',
-              onPress() {
-                showEntries();
-                onSelect();
-              },
+              onPress: onSelect,
             },
             {
               icon: 'share',
