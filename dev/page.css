@@ -57,9 +57,9 @@ body {
   }
 }
 
-/* A phone's largest text size. Icons stay as they are. */
+/* A phone's largest text size. Icons and pins stay as they are. */
 [data-large-text='true'] #root {
-  [dir='auto']:not(input, textarea, [data-icon]) {
+  [dir='auto']:not(input, textarea, [data-icon], .pin-caption) {
     zoom: 2;
 
     /* Their maxFontSizeMultiplier. */

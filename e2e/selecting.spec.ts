@@ -83,7 +83,7 @@ test('entries picked by a long press or the menu are moved, redated and deleted'
 
   await app.tab('Settings');
   await app.button(/^Recently deleted/).click();
-  await app.button('Restore All 2 entries').click();
+  await app.button('Restore 2 entries').click();
   await expect(app.text('Nothing deleted')).toBeVisible();
 });
 

@@ -36,7 +36,7 @@ async function latestDeleted(db: Sql, limit: number): Promise<Deleted[]> {
     ...together.map(({ occasion, deletedAt, count }) => ({
       id: occasion,
       kind: 'entries' as const,
-      title: `All ${countedEntries(count)}`,
+      title: countedEntries(count),
       about: 'Deleted together',
       deletedAt,
     })),

@@ -8,7 +8,7 @@ import type { EntryForm, Table } from '@/types/drafts';
 import { CompanyChip } from './CompanyChip';
 import { PriceField } from './PriceField';
 
-const SUGGESTED_TAGS = 4;
+const SUGGESTED_TAGS = 3;
 
 /** Price, company and tags, as one run of chips. */
 export function DetailChips({ table }: { table: Table | null }) {

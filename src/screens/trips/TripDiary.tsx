@@ -10,7 +10,7 @@ import { occasionOf } from '@/rules/meals/wording';
 import { localDay } from '@/rules/meals/mealTime';
 import type { EntrySummary, Meal } from '@/types/journal';
 import { groupedBy } from '@/utils/collections';
-import { dayLabel, placeLabel } from '@/rules/labels';
+import { dayLabel } from '@/rules/labels';
 import { dotted, listed } from '@/utils/text';
 
 function MealRow({ dishes }: Pick<Meal, 'dishes'>) {
@@ -23,8 +23,9 @@ function MealRow({ dishes }: Pick<Meal, 'dishes'>) {
   return (
     <PhotoRow
       uri={usePhotoUris().thumbnail(dishes.find(dish => dish.cover)?.cover)}
-      title={placeLabel(first.place)}
+      title={first.place.name}
       subtitle={dotted(
+        first.place.latinName,
         occasionOf(first),
         others.length ? `${dishes.length} dishes` : first.dishName,
       )}
