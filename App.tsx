@@ -53,7 +53,7 @@ function Spoonmark({ platform: { device, views } }: AppProps) {
   const still = useSystemStillness();
   const palette = useAppPalette(device);
   const { core, progress, trouble, exportLog } = useLaunch(device);
-  const host = useMemo(() => core && { core, views }, [core, views]);
+  const host = useMemo(() => (core ? { core, views } : null), [core, views]);
   const { locked, unlock } = useLock(device);
   const isWaiting = !host || !!progress;
   const crashed = ({ resetErrorBoundary }: FallbackProps) => (
@@ -67,21 +67,19 @@ function Spoonmark({ platform: { device, views } }: AppProps) {
   return (
     <PaletteContext value={palette}>
       <StatusBar barStyle={palette.dark ? 'light-content' : 'dark-content'} />
-      {host && (
-        <HostContext value={host}>
-          <Inert when={isWaiting || locked}>
-            <ErrorBoundary
-              fallbackRender={crashed}
-              onError={logged('screen.render')}>
-              <HapticTapContext value={device.hapticTap}>
-                <LargeTextContext value={fontScale > LARGE_TEXT_SCALE}>
-                  <StillContext value={still}>{SCREENS}</StillContext>
-                </LargeTextContext>
-              </HapticTapContext>
-            </ErrorBoundary>
-          </Inert>
-        </HostContext>
-      )}
+      <HostContext value={host}>
+        <Inert when={isWaiting || locked}>
+          <ErrorBoundary
+            fallbackRender={crashed}
+            onError={logged('screen.render')}>
+            <HapticTapContext value={device.hapticTap}>
+              <LargeTextContext value={fontScale > LARGE_TEXT_SCALE}>
+                <StillContext value={still}>{SCREENS}</StillContext>
+              </LargeTextContext>
+            </HapticTapContext>
+          </ErrorBoundary>
+        </Inert>
+      </HostContext>
       {trouble && <TroubleScreen {...trouble} onExportLog={exportLog} />}
       {isWaiting && !trouble && <LaunchScreen progress={progress} />}
       {locked && <LockScreen onUnlock={unlock} />}

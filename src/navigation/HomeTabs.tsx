@@ -2,9 +2,11 @@ import {
   type BottomTabBarProps,
   createBottomTabNavigator,
 } from '@react-navigation/bottom-tabs';
+import { type ReactNode, useContext } from 'react';
 import { BottomTabs } from '@/components/navigation/BottomTabs';
 import { useRecoveryNews } from '@/hooks/recovery/useRecovery';
 import { useInterruptedDraft } from '@/hooks/editor/useDrafts';
+import { HostContext } from '@/hooks/useCore';
 import { MapScreen } from '@/screens/map/MapScreen';
 import { SyncSheets } from '@/screens/sync/SyncSheets';
 import type { TabRoutes } from '@/types/routes';
@@ -21,14 +23,26 @@ const tabBar = (props: BottomTabBarProps) => (
   </>
 );
 
-export function HomeTabs() {
+function News() {
   useInterruptedDraft();
   useRecoveryNews();
+  return <SyncSheets />;
+}
+
+/** The navigators mount while the journal opens, and their screens once it has. */
+function OnceOpen({ children }: { children: ReactNode }) {
+  return useContext(HostContext) && children;
+}
+
+const tabLayout = ({ children }: { children: ReactNode }) =>
+  focusedOnly({ children: <OnceOpen>{children}</OnceOpen> });
+
+export function HomeTabs() {
   return (
     <>
       <Tabs.Navigator
         tabBar={tabBar}
-        screenLayout={focusedOnly}
+        screenLayout={tabLayout}
         screenOptions={{ headerShown: false }}>
         <Tabs.Screen name="Map" component={MapScreen} />
         <Tabs.Screen name="Journal" component={later('Journal')} />
@@ -36,7 +50,9 @@ export function HomeTabs() {
         <Tabs.Screen name="Tags" component={later('Tags')} />
         <Tabs.Screen name="Settings" component={later('Settings')} />
       </Tabs.Navigator>
-      <SyncSheets />
+      <OnceOpen>
+        <News />
+      </OnceOpen>
     </>
   );
 }

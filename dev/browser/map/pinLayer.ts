@@ -95,10 +95,12 @@ export function createPinLayer(
         marker.draggable,
       ].join();
       const pin = shown.get(key) ?? addPin(marker);
-      if (!pin.getElement()?.classList.contains('leaflet-drag-target')) {
-        pin.setLatLng(inView(map, marker));
-      }
       const element = pin.getElement();
+      const spot = inView(map, marker);
+      const isDragged = element?.classList.contains('leaflet-drag-target');
+      if (!isDragged && !spot.equals(pin.getLatLng())) {
+        pin.setLatLng(spot);
+      }
       if (element && interactive) {
         element.dataset.pin = marker.id;
         element.setAttribute('aria-label', marker.label);
