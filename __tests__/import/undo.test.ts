@@ -1,5 +1,6 @@
 import { DAY } from '@/constants/time';
 import { listImports, listUndoneImports } from '@/db/import/imports';
+import { deletedTips } from '@/db/tips';
 import { pinChoice } from '@/rules/places/placeIdentity';
 import { restoreEntry } from '@/services/entries/deleteEntry';
 import { restoreImport } from '@/services/import/restoreImport';
@@ -41,6 +42,8 @@ test('takes back everything, and allows importing again with other choices', asy
   });
   await undoImport(core, again);
   expect(await contents(core)).toEqual(NOTHING);
+  // Alone, one would come back without its notes and meals.
+  expect(await deletedTips(core.journal, 9)).toEqual([]);
 });
 
 test('leaves what was there before as it was', async () => {

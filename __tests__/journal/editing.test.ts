@@ -23,7 +23,7 @@ import {
   mergePlaces,
   saveWish,
 } from '@/services/places/editPlace';
-import { changeTag, deleteTag } from '@/services/tags/editTags';
+import { changeTag, deleteTag, mergeTags } from '@/services/tags/editTags';
 import { FIXED_VENUES } from '../../dev/fakes/placeSearch';
 import { keyOfTag, logDish, openTestCore } from '../support/core';
 
@@ -176,6 +176,16 @@ describe('tags', () => {
       changeTag(core, hot.key, { ...hot, name: 'fiery' }, hot),
     ).rejects.toThrow(refusal);
     expect(await tagCounts(core)).toEqual([['Spicy', 2]]);
+  });
+
+  test('a merge is refused once its target has another name', async () => {
+    const [hot, spicy] = await listTags(core.journal);
+    await changeTag(core, spicy.key, { ...spicy, name: 'fiery' });
+    await expect(mergeTags(core, hot, spicy)).rejects.toThrow(
+      'has since become “fiery”',
+    );
+    await mergeTags(core, hot, { ...spicy, name: 'fiery' });
+    expect(await tagCounts(core)).toEqual([['fiery', 2]]);
   });
 
   test('a new colour keeps a rename that came meanwhile', async () => {

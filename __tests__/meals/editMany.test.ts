@@ -143,6 +143,13 @@ describe('a meal that is corrected to a place in another time zone', () => {
     expect(await clocks()).toEqual(at(0));
   });
 
+  test('is never put in the future', async () => {
+    const time = { eatenAt: core.device.clock.now() - HOUR, utcOffset: 540 };
+    const { id } = await logDish(core, { ...time, place: ginza });
+    await moveEntries(core, [id], tasca, {});
+    expect(await findEntry(core.journal, id)).toMatchObject(time);
+  });
+
   test('stays as it is if it was already timed by that zone', async () => {
     const time = fromWallClock('2025-02-01T12:00', () => 540);
     const { id } = await logDish(core, { ...time, place: tasca });

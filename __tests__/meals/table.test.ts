@@ -10,7 +10,11 @@ import { guessSetting, takeFix } from '@/services/editor/guessSetting';
 import { tableOf } from '@/services/editor/table';
 import { changePlace } from '@/services/places/editPlace';
 import { mealCorrectionOf } from '@/services/editor/mealCorrection';
-import { deleteEntry } from '@/services/entries/deleteEntry';
+import {
+  deleteEntries,
+  deleteEntry,
+  restoreEntry,
+} from '@/services/entries/deleteEntry';
 import { moveEntries } from '@/services/entries/editMany';
 import { LISBON, logDish, openTestCore } from '../support/core';
 import { openEditor, placeNames, plus, stepped, venueAt } from './support';
@@ -95,6 +99,14 @@ describe('a pin that was left unnamed', () => {
     expect((await findEntry(core.journal, second.id)).place.name).toBe(
       'Coffee',
     );
+  });
+
+  test('takes the name of a dish that is restored without its own', async () => {
+    const first = await (await plus(core)).save({ dishName: 'Herring' });
+    const second = await (await plus(core)).save({ dishName: 'Coffee' });
+    await deleteEntries(core, [first.id, second.id], {});
+    await restoreEntry(core, second.id);
+    expect(await placeNames(core)).toEqual(['Coffee']);
   });
 
   test('can move, with its company, to the place that the next dish is given', async () => {

@@ -127,13 +127,16 @@ export const onlyEntryAt = (db: Sql, placeId: string) =>
 const RESTORABLE = `records entry INDEXED BY records_by_deletion
   WHERE entry.deletedAt IS NOT NULL AND entry.type = 'entry' AND entry.ownerId IS NOT NULL`;
 
+const ofItsPlace = (field: string) => `(
+  SELECT body ->> '${field}' FROM records WHERE type = 'place' AND id = coalesce(
+    (SELECT targetId FROM place_redirects WHERE place_redirects.id = entry.ownerId), entry.ownerId))`;
+
 /** Deleted entries that still have their content, latest deletion first. */
 export const deletedEntries = (db: Sql, limit: number) =>
   db.all<DeletedEntry>(
     `SELECT entry.id, entry.deletedAt, entry.body ->> 'dishName' AS dishName,
        entry.body ->> 'eatenAt' AS eatenAt, ${fieldSql('entry', 'utcOffset')} AS utcOffset,
-       (SELECT body ->> 'name' FROM records WHERE type = 'place' AND id = coalesce(
-         (SELECT targetId FROM place_redirects WHERE place_redirects.id = entry.ownerId), entry.ownerId)) AS placeName
+       ${ofItsPlace('name')} AS placeName, ${ofItsPlace('latinName')} AS latinName
      FROM ${RESTORABLE} ORDER BY entry.deletedAt DESC LIMIT ?`,
     [limit],
   );
@@ -147,6 +150,13 @@ export const deletedTogether = (db: Sql, limit: number) =>
     `SELECT ${OCCASION} AS occasion, deletedAt, count(*) AS count FROM ${RESTORABLE}
      GROUP BY deletedAt, updatedAt HAVING count > 1 ORDER BY deletedAt DESC LIMIT ?`,
     [limit],
+  );
+
+export const dishesDeletedAt = (db: Sql, placeIds: readonly string[]) =>
+  db.all<{ id: string; dishName: string; placeId: string }>(
+    `SELECT id, body ->> 'dishName' AS dishName, ownerId AS placeId FROM records INDEXED BY records_by_owner
+     WHERE ownerId IN ${LIST} AND ownerId IS NOT NULL AND type = 'entry' AND deleted`,
+    [listOf(placeIds)],
   );
 
 export const entryIdsDeletedOn = (db: Sql, occasion: string) =>

@@ -1,3 +1,4 @@
+import { FIRST_EDIT_STAMP } from '@/rules/records/stamps';
 import type { Tag } from '@/types/journal';
 import type { PlaceFilter } from '@/types/places';
 import type { Tip } from '@/types/tips';
@@ -77,12 +78,13 @@ export const tagsOfTips = (db: Sql, ids: readonly string[]) =>
     [listOf(ids)],
   );
 
-/** Those that were removed rather than put on the map, latest first. */
+/** Those that a person removed, latest first. One that an import's Undo took comes back with that import. */
 export const deletedTips = (db: Sql, limit: number) =>
   db.all<Pick<Tip, 'id' | 'name' | 'town'> & { deletedAt: number }>(
     `SELECT id, deletedAt, body ->> 'name' AS name, body ->> 'town' AS town
      FROM records INDEXED BY records_by_deletion
      WHERE deletedAt IS NOT NULL AND type = 'tip' AND body ->> 'name' IS NOT NULL AND body ->> 'placeId' IS NULL
+       AND updatedAt >= ${FIRST_EDIT_STAMP}
      ORDER BY deletedAt DESC LIMIT ?`,
     [limit],
   );

@@ -117,6 +117,7 @@ export interface DeletedEntry extends MealTime {
   id: string;
   dishName: string;
   placeName: string | null;
+  latinName: string | null;
   deletedAt: number;
 }
 

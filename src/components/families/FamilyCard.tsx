@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { dishKey } from '@/rules/search/searchText';
 import { GAP } from '@/theme';
 import type { FamilySummary } from '@/types/families';
-import { starsLabel } from '@/rules/labels';
+import { starsLabel, placeLabel } from '@/rules/labels';
 import { capitalised, countedDishes } from '@/utils/text';
 import { useCardStyles } from '../layout/Card';
 import { AppText } from '../ui/AppText';
@@ -47,7 +47,9 @@ export const FamilyCard = memo(function FamilyTile({
             <AppText kind="small">{best.rating}</AppText>
           </View>
           <AppText kind="small" numberOfLines={1} style={styles.name}>
-            {dishKey(best.dishName) === key ? best.place.name : best.dishName}
+            {dishKey(best.dishName) === key
+              ? placeLabel(best.place)
+              : best.dishName}
           </AppText>
         </View>
       </View>

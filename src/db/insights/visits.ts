@@ -1,11 +1,12 @@
 import { unitVector } from '@/rules/geo';
 import type { Bounds, Point } from '@/types/geo';
 import type { RatedCell, Totals, Year } from '@/types/insights';
+import type { Place } from '@/types/journal';
 import { inBounds } from '../places/places';
 import { allOf, type Clause, clause, type Sql } from '../sql';
 
 const PLACE =
-  'id, name, city, metro, countryCode, isHome, lat, lng, x, y, z, mapX, mapY';
+  'id, name, latinName, city, metro, countryCode, isHome, lat, lng, x, y, z, mapX, mapY';
 
 /** The places eaten at in a year, with that year's totals. */
 const visited = (year: Year) =>
@@ -21,7 +22,8 @@ const visited = (year: Year) =>
       );
 
 export type VisitedPlace = Totals &
-  Point & { id: string; name: string; city: string | null; visitCount: number };
+  Point &
+  Pick<Place, 'id' | 'name' | 'latinName' | 'city' | 'visitCount'>;
 
 function selectVisited(
   db: Sql,
@@ -32,7 +34,7 @@ function selectVisited(
 ) {
   const from = visited(year);
   return db.all<VisitedPlace>(
-    `SELECT id, name, city, lat, lng, entryCount, ratingSum, visitCount FROM ${from.sql}
+    `SELECT id, name, latinName, city, lat, lng, entryCount, ratingSum, visitCount FROM ${from.sql}
      WHERE ${where.sql} ORDER BY ${order.sql} LIMIT ?`,
     [...from.params, ...where.params, ...order.params, limit],
   );

@@ -44,7 +44,7 @@ async function latestDeleted(db: Sql, limit: number): Promise<Deleted[]> {
       ...entry,
       kind: 'entry' as const,
       title: entry.dishName,
-      about: dotted(entry.placeName, mealDateLabel(entry)),
+      about: dotted(entry.placeName, entry.latinName, mealDateLabel(entry)),
     })),
     ...tips.map(tip => ({
       ...tip,

@@ -10,7 +10,7 @@ export function useRemovePlaces(edit: BulkEdit) {
   const { attempt, confirm, toast } = useFeedback();
   const stays = 'A place that averages 4 stars or more stays a favourite.';
   return {
-    remove: (ids: string[]) =>
+    remove: (ids: string[], noun = 'place') =>
       attempt('The places could not be removed.', async () => {
         const entries = (await entryIdsAt(core.journal, ids)).length;
         const question = {
@@ -24,7 +24,7 @@ export function useRemovePlaces(edit: BulkEdit) {
           await edit(
             'Removing',
             job => removePlaces(core, ids, job),
-            count => `${counted(count, 'place')} removed`,
+            count => `${counted(count, noun)} removed`,
           );
         }
       }),

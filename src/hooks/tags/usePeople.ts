@@ -1,5 +1,5 @@
 import { listPeople } from '@/db/tags';
-import { changeTag, deleteTag } from '@/services/tags/editTags';
+import { changeTag, deleteTag, mergeTags } from '@/services/tags/editTags';
 import type { Person } from '@/types/journal';
 import { useCore } from '../useCore';
 import { useFeedback } from '../useFeedback';
@@ -24,7 +24,10 @@ export function usePersonActions() {
         title: `Is ${person.name} the same person as ${into.name}?`,
         message: `Every entry with ${person.name} will be with ${into.name} instead.`,
         verb: 'Merge',
-      })) && rename(person, into.name),
+      })) &&
+      attempt('The names could not be merged.', () =>
+        mergeTags(core, person, into),
+      ),
     remove: async (person: Person) =>
       (await confirm({
         title: `Remove ${person.name}?`,

@@ -3,7 +3,12 @@ import type { Sql } from '@/db/sql';
 import { hiddenUsesOfTag, listOfKind, listPeople, listTags } from '@/db/tags';
 import { tagDeletionMessage } from '@/rules/tags';
 import { ofJournal } from '@/services/queries/sharedQueries';
-import { changeTag, createTag, deleteTag } from '@/services/tags/editTags';
+import {
+  changeTag,
+  createTag,
+  deleteTag,
+  mergeTags,
+} from '@/services/tags/editTags';
 import type { Tag, TagUsage } from '@/types/journal';
 import { useCore } from '../useCore';
 import { useFeedback } from '../useFeedback';
@@ -42,7 +47,10 @@ export function useTagActions() {
         title: `Merge into “${into.name}”?`,
         message: `That tag already exists. Everything tagged “${tag.name}” will be tagged “${into.name}” instead.`,
         verb: 'Merge',
-      })) && change(tag, into),
+      })) &&
+      attempt('The tags could not be merged.', () =>
+        mergeTags(core, tag, into),
+      ),
 
     async remove(tag: TagUsage) {
       let agreed = false;

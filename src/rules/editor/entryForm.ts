@@ -142,7 +142,7 @@ export function timeAtPlace(form: EntryForm, clock: Clock): MealTime {
     return fromWallClock(wallClock(time), zone);
   }
   return original
-    ? rezoned(time, offsetAtPlace(clock, original.place), zone)
+    ? rezoned(time, offsetAtPlace(clock, original.place), zone, clock.now())
     : time;
 }
 

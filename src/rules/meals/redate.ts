@@ -34,15 +34,16 @@ export const movedAlong = (
   utcOffset: to.utcOffset,
 });
 
-/** A time by the clock at one place reads the same at the place that it is corrected to. */
+/** A time by the clock at one place reads the same at the place that it is corrected to, unless that is yet to come. */
 export function rezoned(
   { eatenAt, utcOffset }: MealTime,
   from: OffsetAt,
   to: OffsetAt,
+  now: number,
 ): MealTime {
-  const offset = from(eatenAt) === utcOffset ? to(eatenAt) : utcOffset;
-  return {
-    eatenAt: eatenAt + (utcOffset - offset) * MINUTE,
-    utcOffset: offset,
-  };
+  const offset = to(eatenAt);
+  const then = eatenAt + (utcOffset - offset) * MINUTE;
+  return from(eatenAt) === utcOffset && then <= now
+    ? { eatenAt: then, utcOffset: offset }
+    : { eatenAt, utcOffset };
 }

@@ -8,7 +8,7 @@ import { LATEST_TIME } from './fields';
  * of a format 1 record, and milliseconds since 1970 for a person's edit.
  */
 const FIRST_FORMAT_1_STAMP = 1e6;
-const FIRST_EDIT_STAMP = 1e12;
+export const FIRST_EDIT_STAMP = 1e12;
 const OTHERS = '*';
 
 export const isAppStamp = (stamp: number) => stamp < FIRST_FORMAT_1_STAMP;

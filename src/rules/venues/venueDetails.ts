@@ -2,7 +2,7 @@ import type { Venue, VenueDetails } from '@/types/venues';
 import { uniqueBy } from '@/utils/collections';
 import { foldText } from '@/utils/fold';
 import { singleLine } from '@/utils/text';
-import { isLatin, unspaced } from './names';
+import { nameKey, unspaced } from './names';
 
 export const VENUE_DETAILS = [
   'cuisine',
@@ -50,14 +50,16 @@ export const otherNames = ({
   ),
 ];
 
-/** A venue that is signed only in another script takes the name that the user typed for it. */
-export const alsoCalled = <Named extends Pick<Venue, 'name' | 'latinName'>>(
+/** A venue with no Latin name takes the one that the user typed, if that is a whole reading of its own. */
+export function alsoCalled<Named extends Partial<VenueDetails>>(
   venue: Named,
   typed: string,
-): Named =>
-  venue.latinName || isLatin(venue.name) || !isLatin(typed)
-    ? venue
-    : { ...venue, latinName: typed };
+): Named {
+  const readings = venue.spellings?.split(', ').map(nameKey);
+  return !venue.latinName && readings?.includes(nameKey(typed))
+    ? { ...venue, latinName: typed }
+    : venue;
+}
 
 /** Keeps the words that a venue was found by, so that they find it in the journal too. */
 export function knownAs(venue: Venue, words: string[]): Venue {

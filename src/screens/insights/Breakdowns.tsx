@@ -9,7 +9,7 @@ import { useGo } from '@/hooks/useGo';
 import { scopeOfMonth } from '@/rules/insights/figures';
 import { countryName } from '@/rules/venues/areaNames';
 import type { Insights } from '@/services/insights/readInsights';
-import { dayLabel, priceLabel } from '@/rules/labels';
+import { dayLabel, priceLabel, placeLabel } from '@/rules/labels';
 import { dotted } from '@/utils/text';
 import { RatingBars, TotalBars } from './Bars';
 import { DishRow, SpendingRows, VisitedRow } from './Rows';
@@ -84,7 +84,7 @@ export function Breakdowns({ insights }: { insights: Insights }) {
               entry={entry}
               subtitle={dotted(
                 priceLabel(entry.priceAmount ?? 0, entry.currency),
-                entry.place.name,
+                placeLabel(entry.place),
               )}
             />
           ))}

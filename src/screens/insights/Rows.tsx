@@ -44,6 +44,7 @@ export function VisitedRow({
       uri={usePhotoUris().thumbnail(place.cover)}
       title={place.name}
       subtitle={dotted(
+        place.latinName,
         counted(place.visitCount, 'visit'),
         countedDishes(place.entryCount),
         place.city,

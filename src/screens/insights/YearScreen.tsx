@@ -16,7 +16,7 @@ import { scopeOfMonth } from '@/rules/insights/figures';
 import { localDay } from '@/rules/meals/mealTime';
 import type { YearInFood } from '@/services/insights/readYear';
 import type { ScreenProps } from '@/types/routes';
-import { dayLabel, distanceLabel } from '@/rules/labels';
+import { dayLabel, distanceLabel, placeLabel } from '@/rules/labels';
 import { capitalised, countedDishes, dotted } from '@/utils/text';
 import { TotalsStrip } from './Overview';
 import { DishRow, SpendingRows, VisitedRow } from './Rows';
@@ -108,7 +108,7 @@ function YearSections({ review }: { review: YearInFood }) {
           <DishRow
             entry={furthest.entry}
             subtitle={dotted(
-              furthest.entry.place.name,
+              placeLabel(furthest.entry.place),
               furthest.entry.place.city,
             )}
           />

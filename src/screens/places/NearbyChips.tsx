@@ -1,6 +1,7 @@
 import { ChipStrip } from '@/components/layout/Stack';
 import { Chip } from '@/components/ui/Chip';
 import { useNearbyPlaces } from '@/hooks/places/useNearbyPlaces';
+import { placeLabel } from '@/rules/labels';
 import { choiceKey } from '@/rules/places/placeIdentity';
 import type { Point } from '@/types/geo';
 import type { Place, PlaceChoice } from '@/types/journal';
@@ -25,7 +26,7 @@ export function NearbyChips({ near, chosen, onChoose }: NearbyChipsProps) {
           return (
             <Chip
               key={key}
-              text={place.name}
+              text={placeLabel(place)}
               icon={place.saved ? savedIcon(place.saved) : undefined}
               selected={key === chosenKey}
               onPress={() => onChoose(key === chosenKey ? null : place)}

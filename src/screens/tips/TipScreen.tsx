@@ -43,7 +43,7 @@ export function TipScreen({ navigation, route }: ScreenProps<'Tip'>) {
           <IconButton
             icon="trash-2"
             label="Remove"
-            onPress={() => remove([tipId])}
+            onPress={() => remove([tipId], 'tip')}
           />
         )
       }

@@ -1,5 +1,5 @@
 import { removeDrafts } from '@/db/editor/drafts';
-import { entryIdsDeletedOn } from '@/db/entries';
+import { dishesDeletedAt, entryIdsDeletedOn } from '@/db/entries';
 import { liveRecords, readRecords } from '@/db/records';
 import type { Writer } from '@/db/writer';
 import type { Job } from '@/types/job';
@@ -17,6 +17,8 @@ async function bringBack(writer: Writer, ids: string[]): Promise<number> {
   const whole = await withPlacesBack(writer, entries);
   await writer.save(itself, whole);
   await reviveUndoneTags(writer, whole.map(itself));
+  const placeIds = whole.map(entry => entry.placeId);
+  await renamePins(writer, await dishesDeletedAt(writer, placeIds));
   return whole.length;
 }
 

@@ -87,7 +87,7 @@ export async function moveEntries(
     const placeId = await ensurePlace(writer, step[0] ?? null, place);
     const times = new Map(
       (await entryTimes(writer, step)).flatMap(dish => {
-        const time = rezoned(dish, zoneOf(dish), zone);
+        const time = rezoned(dish, zoneOf(dish), zone, writer.now);
         return time.eatenAt === dish.eatenAt ? [] : [[dish.id, time]];
       }),
     );

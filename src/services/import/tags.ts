@@ -66,9 +66,9 @@ export async function makeTags(
 
 export type Tags = Awaited<ReturnType<typeof makeTags>>;
 
-/** Undo takes an import's tags away with its entries and tips, so one that is restored alone needs them back. */
-export async function reviveUndoneTags(writer: Writer, ownerIds: string[]) {
-  const links = await piecesOf(writer, ownerIds);
+/** Undo takes an import's tags away with its entries, so one that is restored alone needs them back. */
+export async function reviveUndoneTags(writer: Writer, entryIds: string[]) {
+  const links = await piecesOf(writer, entryIds);
   const ids = links.flatMap(({ deleted, tagId }) => (!deleted && tagId) || []);
   const tags = await readRecords(writer, 'tag', ids);
   await writer.make(

@@ -44,30 +44,41 @@ async function requireName(writer: Writer, key: string, seen?: TagLook) {
   }
 }
 
-/**
- * Giving a tag another's name merges the two, since records that share a name are one tag.
- * Given the look that the user has `seen`, it saves only what differs from that.
- */
-export const changeTag = (
-  { journal }: Core,
+/** Giving a tag another's name merges the two, since records that share a name are one tag. */
+async function change(
+  writer: Writer,
   key: string,
   { name, color }: TagLook,
   seen?: TagLook,
-) =>
+) {
+  const isRenamed = name !== seen?.name;
+  if (isRenamed) {
+    await requireName(writer, key, seen);
+  }
+  const changes = {
+    ...(isRenamed && { name: cleanTagName(name) }),
+    ...(color !== seen?.color && { color }),
+  };
+  const records = await recordsOf(writer, key, changes.name);
+  await writer.save(
+    records[0]?.id ?? null,
+    records.map(record => ({ ...record, ...changes })),
+  );
+}
+
+/** Given the look that the user has `seen`, it saves only what differs from that. */
+export const changeTag = (
+  { journal }: Core,
+  key: string,
+  look: TagLook,
+  seen?: TagLook,
+) => journal.write(writer => change(writer, key, look, seen));
+
+/** Both must still be the tags that the user has seen. */
+export const mergeTags = ({ journal }: Core, tag: Tag, into: Tag) =>
   journal.write(async writer => {
-    const isRenamed = name !== seen?.name;
-    if (isRenamed) {
-      await requireName(writer, key, seen);
-    }
-    const changes = {
-      ...(isRenamed && { name: cleanTagName(name) }),
-      ...(color !== seen?.color && { color }),
-    };
-    const records = await recordsOf(writer, key, changes.name);
-    await writer.save(
-      records[0]?.id ?? null,
-      records.map(record => ({ ...record, ...changes })),
-    );
+    await requireName(writer, into.key, into);
+    await change(writer, tag.key, into, tag);
   });
 
 export const deleteTag = ({ journal }: Core, key: string, seen?: TagLook) =>

@@ -15,7 +15,6 @@ import { ExplainedError } from '@/utils/errors';
 import { foldText } from '@/utils/fold';
 import type { Core } from '../core';
 import { addWaitingMeals } from '../import/meals';
-import { reviveUndoneTags } from '../import/tags';
 import { addRemarks, joinRemarks } from '../places/editPlace';
 import { ensurePlace, placeFromChoice } from '../places/ensurePlace';
 import { setTags } from '../tags/tagging';
@@ -83,10 +82,7 @@ export const changeTip = (
 
 /** Its tags and waiting meals come back too, since removing only hid them. */
 export const restoreTip = ({ journal }: Core, id: string) =>
-  journal.write(async writer => {
-    await writer.save(id, [await recordOf(writer, id)]);
-    await reviveUndoneTags(writer, [id]);
-  });
+  journal.write(async writer => writer.save(id, [await recordOf(writer, id)]));
 
 export const declineVenue = (
   { journal }: Core,

@@ -4,6 +4,7 @@ import { PhotoCard } from '@/components/ui/PhotoCard';
 import { useAlikeEntries } from '@/hooks/food/useAlikeEntries';
 import { useGo } from '@/hooks/useGo';
 import { usePhotoUris } from '@/hooks/usePhotoUris';
+import { placeLabel } from '@/rules/labels';
 import { dotted } from '@/utils/text';
 
 export function MoreLikeThis({ entryId }: { entryId: string }) {
@@ -18,7 +19,7 @@ export function MoreLikeThis({ entryId }: { entryId: string }) {
             key={id}
             uri={thumbnail(cover)}
             title={dishName}
-            caption={dotted(`★ ${rating}`, place.name)}
+            caption={dotted(`★ ${rating}`, placeLabel(place))}
             onPress={() => go('EntryDetail', { entryId: id }, 'push')}
           />
         ))}
