@@ -4,11 +4,14 @@ import { findPlace } from '@/db/places/places';
 import { listTags } from '@/db/tags';
 import { pinChoice } from '@/rules/places/placeIdentity';
 import { deleteEntry } from '@/services/entries/deleteEntry';
+import { undoImport } from '@/services/import/undoImport';
 import { saveWish } from '@/services/places/editPlace';
 import { purgeExpired } from '@/services/purge';
 import { syncNow } from '@/services/sync/engine';
 import { deleteTag } from '@/services/tags/editTags';
 import { createCloudSpace } from '../../dev/fakes/cloud';
+import { MIXED } from '../import/sheets';
+import { contents, importFile } from '../import/support';
 import { LISBON } from '../support/core';
 import {
   backedUp,
@@ -130,4 +133,15 @@ test('a removed place with no entry is offered by itself', async () => {
   expect(await findPlace(core.journal, id)).toBeNull();
   await restore(core, backup.uri, { bringBack: ['places'] });
   expect(shownIn(await exportOf(core))).toEqual(shownIn(backup));
+});
+
+test('what an import’s Undo took comes back whole', async () => {
+  const core = await openPhone();
+  const id = await importFile(core, 'a.csv', MIXED);
+  const imported = await contents(core);
+  const backup = await exportOf(core);
+  await undoImport(core, id);
+  const bringBack = Object.keys(await offers(core, backup));
+  await restore(core, backup.uri, { bringBack });
+  expect(await contents(core)).toEqual(imported);
 });

@@ -2,10 +2,10 @@ import { storedDeletions } from '@/db/archive/archive';
 import type { Sql } from '@/db/sql';
 import { type DeletedKind, deletedKindOf } from '@/rules/archive/bringBack';
 import { subjectIdOf } from '@/rules/archive/references';
-import { withExistence } from '@/rules/records/edits';
+import { editedVersion, withExistence } from '@/rules/records/edits';
 import { mergeVersions } from '@/rules/records/merge';
 import { referencesOf } from '@/rules/records/registry';
-import { editStamp } from '@/rules/records/stamps';
+import { editStamp, isAppStamp } from '@/rules/records/stamps';
 import { keyOf } from '@/rules/versions';
 import type { DeletedCounts } from '@/types/archive';
 import type { AnyRecord } from '@/types/records';
@@ -54,10 +54,11 @@ export function createDeletionSieve(
       if (!merged || !merged.deleted || record.deleted) {
         return record;
       }
+      const whole = asBeforeUndo(merged, record, now);
       if (record.type !== 'place') {
-        return offer(merged);
+        return offer(whole);
       }
-      removedPlaces.set(record.id, merged);
+      removedPlaces.set(record.id, whole);
       return [];
     });
     return { records, places };
@@ -73,6 +74,15 @@ export function createDeletionSieve(
         .filter(place => !eatenAt.has(place))
         .flatMap(offer),
   };
+}
+
+/** An import's Undo empties a place or tip before it removes it, and that is no edit to keep. */
+function asBeforeUndo(removed: AnyRecord, exported: AnyRecord, now: number) {
+  const refilled =
+    isAppStamp(removed.updatedAt) &&
+    ['place', 'tip'].includes(removed.type) &&
+    editedVersion(exported, removed, now);
+  return refilled ? withExistence(refilled, true, removed.updatedAt) : removed;
 }
 
 const referencesOfEntry = (record: AnyRecord) =>

@@ -63,6 +63,10 @@ export function undoImport(
     const tookAny = parts.some(({ takenBack }) =>
       Object.values(takenBack).some(list => list.length),
     );
+    if (!Object.values(counts).some(Boolean)) {
+      // It took only notes or tags, from places that stay.
+      counts.changed = Number(tookAny);
+    }
     await writer.save(null, [{ ...past, undone: tookAny ? counts : null }]);
     await writer.remove(null, [past]);
     return tookAny;

@@ -1,5 +1,6 @@
 import { rememberSigns } from '@/db/sync/signs';
 import { type SignKind, signKindOf, signName } from '@/rules/sync/fileNames';
+import { preferencesAtom } from '@/store/atoms/preferences';
 import type { Cloud, CloudFile } from '@/types/cloud';
 import type { Job } from '@/types/job';
 import type { Core } from '../core';
@@ -64,7 +65,8 @@ async function emptyCloud(core: Core, cloud: Cloud, job: Job) {
 /** What an erasure that stopped early has left behind. */
 export function erasureOutcome(core: Core, cloud = chosenCloud(core)): string {
   if (leftoverIn(core, cloud.kind)?.reason !== 'partlyErased') {
-    return 'nothing was erased';
+    const isOff = !core.store.get(preferencesAtom).syncEnabled;
+    return `nothing was erased${isOff && cloud === chosenCloud(core) ? '. Sync is off' : ''}`;
   }
   return cloud === chosenCloud(core)
     ? 'the cloud copy is not fully erased. Sync is off'
