@@ -205,3 +205,29 @@ test('the preview’s map names the district or town at every zoom, also under a
     }
   }
 });
+
+test('a long press shows its spot, and thinking better of a venue goes back to it', async ({
+  app,
+  page,
+}) => {
+  await app.open({ places: THREE_PLACES });
+  await app
+    .button(/best rating/)
+    .first()
+    .waitFor();
+  await page.mouse.click(40, 700, { button: 'right' });
+  await expect(async () => {
+    const pin = await page.getByLabel('New pin').boundingBox();
+    const title = await app.heading('Want to try').boundingBox();
+    expect(pin.y + pin.height).toBeLessThan(title.y);
+    expect(title.y).toBeLessThan(500);
+  }).toPass();
+  await app.button('Close').click();
+  await expect(page.getByLabel('New pin')).toBeHidden();
+
+  await app.field('Search the map').fill('Ramiro');
+  await app.button(/^Cervejaria Ramiro/).click();
+  await app.button('Save to try').click();
+  await app.button('Close').click();
+  await expect(app.button('Save to try')).toBeFocused();
+});

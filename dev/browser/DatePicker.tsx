@@ -10,10 +10,11 @@ export function DatePicker({
   onConfirm,
   onCancel,
 }: DatePickerProps) {
-  const open = useCallback(
-    (dialog: HTMLDialogElement | null) => dialog?.showModal(),
-    [],
-  );
+  const open = useCallback((dialog: HTMLDialogElement) => {
+    const opener = document.activeElement as HTMLElement;
+    dialog.showModal();
+    return () => queueMicrotask(() => opener.focus());
+  }, []);
   const dateOnly = mode === 'date';
 
   function confirm(form: FormData) {

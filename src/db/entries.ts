@@ -137,7 +137,7 @@ export const deletedEntries = (db: Sql, limit: number) =>
     `SELECT entry.id, entry.deletedAt, entry.body ->> 'dishName' AS dishName,
        entry.body ->> 'eatenAt' AS eatenAt, ${fieldSql('entry', 'utcOffset')} AS utcOffset,
        ${ofItsPlace('name')} AS placeName, ${ofItsPlace('latinName')} AS latinName
-     FROM ${RESTORABLE} ORDER BY entry.deletedAt DESC LIMIT ?`,
+     FROM ${RESTORABLE} ORDER BY entry.deletedAt DESC, eatenAt DESC LIMIT ?`,
     [limit],
   );
 

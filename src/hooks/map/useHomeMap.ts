@@ -42,8 +42,8 @@ import { usePinKinds } from './usePins';
 const UNMOVED_METRES = 10;
 const UNREADABLE = 'Your pins could not be read.';
 
-/** The search field, the chips and a filter's count; the corner buttons; a pin's sheet. */
-const COVERED = { top: 156, right: 44, sheet: 300 };
+/** The search field alone, and with the chips and a filter's count; the corner buttons; a pin's sheet. */
+const COVERED = { field: 56, top: 156, right: 44, sheet: 300 };
 
 /** It is read while the first screen renders, and again when `occasion` changes. */
 function useOpeningView(occasion: string) {
@@ -182,13 +182,18 @@ export function useHomeMap() {
       ),
 
     /** Brings a pin between the controls and its sheet: by the smallest pan, or afresh at `zoom`. */
-    showAboveSheet(pin: Point, zoom?: number) {
+    showAboveSheet(pin: Point, zoom?: number, sheet = COVERED.sheet) {
       if (viewport) {
         const from = zoom
           ? { ...viewport, camera: cameraAt(pin, zoom) }
           : viewport;
-        const bottom = PIN_ROOM.bottom + COVERED.sheet * growth;
-        const top = Math.min(margins.top, viewport.size.height - bottom);
+        const { height } = viewport.size;
+        // On a small screen the pin may lie among the chips, but never under the search field.
+        const bottom = Math.min(
+          PIN_ROOM.bottom + sheet * growth,
+          height - insets.top - COVERED.field * growth - PIN_ROOM.top,
+        );
+        const top = Math.min(margins.top, height - bottom);
         const target = cameraClearing(from, [pin], {
           ...PIN_ROOM,
           top,

@@ -3,7 +3,11 @@ import { BlankState } from '@/components/feedback/BlankState';
 import { Pending } from '@/components/feedback/Pending';
 import { ActionButton } from '@/components/forms/ActionButton';
 import { Column } from '@/components/layout/Stack';
-import { usePlacesIn, usePlacesInAhead } from '@/hooks/map/usePins';
+import {
+  usePinKinds,
+  usePlacesIn,
+  usePlacesInAhead,
+} from '@/hooks/map/usePins';
 import { useIsWide } from '@/theme';
 import type { Bounds } from '@/types/geo';
 import type { Pin, PinFilter } from '@/types/pins';
@@ -25,16 +29,20 @@ export const useAreaPlacesAhead = (area: AreaPlacesProps | null) =>
 export function AreaPlaces({ bounds, filter, onOpen }: AreaPlacesProps) {
   const [limit, setLimit] = useState(FIRST_FEW[useIsWide() ? 'side' : 'sheet']);
   const query = usePlacesIn({ filter, bounds }, limit + 1);
+  const kinds = usePinKinds();
   if (!query.data) {
     return <Pending query={query} />;
   }
   if (!query.data.length) {
+    // An empty journal says why on the map itself.
     return (
-      <BlankState
-        icon="map"
-        title="No places here"
-        message="Move the map or zoom out."
-      />
+      (kinds?.hasRated || kinds?.hasWishes) && (
+        <BlankState
+          icon="map"
+          title="No places here"
+          message="Move the map or zoom out."
+        />
+      )
     );
   }
   return (

@@ -15,7 +15,7 @@ import { useTags } from '@/hooks/tags/useTags';
 import { filtersPins } from '@/rules/places/listing';
 import { locationAccessAtom } from '@/store/atoms/location';
 import { pinFilterAtom } from '@/store/atoms/map';
-import { CONTROL_HEIGHT, GAP, LIFT, TYPE } from '@/theme';
+import { CONTROL_HEIGHT, GAP, LIFT, TYPE, useHasLargeText } from '@/theme';
 import { EmptyJournal } from '../entries/journal/EmptyJournal';
 import { TipOfferNotice } from '../tips/TipOffer';
 import { MapChips } from './MapChips';
@@ -33,6 +33,7 @@ export function MapOverlay({ map, quiet }: MapOverlayProps) {
   const fieldHeight =
     CONTROL_HEIGHT +
     TYPE.label.lineHeight * Math.max(0, useWindowDimensions().fontScale - 1);
+  const large = useHasLargeText();
   const { card } = useCardStyles();
   const filter = useAtomValue(pinFilterAtom);
   const kinds = usePinKinds();
@@ -48,7 +49,7 @@ export function MapOverlay({ map, quiet }: MapOverlayProps) {
         styles.overlay,
         { top: top + GAP.sm + fieldHeight + GAP.xs, right },
       ]}>
-      {kinds && !isEmpty && (
+      {kinds && !isEmpty && !(quiet && large) && (
         <MapChips
           applyFilter={map.applyFilter}
           tonightOrigin={map.tonightOrigin}

@@ -6,6 +6,7 @@ import { Corner } from '@/components/layout/Corner';
 import { Inert } from '@/components/layout/Inert';
 import { Page } from '@/components/layout/Page';
 import { SplitView } from '@/components/layout/SplitView';
+import { inheritFocus } from '@/components/modals/useFocusReturn';
 import { IconButton } from '@/components/ui/IconButton';
 import { notePress } from '@/components/ui/lastPressed';
 import { useHomeMap } from '@/hooks/map/useHomeMap';
@@ -15,6 +16,7 @@ import { cameraAt, viewBounds } from '@/rules/map/viewport';
 import { pinChoice } from '@/rules/places/placeIdentity';
 import { mapByAreaAtom, NO_PIN_FILTER, pinFilterAtom } from '@/store/atoms/map';
 import { useIsWide } from '@/theme';
+import type { Point } from '@/types/geo';
 import type { PlaceChoice } from '@/types/journal';
 import type { Pin } from '@/types/pins';
 import type { PlaceSuggestion } from '@/types/venues';
@@ -29,6 +31,7 @@ import { PinSheet } from './PinSheet';
 import { VenueSheet } from './VenueSheet';
 
 const FOUND_ZOOM = 17;
+const WISH_SHEET_HEIGHT = 520;
 
 export function MapScreen() {
   const map = useHomeMap();
@@ -50,9 +53,11 @@ export function MapScreen() {
     map.showAboveSheet(pin, zoom);
   }
 
-  function startWish(place: PlaceChoice) {
+  function dropWish(point: Point) {
     notePress(() => map.handle.current?.focus());
-    setWish(place);
+    deselect();
+    setWish(pinChoice(point));
+    map.showAboveSheet(point, undefined, WISH_SHEET_HEIGHT);
   }
 
   function closeSheet() {
@@ -73,6 +78,10 @@ export function MapScreen() {
     onOpen: open,
   };
 
+  const dropped = wish
+    ? { ...wish, id: 'dropped', name: 'New pin' }
+    : undefined;
+
   const main = (
     <View style={StyleSheet.absoluteFill} {...map.frame}>
       <Inert when={searching}>
@@ -81,11 +90,11 @@ export function MapScreen() {
             map={map}
             viewport={map.viewport}
             filter={filter}
-            selected={selected}
+            selected={selected ?? dropped}
             byArea={byArea && !selected}
             onOpen={open}
             onPress={deselect}
-            onLongPress={point => startWish(pinChoice(point))}
+            onLongPress={dropWish}
           />
         )}
         <MapOverlay map={map} quiet={!!selected} />
@@ -103,7 +112,7 @@ export function MapScreen() {
         {selected?.venue && (
           <VenueSheet
             venue={selected.venue}
-            onWish={startWish}
+            onWish={setWish}
             onClose={closeSheet}
           />
         )}
@@ -126,8 +135,9 @@ export function MapScreen() {
       {wish && (
         <WishSheet
           place={wish}
-          onClose={() => {
-            setWish(null);
+          onClose={() => setWish(null)}
+          onSaved={() => {
+            inheritFocus(() => map.handle.current?.focus());
             deselect();
           }}
         />

@@ -24,6 +24,13 @@ interface MapSearchProps extends Omit<MapResultsProps, 'text' | 'onDone'> {
   onLeave(): void;
 }
 
+function hintFor(room: number): string {
+  if (room < 240) {
+    return 'Search';
+  }
+  return room < 360 ? 'Place, food or city' : 'Search places, food or a city';
+}
+
 /** The field that floats over the map. While it is in use, its results cover the map. */
 export function MapSearch({
   active,
@@ -75,11 +82,7 @@ export function MapSearch({
             ref={field}
             floating
             label="Search the map"
-            placeholder={
-              width / fontScale < 360
-                ? 'Place, food or city'
-                : 'Search places, food or a city'
-            }
+            placeholder={hintFor(width / fontScale)}
             value={text}
             onFocus={() => onActive(true)}
             onChangeText={setText}

@@ -18,10 +18,15 @@ import { NearbyChips } from './NearbyChips';
 interface WishSheetProps {
   place: PlaceChoice;
   onClose(): void;
+  onSaved?(): void;
 }
 
 /** Saves a place as one to try. A dropped pin is offered the places around it. */
-export function WishSheet({ place: offered, onClose }: WishSheetProps) {
+export function WishSheet({
+  place: offered,
+  onClose,
+  onSaved,
+}: WishSheetProps) {
   const { wish } = usePlaceActions();
   const confirmPin = useSameSpotQuestion();
   const [place, setPlace] = useState(offered);
@@ -37,12 +42,22 @@ export function WishSheet({ place: offered, onClose }: WishSheetProps) {
       ? await confirmPin({ ...place, name: values.name })
       : place;
     if (choice && (await wish(choice, finishNotesAndTags(values)))) {
+      onSaved?.();
       onClose();
     }
   });
 
   return (
-    <Sheet title="Want to try" onClose={cancel}>
+    <Sheet
+      title="Want to try"
+      onClose={cancel}
+      footer={
+        <ActionButton
+          text="Save"
+          busy={form.formState.isSubmitting}
+          onPress={save}
+        />
+      }>
       <FormProvider {...form}>
         {isDroppedPin(place) ? (
           <FormTextField
@@ -70,11 +85,6 @@ export function WishSheet({ place: offered, onClose }: WishSheetProps) {
         )}
         <NotesField placeholder="Who told you about it, and what to order" />
         <TagsField />
-        <ActionButton
-          text="Save"
-          busy={form.formState.isSubmitting}
-          onPress={save}
-        />
       </FormProvider>
     </Sheet>
   );

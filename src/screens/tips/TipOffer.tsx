@@ -62,7 +62,7 @@ export function TipOfferNotice() {
     offer && (
       <>
         <MapNotice
-          text={`Your tip “${offer.tip.name}” may be nearby`}
+          text={`Maybe nearby: your tip “${offer.tip.name}”`}
           action={{ text: 'Check', onPress: () => setOpen(true) }}
         />
         {open && (
