@@ -1,16 +1,21 @@
 import { DAY } from '@/constants/time';
 import { countPending } from '@/db/sync/outbox';
 import { findPlace } from '@/db/places/places';
-import { readRecord } from '@/db/records';
+import { findEntry } from '@/db/entries';
+import { readRecord, recordsWhere } from '@/db/records';
+import { clause } from '@/db/sql';
+import { pinChoice } from '@/rules/places/placeIdentity';
 import { NO_FILTER } from '@/rules/search/entryFilter';
 import { deleteEntry } from '@/services/entries/deleteEntry';
 import { changePlace } from '@/services/places/editPlace';
 import { purgeExpired } from '@/services/purge';
 import { findPlaces } from '@/services/search/findPlaces';
 import { turnSyncOff, turnSyncOn } from '@/services/sync/controls';
+import { mergeRecords } from '@/services/sync/merge';
 import { logDish } from '../support/core';
 import {
   dishesOn,
+  editEntry,
   openDevice,
   openPair,
   placeIdOf,
@@ -146,4 +151,24 @@ test('a purged place keeps its content for as long as an entry there can be rest
   });
   await purgeAfter(b, 10 * DAY);
   expect(await storedText(b)).not.toMatch(/bifana|tasca/i);
+});
+
+test('an entry that was moved while it lay deleted has its new place when an edit brings it back', async () => {
+  const { a, b } = await openPair();
+  const { id } = await logDish(a);
+  await syncInTurn(a, b);
+  const version = async (core, key) =>
+    (await recordsWhere(core.journal, clause('id = ?', key)))[0];
+  const merge = (records, copies) =>
+    b.journal.write(writer => mergeRecords(writer, records, copies));
+  const first = await version(b, id);
+  a.device.clock.advance(1000);
+  await editEntry(a, id, { place: pinChoice({ lat: 1, lng: 1 }, 'The stall') });
+  const moved = await version(a, id);
+  const updatedAt = moved.updatedAt + 1;
+
+  await merge([{ type: 'entry', id, updatedAt, deleted: true }]);
+  await merge([moved], [await version(a, moved.placeId)]);
+  await merge([{ ...first, updatedAt: updatedAt + 1 }]);
+  expect((await findEntry(b.journal, id))?.place.name).toBe('The stall');
 });

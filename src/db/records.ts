@@ -78,7 +78,7 @@ export function upsertRecords(
     db,
     `INSERT INTO records VALUES ? ON CONFLICT DO UPDATE SET
        deletedAt = iif(deleted AND excluded.deleted AND updatedAt = excluded.updatedAt,
-         deletedAt, excluded.deletedAt),
+         coalesce(deletedAt, excluded.deletedAt), excluded.deletedAt),
        (updatedAt, deleted, ownerId, targetId, folded, body) =
        (excluded.updatedAt, excluded.deleted, excluded.ownerId, excluded.targetId,
         excluded.folded, excluded.body)`,

@@ -5,7 +5,7 @@ import type { Writer } from '@/db/writer';
 import { withExistence } from '@/rules/records/edits';
 import { mergeVersions } from '@/rules/records/merge';
 import { referencesOf } from '@/rules/records/registry';
-import { unseenTexts } from '@/rules/records/typedText';
+import { textIn, unseenTexts } from '@/rules/records/typedText';
 import { hasContent, keyOf, travelForm } from '@/rules/versions';
 import type { AnyRecord } from '@/types/records';
 import type { ReplacedText } from '@/types/sync';
@@ -31,7 +31,7 @@ const placesAtStake = (record: AnyRecord): string[] =>
 async function remakePlaces(
   writer: Writer,
   ids: Set<string>,
-  sources: readonly AnyRecord[],
+  copies: Map<string, AnyRecord>,
 ) {
   const needed = ids.size ? await neededPlaceIds(writer, ids) : [];
   if (!needed.length) {
@@ -39,11 +39,6 @@ async function remakePlaces(
   }
   const keys = needed.map(id => ({ type: 'place', id }));
   const markers = await storedVersions(writer, keys);
-  const copies = new Map(
-    sources
-      .filter(source => source.type === 'place' && hasContent(source))
-      .map(copy => [copy.id, copy]),
-  );
   const places = keys.flatMap(key => {
     const marker = markers.get(keyOf(key));
     const copy = copies.get(key.id);
@@ -56,6 +51,28 @@ async function remakePlaces(
   });
   await writer.store(places);
   return places;
+}
+
+/** A deleted entry that has its content may yet come back, so its place's copy is kept. Gives the places that are new. */
+async function keepCopies(
+  writer: Writer,
+  changed: readonly AnyRecord[],
+  copies: Map<string, AnyRecord>,
+) {
+  const ids = changed.flatMap(record =>
+    record.type === 'entry' && record.deleted ? textIn(record, 'placeId') : [],
+  );
+  const wanted = [...new Set(ids)].flatMap(id => copies.get(id) ?? []);
+  const stored = await storedVersions(writer, wanted);
+  const places = wanted.flatMap(copy => {
+    const ours = stored.get(keyOf(copy));
+    if (!ours) {
+      return copy;
+    }
+    return hasContent(ours) ? [] : mergeVersions(ours, copy).record;
+  });
+  await writer.store(places);
+  return places.filter(place => !place.deleted);
 }
 
 /**
@@ -104,11 +121,19 @@ export async function mergeRecords(
   await writer.store([...changed.values()]);
   await keepReplacedTexts(writer, replaced, { seen: false });
   const stored = [...gainedKeys].flatMap(key => changed.get(key) ?? []);
-  const remade = await remakePlaces(
-    writer,
-    new Set(stored.flatMap(placesAtStake)),
-    [...placeCopies, ...records],
+  const copies = new Map(
+    [...placeCopies, ...records]
+      .filter(source => source.type === 'place' && hasContent(source))
+      .map(copy => [copy.id, copy]),
   );
+  const remade = [
+    ...(await remakePlaces(
+      writer,
+      new Set(stored.flatMap(placesAtStake)),
+      copies,
+    )),
+    ...(await keepCopies(writer, [...changed.values()], copies)),
+  ];
   const met = [
     ...changed.values(),
     ...replaced.flatMap(text => before.get(keyOf(text)) ?? []),
