@@ -1,6 +1,16 @@
 import { expect, test } from './support/app';
 import { holdPictures, photoFile, shownWidths } from './support/photos';
 
+/** The suggestion shows that the draft has been written. */
+async function typeAndKill(app) {
+  await app.field('Dish name').fill('Bacalha');
+  await app
+    .button(/^Bacalhau/)
+    .first()
+    .waitFor();
+  await app.page.reload();
+}
+
 test('leaving asks first, and a kept draft waits in the Journal without a pin', async ({
   app,
 }) => {
@@ -47,31 +57,16 @@ test('a draft and its photos come back after the app is killed', async ({
   await app.button('Add entry').click();
   await app.pick(app.button('Take photo'), [await photoFile({ width: 800 })]);
   await app.button(/^Photo 1/).waitFor();
-  await app.field('Dish name').fill('Bacalha');
-  await app
-    .button(/^Bacalhau/)
-    .first()
-    .waitFor();
-
-  await page.reload();
+  await typeAndKill(app);
   await expect(app.field('Dish name')).toHaveValue('Bacalha');
   await expect.poll(() => shownWidths(page)).toEqual([800]);
 });
 
-test('an edit that outlives the app ends on its entry', async ({
-  app,
-  page,
-}) => {
+test('an edit that outlives the app ends on its entry', async ({ app }) => {
   await app.open();
   await app.logDish({ dish: 'Soup' });
   await app.button('Edit').click();
-  await app.field('Dish name').fill('Bacalha');
-  await app
-    .button(/^Bacalhau/)
-    .first()
-    .waitFor();
-
-  await page.reload();
+  await typeAndKill(app);
   await app.button('Save').click();
   await expect(app.heading('Bacalha')).toBeVisible();
   await app.button('Back').click();

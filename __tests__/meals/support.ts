@@ -27,6 +27,9 @@ export const venueAt = (name, point) => ({
   externalId: `test:${name}`,
 });
 
+export const ramenBar = venueAt('Ramen bar', stepped(34));
+export const chosen = place => ({ place, placeSetBy: 'user' });
+
 export const placeNames = async core =>
   (await selectPlaces(core.journal, clause('TRUE'))).map(place => place.name);
 

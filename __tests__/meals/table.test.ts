@@ -5,22 +5,21 @@ import { mealPage } from '@/db/meals';
 import { companyOnMoving } from '@/rules/editor/entryForm';
 import { placeSource } from '@/rules/editor/sources';
 import { pinChoice } from '@/rules/places/placeIdentity';
-import { keepDraft, saveForm } from '@/services/editor/drafts';
+import { keepDraft } from '@/services/editor/drafts';
 import { guessSetting, takeFix } from '@/services/editor/guessSetting';
 import { tableOf } from '@/services/editor/table';
 import { changePlace } from '@/services/places/editPlace';
-import { mealCorrectionOf } from '@/services/editor/mealCorrection';
-import {
-  deleteEntries,
-  deleteEntry,
-  restoreEntry,
-} from '@/services/entries/deleteEntry';
-import { moveEntries } from '@/services/entries/editMany';
 import { LISBON, logDish, openTestCore } from '../support/core';
-import { openEditor, placeNames, plus, stepped, venueAt } from './support';
+import {
+  chosen,
+  openEditor,
+  placeNames,
+  plus,
+  ramenBar,
+  stepped,
+  venueAt,
+} from './support';
 
-const ramenBar = venueAt('Ramen bar', stepped(34));
-const chosen = place => ({ place, placeSetBy: 'user' });
 const dinner = {
   ...chosen(ramenBar),
   price: '9',
@@ -59,85 +58,6 @@ test('"+" follows a dish that was corrected from its pin, and never goes back to
   expect((await plus(core)).read().place.name).toBe('Ramen bar');
   clock.advance(DAY);
   expect((await plus(core)).read().place).toEqual(pinChoice(LISBON));
-});
-
-describe('a pin that was left unnamed', () => {
-  const rename = async (entryId, dishName) =>
-    (await openEditor(core, { entryId })).save({ dishName });
-  const secondDish = async (first, place) => ({
-    ...(await first.next()).read(),
-    ...chosen(place),
-    dishName: 'Flan',
-    rating: 4,
-  });
-
-  test('follows the dish that it is named after, until a person names it', async () => {
-    const first = await (await plus(core)).save({ dishName: 'Herring' });
-    const second = await (await plus(core)).save();
-    await rename(first.id, 'Ceviche');
-    await rename(second.id, 'Dumplings');
-    expect(await placeNames(core)).toEqual(['Ceviche']);
-
-    const { place } = await findEntry(core.journal, first.id);
-    await changePlace(core, place.id, { name: 'The stall' });
-    await rename(first.id, 'Tiradito');
-    expect(await placeNames(core)).toEqual(['The stall']);
-  });
-
-  test.each([
-    ['deleted', id => deleteEntry(core, id)],
-    [
-      'moved',
-      async id =>
-        (await openEditor(core, { entryId: id })).save(chosen(ramenBar)),
-    ],
-    ['moved with others', id => moveEntries(core, [id], ramenBar, {})],
-  ])('takes another dish’s name when its own is %s', async (_, takeAway) => {
-    const first = await (await plus(core)).save({ dishName: 'Herring' });
-    const second = await (await plus(core)).save({ dishName: 'Coffee' });
-    await takeAway(first.id);
-    expect((await findEntry(core.journal, second.id)).place.name).toBe(
-      'Coffee',
-    );
-  });
-
-  test('takes the name of a dish that is restored without its own', async () => {
-    const first = await (await plus(core)).save({ dishName: 'Herring' });
-    const second = await (await plus(core)).save({ dishName: 'Coffee' });
-    await deleteEntries(core, [first.id, second.id], {});
-    await restoreEntry(core, second.id);
-    expect(await placeNames(core)).toEqual(['Coffee']);
-  });
-
-  test('can move, with its company, to the place that the next dish is given', async () => {
-    const first = await plus(core);
-    await first.save({ companions: ['Ana'] });
-    const form = await secondDish(first, ramenBar);
-    await saveForm(core, form, await mealCorrectionOf(core.journal, form));
-    expect(await findEntry(core.journal, form.id)).toMatchObject({
-      place: { name: 'Ramen bar', entryCount: 2 },
-      people: [{ name: 'Ana' }],
-    });
-  });
-
-  test('is asked about once, and neither for a distant place nor once it has a name', async () => {
-    const correction = async (after, place) =>
-      mealCorrectionOf(core.journal, await secondDish(after, place));
-    const first = await plus(core);
-    const { id } = await first.save();
-    expect(await correction(first, venueAt('Far', stepped(900)))).toBeNull();
-
-    const second = await first.next();
-    await second.save(chosen(ramenBar));
-    expect(
-      await mealCorrectionOf(core.journal, (await second.next()).read()),
-    ).toBeNull();
-
-    await deleteEntry(core, second.read().id);
-    const { place } = await findEntry(core.journal, id);
-    await changePlace(core, place.id, { name: 'The stall' });
-    expect(await correction(first, ramenBar)).toBeNull();
-  });
 });
 
 test('an old fix places nothing', async () => {

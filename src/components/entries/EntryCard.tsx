@@ -44,7 +44,7 @@ export const EntryCard = memo(function SplitCard(props: EntryCardProps) {
   const { entry, thumbnailUri, distance, ticked } = props;
   const card = useCardStyles();
   const large = useHasLargeText();
-  const lines = large ? 2 : 1;
+  const lines = large || entry.place.latinName ? 2 : 1;
   const { name, city } = entry.place;
   const subtitle = dotted(
     placeLabel(entry.place),

@@ -119,3 +119,6 @@ export function cameraFitting(
   );
   return cameraClearing({ camera, size }, points, margins);
 }
+
+/** Places that still share a marker then cannot be parted. */
+export const isFullyZoomed = (zoom: number): boolean => zoom > MAX_ZOOM - 0.5;

@@ -8,7 +8,7 @@ import { useRoughPosition } from '@/hooks/usePosition';
 import { usePinGroups } from '@/hooks/map/usePins';
 import { cornersOf, metresBetween } from '@/rules/geo';
 import { namedMarkers } from '@/rules/map/captions';
-import { MAX_ZOOM } from '@/rules/map/viewport';
+import { isFullyZoomed, MAX_ZOOM } from '@/rules/map/viewport';
 import { usePalette } from '@/theme';
 import type { Bounds, Point } from '@/types/geo';
 import type { MapMarker } from '@/types/map';
@@ -73,7 +73,7 @@ export function PinMap({
     }
     const corners = cornersOf(group);
     return metresBetween(...corners) < ONE_SPOT_METRES ||
-      viewport.camera.zoom > MAX_ZOOM - 0.5
+      isFullyZoomed(viewport.camera.zoom)
       ? setSpot(group)
       : map.fit(corners, { maxZoom: MAX_ZOOM });
   }

@@ -5,7 +5,12 @@ import { useHostViews } from '@/hooks/useCore';
 import { useGo } from '@/hooks/useGo';
 import { cornersOf } from '@/rules/geo';
 import { groupMarker, groupOfOne, joinOverlapping } from '@/rules/map/clusters';
-import { cameraFitting, MAX_ZOOM, PIN_ROOM } from '@/rules/map/viewport';
+import {
+  cameraFitting,
+  isFullyZoomed,
+  MAX_ZOOM,
+  PIN_ROOM,
+} from '@/rules/map/viewport';
 import type { TripInFull } from '@/services/trips/readTrips';
 import { usePalette } from '@/theme';
 
@@ -33,7 +38,7 @@ export function TripMap({
 
   function press(placeId: string) {
     const group = groups.find(each => each.placeId === placeId);
-    return group && group.count > 1 && zoom < MAX_ZOOM - 0.5
+    return group && group.count > 1 && !isFullyZoomed(zoom)
       ? fit(cornersOf(group), { maxZoom: MAX_ZOOM })
       : go('Place', { placeId });
   }
