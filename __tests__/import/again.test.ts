@@ -3,7 +3,9 @@ import { deleteEntry } from '@/services/entries/deleteEntry';
 import { restoreImport } from '@/services/import/restoreImport';
 import { runImport } from '@/services/import/runImport';
 import { undoImport } from '@/services/import/undoImport';
+import { removePlaces } from '@/services/places/removePlaces';
 import { pinTip } from '@/services/tips/editTip';
+import { exportOf, restore } from '../archive/support';
 import { LISBON, openTestCore } from '../support/core';
 import { editEntry, openPair, syncInTurn } from '../sync/devices';
 import { AT_TASCA, MIXED, sheet } from './sheets';
@@ -14,6 +16,7 @@ import {
   fixture,
   idOf,
   importFile,
+  openWithVenues,
   outcomes,
   plan,
 } from './support';
@@ -180,6 +183,73 @@ describe('a corrected row', () => {
     expect(await entries()).toMatchObject([{ price: [28, 'EUR'] }]);
     await importFile(core, 'a.csv', sheet(ramen({ at: ',', price: 38 })));
     expect(await entries()).toMatchObject([{ price: [38, 'EUR'] }]);
+  });
+
+  describe.each([
+    ['with a pin', AT_TASCA],
+    ['waiting for one', ','],
+  ])('of an undone import, %s,', (_, at) => {
+    const prices = async () => {
+      const { tips } = await contents(core);
+      if (tips.length) {
+        await pinTip(core, await idOf(core, 'Tasca'), pinChoice(LISBON));
+      }
+      return (await entries()).map(entry => entry.price[0]);
+    };
+    const correct = () =>
+      importFile(core, 'a.csv', sheet(ramen({ at, price: 28 })));
+    let first;
+    beforeEach(async () => {
+      first = await importFile(core, 'a.csv', sheet(ramen({ at })));
+    });
+
+    test('is one meal when that import is restored', async () => {
+      await undoImport(core, first);
+      await correct();
+      await restoreImport(core, first);
+      expect(await prices()).toEqual([28]);
+    });
+
+    test('is one meal when a backup from before is restored', async () => {
+      const backup = (await exportOf(core)).uri;
+      await undoImport(core, first);
+      await correct();
+      await restore(core, backup);
+      expect(await prices()).toEqual([28]);
+    });
+  });
+
+  test('updates a meal that outlived the Undo of its import', async () => {
+    const first = await importFile(core, 'a.csv', sheet(ramen()));
+    await edit(core, 'entry', await idOf(core, 'Ramen'), { notes: 'Mine' });
+    await undoImport(core, first);
+    await importFile(core, 'a.csv', sheet(ramen({ price: 28 })));
+    expect(await entries()).toMatchObject([
+      { price: [28, 'EUR'], notes: 'Mine' },
+    ]);
+  });
+
+  test('starts unticked if its tip was removed, and is one meal once ticked', async () => {
+    const corrected = sheet(ramen({ at: ',', price: 28 }));
+    await importFile(core, 'a.csv', sheet(ramen({ at: ',' })));
+    await removePlaces(core, [await idOf(core, 'Tasca')], {});
+    const [{ id, wasDeleted }] = await plan(core, 'a.csv', corrected);
+    expect(wasDeleted).toBe(true);
+    await importFile(core, 'a.csv', corrected, {
+      ticks: new Map([[id, true]]),
+    });
+    await pinTip(core, await idOf(core, 'Tasca'), pinChoice(LISBON));
+    expect(await entries()).toMatchObject([{ price: [28, 'EUR'] }]);
+  });
+
+  test('names its town’s currency when a waiting meal is corrected back', async () => {
+    core = await openWithVenues([]);
+    const priced = price =>
+      `Name,Town,Rating,Price,Date\nLost,Lisbon,4,${price},2025-05-23`;
+    await importFile(core, 'a.csv', priced(18));
+    await importFile(core, 'a.csv', priced(28));
+    const [{ change }] = await plan(core, 'a.csv', priced(18));
+    expect(change.labels).toEqual(['The price was €28.00, and becomes €18.00']);
   });
 
   test('and its old wording, side by side, are two meals', async () => {

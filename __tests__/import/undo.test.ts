@@ -218,6 +218,18 @@ describe('what it removes', () => {
     ]);
   });
 
+  test('is counted as it stands, once some of it is back', async () => {
+    const counts = async () =>
+      (await listUndoneImports(core.journal))[0].undone;
+    const id = await importFile(core, 'a.csv', MIXED);
+    const [entryId] = await core.journal.column('SELECT id FROM entries');
+    await undoImport(core, id);
+    await restoreEntry(core, entryId);
+    expect(await counts()).toMatchObject({ entries: 1, wishes: 1, waiting: 1 });
+    await importFile(core, 'b.csv', MIXED);
+    expect(await counts()).toMatchObject({ entries: 0, wishes: 0, waiting: 0 });
+  });
+
   test('is erased after 30 days, with the import’s own records', async () => {
     const id = await importFile(core, 'secret.csv', MIXED);
     await undoImport(core, id);

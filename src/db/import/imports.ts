@@ -1,5 +1,9 @@
-import type { PastImport } from '@/types/importHistory';
-import type { JournalRecord } from '@/types/records';
+import type {
+  ImportCounts,
+  PastImport,
+  TakenBack,
+} from '@/types/importHistory';
+import type { JournalRecord, RecordType } from '@/types/records';
 import { forReading, recordsWhere } from '../records';
 import { clause, type Sql } from '../sql';
 
@@ -23,17 +27,39 @@ export async function listImports(db: Sql): Promise<PastImport[]> {
     .reverse();
 }
 
-/** The imports that were undone on this device and can still be brought back, newest first. */
+const takenBack = (list: keyof TakenBack, still: string) => `(
+  SELECT count(DISTINCT taken.value ->> 'id') FROM records part INDEXED BY records_by_owner, json_each(part.body, '$.takenBack.${list}') taken
+  WHERE part.ownerId = past.id AND part.type = 'importPart' AND ${still})`;
+
+const stillGone = (type: RecordType) =>
+  takenBack(
+    'records',
+    `taken.value ->> 'type' = '${type}'
+     AND (SELECT deleted FROM records gone WHERE gone.id = taken.value ->> 'id' AND gone.type = '${type}')`,
+  );
+
+const STILL_UNWISHED = takenBack(
+  'edits',
+  `taken.value ->> 'wasWish'
+   AND NOT EXISTS (SELECT 1 FROM places WHERE places.id = taken.value ->> 'id' AND wantToTry)`,
+);
+
+/** The imports that were undone on this device, newest first, with what each would now bring back. */
 export async function listUndoneImports(db: Sql) {
-  const rows = await db.all<{ body: string; deletedAt: number }>(
-    `SELECT body, deletedAt FROM records
+  const rows = await db.all<
+    { body: string; deletedAt: number } & Omit<ImportCounts, 'changed'>
+  >(
+    `SELECT body, deletedAt, ${stillGone('entry')} AS entries, ${stillGone('tip')} AS waiting, ${STILL_UNWISHED} AS wishes
+     FROM records past
      WHERE ${IMPORTS} AND deleted AND body ->> 'undone' IS NOT NULL ORDER BY deletedAt DESC`,
   );
-  return rows.flatMap(({ body, deletedAt }) => {
+  return rows.flatMap(({ body, deletedAt, ...counts }) => {
     const { id, fileName, undone } = JSON.parse(
       body,
     ) as JournalRecord<'import'>;
-    return undone ? { id, fileName, undone, deletedAt } : [];
+    return undone
+      ? { id, fileName, undone: { ...undone, ...counts }, deletedAt }
+      : [];
   });
 }
 

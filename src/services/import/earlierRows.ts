@@ -1,6 +1,6 @@
 import { mealsWithIds } from '@/db/import/lookups';
 import { storedVersions } from '@/db/records';
-import { importedId, mealKeyOf } from '@/rules/import/rowKeys';
+import { importedId, mealKeyOf, tipIdOf } from '@/rules/import/rowKeys';
 import { isTouchedByPerson } from '@/rules/records/stamps';
 import type { RowReceipt } from '@/types/importHistory';
 import type { PlannedRow } from '@/types/imports';
@@ -15,24 +15,28 @@ function repeat(planned: PlannedRow, earlier: RowReceipt) {
 }
 
 /** A removed entry's id is free only if the app alone has written it, as nothing else can be written over. */
-async function giveFreeIds(
-  planning: Planning,
-  rows: PlannedRow[],
-): Promise<void> {
-  const { core, history } = planning;
-  const ids = rows.map(({ entryId }) => entryId);
+async function takenIds({ core, history }: Planning, ids: string[]) {
   const stored = await storedVersions(
     core.journal,
     ids.map(id => ({ type: 'entry', id })),
   );
-  const used = new Set(
+  return new Set(
     [...stored.values()]
       .filter(entry => !entry.deleted || isTouchedByPerson(entry))
-      .map(idOf),
+      .map(idOf)
+      .concat(ids.filter(id => history.byEntry.has(id))),
   );
-  const clashing = rows.filter(
-    ({ entryId }) => used.has(entryId) || history.byEntry.has(entryId),
+}
+
+async function giveFreeIds(
+  planning: Planning,
+  rows: PlannedRow[],
+): Promise<void> {
+  const taken = await takenIds(
+    planning,
+    rows.map(({ entryId }) => entryId),
   );
+  const clashing = rows.filter(({ entryId }) => taken.has(entryId));
   if (clashing.length) {
     clashing.forEach(
       planned => (planned.entryId = importedId(planned.entryId, planned.spot)),
@@ -70,14 +74,7 @@ export async function findEarlierRows(
   await mapPaced(
     history.byKey.size ? rows : [],
     nthStretch(pace, 0, 2),
-    planned =>
-      claim(
-        planned,
-        receiptsOf(planned).filter(
-          ({ entryId, key }) =>
-            !entryId || history.byEntry.get(entryId)?.key === key,
-        ),
-      ),
+    planned => claim(planned, receiptsOf(planned).filter(history.isLatest)),
   );
   await inSteps(rows, nthStretch(pace, 1, 2), async step => {
     for (const planned of step.filter(({ earlier }) => !earlier)) {
@@ -116,36 +113,67 @@ export async function findEarlierRows(
 }
 
 /** A row corrects an earlier one when it alone has that one's place, dish and stated date, and no other earlier row does. */
-export async function findCorrectedRows(
-  { history, currentId }: Planning,
+async function pairCorrections(
+  { currentId }: Planning,
+  receipts: RowReceipt[],
   rows: PlannedRow[],
   pace: Pace,
 ) {
-  const repeated = new Set(rows.map(({ earlier }) => earlier?.entryId));
+  const repeated = new Set(rows.map(({ entryId }): unknown => entryId));
   /** Null where there are several. */
   const earlier = new Map<string, RowReceipt | null>();
-  await mapPaced(
-    [...history.byEntry.values()],
-    nthStretch(pace, 0, 2),
-    receipt => {
-      if (receipt.mealKey && !repeated.has(receipt.entryId)) {
-        const key = `${currentId(receipt)} ${receipt.mealKey}`;
-        earlier.set(key, earlier.has(key) ? null : receipt);
-      }
-    },
-  );
+  await mapPaced(receipts, nthStretch(pace, 0, 2), receipt => {
+    if (receipt.mealKey && !repeated.has(receipt.entryId)) {
+      const key = `${currentId(receipt)} ${receipt.mealKey}`;
+      earlier.set(key, earlier.has(key) ? null : receipt);
+    }
+  });
   const fresh = new Map<RowReceipt, PlannedRow | null>();
   await mapPaced(earlier.size ? rows : [], nthStretch(pace, 1, 2), planned => {
-    const placeId = planned.tipId ?? planned.place?.record.id;
+    const { tipId, place, spot, row } = planned;
+    const placeId = tipId ?? place?.record.id ?? tipIdOf(spot);
     const receipt =
-      !planned.earlier &&
-      placeId &&
-      earlier.get(`${placeId} ${mealKeyOf(planned.row)}`);
+      !planned.earlier && earlier.get(`${placeId} ${mealKeyOf(row)}`);
     if (receipt) {
       fresh.set(receipt, fresh.has(receipt) ? null : planned);
     }
   });
-  fresh.forEach((planned, receipt) => planned && repeat(planned, receipt));
+  return [...fresh].flatMap(([receipt, planned]) =>
+    planned ? { receipt, planned } : [],
+  );
+}
+
+export async function findCorrectedRows(
+  planning: Planning,
+  rows: PlannedRow[],
+  pace: Pace,
+) {
+  const { core, history } = planning;
+  const among = (receipts: Map<string, RowReceipt>, turn: number) =>
+    pairCorrections(
+      planning,
+      [...receipts.values()],
+      receipts.size ? rows : [],
+      nthStretch(pace, turn, 3),
+    );
+  for (const { planned, receipt } of await among(history.byEntry, 0)) {
+    repeat(planned, receipt);
+  }
+  // A meal that Undo took is made anew under its old id, so that it cannot come back beside itself.
+  const undone = await among(history.undone, 1);
+  await inSteps(undone, nthStretch(pace, 2, 3), async step => {
+    const ids = step.flatMap(({ receipt }) => receipt.entryId ?? []);
+    const spared = await mealsWithIds(core.journal, ids);
+    const taken = await takenIds(planning, ids);
+    for (const { planned, receipt } of step) {
+      const { entryId = '' } = receipt;
+      if (spared.has(entryId)) {
+        repeat(planned, receipt);
+      } else if (!taken.has(entryId)) {
+        planned.entryId = entryId;
+      }
+    }
+  });
 }
 
 /** Says of each row that was imported before whether it changes its meal. */

@@ -7,11 +7,12 @@ import { mapPaced, type Pace } from '@/utils/pace';
 
 export type ImportPart = JournalRecord<'importPart'>;
 
-/** Hands over the parts of the imports that stand, one at a time. Gives the stamps that format 1 imports left. */
+/** Hands over the imports' parts, one at a time. Gives the stamps that format 1 imports left. */
 export async function eachPart(
   db: Sql,
   pace: Pace,
   take: (part: ImportPart) => void,
+  takeUndone?: (part: ImportPart) => void,
 ) {
   const format1Stamps = new Map<string, number>();
   await mapPaced(await listParts(db), pace, async ({ id, isUndone }) => {
@@ -19,8 +20,8 @@ export async function eachPart(
     Object.entries(part?.format1Stamps ?? {}).forEach(stamp =>
       format1Stamps.set(...stamp),
     );
-    if (part && !isUndone) {
-      take(part);
+    if (part) {
+      (isUndone ? takeUndone : take)?.(part);
     }
   });
   return format1Stamps;
@@ -48,7 +49,9 @@ export async function readHistory(db: Sql, pace: Pace) {
   /** The latest for each meal. */
   const byEntry = new Map<string, RowReceipt>();
   const lists = new Map<string, Set<string>>();
-  const format1Stamps = await eachPart(db, pace, ({ rows }) => {
+  /** The same, from imports that were undone and may yet come back. */
+  const undone = new Map<string, RowReceipt>();
+  function take({ rows }: ImportPart) {
     for (const receipt of rows) {
       const { key, placeKey, mapKey, entryId, town, list } = receipt;
       file(
@@ -66,6 +69,13 @@ export async function readHistory(db: Sql, pace: Pace) {
         lists.set(list, (lists.get(list) ?? new Set<string>()).add(placeKey));
       }
     }
-  });
-  return { byKey, byPlace, byEntry, lists, format1Stamps };
+  }
+  const format1Stamps = await eachPart(db, pace, take, ({ rows }) =>
+    rows.forEach(each => each.entryId && undone.set(each.entryId, each)),
+  );
+  byEntry.forEach((_, entryId) => undone.delete(entryId));
+  /** Whether no later import has corrected its meal. */
+  const isLatest = ({ entryId, key }: RowReceipt) =>
+    !entryId || byEntry.get(entryId)?.key === key;
+  return { byKey, byPlace, byEntry, undone, isLatest, lists, format1Stamps };
 }

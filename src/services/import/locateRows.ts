@@ -157,7 +157,7 @@ export async function locateRows(
   rows: readonly PlannedRow[],
   pace: Pace,
 ) {
-  const { places } = planning;
+  const { places, history } = planning;
   const guess = createGuesser(planning);
   const lacksPositions = rows.some(({ row }) => !row.point);
   const byMapKey = new Map<string | undefined, ImportPlace>();
@@ -186,7 +186,10 @@ export async function locateRows(
       }
       return { place, tipId };
     }
-    const isKnown = same.every(each => each.earlier && !each.wasDeleted);
+    const isKnown = same.every(
+      ({ earlier, wasDeleted }) =>
+        earlier && !wasDeleted && history.isLatest(earlier),
+    );
     if (isKnown && !(tipId && isTownNew)) {
       return { tipId };
     }
