@@ -66,6 +66,21 @@ test('a tip makes no place, even beside a venue of its name, and saving it twice
   await expectViewsToEqualRebuild(core);
 });
 
+test('a removed tip that is saved again comes back, and neither Restore nor Undo then doubles or rewinds it', async () => {
+  const core = await openWorld([]);
+  const id = await addTip(core, 'Ramiro', {
+    notes: 'Prawns',
+    tagNames: ['fish'],
+  });
+  const removal = await removePlaces(core, [id], {});
+  await addTip(core, 'ramiro', { notes: 'Go early' });
+  expect(await deletedTips(core.journal)).toEqual([]);
+  await removal.undo({});
+  expect(await rowsOf(core, { shelf: 'wish' })).toEqual(['# Tips 1', 'Ramiro']);
+  expect((await findTip(core.journal, id)).notes).toBe('Prawns\n\nGo early');
+  expect(await tagsOfTips(core.journal, [id])).toHaveLength(1);
+});
+
 test('a venue of that name is offered when it is near, unless the tip is for another town or it was turned down', async () => {
   const ramiro = venue('Cervejaria Ramiro', north(200));
   const core = await openWorld([venue('Ramiro Shoes'), ramiro]);

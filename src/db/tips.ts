@@ -79,9 +79,9 @@ export const tagsOfTips = (db: Sql, ids: readonly string[]) =>
   );
 
 /** Those that a person removed, latest first. One that an import's Undo took comes back with that import. */
-export const deletedTips = (db: Sql, limit: number) =>
-  db.all<Pick<Tip, 'id' | 'name' | 'town'> & { deletedAt: number }>(
-    `SELECT id, deletedAt, body ->> 'name' AS name, body ->> 'town' AS town
+export const deletedTips = (db: Sql, limit = -1) =>
+  db.all<Pick<Tip, 'id' | 'name' | 'town' | 'link'> & { deletedAt: number }>(
+    `SELECT id, deletedAt, body ->> 'name' AS name, body ->> 'town' AS town, body ->> 'link' AS link
      FROM records INDEXED BY records_by_deletion
      WHERE deletedAt IS NOT NULL AND type = 'tip' AND body ->> 'name' IS NOT NULL AND body ->> 'placeId' IS NULL
        AND updatedAt >= ${FIRST_EDIT_STAMP}

@@ -6,21 +6,24 @@ import type { Core } from './core';
 /** What a bulk edit did to one batch. */
 export interface Step {
   changed: number;
-  undo(writer: Writer): Promise<unknown>;
+  /** Says whether all of it could be put back. */
+  undo(writer: Writer): Promise<boolean>;
 }
 
 export const asOneStep = (steps: Step[]): Step => ({
   changed: steps.reduce((sum, step) => sum + step.changed, 0),
   async undo(writer) {
+    let isWhole = true;
     for (const step of [...steps].reverse()) {
-      await step.undo(writer);
+      isWhole = (await step.undo(writer)) && isWhole;
     }
+    return isWhole;
   },
 });
 
 export interface BulkOutcome {
   changed: number;
-  undo(job: Job): Promise<void>;
+  undo(job: Job): Promise<boolean>;
 }
 
 /** As a subject, it has each record count as one pending change. */
@@ -44,14 +47,16 @@ export async function writeInBulk(
     changed: steps.reduce((sum, step) => sum + step.changed, 0),
     undo: undoing =>
       journal.write(async writer => {
-        await mapPaced(
+        const undone = await mapPaced(
           [...steps].reverse(),
           createPace(undoing),
           async step => {
-            await step.undo(writer);
+            const isWhole = await step.undo(writer);
             await writer.refreshViews();
+            return isWhole;
           },
         );
+        return undone.every(Boolean);
       }),
   };
 }

@@ -18,8 +18,10 @@ export function useBulkEdit(onDone?: () => void) {
         aftermath,
       },
       async undoing => {
-        await outcome.undo(undoing);
-        toast({ text: 'Undone' });
+        const isWhole = await outcome.undo(undoing);
+        toast({
+          text: isWhole ? 'Undone' : 'Undone, but for what has changed since',
+        });
       },
     );
 

@@ -31,7 +31,10 @@ export async function removeWithDrafts(
   await writer.remove(itself, entries);
   await removeDrafts(writer, gone);
   await renamePins(writer, entries);
-  return { changed: gone.length, undo: later => bringBack(later, gone) };
+  return {
+    changed: gone.length,
+    undo: async later => (await bringBack(later, gone)) === gone.length,
+  };
 }
 
 export async function deleteEntry({ journal }: Core, id: string) {
@@ -63,7 +66,7 @@ export const restoreEntries = async (core: Core, occasion: string, job: Job) =>
       await lookForPhotos(writer);
       return {
         changed: await bringBack(writer, ids),
-        undo: later => removeWithDrafts(later, ids),
+        undo: async later => !!(await removeWithDrafts(later, ids)),
       };
     },
   );

@@ -56,11 +56,17 @@ export async function changeEntries(
   );
   return {
     changed: made.size,
-    undo: later =>
-      changeEntries(later, [...made.keys()], entry => {
-        const edit = made.get(entry.id);
-        return edit && holds(entry, edit.changes) ? edit.before : undefined;
-      }),
+    async undo(later) {
+      const { changed } = await changeEntries(
+        later,
+        [...made.keys()],
+        entry => {
+          const edit = made.get(entry.id);
+          return edit && holds(entry, edit.changes) ? edit.before : undefined;
+        },
+      );
+      return changed === made.size;
+    },
   };
 }
 

@@ -1,4 +1,4 @@
-import { storedVersions } from '@/db/records';
+import { forReading, storedVersions } from '@/db/records';
 import { keepReplacedTexts } from '@/db/sync/replacedTexts';
 import { neededPlaceIds } from '@/db/sync/neededPlaces';
 import type { Writer } from '@/db/writer';
@@ -9,6 +9,7 @@ import { textIn, unseenTexts } from '@/rules/records/typedText';
 import { hasContent, keyOf, travelForm } from '@/rules/versions';
 import type { AnyRecord } from '@/types/records';
 import type { ReplacedText } from '@/types/sync';
+import { renamePins } from '../places/renamePins';
 import { followMerges } from './followMerges';
 import { remakeTags } from './remakeTags';
 import { reopenTips } from './reopenTips';
@@ -73,6 +74,20 @@ async function keepCopies(
   });
   await writer.store(places);
   return places.filter(place => !place.deleted);
+}
+
+/** The device that took a pin's dish away may not have known of the others there. */
+async function mendPinNames(
+  writer: Writer,
+  changed: readonly AnyRecord[],
+  before: ReadonlyMap<string, AnyRecord>,
+) {
+  const former = changed.flatMap(record => {
+    const ours = record.type === 'entry' && before.get(keyOf(record));
+    return ours && !ours.deleted ? forReading<'entry'>(ours) : [];
+  });
+  const pins = await renamePins(writer, former);
+  return (await storedVersions(writer, pins)).values();
 }
 
 /**
@@ -148,6 +163,7 @@ export async function mergeRecords(
     )),
     ...(await reopenTips(writer, met, before)),
     ...(await remakeTags(writer, met)),
+    ...(await mendPinNames(writer, [...changed.values()], before)),
   ];
   mended.forEach(record => unsent.set(keyOf(record), record));
   await writer.queue(null, [...unsent.values()]);

@@ -58,6 +58,8 @@ async function retagBatch(
         later,
         addIds.filter(tagId => !keys.has(tagId)),
       );
+      const standing = await tagRecordKeys(later);
+      return removed.every(link => standing.has(link.tagId));
     },
   };
 }

@@ -1,7 +1,7 @@
 import { findPlace } from '@/db/places/places';
 import { readRecord } from '@/db/records';
 import { passOfferedNotes } from '@/db/sync/replacedTexts';
-import { tagsOfTips, tipsWithKeys } from '@/db/tips';
+import { deletedTips, tagsOfTips, tipsWithKeys } from '@/db/tips';
 import type { Writer } from '@/db/writer';
 import { rebaseList } from '@/rules/records/rebase';
 import { isDroppedPin } from '@/rules/places/placeIdentity';
@@ -37,18 +37,28 @@ async function recordOf(writer: Writer, id: string) {
 const tagNamesOf = async (writer: Writer, id: string) =>
   (await tagsOfTips(writer, [id])).map(tag => tag.name);
 
-const identity = ({ name, town, link }: Omit<TipInput, 'tagNames'>) =>
+const identity = ({ name, town, link }: Pick<Tip, 'name' | 'town' | 'link'>) =>
   [foldText(name), foldText(town ?? ''), link].join('\n');
 
-/** Gives the tip's id. The same tip saved again adds its notes and tags to the first. */
+/** Gives the tip's id. The same tip saved again adds its notes and tags to the first, even from Recently deleted. */
 export const saveTip = ({ journal }: Core, { tagNames, ...fields }: TipInput) =>
   journal.write(async writer => {
     const namesakes = await tipsWithKeys(writer, [tipKey(fields.name)]);
-    const known = namesakes.find(tip => identity(tip) === identity(fields));
-    const tip = {
-      type: 'tip' as const,
-      ...(known ?? { ...fields, id: writer.newId(), createdAt: writer.now }),
-    };
+    const known = [...namesakes, ...(await deletedTips(writer))].find(
+      tip => identity(tip) === identity(fields),
+    );
+    const tip = known
+      ? await recordOf(writer, known.id)
+      : {
+          ...fields,
+          type: 'tip' as const,
+          id: writer.newId(),
+          createdAt: writer.now,
+        };
+    if (known) {
+      await writer.save(tip.id, [tip]);
+      await writer.refreshViews();
+    }
     const joined = joinRemarks(
       { notes: tip.notes, tagNames: await tagNamesOf(writer, tip.id) },
       { notes: fields.notes, tagNames },
