@@ -3,11 +3,7 @@ import { findEntry } from '@/db/entries';
 import { listPeople, listTags } from '@/db/tags';
 import { entryLine } from '@/rules/archive/entriesCsv';
 import { NO_FILTER } from '@/rules/search/entryFilter';
-import {
-  autosaveDraft,
-  followTagEdits,
-  keepDraft,
-} from '@/services/editor/drafts';
+import { followTagEdits, keepDraft } from '@/services/editor/drafts';
 import { matchingEntryIds } from '@/services/search/searchEntries';
 import { changeTag, deleteTag } from '@/services/tags/editTags';
 import { pause } from '@/utils/async';
@@ -126,7 +122,6 @@ describe('tags and people that are renamed, merged or deleted', () => {
   test('are followed by an editor that is open', async () => {
     const editor = await plus(core);
     editor.change({ ...chosen, keepsCompany: false });
-    await autosaveDraft(core, editor.read());
     followTagEdits(core, editor);
     await tidyUp();
     await pause(0);

@@ -77,6 +77,12 @@ export const currentTagKeys = (db: Sql, keys: readonly string[]) =>
     [listOf(keys)],
   );
 
+/** The tag or person that each live tag record shows as. */
+export const namesOfTagRecords = (db: Sql) =>
+  db.all<{ id: string; nameKey: string; name: string }>(
+    'SELECT id, nameKey, name FROM tag_aliases CROSS JOIN tags ON key = tagKey',
+  );
+
 /** Those of the tags that no entry takes from its place. */
 export const onEntriesAlone = async (db: Sql, keys: readonly string[]) =>
   keys.length

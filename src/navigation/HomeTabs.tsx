@@ -8,6 +8,7 @@ import { useRecoveryNews } from '@/hooks/recovery/useRecovery';
 import { useInterruptedDraft } from '@/hooks/editor/useDrafts';
 import { HostContext } from '@/hooks/useCore';
 import { MapScreen } from '@/screens/map/MapScreen';
+import { WishSheet } from '@/screens/places/WishSheet';
 import { SyncSheets } from '@/screens/sync/SyncSheets';
 import type { TabRoutes } from '@/types/routes';
 import { focusedOnly } from './FocusedOnly';
@@ -24,9 +25,14 @@ const tabBar = (props: BottomTabBarProps) => (
 );
 
 function News() {
-  useInterruptedDraft();
+  const wish = useInterruptedDraft();
   useRecoveryNews();
-  return <SyncSheets />;
+  return (
+    <>
+      <SyncSheets />
+      {wish && <WishSheet {...wish} />}
+    </>
+  );
 }
 
 /** The navigators mount while the journal opens, and their screens once it has. */

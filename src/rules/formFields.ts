@@ -12,7 +12,7 @@ export interface NotesAndTags {
   /** A tag that is typed but not yet added. Saving adds it. */
   tagText: string;
   /** What the form was opened on. */
-  original?: { notes: string } | null;
+  original?: { notes: string; tagNames: string[] } | null;
 }
 
 const upTo = (limit: number) =>

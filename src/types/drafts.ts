@@ -83,6 +83,18 @@ export interface Sitting {
  */
 export type DraftState = 'open' | 'kept' | 'roll';
 
+/** A place's or tip's form, with what it takes to open it. */
+export type PlaceFormTarget =
+  | { kind: 'edit' | 'note'; placeId: string }
+  | { kind: 'wish'; place: PlaceChoice }
+  | { kind: 'tip'; tipId?: string };
+
+/** What is typed in such a form. Only one is open at a time. */
+export interface PlaceDraft {
+  target: PlaceFormTarget;
+  values: object;
+}
+
 /** What a picked original says about itself. */
 export interface PhotoOrigin {
   time: MealTime | null;

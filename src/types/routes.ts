@@ -29,7 +29,7 @@ export type RootRoutes = {
   PhotoViewer: { entryId: string; photoId: string };
   RollReview: undefined;
   PlacePicker: undefined;
-  Place: { placeId: string };
+  Place: { placeId: string; sheet?: 'edit' | 'note' };
   Family: { familyKey: string };
   Insights: undefined;
   FigureEntries: { title: string; scope: EntryScope };
@@ -38,7 +38,7 @@ export type RootRoutes = {
   Tonight: { from?: TonightOrigin } | undefined;
   City: PlaceChoices;
   Tip: { tipId: string };
-  TipEditor: { tipId: string } | undefined;
+  TipEditor: { tipId?: string } | undefined;
   ExportList: ListToExport;
   Sync: undefined;
   Import: { paste?: boolean } | undefined;

@@ -7,18 +7,19 @@ import {
   type StringSchema,
 } from 'yup';
 import { NOTES_AND_TAGS, type NotesAndTags } from '@/rules/formFields';
+import type { PlaceFormTarget } from '@/types/drafts';
 import { DISCARD_QUESTION } from '../useDiscardGuard';
 import { useFeedback } from '../useFeedback';
+import { usePlaceDraft } from './usePlaceDraft';
 
-interface PlaceForm extends NotesAndTags {
-  name: string;
-}
+type PlaceValues = Pick<NotesAndTags, 'notes' | 'tagNames'> & { name: string };
 
 /** A place's name, notes and tags, with a way to close that asks before typing is lost. */
 export function usePlaceForm(
-  start: Omit<PlaceForm, 'tagText'>,
+  target: PlaceFormTarget,
+  start: PlaceValues,
   name: StringSchema,
-  close: () => void,
+  onClose: () => void,
   moreRules: ObjectShape = {},
 ) {
   const { confirm } = useFeedback();
@@ -27,11 +28,20 @@ export function usePlaceForm(
     ...moreRules,
     ...NOTES_AND_TAGS,
   });
-  const form = useForm<PlaceForm>({
+  const form = useForm<
+    PlaceValues & { tagText: string; original: PlaceValues }
+  >({
     defaultValues: { ...start, tagText: '', original: start },
     resolver: yupResolver(schema),
   });
   const { isDirty } = form.formState;
+
+  const dropDraft = usePlaceDraft(form, target);
+
+  function close() {
+    dropDraft();
+    onClose();
+  }
 
   async function cancel() {
     if (!isDirty || (await confirm(DISCARD_QUESTION))) {
@@ -39,5 +49,5 @@ export function usePlaceForm(
     }
   }
 
-  return { form, cancel };
+  return { form, close, cancel };
 }

@@ -13,6 +13,7 @@ import { choiceAtLink } from '@/services/tips/findTip';
 import { placeChoicesAtom } from '@/store/atoms/places';
 import type { PlaceSuggestion } from '@/types/venues';
 import { usePlaceActions } from '../places/usePlaceActions';
+import { usePlaceDraft } from '../places/usePlaceDraft';
 import { DISCARD_QUESTION } from '../useDiscardGuard';
 import { useSameSpotQuestion } from '../places/useSameSpotQuestion';
 import { useCore } from '../useCore';
@@ -45,8 +46,12 @@ export function useTipForm(opened?: SavedTip) {
     resolver: yupResolver(TIP_FORM as AnyObjectSchema),
   });
 
-  usePreventRemove(form.formState.isDirty, async ({ data }) => {
-    if (saved.current || (await confirm(DISCARD_QUESTION))) {
+  const { isDirty } = form.formState;
+  const dropDraft = usePlaceDraft(form, { kind: 'tip', tipId: original?.id });
+
+  usePreventRemove(true, async ({ data }) => {
+    if (saved.current || !isDirty || (await confirm(DISCARD_QUESTION))) {
+      dropDraft();
       navigation.dispatch(data.action);
     }
   });
@@ -54,7 +59,8 @@ export function useTipForm(opened?: SavedTip) {
   async function store({ point, ...tip }: ReturnType<typeof finishTip>) {
     const choice = point ? await choiceAtLink(core, tip.name, point) : venue;
     if (original) {
-      await changeTip(core, original.id, tip, original);
+      const seen = { ...original, ...form.getValues('original') };
+      await changeTip(core, original.id, tip, seen);
       return (
         !choice ||
         tip.link === original.link ||

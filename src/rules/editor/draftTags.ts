@@ -3,6 +3,9 @@ import type { TagKind } from '@/types/journal';
 import { nameKeyOf } from '../tags';
 import { withNames } from '../formFields';
 
+/** By its former name key, what each tag or person is called now, or null if deleted. */
+export type TagFates = ReadonlyMap<string, string | null>;
+
 type Named = Pick<EntryValues, 'tagNames' | 'companions'>;
 
 export const nameKeysIn = (form: EntryForm): string[] =>
@@ -11,23 +14,27 @@ export const nameKeysIn = (form: EntryForm): string[] =>
     ...companions.map(name => nameKeyOf(name, 'person')),
   ]);
 
-/** `fates` gives, by its former name key, what each tag or person is called now, or null if deleted. */
+export const currentNames = (
+  names: string[],
+  fates: TagFates,
+  kind: TagKind = 'tag',
+) =>
+  withNames(
+    [],
+    names.flatMap(name => {
+      const fate = fates.get(nameKeyOf(name, kind));
+      return fate === null ? [] : (fate ?? name);
+    }),
+  );
+
 export function withCurrentNames<Form extends EntryForm>(
   form: Form,
-  fates: Map<string, string | null>,
+  fates: TagFates,
 ): Form {
-  const follow = (names: string[], kind: TagKind) =>
-    withNames(
-      [],
-      names.flatMap(name => {
-        const fate = fates.get(nameKeyOf(name, kind));
-        return fate === null ? [] : (fate ?? name);
-      }),
-    );
   const renamed = <Values extends Named>(values: Values) => ({
     ...values,
-    tagNames: follow(values.tagNames, 'tag'),
-    companions: follow(values.companions, 'person'),
+    tagNames: currentNames(values.tagNames, fates),
+    companions: currentNames(values.companions, fates, 'person'),
   });
   return {
     ...renamed(form),

@@ -6,6 +6,7 @@ import { Sheet } from '@/components/modals/Sheet';
 import { usePlaceActions } from '@/hooks/places/usePlaceActions';
 import { usePlaceForm } from '@/hooks/places/usePlaceForm';
 import { finishNotesAndTags, requiredName } from '@/rules/formFields';
+import { NOTE_PROMPT } from '@/rules/places/notes';
 import { changedFacts, factRules, factsOf } from '@/rules/places/placeFacts';
 import { rebaseList } from '@/rules/records/rebase';
 import { tagKey } from '@/rules/tags';
@@ -30,22 +31,29 @@ export function EditPlaceSheet({ place, tags, onClose }: EditPlaceSheetProps) {
     tagNames: tags.map(tag => tag.name),
   };
   const [start] = useState(current);
-  const { form, cancel } = usePlaceForm(start, NAME, onClose, factRules(start));
+  const { form, close, cancel } = usePlaceForm(
+    { kind: 'edit', placeId: place.id },
+    start,
+    NAME,
+    onClose,
+    factRules(start),
+  );
 
   // Only what the user changed is saved, so that what sync brought meanwhile stays.
   const save = form.handleSubmit(async values => {
     const { notes, tagNames } = finishNotesAndTags(values);
+    const seen = { ...start, ...values.original };
     const changes = {
-      ...changedFacts(start, { ...start, ...values }),
-      ...(values.notes !== start.notes && { notes }),
-      tagNames: rebaseList(start.tagNames, tagNames, current.tagNames, tagKey),
+      ...changedFacts(seen, { ...seen, ...values }),
+      ...(values.notes !== seen.notes && { notes }),
+      tagNames: rebaseList(seen.tagNames, tagNames, current.tagNames, tagKey),
     };
     const original = {
-      ...('name' in changes && { name: start.name }),
-      ...('notes' in changes && { notes: start.notes }),
+      ...('name' in changes && { name: seen.name }),
+      ...('notes' in changes && { notes: seen.notes }),
     };
     if (await change(place, changes, original)) {
-      onClose();
+      close();
     }
   });
 
@@ -64,7 +72,7 @@ export function EditPlaceSheet({ place, tags, onClose }: EditPlaceSheetProps) {
             autoCapitalize="words"
           />
         )}
-        <NotesField placeholder="Opening days, how to book, where to sit" />
+        <NotesField placeholder={NOTE_PROMPT} />
         <TagsField />
         <PlaceFactFields start={start} />
       </FormProvider>

@@ -7,9 +7,10 @@ import { usePlacesNamed } from '@/hooks/places/usePlace';
 import { usePlaceActions } from '@/hooks/places/usePlaceActions';
 import type { Place, Tag } from '@/types/journal';
 import { EditPlaceSheet } from './EditPlaceSheet';
+import { NoteSheet } from './NoteSheet';
 import { PlaceRows } from './PlaceRows';
 
-export type PlaceSheet = 'menu' | 'edit' | 'merge';
+export type PlaceSheet = 'menu' | 'edit' | 'note' | 'merge';
 
 interface PlaceMenuProps {
   place: Place;
@@ -78,6 +79,7 @@ export function PlaceMenu({
       {sheet === 'edit' && (
         <EditPlaceSheet place={place} tags={tags} onClose={close} />
       )}
+      {sheet === 'note' && <NoteSheet place={place} onClose={close} />}
       {sheet === 'merge' && (
         <Sheet title="Choose the place to keep" onClose={close}>
           <MergeChoices

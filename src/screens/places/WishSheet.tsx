@@ -31,7 +31,8 @@ export function WishSheet({
   const confirmPin = useSameSpotQuestion();
   const [place, setPlace] = useState(offered);
   const saved = usePlace(place.placeId).data;
-  const { form, cancel } = usePlaceForm(
+  const { form, close, cancel } = usePlaceForm(
+    { kind: 'wish', place },
     { name: offered.name, notes: '', tagNames: [] },
     optionalName,
     onClose,
@@ -43,7 +44,7 @@ export function WishSheet({
       : place;
     if (choice && (await wish(choice, finishNotesAndTags(values)))) {
       onSaved?.();
-      onClose();
+      close();
     }
   });
 

@@ -8,11 +8,7 @@ import { TagToggles } from '@/components/tags/TagToggles';
 import { COUNTED, type RetagTarget, useRetag } from '@/hooks/tags/useRetag';
 import { useTags } from '@/hooks/tags/useTags';
 import { typedTagsProblem } from '@/rules/formFields';
-import {
-  type NameChoice,
-  nameOffers,
-  withTyped,
-} from '@/rules/editor/nameOffers';
+import { nameOffers, withTyped } from '@/rules/editor/nameOffers';
 import { dotted, grouped } from '@/utils/text';
 import { NameChooser } from './NameChooser';
 
@@ -35,8 +31,7 @@ export function RetagSheet(props: RetagSheetProps) {
 
 function Retagger({ onClose, ...target }: RetagSheetProps) {
   const known = useTags().data ?? [];
-  const { present, apply } = useRetag(target);
-  const [choice, setChoice] = useState<NameChoice>({ names: [], text: '' });
+  const { choice, setChoice, present, apply } = useRetag(target);
   const [removeKeys, setRemoveKeys] = useState<string[]>([]);
   if (!present.data) {
     return <Pending query={present} />;

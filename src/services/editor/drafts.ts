@@ -3,6 +3,7 @@ import { findDraft, putDraft, removeDraft } from '@/db/editor/drafts';
 import { findEntry } from '@/db/entries';
 import { findPlace } from '@/db/places/places';
 import { forgetOldSittings, noteSitting } from '@/db/editor/sittings';
+import { withCurrentNames } from '@/rules/editor/draftTags';
 import {
   blankForm,
   companyOf,
@@ -25,6 +26,7 @@ import type { Core } from '../core';
 import { learnFromEntry } from '../food/learning';
 import { removeUnusedPhotos } from '../photos/sweep';
 import { updatePreferences } from '../preferences';
+import { watchTagNames } from '../tags/followTags';
 import { currencyOfPrice } from './currency';
 import { correctMeal, type MealCorrection } from './mealCorrection';
 import { saveEntry } from '../entries/saveEntry';
@@ -115,20 +117,14 @@ export const autosaveDraft = ({ journal, device }: Core, form: EntryForm) =>
   );
 
 /** Has the open form follow tags and people that are renamed or deleted under it, as its draft does. */
-export function followTagEdits({ journal }: Core, form: OpenForm) {
-  async function follow() {
-    const draft = await findDraft(journal, form.read().id);
-    if (draft) {
-      const { tagNames, companions, original } = draft;
-      form.change({ tagNames, companions, original });
-    }
-  }
-  return journal.subscribe(({ topics }) => {
-    if (topics.has('tags')) {
-      follow().catch(logged('draft.followTags'));
-    }
+export const followTagEdits = (core: Core, form: OpenForm) =>
+  watchTagNames(core, fates => {
+    const { tagNames, companions, original } = withCurrentNames(
+      form.read(),
+      fates,
+    );
+    form.change({ tagNames, companions, original });
   });
-}
 
 export const keepDraft = ({ journal }: Core, form: EntryForm) =>
   journal.write(writer => putDraft(writer, form, 'kept', writer.now));

@@ -4,6 +4,7 @@ import type { Sql } from '@/db/sql';
 import { passOfferedNotes } from '@/db/sync/replacedTexts';
 import { tagsOfPlace } from '@/db/tags';
 import type { Writer } from '@/db/writer';
+import { editWithin, joinNotes } from '@/rules/places/notes';
 import { inheritedFacts } from '@/rules/places/samePlace';
 import { PLACE_MARKS } from '@/rules/records/place';
 import type { PlaceChoice } from '@/types/journal';
@@ -33,9 +34,14 @@ async function change(
   original?: Partial<PlaceFields>,
 ) {
   const place = await requirePlace(writer, id);
-  const edited = { ...place, ...fields };
+  const notes = editWithin(place.notes, original?.notes, fields.notes);
+  const edited = { ...place, ...fields, ...(notes !== null && { notes }) };
   await (original
-    ? writer.saveEdit<'place'>(id, edited, { ...place, ...original })
+    ? writer.saveEdit<'place'>(id, edited, {
+        ...place,
+        ...original,
+        ...(notes !== null && { notes: place.notes }),
+      })
     : writer.save(id, [edited]));
   if (tagNames) {
     await setTags(writer, place, tagNames);
@@ -58,9 +64,6 @@ async function remarksOf(writer: Writer, id: string): Promise<Remarks> {
     tagNames: (await tagsOfPlace(writer, id)).map(tag => tag.name),
   };
 }
-
-const joinNotes = (...notes: string[]) =>
-  [...new Set(notes)].filter(Boolean).join('\n\n');
 
 export const joinRemarks = (first: Remarks, second: Remarks): Remarks => ({
   notes: joinNotes(first.notes, second.notes),

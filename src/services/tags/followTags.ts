@@ -1,8 +1,10 @@
 import type { PrimitiveAtom } from 'jotai/vanilla';
-import { currentTagKeys } from '@/db/tags';
+import { currentTagKeys, namesOfTagRecords } from '@/db/tags';
+import type { TagFates } from '@/rules/editor/draftTags';
 import { pinFilterAtom } from '@/store/atoms/map';
 import { placeChoicesAtom } from '@/store/atoms/places';
 import { entryFilterAtom } from '@/store/atoms/search';
+import { latestOnly } from '@/utils/async';
 import { logged } from '@/utils/log';
 import type { Core } from '../core';
 
@@ -17,6 +19,28 @@ async function follow<Filter extends { tagKeys: string[] }>(
       filter.tagKeys === before ? { ...filter, tagKeys } : filter,
     );
   }
+}
+
+/** Tells an open form, which holds tags and people by name, of those that are renamed, merged or deleted under it. */
+export function watchTagNames(
+  { journal }: Core,
+  onFates: (fates: TagFates) => void,
+) {
+  let known: Awaited<ReturnType<typeof namesOfTagRecords>> = [];
+  async function compare() {
+    const now = await namesOfTagRecords(journal.reader(new Set()));
+    const names = new Map(now.map(tag => [tag.id, tag.name]));
+    const changed = known.filter(tag => names.get(tag.id) !== tag.name);
+    known = now;
+    if (changed.length) {
+      onFates(
+        new Map(changed.map(tag => [tag.nameKey, names.get(tag.id) ?? null])),
+      );
+    }
+  }
+  const look = latestOnly(() => compare().catch(logged('tags.watch')));
+  look();
+  return journal.subscribe(({ topics }) => topics.has('tags') && look());
 }
 
 /** Filters follow a tag that is merged, and let go of one that is deleted, here or on another device. */

@@ -22,19 +22,20 @@ import { PlaceWhereabouts } from './PlaceWhereabouts';
 
 interface PlaceDetailProps {
   placeId: string;
+  firstSheet?: PlaceSheet;
   /** Left out beside a list. */
   onBack?(): void;
 }
 
 const SECTIONS_IN_A_SCREEN = 2;
 
-export function PlaceDetail({ placeId, onBack }: PlaceDetailProps) {
+export function PlaceDetail({ placeId, firstSheet, onBack }: PlaceDetailProps) {
   const go = useGo();
   const { query, showMore } = usePlaceHistory(placeId);
   const { change } = usePlaceActions();
   const { full, thumbnail } = usePhotoUris();
   const short = useIsShort();
-  const [sheet, setSheet] = useState<PlaceSheet | null>(null);
+  const [sheet, setSheet] = useState(firstSheet ?? null);
 
   if (!query.data) {
     return (
@@ -89,7 +90,7 @@ export function PlaceDetail({ placeId, onBack }: PlaceDetailProps) {
       ]}
       footer={<PlaceButtons place={place} />}
       onBack={onBack}>
-      <PlaceSummary {...query.data} onEdit={() => setSheet('edit')} />
+      <PlaceSummary {...query.data} onEdit={setSheet} />
       <PlaceDishes
         dishes={dishes}
         atHome={place.isHome}
@@ -123,6 +124,7 @@ export function PlaceScreen({ navigation, route }: ScreenProps<'Place'>) {
     <PlaceDetail
       key={route.params.placeId}
       placeId={route.params.placeId}
+      firstSheet={route.params.sheet}
       onBack={navigation.goBack}
     />
   );

@@ -19,7 +19,7 @@ export function PlaceSummary({
   visits,
   usualBill,
   onEdit,
-}: PlaceHistory & { onEdit(): void }) {
+}: PlaceHistory & { onEdit(sheet: 'edit' | 'note'): void }) {
   const distanceTo = useDistanceLabel();
   return (
     <Column gap="md">
@@ -43,7 +43,7 @@ export function PlaceSummary({
           <Notice
             icon="map-pin"
             text="This pin is named after a dish."
-            action={{ text: 'Name it', onPress: onEdit }}
+            action={{ text: 'Name it', onPress: () => onEdit('edit') }}
           />
         )}
       {place.closed && (
@@ -77,7 +77,7 @@ export function PlaceSummary({
           ]}
         />
       )}
-      <PlaceNote place={place} />
+      <PlaceNote place={place} onEdit={() => onEdit('note')} />
       <ReplacedTexts recordId={place.id} />
       <TagLinks tags={tags} />
     </Column>
