@@ -6,9 +6,9 @@ import {
 import type { Core } from '@/services/core';
 import { type Reading, whenRead } from '@/services/queries/sharedQueries';
 import type { RootRoutes } from '@/types/routes';
-import { editorReadings } from './editor/useEditorStart';
+import { editReading } from './editor/useEditorStart';
 import { entryReading } from './entries/useEntry';
-import { deletedReadings } from './entries/useRecentlyDeleted';
+import { deletedReading } from './entries/useRecentlyDeleted';
 import { rankingReading } from './families/useRanking';
 import { insightsReading, yearReading } from './insights/useInsights';
 import { historyReading } from './places/usePlaceHistory';
@@ -33,11 +33,11 @@ const FIRST_READINGS: {
 } = {
   City: (choices, core) => cityReadings(core, choices),
   EntryDetail: ({ entryId }) => [entryReading(entryId)],
-  EntryEditor: target => editorReadings(target),
+  EntryEditor: target => (target?.entryId ? [editReading(target.entryId)] : []),
   Family: ({ familyKey }) => [rankingReading(familyKey)],
   Insights: () => [insightsReading(null)],
   Place: ({ placeId }) => [historyReading(placeId)],
-  RecentlyDeleted: () => deletedReadings(),
+  RecentlyDeleted: () => [deletedReading()],
   Tonight: (params, core) => [tonightReading(core, params?.from)],
   Year: ({ year }) => [yearReading(year)],
 };

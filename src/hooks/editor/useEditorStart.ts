@@ -13,12 +13,14 @@ import { logError } from '@/utils/log';
 import { useCore } from '../useCore';
 
 /** A new entry is never read ahead, since each needs an id and a time of its own. */
-export const editorReadings = (target?: EditorTarget) =>
-  target?.entryId ? [ofCore(startEditing, target)] : [];
+export const editReading = (entryId: string) =>
+  ofCore(startEditing, { entryId });
 
 function startAtHand(core: Core, target?: EditorTarget) {
-  const [reading] = editorReadings(target);
-  return target ? reading && alreadyRead(core, reading) : startBlank(core);
+  if (target?.entryId) {
+    return alreadyRead(core, editReading(target.entryId));
+  }
+  return target ? undefined : startBlank(core);
 }
 
 /** What the editor starts from. It is read once, so that a sync never resets the form. */

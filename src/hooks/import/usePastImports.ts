@@ -1,4 +1,4 @@
-import { listImports, listUndoneImports } from '@/db/import/imports';
+import { listImports } from '@/db/import/imports';
 import { restoreImport } from '@/services/import/restoreImport';
 import { undoImport } from '@/services/import/undoImport';
 import type { PastImport } from '@/types/importHistory';
@@ -47,7 +47,7 @@ export function usePastImports({ job, startAgain }: ImportFlow) {
   return { imports: useJournalQuery(listImports).data ?? [], undo };
 }
 
-export function useUndoneImports() {
+export function useImportRestoring() {
   const core = useCore();
   const job = useJob();
   const { toast } = useFeedback();
@@ -56,5 +56,5 @@ export function useUndoneImports() {
       await restoreImport(core, id, work);
       toast({ tone: 'success', text: 'Import restored' });
     });
-  return { imports: useJournalQuery(listUndoneImports).data, job, restore };
+  return { job, restore };
 }

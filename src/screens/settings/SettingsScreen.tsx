@@ -3,7 +3,9 @@ import { Group } from '@/components/layout/Group';
 import { Page } from '@/components/layout/Page';
 import { AppText } from '@/components/ui/AppText';
 import { ListRow } from '@/components/ui/ListRow';
+import { deletedReading } from '@/hooks/entries/useRecentlyDeleted';
 import { useGo } from '@/hooks/useGo';
+import { useReadAhead } from '@/hooks/useReadAhead';
 import { version } from '../../../package.json';
 import { BackupSection } from '../archive/BackupSection';
 import { EraseSection } from '../archive/EraseSection';
@@ -19,6 +21,7 @@ import { SyncSection } from '../sync/SyncSection';
 export function SettingsScreen() {
   const navigation = useNavigation();
   const go = useGo();
+  useReadAhead(deletedReading());
   return (
     <Page title="Settings">
       <SyncSection />

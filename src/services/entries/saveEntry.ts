@@ -80,19 +80,28 @@ export async function saveEntry(
     if (previous) {
       await renamePins(writer, [previous]);
     }
-    await setPhotos(
-      writer,
-      entry.id,
-      current
-        ? rebaseList(original.photos, photos, current.photos, photo => photo.id)
-        : photos,
-    );
-    await setTags(
-      writer,
-      record,
-      rebaseNames(original?.tagNames, tagNames, current?.tags),
-    );
-    if (companions) {
+    if (previous || photos.length) {
+      await setPhotos(
+        writer,
+        entry.id,
+        current
+          ? rebaseList(
+              original.photos,
+              photos,
+              current.photos,
+              photo => photo.id,
+            )
+          : photos,
+      );
+    }
+    if (previous || tagNames.length) {
+      await setTags(
+        writer,
+        record,
+        rebaseNames(original?.tagNames, tagNames, current?.tags),
+      );
+    }
+    if (companions && (previous || companions.length)) {
       await setTags(
         writer,
         record,

@@ -6,9 +6,11 @@ import { ActionButton } from '@/components/forms/ActionButton';
 import { HeroPage } from '@/components/layout/HeroPage';
 import { Page } from '@/components/layout/Page';
 import { ButtonRow } from '@/components/layout/Stack';
+import { editReading } from '@/hooks/editor/useEditorStart';
 import { useEntry, useEntryDeletion } from '@/hooks/entries/useEntry';
 import { usePhotoUris } from '@/hooks/usePhotoUris';
 import { useGo } from '@/hooks/useGo';
+import { useReadAhead } from '@/hooks/useReadAhead';
 import type { ScreenProps } from '@/types/routes';
 import { DirectionsButton } from '../../places/DirectionsButton';
 import { EntryFacts } from './EntryFacts';
@@ -28,6 +30,7 @@ export function EntryDetail({ entryId, onBack, onDeleted }: EntryDetailProps) {
   const { remove } = useEntryDeletion();
   const uris = usePhotoUris();
   const entry = query.data;
+  useReadAhead(editReading(entryId));
 
   if (!entry) {
     return (
