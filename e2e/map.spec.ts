@@ -70,6 +70,11 @@ test('with location denied the map shows the last entry and a way to the setting
   );
   await app.open({ settings: { location: 'denied' }, places: [osaka] });
   await expect(app.button(/^Tsukimi/)).toBeInViewport();
+  await app.button('Dismiss').click();
+  await app.page.reload();
+  await app.button('My location').waitFor();
+  await expect(app.button('Open settings')).toBeHidden();
+  await app.button('My location').click();
   await app.button('Open settings').click();
   await expect(app.text('The system settings open')).toBeVisible();
 });

@@ -4,8 +4,17 @@ import { ToastCard } from '@/components/feedback/ToastCard';
 import { QuestionSheet } from '@/components/modals/QuestionSheet';
 import { SheetHost } from '@/components/modals/SheetHost';
 import { SECOND } from '@/constants/time';
-import { currentToastAtom, openQuestionAtom } from '@/store/atoms/feedback';
+import {
+  currentToastAtom,
+  openQuestionAtom,
+  toastRaisedAtom,
+} from '@/store/atoms/feedback';
 import { firstScreenDrawnAtom } from '@/store/atoms/launch';
+import type { ToastMessage } from '@/types/feedback';
+
+function Toast(props: ToastMessage & { onDone(): void }) {
+  return <ToastCard {...props} raised={useAtomValue(toastRaisedAtom)} />;
+}
 
 export function CurrentToast() {
   const [toast, setToast] = useAtom(currentToastAtom);
@@ -16,7 +25,7 @@ export function CurrentToast() {
       return () => clearTimeout(timer);
     }
   }, [toast, setToast]);
-  return toast && <ToastCard {...toast} onDone={() => setToast(null)} />;
+  return toast && <Toast {...toast} onDone={() => setToast(null)} />;
 }
 
 function OpenQuestion() {

@@ -11,6 +11,7 @@ export interface Preferences {
   hideCalories: boolean;
   showYearAgo: boolean;
   yearAgoDismissedOn: string | null;
+  showLocationNotice: boolean;
   lastCurrency: string | null;
   lockJournal: boolean;
   syncEnabled: boolean;

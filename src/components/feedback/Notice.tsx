@@ -4,6 +4,7 @@ import type { Tone } from '@/types/feedback';
 import { ActionButton } from '../forms/ActionButton';
 import { AppText } from '../ui/AppText';
 import { Glyph, type GlyphName } from '../ui/Glyph';
+import { IconButton } from '../ui/IconButton';
 import { useAnnouncement } from './useAnnouncement';
 
 interface NoticeProps {
@@ -11,6 +12,7 @@ interface NoticeProps {
   tone?: Tone;
   icon?: GlyphName;
   action?: { text: string; onPress(): void };
+  onDismiss?(): void;
 }
 
 export const TONE_ICONS: Record<Tone, GlyphName> = {
@@ -20,7 +22,13 @@ export const TONE_ICONS: Record<Tone, GlyphName> = {
   danger: 'alert-circle',
 };
 
-export function Notice({ text, tone = 'accent', icon, action }: NoticeProps) {
+export function Notice({
+  text,
+  tone = 'accent',
+  icon,
+  action,
+  onDismiss,
+}: NoticeProps) {
   const { ink, tint } = TONES[tone];
   const backgroundColor = usePalette()[tint];
   const large = useHasLargeText();
@@ -36,6 +44,9 @@ export function Notice({ text, tone = 'accent', icon, action }: NoticeProps) {
         </AppText>
       </View>
       {action && <ActionButton kind="text" {...action} />}
+      {onDismiss && (
+        <IconButton icon="x" look="quiet" label="Dismiss" onPress={onDismiss} />
+      )}
     </View>
   );
 }

@@ -1,7 +1,14 @@
 import { useEffect, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { CORNER, GAP, LIFT, themedStyles, useHasLargeText } from '@/theme';
+import {
+  CORNER,
+  GAP,
+  LIFT,
+  themedStyles,
+  TOUCH_SIZE,
+  useHasLargeText,
+} from '@/theme';
 import type { ToastMessage } from '@/types/feedback';
 import { ActionButton } from '../forms/ActionButton';
 import { AppText } from '../ui/AppText';
@@ -10,11 +17,13 @@ import { TONE_ICONS } from './Notice';
 import { useAnnouncement } from './useAnnouncement';
 
 interface ToastCardProps extends ToastMessage {
+  raised: boolean;
   onDone(): void;
 }
 
 /** Clear of the tab bar, a footer and the "+" button. */
 const CLEARANCE = 144;
+const RAISED_CLEARANCE = CLEARANCE + TOUCH_SIZE + GAP.sm;
 
 function useKeyboardHeight(): number {
   const [height, setHeight] = useState(
@@ -36,13 +45,15 @@ export function ToastCard({
   text,
   tone = 'success',
   action,
+  raised,
   onDone,
 }: ToastCardProps) {
   const styles = useStyles();
   const large = useHasLargeText();
   const aboveKeyboard = useKeyboardHeight() + CLEARANCE / 2;
   const bottom =
-    useSafeAreaInsets().bottom + Math.max(CLEARANCE, aboveKeyboard);
+    useSafeAreaInsets().bottom +
+    Math.max(raised ? RAISED_CLEARANCE : CLEARANCE, aboveKeyboard);
   useAnnouncement(text);
   return (
     <View style={[styles.lane, { bottom }]}>

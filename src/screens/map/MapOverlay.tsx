@@ -6,18 +6,16 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Notice } from '@/components/feedback/Notice';
 import { useCardStyles } from '@/components/layout/Card';
 import type { HomeMap } from '@/hooks/map/useHomeMap';
-import { useLinks } from '@/hooks/useLinks';
 import { usePinKinds } from '@/hooks/map/usePins';
 import { useTags } from '@/hooks/tags/useTags';
 import { filtersPins } from '@/rules/places/listing';
-import { locationAccessAtom } from '@/store/atoms/location';
 import { pinFilterAtom } from '@/store/atoms/map';
 import { CONTROL_HEIGHT, GAP, LIFT, TYPE, useHasLargeText } from '@/theme';
 import { EmptyJournal } from '../entries/journal/EmptyJournal';
 import { TipOfferNotice } from '../tips/TipOffer';
+import { LocationNotice } from './LocationNotice';
 import { MapChips } from './MapChips';
 import { MatchCount } from './MatchCount';
 
@@ -38,8 +36,6 @@ export function MapOverlay({ map, quiet }: MapOverlayProps) {
   const filter = useAtomValue(pinFilterAtom);
   const kinds = usePinKinds();
   const tags = useTags().data ?? [];
-  const access = useAtomValue(locationAccessAtom);
-  const { openSettings } = useLinks();
 
   const isEmpty = kinds && !kinds.hasRated && !kinds.hasWishes;
 
@@ -61,20 +57,7 @@ export function MapOverlay({ map, quiet }: MapOverlayProps) {
       {!quiet && !isEmpty && map.viewport && filtersPins(filter) && (
         <MatchCount map={map} viewport={map.viewport} filter={filter} />
       )}
-      {!quiet && (access === 'denied' || access === 'off') && (
-        <View style={styles.banner}>
-          <Notice
-            tone="warning"
-            icon="map-pin"
-            text={
-              access === 'off'
-                ? 'Location is off on this device.'
-                : 'Location is off for Spoonmark.'
-            }
-            action={{ text: 'Open settings', onPress: openSettings }}
-          />
-        </View>
-      )}
+      {!quiet && <LocationNotice style={styles.banner} />}
       {!quiet && !filtersPins(filter) && <TipOfferNotice />}
       {!quiet && isEmpty && (
         <ScrollView style={[card, styles.banner, styles.empty]}>

@@ -7,15 +7,13 @@ import { Inert } from '@/components/layout/Inert';
 import { Page } from '@/components/layout/Page';
 import { SplitView } from '@/components/layout/SplitView';
 import { inheritFocus } from '@/components/modals/useFocusReturn';
-import { IconButton } from '@/components/ui/IconButton';
 import { notePress } from '@/components/ui/lastPressed';
 import { useHomeMap } from '@/hooks/map/useHomeMap';
 import { useReadPin } from '@/hooks/map/usePins';
-import { useFindUser } from '@/hooks/usePosition';
 import { cameraAt, viewBounds } from '@/rules/map/viewport';
 import { pinChoice } from '@/rules/places/placeIdentity';
 import { mapByAreaAtom, NO_PIN_FILTER, pinFilterAtom } from '@/store/atoms/map';
-import { useIsWide } from '@/theme';
+import { useHasLargeText, useIsWide } from '@/theme';
 import type { Point } from '@/types/geo';
 import type { PlaceChoice } from '@/types/journal';
 import type { Pin } from '@/types/pins';
@@ -26,6 +24,7 @@ import { AreaPlaces } from './AreaPlaces';
 import { MapMenu } from './MapMenu';
 import { MapOverlay } from './MapOverlay';
 import { MapSearch } from './MapSearch';
+import { MyLocationButton } from './MyLocationButton';
 import { PinMap } from './PinMap';
 import { PinSheet } from './PinSheet';
 import { VenueSheet } from './VenueSheet';
@@ -37,9 +36,9 @@ export function MapScreen() {
   const map = useHomeMap();
   const filter = useAtomValue(pinFilterAtom);
   const byArea = useAtomValue(mapByAreaAtom);
-  const findUser = useFindUser();
   const readPin = useReadPin();
   const wide = useIsWide();
+  const large = useHasLargeText();
   const [selected, setSelected] = useState<Pin & { venue?: PlaceSuggestion }>();
   const [wish, setWish] = useState<PlaceChoice | null>(null);
   const [searching, setSearching] = useState(false);
@@ -63,13 +62,6 @@ export function MapScreen() {
   function closeSheet() {
     map.handle.current?.focus(selected?.id);
     deselect();
-  }
-
-  async function goToUser() {
-    const fix = await findUser();
-    if (fix) {
-      map.moveTo(cameraAt(fix));
-    }
   }
 
   const inView = map.viewport && {
@@ -100,12 +92,7 @@ export function MapScreen() {
         <MapOverlay map={map} quiet={!!selected} />
         {!selected && (
           <Corner>
-            <IconButton
-              icon="navigation"
-              look="floating"
-              label="My location"
-              onPress={goToUser}
-            />
+            <MyLocationButton onFound={fix => map.moveTo(cameraAt(fix))} />
             <AddEntryButton />
           </Corner>
         )}
@@ -124,6 +111,7 @@ export function MapScreen() {
       <MapSearch
         map={map}
         active={searching}
+        hidden={large && !!selected && !wide}
         onActive={setSearching}
         menu={<MapMenu area={wide ? null : inView} />}
         onLeave={deselect}

@@ -17,6 +17,8 @@ import { MapResults, type MapResultsProps } from './MapResults';
 
 interface MapSearchProps extends Omit<MapResultsProps, 'text' | 'onDone'> {
   active: boolean;
+  /** For when a pin's sheet needs the room. */
+  hidden: boolean;
   /** Beside the field while it rests. */
   menu: ReactNode;
   onActive(active: boolean): void;
@@ -34,6 +36,7 @@ function hintFor(room: number): string {
 /** The field that floats over the map. While it is in use, its results cover the map. */
 export function MapSearch({
   active,
+  hidden,
   menu,
   onActive,
   onLeave,
@@ -71,6 +74,7 @@ export function MapSearch({
       style={[
         styles.layer,
         active && styles.cover,
+        hidden && styles.hidden,
         { paddingTop: top + GAP.sm, paddingRight: right },
       ]}>
       <View style={[styles.bar, active && styles.withBack]}>
@@ -112,6 +116,7 @@ const useStyles = themedStyles(palette => ({
     right: 0,
     pointerEvents: 'box-none',
   },
+  hidden: { display: 'none' },
   cover: { bottom: 0, backgroundColor: palette.page },
   bar: {
     flexDirection: 'row',

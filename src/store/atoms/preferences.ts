@@ -10,6 +10,7 @@ export const preferencesAtom = atom<Preferences>({
   hideCalories: false,
   showYearAgo: true,
   yearAgoDismissedOn: null,
+  showLocationNotice: true,
   lastCurrency: null,
   lockJournal: false,
   syncEnabled: true,
