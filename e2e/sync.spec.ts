@@ -1,16 +1,9 @@
 import { STAND_IN_PATH, tokenFor, WIPE_PATH } from '../dev/cloud/standIn';
-import { appOn, expect, test } from './support/app';
+import { expect, test } from './support/app';
 import { expectAccessible } from './support/axe';
 import { shiftCalendar } from './support/calendar';
 import { photoFile } from './support/photos';
-
-const expectSynced = app => expect(app.text(/^Synced$/)).toBeVisible();
-
-async function syncNow(app) {
-  await app.tab('Settings');
-  await app.button('Sync now').click();
-  await expectSynced(app);
-}
+import { expectSynced, openSecondDevice, syncNow } from './support/sync';
 
 async function logPho(app, more = {}) {
   await app.logDish({ dish: 'Pho', ...more });
@@ -30,12 +23,6 @@ async function editPho(app, change) {
   await app.button('Save').click();
   await app.heading('Pho').waitFor();
   await app.button('Back').click();
-}
-
-async function openSecondDevice(context) {
-  const second = appOn(await context.newPage(), 'second');
-  await second.open();
-  return second;
 }
 
 test('check 8: an entry saved in airplane mode is "1 pending", then syncs on reconnecting', async ({

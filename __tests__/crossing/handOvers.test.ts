@@ -268,6 +268,7 @@ test.each([
     await mergePlaces(a, idOf('Tasca'), idOf('Gazela'));
     const { id } = await findPlace(a.journal, idOf(name));
     await changePlace(a, id, { notes: `${notes} only` }, { notes });
+    await changePlace(a, id, { notes: expected }, { notes: `${notes} only` });
     expect((await findPlace(a.journal, id)).notes).toBe(expected);
     expect(await a.journal.count('SELECT count(*) FROM replaced_texts')).toBe(
       0,

@@ -3,12 +3,14 @@ import { listImports, listUndoneImports } from '@/db/import/imports';
 import { deletedTips } from '@/db/tips';
 import { pinChoice } from '@/rules/places/placeIdentity';
 import { restoreEntry } from '@/services/entries/deleteEntry';
+import { listDeleted } from '@/services/entries/listDeleted';
 import { restoreImport } from '@/services/import/restoreImport';
 import { undoImport } from '@/services/import/undoImport';
 import { saveWish } from '@/services/places/editPlace';
 import { purgeExpired } from '@/services/purge';
 import { setTags } from '@/services/tags/tagging';
 import { pinTip } from '@/services/tips/editTip';
+import { addTip } from '../places/support';
 import { LISBON, logDish, openTestCore } from '../support/core';
 import { editEntry, openPair, syncInTurn, takePhoto } from '../sync/devices';
 import { AT_TASCA, MIXED, sheet } from './sheets';
@@ -228,6 +230,17 @@ describe('what it removes', () => {
     expect(await counts()).toMatchObject({ entries: 1, wishes: 1, waiting: 1 });
     await importFile(core, 'b.csv', MIXED);
     expect(await counts()).toMatchObject({ entries: 0, wishes: 0, waiting: 0 });
+    expect((await listDeleted(core.journal, 9)).items).toEqual([]);
+  });
+
+  test('is not doubled by a tip that was saved by hand meanwhile', async () => {
+    const id = await importFile(core, 'a.csv', 'Name,Notes\nRamiro,Prawns');
+    await undoImport(core, id);
+    await addTip(core, 'Ramiro', { notes: 'Go early' });
+    await restoreImport(core, id);
+    expect((await contents(core)).tips).toMatchObject([
+      { notes: 'Go early\n\nPrawns' },
+    ]);
   });
 
   test('is erased after 30 days, with the import’s own records', async () => {

@@ -88,6 +88,14 @@ describe('a pin that was left unnamed', () => {
     ]);
   });
 
+  test('takes the name of a dish that was being logged there when its own was deleted', async () => {
+    const first = await (await plus(core)).save({ dishName: 'Herring' });
+    const editor = await openEditor(core, { besideId: first.id });
+    await deleteEntry(core, first.id);
+    await editor.save({ dishName: 'Coffee' });
+    expect(await placeNames(core)).toEqual(['Coffee']);
+  });
+
   test('can move, with its company, to the place that the next dish is given', async () => {
     const first = await plus(core);
     await first.save({ companions: ['Ana'] });

@@ -74,7 +74,7 @@ test('a removed tip that is saved again comes back, and neither Restore nor Undo
   });
   const removal = await removePlaces(core, [id], {});
   await addTip(core, 'ramiro', { notes: 'Go early' });
-  expect(await deletedTips(core.journal)).toEqual([]);
+  expect(await deletedTips(core.journal, 9)).toEqual([]);
   await removal.undo({});
   expect(await rowsOf(core, { shelf: 'wish' })).toEqual(['# Tips 1', 'Ramiro']);
   expect((await findTip(core.journal, id)).notes).toBe('Prawns\n\nGo early');

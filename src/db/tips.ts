@@ -78,13 +78,19 @@ export const tagsOfTips = (db: Sql, ids: readonly string[]) =>
     [listOf(ids)],
   );
 
+const RESTORABLE = `SELECT id, deletedAt, body ->> 'name' AS name, body ->> 'town' AS town, body ->> 'link' AS link
+  FROM records INDEXED BY records_by_deletion
+  WHERE deletedAt IS NOT NULL AND type = 'tip' AND body ->> 'name' IS NOT NULL AND body ->> 'placeId' IS NULL`;
+
+type RemovedTip = Pick<Tip, 'id' | 'name' | 'town' | 'link'> & {
+  deletedAt: number;
+};
+
+export const restorableTips = (db: Sql) => db.all<RemovedTip>(RESTORABLE);
+
 /** Those that a person removed, latest first. One that an import's Undo took comes back with that import. */
-export const deletedTips = (db: Sql, limit = -1) =>
-  db.all<Pick<Tip, 'id' | 'name' | 'town' | 'link'> & { deletedAt: number }>(
-    `SELECT id, deletedAt, body ->> 'name' AS name, body ->> 'town' AS town, body ->> 'link' AS link
-     FROM records INDEXED BY records_by_deletion
-     WHERE deletedAt IS NOT NULL AND type = 'tip' AND body ->> 'name' IS NOT NULL AND body ->> 'placeId' IS NULL
-       AND updatedAt >= ${FIRST_EDIT_STAMP}
-     ORDER BY deletedAt DESC LIMIT ?`,
+export const deletedTips = (db: Sql, limit: number) =>
+  db.all<RemovedTip>(
+    `${RESTORABLE} AND updatedAt >= ${FIRST_EDIT_STAMP} ORDER BY deletedAt DESC LIMIT ?`,
     [limit],
   );

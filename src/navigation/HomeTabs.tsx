@@ -8,7 +8,7 @@ import { useRecoveryNews } from '@/hooks/recovery/useRecovery';
 import { useInterruptedDraft } from '@/hooks/editor/useDrafts';
 import { HostContext } from '@/hooks/useCore';
 import { MapScreen } from '@/screens/map/MapScreen';
-import { WishSheet } from '@/screens/places/WishSheet';
+import { InterruptedForm } from '@/screens/places/InterruptedForm';
 import { SyncSheets } from '@/screens/sync/SyncSheets';
 import type { TabRoutes } from '@/types/routes';
 import { focusedOnly } from './FocusedOnly';
@@ -25,12 +25,12 @@ const tabBar = (props: BottomTabBarProps) => (
 );
 
 function News() {
-  const wish = useInterruptedDraft();
+  useInterruptedDraft();
   useRecoveryNews();
   return (
     <>
       <SyncSheets />
-      {wish && <WishSheet {...wish} />}
+      <InterruptedForm />
     </>
   );
 }

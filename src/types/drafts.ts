@@ -87,12 +87,14 @@ export type DraftState = 'open' | 'kept' | 'roll';
 export type PlaceFormTarget =
   | { kind: 'edit' | 'note'; placeId: string }
   | { kind: 'wish'; place: PlaceChoice }
-  | { kind: 'tip'; tipId?: string };
+  | { kind: 'tip'; tipId: string | null };
 
 /** What is typed in such a form. Only one is open at a time. */
 export interface PlaceDraft {
   target: PlaceFormTarget;
-  values: object;
+  values: { tagNames: string[]; original?: { tagNames: string[] } | null };
+  /** By name key, the ids that its tags had when it was stored. */
+  tagIds?: Record<string, string>;
 }
 
 /** What a picked original says about itself. */

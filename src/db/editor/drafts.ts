@@ -42,6 +42,9 @@ export const keptDrafts = async (db: Sql) =>
     ),
   );
 
+/** SQL for a draft's `tagIds`, given a list of name keys. */
+export const TAG_IDS = `(SELECT json_group_object(nameKey, key) FROM tags WHERE nameKey IN ${LIST})`;
+
 export const putDraft = (
   db: Sql,
   form: EntryForm,
@@ -50,7 +53,7 @@ export const putDraft = (
 ) =>
   db.run(
     `INSERT INTO drafts (id, state, savedAt, form, tagIds)
-     VALUES (?, ?, ?, ?, (SELECT json_group_object(nameKey, key) FROM tags WHERE nameKey IN ${LIST}))
+     VALUES (?, ?, ?, ?, ${TAG_IDS})
      ON CONFLICT DO UPDATE SET (state, savedAt, form, tagIds) =
        (excluded.state, excluded.savedAt, excluded.form, excluded.tagIds)`,
     [form.id, state, now, JSON.stringify(form), listOf(nameKeysIn(form))],

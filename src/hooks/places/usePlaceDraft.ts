@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useRef } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { putPlaceDraft, removePlaceDraft } from '@/db/places/placeDraft';
-import { currentNames } from '@/rules/editor/draftTags';
+import { withCurrentTags } from '@/rules/editor/draftTags';
 import type { NotesAndTags } from '@/rules/formFields';
 import { watchTagNames } from '@/services/tags/followTags';
 import { interruptedFormAtom } from '@/store/atoms/places';
@@ -11,64 +11,68 @@ import { keepUnchanged } from '@/utils/keepUnchanged';
 import { logged } from '@/utils/log';
 import { useCore } from '../useCore';
 
+const isSame = (one: unknown, other: unknown) =>
+  keepUnchanged(one, other) === one;
+
 /**
- * Keeps what is typed about a place or tip in case the app is killed, and has its tags follow
- * those that change meanwhile. Call the function returned once the form is saved or given up.
+ * Keeps what is typed about a place or tip, in case the app is killed or a turn of the device takes
+ * the form away, and has it follow its tags. Call the function returned once it is saved or given up.
  */
 export function usePlaceDraft<Form extends NotesAndTags>(
-  form: UseFormReturn<Form>,
+  { getValues, reset, subscribe }: UseFormReturn<Form>,
   target: PlaceFormTarget,
 ) {
   const core = useCore();
-  const { journal, store, device } = core;
-  const { getValues, reset, subscribe } = form;
   const isOver = useRef(false);
+  const currentTarget = useEffectEvent(() => target);
 
-  const keep = useEffectEvent(async () => {
-    if (!isOver.current) {
-      const draft = { target, values: getValues() };
-      await putPlaceDraft(journal, draft, device.clock.now()).catch(
-        logged('draft.autosave'),
-      );
-    }
-  });
-
-  const { kind } = target;
   useEffect(() => {
-    const adopt = (values: object) =>
-      reset(values as Form, { keepDefaultValues: true });
+    const { journal, store, device } = core;
+    const waiting = store.get(interruptedFormAtom);
+    const resumed = isSame(waiting?.target, currentTarget()) ? waiting : null;
+    let untouched = getValues();
+    const draft = () =>
+      isOver.current || isSame(untouched, getValues())
+        ? null
+        : { target: currentTarget(), values: getValues() };
+    function autosave() {
+      const typed = draft();
+      const storing = typed
+        ? putPlaceDraft(journal, typed, device.clock.now())
+        : removePlaceDraft(journal);
+      return storing.catch(logged('draft.autosave'));
+    }
+
     const stops = [
       subscribe({
         formState: { values: true },
-        callback: latestOnly(() => keep()),
+        callback: latestOnly(autosave),
       }),
-      watchTagNames(core, fates => {
-        const values = getValues();
-        const follow = <Named extends { tagNames: string[] }>(
-          named: Named,
-        ) => ({
-          ...named,
-          tagNames: currentNames(named.tagNames, fates),
-        });
-        const followed = {
-          ...follow(values),
-          original: values.original && follow(values.original),
-        };
-        if (keepUnchanged(values, followed) !== values) {
-          adopt(followed);
-        }
-      }),
+      watchTagNames(
+        core,
+        fates => {
+          const values = withCurrentTags(getValues(), fates);
+          if (!isSame(getValues(), values)) {
+            untouched = withCurrentTags(untouched, fates);
+            reset(untouched);
+            reset(values, { keepDefaultValues: true });
+          }
+        },
+        resumed?.tagIds,
+      ),
     ];
-    const interrupted = store.get(interruptedFormAtom);
-    if (interrupted?.target.kind === kind) {
+    if (resumed) {
       store.set(interruptedFormAtom, null);
-      adopt(interrupted.values);
+      reset(resumed.values as Form, { keepDefaultValues: true });
     }
-    return () => stops.forEach(stop => stop());
-  }, [core, store, kind, getValues, reset, subscribe]);
+    return () => {
+      stops.forEach(stop => stop());
+      store.set(interruptedFormAtom, other => draft() ?? other);
+    };
+  }, [core, getValues, reset, subscribe]);
 
   return () => {
     isOver.current = true;
-    removePlaceDraft(journal).catch(logged('draft.discard'));
+    removePlaceDraft(core.journal).catch(logged('draft.discard'));
   };
 }

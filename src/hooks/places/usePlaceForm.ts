@@ -8,11 +8,16 @@ import {
 } from 'yup';
 import { NOTES_AND_TAGS, type NotesAndTags } from '@/rules/formFields';
 import type { PlaceFormTarget } from '@/types/drafts';
+import type { PlaceChoice } from '@/types/journal';
 import { DISCARD_QUESTION } from '../useDiscardGuard';
 import { useFeedback } from '../useFeedback';
 import { usePlaceDraft } from './usePlaceDraft';
 
-type PlaceValues = Pick<NotesAndTags, 'notes' | 'tagNames'> & { name: string };
+type PlaceValues = Pick<NotesAndTags, 'notes' | 'tagNames'> & {
+  name: string;
+  /** A place that was chosen instead of the one that the form was opened for. */
+  instead?: PlaceChoice | null;
+};
 
 /** A place's name, notes and tags, with a way to close that asks before typing is lost. */
 export function usePlaceForm(

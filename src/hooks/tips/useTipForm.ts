@@ -1,7 +1,7 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import type { AnyObjectSchema } from 'yup';
 import { finishTip, TIP_FORM, type TipForm } from '@/rules/tips/tipForm';
 import { isDroppedPin } from '@/rules/places/placeIdentity';
@@ -31,7 +31,6 @@ export function useTipForm(opened?: SavedTip) {
   const { pinAt } = useTipActions();
   const confirmPin = useSameSpotQuestion();
   const [original] = useState(opened);
-  const [venue, setVenue] = useState<PlaceSuggestion | null>(null);
   const saved = useRef(false);
   const form = useForm<TipForm>({
     defaultValues: {
@@ -41,16 +40,22 @@ export function useTipForm(opened?: SavedTip) {
       notes: original?.notes ?? '',
       tagNames: original?.tagNames ?? [],
       tagText: '',
-      original,
+      venue: null,
+      original: original ?? null,
     },
     resolver: yupResolver(TIP_FORM as AnyObjectSchema),
   });
 
-  const { isDirty } = form.formState;
-  const dropDraft = usePlaceDraft(form, { kind: 'tip', tipId: original?.id });
+  const venue = useWatch({ control: form.control, name: 'venue' });
+  const setVenue = (chosen: PlaceSuggestion | null) =>
+    form.setValue('venue', chosen, { shouldDirty: true });
+  const dropDraft = usePlaceDraft(form, {
+    kind: 'tip',
+    tipId: original?.id ?? null,
+  });
 
-  usePreventRemove(true, async ({ data }) => {
-    if (saved.current || !isDirty || (await confirm(DISCARD_QUESTION))) {
+  usePreventRemove(form.formState.isDirty, async ({ data }) => {
+    if (saved.current || (await confirm(DISCARD_QUESTION))) {
       dropDraft();
       navigation.dispatch(data.action);
     }

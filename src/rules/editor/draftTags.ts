@@ -1,7 +1,7 @@
 import type { EntryForm, EntryValues } from '@/types/drafts';
 import type { TagKind } from '@/types/journal';
 import { nameKeyOf } from '../tags';
-import { withNames } from '../formFields';
+import { type NotesAndTags, withNames } from '../formFields';
 
 /** By its former name key, what each tag or person is called now, or null if deleted. */
 export type TagFates = ReadonlyMap<string, string | null>;
@@ -26,6 +26,21 @@ export const currentNames = (
       return fate === null ? [] : (fate ?? name);
     }),
   );
+
+export function withCurrentTags<Form extends NotesAndTags>(
+  form: Form,
+  fates: TagFates,
+): Form {
+  const { tagNames, original } = form;
+  return {
+    ...form,
+    tagNames: currentNames(tagNames, fates),
+    original: original && {
+      ...original,
+      tagNames: currentNames(original.tagNames, fates),
+    },
+  };
+}
 
 export function withCurrentNames<Form extends EntryForm>(
   form: Form,

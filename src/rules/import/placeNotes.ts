@@ -1,9 +1,7 @@
 import type { ImportRow } from '@/types/imports';
+import { paragraphsOf } from '../places/notes';
 import { priceFormat } from '../price';
 import { settlePrice } from './prices';
-
-export const paragraphsOf = (text: string): string[] =>
-  text.split('\n\n').filter(Boolean);
 
 /** A place has no dish or price of its own, so an unrated row's go into its notes. */
 export function wishNotes(row: ImportRow, usualCurrency: string | null) {

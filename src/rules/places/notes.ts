@@ -2,6 +2,9 @@ export const NOTE_PROMPT = 'Opening days, how to book, where to sit';
 
 const GAP = '\n\n';
 
+export const paragraphsOf = (text: string): string[] =>
+  text.split(GAP).filter(Boolean);
+
 export const joinNotes = (...notes: string[]) =>
   [...new Set(notes)].filter(Boolean).join(GAP);
 
@@ -13,15 +16,17 @@ export function editWithin(notes: string, original?: string, edited?: string) {
   if (original === undefined || edited === undefined) {
     return null;
   }
-  if (!original) {
-    return joinNotes(notes, edited);
-  }
-  const at = (GAP + notes + GAP).indexOf(GAP + original + GAP);
+  const at = original
+    ? (GAP + notes + GAP).indexOf(GAP + original + GAP)
+    : notes.length;
+  const typed = paragraphsOf(edited);
+  const others = (text: string) =>
+    paragraphsOf(text).filter(each => !typed.includes(each));
   return at < 0
     ? null
     : joinNotes(
-        notes.slice(0, at).trimEnd(),
+        ...others(notes.slice(0, at)),
         edited,
-        notes.slice(at + original.length).trimStart(),
+        ...others(notes.slice(at + original.length)),
       );
 }

@@ -1,5 +1,6 @@
 import { object, string } from 'yup';
 import { MAX_NAME_LENGTH, MAX_NOTES_LENGTH } from '@/constants/limits';
+import type { PlaceSuggestion } from '@/types/venues';
 import { counted, fitsLength, singleLine } from '@/utils/text';
 import { readTip } from './tips';
 import {
@@ -14,6 +15,8 @@ export interface TipForm extends NotesAndTags {
   name: string;
   link: string;
   town: string;
+  /** The one that is ticked, of those offered. */
+  venue: PlaceSuggestion | null;
 }
 
 const LINK_LIMIT = `A link can have up to ${counted(MAX_NOTES_LENGTH, 'character')}.`;

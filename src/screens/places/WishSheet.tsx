@@ -1,5 +1,4 @@
-import { useState } from 'react';
-import { FormProvider } from 'react-hook-form';
+import { FormProvider, useWatch } from 'react-hook-form';
 import { Notice } from '@/components/feedback/Notice';
 import { ActionButton } from '@/components/forms/ActionButton';
 import { FormTextField } from '@/components/forms/FormTextField';
@@ -29,14 +28,14 @@ export function WishSheet({
 }: WishSheetProps) {
   const { wish } = usePlaceActions();
   const confirmPin = useSameSpotQuestion();
-  const [place, setPlace] = useState(offered);
-  const saved = usePlace(place.placeId).data;
   const { form, close, cancel } = usePlaceForm(
-    { kind: 'wish', place },
-    { name: offered.name, notes: '', tagNames: [] },
+    { kind: 'wish', place: offered },
+    { name: offered.name, notes: '', tagNames: [], instead: null },
     optionalName,
     onClose,
   );
+  const place = useWatch({ control: form.control, name: 'instead' }) ?? offered;
+  const saved = usePlace(place.placeId).data;
 
   const save = form.handleSubmit(async values => {
     const choice = isDroppedPin(place)
@@ -78,7 +77,7 @@ export function WishSheet({
           <NearbyChips
             near={offered}
             chosen={place}
-            onChoose={choice => setPlace(choice ?? offered)}
+            onChoose={choice => form.setValue('instead', choice)}
           />
         )}
         {!!saved?.entryCount && (

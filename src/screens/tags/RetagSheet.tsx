@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { Pending } from '@/components/feedback/Pending';
 import { ActionButton } from '@/components/forms/ActionButton';
 import { FieldFrame } from '@/components/forms/FieldFrame';
@@ -31,8 +30,8 @@ export function RetagSheet(props: RetagSheetProps) {
 
 function Retagger({ onClose, ...target }: RetagSheetProps) {
   const known = useTags().data ?? [];
-  const { choice, setChoice, present, apply } = useRetag(target);
-  const [removeKeys, setRemoveKeys] = useState<string[]>([]);
+  const { present, choice, setChoice, removeKeys, setRemoveKeys, apply } =
+    useRetag(target);
   if (!present.data) {
     return <Pending query={present} />;
   }
@@ -47,7 +46,7 @@ function Retagger({ onClose, ...target }: RetagSheetProps) {
 
   function finish() {
     onClose();
-    void apply({ addNames, removeKeys });
+    void apply(addNames);
   }
 
   return (

@@ -43,15 +43,15 @@ export async function listDeleted(db: Sql, limit: number) {
       about: dotted('Tip', tip.town),
     })),
   ];
-  const imports = undone.map(
-    ({ id, fileName, deletedAt, ...past }): Deleted => ({
+  const imports = undone
+    .filter(past => countsLabel(past.undone))
+    .map(({ id, fileName, deletedAt, ...past }): Deleted => ({
       id,
       kind: 'import',
       title: fileName,
       about: dotted('Undone import', countsLabel(past.undone)),
       deletedAt,
-    }),
-  );
+    }));
   const hasOwnRow = ({ kind, deletedAt }: Deleted) =>
     kind === 'entries' && imports.some(past => past.deletedAt === deletedAt);
   const latest = rows.sort((a, b) => b.deletedAt - a.deletedAt).slice(0, limit);

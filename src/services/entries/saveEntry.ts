@@ -1,5 +1,6 @@
-import { findEntry } from '@/db/entries';
+import { dishesDeletedAt, findEntry } from '@/db/entries';
 import { registerPhotoFiles } from '@/db/photos/photos';
+import { findPlace } from '@/db/places/places';
 import { liveRecords, readRecord } from '@/db/records';
 import type { Writer } from '@/db/writer';
 import { rebaseList } from '@/rules/records/rebase';
@@ -72,6 +73,10 @@ export async function saveEntry(
       placeId: await ensurePlace(writer, entry.id, place),
       createdAt: previous?.createdAt ?? writer.now,
     };
+    const wasEmptied =
+      choice.placeId &&
+      !choice.externalId &&
+      !(await findPlace(writer, record.placeId))?.entryCount;
     const current = original && (await findEntry(writer, entry.id));
     await writer.saveEdit(entry.id, record, {
       ...original,
@@ -79,6 +84,8 @@ export async function saveEntry(
     });
     if (previous) {
       await renamePins(writer, [previous]);
+    } else if (wasEmptied) {
+      await renamePins(writer, await dishesDeletedAt(writer, [record.placeId]));
     }
     if (previous || photos.length) {
       await setPhotos(

@@ -9,9 +9,10 @@ import {
 import { liveRecords } from '@/db/records';
 import { tagsOfTips } from '@/db/tips';
 import { valueHash } from '@/rules/import/corrections';
-import { paragraphsOf, wishNotes } from '@/rules/import/placeNotes';
+import { wishNotes } from '@/rules/import/placeNotes';
 import { localValues } from '@/rules/import/rowFacts';
 import { localDay } from '@/rules/meals/mealTime';
+import { paragraphsOf } from '@/rules/places/notes';
 import { dishKey } from '@/rules/search/searchText';
 import { tagKey } from '@/rules/tags';
 import type { PlannedRow } from '@/types/imports';

@@ -3,7 +3,7 @@ import { tipsWithMeals } from '@/db/import/waitingMeals';
 import { liveRecords } from '@/db/records';
 import { claimedIds, CLAIMS } from '@/rules/import/claims';
 import { editedFields } from '@/rules/import/corrections';
-import { paragraphsOf } from '@/rules/import/placeNotes';
+import { paragraphsOf } from '@/rules/places/notes';
 import { isTouchedByPerson } from '@/rules/records/stamps';
 import type { TakenBack } from '@/types/importHistory';
 import type { RecordKey } from '@/types/records';

@@ -1,11 +1,8 @@
 import { placesWithIds } from '@/db/import/lookups';
 import { storedVersions } from '@/db/records';
 import { CLAIMS } from '@/rules/import/claims';
-import {
-  paragraphsOf,
-  wishNotes,
-  withParagraphs,
-} from '@/rules/import/placeNotes';
+import { wishNotes, withParagraphs } from '@/rules/import/placeNotes';
+import { paragraphsOf } from '@/rules/places/notes';
 import { keyOf } from '@/rules/versions';
 import { groupedBy, uniqueBy } from '@/utils/collections';
 import { tagLink } from '../tags/tagging';

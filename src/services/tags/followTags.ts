@@ -21,12 +21,20 @@ async function follow<Filter extends { tagKeys: string[] }>(
   }
 }
 
-/** Tells an open form, which holds tags and people by name, of those that are renamed, merged or deleted under it. */
+/**
+ * Tells an open form, which holds tags and people by name, of those that are renamed, merged or
+ * deleted under it. One that is opened on a draft gives the ids that they had then, by name key.
+ */
 export function watchTagNames(
   { journal }: Core,
   onFates: (fates: TagFates) => void,
+  earlierIds: Record<string, string> = {},
 ) {
-  let known: Awaited<ReturnType<typeof namesOfTagRecords>> = [];
+  let known = Object.entries(earlierIds).map(([nameKey, id]) => ({
+    id,
+    nameKey,
+    name: '',
+  }));
   async function compare() {
     const now = await namesOfTagRecords(journal.reader(new Set()));
     const names = new Map(now.map(tag => [tag.id, tag.name]));

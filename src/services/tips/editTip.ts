@@ -1,7 +1,7 @@
 import { findPlace } from '@/db/places/places';
 import { readRecord } from '@/db/records';
 import { passOfferedNotes } from '@/db/sync/replacedTexts';
-import { deletedTips, tagsOfTips, tipsWithKeys } from '@/db/tips';
+import { restorableTips, tagsOfTips, tipsWithKeys } from '@/db/tips';
 import type { Writer } from '@/db/writer';
 import { rebaseList } from '@/rules/records/rebase';
 import { isDroppedPin } from '@/rules/places/placeIdentity';
@@ -44,7 +44,7 @@ const identity = ({ name, town, link }: Pick<Tip, 'name' | 'town' | 'link'>) =>
 export const saveTip = ({ journal }: Core, { tagNames, ...fields }: TipInput) =>
   journal.write(async writer => {
     const namesakes = await tipsWithKeys(writer, [tipKey(fields.name)]);
-    const known = [...namesakes, ...(await deletedTips(writer))].find(
+    const known = [...namesakes, ...(await restorableTips(writer))].find(
       tip => identity(tip) === identity(fields),
     );
     const tip = known
@@ -55,7 +55,7 @@ export const saveTip = ({ journal }: Core, { tagNames, ...fields }: TipInput) =>
           id: writer.newId(),
           createdAt: writer.now,
         };
-    if (known) {
+    if (known && 'deletedAt' in known) {
       await writer.save(tip.id, [tip]);
       await writer.refreshViews();
     }

@@ -4,5 +4,5 @@ import type { PlaceDraft } from '@/types/drafts';
 
 export const placeChoicesAtom = atom(EVERY_PLACE);
 
-/** What a killed app left typed, until its form has it again. */
+/** What was typed in a form that went away unasked, until the form has it again. */
 export const interruptedFormAtom = atom<PlaceDraft | null>(null);
