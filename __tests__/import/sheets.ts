@@ -12,3 +12,13 @@ export const MIXED = sheet(
   'Lost,Stew,4,,2025-05-25,,,,',
   'City Museum,,,,,38.75,-9.15,,',
 );
+
+export const ramen = ({
+  dish = 'Ramen',
+  rating = 4,
+  price = 18,
+  date = '2025-05-23',
+  notes = '',
+  tags = '',
+  at = AT_TASCA,
+} = {}) => `Tasca,${dish},${rating},${price},${date},${at},${notes},${tags}`;

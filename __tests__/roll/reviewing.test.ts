@@ -1,83 +1,22 @@
-import { findEntry } from '@/db/entries';
-import { readRoll, rollDishes } from '@/db/roll/dishes';
-import { setRollTagNames } from '@/db/roll/tags';
 import { wallClock } from '@/rules/meals/mealTime';
-import { pinChoice } from '@/rules/places/placeIdentity';
-import {
-  ratedTogether,
-  withChosenGuess,
-  withPhotos,
-  withTypedName,
-} from '@/rules/roll/dishes';
+import { withChosenGuess, withPhotos } from '@/rules/roll/dishes';
 import { mealsOf } from '@/rules/roll/grouping';
 import { joinQuestion } from '@/rules/roll/joining';
-import { placeOffers } from '@/rules/roll/places';
-import { needsNote } from '@/rules/roll/wording';
-import { changePlace } from '@/services/places/editPlace';
-import { updatePreferences } from '@/services/preferences';
 import {
   changeDish,
   joinDishes,
-  noteCaloriesSeen,
   splitDish,
   suggestDish,
 } from '@/services/roll/editDishes';
-import {
-  giveOwnMeal,
-  moveMeals,
-  placeMeal,
-  retimeMeal,
-} from '@/services/roll/editMeals';
+import { placeMeal, retimeMeal } from '@/services/roll/editMeals';
 import { saveReadyDishes } from '@/services/roll/lifecycle';
-import { changeTag, deleteTag } from '@/services/tags/editTags';
 import { createFakeFoodIdentifier } from '../../dev/fakes/foodIdentifier';
 import {
   createFakePlaceSearch,
   FIXED_VENUES,
 } from '../../dev/fakes/placeSearch';
-import { LISBON, openTestCore } from '../support/core';
-import { addRoll, fileCounts, north, shot, sizes } from './support';
-
-const LUNCH = ['13:00', '13:10', '13:20'].map(clock => shot(clock, LISBON));
-const DINNER = shot('20:00', north(2000));
-const NEXT_DAY = { taken: '2026:03:02 20:00:00', position: north(2000) };
-const STALL = pinChoice(LISBON, 'Stall');
-
-async function review(photos, overrides) {
-  const core = await openTestCore({
-    foodIdentifier: createFakeFoodIdentifier('fixed'),
-    ...overrides,
-  });
-  const { dishes } = await addRoll(core, photos);
-  const now = () => rollDishes(core.journal);
-  const set = ({ id }, fields) =>
-    changeDish(core, id, dish => ({ ...dish, ...fields }));
-  return {
-    core,
-    dishes,
-    dish: dishes[0],
-    now,
-    set,
-    type: ({ id }, name) =>
-      changeDish(core, id, dish => withTypedName(dish, name)),
-    splitUp: dish =>
-      splitDish(
-        core,
-        dish.id,
-        dish.photos.slice(1).map(photo => [photo.id]),
-      ),
-    needs: async () =>
-      (await now()).map(dish => needsNote(dish, core.device.clock.now())),
-    async saveAll() {
-      for (const dish of await now()) {
-        await set(dish, { dishName: dish.dishName || 'Toast', rating: 3 });
-      }
-      return saveReadyDishes(core);
-    },
-    places: () =>
-      core.journal.all('SELECT name, entryCount FROM places ORDER BY lat'),
-  };
-}
+import { DINNER, LUNCH, NEXT_DAY, review, STALL } from './review';
+import { north, shot, sizes } from './support';
 
 describe('dish suggestions', () => {
   test.each([
@@ -255,185 +194,5 @@ describe('joining', () => {
       'up to 10 photos',
     );
     expect(sizes(await now())).toEqual([10, 1]);
-  });
-});
-
-describe('a meal', () => {
-  test('at an unlisted spot, named on two visits, is one place, offered to the third', async () => {
-    const { core, dishes, now, saveAll, places } = await review([
-      shot('08:00', LISBON),
-      shot('13:00', north(35)),
-      shot('17:00', north(12)),
-      DINNER,
-    ]);
-    const [first, second, third] = dishes.map(dish => dish.mealId);
-    await placeMeal(core, first, STALL);
-    const { place, alsoThere } = await placeMeal(
-      core,
-      second,
-      pinChoice(north(35), 'stall'),
-    );
-    expect([place, alsoThere.map(meal => meal.id)]).toEqual([STALL, [third]]);
-    expect([...placeOffers(mealsOf(await now())).values()]).toEqual([
-      undefined,
-      undefined,
-      STALL,
-      undefined,
-    ]);
-    await moveMeals(core, [third], place);
-    await saveAll();
-    expect(await places()).toEqual([
-      { name: 'Stall', entryCount: 3 },
-      { name: 'Toast', entryCount: 1 },
-    ]);
-  });
-
-  test('moves as one, but for a dish that was eaten somewhere else', async () => {
-    const { core, dish, now, splitUp } = await review(LUNCH);
-    await splitUp(dish);
-    await giveOwnMeal(core, (await now())[2].id);
-    await placeMeal(core, dish.mealId, STALL);
-    await retimeMeal(core, dish.mealId, '2026-02-14T19:00');
-    expect(
-      (await now()).map(part => [part.place.name, wallClock(part.time)]),
-    ).toEqual([
-      ['Stall', '2026-02-14T19:00'],
-      ['Stall', '2026-02-14T19:10'],
-      ['', '2026-03-01T13:20'],
-    ]);
-  });
-
-  test.each([
-    [[null], null],
-    [
-      [null, null, null],
-      ['Rate all 3', 3, null],
-    ],
-    [
-      [5, null, null],
-      ['Rate the other 2', 2, null],
-    ],
-    [
-      [4, 4],
-      ['Rate all 2', 2, 4],
-    ],
-  ])('with ratings %j is rated together as %j', (ratings, expected) => {
-    const together = ratedTogether({
-      dishes: [...ratings.map(rating => ({ rating })), { skipped: true }],
-    });
-    expect(
-      together && [together.label, together.dishes.length, together.rating],
-    ).toEqual(expected);
-  });
-
-  test('dated 2037 waits for an earlier date', async () => {
-    const { core, dish, needs, saveAll } = await review([
-      { taken: '2037:05:01 13:00:00', position: LISBON },
-    ]);
-    expect(await saveAll()).toEqual({ saved: 0, finished: false });
-    expect(await needs()).toEqual(['Still needs an earlier date.']);
-    await retimeMeal(core, dish.mealId, '2026-03-01T13:00');
-    expect(await saveAll()).toEqual({ saved: 1, finished: true });
-  });
-});
-
-describe('saving', () => {
-  test('saves what is complete once, and keeps what is skipped until the last dish is done', async () => {
-    const { core, dishes, set, needs } = await review([...LUNCH, DINNER, {}]);
-    const [lunch, dinner] = dishes;
-    for (const dish of dishes) {
-      await suggestDish(core, dish);
-      await set(dish, { rating: 4, skipped: dish === dinner });
-    }
-    expect(
-      await Promise.all([saveReadyDishes(core), saveReadyDishes(core)]),
-    ).toEqual([
-      { saved: 1, finished: false },
-      { saved: 0, finished: false },
-    ]);
-    expect(await findEntry(core.journal, lunch.id)).toMatchObject({
-      dishName: 'Burger',
-      rating: 4,
-      eatenAt: Date.UTC(2026, 2, 1, 13),
-      photos: lunch.photos.map(({ id }) => ({ id })),
-    });
-    expect(await needs()).toEqual([null, 'Still needs a place and a date.']);
-
-    await set(dishes[2], { skipped: true });
-    expect(await saveReadyDishes(core)).toEqual({ saved: 0, finished: true });
-    expect((await fileCounts(core)).photos).toBe(lunch.photos.length);
-  });
-
-  test.each([
-    ['that was seen', '540', false, 540],
-    ['that was never on screen', '', false, null],
-    ['that has changed since it was seen', '300', false, null],
-    ['while calories are hidden', '540', true, null],
-  ])('an estimate %s', async (_, seen, hideCalories, caloriesEstimate) => {
-    const { core, dish, saveAll } = await review(LUNCH);
-    await suggestDish(core, dish);
-    await noteCaloriesSeen(core, { [dish.id]: seen });
-    await updatePreferences(core, { hideCalories });
-    await saveAll();
-    expect(await findEntry(core.journal, dish.id)).toMatchObject({
-      caloriesEstimate,
-      caloriesSource: caloriesEstimate ? 'suggested' : 'none',
-    });
-  });
-
-  test('the roll’s tags go on every entry, picked before or after, and not on the next roll', async () => {
-    const { core, saveAll } = await review(LUNCH);
-    await setRollTagNames(core.journal, ['Lisbon 2026']);
-    const { dishes } = await addRoll(core, [DINNER]);
-    await saveAll();
-    for (const { id } of dishes) {
-      expect((await findEntry(core.journal, id)).tags).toMatchObject([
-        { name: 'Lisbon 2026' },
-      ]);
-    }
-    expect((await readRoll(core.journal)).tagNames).toEqual([]);
-  });
-
-  test('the dishes that wait follow a tag that is renamed or deleted', async () => {
-    const { core, dishes, set, saveAll } = await review([...LUNCH, DINNER]);
-    await setRollTagNames(core.journal, ['Japan', 'Oops']);
-    await set(dishes[0], { dishName: 'Soba', rating: 4 });
-    await saveReadyDishes(core);
-    const [japan, oops] = (await findEntry(core.journal, dishes[0].id)).tags;
-    await changeTag(core, japan.key, { ...japan, name: 'Tokyo' });
-    await deleteTag(core, oops.key);
-    expect((await readRoll(core.journal)).tagNames).toEqual(['Tokyo']);
-    await saveAll();
-    expect(await core.journal.column('SELECT name FROM tags')).toEqual([
-      'Tokyo',
-    ]);
-  });
-
-  test('the dishes that wait name a saved place as it is called now', async () => {
-    const { core, dish, now, saveAll } = await review([DINNER]);
-    await saveAll();
-    await addRoll(core, [NEXT_DAY]);
-    const { place } = await findEntry(core.journal, dish.id);
-    await changePlace(core, place.id, { name: 'Stall' });
-    expect(await now()).toMatchObject([{ place: { name: 'Stall' } }]);
-  });
-
-  test('two visits to an unlisted spot make one place', async () => {
-    const { saveAll, places } = await review([
-      shot('08:00', north(12)),
-      ...LUNCH,
-      DINNER,
-    ]);
-    expect(await saveAll()).toEqual({ saved: 3, finished: true });
-    expect((await places()).map(place => place.entryCount)).toEqual([2, 1]);
-  });
-
-  test('a skipped photo can be picked again', async () => {
-    const { core, dish, set } = await review([DINNER]);
-    await set(dish, { skipped: true });
-    expect(await addRoll(core, [DINNER])).toMatchObject({
-      dishes: [{ skipped: false }],
-      tally: { added: 1 },
-    });
   });
 });

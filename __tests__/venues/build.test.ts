@@ -74,6 +74,7 @@ test('a folder of .tsv.gz files is read, and its bad rows are counted', async ()
     'n4\t38.71\t-9.14\tbar\t ',
     'x5\t38.71\t-9.14\tbar\tOdd id',
     'w6\t38.72\t-9.14\tpub\tLast\tRua 1',
+    'w7\t38.73\t-9.14\tpub\tNo street\t7, 1100-148 Lisboa',
   ];
   const file = fileOf('PT.tsv.gz', gzipSync(HEADER + rows.join('\n')));
   expect(await packed(join(file, '..'))).toEqual({
@@ -81,6 +82,7 @@ test('a folder of .tsv.gz files is read, and its bad rows are counted', async ()
     rows: [
       ['osm:n1', '"Zé" & Filhos', 38.71, -9.14, null, 'bar'],
       ['osm:w6', 'Last', 38.72, -9.14, 'Rua 1', 'pub'],
+      ['osm:w7', 'No street', 38.73, -9.14, '1100-148 Lisboa', 'pub'],
     ],
   });
 });

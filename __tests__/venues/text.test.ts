@@ -1,4 +1,4 @@
-import { nameInCity } from '@/services/venues/nameInCity';
+import { nameInCity, townsMeant } from '@/services/venues/nameInCity';
 import { createVenueSearch } from '@/services/venues/venueSearch';
 import { createNodeBundle } from '../../dev/node/files';
 import { LISBON } from '../support/core';
@@ -160,4 +160,38 @@ test.each([
   expect(found && [found.name, found.city.name, found.isAway]).toEqual(
     expected,
   );
+});
+
+test('a city’s matches show among the first, however many here have its name', async () => {
+  const crowd = Array.from({ length: 50 }, (_, at) =>
+    local('Sushi Osaka', at * 30),
+  );
+  const pack = packOf([...crowd, { name: 'Sushi Endo', ...OSAKA }]);
+  expect(
+    namesOf(await pack.search.text('sushi osaka', LISBON)).slice(3, 6),
+  ).toEqual(['Sushi Osaka', 'Sushi Endo', 'Sushi Osaka']);
+});
+
+test('a venue next door that has only the city’s name does not outrank the food', async () => {
+  const pack = packOf([
+    { name: 'Osaka Ohsho', ...OSAKA },
+    { name: 'Pizza Napoli', ...northOf(OSAKA, 500) },
+  ]);
+  expect(namesOf(await pack.search.text('pizza osaka', OSAKA))[0]).toBe(
+    'Pizza Napoli',
+  );
+});
+
+test.each([
+  ['Paris France', 'Paris FR'],
+  ['75011 Paris', 'Paris FR'],
+  ['Paris 9e', 'Paris FR'],
+  ['Marais, Paris', 'Paris FR'],
+  ['Paris TX', 'Paris US'],
+  ['Brooklyn NY', 'Brooklyn US'],
+  ['Somewhere near Sintra', null],
+  ['75011', null],
+])('a tip’s town %j is %s', async (text, expected) => {
+  const [city] = await townsMeant(gazetteer, text);
+  expect(city ? `${city.name} ${city.countryCode}` : null).toBe(expected);
 });

@@ -10,6 +10,7 @@ import type { MealTime } from '@/types/records';
 import type { Venue } from '@/types/venues';
 import { regionFormats, withRegionMarks } from '@/utils/region';
 import { counted, dotted, grouped } from '@/utils/text';
+import { isLatin } from './venues/names';
 
 const FEET_PER_MILE = 5280;
 
@@ -116,6 +117,18 @@ export function distanceLabel(metres: number, unit: DistanceUnit): string {
     ? `${tenthsLabel(tenths)} ${unit}`
     : `${grouped(Math.round(large))} ${unit}`;
 }
+
+type Whereabouts = Partial<
+  Record<'address' | 'district' | 'city', string | null>
+>;
+
+/** An address, with the district unless it is in Latin letters, and the town unless it says that. */
+export const whereLabel = ({ address, district, city }: Whereabouts): string =>
+  dotted(
+    address,
+    (!address || !isLatin(address)) && district,
+    city && !address?.includes(city) && city,
+  );
 
 /** A name in another script has its Latin one beside it. */
 export const placeLabel = (place: Pick<Venue, 'name' | 'latinName'>): string =>

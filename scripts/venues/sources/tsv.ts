@@ -4,6 +4,8 @@ import { createGunzip } from 'node:zlib';
 import type { SourceListener, SourceVenue } from './venueRow';
 
 const REQUIRED = ['id', 'lat', 'lng', 'category', 'name'];
+/** As in "7, 150-0041 渋谷区", where a postcode follows at once. */
+const NUMBER_WITHOUT_STREET = /^\d[\d-]*号?, (?=\d{3}[\d-]*(?: [^,]*)?$)/;
 
 function rowReader(header: string): (line: string) => SourceVenue {
   const columns = header.split('\t').map(name => name.trim().toLowerCase());
@@ -20,7 +22,7 @@ function rowReader(header: string): (line: string) => SourceVenue {
       lng: Number(cell('lng') || NaN),
       category: cell('category'),
       name: cell('name'),
-      address: cell('address'),
+      address: cell('address').replace(NUMBER_WITHOUT_STREET, ''),
       cuisine: cell('cuisine'),
       otherNames: cell('latin').split(';'),
       website: cell('website'),

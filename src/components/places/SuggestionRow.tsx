@@ -2,7 +2,7 @@ import { isLatin } from '@/rules/venues/names';
 import { categoryLabel } from '@/rules/venues/venueCategory';
 import type { DistanceUnit } from '@/types/geo';
 import type { PlaceSuggestion } from '@/types/venues';
-import { distanceLabel } from '@/rules/labels';
+import { distanceLabel, whereLabel } from '@/rules/labels';
 import { countedEntries, dotted } from '@/utils/text';
 import type { GlyphName } from '../ui/Glyph';
 import { IconButton } from '../ui/IconButton';
@@ -41,7 +41,7 @@ export function SuggestionRow({
   onPress,
   onWish,
 }: SuggestionRowProps) {
-  const { name, category, metres, address, city, saved } = place;
+  const { name, category, metres, saved } = place;
   const pinned = saved?.hasPin ? saved : null;
   const standing =
     pinned &&
@@ -56,8 +56,7 @@ export function SuggestionRow({
         saved?.closed && 'Closed',
         standing ?? place.cuisine ?? categoryLabel(category),
         metres !== null && distanceLabel(metres, unit),
-        address ?? place.district,
-        city && !address?.includes(city) && city,
+        whereLabel(place),
       )}
       icon={pinned ? undefined : (CATEGORY_ICONS.get(category) ?? 'map-pin')}
       leading={pinned && <PlaceBadge rating={pinned.bestRating} />}

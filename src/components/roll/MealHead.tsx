@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { newPlaceLabel } from '@/rules/editor/sources';
 import { FUTURE_MEAL, isFutureMeal } from '@/rules/meals/mealTime';
@@ -9,9 +10,7 @@ import type { RollDish, RollMeal } from '@/types/roll';
 import { dotted } from '@/utils/text';
 import { Notice } from '../feedback/Notice';
 import { StarPicker } from '../forms/StarPicker';
-import { ChipWrap } from '../layout/Stack';
 import { AppText } from '../ui/AppText';
-import { Chip } from '../ui/Chip';
 import { Glyph } from '../ui/Glyph';
 import { Tappable } from '../ui/Tappable';
 
@@ -19,16 +18,15 @@ interface MealHeadProps {
   meal: RollMeal;
   town: string | null;
   now: number;
-  /** The name of a place that was chosen for another meal at this spot. */
-  offer?: string;
+  /** Places that it may have been at. */
+  offers: ReactNode;
   onChoosePlace(): void;
-  onTakeOffer(): void;
   onChooseTime(): void;
   onRate(dishes: RollDish[], rating: Rating): void;
 }
 
 /** What the dishes of a meal share: a place, a time and, in one tap, a rating. */
-export function MealHead({ meal, town, now, offer, ...on }: MealHeadProps) {
+export function MealHead({ meal, town, now, offers, ...on }: MealHeadProps) {
   const styles = useStyles();
   const { place } = meal.lead;
   const where = place && (place.name || newPlaceLabel(town));
@@ -73,16 +71,7 @@ export function MealHead({ meal, town, now, offer, ...on }: MealHeadProps) {
           action={{ text: 'Change it', onPress: on.onChooseTime }}
         />
       )}
-      {offer ? (
-        <ChipWrap>
-          <Chip
-            look="tinted"
-            icon="check"
-            text={`Also at ${offer}?`}
-            onPress={on.onTakeOffer}
-          />
-        </ChipWrap>
-      ) : null}
+      {offers}
       {together && (
         <View style={styles.together}>
           <AppText kind="label" style={styles.prompt}>

@@ -17,13 +17,15 @@ export const withPinId = (place: PlaceChoice): PlaceChoice =>
     ? { ...place, placeId: idFromName(pinName(place)) }
     : place;
 
-/** Whether a meal has only its photos' pin, close enough to `place` to have been there. */
-export const mayHaveBeenAt = ({ lead }: RollMeal, place: PlaceChoice) =>
-  !!place.name &&
-  lead.placeSetBy === 'photo' &&
-  !!lead.place &&
-  !lead.place.name &&
-  metresBetween(lead.place, place) <= NEXT_DOOR_METRES;
+/** A meal's pin, if it has no place but that of its photos. */
+export const barePinOf = ({ lead }: RollMeal) =>
+  lead.placeSetBy === 'photo' && !lead.place?.name ? lead.place : null;
+
+/** Whether a meal has only such a pin, close enough to `place` to have been there. */
+export function mayHaveBeenAt(meal: RollMeal, place: PlaceChoice): boolean {
+  const pin = barePinOf(meal);
+  return !!place.name && !!pin && metresBetween(pin, place) <= NEXT_DOOR_METRES;
+}
 
 /** By meal id: a place that the user chose for another meal at the same spot. */
 export function placeOffers(meals: readonly RollMeal[]) {

@@ -69,6 +69,16 @@ function cityLast(all: string[], regions: string[]): CityReading[] {
   return [...narrowed, ...plain];
 }
 
+/** The same for text that is only a town, such as "75011 Paris France". `isWhole` if it leaves out nothing but numbers. */
+export function townReadings(text: string) {
+  const wordsIn = (some: string): string[] => some.match(WORDS) ?? [];
+  const words = wordsIn(text).filter(word => !/\d/.test(word));
+  return cityLast(['', ...words], []).map(({ city }) => ({
+    city,
+    isWhole: wordsIn(city).length === words.length,
+  }));
+}
+
 /** The ways to read text as "name city", "name, city, country" or "city name", likeliest first. */
 export function cityReadings(text: string): CityReading[] {
   const words = text.match(WORDS) ?? [];

@@ -4,6 +4,7 @@ import { SheetSlot } from '@/components/modals/SheetSlot';
 import { AppText } from '@/components/ui/AppText';
 import { useDistanceLabel } from '@/hooks/usePosition';
 import { useGo } from '@/hooks/useGo';
+import { whereLabel } from '@/rules/labels';
 import { categoryLabel } from '@/rules/venues/venueCategory';
 import type { PlaceSuggestion } from '@/types/venues';
 import { dotted } from '@/utils/text';
@@ -25,8 +26,7 @@ export function VenueSheet({ venue, onWish, onClose }: VenueSheetProps) {
         {dotted(
           venue.latinName,
           venue.cuisine ?? categoryLabel(venue.category),
-          venue.address,
-          venue.city,
+          whereLabel(venue),
           distanceTo(venue),
         )}
       </AppText>

@@ -33,7 +33,7 @@ function NothingFound({ picker }: Pick<PickerListProps, 'picker'>) {
       <BlankState
         icon="search"
         title="No matches"
-        message="Add the city, as in “Ramiro Lisbon”, or drop a pin."
+        message="Add the city, as in “Ramiro Lisbon”, try the name in its own script, or drop a pin."
       />
     );
   }

@@ -1,6 +1,8 @@
 import { StyleSheet } from 'react-native';
+import { ChipWrap } from '@/components/layout/Stack';
 import { type DishPart, DishRow } from '@/components/roll/DishRow';
 import { MealHead } from '@/components/roll/MealHead';
+import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
 import { ListRow } from '@/components/ui/ListRow';
 import { PhotoTile } from '@/components/ui/PhotoTile';
@@ -12,11 +14,13 @@ import { useNow } from '@/hooks/useToday';
 import { usePhotoUris } from '@/hooks/usePhotoUris';
 import { usePreference } from '@/hooks/usePreferences';
 import { wallClock } from '@/rules/meals/mealTime';
+import { barePinOf } from '@/rules/roll/places';
 import { CORNER, usePalette } from '@/theme';
 import type { PlaceChoice } from '@/types/journal';
 import type { Rating } from '@/types/records';
 import type { RollDish, RollMeal } from '@/types/roll';
 import { counted, dotted } from '@/utils/text';
+import { NearbyChips } from '../places/NearbyChips';
 
 interface MealItemProps {
   meal: RollMeal;
@@ -27,14 +31,33 @@ interface MealItemProps {
 
 export function MealItem({ offer, ...head }: MealItemProps) {
   const { choosePlace, acceptPlace } = useMealActions(head.meal);
+  const pin = barePinOf(head.meal);
+  const offers = offer ? (
+    <ChipWrap>
+      <Chip
+        look="tinted"
+        icon="check"
+        text={`Also at ${offer.name}?`}
+        onPress={() => acceptPlace(offer)}
+      />
+    </ChipWrap>
+  ) : (
+    pin && (
+      <NearbyChips
+        key={head.meal.id}
+        near={pin}
+        chosen={null}
+        onChoose={place => place && acceptPlace(place)}
+      />
+    )
+  );
   return (
     <MealHead
       {...head}
       town={useTownAt(head.meal.lead.place)}
       now={useNow()}
-      offer={offer?.name}
+      offers={offers}
       onChoosePlace={() => choosePlace()}
-      onTakeOffer={() => offer && acceptPlace(offer)}
     />
   );
 }

@@ -23,7 +23,8 @@ export function TipVenues({ chosen, onChoose }: TipVenuesProps) {
   });
   const { name, point } = readTip(text);
   const unit = usePreference('distanceUnit');
-  const found = useTipVenues(point ? '' : name, town).data ?? [];
+  const query = useTipVenues(point ? '' : name, town);
+  const found = query.data ?? [];
   const isChosen = (venue: PlaceSuggestion) =>
     !!chosen && choiceKey(chosen) === choiceKey(venue);
   const venues = chosen && !found.some(isChosen) ? [chosen] : found;
@@ -38,8 +39,13 @@ export function TipVenues({ chosen, onChoose }: TipVenuesProps) {
     );
   }
   if (!name || !venues.length) {
+    const why =
+      query.data === null ? 'That town is not in the venue list. ' : '';
     return name ? (
-      <Notice icon="map" text={`It will be saved under “${NOT_ON_THE_MAP}”.`} />
+      <Notice
+        icon="map"
+        text={`${why}It will be saved under “${NOT_ON_THE_MAP}”.`}
+      />
     ) : null;
   }
   return (

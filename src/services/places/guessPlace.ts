@@ -5,7 +5,7 @@ import type { PlaceChoice } from '@/types/journal';
 import type { Core } from '../core';
 import { suggestPlaces } from './suggestPlaces';
 
-/** The saved place, or else the venue, that a photo was taken in; failing both, a pin. */
+/** The one saved place, or else the one venue, where a photo was taken. Among several it is a pin, since the nearest is often wrong. */
 export async function guessPlaceOfPhoto(
   core: Core,
   position: Point,
@@ -14,8 +14,10 @@ export async function guessPlaceOfPhoto(
     near: position,
     query: '',
   });
-  const inside = suggestions.find(
+  const inside = suggestions.filter(
     ({ metres }) => metres !== null && metres <= SAME_PLACE_METRES,
   );
-  return inside ?? pinChoice(position);
+  const saved = inside.filter(place => place.saved);
+  const [only, another] = saved.length ? saved : inside;
+  return only && !another ? only : pinChoice(position);
 }

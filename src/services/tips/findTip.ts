@@ -9,13 +9,13 @@ import { namesAgree } from '@/rules/venues/venueNames';
 import type { Point } from '@/types/geo';
 import type { PlaceChoice } from '@/types/journal';
 import type { Tip, TipOffer } from '@/types/tips';
-import { logged } from '@/utils/log';
 import type { Core } from '../core';
 import {
   suggestPlaces,
   venueSuggestions,
   whereabouts,
 } from '../places/suggestPlaces';
+import { townsMeant } from '../venues/nameInCity';
 
 const NEAR_METRES = 1000;
 
@@ -24,9 +24,7 @@ export async function whereToLook(
   { device }: Core,
   { near, town }: Pick<Tip, 'near' | 'town'>,
 ): Promise<Point[]> {
-  const towns = town
-    ? await device.gazetteer.citiesNamed(town).catch(logged('tips.town', []))
-    : [];
+  const towns = town ? await townsMeant(device.gazetteer, town) : [];
   return [...(near ? [near] : []), ...towns].map(({ lat, lng }) => ({
     lat,
     lng,
@@ -86,6 +84,7 @@ export async function offerNear(
 
 const OFFERED_VENUES = 3;
 
+/** Null when there is no such town. */
 export async function venuesForTip(
   core: Core,
   name: string,
@@ -101,8 +100,11 @@ export async function venuesForTip(
     return (await around(here)).slice(0, OFFERED_VENUES);
   }
   const [centre] = await whereToLook(core, { near: null, town });
+  if (!centre) {
+    return null;
+  }
   return Promise.all(
-    (centre ? await around(centre) : [])
+    (await around(centre))
       .filter(({ metres }) => (metres ?? 0) <= VENUE_SEARCH_METRES)
       .slice(0, OFFERED_VENUES)
       // A distance from the town's centre would be read as one from the user.

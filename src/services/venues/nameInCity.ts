@@ -1,5 +1,5 @@
 import { LARGE_CITY_POPULATION } from '@/constants/venues';
-import { cityReadings } from '@/rules/venues/cityReadings';
+import { cityReadings, townReadings } from '@/rules/venues/cityReadings';
 import { nameWords } from '@/rules/venues/names';
 import { holdsLink } from '@/rules/venues/pastedPosition';
 import { isCommonWord } from '@/rules/venues/venueNames';
@@ -19,6 +19,22 @@ export async function citiesMeant(
     .catch(logged('venues.cityNames', []));
   const here = near ? cities.filter(city => isAround(near, city)) : [];
   return [...new Set([...here, ...cities])];
+}
+
+/** The cities that a typed town may be. Part of it counts only as a large city, since most words name some village. */
+export async function townsMeant(gazetteer: Gazetteer, text: string) {
+  for (const { city, isWhole } of [
+    { city: text, isWhole: true },
+    ...townReadings(text),
+  ]) {
+    const cities = (await citiesMeant(gazetteer, city)).filter(
+      ({ population }) => isWhole || population >= LARGE_CITY_POPULATION,
+    );
+    if (cities.length) {
+      return cities;
+    }
+  }
+  return [];
 }
 
 /**

@@ -22,10 +22,13 @@ import { MAX_TILES_SEARCHED, venueTiles } from './venueTiles';
 
 const QUICK_TILES = 2;
 const MAX_NAMESAKE_CITIES = 3;
+const FIRST_OF_EACH = 4;
 
 type Found = MatchHit & { words: string[] };
 
 const isFull = (hit: MatchHit) => !hit.partial;
+const isSure = (hit: MatchHit) =>
+  isFull(hit) || (hit.metres <= BESIDE_METRES && hit.weight < WEIGHTS.ownWords);
 
 function venueOf({ tile, row, bySound, partial, words }: Found) {
   const venue = venueIn(tile, row);
@@ -125,18 +128,21 @@ export function createVenueSearch(
         return venuesOf(close.filter(isFull));
       }
       const here = await matchesHere(text, near);
-      const sure = here.filter(
-        hit => isFull(hit) || hit.metres <= BESIDE_METRES,
-      );
-      if (sure.length === MAX_VENUE_RESULTS) {
-        return venuesOf(sure);
-      }
       // "Burger King" is no search of King, North Carolina, while there is one here.
       const minPopulation = here.some(isFull) ? LARGE_CITY_POPULATION : 0;
       const elsewhere = await matchesInNamedCity(text, minPopulation, near);
-      return venuesOf(
-        elsewhere.length ? [...sure, ...elsewhere, ...here] : here,
-      );
+      if (!elsewhere.length) {
+        return venuesOf(here);
+      }
+      // Paris has many a "Sushi Tokyo", which must leave room for Tokyo's sushi.
+      const first = here.filter(isSure).slice(0, FIRST_OF_EACH);
+      return venuesOf([
+        ...first,
+        ...elsewhere.slice(0, FIRST_OF_EACH),
+        ...here.filter(isFull),
+        ...elsewhere,
+        ...here,
+      ]);
     },
   };
 }

@@ -15,6 +15,7 @@ import {
   mealClockLabel,
   mealDateLabel,
   priceLabel,
+  whereLabel,
 } from '@/rules/labels';
 import { dotted } from '@/utils/text';
 import { EntryStanding } from '../../families/EntryStanding';
@@ -77,8 +78,7 @@ export function EntryFacts({ entry }: { entry: Entry }) {
           otherTitle={place.latinName}
           subtitle={dotted(
             place.closed && 'Closed',
-            place.address,
-            place.city,
+            whereLabel(place),
             distanceTo(place),
           )}
           onPress={() => go('Place', { placeId: place.id }, 'return')}
