@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { CORNER, GAP, TONES, useHasLargeText, usePalette } from '@/theme';
 import type { Tone } from '@/types/feedback';
 import { ActionButton } from '../forms/ActionButton';
+import { Row } from '../layout/Stack';
 import { AppText } from '../ui/AppText';
 import { Glyph, type GlyphName } from '../ui/Glyph';
 import { IconButton } from '../ui/IconButton';
@@ -12,6 +13,7 @@ interface NoticeProps {
   tone?: Tone;
   icon?: GlyphName;
   action?: { text: string; onPress(): void };
+  /** Puts a cross after the action. */
   onDismiss?(): void;
 }
 
@@ -37,15 +39,29 @@ export function Notice({
     <View
       role={tone === 'danger' ? 'alert' : undefined}
       style={[styles.notice, { backgroundColor }]}>
-      <View style={[styles.message, large && styles.alone]}>
+      <View
+        style={[
+          styles.message,
+          onDismiss && styles.narrow,
+          large && styles.alone,
+        ]}>
         <Glyph name={icon ?? TONE_ICONS[tone]} ink={ink} />
         <AppText kind="detail" style={styles.text}>
           {text}
         </AppText>
       </View>
-      {action && <ActionButton kind="text" {...action} />}
-      {onDismiss && (
-        <IconButton icon="x" look="quiet" label="Dismiss" onPress={onDismiss} />
+      {action && (
+        <Row style={styles.actions}>
+          <ActionButton kind="text" {...action} />
+          {onDismiss && (
+            <IconButton
+              icon="x"
+              look="quiet"
+              label="Dismiss"
+              onPress={onDismiss}
+            />
+          )}
+        </Row>
       )}
     </View>
   );
@@ -69,6 +85,8 @@ const styles = StyleSheet.create({
     gap: 12,
     paddingVertical: 12,
   },
+  actions: { flexShrink: 1 },
+  narrow: { flexBasis: 150 },
   alone: { flexBasis: '100%' },
   text: { flex: 1, minWidth: 0 },
 });

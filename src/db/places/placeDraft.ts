@@ -2,6 +2,7 @@ import { tagKey } from '@/rules/tags';
 import type { PlaceDraft } from '@/types/drafts';
 import { removeDraft, TAG_IDS } from '../editor/drafts';
 import { listOf, type Sql } from '../sql';
+import { findPlace } from './places';
 
 /** Its id and its state among the entries' drafts. */
 const PLACE = 'place';
@@ -17,11 +18,19 @@ export function putPlaceDraft(db: Sql, draft: PlaceDraft, now: number) {
 
 export const removePlaceDraft = (db: Sql) => removeDraft(db, PLACE);
 
-/** The form that is opened on it stores it again. */
-export async function takePlaceDraft(db: Sql): Promise<PlaceDraft | null> {
-  const [draft = 'null'] = await db.column<string>(
-    "DELETE FROM drafts WHERE id = ? RETURNING json_set(form, '$.tagIds', json(tagIds)) AS draft",
+/** The draft, aimed at its place as that now shows. One whose place has been erased is removed. */
+export async function resumePlaceDraft(db: Sql): Promise<PlaceDraft | null> {
+  const [json = 'null'] = await db.column<string>(
+    "SELECT json_set(form, '$.tagIds', json(tagIds)) AS draft FROM drafts WHERE id = ?",
     [PLACE],
   );
-  return JSON.parse(draft);
+  const draft = JSON.parse(json) as PlaceDraft | null;
+  if (!draft || !('placeId' in draft.target)) {
+    return draft;
+  }
+  const place = await findPlace(db, draft.target.placeId);
+  if (!place) {
+    await removePlaceDraft(db);
+  }
+  return place && { ...draft, target: { ...draft.target, placeId: place.id } };
 }

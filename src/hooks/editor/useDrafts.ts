@@ -6,7 +6,7 @@ import {
   keptDrafts,
   removeOrphanedDrafts,
 } from '@/db/editor/drafts';
-import { takePlaceDraft } from '@/db/places/placeDraft';
+import { resumePlaceDraft } from '@/db/places/placeDraft';
 import { interruptedFormAtom } from '@/store/atoms/places';
 import { useCore } from '../useCore';
 import { useFeedback } from '../useFeedback';
@@ -30,7 +30,7 @@ export function useInterruptedDraft(): void {
       if (entryId) {
         navigate('EntryEditor', { entryId });
       }
-      store.set(interruptedFormAtom, await takePlaceDraft(journal));
+      store.set(interruptedFormAtom, await resumePlaceDraft(journal));
     });
   }, [journal, store, navigate, attempt]);
 }

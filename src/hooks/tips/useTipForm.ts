@@ -23,7 +23,7 @@ import { useTipActions } from './useTips';
 export type SavedTip = TipInput & { id: string };
 
 /** A tip becomes a place if the user picks a venue or its link marks a position. Otherwise it stays a tip. */
-export function useTipForm(opened?: SavedTip) {
+export function useTipForm(editedId?: string, opened?: SavedTip) {
   const core = useCore();
   const navigation = useNavigation();
   const { attempt, confirm, toast } = useFeedback();
@@ -51,7 +51,7 @@ export function useTipForm(opened?: SavedTip) {
     form.setValue('venue', chosen, { shouldDirty: true });
   const dropDraft = usePlaceDraft(form, {
     kind: 'tip',
-    tipId: original?.id ?? null,
+    tipId: editedId ?? null,
   });
 
   usePreventRemove(form.formState.isDirty, async ({ data }) => {

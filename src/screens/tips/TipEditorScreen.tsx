@@ -26,7 +26,7 @@ export function TipEditorScreen({ navigation, route }: Props) {
   return (
     <TipEditor
       navigation={navigation}
-      isNew={!tipId}
+      tipId={tipId}
       tip={tip && { ...tip, tagNames: tags.map(tag => tag.name) }}
     />
   );
@@ -34,10 +34,11 @@ export function TipEditorScreen({ navigation, route }: Props) {
 
 function TipEditor({
   navigation,
-  isNew,
+  tipId,
   tip,
-}: Pick<Props, 'navigation'> & { isNew: boolean; tip?: SavedTip }) {
-  const { form, venue, setVenue, save } = useTipForm(tip);
+}: Pick<Props, 'navigation'> & { tipId?: string; tip?: SavedTip }) {
+  const { form, venue, setVenue, save } = useTipForm(tipId, tip);
+  const isNew = !tipId;
   const { isDirty, isSubmitting } = form.formState;
   const forgetVenue = () => setVenue(null);
   return (
