@@ -39,6 +39,11 @@ body {
   display: flex;
 }
 
+/* A change inside a screen lays out nothing around it. */
+[data-covered] {
+  contain: strict;
+}
+
 /* Like a phone, spend nothing on a screen that is behind another. */
 [data-covered='true'] {
   visibility: hidden;
