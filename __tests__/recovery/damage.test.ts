@@ -1,6 +1,7 @@
 import { readFileSync, statSync, truncateSync, writeFileSync } from 'node:fs';
 import { countDrafts } from '@/db/editor/drafts';
 import { findEntry } from '@/db/entries';
+import { putPlaceDraft } from '@/db/places/placeDraft';
 import { countEntries, isDamaged } from '@/db/recovery';
 import { pinChoice } from '@/rules/places/placeIdentity';
 import { lossText } from '@/rules/recovery/wording';
@@ -72,6 +73,11 @@ beforeAll(async () => {
     "INSERT INTO drafts (id, state, savedAt, form) VALUES ('draft', 'kept', 1, ?)",
     [JSON.stringify(form)],
   );
+  await putPlaceDraft(
+    core.journal,
+    { target: { kind: 'tip', tipId: null }, values: { tagNames: [] } },
+    1,
+  );
   records = await recordsOf(core);
   photoFiles = filesUnder(`${template}/photos`);
   backup = await exportOf(core);
@@ -123,7 +129,7 @@ test.each([
     ),
   ).toBe(true);
   expect(await recordsOf(core)).toEqual(records);
-  expect(await countDrafts(core.journal)).toBe(1);
+  expect(await countDrafts(core.journal)).toBe(2);
   expect(await findEntry(core.journal, ramen.id)).toMatchObject({
     photos: ramen.photos,
   });
@@ -207,7 +213,7 @@ test('what cannot be remade is counted as lost', async () => {
 
   await expectSound(core, root);
   expect(lossText(await reportOf(core))).toBe(
-    '1 entry and 1 draft could not be read.',
+    '1 entry and 2 drafts could not be read.',
   );
   expect(await recoveryStanding(core)).toMatchObject({
     entries: ENTRIES - 1,

@@ -1,28 +1,26 @@
+import { PLACE_DRAFT } from '@/constants/drafts';
 import { tagKey } from '@/rules/tags';
 import type { PlaceDraft } from '@/types/drafts';
 import { removeDraft, TAG_IDS } from '../editor/drafts';
 import { listOf, type Sql } from '../sql';
 import { findPlace } from './places';
 
-/** Its id and its state among the entries' drafts. */
-const PLACE = 'place';
-
 export function putPlaceDraft(db: Sql, draft: PlaceDraft, now: number) {
   const { tagNames, original } = draft.values;
   const nameKeys = tagNames.concat(original?.tagNames ?? []).map(tagKey);
   return db.run(
     `INSERT OR REPLACE INTO drafts (id, state, savedAt, form, tagIds) VALUES (?, ?, ?, ?, ${TAG_IDS})`,
-    [PLACE, PLACE, now, JSON.stringify(draft), listOf(nameKeys)],
+    [PLACE_DRAFT, PLACE_DRAFT, now, JSON.stringify(draft), listOf(nameKeys)],
   );
 }
 
-export const removePlaceDraft = (db: Sql) => removeDraft(db, PLACE);
+export const removePlaceDraft = (db: Sql) => removeDraft(db, PLACE_DRAFT);
 
 /** The draft, aimed at its place as that now shows. One whose place has been erased is removed. */
 export async function resumePlaceDraft(db: Sql): Promise<PlaceDraft | null> {
   const [json = 'null'] = await db.column<string>(
     "SELECT json_set(form, '$.tagIds', json(tagIds)) AS draft FROM drafts WHERE id = ?",
-    [PLACE],
+    [PLACE_DRAFT],
   );
   const draft = JSON.parse(json) as PlaceDraft | null;
   if (!draft || !('placeId' in draft.target)) {

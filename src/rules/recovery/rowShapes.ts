@@ -1,3 +1,4 @@
+import { PLACE_DRAFT } from '@/constants/drafts';
 import type { AnyRecord, RecordKey } from '@/types/records';
 import type { SqlRow } from '@/types/sql';
 import { recordId } from '../records/fields';
@@ -50,7 +51,10 @@ export function recordKeyIn(row: FileRow): RecordKey | null {
 
 export function draftIn(row: FileRow): SqlRow | null {
   const form = row.value(3);
-  const { id, photos } = objectIn(form);
+  const { id, photos, target, values } = objectIn(form);
+  if (row.value(0) === PLACE_DRAFT && target && values) {
+    return { id: PLACE_DRAFT, state: PLACE_DRAFT, savedAt: row.value(2), form };
+  }
   if (typeof id !== 'string' || id !== row.value(0) || !photos) {
     return null;
   }
