@@ -39,9 +39,9 @@ body {
   display: flex;
 }
 
-/* A change inside a screen lays out nothing around it. */
+/* A change inside a screen lays out nothing around it. Containing paint too would keep photos beside it from loading. */
 [data-covered] {
-  contain: strict;
+  contain: size layout;
 }
 
 /* Like a phone, spend nothing on a screen that is behind another. */
