@@ -1,5 +1,6 @@
 import { expect, test } from './support/app';
 import { photoFile, shownWidths } from './support/photos';
+import { settled } from './support/taps';
 import { dishesAt, HERE } from './support/places';
 
 test('check 1: a new entry gets a pin, a row and a tag count, and survives a reload', async ({
@@ -74,8 +75,11 @@ test('taps: four dishes at one place take at most ten', async ({ app }) => {
     await expect(app.field('Dish name')).toHaveValue('');
     await expect(app.field('Dish name')).toBeFocused();
     await app.page.keyboard.type(dish);
+    // The completions push what is below them down.
+    await settled(app.page);
     if (index === 0) {
       await app.checkbox('Tasca do Largo').click();
+      await expect(app.checkbox('Tasca do Largo')).toBeChecked();
     }
     await app.radio('4 stars').click();
     await app.button(index < 3 ? 'Save and add another' : 'Save').click();
